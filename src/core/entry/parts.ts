@@ -1,0 +1,48 @@
+import type { Amounts, CorrectionContent, EntryContent, EntryDocument, ImageRef, Person } from './record';
+import { ACT_TYPES, type ActType } from './vocabulary';
+
+/** One signer on one document. Line 2 of entry 41 is written 41.2. */
+export interface Act {
+  line: number;
+  signer: Person;
+  document: EntryDocument;
+}
+
+export function actsOf({ signers, documents }: EntryContent): Act[] {
+  return signers
+    .flatMap((signer) =>
+      documents
+        .filter(({ signerIds }) => signerIds.includes(signer.id))
+        .map((document) => ({ signer, document })),
+    )
+    .map((act, index) => ({ ...act, line: index + 1 }));
+}
+
+export const peopleOf = ({ signers, witnesses }: EntryContent): Person[] => [...signers, ...witnesses];
+
+export const imagesOf = (entry: EntryContent): ImageRef[] =>
+  peopleOf(entry)
+    .flatMap(({ signature, thumbprint, idPhoto }) => [signature, thumbprint?.image, idPhoto])
+    .filter((image) => image !== undefined);
+
+export const fullName = (name: Partial<Pick<Person, 'firstName' | 'middleName' | 'lastName'>>): string =>
+  [name.firstName, name.middleName, name.lastName].filter(Boolean).join(' ');
+
+export const actName = (type: ActType, entry: { actTypeOther?: string }): string =>
+  (type === 'other' && entry.actTypeOther) || ACT_TYPES[type];
+
+export interface Standing {
+  amounts: Amounts;
+  voided: boolean;
+}
+
+/** Applies corrections, given in ledger order, field by field. */
+export function standingOf(entry: Pick<EntryContent, 'amounts'>, corrections: CorrectionContent[]): Standing {
+  return corrections.reduce<Standing>(
+    (standing, correction) => ({
+      amounts: { ...standing.amounts, ...correction.amounts },
+      voided: correction.void ?? standing.voided,
+    }),
+    { amounts: entry.amounts, voided: false },
+  );
+}

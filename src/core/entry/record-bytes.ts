@@ -1,0 +1,17 @@
+import { fromUtf8 } from '../bytes';
+import { ExplainedError } from '../errors';
+import { canonicalBytes } from '../ledger/canonical';
+import { LIMITS } from '../limits';
+import { journalRecord, type JournalRecord } from './record';
+
+/** Called once for each record. The bytes are what is hashed and kept. */
+export function encodeRecord(record: JournalRecord): Uint8Array {
+  const bytes = canonicalBytes(journalRecord.parse(record));
+  if (bytes.length > LIMITS.recordBytes) {
+    throw new ExplainedError('This entry is larger than 1 MB. Split it into two entries.');
+  }
+  return bytes;
+}
+
+export const decodeRecord = (bytes: Uint8Array): JournalRecord =>
+  journalRecord.parse(JSON.parse(fromUtf8(bytes)));

@@ -1,0 +1,18 @@
+const MEGABYTE = 1_000_000;
+
+export const LIMITS = {
+  signers: 20,
+  witnesses: 2,
+  documents: 200,
+  customFields: 30,
+  fieldCharacters: 200,
+  noteCharacters: 10_000,
+  feeCents: 100_000,
+  mileageTenths: 99_999,
+  stamps: 99,
+  pages: 9_999,
+  recordBytes: MEGABYTE,
+  imageBytes: 5 * MEGABYTE,
+  entriesPerRequest: 100,
+  requestBytes: 5 * MEGABYTE,
+} as const;

@@ -1,0 +1,6 @@
+export type PhotoOutcome = { status: 'taken'; jpeg: Uint8Array } | { status: 'cancelled' | 'denied' };
+
+export interface PhotoCamera {
+  /** Camera only. The photo is scaled down and leaves no file behind. */
+  take(longestSide: number): Promise<PhotoOutcome>;
+}

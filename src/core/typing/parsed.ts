@@ -1,0 +1,11 @@
+/** What typed text means, or a message that names what is wrong with it. Blank text has no value. */
+export type Parsed<Value> =
+  { value: Value | undefined; error?: undefined } | { value?: undefined; error: string };
+
+/** Folds full-width characters, invisible marks and runs of spaces, all of which come along in a paste. */
+export const tidy = (text: string): string =>
+  text
+    .normalize('NFKC')
+    .replace(/[\u200B-\u200F\u202A-\u202E\u2060]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();

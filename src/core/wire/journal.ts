@@ -1,0 +1,94 @@
+import * as z from 'zod';
+
+import { digest, entryNumber, id, isoDate } from '../entry/values';
+import { ledgerItem, receipt } from '../ledger/chain';
+import { LIMITS } from '../limits';
+import { sealedText } from './common';
+
+export const FEED_PAGE_ITEMS = 1_000;
+export const MEDIA_BATCH_ITEMS = 500;
+export const QUERY_TOKENS = 12;
+
+const sealedRecord = sealedText(LIMITS.recordBytes);
+/** The first 6 bytes of an HMAC of a word's start. */
+const searchToken = z.string().regex(/^[0-9a-f]{12}$/);
+
+export const entryUpload = z.object({
+  id,
+  seq: entryNumber,
+  hash: digest,
+  localDate: isoDate,
+  sealed: sealedRecord,
+  /** Signers, then witnesses. */
+  signers: z
+    .array(
+      z.object({ id, signatureKey: id.nullable(), thumbprintKey: id.nullable(), idPhotoKey: id.nullable() }),
+    )
+    .min(1)
+    .max(LIMITS.signers + LIMITS.witnesses),
+  documents: z
+    .array(z.object({ id, signerIds: z.array(id).min(1).max(LIMITS.signers) }))
+    .max(LIMITS.documents),
+  searchTokens: z.array(searchToken).max(30_000),
+});
+
+/** `POST /entries/sync` → `syncReply`. All of an array is accepted, or none. */
+export const syncRequest = z.union([entryUpload, z.array(entryUpload).min(1).max(LIMITS.entriesPerRequest)]);
+
+/** The ledger's items for what was sent, in the order sent, and a receipt for the ledger's head. */
+export const syncReply = z.object({ items: z.array(ledgerItem), receipt });
+
+/** What `seq_taken` adds to a refusal. Any other refusal that one entry causes names it by `id` too. */
+export const seqTaken = z.object({ id, nextSeq: entryNumber });
+
+/** `POST /entries/:id/corrections` → `syncReply`. */
+export const correctionUpload = z.object({ id, hash: digest, sealed: sealedRecord });
+
+/** Decrypting checks `sealed`, so a reply's schema does not read through it. */
+export const sealedItem = ledgerItem.extend({ sealed: z.string() });
+
+/** `GET /ledger` → `feedPage`, or `forked` when the server has no such link at that position. */
+export const feedQuery = z.object({
+  position: z.coerce.number().pipe(z.int32().min(0)),
+  link: digest,
+  limit: z.coerce.number().int().min(0).max(FEED_PAGE_ITEMS).default(FEED_PAGE_ITEMS),
+});
+
+/** A page stops near 5 MB. `receipt` is for the ledger's head, and null while it is empty. */
+export const feedPage = z.object({ items: z.array(sealedItem), receipt: receipt.nullable() });
+
+/** `GET /entries` → `entryPage`. `q` is search tokens joined by commas; an entry must have them all. */
+export const entryQuery = z.object({
+  q: z
+    .string()
+    .default('')
+    .transform((tokens) => tokens.split(',').filter(Boolean))
+    .pipe(z.array(searchToken).max(QUERY_TOKENS)),
+  from: isoDate.optional(),
+  to: isoDate.optional(),
+  order: z.enum(['newest', 'oldest']).default('newest'),
+  /** The last number of the page before. */
+  after: z.coerce.number().pipe(entryNumber).optional(),
+  limit: z.coerce.number().int().min(1).max(200).default(50),
+});
+
+/** `GET /entries/:id`. */
+export const sealedEntry = sealedItem.extend({ corrections: z.array(sealedItem) });
+export const entryPage = z.object({ entries: z.array(sealedEntry), more: z.boolean() });
+
+/**
+ * `PUT` and `GET /media/:key` carry one sealed image as bytes. To save round trips, `POST /media` takes
+ * this batch (→ 204), and `GET /media?keys=` returns one: those it has, in order, stopping near 5 MB.
+ */
+export const mediaBatch = z.object({
+  images: z.array(z.object({ key: id, sealed: sealedText(LIMITS.imageBytes) })).max(MEDIA_BATCH_ITEMS),
+});
+export const MEDIA_QUERY_KEYS = 100;
+
+export type EntryUpload = z.infer<typeof entryUpload>;
+export type CorrectionUpload = z.infer<typeof correctionUpload>;
+export type SyncReply = z.infer<typeof syncReply>;
+export type SealedItem = z.infer<typeof sealedItem>;
+export type SealedEntry = z.infer<typeof sealedEntry>;
+export type EntryQuery = z.infer<typeof entryQuery>;
+export type FeedPage = z.infer<typeof feedPage>;

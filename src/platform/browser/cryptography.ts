@@ -1,0 +1,54 @@
+import { argon2id } from 'hash-wasm';
+
+import { concatBytes } from '../../core/bytes';
+import type { Cryptography } from '../../core/ports/cryptography';
+
+const IV_BYTES = 12;
+
+// WebCrypto's types rule out shared memory, which nothing here uses.
+const unshared = (bytes: Uint8Array) => bytes as Uint8Array<ArrayBuffer>;
+const randomBytes = (length: number) => crypto.getRandomValues(new Uint8Array(length));
+const gcm = (iv: Uint8Array, additionalData: Uint8Array) => ({
+  name: 'AES-GCM',
+  iv: unshared(iv),
+  additionalData: unshared(additionalData),
+});
+
+export const webCryptography: Cryptography = {
+  randomBytes,
+  randomId: () => crypto.randomUUID(),
+  sha256: async (data) => new Uint8Array(await crypto.subtle.digest('SHA-256', unshared(data))),
+
+  async aesGcm(keyBytes) {
+    const key = await crypto.subtle.importKey('raw', unshared(keyBytes), 'AES-GCM', false, [
+      'encrypt',
+      'decrypt',
+    ]);
+    return {
+      async encrypt(plain, additionalData) {
+        const iv = randomBytes(IV_BYTES);
+        return concatBytes(
+          iv,
+          new Uint8Array(await crypto.subtle.encrypt(gcm(iv, additionalData), key, unshared(plain))),
+        );
+      },
+      async decrypt(sealed, additionalData) {
+        const algorithm = gcm(sealed.subarray(0, IV_BYTES), additionalData);
+        return new Uint8Array(
+          await crypto.subtle.decrypt(algorithm, key, unshared(sealed.subarray(IV_BYTES))),
+        );
+      },
+    };
+  },
+
+  argon2id: (password, salt, cost) =>
+    argon2id({
+      password,
+      salt,
+      memorySize: cost.memoryKiB,
+      iterations: cost.passes,
+      parallelism: cost.lanes,
+      hashLength: 32,
+      outputType: 'binary',
+    }),
+};
