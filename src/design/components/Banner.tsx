@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useTheme } from '../theme';
+import { RADIUS, SPACE, type Tone } from '../tokens';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const ICONS: Record<Tone, IconName> = {
+  neutral: 'information-circle',
+  accent: 'information-circle',
+  success: 'checkmark-circle',
+  warning: 'alert-circle',
+  danger: 'warning',
+};
+
+export interface Action {
+  label: string;
+  onPress(): void;
+}
+
+interface BannerProps {
+  tone?: Tone;
+  icon?: IconName;
+  title?: string;
+  message?: string;
+  action?: Action;
+  children?: ReactNode;
+}
+
+export function Banner({
+  tone = 'accent',
+  icon = ICONS[tone],
+  title,
+  message,
+  action,
+  children,
+}: BannerProps) {
+  const { tint, fill } = useTheme().tones[tone];
+  return (
+    <Row
+      role={tone === 'danger' ? 'alert' : 'status'}
+      align="flex-start"
+      style={[styles.banner, { backgroundColor: tint, borderColor: `${fill}55` }]}
+    >
+      <Icon name={icon} ink={tone} />
+      <Column fill gap="xs">
+        {!!title && (
+          <Text variant="strong" ink={tone}>
+            {title}
+          </Text>
+        )}
+        {!!message && (
+          <Text variant="supporting" ink={tone}>
+            {message}
+          </Text>
+        )}
+        {children}
+      </Column>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="label" ink={tone} centered style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { padding: SPACE.md, borderRadius: RADIUS.input, borderWidth: 1 },
+  action: { maxWidth: '32%', alignSelf: 'center', justifyContent: 'center', marginVertical: -SPACE.md },
+  actionLabel: { textDecorationLine: 'underline' },
+});

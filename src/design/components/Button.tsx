@@ -1,0 +1,85 @@
+import { ActivityIndicator } from 'react-native';
+
+import { themedStyles, useTheme } from '../theme';
+import { RADIUS, SIZE, SPACE } from '../tokens';
+import { Icon, type IconName } from './Icon';
+import { inkColor, Text, type Ink } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const INKS = { filled: 'onFill', outlined: 'accent', danger: 'danger', text: 'accent' } as const;
+
+interface ButtonProps extends TouchableProps {
+  label: string;
+  variant?: keyof typeof INKS;
+  icon?: IconName;
+  busy?: boolean;
+  /** Shares a row's width with its siblings. */
+  fill?: boolean;
+}
+
+export function Button({
+  label,
+  variant = 'filled',
+  icon,
+  busy,
+  fill,
+  disabled,
+  style,
+  ...rest
+}: ButtonProps) {
+  const styles = useStyles();
+  const theme = useTheme();
+  const ink = INKS[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      style={[styles.button, styles[variant], fill && styles.fill, style]}
+      {...rest}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={inkColor(theme, ink)} />
+      ) : (
+        icon && <Icon name={icon} ink={ink} size={18} />
+      )}
+      <Text variant="strong" ink={ink} centered style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps extends TouchableProps {
+  label: string;
+  icon: IconName;
+  ink?: Ink;
+}
+
+export function IconButton({ label, icon, ink = 'primary', style, ...rest }: IconButtonProps) {
+  return (
+    <Touchable aria-label={label} style={[useStyles().iconButton, style]} {...rest}>
+      <Icon name={icon} ink={ink} size={22} />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  button: {
+    minHeight: SIZE.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.card,
+  },
+  filled: { backgroundColor: theme.tones.accent.fill, boxShadow: theme.shadows.action },
+  outlined: { backgroundColor: theme.card, borderWidth: 1, borderColor: theme.controlBorder },
+  danger: { backgroundColor: theme.card, borderWidth: 1, borderColor: theme.tones.danger.fill },
+  text: { minHeight: SIZE.target, paddingHorizontal: SPACE.sm },
+  fill: { flexGrow: 1, flexShrink: 1 },
+  label: { flexShrink: 1 },
+  iconButton: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
+}));

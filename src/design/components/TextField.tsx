@@ -1,0 +1,110 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { themedStyles, useTheme } from '../theme';
+import { RADIUS, SIZE, SPACE } from '../tokens';
+import { IconButton } from './Button';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { Icon } from './Icon';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'>, FieldFrameProps {
+  label: string;
+  /** Keeps the label for screen readers alone. */
+  hideLabel?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export type TextFieldHandle = TextInput;
+
+export function TextField(props: TextFieldProps) {
+  const { label, hideLabel, required, hint, error, fill, leading, trailing, onFocus, onBlur, ...input } =
+    props;
+  const styles = useStyles();
+  const theme = useTheme();
+  const [focused, setFocused] = useState(false);
+  return (
+    <FieldFrame
+      label={hideLabel ? undefined : label}
+      required={required}
+      hint={hint}
+      error={error}
+      fill={fill}
+    >
+      <View style={[styles.box, focused && styles.focused, !!error && styles.invalid]}>
+        {leading && <View style={styles.leading}>{leading}</View>}
+        <TextInput
+          aria-label={label}
+          aria-required={required}
+          aria-invalid={!!error}
+          accessibilityHint={error ?? hint}
+          // A keyboard that learns or a browser that remembers would offer one client's details to the next.
+          autoComplete="off"
+          autoCorrect={false}
+          placeholderTextColor={theme.secondaryText}
+          style={[styles.input, input.multiline && styles.multiline]}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          {...input}
+        />
+        {trailing}
+      </View>
+    </FieldFrame>
+  );
+}
+
+export function SearchField(props: TextFieldProps & { value: string; onChangeText(text: string): void }) {
+  return (
+    <TextField
+      hideLabel
+      role="searchbox"
+      autoCapitalize="none"
+      enterKeyHint="search"
+      leading={<Icon name="search" size={18} />}
+      trailing={
+        !!props.value && (
+          <IconButton
+            label="Clear search"
+            icon="close-circle"
+            ink="secondary"
+            onPress={() => props.onChangeText('')}
+          />
+        )
+      }
+      {...props}
+    />
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.input,
+    borderWidth: 1,
+    borderColor: theme.controlBorder,
+    backgroundColor: theme.dark ? theme.input : theme.card,
+  },
+  focused: { borderColor: theme.tones.accent.fill, boxShadow: `0 0 0 1px ${theme.tones.accent.fill}` },
+  invalid: { borderColor: theme.tones.danger.fill, backgroundColor: theme.tones.danger.tint },
+  leading: { marginLeft: SPACE.md, marginRight: -SPACE.xs },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZE.input - 2,
+    paddingHorizontal: SPACE.md,
+    // Below 16, a phone's browser zooms in on focus.
+    fontSize: 16,
+    color: theme.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: SIZE.input * 2, paddingVertical: SPACE.md, textAlignVertical: 'top' },
+}));

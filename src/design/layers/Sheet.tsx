@@ -1,0 +1,130 @@
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  PanResponder,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../components/Button';
+import { Column, Row } from '../components/Layout';
+import { Text } from '../components/Text';
+import { timing, whenMotionAllowed } from '../motion';
+import { themedStyles } from '../theme';
+import { DURATION, RADIUS, SIZE, SPACE } from '../tokens';
+import { ModalLayer } from './LayerHost';
+import { useDialogKeys } from './useDialogKeys';
+
+const CLOSING_DRAG = 120;
+const ENTRY_OFFSET = 48;
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Open for as long as it is rendered: a bottom sheet on a phone, a centred dialog on a wide display. */
+export function Sheet(props: SheetProps) {
+  return (
+    <ModalLayer>
+      <SheetPanel {...props} />
+    </ModalLayer>
+  );
+}
+
+const settle = (offset: Animated.Value) =>
+  whenMotionAllowed(timing(offset, 0, DURATION.usual), () => offset.setValue(0));
+
+export function SheetPanel({ title, onClose, footer, children }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const centred = useWindowDimensions().width > SIZE.column;
+  const dialogKeys = useDialogKeys(onClose);
+  const [offset] = useState(() => new Animated.Value(ENTRY_OFFSET));
+  useEffect(() => settle(offset), [offset]);
+
+  const drag = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponder: (_, { dy }) => dy > SPACE.sm,
+        onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(0, dy)),
+        onPanResponderEnd: (_, { dy }) => {
+          settle(offset);
+          if (dy > CLOSING_DRAG) onClose();
+        },
+      }),
+    [offset, onClose],
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, centred && styles.centred]}>
+      <View
+        style={StyleSheet.absoluteFill}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+      />
+      <Animated.View style={[styles.frame, { transform: [{ translateY: offset }] }]}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.panel, centred ? styles.dialog : { paddingBottom: insets.bottom + SPACE.lg }]}
+          {...dialogKeys}
+        >
+          <View {...drag.panHandlers}>
+            {!centred && <View style={styles.handle} />}
+            <Row style={styles.header}>
+              <Text level={1} variant="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton label="Close" icon="close" ink="secondary" onPress={onClose} />
+            </Row>
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer && (
+            <Column gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          )}
+        </View>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: theme.scrim },
+  centred: { justifyContent: 'center' },
+  frame: { width: '100%', maxWidth: 560, maxHeight: '88%' },
+  panel: {
+    flexShrink: 1,
+    paddingTop: SPACE.sm,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: theme.border,
+    backgroundColor: theme.page,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  dialog: { paddingBottom: SPACE.lg, borderRadius: RADIUS.sheet },
+  handle: {
+    alignSelf: 'center',
+    width: 42,
+    height: 4,
+    borderRadius: RADIUS.round,
+    backgroundColor: theme.controlBorder,
+  },
+  header: { paddingLeft: SPACE.lg, paddingRight: SPACE.xs, paddingVertical: SPACE.xs },
+  title: { flex: 1 },
+  content: { gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
+  footer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+}));

@@ -1,0 +1,45 @@
+import { useCallback } from 'react';
+
+import { Button } from '../components/Button';
+import { Text } from '../components/Text';
+import { useLayers } from './LayerHost';
+import { SheetPanel } from './Sheet';
+
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** For an answer that destroys something or carries real risk. */
+  risky?: boolean;
+}
+
+let questionsAsked = 0;
+
+/** Asks in a sheet. Any way of closing it but the confirming button answers no. */
+export function useConfirm(): (question: Question) => Promise<boolean> {
+  const layers = useLayers();
+  return useCallback(
+    ({ title, message, confirmLabel, cancelLabel = 'Cancel', risky }) =>
+      new Promise((resolve) => {
+        const id = `question-${++questionsAsked}`;
+        const answer = (confirmed: boolean) => () => {
+          layers.remove(id);
+          resolve(confirmed);
+        };
+        const footer = (
+          <>
+            <Button label={confirmLabel} variant={risky ? 'danger' : 'filled'} onPress={answer(true)} />
+            <Button label={cancelLabel} variant="text" onPress={answer(false)} />
+          </>
+        );
+        const content = (
+          <SheetPanel title={title} onClose={answer(false)} footer={footer}>
+            <Text ink="secondary">{message}</Text>
+          </SheetPanel>
+        );
+        layers.show(id, { content, modal: true });
+      }),
+    [layers],
+  );
+}

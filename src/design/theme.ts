@@ -1,0 +1,18 @@
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { DARK, LIGHT, type Theme } from './tokens';
+
+/** The root provides the system's theme. A camera or lock screen can provide `DARK` below it. */
+export const ThemeContext = createContext(LIGHT);
+
+export const useTheme = (): Theme => use(ThemeContext);
+
+/** Builds a style sheet for each theme once, and returns the hook that picks between them. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (theme: Theme) => Styles) {
+  const light = StyleSheet.create(build(LIGHT));
+  const dark = StyleSheet.create(build(DARK));
+  return function useStyles(): Styles {
+    return useTheme().dark ? dark : light;
+  };
+}

@@ -1,0 +1,62 @@
+import { useQuery } from '@tanstack/react-query';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+
+import { fromUtf8, toBase64 } from '@/core/bytes';
+import type { ImageRef } from '@/core/entry/record';
+import { FIXED_COLORS, RADIUS, SPACE, Text, themedStyles, Touchable } from '@/design';
+import { useSource } from '@/providers/journal';
+
+interface StoredImageProps {
+  image: ImageRef;
+  label: string;
+  height: number;
+  /** Without it, the image takes its parent's width. */
+  width?: number;
+}
+
+/** A signature, thumbprint or ID photo, decrypted and checked against its hash. */
+export function StoredImage({ image, label, height, width }: StoredImageProps) {
+  const styles = useStyles();
+  const source = useSource();
+  const content = useQuery({
+    queryKey: ['image', image.key],
+    staleTime: Infinity,
+    queryFn: async () => {
+      const bytes = (await source.images([image])).get(image.key);
+      if (!bytes) return null;
+      return image.type === 'image/svg+xml'
+        ? { svg: fromUtf8(bytes) }
+        : { uri: `data:${image.type};base64,${toBase64(bytes)}` };
+    },
+  });
+
+  if (content.data) {
+    const { svg, uri } = content.data;
+    return (
+      <View accessible role="img" aria-label={label} style={[styles.frame, styles.paper, { height, width }]}>
+        {svg ? (
+          <SvgXml xml={svg} width="100%" height="100%" />
+        ) : (
+          <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
+        )}
+      </View>
+    );
+  }
+
+  const placeholder = [styles.frame, styles.missing, { minHeight: height, width }];
+  if (content.isFetching) return <ActivityIndicator aria-label="Loading the image" style={placeholder} />;
+  return (
+    <Touchable style={placeholder} onPress={() => void content.refetch()}>
+      <Text variant="supporting" ink={content.isError ? 'secondary' : 'danger'} centered>
+        {content.isError ? 'Not downloaded yet. Tap to try again.' : 'This image is missing or damaged.'}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  frame: { overflow: 'hidden', borderRadius: RADIUS.input, borderWidth: 1, borderColor: theme.border },
+  paper: { backgroundColor: FIXED_COLORS.paper },
+  missing: { justifyContent: 'center', padding: SPACE.sm, backgroundColor: theme.input },
+}));

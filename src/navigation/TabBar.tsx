@@ -1,0 +1,130 @@
+import { BlurView } from 'expo-blur';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, RADIUS, SIZE, SPACE, Text, themedStyles, Touchable, useTheme } from '@/design';
+import { usePhone } from '@/providers/services';
+
+const TABS = {
+  index: { label: 'Journal', icon: 'book' },
+  drafts: { label: 'Drafts', icon: 'document-text' },
+  business: { label: 'Business', icon: 'bar-chart' },
+  settings: { label: 'Settings', icon: 'settings' },
+} as const;
+
+const RAISE = 28;
+/** Labels grow with the system's text size as far as five of them fit. */
+const LABEL_GROWTH = 1.3;
+
+export const TAB_BAR_COVER = SPACE.md + SIZE.tabBar + RAISE;
+
+export function TabBar({ state, navigation, insets, onNew }: BottomTabBarProps & { onNew(): void }) {
+  const styles = useStyles();
+  const { dark } = useTheme();
+  const { haptics } = usePhone();
+
+  const caption = (label: string, active: boolean) => (
+    <>
+      <Text
+        variant="label"
+        ink={active ? 'accent' : 'secondary'}
+        maxFontSizeMultiplier={LABEL_GROWTH}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {label}
+      </Text>
+      <View style={[styles.dash, active && styles.activeDash]} />
+    </>
+  );
+
+  const tab = (name: keyof typeof TABS) => {
+    const { label, icon } = TABS[name];
+    const active = state.routes[state.index]?.name === name;
+    const open = () => {
+      haptics.play('light');
+      navigation.navigate(name);
+    };
+    return (
+      <Touchable role="tab" aria-label={label} aria-selected={active} onPress={open} style={styles.tab}>
+        <View style={[styles.pill, active && styles.activePill]}>
+          <Icon name={active ? icon : `${icon}-outline`} ink={active ? 'accent' : 'secondary'} size={21} />
+        </View>
+        {caption(label, active)}
+      </Touchable>
+    );
+  };
+
+  const startEntry = () => {
+    haptics.play('medium');
+    onNew();
+  };
+
+  return (
+    <View style={[styles.dock, { bottom: insets.bottom + SPACE.md }]}>
+      <View role="tablist" style={styles.bar}>
+        <View style={styles.plate}>
+          <BlurView intensity={40} tint={dark ? 'dark' : 'light'} style={StyleSheet.absoluteFill} />
+          <View style={[StyleSheet.absoluteFill, styles.frost]} />
+        </View>
+        {tab('index')}
+        {tab('drafts')}
+        <Touchable role="tab" aria-label="New" aria-selected={false} onPress={startEntry} style={styles.tab}>
+          <View style={styles.raised}>
+            <Icon name="add" ink="accent" size={32} />
+          </View>
+          {caption('New', false)}
+        </Touchable>
+        {tab('business')}
+        {tab('settings')}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  dock: {
+    position: 'absolute',
+    left: SPACE.lg,
+    right: SPACE.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  // The bar's bounds take in the raised circle, since Android ignores touches outside a parent.
+  bar: {
+    width: '100%',
+    maxWidth: SIZE.form,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  plate: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: SIZE.tabBar,
+    overflow: 'hidden',
+    borderRadius: RADIUS.tabBar,
+    borderWidth: 1,
+    borderColor: theme.border,
+    boxShadow: theme.shadows.floating,
+  },
+  frost: { backgroundColor: theme.frost },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingBottom: SPACE.xs, borderRadius: RADIUS.card },
+  pill: { width: 44, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.card },
+  activePill: { backgroundColor: theme.tones.accent.tint },
+  dash: { width: 14, height: 3, borderRadius: RADIUS.round },
+  activeDash: { backgroundColor: theme.tones.accent.fill },
+  raised: {
+    width: SIZE.raised,
+    height: SIZE.raised,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    borderWidth: 1.5,
+    borderColor: theme.tones.accent.fill,
+    backgroundColor: theme.card,
+    boxShadow: theme.shadows.action,
+  },
+}));

@@ -1,0 +1,25 @@
+import type { ComponentType } from 'react';
+
+// The ports that draw something. The rest are in core/ports.
+
+export interface BarcodeViewProps {
+  torch: boolean;
+  /** Called for every frame that holds a PDF417 barcode, with its whole text. */
+  onRead(payload: string): void;
+  onFailure(): void;
+}
+
+export interface BarcodeCamera {
+  requestPermission(): Promise<boolean>;
+  /** Fills its parent. */
+  View: ComponentType<BarcodeViewProps>;
+}
+
+/** Open for as long as it is rendered. Dates are in the device's time zone. */
+export interface DatePickerProps {
+  title: string;
+  mode: 'date' | 'datetime';
+  value: Date;
+  onPick(value: Date): void;
+  onCancel(): void;
+}
