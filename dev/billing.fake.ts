@@ -1,0 +1,84 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+
+import { instant } from '../src/core/entry/values';
+import type { Billing } from '../src/core/ports/billing';
+import type { Clock } from '../src/core/ports/clock';
+import { planName, TRIAL_DAYS, type PlanName } from '../src/core/wire/subscription';
+
+const PROOF_MARK = 'fake-store';
+const MONTHS: Record<PlanName, number> = { monthly: 1, yearly: 12 };
+
+export type StoreAnswer = 'accept' | 'refuse' | 'cancel';
+
+interface Purchase {
+  purchaseId: string;
+  plan: PlanName;
+  paidThrough: Date;
+}
+
+export interface FakeBilling extends Billing {
+  answerWith(answer: StoreAnswer): void;
+  /** Ends the trial and any purchase, as far as the store is concerned. */
+  expire(): void;
+}
+
+const proofOf = ({ purchaseId, plan, paidThrough }: Purchase) =>
+  [PROOF_MARK, purchaseId, plan, paidThrough.toISOString()].join(' ');
+
+/** The server's half of the fake store. */
+export function verifyFakePurchase(proof: string): Purchase | undefined {
+  const [mark, purchaseId, ...rest] = proof.split(' ');
+  const plan = planName.safeParse(rest[0]).data;
+  const paidThrough = instant.safeParse(rest[1]).data;
+  if (mark !== PROOF_MARK || !purchaseId || !plan || !paidThrough) return undefined;
+  return { purchaseId, plan, paidThrough: new Date(paidThrough) };
+}
+
+export function createFakeBilling(clock: Pick<Clock, 'now'>): FakeBilling {
+  let trialEndsAt = addDays(clock.now(), TRIAL_DAYS);
+  let purchase: Purchase | undefined;
+  let answer: StoreAnswer = 'accept';
+
+  const currentProof = () => (purchase && purchase.paidThrough > clock.now() ? proofOf(purchase) : undefined);
+
+  function declined() {
+    if (answer === 'refuse')
+      return { status: 'refused', reason: 'The payment method was declined.' } as const;
+    return answer === 'cancel' ? ({ status: 'cancelled' } as const) : undefined;
+  }
+
+  function buy(plan: PlanName) {
+    purchase = {
+      purchaseId: Math.random().toString(36).slice(2),
+      plan,
+      paidThrough: addMonths(clock.now(), MONTHS[plan]),
+    };
+    return proofOf(purchase);
+  }
+
+  return {
+    getPlans: async () => [
+      { name: 'monthly', price: '$9.99' },
+      { name: 'yearly', price: '$99.99' },
+    ],
+    purchase: async (plan) => declined() ?? { status: 'purchased', proof: buy(plan) },
+    async restore() {
+      const proof = currentProof();
+      return declined() ?? (proof ? { status: 'purchased', proof } : { status: 'nothing_to_restore' });
+    },
+    async getStatus() {
+      const proof = currentProof();
+      return proof
+        ? { status: 'active', proof }
+        : { status: trialEndsAt > clock.now() ? 'trial' : 'expired' };
+    },
+    answerWith(next) {
+      answer = next;
+    },
+    expire() {
+      trialEndsAt = clock.now();
+      purchase = undefined;
+    },
+  };
+}
