@@ -15,6 +15,8 @@ interface ListCardProps extends TouchableProps {
   leading: ReactNode;
   title: string;
   subtitle?: string;
+  /** A further line, cut short where it does not fit. */
+  detail?: string;
   /** Colours the stripe on its edge. */
   tone?: Tone;
   selected?: boolean;
@@ -25,6 +27,7 @@ export function ListCard({
   leading,
   title,
   subtitle,
+  detail,
   tone,
   selected,
   footer,
@@ -44,6 +47,11 @@ export function ListCard({
         {!!subtitle && (
           <Text variant="supporting" ink="secondary" numberOfLines={2}>
             {subtitle}
+          </Text>
+        )}
+        {!!detail && (
+          <Text variant="supporting" ink="secondary" numberOfLines={1}>
+            {detail}
           </Text>
         )}
         {footer && (

@@ -2,6 +2,7 @@ import { createContext, use, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KEYBOARD_SCROLLABLE } from '../keyboard';
 import { themedStyles } from '../theme';
 import { SIZE, SPACE } from '../tokens';
 import { IconButton } from './Button';
@@ -63,6 +64,7 @@ export function Screen(props: ScreenProps) {
       {scrolls ? (
         <ScrollView
           ref={scrollRef}
+          {...KEYBOARD_SCROLLABLE}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[column, styles.content, { paddingBottom: footer ? SPACE.xxl : clearance }]}
         >

@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
+import { pressOnSpace } from '../keyboard';
 import { SIZE } from '../tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -13,6 +14,7 @@ export function Touchable({ style, role = 'button', disabled, ...rest }: Touchab
       role={role}
       disabled={disabled}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...(role !== 'button' && role !== 'link' && pressOnSpace(rest.onPress))}
       {...rest}
     />
   );

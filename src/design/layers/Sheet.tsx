@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../components/Button';
 import { Column, Row } from '../components/Layout';
 import { Text } from '../components/Text';
+import { KEYBOARD_SCROLLABLE } from '../keyboard';
 import { timing, whenMotionAllowed } from '../motion';
 import { themedStyles } from '../theme';
 import { DURATION, RADIUS, SIZE, SPACE } from '../tokens';
@@ -86,7 +87,11 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps) {
               <IconButton label="Close" icon="close" ink="secondary" onPress={onClose} />
             </Row>
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            {...KEYBOARD_SCROLLABLE}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer && (

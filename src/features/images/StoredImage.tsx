@@ -1,11 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
+import { parse, SvgAst } from 'react-native-svg';
 
 import { fromUtf8, toBase64 } from '@/core/bytes';
 import type { ImageRef } from '@/core/entry/record';
 import { FIXED_COLORS, RADIUS, SPACE, Text, themedStyles, Touchable } from '@/design';
 import { useSource } from '@/providers/journal';
+
+const WHOLE_FRAME = { width: '100%', height: '100%' };
 
 interface StoredImageProps {
   image: ImageRef;
@@ -20,13 +22,13 @@ export function StoredImage({ image, label, height, width }: StoredImageProps) {
   const styles = useStyles();
   const source = useSource();
   const content = useQuery({
-    queryKey: ['image', image.key],
+    queryKey: ['image', image.key, image.sha256],
     staleTime: Infinity,
     queryFn: async () => {
       const bytes = (await source.images([image])).get(image.key);
       if (!bytes) return null;
       return image.type === 'image/svg+xml'
-        ? { svg: fromUtf8(bytes) }
+        ? { svg: parse(fromUtf8(bytes)) }
         : { uri: `data:${image.type};base64,${toBase64(bytes)}` };
     },
   });
@@ -36,7 +38,7 @@ export function StoredImage({ image, label, height, width }: StoredImageProps) {
     return (
       <View accessible role="img" aria-label={label} style={[styles.frame, styles.paper, { height, width }]}>
         {svg ? (
-          <SvgXml xml={svg} width="100%" height="100%" />
+          <SvgAst ast={svg} override={WHOLE_FRAME} />
         ) : (
           <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
         )}

@@ -1,0 +1,108 @@
+import { amountFacts, entryFacts, formatAmount, formatLocation } from '@/core/entry/facts';
+import { formatDate, formatMoment } from '@/core/entry/format';
+import { actName, standingOf } from '@/core/entry/parts';
+import type { Amounts } from '@/core/entry/record';
+import type { JournalEntry } from '@/core/journal/source';
+import { Card, Column, Facts, Pill, Row, Section } from '@/design';
+import { SyncPill } from '@/features/journal/SyncPill';
+
+import { ActList } from './ActList';
+import { CorrectionCard } from './CorrectionCard';
+import { EntryNotices } from './EntryNotices';
+import { PersonCard } from './PersonCard';
+
+/** Everything in an entry, read-only. */
+export function EntryBody({ entry }: { entry: JournalEntry }) {
+  const { record, corrections } = entry;
+  const { commission } = record;
+  const standing = standingOf(
+    record,
+    corrections.map((correction) => correction.record),
+  );
+  const moment = (at?: string) => at && formatMoment(at, record.utcOffsetMinutes);
+  const actTypes = new Set(
+    (record.documents.length ? record.documents : [record]).map(({ actType }) => actType),
+  );
+
+  const amounts = amountFacts(standing.amounts).map((fact) => {
+    const key = fact.key as keyof Amounts;
+    const original = record.amounts[key];
+    if (original === standing.amounts[key]) return fact;
+    return {
+      ...fact,
+      value: `${fact.value} (corrected from ${original === undefined ? 'none' : formatAmount(key, original)})`,
+    };
+  });
+
+  return (
+    <Column gap="xl">
+      <Column gap="sm">
+        <Card>
+          <Row wrap gap="xs">
+            <Pill label="Locked" tone="accent" icon="lock-closed" />
+            <SyncPill state={entry.syncState} />
+            {entry.syncState !== 'synced' && <Pill label="Number pending" />}
+          </Row>
+          <Facts
+            facts={[
+              { label: 'Date and time', value: moment(record.submittedAt) },
+              { label: 'Act type', value: [...actTypes].map((type) => actName(type, record)).join(', ') },
+              { label: 'GPS location', value: formatLocation(record.location) },
+              { label: 'Label', value: record.label },
+              { label: 'Appointment', value: moment(record.appointmentAt) },
+              ...entryFacts(record),
+            ]}
+          />
+        </Card>
+        <EntryNotices entry={entry} voided={standing.voided} />
+      </Column>
+
+      {corrections.length > 0 && (
+        <Section title="Corrections">
+          {corrections.map((correction) => (
+            <CorrectionCard key={correction.record.id} correction={correction} />
+          ))}
+        </Section>
+      )}
+
+      {(['signers', 'witnesses'] as const).map(
+        (role) =>
+          record[role].length > 0 && (
+            <Section key={role} title={role === 'signers' ? 'Signers' : 'Credible witnesses'}>
+              {record[role].map((person) => (
+                <PersonCard key={person.id} person={person} record={record} />
+              ))}
+            </Section>
+          ),
+      )}
+
+      {record.documents.length > 0 && <ActList record={record} seq={entry.seq} />}
+
+      {amounts.length > 0 && (
+        <Section title="Fees, mileage and stamps">
+          <Card>
+            <Facts facts={amounts} />
+          </Card>
+        </Section>
+      )}
+
+      <Section title="Record">
+        <Card>
+          <Facts
+            facts={[
+              { label: 'Notary', value: commission.fullName },
+              { label: 'State', value: commission.state },
+              { label: 'Commission number', value: commission.commissionNo },
+              {
+                label: 'Commission expires',
+                value: commission.commissionExpiry && formatDate(commission.commissionExpiry),
+              },
+              { label: 'Received by Sealbook', value: moment(entry.receivedAt) },
+              { label: 'Hash (SHA-256)', value: entry.hash.replace(/.{8}(?!$)/g, '$& ') },
+            ]}
+          />
+        </Card>
+      </Section>
+    </Column>
+  );
+}

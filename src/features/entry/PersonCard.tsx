@@ -1,0 +1,58 @@
+import { personFacts } from '@/core/entry/facts';
+import { formatMoment } from '@/core/entry/format';
+import { fullName } from '@/core/entry/parts';
+import type { EntryRecord, Person } from '@/core/entry/record';
+import { FINGERS } from '@/core/entry/vocabulary';
+import { Card, Column, Facts, Pill, Row, Text } from '@/design';
+import { StoredImage } from '@/features/images/StoredImage';
+
+const INK_HEIGHT = 112;
+const PRINT_WIDTH = 84;
+const PHOTO_HEIGHT = 200;
+
+export function PersonCard({ person, record }: { person: Person; record: EntryRecord }) {
+  const { signature, thumbprint, idPhoto, idExpires } = person;
+  const name = fullName(person);
+  const moment = (at?: string) => at && formatMoment(at, record.utcOffsetMinutes);
+  return (
+    <Card>
+      <Column gap="xs">
+        <Text level={3} variant="title" selectable>
+          {name}
+        </Text>
+        {!!idExpires && idExpires < record.localDate && (
+          <Row>
+            <Pill label="ID expired at the time" tone="danger" icon="warning" />
+          </Row>
+        )}
+      </Column>
+      <Facts facts={personFacts(person, record)} />
+      {signature && (
+        <>
+          <Row>
+            <Column fill>
+              <StoredImage image={signature} label={`Signature of ${name}`} height={INK_HEIGHT} />
+            </Column>
+            {thumbprint && (
+              <StoredImage
+                image={thumbprint.image}
+                label={`Thumbprint of ${name}`}
+                height={INK_HEIGHT}
+                width={PRINT_WIDTH}
+              />
+            )}
+          </Row>
+          <Facts
+            facts={[
+              { label: person.signedByMark ? 'Signed by mark' : 'Signed', value: moment(person.signedAt) },
+              { label: 'Print', value: thumbprint && FINGERS[thumbprint.finger] },
+              { label: 'Consented to the print', value: moment(thumbprint?.consentedAt) },
+              { label: 'No thumbprint', value: person.noThumbprintReason },
+            ]}
+          />
+        </>
+      )}
+      {idPhoto && <StoredImage image={idPhoto} label={`ID of ${name}`} height={PHOTO_HEIGHT} />}
+    </Card>
+  );
+}
