@@ -32,12 +32,16 @@ export interface DraftPerson {
   idPhoto?: ImageRef;
   typed: Partial<Record<PersonTextKey, string>>;
   customValues: Record<string, string>;
+  /** The past expiration date with which the notary chose to go on. */
+  acceptedExpiry?: string;
   signing?: Signing;
 }
 
+export type DocumentTextKey = 'title' | 'docDate' | 'pages' | 'actFee';
+
 export interface DraftDocument {
   id: string;
-  typed: { title: string; docDate?: string; pages?: string; actFee?: string };
+  typed: Partial<Record<DocumentTextKey, string>>;
   /** Absent: the entry's. */
   actType?: ActType;
   /** Absent: suggested from the title. */
@@ -53,8 +57,22 @@ export interface Draft {
   id: string;
   appointmentAt?: string;
   actType: ActType;
+  /** Until the notary picks the act type, it follows the documents' titles. */
+  actTypePicked?: true;
   typed: Partial<Record<EntryTextKey, string>>;
   customValues: Record<string, string>;
   people: DraftPerson[];
   documents: DraftDocument[];
 }
+
+/** Throws an `ExplainedError` to refuse. */
+export type Edit = (draft: Draft) => Draft;
+
+export const newDraft = (id: string): Draft => ({
+  id,
+  actType: 'acknowledgment',
+  typed: {},
+  customValues: {},
+  people: [],
+  documents: [],
+});

@@ -1,0 +1,28 @@
+import { isBuiltIn, type BuiltInKey, type Template, type TemplateField } from '../entry/template';
+import type { DraftPerson } from './draft';
+
+const ID_FIELDS: string[] = [
+  'idType',
+  'idNumber',
+  'idIssuer',
+  'idIssued',
+  'idExpires',
+  'idPhoto',
+] satisfies BuiltInKey[];
+
+/** The field, if it is on. */
+export const fieldOf = (template: Template, key: string): TemplateField | undefined =>
+  template.find((field) => field.key === key && field.enabled);
+
+export const fieldsIn = (template: Template, scope: TemplateField['scope']): TemplateField[] =>
+  template.filter((field) => field.enabled && field.scope === scope);
+
+/** What is asked of this person, in the notary's order. */
+export const fieldsFor = (
+  template: Template,
+  { role, idMethod }: Pick<DraftPerson, 'role' | 'idMethod'>,
+): TemplateField[] =>
+  fieldsIn(template, 'signer').filter(({ key }) => {
+    if (ID_FIELDS.includes(key)) return idMethod === 'id';
+    return role === 'signer' || (isBuiltIn(key) && key !== 'thumbprint');
+  });

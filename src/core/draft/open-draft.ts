@@ -1,0 +1,80 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+
+import { DEFAULT_TEMPLATE, type Template } from '../entry/template';
+import { ExplainedError } from '../errors';
+import type { Journal, Watchable } from '../journal/journal';
+import { applyTemplate } from './apply-template';
+import { newDraft, type Draft, type Edit } from './draft';
+import { isBlank } from './parts';
+
+export interface DraftState {
+  draft: Draft;
+  saveFailed: boolean;
+}
+
+/** The one copy of a draft in memory. Every change to a draft goes through it. */
+export interface OpenDraft {
+  state: Watchable<DraftState>;
+  /** Applies the edit, then the template, and starts saving the result. */
+  change(edit: Edit): void;
+  /** Resolves once the latest change is stored, trying again if it was not. */
+  save(): Promise<void>;
+}
+
+export const templateOf = (journal: Journal): Template =>
+  journal.settings.getState().template ?? DEFAULT_TEMPLATE;
+
+function track(journal: Journal, initial: Draft): OpenDraft {
+  const state = createStore<DraftState>(() => ({ draft: initial, saveFailed: false }));
+  const writing = new Mutex();
+  let stored = initial;
+
+  // Each write takes the newest draft, so a burst of keystrokes costs two writes.
+  const save = () =>
+    writing.runExclusive(async () => {
+      const { draft } = state.getState();
+      if (draft === stored) return;
+      try {
+        await (isBlank(draft) ? journal.drafts.remove(draft.id) : journal.drafts.save(draft));
+      } catch (cause) {
+        state.setState({ saveFailed: true });
+        throw new ExplainedError('The draft could not be saved. Your phone may be out of space.', { cause });
+      }
+      stored = draft;
+      if (state.getState().saveFailed) state.setState({ saveFailed: false });
+    });
+
+  const change = (edit: Edit) => {
+    state.setState(({ draft }) => ({ draft: applyTemplate(edit(draft), templateOf(journal)) }));
+    // A failure shows through `saveFailed`.
+    save().catch(() => undefined);
+  };
+  return { state, change, save };
+}
+
+const openDrafts = new WeakMap<Journal, Map<string, OpenDraft>>();
+
+/** An id with nothing stored under it opens as a blank draft. */
+export async function openDraft(journal: Journal, id: string): Promise<OpenDraft> {
+  const stored = await journal.drafts.find(id);
+  const drafts = openDrafts.get(journal) ?? new Map<string, OpenDraft>();
+  const open = drafts.get(id) ?? track(journal, stored ?? newDraft(id));
+  openDrafts.set(journal, drafts.set(id, open));
+  // The template may have changed since the last edit.
+  open.change((draft) => draft);
+  return open;
+}
+
+/** For a draft that was submitted or deleted. */
+export function forgetDraft(journal: Journal, id: string): void {
+  openDrafts.get(journal)?.delete(id);
+}
+
+/** Clears from every stored draft what the template no longer records. */
+export async function applyTemplateToDrafts(journal: Journal): Promise<void> {
+  for (const draft of await journal.drafts.list()) {
+    if (applyTemplate(draft, templateOf(journal)) !== draft)
+      await (await openDraft(journal, draft.id)).save();
+  }
+}
