@@ -1,0 +1,37 @@
+import { isBuiltIn, type BuiltInKey, type TemplateField } from '../entry/template';
+import { rulesOf } from './table';
+import { fieldInWords, partInWords } from './wording';
+
+const PRINTED_ON_AN_ID: BuiltInKey[] = ['address', 'dob', 'idNumber'];
+
+/** What a state says about one field of the template. */
+export function fieldRule(code: string, key: string) {
+  const { requires = [], bars = [], partial = [], doubted = [] } = rulesOf(code) ?? {};
+  const among = (keys: BuiltInKey[]) => keys.some((listed) => listed === key);
+  const pictures = (keys: BuiltInKey[]) =>
+    key === 'idPhoto' && keys.some((listed) => PRINTED_ON_AN_ID.includes(listed));
+  const barred = among(bars) || pictures([...bars, ...partial]);
+  return {
+    required: among(requires),
+    barred,
+    partial: among(partial),
+    doubted: !barred && (among(doubted) || pictures(doubted)),
+  };
+}
+
+/** Each confirmed rule that a field, set this way, goes against. */
+export function rulesBrokenBy(code: string, { key, enabled, required, partial }: TemplateField): string[] {
+  const state = rulesOf(code)?.name;
+  if (!state || !isBuiltIn(key)) return [];
+
+  const rule = fieldRule(code, key);
+  const field = fieldInWords(key);
+  const barredDetail = key === 'idPhoto' ? 'some of what an ID photo shows' : `a signer’s ${field}`;
+  return [
+    rule.barred && enabled && `${state} does not allow ${barredDetail} in a journal.`,
+    rule.partial && enabled && !partial && `${state} allows only ${partInWords(key)}.`,
+    rule.required && !enabled && `${state} requires a journal to record the ${field}.`,
+    rule.required && !required && `${state} requires the ${field} in each entry.`,
+    rule.required && !rule.partial && partial && `${state} asks for the ${field}, not just a part of it.`,
+  ].filter((broken) => typeof broken === 'string');
+}

@@ -1,0 +1,13 @@
+import type { EntryDocument } from '../entry/record';
+import { rulesOf } from './table';
+
+/** Every state that wants a print leaves out reconveyances and foreclosure deeds. */
+const EXEMPT_TITLE = /reconveyance|trustee\W?s deed (up)?on sale/i;
+
+/** Whether the state wants a thumbprint from someone who signs these documents. */
+export const stateWantsThumbprint = (
+  code: string,
+  documents: Pick<EntryDocument, 'title' | 'kind'>[],
+): boolean =>
+  !!rulesOf(code)?.needsThumbprint &&
+  documents.some(({ title, kind }) => kind !== 'other' && !EXEMPT_TITLE.test(title));

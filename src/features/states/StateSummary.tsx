@@ -1,0 +1,54 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+import { keysOf } from '@/core/entry/vocabulary';
+import { rulesOf } from '@/core/states';
+import { paperBookNotice, summaryOf } from '@/core/states/summary';
+import { Banner, Column, Icon, ListGroup, ListRow, Text, useToast } from '@/design';
+import { usePhone } from '@/providers/services';
+
+const TOPICS = {
+  journal: { label: 'Keeping a journal', icon: 'book-outline' },
+  recorded: { label: 'What to record', icon: 'create-outline' },
+  barred: { label: 'What to leave out', icon: 'eye-off-outline' },
+  thumbprint: { label: 'Thumbprints', icon: 'finger-print' },
+  identity: { label: 'Identification', icon: 'id-card-outline' },
+  fees: { label: 'Notarial fees', icon: 'cash-outline' },
+  unconfirmed: { label: 'Worth checking', icon: 'help-circle-outline', tone: 'neutral' },
+} as const;
+
+export function StateSummary({ code }: { code: string }) {
+  const { handoff } = usePhone();
+  const toast = useToast();
+  const rules = rulesOf(code);
+  if (!rules) return null;
+
+  const paperBook = paperBookNotice(rules);
+  const summary = summaryOf(rules);
+  const openOfficialPage = () =>
+    handoff.browse(rules.link).catch(() => toast(`Couldn’t open ${rules.link}`, { failed: true }));
+  return (
+    <Column>
+      {paperBook && <Banner tone="warning" icon="book" {...paperBook} />}
+      <ListGroup>
+        {keysOf(TOPICS).map(
+          (topic) => !!summary[topic] && <ListRow key={topic} detail={summary[topic]} {...TOPICS[topic]} />,
+        )}
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          role="link"
+          icon="globe-outline"
+          label="Open the official page"
+          detail={rules.citation}
+          trailing={<Icon name="open-outline" size={18} />}
+          onPress={openOfficialPage}
+        />
+      </ListGroup>
+      <Text variant="supporting" ink="secondary">
+        Rules change, so check the current ones for {rules.name}. This summary dates from{' '}
+        {format(parseISO(rules.checked), 'MMMM yyyy')}. It is not legal advice, and no lawyer has reviewed it.
+      </Text>
+    </Column>
+  );
+}
