@@ -1,0 +1,52 @@
+import { tidy } from '../typing/parsed';
+
+const ITEM_BREAK = /[\n\r\v\f\u0085\u2028\u2029•]/;
+
+/** What can only be list dressing at the start of a line. */
+const MARKERS = [
+  /^[[(] ?[x✓✔]? ?[\])]/i,
+  // Bullets, ticks, arrows and an email's quote marks. Word's second-level bullet is a plain "o".
+  /^([^\p{L}\p{N}([#$"“]+|o (?=[A-Z\d]))/u,
+  /^(#|no\. ?)\d{1,3}\b/i,
+  /^[[(]?(\d{1,3}[a-z]?|[a-z]|[ivx]+)\.?[\])]/i,
+  /^\d{1,3}(\.\d\d?)*[.:](?!\d\d?\b)|^\d{1,2}(\.\d\d?)+ |^\d{1,3} [-–—] (?=\D)/,
+  /^([a-z]|[ivx]+|[IVX]+)\. /,
+];
+
+/** These may be part of a title: "3 Day Right to Cancel", "1-4 Family Rider", "J. Smith Affidavit". */
+const POSSIBLE_COUNTER = /^(?:(\d{1,3})[ _–—-]+|([A-Z])\. )(?=.)/;
+
+function withoutMarkers(line: string): string {
+  let text = line;
+  for (let before = ''; before !== text;) {
+    before = text;
+    for (const marker of MARKERS) text = text.replace(marker, '').trimStart();
+  }
+  return text;
+}
+
+function counterOf(line = ''): number {
+  const [, number, letter] = POSSIBLE_COUNTER.exec(line) ?? [];
+  return letter?.charCodeAt(0) ?? Number(number);
+}
+
+/** A possible counter is one when a line beside it continues the count. */
+function withoutCounter(line: string, index: number, lines: string[]): string {
+  const counter = counterOf(line);
+  const counts = counterOf(lines[index - 1]) === counter - 1 || counterOf(lines[index + 1]) === counter + 1;
+  return counts ? line.replace(POSSIBLE_COUNTER, '') : line;
+}
+
+/** One title for each line of a pasted list, without bullets, numbering, checkboxes or headings. */
+export function titlesFromText(pasted: string): string[] {
+  return pasted
+    .split(ITEM_BREAK)
+    .map((line) => tidy(line).replace(/^["“](.*)["”]$/, '$1'))
+    .flatMap((line) => {
+      const item = withoutMarkers(line);
+      const heading = item === line && line.endsWith(':');
+      return heading || !/[\p{L}\p{N}]/u.test(item) ? [] : [item];
+    })
+    .map(withoutCounter)
+    .map((title) => title.replace(/[,;] and$|[ ,;:*]{1,9}$/, ''));
+}
