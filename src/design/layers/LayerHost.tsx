@@ -1,6 +1,8 @@
 import { createContext, use, useId, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SIZE } from '../tokens';
+
 interface LayerEntry {
   content: ReactNode;
   /** Puts everything beneath it out of reach. */
@@ -20,6 +22,9 @@ export function useLayers(): Layers {
   return layers;
 }
 
+/** Whether the host has room to centre a dialog. */
+export const WideHost = createContext(false);
+
 const outOfReach = (covered: boolean) => ({ 'aria-hidden': covered, inert: covered });
 
 /**
@@ -35,10 +40,14 @@ export function LayerHost({ children }: { children: ReactNode }) {
     }),
     [],
   );
+  const [wide, setWide] = useState(false);
   const topModal = [...entries.values()].filter(({ modal }) => modal).pop();
   return (
     <LayersContext value={layers}>
-      <View style={styles.fill}>
+      <View
+        style={styles.fill}
+        onLayout={({ nativeEvent }) => setWide(nativeEvent.layout.width > SIZE.column)}
+      >
         <View role="main" collapsable={false} style={styles.fill} {...outOfReach(!!topModal)}>
           {children}
         </View>
@@ -49,7 +58,7 @@ export function LayerHost({ children }: { children: ReactNode }) {
             style={[StyleSheet.absoluteFill, styles.layer, !layer.modal && styles.above]}
             {...outOfReach(layer.modal && layer !== topModal)}
           >
-            {layer.content}
+            <WideHost value={wide}>{layer.content}</WideHost>
           </View>
         ))}
       </View>

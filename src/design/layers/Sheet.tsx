@@ -1,13 +1,5 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  PanResponder,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { use, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, PanResponder, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../components/Button';
@@ -16,8 +8,8 @@ import { Text } from '../components/Text';
 import { KEYBOARD_SCROLLABLE } from '../keyboard';
 import { timing, whenMotionAllowed } from '../motion';
 import { themedStyles } from '../theme';
-import { DURATION, RADIUS, SIZE, SPACE } from '../tokens';
-import { ModalLayer } from './LayerHost';
+import { DURATION, RADIUS, SPACE } from '../tokens';
+import { ModalLayer, WideHost } from './LayerHost';
 import { useDialogKeys } from './useDialogKeys';
 
 const CLOSING_DRAG = 120;
@@ -45,7 +37,7 @@ const settle = (offset: Animated.Value) =>
 export function SheetPanel({ title, onClose, footer, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const centred = useWindowDimensions().width > SIZE.column;
+  const centred = use(WideHost);
   const dialogKeys = useDialogKeys(onClose);
   const [offset] = useState(() => new Animated.Value(ENTRY_OFFSET));
   useEffect(() => settle(offset), [offset]);
