@@ -1,19 +1,22 @@
-import type { Transport } from '../core/ports/network';
+import type { HttpReply, HttpRequest, Transport } from '../core/ports/network';
+
+async function exchange(url: string, request: HttpRequest, signal: AbortSignal): Promise<HttpReply> {
+  const { method, headers, body } = request;
+  const reply = await fetch(url, { method, headers, body: body as BodyInit, signal });
+  return { status: reply.status, body: new Uint8Array(await reply.arrayBuffer()) };
+}
 
 export const fetchTransport =
   (apiUrl: string): Transport =>
-  async ({ method, path, headers, body, timeoutMs }) => {
-    const timeout = new AbortController();
-    const timer = setTimeout(() => timeout.abort(), timeoutMs);
-    try {
-      const reply = await fetch(apiUrl + path, {
-        method,
-        headers,
-        body: body as BodyInit,
-        signal: timeout.signal,
-      });
-      return { status: reply.status, body: new Uint8Array(await reply.arrayBuffer()) };
-    } finally {
-      clearTimeout(timer);
-    }
-  };
+  (request) =>
+    new Promise((resolve, reject) => {
+      const controller = new AbortController();
+      const timer = setTimeout(() => {
+        // Aborting is not enough: on Android, Expo's fetch never settles a body that breaks off.
+        reject(new Error('The request timed out.'));
+        controller.abort();
+      }, request.timeoutMs);
+      exchange(apiUrl + request.path, request, controller.signal)
+        .finally(() => clearTimeout(timer))
+        .then(resolve, reject);
+    });

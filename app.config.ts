@@ -1,0 +1,87 @@
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
+
+import { version } from './package.json';
+import { DARK, LIGHT } from './src/design/tokens';
+import { readBuildSettings } from './src/platform/phone/build-settings';
+
+const APP_ID = 'app.sealbook.journal';
+
+const cameraPermission =
+  'Sealbook uses the camera to scan a signer’s ID and to photograph an inked thumbprint or an ID.';
+const faceIDPermission = 'Sealbook uses Face ID so that only you can open your journal.';
+const locationWhenInUsePermission = 'Sealbook records where each notarial act took place.';
+const bluetoothAlwaysPermission = 'Sealbook uses Bluetooth to connect to your thumbprint reader.';
+
+// Libraries ask for these on behalf of features that the app does not use. DETECT_SCREEN_CAPTURE has to
+// stay: expo-screen-capture needs it at launch on Android 14.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'ACCESS_WIFI_STATE',
+  'READ_EXTERNAL_STORAGE',
+  'READ_MEDIA_IMAGES',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+/** Below Android 10, expo-image-picker opens the camera only with access to all shared storage. */
+const OLDEST_ANDROID_API = '29';
+
+const config: ExpoConfig = {
+  name: 'Sealbook',
+  slug: 'sealbook',
+  scheme: 'sealbook',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  primaryColor: LIGHT.tones.accent.fill,
+  icon: './assets/icon.png',
+  extra: { build: readBuildSettings(process.env) },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: LIGHT.tones.accent.fill,
+    },
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    ['expo-sqlite', { useSQLCipher: true }],
+    ['expo-secure-store', { faceIDPermission }],
+    ['expo-local-authentication', { faceIDPermission }],
+    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-image-picker', { cameraPermission, microphonePermission: false, photosPermission: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['react-native-ble-plx', { bluetoothAlwaysPermission }],
+    'react-native-quick-crypto',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 128,
+        backgroundColor: LIGHT.page,
+        dark: { image: './assets/splash-dark.png', backgroundColor: DARK.page },
+      },
+    ],
+  ],
+};
+
+export default withGradleProperties(config, (gradle) => {
+  const { updateAndroidBuildProperty } = AndroidConfig.BuildProperties;
+  updateAndroidBuildProperty(gradle.modResults, 'android.minSdkVersion', OLDEST_ANDROID_API);
+  return gradle;
+});

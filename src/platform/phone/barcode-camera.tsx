@@ -1,0 +1,25 @@
+import { Camera, CameraView, type BarcodeScanningResult } from 'expo-camera';
+import { StyleSheet } from 'react-native';
+
+import type { BarcodeCamera, BarcodeViewProps } from '@/providers/device-views';
+
+// On Android `data` is only a summary of a license, and a missing `raw` arrives as "null". iOS has no `raw`.
+const wholeText = ({ raw, data }: BarcodeScanningResult) => (raw && raw !== 'null' ? raw : data);
+
+function BarcodeView({ torch, onRead, onFailure }: BarcodeViewProps) {
+  return (
+    <CameraView
+      style={StyleSheet.absoluteFill}
+      facing="back"
+      enableTorch={torch}
+      barcodeScannerSettings={{ barcodeTypes: ['pdf417'] }}
+      onBarcodeScanned={(result) => onRead(wholeText(result))}
+      onMountError={onFailure}
+    />
+  );
+}
+
+export const barcodeCamera: BarcodeCamera = {
+  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+  View: BarcodeView,
+};

@@ -1,0 +1,36 @@
+import {
+  aesDecryptAsync,
+  aesEncryptAsync,
+  AESEncryptionKey,
+  AESSealedData,
+  CryptoDigestAlgorithm,
+  digest,
+  getRandomValues,
+  randomUUID,
+} from 'expo-crypto';
+
+import type { Cryptography } from '../../core/ports/cryptography';
+import { argon2id } from './argon2';
+
+export const cryptography: Cryptography = {
+  // The library's other source of random bytes falls back to Math.random in development builds.
+  randomBytes: (length) => getRandomValues(new Uint8Array(length)),
+  randomId: randomUUID,
+  sha256: async (data) =>
+    new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, data as Uint8Array<ArrayBuffer>)),
+
+  async aesGcm(keyBytes) {
+    const key = await AESEncryptionKey.import(keyBytes);
+    return {
+      async encrypt(plain, additionalData) {
+        // Without these lengths, Android leaves them to whichever provider the phone has.
+        const options = { additionalData, nonce: { length: 12 }, tagLength: 16 } as const;
+        return (await aesEncryptAsync(plain, key, options)).combined();
+      },
+      decrypt: async (sealed, additionalData) =>
+        aesDecryptAsync(AESSealedData.fromCombined(sealed), key, { additionalData }),
+    };
+  },
+
+  argon2id,
+};

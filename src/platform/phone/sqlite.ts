@@ -1,0 +1,50 @@
+import { File } from 'expo-file-system';
+import { defaultDatabaseDirectory, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+import { toHex } from '../../core/bytes';
+import { NotEncryptedError, WrongDatabaseKeyError, type Sqlite } from '../../core/ports/sqlite';
+import { connectionTo } from './sqlite-connection';
+
+const FILE_NAME = 'journal.db';
+const SIDE_FILES = ['-wal', '-shm', '-journal'];
+
+const databaseFile = (ending = '') => new File(`file://${defaultDatabaseDirectory}`, FILE_NAME + ending);
+
+async function applyKey(database: SQLiteDatabase, key: Uint8Array) {
+  // Plain SQLite ignores a key without complaint, and answers this with no row.
+  if (!(await database.getFirstAsync('PRAGMA cipher_version'))) throw new NotEncryptedError();
+  // In this form SQLCipher takes the key as it is, and does not stretch it.
+  await database.execAsync(`PRAGMA key = "x'${toHex(key)}'"`);
+  // A wrong key shows only at the first read.
+  await database.execAsync('SELECT count(*) FROM sqlite_master').catch((error: Error) => {
+    throw error.message.includes('file is not a database') ? new WrongDatabaseKeyError() : error;
+  });
+}
+
+export const sqlite: Sqlite = {
+  exists: async () => databaseFile().exists,
+
+  async open(key) {
+    const database = await openDatabaseAsync(FILE_NAME, { useNewConnection: true });
+    try {
+      await applyKey(database, key);
+      return connectionTo(database);
+    } catch (error) {
+      await database.closeAsync();
+      throw error;
+    }
+  },
+
+  // SQLite deletes a log whose database is gone. Should the app be killed midway, the order below
+  // keeps the log when setting aside and drops it when erasing.
+  async setAside(suffix) {
+    for (const ending of [...SIDE_FILES, '']) {
+      const file = databaseFile(ending);
+      if (file.exists) file.rename(`${FILE_NAME}.${suffix}${ending}`);
+    }
+  },
+
+  async erase() {
+    for (const file of ['', ...SIDE_FILES].map(databaseFile)) if (file.exists) file.delete();
+  },
+};
