@@ -19,20 +19,25 @@ export type PersonTextKey =
   | 'idIssued'
   | 'idExpires';
 
+export type IdDateKey = 'idIssued' | 'idExpires';
+export type Role = 'signer' | 'witness';
+
 /** What a person gives while they hold the phone. */
 export type Signing = Required<Pick<Person, 'signature' | 'signedAt'>> &
   Pick<Person, 'signedByMark' | 'thumbprint' | 'noThumbprintReason'>;
 
 export interface DraftPerson {
   id: string;
-  role: 'signer' | 'witness';
+  role: Role;
   source: Person['source'];
   idMethod: IdMethod;
   idType?: IdType;
   idPhoto?: ImageRef;
   typed: Partial<Record<PersonTextKey, string>>;
   customValues: Record<string, string>;
-  /** The past expiration date with which the notary chose to go on. */
+  /** Dates that the ID does not carry, which no template can then require. */
+  undated?: IdDateKey[];
+  /** The past expiration date that the notary confirmed at the scan. */
   acceptedExpiry?: string;
   signing?: Signing;
 }
@@ -46,6 +51,8 @@ export interface DraftDocument {
   actType?: ActType;
   /** Absent: suggested from the title. */
   kind?: DocumentKind;
+  /** It bears no date, which answers a template that requires one. */
+  undated?: boolean;
   /** Signers added later get every document, so the exceptions are what is kept. */
   excludedSignerIds: string[];
 }

@@ -10,6 +10,8 @@ const ID_FIELDS: string[] = [
   'idPhoto',
 ] satisfies BuiltInKey[];
 
+export const isIdField = ({ key }: TemplateField): boolean => ID_FIELDS.includes(key);
+
 /** The field, if it is on. */
 export const fieldOf = (template: Template, key: string): TemplateField | undefined =>
   template.find((field) => field.key === key && field.enabled);
@@ -22,7 +24,7 @@ export const fieldsFor = (
   template: Template,
   { role, idMethod }: Pick<DraftPerson, 'role' | 'idMethod'>,
 ): TemplateField[] =>
-  fieldsIn(template, 'signer').filter(({ key }) => {
-    if (ID_FIELDS.includes(key)) return idMethod === 'id';
-    return role === 'signer' || (isBuiltIn(key) && key !== 'thumbprint');
+  fieldsIn(template, 'signer').filter((field) => {
+    if (isIdField(field)) return idMethod === 'id';
+    return role === 'signer' || (isBuiltIn(field.key) && field.key !== 'thumbprint');
   });

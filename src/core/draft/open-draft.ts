@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import { DEFAULT_TEMPLATE, type Template } from '../entry/template';
 import { ExplainedError } from '../errors';
 import type { Journal, Watchable } from '../journal/journal';
 import { applyTemplate } from './apply-template';
+import { withoutOutdatedSignatures } from './coverage';
 import { newDraft, type Draft, type Edit } from './draft';
 import { isBlank } from './parts';
 
@@ -16,14 +16,18 @@ export interface DraftState {
 /** The one copy of a draft in memory. Every change to a draft goes through it. */
 export interface OpenDraft {
   state: Watchable<DraftState>;
-  /** Applies the edit, then the template, and starts saving the result. */
+  /** Applies the edit, drops the signatures it outdates and what the template bars, and starts saving. */
   change(edit: Edit): void;
   /** Resolves once the latest change is stored, trying again if it was not. */
   save(): Promise<void>;
 }
 
-export const templateOf = (journal: Journal): Template =>
-  journal.settings.getState().template ?? DEFAULT_TEMPLATE;
+function withinTemplate(journal: Journal, draft: Draft): Draft {
+  const { template } = journal.settings.getState();
+  // A default would record what the notary's state may forbid.
+  if (!template) throw new ExplainedError('Your template has not reached this phone yet.');
+  return applyTemplate(draft, template);
+}
 
 function track(journal: Journal, initial: Draft): OpenDraft {
   const state = createStore<DraftState>(() => ({ draft: initial, saveFailed: false }));
@@ -46,7 +50,8 @@ function track(journal: Journal, initial: Draft): OpenDraft {
     });
 
   const change = (edit: Edit) => {
-    state.setState(({ draft }) => ({ draft: applyTemplate(edit(draft), templateOf(journal)) }));
+    const { draft } = state.getState();
+    state.setState({ draft: withinTemplate(journal, withoutOutdatedSignatures(draft, edit(draft))) });
     // A failure shows through `saveFailed`.
     save().catch(() => undefined);
   };
@@ -74,7 +79,6 @@ export function forgetDraft(journal: Journal, id: string): void {
 /** Clears from every stored draft what the template no longer records. */
 export async function applyTemplateToDrafts(journal: Journal): Promise<void> {
   for (const draft of await journal.drafts.list()) {
-    if (applyTemplate(draft, templateOf(journal)) !== draft)
-      await (await openDraft(journal, draft.id)).save();
+    if (withinTemplate(journal, draft) !== draft) await (await openDraft(journal, draft.id)).save();
   }
 }

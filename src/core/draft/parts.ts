@@ -1,10 +1,11 @@
 import { actName, fullName } from '../entry/parts';
 import type { ImageRef } from '../entry/record';
-import type { ActType } from '../entry/vocabulary';
-import type { Draft, DraftDocument, DraftPerson } from './draft';
+import type { ActType, DocumentKind } from '../entry/vocabulary';
+import { suggestKind } from '../packages';
+import type { Draft, DraftDocument, DraftPerson, Role } from './draft';
 import { cleanLine } from './text';
 
-export const peopleIn = (draft: Draft, role: DraftPerson['role']): DraftPerson[] =>
+export const peopleIn = (draft: Draft, role: Role): DraftPerson[] =>
   draft.people.filter((person) => person.role === role);
 
 export const findPerson = (draft: Draft, id: string): DraftPerson | undefined =>
@@ -32,6 +33,11 @@ export const actTypeOf = (draft: Draft, document: DraftDocument): ActType =>
 
 export const actNameOf = (draft: Draft, document: DraftDocument): string =>
   actName(actTypeOf(draft, document), { actTypeOther: cleanLine(draft.typed.actTypeOther) });
+
+export const titleOf = (document: DraftDocument): string => cleanLine(document.typed.title);
+
+export const kindOf = (document: DraftDocument): DocumentKind =>
+  document.kind ?? suggestKind(titleOf(document));
 
 export const hasOtherAct = (draft: Draft): boolean =>
   [draft, ...draft.documents].some(({ actType }) => actType === 'other');

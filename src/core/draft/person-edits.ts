@@ -3,14 +3,13 @@ import { keysOf } from '../entry/vocabulary';
 import { ExplainedError } from '../errors';
 import { LIMITS } from '../limits';
 import { toTypedDate } from '../typing/date';
-import type { DraftPerson, Edit, PersonTextKey } from './draft';
+import type { DraftPerson, Edit, PersonTextKey, Role } from './draft';
 import { peopleIn } from './parts';
-import { fitting } from './text';
-
-type Role = DraftPerson['role'];
+import { sameness } from './text';
 
 /** What an ID says, with ISO dates. */
-export type IdDetails = Partial<Pick<Person, Exclude<PersonTextKey, 'phone' | 'email'> | 'idType'>>;
+export type IdDetails = Partial<Pick<Person, Exclude<PersonTextKey, 'phone' | 'email'> | 'idType'>> &
+  Pick<DraftPerson, 'undated'>;
 
 export const MOST_PEOPLE: Record<Role, number> = { signer: LIMITS.signers, witness: LIMITS.witnesses };
 
@@ -29,10 +28,10 @@ export function withId(person: DraftPerson, id: IdDetails): DraftPerson {
   const texts = { firstName, middleName, lastName, street, city, region, postal, idNumber, idIssuer };
   const dates = { dob: id.dob, idIssued: id.idIssued, idExpires: id.idExpires };
   for (const key of keysOf(dates)) dates[key] &&= toTypedDate(dates[key]);
-  return { ...person, idMethod: 'id', idType: id.idType, typed: { ...person.typed, ...texts, ...dates } };
+  const typed = { ...person.typed, ...texts, ...dates };
+  return { ...person, idMethod: 'id', idType: id.idType, undated: id.undated, typed };
 }
 
-/** Confirming a scan also accepts an ID that the scanner showed as expired. */
 export const withScan = (person: DraftPerson, id: IdDetails, today: string): DraftPerson => ({
   ...withId(person, id),
   source: 'scan',
@@ -57,9 +56,23 @@ export const changePerson =
     people: draft.people.map((person) => (person.id === id ? { ...person, ...changes(person) } : person)),
   });
 
-export const typeForPerson = (id: string, key: PersonTextKey, text: string): Edit =>
-  changePerson(id, ({ typed }) => ({ typed: { ...typed, [key]: fitting(text) } }));
-
 export const removePerson =
   (id: string): Edit =>
   (draft) => ({ ...draft, people: draft.people.filter((person) => person.id !== id) });
+
+function isHolder(person: DraftPerson, scanned: DraftPerson): boolean {
+  const same = (key: PersonTextKey) => sameness(person.typed[key]) === sameness(scanned.typed[key]);
+  const fits = (key: PersonTextKey) => !person.typed[key] || same(key);
+  if (!same('firstName') || !same('lastName') || !fits('idNumber') || !fits('dob')) return false;
+  // Where no ID number is kept, the dates alone tell a father's card from his son's.
+  return person.source === 'manual' || (same('middleName') && same('idIssued') && same('idExpires'));
+}
+
+/** Completes someone whose name was entered ahead, or whose card was scanned before, rather than doubling them. */
+export const addScanned =
+  (blank: DraftPerson, id: IdDetails, today: string): Edit =>
+  (draft) => {
+    const scanned = withScan(blank, id, today);
+    const holder = peopleIn(draft, blank.role).find((person) => isHolder(person, scanned));
+    return (holder ? changePerson(holder.id, () => withScan(holder, id, today)) : addPerson(scanned))(draft);
+  };

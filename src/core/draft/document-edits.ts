@@ -1,0 +1,92 @@
+import type { ActType } from '../entry/vocabulary';
+import { ExplainedError } from '../errors';
+import { LIMITS } from '../limits';
+import { usualActType, type PackageDocument } from '../packages';
+import type { Draft, DraftDocument, Edit } from './draft';
+import { actTypeOf } from './parts';
+import { fitting, sameness } from './text';
+
+type Changes = (document: DraftDocument) => Partial<DraftDocument>;
+
+function appended(draft: Draft, listed: PackageDocument[], newId: () => string): Draft {
+  if (draft.documents.length + listed.length > LIMITS.documents) {
+    throw new ExplainedError(`An entry holds up to ${LIMITS.documents} documents.`);
+  }
+  const added = listed.map(({ title, actType }) => ({
+    id: newId(),
+    typed: { title: fitting(title) },
+    actType,
+    excludedSignerIds: [],
+  }));
+  return { ...draft, documents: [...draft.documents, ...added] };
+}
+
+export function notYetIn(draft: Draft, listed: PackageDocument[]): PackageDocument[] {
+  const present = new Set(draft.documents.map(({ typed }) => sameness(typed.title)));
+  return listed.filter(({ title }) => !present.has(sameness(title)));
+}
+
+/** The act types in a package are the notary's own choice, so they always stand. */
+export const addPackage =
+  (listed: PackageDocument[], newId: () => string): Edit =>
+  (draft) =>
+    appended(draft, notYetIn(draft, listed), newId);
+
+/** A title's usual act type is only a guess, so it yields to one that the notary picked. */
+export const addTitles =
+  (listed: PackageDocument[], newId: () => string): Edit =>
+  (draft) => {
+    const guesses = listed.map(({ title, actType }) =>
+      draft.actTypePicked ? undefined : (actType ?? usualActType(title)),
+    );
+    const alone = draft.documents.length + listed.length === 1;
+    const actType = (alone && guesses[0]) || draft.actType;
+    const typed = listed.map(({ title }, index) => ({
+      title,
+      actType: guesses[index] === actType ? undefined : guesses[index],
+    }));
+    return appended({ ...draft, actType }, typed, newId);
+  };
+
+export const changeDocuments =
+  (changes: Changes): Edit =>
+  (draft) => ({
+    ...draft,
+    documents: draft.documents.map((document) => ({ ...document, ...changes(document) })),
+  });
+
+export const changeDocument =
+  (id: string, changes: Changes): Edit =>
+  (draft) => ({
+    ...draft,
+    documents: draft.documents.map((document) =>
+      document.id === id ? { ...document, ...changes(document) } : document,
+    ),
+  });
+
+export const removeDocument =
+  (id: string): Edit =>
+  (draft) => ({ ...draft, documents: draft.documents.filter((document) => document.id !== id) });
+
+/** Documents that all share one act type take the new one. In a mixed entry, those with their own keep it. */
+export const pickActType =
+  (actType: ActType): Edit =>
+  (draft) => {
+    const mixed = new Set(draft.documents.map((document) => actTypeOf(draft, document))).size > 1;
+    const picked: Draft = { ...draft, actType, actTypePicked: true };
+    return mixed ? picked : changeDocuments(() => ({ actType: undefined }))(picked);
+  };
+
+export const assignSigner = (documentId: string, signerId: string, assigned: boolean): Edit =>
+  changeDocument(documentId, ({ excludedSignerIds }) => {
+    const others = excludedSignerIds.filter((id) => id !== signerId);
+    return { excludedSignerIds: assigned ? others : [...others, signerId] };
+  });
+
+export const lacksDate = ({ typed, undated }: DraftDocument): boolean => !typed.docDate?.trim() && !undated;
+
+/** Answers for every document that has no date yet. Without a date, they are marked as undated. */
+export const dateTheRest = (docDate?: string): Edit =>
+  changeDocuments((document) =>
+    lacksDate(document) ? { typed: { ...document.typed, docDate }, undated: !docDate } : {},
+  );

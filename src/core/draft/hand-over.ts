@@ -1,0 +1,34 @@
+import type { Template } from '../entry/template';
+import { stateWantsThumbprint } from '../states';
+import { namedBy } from './coverage';
+import type { Draft, DraftPerson } from './draft';
+import { fieldOf, fieldsFor } from './fields';
+import { documentsOf, kindOf, titleOf } from './parts';
+import { ENTRY, isAt, type Problem, type Spot } from './problems';
+
+/** The problems that could not be put right later without a new signature. */
+export function problemsBeforeSigning(
+  draft: Draft,
+  person: DraftPerson | undefined,
+  problems: Problem[],
+): Problem[] {
+  const spots: Spot[] = ['actTypeOther', 'signer', 'documents'].map((key) => ({ ownerId: ENTRY, key }));
+  if (person) {
+    spots.push(
+      { ownerId: person.id, key: 'documents' },
+      ...namedBy(draft, person).map(({ id }) => ({ ownerId: id, key: 'lastName' })),
+      ...documentsOf(draft, person).map(({ id }) => ({ ownerId: id, key: 'title' })),
+    );
+  }
+  return problems.filter((problem) => spots.some((spot) => isAt(spot, problem)));
+}
+
+export function thumbprintAskedOf(draft: Draft, person: DraftPerson, template: Template, state: string) {
+  const field = fieldOf(fieldsFor(template, person), 'thumbprint');
+  if (!field) return 'off';
+  const documents = documentsOf(draft, person).map((document) => ({
+    title: titleOf(document),
+    kind: kindOf(document),
+  }));
+  return field.required || stateWantsThumbprint(state, documents) ? 'required' : 'optional';
+}

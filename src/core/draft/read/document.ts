@@ -1,0 +1,43 @@
+import type { EntryDocument } from '../../entry/record';
+import type { TemplateField } from '../../entry/template';
+import { parseMoney, parsePages } from '../../typing/amounts';
+import { parseDate } from '../../typing/date';
+import type { DraftDocument } from '../draft';
+import { fieldsIn } from '../fields';
+import { actTypeOf, kindOf, peopleIn, signersOf } from '../parts';
+import { checkerFor } from '../problems';
+import { parseLine } from '../text';
+import type { Reading } from './reading';
+
+export function readDocument(
+  document: DraftDocument,
+  { draft, template, declined, problems }: Reading,
+): EntryDocument {
+  const { id, typed } = document;
+  const { read, flag } = checkerFor(id, problems);
+
+  function readField({ key, label, required }: TemplateField): Partial<EntryDocument> {
+    if (key === 'documentTitle') return { title: read('title', parseLine(typed.title), label) };
+    if (key === 'documentDate') {
+      return { docDate: read('docDate', parseDate(typed.docDate), required && !document.undated && label) };
+    }
+    const pages = read('pages', parsePages(typed.pages), required && 'The number of pages');
+    if (pages === 0) flag('pages', 'A document has at least one page.');
+    return { pages };
+  }
+
+  const details: Partial<EntryDocument> = Object.assign({}, ...fieldsIn(template, 'document').map(readField));
+  const signerIds = signersOf(draft, document).map((signer) => signer.id);
+  if (signerIds.length === 0 && peopleIn(draft, 'signer').length > 0) {
+    flag('signers', 'Choose who signs this document.');
+  }
+  return {
+    ...details,
+    id,
+    title: details.title ?? '',
+    actType: actTypeOf(draft, document),
+    kind: kindOf(document),
+    actFeeCents: declined ? undefined : read('actFee', parseMoney(typed.actFee)),
+    signerIds,
+  };
+}

@@ -1,0 +1,13 @@
+import type { Template } from '../../entry/template';
+import type { Draft } from '../draft';
+import type { Problem } from '../problems';
+
+/** What the steps of reading a draft share. */
+export interface Reading {
+  draft: Draft;
+  template: Template;
+  today: string;
+  declined: boolean;
+  /** Each step adds its own, from the top of the editor down. */
+  problems: Problem[];
+}
