@@ -6,6 +6,7 @@ import { RADIUS, SIZE, SPACE, type Tone } from '../tokens';
 import { Card } from './Card';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Column } from './Layout';
+import { SwitchTrack } from './Switch';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -64,12 +65,7 @@ interface ToggleRowProps extends Pick<ListRowProps, 'label' | 'detail' | 'icon' 
 }
 
 export function SwitchRow({ value, onChange, ...row }: ToggleRowProps) {
-  const styles = useStyles();
-  const track = (
-    <View style={[styles.track, value && styles.trackOn]}>
-      <View style={styles.knob} />
-    </View>
-  );
+  const track = <SwitchTrack on={value} />;
   return (
     <ListRow role="switch" aria-checked={value} onPress={() => onChange(!value)} trailing={track} {...row} />
   );
@@ -96,7 +92,4 @@ const useStyles = themedStyles((theme) => ({
     paddingVertical: SPACE.sm + 2,
     borderRadius: RADIUS.card,
   },
-  track: { width: 46, padding: 3, borderRadius: RADIUS.round, backgroundColor: theme.controlBorder },
-  trackOn: { alignItems: 'flex-end', backgroundColor: theme.tones.accent.fill },
-  knob: { width: 22, height: 22, borderRadius: RADIUS.round, backgroundColor: theme.onFill },
 }));
