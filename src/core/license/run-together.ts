@@ -1,0 +1,101 @@
+// Some readers drop the separators between elements, or print something else in their place. Since names
+// and streets contain element codes too (ADAMS, CEDAR), every way of splitting is scored by how well
+// the values fit their codes.
+
+const NAME = /^[^\d\s]\D*$/;
+const STREET = /^(\S*\d\S* +\S.*|P\.? ?O\b.*|(RR|RT|HC|BOX)\b.*)$/;
+
+/** Each row: codes, the shape of their values, and how strongly a fit speaks for a split there. */
+const SHAPES: [codes: string, shape: RegExp, weight: number][] = [
+  ['DCS DCT DAB DAC', NAME, 4],
+  ['DAD', /^\D*$/, 4],
+  ['DAA', /^\D+[ ,$@]\D+(\d(ST|ND|RD|TH))?$/, 4],
+  ['DAG', STREET, 5],
+  ['DAG', /^(\D.*)?$/, 3],
+  ['DAL', STREET, 1],
+  ['DAI DAN', /^\S.+$/, 4],
+  ['DAJ DAO', /^[A-Z]{2}$/, 4],
+  ['DAK DAP', /^(\d{5}[\d -]*|[A-Z]\d[A-Z] ?\d[A-Z]\d)$/, 4],
+  ['DAQ DBJ', /^(?=.*\d)(?!.*\d *D[A-D][A-Z]).{4,25}$/, 4],
+  ['DBA DBB DBD', /^((\d[-/]?){8})?$/, 4],
+  ['DDB DDC DDH DDI DDJ', /^(\d{8})?$/, 1],
+  ['DAH DAM', /^(NONE|UNAVL|(APT|UNIT|STE|SUITE|LOT|BLDG|PO BOX|#|\d).*)?$/, 1],
+  ['DCU DAE', /^(NONE|[JS]R\.?|[IV]{1,4}|\d(ST|ND|RD|TH))?$/, 1],
+  ['DCA DCB DCD DCH', /^.{0,12}$/, 1],
+  ['DCF DCJ DCK', /^(NONE|.*\d.*)?$/, 1],
+  ['DCG', /^(USA|CAN)$/, 1],
+  ['DDE DDF DDG', /^[NTU]$/, 1],
+  ['DBC DCE DDD DDK DDL', /^[\dMFNY]?$/, 1],
+  ['DAU DAV DAW', /^\d[\d-]+ ?([a-z]{2})?$/i, 1],
+  ['DAY DAZ', /^(BL[KNOU]?|BR[NO]?|BROWN|GR[NY]|HAZ|RED|WHI|UNK|NONE)$/, 1],
+];
+/** Class, restrictions and endorsements on the oldest cards. They follow a number, never a name. */
+const AFTER_A_NUMBER = /^DA[KPQ]DA[RST]$/;
+const MISFIT = -2;
+const STARTS_A_WORD = -1.5;
+
+const SPLITS_KEPT = 12;
+const MOST_CODES = 150;
+
+interface Split {
+  elements: string[];
+  score: number;
+}
+
+/** The elements, each with its code. Undefined when two ways of splitting are equally likely. */
+export function splitRunTogether(subfile: string, version: number): string[] | undefined {
+  const text = subfile.replace(/[\0-\x1f]/g, '');
+  const filler = /DBB(?:\d[-/]?){8}(.{0,6}?)(?:D[A-D][A-Z]|$)/.exec(text)?.[1] ?? '';
+  const starts = [...text.matchAll(/D(?=[A-D][A-Z])/g)]
+    .map(({ index }) => index)
+    .filter((index) => index === 0 || text.endsWith(filler, index));
+  if (starts.length > MOST_CODES) return undefined;
+
+  const unlikely = unlikelyCodes(text, version);
+  const bestUpTo = new Map<number, Split[]>([[0, [{ elements: [], score: 0 }]]]);
+  for (const end of [...starts.slice(1), text.length]) {
+    const valueEnd = text.endsWith(filler, end) ? end - filler.length : end;
+    const splits = starts
+      .filter((start) => start + 3 <= valueEnd)
+      .flatMap((start) => {
+        const element = text.slice(start, valueEnd);
+        const startsAWord = !filler && /\S $/.test(text.slice(Math.max(0, start - 2), start));
+        const score = fitOf(element, unlikely) + (startsAWord ? STARTS_A_WORD : 0);
+        return (bestUpTo.get(start) ?? []).flatMap((split) => extend(split, element, score));
+      });
+    bestUpTo.set(end, splits.sort((a, b) => b.score - a.score).slice(0, SPLITS_KEPT));
+  }
+
+  const [best, ...rivals] = bestUpTo.get(text.length) ?? [];
+  if (!best) return [];
+  const tied = rivals.some((rival) => rival.score === best.score && freeText(rival) !== freeText(best));
+  return tied ? undefined : best.elements;
+}
+
+/** Codes that this card's layout does not use, so that HADDAD and JORDAN stay whole. */
+function unlikelyCodes(text: string, version: number): string {
+  const splitName = /DAB\D+DAC/.test(text);
+  return [
+    version > 1 && 'DAA',
+    !splitName && 'DAB DAE',
+    !splitName && version < 4 && 'DAC DAD',
+    !/DAL.+DAN.+DAO.+DAP/.test(text) && 'DAM DAN DAO DAP',
+  ].join(' ');
+}
+
+function fitOf(element: string, unlikely: string): number {
+  const code = element.slice(0, 3);
+  const value = element.slice(3).trim();
+  if (unlikely.includes(code)) return MISFIT;
+  return SHAPES.find(([codes, shape]) => codes.includes(code) && shape.test(value))?.[2] ?? MISFIT;
+}
+
+function extend({ elements, score }: Split, element: string, fit: number): Split[] {
+  const code = element.slice(0, 3);
+  if (elements.some((other) => other.startsWith(code))) return [];
+  const expected = AFTER_A_NUMBER.test(`${elements.at(-1)?.slice(0, 3)}${code}`);
+  return [{ elements: [...elements, element], score: score + (expected ? 1 : fit) }];
+}
+
+/** The names, address and number: where a wrong split would go unnoticed. */
+const freeText = ({ elements }: Split) => elements.filter((one) => /^(DA[A-DGILNQ]|DC[ST])/.test(one)).join();
