@@ -9,6 +9,7 @@ export class BluetoothError extends Error {
 export interface Peripheral {
   id: string;
   name: string | null;
+  /** The UUIDs it advertises, in full and in lower case. */
   services: string[];
 }
 
@@ -20,9 +21,9 @@ export interface Characteristic {
 export interface BluetoothConnection {
   write(characteristic: Characteristic, bytes: Uint8Array): Promise<void>;
   read(characteristic: Characteristic): Promise<Uint8Array>;
-  /** Each of these two returns a function that stops it. */
-  onNotification(characteristic: Characteristic, listener: (bytes: Uint8Array) => void): () => void;
-  onDisconnect(listener: () => void): () => void;
+  onNotification(characteristic: Characteristic, listener: (bytes: Uint8Array) => void): void;
+  onDisconnect(listener: () => void): void;
+  /** Stops the listeners first, so they hear only of a link that dropped. Never rejects. */
   disconnect(): Promise<void>;
 }
 
@@ -30,6 +31,7 @@ export interface BluetoothConnection {
 export interface BluetoothLink {
   /** Asks for permission, and resolves once the radio is on. */
   prepare(): Promise<void>;
+  /** Returns a function that stops it. */
   scan(onFound: (peripheral: Peripheral) => void, onError: (error: BluetoothError) => void): () => void;
   connect(peripheralId: string, mtu: number): Promise<BluetoothConnection>;
 }
