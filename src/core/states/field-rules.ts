@@ -1,6 +1,6 @@
-import { isBuiltIn, type BuiltInKey, type TemplateField } from '../entry/template';
+import { isBuiltIn, type BuiltInKey, type Template, type TemplateField } from '../entry/template';
 import { rulesOf } from './table';
-import { fieldInWords, partInWords } from './wording';
+import { fieldInWords, listInWords, partInWords } from './wording';
 
 const PRINTED_ON_AN_ID: BuiltInKey[] = ['address', 'dob', 'idNumber'];
 
@@ -34,4 +34,17 @@ export function rulesBrokenBy(code: string, { key, enabled, required, partial }:
     rule.required && !required && `${state} requires the ${field} in each entry.`,
     rule.required && !rule.partial && partial && `${state} asks for the ${field}, not just a part of it.`,
   ].filter((broken) => typeof broken === 'string');
+}
+
+/** The first rule that a change to the template newly goes against. */
+export function ruleBrokenByChange(code: string, before: Template, after: Template): string | undefined {
+  const brokenBy = (template: Template) => template.flatMap((field) => rulesBrokenBy(code, field));
+  const accepted = brokenBy(before);
+  return brokenBy(after).find((rule) => !accepted.includes(rule));
+}
+
+export function conflictInWords(code: string, template: Template): string | undefined {
+  const keys = template.flatMap((field) => (rulesBrokenBy(code, field).length > 0 ? [field.key] : []));
+  if (keys.length === 0) return undefined;
+  return `Your template goes against the state’s rules on the ${listInWords(keys.filter(isBuiltIn).map(fieldInWords))}.`;
 }

@@ -1,7 +1,7 @@
 export { cautionsFor, type Caution } from './cautions';
 export { expiredIdVerdict } from './expired-id';
 export { feeCapCents } from './fee-cap';
-export { parseState } from './parse-state';
+export { parseState, stateNamed } from './parse-state';
 export { templateFor } from './preset';
 export { rulesOf, STATES, type StateCode } from './table';
 export { stateWantsThumbprint } from './thumbprint';

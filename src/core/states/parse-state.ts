@@ -16,14 +16,19 @@ function spellingsOf(code: StateCode): string[] {
   return [code, name, code + name, name + code, ...aliases].map(fold);
 }
 
+const BY_SPELLING = new Map(keysOf(STATES).flatMap((code) => spellingsOf(code).map((text) => [text, code])));
+
+/** By its code or whole name alone, for text that may be foreign: India is not short for Indiana. */
+export const stateNamed = (text: string): StateCode | undefined => BY_SPELLING.get(fold(text));
+
 /** Reads a state's code, its name, or an abbreviation that fits no other state. */
 export function parseState(typed = ''): Parsed<StateCode> {
   if (!tidy(typed)) return { value: undefined };
 
-  const text = fold(typed);
-  const exact = keysOf(STATES).find((code) => spellingsOf(code).includes(text));
+  const exact = stateNamed(typed);
   if (exact) return { value: exact };
 
+  const text = fold(typed);
   const started = keysOf(STATES).filter(
     (code) => text.length >= SHORTEST_ABBREVIATION && fold(STATES[code].name).startsWith(text),
   );

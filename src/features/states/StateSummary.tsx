@@ -4,8 +4,9 @@ import { parseISO } from 'date-fns/parseISO';
 import { keysOf } from '@/core/entry/vocabulary';
 import { rulesOf } from '@/core/states';
 import { paperBookNotice, summaryOf } from '@/core/states/summary';
-import { Banner, Column, Icon, ListGroup, ListRow, Text, useToast } from '@/design';
-import { usePhone } from '@/providers/services';
+import { Banner, Column, Icon, ListGroup, ListRow, Text } from '@/design';
+
+import { useBrowse } from './useBrowse';
 
 const TOPICS = {
   journal: { label: 'Keeping a journal', icon: 'book-outline' },
@@ -18,15 +19,12 @@ const TOPICS = {
 } as const;
 
 export function StateSummary({ code }: { code: string }) {
-  const { handoff } = usePhone();
-  const toast = useToast();
+  const browse = useBrowse();
   const rules = rulesOf(code);
   if (!rules) return null;
 
   const paperBook = paperBookNotice(rules);
   const summary = summaryOf(rules);
-  const openOfficialPage = () =>
-    handoff.browse(rules.link).catch(() => toast(`Couldn’t open ${rules.link}`, { failed: true }));
   return (
     <Column>
       {paperBook && <Banner tone="warning" icon="book" {...paperBook} />}
@@ -42,7 +40,7 @@ export function StateSummary({ code }: { code: string }) {
           label="Open the official page"
           detail={rules.citation}
           trailing={<Icon name="open-outline" size={18} />}
-          onPress={openOfficialPage}
+          onPress={() => browse(rules.link)}
         />
       </ListGroup>
       <Text variant="supporting" ink="secondary">

@@ -1,32 +1,30 @@
-import { explain } from '@/core/errors';
 import { rulesOf, templateFor } from '@/core/states';
-import { rulesBrokenBy } from '@/core/states/field-rules';
-import { listInWords } from '@/core/states/wording';
+import { conflictInWords } from '@/core/states/field-rules';
 import { useConfirm, useToast } from '@/design';
+import { useSaveTemplate } from '@/features/template/useSaveTemplate';
 import { useJournal } from '@/providers/journal';
+
+const EFFECT =
+  'The preset resets the built-in fields and their order. Your own fields stay, and submitted entries don’t change.';
 
 /** Asks whether to put the template on a state's preset, and does so. Never rejects: a failure is shown. */
 export function useOfferPreset(): (code: string) => Promise<void> {
   const journal = useJournal();
   const confirm = useConfirm();
   const toast = useToast();
-  const current = () => journal.settings.getState().template ?? [];
+  const saveTemplate = useSaveTemplate();
 
   return async (code) => {
     const state = rulesOf(code)?.name ?? code;
-    const atOdds = current().flatMap((field) => (rulesBrokenBy(code, field).length > 0 ? [field.label] : []));
-    const finding =
-      atOdds.length > 0 ? `Your template goes against its rules on ${listInWords(atOdds)}.\n\n` : '';
+    const conflict = conflictInWords(code, journal.settings.getState().template ?? []);
     const accepted = await confirm({
       title: `Use the ${state} preset?`,
-      message: `${finding}The preset resets the built-in fields and their order. Your own fields stay, and submitted entries don’t change.`,
+      message: conflict ? `${conflict}\n\n${EFFECT}` : EFFECT,
       confirmLabel: 'Use the preset',
       cancelLabel: 'Keep my template',
     });
-    if (!accepted) return;
-    await journal.saveSetting('template', templateFor(code, current())).then(
-      () => toast(`Template set for ${state}`),
-      (error) => toast(explain(error), { failed: true }),
-    );
+    if (accepted && (await saveTemplate((template) => templateFor(code, template)))) {
+      toast(`Template set for ${state}`);
+    }
   };
 }

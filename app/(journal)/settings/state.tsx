@@ -1,0 +1,1 @@
+export { StateRulesScreen as default } from '@/features/states/StateRulesScreen';

@@ -1,0 +1,37 @@
+import { isBuiltIn, type Template, type TemplateField } from '../entry/template';
+import { LIMITS } from '../limits';
+import { tidy, type Parsed } from '../typing/parsed';
+
+export type FieldScope = TemplateField['scope'];
+
+export interface FieldChange {
+  enabled?: boolean;
+  required?: boolean;
+  partial?: boolean;
+  label?: string;
+}
+
+/** An entry without these would say nothing. */
+export const isFixed = ({ key }: TemplateField): boolean => key === 'signerName' || key === 'documentTitle';
+
+export const hasRoomForField = (template: Template): boolean =>
+  template.filter(({ key }) => !isBuiltIn(key)).length < LIMITS.customFields;
+
+function changedField(field: TemplateField, change: FieldChange): TemplateField {
+  if (isFixed(field)) return field;
+  const { partial, ...changed } = { ...field, ...change };
+  return { ...changed, required: changed.enabled && changed.required, ...(partial && { partial }) };
+}
+
+export const withFieldChanged = (template: Template, key: string, change: FieldChange): Template =>
+  template.map((field) => (field.key === key ? changedField(field, change) : field));
+
+/** The name of one of the notary's own fields, which must differ from those of the `others`. */
+export function parseFieldName(typed: string, others: Template): Parsed<string> {
+  const name = tidy(typed);
+  if (!name) return { error: 'Give the field a name.' };
+  if (name.length > LIMITS.fieldCharacters)
+    return { error: `Use at most ${LIMITS.fieldCharacters} characters.` };
+  const twin = others.find(({ label }) => label.toLowerCase() === name.toLowerCase());
+  return twin ? { error: `There is already a field named ${twin.label}.` } : { value: name };
+}

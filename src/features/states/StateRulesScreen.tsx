@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+
+import { rulesOf } from '@/core/states';
+import { conflictInWords } from '@/core/states/field-rules';
+import { Banner, ListGroup, ListRow, Screen } from '@/design';
+import { goBack } from '@/navigation/go-back';
+import { useSetting } from '@/providers/journal';
+
+import { StateSummary } from './StateSummary';
+import { useOfferPreset } from './useOfferPreset';
+import { useStateCode } from './useStateCode';
+
+export function StateRulesScreen() {
+  const code = useStateCode();
+  const conflict = conflictInWords(code, useSetting('template') ?? []);
+  const offerPreset = useOfferPreset();
+  return (
+    <Screen
+      title={`${rulesOf(code)?.name ?? 'State'} rules`}
+      onBack={goBack}
+      footer={
+        conflict && (
+          <Banner
+            tone="warning"
+            message={conflict}
+            action={{ label: 'Fix it', onPress: () => offerPreset(code) }}
+          />
+        )
+      }
+    >
+      <StateSummary code={code} />
+      <ListGroup>
+        <ListRow
+          icon="options-outline"
+          label="Edit your template"
+          onPress={() => router.navigate('/settings/template')}
+        />
+        <ListRow
+          icon="map-outline"
+          label="Change your state"
+          onPress={() => router.navigate('/settings/profile')}
+        />
+      </ListGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+import { useSetting } from '@/providers/journal';
+
+export const useStateCode = (): string => useSetting('profile')?.commission.state ?? '';
