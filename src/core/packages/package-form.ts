@@ -1,0 +1,74 @@
+import type { DocumentPackage } from '../entry/settings';
+import { LIMITS } from '../limits';
+import { tidy } from '../typing/parsed';
+import { usualActType, type PackageDocument } from './completion';
+import { foldTitle } from './fold-title';
+import { titlesFromText } from './pasted-list';
+
+/** Titles can repeat and change, so a row being edited has a key of its own. */
+export interface DocumentRow extends PackageDocument {
+  key: string;
+}
+
+/** A package as it is being typed. */
+export interface PackageForm {
+  name: string;
+  rows: DocumentRow[];
+  /** Typed or pasted, and not yet turned into rows. */
+  pending: string;
+}
+
+const TOO_LONG = `Use at most ${LIMITS.fieldCharacters} characters.`;
+
+export function withDocuments(form: PackageForm, documents: PackageDocument[]): PackageForm {
+  const lastKey = Math.max(0, ...form.rows.map(({ key }) => Number(key)));
+  const added = documents.map((document, index) => ({ ...document, key: String(lastKey + index + 1) }));
+  return { ...form, rows: [...form.rows, ...added], pending: '' };
+}
+
+export const formOf = (saved?: DocumentPackage): PackageForm =>
+  withDocuments({ name: saved?.name ?? '', rows: [], pending: '' }, saved?.documents ?? []);
+
+/** The documents in the pending text, or why they cannot be added. */
+export function readPending({ rows, pending }: PackageForm): {
+  documents: PackageDocument[];
+  error?: string;
+} {
+  const full = { documents: [], error: `A package holds up to ${LIMITS.documents} documents.` };
+  if (pending.length > LIMITS.documents * LIMITS.fieldCharacters) return full;
+  const documents = titlesFromText(pending).map((title) => ({ title, actType: usualActType(title) }));
+  return rows.length + documents.length > LIMITS.documents ? full : { documents };
+}
+
+export function titleError(typed: string): string | undefined {
+  const { length } = tidy(typed);
+  if (length === 0) return 'Give this document a title.';
+  return length > LIMITS.fieldCharacters ? TOO_LONG : undefined;
+}
+
+function nameError(name: string, others: DocumentPackage[]): string | undefined {
+  if (!name) return 'Give the package a name.';
+  if (name.length > LIMITS.fieldCharacters) return TOO_LONG;
+  const taken = others.some((other) => foldTitle(other.name) === foldTitle(name));
+  return taken ? 'You already have a package with this name.' : undefined;
+}
+
+function documentsError(documents: PackageDocument[]): string | undefined {
+  if (documents.length === 0) return 'Add at least one document.';
+  const faulty = documents.findIndex(({ title }) => titleError(title));
+  return faulty < 0 ? undefined : `Check the title of document ${faulty + 1}.`;
+}
+
+/** The package to save, its pending text included, and whatever stands in the way. */
+export function readForm(form: PackageForm, others: DocumentPackage[]) {
+  const name = tidy(form.name);
+  const pending = readPending(form);
+  const documents = [...form.rows, ...pending.documents].map(({ title, actType }) => ({
+    title: tidy(title),
+    ...(actType && { actType }),
+  }));
+  return {
+    content: { name, documents },
+    errors: { name: nameError(name, others), documents: pending.error ?? documentsError(documents) },
+  };
+}

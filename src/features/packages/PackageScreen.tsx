@@ -1,0 +1,39 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback } from 'react';
+import type { ScrollView } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
+
+import type { DocumentRow } from '@/core/packages/package-form';
+import { Button, Screen, TextField } from '@/design';
+import { goBack } from '@/navigation/go-back';
+
+import { AddDocuments } from './AddDocuments';
+import { DocumentList } from './DocumentList';
+import { usePackageForm } from './usePackageForm';
+
+export function PackageScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { isNew, form, setForm, errors, saving, submit } = usePackageForm(id);
+  const scroller = useAnimatedRef<ScrollView>();
+  const setRows = useCallback(
+    (rows: DocumentRow[]) => setForm((current) => ({ ...current, rows })),
+    [setForm],
+  );
+  return (
+    <Screen
+      title={isNew ? 'New package' : 'Edit package'}
+      onBack={goBack}
+      scrollRef={scroller}
+      footer={<Button label="Save package" busy={saving} onPress={submit} />}
+    >
+      <TextField
+        label="Package name"
+        value={form.name}
+        error={errors?.name}
+        onChangeText={(name) => setForm({ ...form, name })}
+      />
+      {form.rows.length > 0 && <DocumentList rows={form.rows} scroller={scroller} onChange={setRows} />}
+      <AddDocuments form={form} error={errors?.documents} onChange={setForm} />
+    </Screen>
+  );
+}
