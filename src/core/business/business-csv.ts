@@ -1,0 +1,94 @@
+import { toUtf8 } from '../bytes';
+import { csvHeader, csvLines, type CsvRow } from '../csv';
+import { actName, actsOf, fullName, standingOf } from '../entry/parts';
+import type { Amounts, EntryRecord } from '../entry/record';
+import type { DateRange, JournalEntry, JournalSource } from '../journal/source';
+import type { OutgoingFile } from '../ports/output';
+import { toTypedMiles, toTypedMoney } from '../typing/amounts';
+import { deductionTally } from './deduction';
+import { toTypedRate, type OwnRates } from './mileage-rates';
+import { allFeesCents } from './totals';
+
+const PAGE_SIZE = 100;
+
+interface Row extends JournalEntry {
+  voided: boolean;
+  /** After corrections. A voided entry has none. */
+  amounts: Amounts;
+  deduction: { rate?: number; cents: number };
+}
+
+function statusOf({ record, voided, corrections, syncState }: Row): string {
+  const outcome = record.declinedReason ? 'Declined' : 'Completed';
+  return [
+    voided ? 'Void' : outcome,
+    !voided && corrections.length > 0 && 'corrected',
+    syncState !== 'synced' && 'number pending',
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+const actNamesOf = (record: EntryRecord) =>
+  [...new Set(record.documents.map(({ actType }) => actName(actType, record)))].join(', ');
+
+const titlesOf = ({ documents: [first, ...others] }: EntryRecord) =>
+  first && others.length > 0 ? `${first.title} and ${others.length} more` : first?.title;
+
+const COLUMNS: Record<string, (row: Row) => CsvRow[number]> = {
+  Entry: ({ seq }) => seq,
+  Date: ({ record }) => record.localDate,
+  Status: statusOf,
+  Label: ({ record }) => record.label,
+  Signers: ({ record }) => record.signers.map(fullName).join(', '),
+  Documents: ({ record }) => titlesOf(record),
+  'Act types': ({ record }) => actNamesOf(record),
+  Acts: ({ record, voided }) => (voided || record.declinedReason ? 0 : actsOf(record).length),
+  Place: ({ record }) => record.place,
+  'Notarial fees': ({ amounts }) => toTypedMoney(amounts.feeCents ?? 0),
+  'Travel fees': ({ amounts }) => toTypedMoney(amounts.travelFeeCents ?? 0),
+  'Other fees': ({ amounts }) => toTypedMoney(amounts.otherFeeCents ?? 0),
+  'Total fees': ({ amounts }) => toTypedMoney(allFeesCents(amounts)),
+  Miles: ({ amounts }) => toTypedMiles(amounts.mileageTenths ?? 0),
+  'Cents a mile': ({ deduction }) => deduction.rate && toTypedRate(deduction.rate),
+  'Mileage deduction': ({ deduction }) => deduction.rate && toTypedMoney(deduction.cents),
+  Stamps: ({ amounts }) => amounts.stampCount ?? 0,
+};
+
+/** A row for each entry and no row of totals, so that the sum of a column is the figure on the screen. */
+export function businessCsv(
+  source: Pick<JournalSource, 'entries'>,
+  range: DateRange,
+  ownRates: OwnRates,
+): OutgoingFile {
+  const name = ['sealbook-business', range.from && `from-${range.from}`, range.to && `to-${range.to}`];
+  return {
+    name: `${name.filter(Boolean).join('-')}.csv`,
+    mimeType: 'text/csv',
+    async produce(write) {
+      const tally = deductionTally(ownRates);
+      const cellsOf = (entry: JournalEntry) => {
+        const { record, corrections } = entry;
+        const standing = standingOf(
+          record,
+          corrections.map((kept) => kept.record),
+        );
+        const amounts = standing.voided ? {} : standing.amounts;
+        const deduction = tally.add({
+          localDate: record.localDate,
+          mileageTenths: amounts.mileageTenths ?? 0,
+        });
+        const row = { ...entry, voided: standing.voided, amounts, deduction };
+        return Object.values(COLUMNS).map((cell) => cell(row));
+      };
+
+      await write(toUtf8(csvHeader(Object.keys(COLUMNS))));
+      let after: string | undefined;
+      do {
+        const page = await source.entries(range, { order: 'oldest', limit: PAGE_SIZE, after });
+        await write(toUtf8(csvLines(page.items.map(cellsOf))));
+        after = page.next;
+      } while (after);
+    },
+  };
+}

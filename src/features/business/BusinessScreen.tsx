@@ -1,0 +1,100 @@
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { businessCsv } from '@/core/business/business-csv';
+import { PERIODS, rangeOf, type Period } from '@/core/business/periods';
+import { totalOf } from '@/core/business/totals';
+import { today } from '@/core/entry/format';
+import { explain } from '@/core/errors';
+import type { DateRange } from '@/core/journal/source';
+import { formatDateRange } from '@/core/typing/date-range';
+import { Button, ChoiceChips, EmptyState, FailedState, Screen, Skeleton, useToast } from '@/design';
+import { DateRangeSheet } from '@/features/fields/DateRangeSheet';
+import { useJournal, useSetting } from '@/providers/journal';
+import { useServices } from '@/providers/services';
+
+import { ChartCard } from './ChartCard';
+import { Figures } from './Figures';
+import { MileageDeduction } from './MileageDeduction';
+import { MonthList } from './MonthList';
+
+const CHOICES = { ...PERIODS, custom: 'Custom' };
+const ALL_DATES: DateRange = {};
+
+export function BusinessScreen() {
+  const journal = useJournal();
+  const profile = useSetting('profile');
+  const { clock, files } = useServices();
+  const toast = useToast();
+  const [period, setPeriod] = useState<Period | DateRange>('year');
+  const [choosingDates, setChoosingDates] = useState(false);
+  const range = typeof period === 'string' ? rangeOf(period, today(clock)) : period;
+
+  const { data, error, refetch } = useQuery({
+    queryKey: ['entries', 'day-totals', range],
+    queryFn: async () => ({ range, days: await journal.dayTotals(range) }),
+    placeholderData: keepPreviousData,
+  });
+  const exporting = useMutation({
+    mutationFn: () => files.share(businessCsv(journal, range, profile?.mileageRates ?? {})),
+    onError: (failure) => toast(`Not exported. ${explain(failure)}`, { failed: true }),
+  });
+
+  function report() {
+    if (error)
+      return <FailedState title="Couldn’t add up your entries" message={explain(error)} onRetry={refetch} />;
+    if (!data) return <Skeleton />;
+    if (data.days.length === 0) {
+      return (
+        <EmptyState
+          icon="bar-chart-outline"
+          title="No entries in this period"
+          message="Fees, miles and stamps add up here as you submit entries."
+          action={
+            period === ALL_DATES
+              ? undefined
+              : { label: 'Show all dates', onPress: () => setPeriod(ALL_DATES) }
+          }
+        />
+      );
+    }
+    return (
+      <>
+        <Figures totals={totalOf(data.days)} />
+        <ChartCard {...data} />
+        {profile && <MileageDeduction days={data.days} profile={profile} />}
+        <MonthList {...data} />
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title="Business"
+      subtitle={formatDateRange(range)}
+      actions={
+        !!data?.days.length && (
+          <Button
+            label="Export CSV"
+            icon="share-outline"
+            variant="text"
+            busy={exporting.isPending}
+            onPress={() => exporting.mutate()}
+          />
+        )
+      }
+    >
+      <ChoiceChips
+        hideLabel
+        label="Period"
+        options={CHOICES}
+        value={typeof period === 'string' ? period : 'custom'}
+        onChange={(choice) => (choice === 'custom' ? setChoosingDates(true) : setPeriod(choice))}
+      />
+      {report()}
+      {choosingDates && (
+        <DateRangeSheet range={range} onApply={setPeriod} onClose={() => setChoosingDates(false)} />
+      )}
+    </Screen>
+  );
+}

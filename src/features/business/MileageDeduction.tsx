@@ -1,0 +1,74 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
+
+import { deductionLines, type DeductionLine } from '@/core/business/deduction';
+import { toTypedRate } from '@/core/business/mileage-rates';
+import { yearOf } from '@/core/business/periods';
+import { formatMiles, formatMoney } from '@/core/entry/format';
+import type { Profile } from '@/core/entry/settings';
+import type { DayTotals } from '@/core/journal/journal';
+import { Banner, Icon, ListGroup, ListRow, Row, Section, Text } from '@/design';
+
+import { RateSheet } from './RateSheet';
+
+function periodName({ from, to }: DeductionLine): string {
+  const months = [from, to].map((date) => format(parseISO(date), 'MMM')).join('–');
+  return months === 'Jan–Dec' ? yearOf(from) : `${months} ${yearOf(from)}`;
+}
+
+export function MileageDeduction({ days, profile }: { days: DayTotals[]; profile: Profile }) {
+  const [editedYear, setEditedYear] = useState<string>();
+  const lines = deductionLines(days, profile.mileageRates);
+  if (lines.length === 0) return null;
+
+  const rated = lines.filter(({ rate }) => rate);
+  const unrated = lines.filter(({ rate }) => !rate);
+  const editRate = (line: DeductionLine) => () => setEditedYear(yearOf(line.from));
+  return (
+    <Section title="Mileage deduction">
+      {rated.length > 0 && (
+        <ListGroup>
+          {rated.map((line) => (
+            <ListRow
+              key={line.from + line.to}
+              label={`${formatMiles(line.mileageTenths)} mi at ${toTypedRate(line.rate ?? 0)}¢`}
+              detail={`${line.official ? 'IRS rate' : 'Your rate'} for ${periodName(line)}`}
+              trailing={<Amount cents={line.cents} editable={!line.official} />}
+              onPress={line.official ? undefined : editRate(line)}
+            />
+          ))}
+          {rated.length > 1 && (
+            <ListRow
+              label={unrated.length > 0 ? 'Total so far' : 'Total'}
+              trailing={<Amount cents={rated.reduce((sum, { cents }) => sum + cents, 0)} />}
+            />
+          )}
+        </ListGroup>
+      )}
+      {unrated.map((line) => (
+        <Banner
+          key={line.from}
+          icon="car"
+          title={`No IRS rate for ${yearOf(line.from)}`}
+          message={`Sealbook doesn’t have it. Enter it to see what ${formatMiles(line.mileageTenths)} miles are worth.`}
+          action={{ label: 'Enter rate', onPress: editRate(line) }}
+        />
+      ))}
+      {editedYear && (
+        <RateSheet year={editedYear} profile={profile} onClose={() => setEditedYear(undefined)} />
+      )}
+    </Section>
+  );
+}
+
+function Amount({ cents, editable }: { cents: number; editable?: boolean }) {
+  return (
+    <Row>
+      {editable && <Icon name="pencil" ink="accent" size={16} />}
+      <Text variant="strong" tabular>
+        {formatMoney(cents)}
+      </Text>
+    </Row>
+  );
+}

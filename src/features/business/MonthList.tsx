@@ -1,0 +1,39 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { router } from 'expo-router';
+
+import { daysOfMonth, monthOf } from '@/core/business/periods';
+import { allFeesCents, totalsBy, type Totals } from '@/core/business/totals';
+import { formatCount, formatMiles, formatMoney } from '@/core/entry/format';
+import type { DayTotals } from '@/core/journal/journal';
+import type { DateRange } from '@/core/journal/source';
+import { Icon, ListGroup, ListRow, Row, Section, Text } from '@/design';
+
+const detailOf = ({ entries, mileageTenths, stampCount }: Totals) =>
+  `${formatCount(entries, 'entry', 'entries')} · ${formatMiles(mileageTenths)} mi · ${formatCount(stampCount, 'stamp')}`;
+
+/** Newest first. A month opens its entries in the Journal. */
+export function MonthList({ days, range }: { days: DayTotals[]; range: DateRange }) {
+  return (
+    <Section title="Months">
+      <ListGroup>
+        {[...totalsBy(days, monthOf)].reverse().map(([month, totals]) => (
+          <ListRow
+            key={month}
+            label={format(parseISO(month), 'MMMM yyyy')}
+            detail={detailOf(totals)}
+            trailing={
+              <Row gap="xs">
+                <Text variant="strong" tabular>
+                  {formatMoney(allFeesCents(totals))}
+                </Text>
+                <Icon name="chevron-forward" size={16} />
+              </Row>
+            }
+            onPress={() => router.navigate({ pathname: '/', params: daysOfMonth(month, range) })}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
