@@ -1,0 +1,46 @@
+import { formatLocation } from '../entry/facts';
+import { formatDate } from '../entry/format';
+import { actsOf, fullName } from '../entry/parts';
+import { FINGERS, keysOf } from '../entry/vocabulary';
+import type { JournalEntry } from '../journal/source';
+
+/** What a copy leaves out unless the notary adds it: private details, and typed text that could be about others. */
+const ADDITIONS = {
+  idNumber: 'ID number',
+  dob: 'Date of birth',
+  thumbprint: 'Thumbprint',
+  location: 'GPS location',
+  contact: 'Phone and email',
+  place: 'Place',
+  witnesses: 'Credible witnesses',
+  ownFields: 'Your own fields',
+  notes: 'Notes',
+  declinedReason: 'Reason for declining',
+  corrections: 'Wording of corrections',
+};
+
+export type Addition = keyof typeof ADDITIONS;
+
+/** The additions that these lines have something for, each with what it holds. */
+export function additionsFor({ record, corrections }: JournalEntry, lines: number[]) {
+  const acts = actsOf(record).filter(({ line }) => lines.includes(line));
+  const signers = [...new Set(acts.map(({ signer }) => signer))];
+  const values: Record<Addition, (string | undefined)[]> = {
+    idNumber: signers.map(({ idNumber }) => idNumber),
+    dob: signers.map(({ dob }) => dob && formatDate(dob)),
+    thumbprint: signers.map(({ thumbprint, noThumbprintReason }) =>
+      thumbprint ? FINGERS[thumbprint.finger] : noThumbprintReason,
+    ),
+    location: record.location.status === 'ok' ? [formatLocation(record.location)] : [],
+    contact: signers.flatMap(({ phone, email }) => [phone, email]),
+    place: [record.place],
+    witnesses: record.witnesses.map(fullName),
+    ownFields: [record, ...signers].flatMap(({ customValues }) => Object.values(customValues)),
+    notes: [record.notes],
+    declinedReason: [record.declinedReason],
+    corrections: corrections.map((correction) => correction.record.text),
+  };
+  return keysOf(ADDITIONS)
+    .map((key) => ({ key, label: ADDITIONS[key], value: values[key].filter(Boolean).join(' · ') }))
+    .filter(({ value }) => value);
+}

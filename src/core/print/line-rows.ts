@@ -1,0 +1,113 @@
+import { formatAddress, personFacts, type Fact } from '../entry/facts';
+import { formatCount, formatDate, formatMoney, formatOffset, formatTime, localDateOf } from '../entry/format';
+import { actName, fullName } from '../entry/parts';
+import type { EntryDocument, EntryRecord, Person } from '../entry/record';
+import { DOCUMENT_KINDS, FINGERS } from '../entry/vocabulary';
+import { cell, quiet, strong, type Cell, type Row } from './table';
+
+/** What every line of an entry shares. A copy hands in only what it may show. */
+export interface LineContext extends Pick<
+  EntryRecord,
+  'submittedAt' | 'localDate' | 'utcOffsetMinutes' | 'place' | 'actType' | 'actTypeOther' | 'template'
+> {
+  /** Such as "Void" or "Number pending". */
+  marks: string[];
+  entryFeeCents?: number;
+  actCount: number;
+}
+
+interface Line {
+  number: string;
+  person: Person;
+  /** A declined entry may name no document. */
+  subject?: Omit<EntryDocument, 'id' | 'signerIds'> | 'witness';
+}
+
+const ID_FACTS = new Set(['idMethod', 'idType', 'idNumber', 'idIssuer', 'idIssued', 'idExpires']);
+
+export const labelled = ({ label, value }: Omit<Fact, 'key'>): string => `${label}: ${value}`;
+
+function subjectCell(context: LineContext, { subject }: Line): Cell {
+  if (subject === 'witness') return cell(strong('Credible witness'));
+  if (!subject) return cell(actName(context.actType, context), quiet('No document recorded'));
+  return cell(
+    strong(subject.title),
+    actName(subject.actType, context),
+    quiet(subject.kind !== 'other' && DOCUMENT_KINDS[subject.kind]),
+    quiet(subject.docDate && `Dated ${formatDate(subject.docDate)}`),
+    quiet(subject.pages !== undefined && formatCount(subject.pages, 'page')),
+  );
+}
+
+function feeCell({ entryFeeCents, actCount }: LineContext, { subject }: Line): Cell {
+  if (subject === 'witness') return cell();
+  if (subject?.actFeeCents !== undefined) return cell(formatMoney(subject.actFeeCents));
+  if (entryFeeCents === undefined) return cell(quiet('None recorded'));
+  return cell(formatMoney(entryFeeCents), quiet(actCount > 1 && 'for the whole entry'));
+}
+
+function signatureCell({ localDate, utcOffsetMinutes }: LineContext, person: Person): Cell {
+  const { signature, signedAt, signedByMark } = person;
+  if (!signature) return cell(quiet('Not signed'));
+  const day = signedAt && localDateOf(signedAt, utcOffsetMinutes);
+  const caption = [
+    signedByMark ? 'Signed by mark' : 'Signed',
+    day && day !== localDate && formatDate(day),
+    signedAt && formatTime(signedAt, utcOffsetMinutes),
+  ];
+  return {
+    ...cell(quiet(caption.filter(Boolean).join(' '))),
+    picture: { kind: 'signature', image: signature },
+  };
+}
+
+function thumbprintCell({ thumbprint, noThumbprintReason }: Person): Cell {
+  if (!thumbprint) return cell(quiet(noThumbprintReason && `None: ${noThumbprintReason}`));
+  return {
+    ...cell(quiet(FINGERS[thumbprint.finger])),
+    picture: { kind: 'thumbprint', image: thumbprint.image },
+  };
+}
+
+function personCells(context: LineContext, person: Person) {
+  const facts = personFacts(person, context);
+  const details = facts.filter(({ key }) => key !== 'address' && !ID_FACTS.has(key));
+  const expired = !!person.idExpires && person.idExpires < context.localDate;
+  return {
+    who: cell(strong(fullName(person)), formatAddress(person), ...details.map(labelled)),
+    identification: cell(
+      ...facts.filter(({ key }) => ID_FACTS.has(key)).map(labelled),
+      strong(expired && 'ID expired at the time'),
+    ),
+    signature: signatureCell(context, person),
+    thumbprint: thumbprintCell(person),
+  };
+}
+
+/** One complete row for each line. */
+export function lineRows(context: LineContext, lines: Line[]): Row[] {
+  const { submittedAt, utcOffsetMinutes } = context;
+  const when = cell(
+    strong(formatDate(context.localDate)),
+    `${formatTime(submittedAt, utcOffsetMinutes)} (${formatOffset(utcOffsetMinutes)})`,
+    context.place,
+  );
+  const people = new Map<string, ReturnType<typeof personCells>>();
+  return lines.map((line) => {
+    const person = people.get(line.person.id) ?? personCells(context, line.person);
+    people.set(line.person.id, person);
+    return {
+      kind: 'line',
+      cells: [
+        cell(strong(line.number), ...context.marks.map(strong)),
+        when,
+        subjectCell(context, line),
+        person.who,
+        person.identification,
+        feeCell(context, line),
+        person.signature,
+        person.thumbprint,
+      ],
+    };
+  });
+}

@@ -1,0 +1,55 @@
+import type { Person } from '../entry/record';
+
+const WITHHELD = '[withheld]';
+const WORD = /[\p{L}\p{M}\p{N}]+/gu;
+/** An initial identifies nobody, and would take every "a" with it. */
+const SHORTEST_MENTION = 2;
+
+const fold = (text: string) =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+
+function mentionsOf({ firstName, middleName, lastName, street, phone, email, idNumber }: Person): string[] {
+  const names = [firstName, middleName, lastName];
+  const nameWords = names.join(' ').match(WORD) ?? [];
+  return [...names, ...nameWords, street, phone, email, idNumber].map((value = '') => fold(value));
+}
+
+/**
+ * Returns a function that takes the hidden people's names, street, phone, email and ID number out of typed
+ * text, in any case, accents and punctuation. What they share with someone shown, such as a surname, stays.
+ */
+export function withholding(hidden: Person[], shown: Person[]): (text: string) => string {
+  const shared = new Set(shown.flatMap(mentionsOf));
+  const mentions = hidden
+    .flatMap(mentionsOf)
+    .filter((mention) => mention.length >= SHORTEST_MENTION && !shared.has(mention));
+
+  /** Where the longest mention that begins at that word ends. */
+  function endOfMention(words: RegExpExecArray[], first: number): number | undefined {
+    let end: number | undefined;
+    let run = '';
+    for (let at = first, word; (word = words[at]); at++) {
+      run += fold(word[0]);
+      if (!mentions.some((mention) => mention.startsWith(run))) break;
+      if (mentions.includes(run)) end = word.index + word[0].length;
+    }
+    return end;
+  }
+
+  return (text) => {
+    const words = [...text.matchAll(WORD)];
+    let result = '';
+    let copied = 0;
+    words.forEach(({ index }, at) => {
+      const end = index >= copied && endOfMention(words, at);
+      if (!end) return;
+      const between = text.slice(copied, index);
+      if (copied === 0 || between.trim()) result += between + WITHHELD;
+      copied = end;
+    });
+    return result + text.slice(copied);
+  };
+}

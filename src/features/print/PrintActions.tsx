@@ -1,0 +1,51 @@
+import { explain } from '@/core/errors';
+import type { Printer } from '@/core/ports/output';
+import { preparePrintout, type PrintRequest } from '@/core/print';
+import { Banner, Button, Row } from '@/design';
+import { useSource } from '@/providers/journal';
+import { useServices } from '@/providers/services';
+
+import { TaskProgress } from './TaskProgress';
+import { useLongTask } from './useLongTask';
+
+interface PrintActionsProps {
+  request: PrintRequest;
+  disabled?: boolean;
+  onDone(): void;
+}
+
+/** The foot of a print sheet. */
+export function PrintActions({ request, disabled, onDone }: PrintActionsProps) {
+  const source = useSource();
+  const { clock, printer } = useServices();
+  const { print, sharePdf } = printer;
+  const task = useLongTask(async (report, send: Printer['print']) =>
+    send(await preparePrintout(request, { source, clock, report })),
+  );
+
+  if (task.running) return <TaskProgress progress={task.progress} onCancel={task.cancel} />;
+  return (
+    <>
+      {task.error && <Banner tone="warning" title="Nothing was printed" message={explain(task.error)} />}
+      <Row wrap>
+        {sharePdf && (
+          <Button
+            fill
+            label="Share PDF"
+            icon="share-outline"
+            variant="outlined"
+            disabled={disabled}
+            onPress={() => task.start(sharePdf, onDone)}
+          />
+        )}
+        <Button
+          fill
+          label={sharePdf ? 'Print' : 'Print or save as PDF'}
+          icon="print-outline"
+          disabled={disabled}
+          onPress={() => task.start(print, onDone)}
+        />
+      </Row>
+    </>
+  );
+}
