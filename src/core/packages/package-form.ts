@@ -55,8 +55,9 @@ function nameError(name: string, others: DocumentPackage[]): string | undefined 
 
 function documentsError(documents: PackageDocument[]): string | undefined {
   if (documents.length === 0) return 'Add at least one document.';
-  const faulty = documents.findIndex(({ title }) => titleError(title));
-  return faulty < 0 ? undefined : `Check the title of document ${faulty + 1}.`;
+  const errors = documents.map(({ title }) => titleError(title));
+  const first = errors.findIndex(Boolean);
+  return first < 0 ? undefined : `Document ${first + 1}: ${errors[first]}`;
 }
 
 /** The package to save, its pending text included, and whatever stands in the way. */

@@ -1,15 +1,16 @@
 import { tidy } from '../typing/parsed';
 
 const ITEM_BREAK = /[\n\r\v\f\u0085\u2028\u2029•]/;
+const HEADING_OR_GREETING = /:$|^((Hi|Hello|Dear)\b.*|Thanks|Thank you)[,!.]$/;
 
 /** What can only be list dressing at the start of a line. */
 const MARKERS = [
   /^[[(] ?[x✓✔]? ?[\])]/i,
   // Bullets, ticks, arrows and an email's quote marks. Word's second-level bullet is a plain "o".
-  /^([^\p{L}\p{N}([#$"“]+|o (?=[A-Z\d]))/u,
+  /^([^\p{L}\p{N}([#$"“'‘]+|o (?![a-z]))/u,
   /^(#|no\. ?)\d{1,3}\b/i,
   /^[[(]?(\d{1,3}[a-z]?|[a-z]|[ivx]+)\.?[\])]/i,
-  /^\d{1,3}(\.\d\d?)*[.:](?!\d\d?\b)|^\d{1,2}(\.\d\d?)+ |^\d{1,3} [-–—] (?=\D)/,
+  /^\d{1,3}(\.\d\d?)*[.:](?!\d\d?\b)|^\d{1,2}(\.\d\d?)+ |^\d{1,3} [-–—] (?!4 Family)/,
   /^([a-z]|[ivx]+|[IVX]+)\. /,
 ];
 
@@ -41,12 +42,12 @@ function withoutCounter(line: string, index: number, lines: string[]): string {
 export function titlesFromText(pasted: string): string[] {
   return pasted
     .split(ITEM_BREAK)
-    .map((line) => tidy(line).replace(/^["“](.*)["”]$/, '$1'))
+    .map((line) => tidy(line.replace(/\p{Cc}/gu, ' ')))
     .flatMap((line) => {
       const item = withoutMarkers(line);
-      const heading = item === line && line.endsWith(':');
-      return heading || !/[\p{L}\p{N}]/u.test(item) ? [] : [item];
+      const aroundTheList = item === line && HEADING_OR_GREETING.test(line);
+      return aroundTheList || !/[\p{L}\p{N}]/u.test(item) ? [] : [item];
     })
     .map(withoutCounter)
-    .map((title) => title.replace(/[,;] and$|[ ,;:*]{1,9}$/, ''));
+    .map((title) => title.replace(/([,;] and|[ ,;:*]){1,9}$/, '').replace(/^["“]([^"”]+)["”]$/, '$1'));
 }

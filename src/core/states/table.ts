@@ -106,7 +106,7 @@ const TABLE = {
     checked: '2027-01',
     medium: 'electronic',
     feeCap: 200,
-    doubt: 'You may have to keep one when a customer files their own deed, mortgage, lien or plat.',
+    doubt: 'You may have to keep a journal when a customer files their own deed, mortgage, lien or plat.',
   },
   HI: {
     name: 'Hawaii',
@@ -142,7 +142,7 @@ const TABLE = {
     feeCap: 500,
     doubted: ['dob', 'phone'],
     doubt:
-      'Electronic signatures may not be kept in a journal here, and it is unclear whether signing on a screen counts as one. Sealbook asks every signer to sign.',
+      'Electronic signatures are barred from a journal here, and it is unclear whether signing on a screen counts as one. Sealbook asks every signer to sign.',
   },
   IN: {
     name: 'Indiana',

@@ -1,0 +1,86 @@
+import fc from 'fast-check';
+
+import { titlesFromText } from './pasted-list';
+
+const TITLES = [
+  'Deed of Trust',
+  '1099-S',
+  '4506-C',
+  '1003 Application',
+  '1-4 Family Rider',
+  'W-9',
+  '3 Day Right to Cancel',
+  '401(k) Spousal Consent',
+  'U.S. Patriot Act Form',
+  '2nd Deed of Trust',
+  'J. Smith Affidavit',
+  '"As Is" Addendum',
+  'No Lien Affidavit',
+  'Declaración Jurada',
+];
+
+const ROMAN = 'i ii iii iv v vi vii viii ix x xi xii xiii xiv'.split(' ');
+const letter = (number) => String.fromCharCode(96 + number);
+
+test.each([
+  '',
+  '- ',
+  '-',
+  '* ',
+  '• ',
+  '·\t',
+  '\uF0B7\t',
+  'o\t',
+  '– ',
+  '> > - ',
+  '[ ] ',
+  '- [x] ',
+  '☐ ',
+  '✔️ ',
+  '→ ',
+])('titles survive the bullet %j', (bullet) => {
+  expect(titlesFromText(TITLES.map((title) => bullet + title).join('\n'))).toEqual(TITLES);
+});
+
+test.each([
+  ['1. ', (n) => `${n}. `],
+  ['1) ', (n) => `${n}) `],
+  ['1.) ', (n) => `${n}.) `],
+  ['(1) ', (n) => `(${n}) `],
+  ['#1 ', (n) => `#${n} `],
+  ['1: ', (n) => `${n}: `],
+  ['1 - ', (n) => `${n} - `],
+  ['a spreadsheet’s', (n) => `${n}\t`],
+  ['01_', (n) => `${String(n).padStart(2, '0')}_`],
+  ['2.1 ', (n) => `2.${n} `],
+  ['a. ', (n) => `${letter(n)}. `],
+  ['A. ', (n) => `${letter(n).toUpperCase()}. `],
+  ['iv) ', (n) => `${ROMAN[n - 1]}) `],
+])('titles survive numbering like %s', (_, numbering) => {
+  expect(titlesFromText(TITLES.map((title, index) => numbering(index + 1) + title).join('\r\n'))).toEqual(
+    TITLES,
+  );
+});
+
+test('an email leaves only its list', () => {
+  const email =
+    '\uFEFFHi Dana,\n\nPlease notarize:\n\n  1.Deed\u00A0of  Trust;\n2. **Note**, and\n\n3. “Rider”\n4.\n-----\nThanks!';
+  expect(titlesFromText(email)).toEqual(['Deed of Trust', 'Note', 'Rider']);
+});
+
+test('a list flattened onto one line splits at its bullets', () => {
+  expect(titlesFromText('• Deed • Errors, Omissions and Compliance')).toEqual([
+    'Deed',
+    'Errors, Omissions and Compliance',
+  ]);
+});
+
+test('no text yields an empty title, or one of several lines', () => {
+  const characters = fc.constantFrom(...'aA1.)(-[]x•*"#:, \t\n\r\0');
+  fc.assert(
+    fc.property(fc.string({ unit: characters, maxLength: 40 }), (text) => {
+      for (const title of titlesFromText(text)) expect(title).toMatch(/^[^\n\r\0]+$/);
+    }),
+    { seed: 3, numRuns: 1000 },
+  );
+});
