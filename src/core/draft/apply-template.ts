@@ -37,7 +37,8 @@ const FIELD_OF_TEXT: Record<TextKey, BuiltInKey | null> = {
   notes: 'notes',
 };
 
-function allowedText(template: Template, key: TextKey, text: string): string | undefined {
+/** As much of a text as the template records. */
+export function allowedText(template: Template, key: TextKey, text: string): string | undefined {
   const fieldKey = FIELD_OF_TEXT[key];
   if (!fieldKey) return text;
   const field = fieldOf(template, fieldKey);

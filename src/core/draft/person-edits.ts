@@ -8,8 +8,9 @@ import { peopleIn } from './parts';
 import { sameness } from './text';
 
 /** What an ID says, with ISO dates. */
-export type IdDetails = Partial<Pick<Person, Exclude<PersonTextKey, 'phone' | 'email'> | 'idType'>> &
-  Pick<DraftPerson, 'undated'>;
+export type IdDetails = Partial<Pick<Person, Exclude<PersonTextKey, 'phone' | 'email'> | 'idType'>> & {
+  neverExpires?: boolean;
+};
 
 export const MOST_PEOPLE: Record<Role, number> = { signer: LIMITS.signers, witness: LIMITS.witnesses };
 
@@ -29,7 +30,13 @@ export function withId(person: DraftPerson, id: IdDetails): DraftPerson {
   const dates = { dob: id.dob, idIssued: id.idIssued, idExpires: id.idExpires };
   for (const key of keysOf(dates)) dates[key] &&= toTypedDate(dates[key]);
   const typed = { ...person.typed, ...texts, ...dates };
-  return { ...person, idMethod: 'id', idType: id.idType, undated: id.undated, typed };
+  return {
+    ...person,
+    idMethod: 'id',
+    idType: id.idType,
+    undated: id.neverExpires ? ['idExpires'] : undefined,
+    typed,
+  };
 }
 
 export const withScan = (person: DraftPerson, id: IdDetails, today: string): DraftPerson => ({

@@ -1,6 +1,6 @@
 import type { Person } from '../../entry/record';
 import type { TemplateField } from '../../entry/template';
-import { parseState } from '../../states';
+import { stateNamed } from '../../states';
 import { parseDate } from '../../typing/date';
 import type { Parsed } from '../../typing/parsed';
 import type { DraftPerson, IdDateKey, PersonTextKey } from '../draft';
@@ -11,7 +11,7 @@ import { parseLine } from '../text';
 import type { Reading } from './reading';
 
 /** Anything that is not a state stays as typed: the address or the ID may be foreign. */
-const asStateCode = (text: string | undefined) => text && (parseState(text).value ?? text);
+const asStateCode = (text: string | undefined) => text && (stateNamed(text) ?? text);
 
 function parsePastDate(typed: string | undefined, today: string): Parsed<string> {
   const date = parseDate(typed);
