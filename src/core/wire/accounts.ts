@@ -1,11 +1,13 @@
 import * as z from 'zod';
 
 import { digest, fieldText, id, instant } from '../entry/values';
-import { sealedText } from './common';
+import { sealedText, WITHOUT_NUL } from './common';
 
 export const email = z.string().trim().toLowerCase().max(254).pipe(z.email());
 const secret = digest;
-const wrappedKey = sealedText(32);
+const deviceName = fieldText.regex(WITHOUT_NUL);
+/** The account key and an 8-byte serial. */
+const wrappedKey = sealedText(40);
 
 export const wrappedKeys = z.object({ byPassword: wrappedKey, byRecoveryKey: wrappedKey.nullable() });
 
@@ -18,7 +20,7 @@ export const signupRequest = z.object({
   loginSecret: secret,
   ownerProof: secret,
   keys: wrappedKeys,
-  deviceName: fieldText,
+  deviceName,
 });
 
 /** `POST /auth/login` → `grant`. */
@@ -26,7 +28,7 @@ export const loginRequest = z.object({
   email,
   loginSecret: secret,
   client: z.enum(['phone', 'viewer']),
-  deviceName: fieldText,
+  deviceName,
 });
 
 export const grant = z.object({ token: z.string(), notaryId: id, keys: wrappedKeys });
@@ -44,7 +46,7 @@ export const resetConfirmation = z.object({
   email,
   code: z.string().regex(/^\d+$/).length(RESET_CODE_DIGITS),
   loginSecret: secret,
-  deviceName: fieldText,
+  deviceName,
 });
 
 /** `PUT /account/password` → 204. A changed secret ends every other session; the same one only rewraps. */
@@ -62,7 +64,7 @@ export const sessionList = z.object({
   sessions: z.array(
     z.object({
       id,
-      deviceName: fieldText,
+      deviceName,
       client: loginRequest.shape.client,
       createdAt: instant,
       lastSeenAt: instant,
@@ -71,6 +73,10 @@ export const sessionList = z.object({
   ),
 });
 
+export type SignupRequest = z.infer<typeof signupRequest>;
+export type LoginRequest = z.infer<typeof loginRequest>;
+export type ResetConfirmation = z.infer<typeof resetConfirmation>;
+export type PasswordChange = z.infer<typeof passwordChange>;
 export type WrappedKeys = z.infer<typeof wrappedKeys>;
 export type Grant = z.infer<typeof grant>;
 export type SignedInDevice = z.infer<typeof sessionList>['sessions'][number];

@@ -1,5 +1,11 @@
 import * as z from 'zod';
 
+import { id } from '../entry/values';
+
+export const identified = z.object({ id });
+
+export const WITHOUT_NUL = /^[^\0]*$/;
+
 /** The version, IV and tag around each ciphertext. */
 export const SEAL_OVERHEAD = 29;
 

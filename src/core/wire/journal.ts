@@ -7,17 +7,28 @@ import { sealedText } from './common';
 
 export const FEED_PAGE_ITEMS = 1_000;
 export const MEDIA_BATCH_ITEMS = 500;
+export const MEDIA_QUERY_KEYS = 100;
 export const QUERY_TOKENS = 12;
 
 const sealedRecord = sealedText(LIMITS.recordBytes);
 /** The first 6 bytes of an HMAC of a word's start. */
 const searchToken = z.string().regex(/^[0-9a-f]{12}$/);
+/** ISO 8601 has a year 0, but PostgreSQL does not. */
+const localDate = isoDate.regex(/^(?!0000)/);
+const dateFilter = localDate.or(z.literal('').transform(() => undefined)).optional();
+
+const commaList = (item: z.ZodType<string, string>, most: number) =>
+  z
+    .string()
+    .default('')
+    .transform((list) => list.split(',').filter(Boolean))
+    .pipe(z.array(item).max(most));
 
 export const entryUpload = z.object({
   id,
   seq: entryNumber,
   hash: digest,
-  localDate: isoDate,
+  localDate,
   sealed: sealedRecord,
   /** Signers, then witnesses. */
   signers: z
@@ -55,17 +66,18 @@ export const feedQuery = z.object({
 });
 
 /** A page stops near 5 MB. `receipt` is for the ledger's head, and null while it is empty. */
-export const feedPage = z.object({ items: z.array(sealedItem), receipt: receipt.nullable() });
+export const feedPage = z.object({
+  items: z.array(sealedItem),
+  receipt: receipt.nullable(),
+  /** The highest entry number at the head, or 0. */
+  lastSeq: z.int32().min(0),
+});
 
 /** `GET /entries` → `entryPage`. `q` is search tokens joined by commas; an entry must have them all. */
 export const entryQuery = z.object({
-  q: z
-    .string()
-    .default('')
-    .transform((tokens) => tokens.split(',').filter(Boolean))
-    .pipe(z.array(searchToken).max(QUERY_TOKENS)),
-  from: isoDate.optional(),
-  to: isoDate.optional(),
+  q: commaList(searchToken, QUERY_TOKENS),
+  from: dateFilter,
+  to: dateFilter,
   order: z.enum(['newest', 'oldest']).default('newest'),
   /** The last number of the page before. */
   after: z.coerce.number().pipe(entryNumber).optional(),
@@ -74,6 +86,8 @@ export const entryQuery = z.object({
 
 /** `GET /entries/:id`. */
 export const sealedEntry = sealedItem.extend({ corrections: z.array(sealedItem) });
+
+/** A page stops near 5 MB, so one with `more` can be shorter than its limit. */
 export const entryPage = z.object({ entries: z.array(sealedEntry), more: z.boolean() });
 
 /**
@@ -83,7 +97,8 @@ export const entryPage = z.object({ entries: z.array(sealedEntry), more: z.boole
 export const mediaBatch = z.object({
   images: z.array(z.object({ key: id, sealed: sealedText(LIMITS.imageBytes) })).max(MEDIA_BATCH_ITEMS),
 });
-export const MEDIA_QUERY_KEYS = 100;
+export const mediaQuery = z.object({ keys: commaList(id, MEDIA_QUERY_KEYS) });
+export const mediaPath = z.object({ key: id });
 
 export type EntryUpload = z.infer<typeof entryUpload>;
 export type CorrectionUpload = z.infer<typeof correctionUpload>;
@@ -91,4 +106,6 @@ export type SyncReply = z.infer<typeof syncReply>;
 export type SealedItem = z.infer<typeof sealedItem>;
 export type SealedEntry = z.infer<typeof sealedEntry>;
 export type EntryQuery = z.infer<typeof entryQuery>;
+export type EntryPage = z.infer<typeof entryPage>;
+export type FeedQuery = z.infer<typeof feedQuery>;
 export type FeedPage = z.infer<typeof feedPage>;

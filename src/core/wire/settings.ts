@@ -18,3 +18,4 @@ export const settingChange = z.object({ baseRevision: z.int32().min(0), sealed: 
 export const savedSetting = storedSetting.pick({ revision: true });
 
 export type StoredSetting = z.infer<typeof storedSetting>;
+export type StoredSettings = z.infer<typeof storedSettings>;

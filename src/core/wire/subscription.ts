@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { instant } from '../entry/values';
+import { WITHOUT_NUL } from './common';
 
 export const TRIAL_DAYS = 30;
 
@@ -15,7 +16,7 @@ export const subscription = z.object({
 });
 
 /** `POST /subscription/purchase` → `subscription`. The server's verifier judges the store's proof. */
-export const purchaseClaim = z.object({ proof: z.string().min(1).max(100_000) });
+export const purchaseClaim = z.object({ proof: z.string().min(1).max(100_000).regex(WITHOUT_NUL) });
 
 export type PlanName = z.infer<typeof planName>;
 export type Subscription = z.infer<typeof subscription>;

@@ -1,0 +1,115 @@
+import { grant } from '../../../src/core/wire/accounts';
+import {
+  clientOf,
+  mailsTo,
+  newSignUp,
+  randomHex,
+  randomSealed,
+  refused,
+  signIn,
+  signUp,
+  tryLogin,
+} from '../client';
+
+export function accountContract(server) {
+  const passwordChangeOf = ({ loginSecret }) => ({
+    currentLoginSecret: loginSecret,
+    loginSecret: randomHex(),
+    byPassword: randomSealed(),
+  });
+
+  it('signs in with the address in any case and spacing, and returns the wrapped keys', async () => {
+    const notary = await signUp(server);
+    const { body } = await tryLogin(server, { ...notary, email: ` ${notary.email.toUpperCase()} ` });
+    expect(grant.parse(body)).toMatchObject({ notaryId: notary.notaryId, keys: notary.keys });
+  });
+
+  it('derives the notary’s id from the owner proof, the same in every release', async () => {
+    const notary = await signUp(server, { ...newSignUp(), ownerProof: 'ab'.repeat(32) });
+    expect(notary.notaryId).toBe('d2df9c6a-186b-572c-b343-7431ae15956d');
+  });
+
+  it('answers a wrong password and an unknown address alike', async () => {
+    const notary = await signUp(server);
+    const wrongPassword = await tryLogin(server, { ...notary, loginSecret: randomHex() });
+    expect(wrongPassword).toMatchObject(refused(401, 'wrong_credentials'));
+    expect(await tryLogin(server, newSignUp())).toEqual(wrongPassword);
+  });
+
+  it('makes one account of a sign-up that is sent twice', async () => {
+    const request = newSignUp();
+    const [first, second] = await Promise.all([signUp(server, request), signUp(server, request)]);
+    expect(second.notaryId).toBe(first.notaryId);
+    expect((await second.get('/settings')).status).toBe(200);
+  });
+
+  it.each(['email', 'loginSecret', 'ownerProof'])(
+    'refuses the same sign-up with another %s',
+    async (field) => {
+      const request = newSignUp();
+      const notary = await signUp(server, request);
+      const other = newSignUp();
+      const reply = await clientOf(server).post('/auth/signup', {
+        ...request,
+        keys: other.keys,
+        [field]: other[field],
+      });
+      expect(reply).toMatchObject(refused(409, 'email_taken'));
+      expect((await notary.get('/account/keys')).body).toEqual(request.keys);
+    },
+  );
+
+  it('gives only the wrapped keys until the owner proof is shown', async () => {
+    const notary = await signUp(server);
+    const device = await signIn(server, notary, { prove: false });
+    expect((await device.get('/account/keys')).body).toEqual(notary.keys);
+    expect((await device.post('/auth/prove', { ownerProof: randomHex() })).status).toBe(401);
+    expect(await device.get('/entries')).toMatchObject(refused(403, 'proof_needed'));
+
+    await device.post('/auth/prove', { ownerProof: notary.ownerProof });
+    expect((await device.get('/entries')).status).toBe(200);
+  });
+
+  it('changes the password, ends the other sessions, and announces it once however often it is sent', async () => {
+    const notary = await signUp(server);
+    const other = await signIn(server, notary);
+    const change = passwordChangeOf(notary);
+    expect((await notary.put('/account/password', change)).status).toBe(204);
+    expect((await notary.put('/account/password', change)).status).toBe(204);
+
+    expect(await other.get('/entries')).toMatchObject(refused(401, 'session_ended'));
+    expect((await tryLogin(server, notary)).status).toBe(401);
+    const { body } = await tryLogin(server, { ...notary, ...change });
+    expect(body.keys).toEqual({ ...notary.keys, byPassword: change.byPassword });
+    expect(mailsTo(server, notary)).toMatchObject([{ subject: 'Your Sealbook password was changed' }]);
+  });
+
+  it('changes nothing without the current password', async () => {
+    const notary = await signUp(server);
+    const reply = await notary.put('/account/password', passwordChangeOf(newSignUp()));
+    expect(reply).toMatchObject(refused(401, 'wrong_credentials'));
+    expect((await notary.get('/account/keys')).body).toEqual(notary.keys);
+  });
+
+  it('only rewraps the key when the password stays the same', async () => {
+    const notary = await signUp(server);
+    const other = await signIn(server, notary);
+    const change = { ...passwordChangeOf(notary), loginSecret: notary.loginSecret };
+    await notary.put('/account/password', change);
+    expect((await other.get('/account/keys')).body.byPassword).toBe(change.byPassword);
+    expect(mailsTo(server, notary)).toEqual([]);
+  });
+
+  it('announces a replaced recovery key once, and the first not at all', async () => {
+    const notary = await signUp(server, {
+      ...newSignUp(),
+      keys: { byPassword: randomSealed(), byRecoveryKey: null },
+    });
+    const second = randomSealed();
+    for (const byRecoveryKey of [randomSealed(), second, second]) {
+      expect((await notary.put('/account/recovery-key', { byRecoveryKey })).status).toBe(204);
+    }
+    expect((await notary.get('/account/keys')).body).toEqual({ ...notary.keys, byRecoveryKey: second });
+    expect(mailsTo(server, notary)).toMatchObject([{ subject: 'Your Sealbook recovery key was changed' }]);
+  });
+}

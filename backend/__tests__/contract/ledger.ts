@@ -1,0 +1,164 @@
+import { hash, randomUUID } from 'node:crypto';
+
+import { EMPTY_LEDGER, linkInput } from '../../../src/core/ledger/chain';
+import { isSignedBy } from '../../../src/core/ledger/check-receipt';
+import { feedPage, sealedEntry, syncReply } from '../../../src/core/wire/journal';
+import {
+  clientOf,
+  establishedNotary,
+  FROM_THE_START,
+  newCorrection,
+  newEntry,
+  randomHex,
+  randomSealed,
+  refused,
+  signUp,
+} from '../client';
+
+export function ledgerContract(server) {
+  const sync = (notary, body) => notary.post('/entries/sync', body);
+  const feedAfter = (notary, { position, link }, limit = 1000) =>
+    notary.get(`/ledger?position=${position}&link=${link}&limit=${limit}`);
+  const ledgerOf = async (notary) => feedPage.parse((await notary.get(FROM_THE_START)).body);
+
+  it('starts empty, with no receipt', async () => {
+    expect(await ledgerOf(await signUp(server))).toEqual({ items: [], receipt: null, lastSeq: 0 });
+  });
+
+  it('chains entries and corrections, and signs the head with a published key', async () => {
+    const notary = await establishedNotary(server);
+    const reply = syncReply.parse((await sync(notary, [newEntry(2), newEntry(3)])).body);
+    const { items, receipt } = await ledgerOf(notary);
+
+    expect(items).toMatchObject([
+      {
+        position: 1,
+        kind: 'entry',
+        seq: 1,
+        sealed: notary.entry.sealed,
+        receivedAt: server.now().toISOString(),
+      },
+      { position: 2, kind: 'correction', seq: 1, ...notary.correction },
+      { ...reply.items[0], position: 3, seq: 2 },
+      { ...reply.items[1], position: 4, seq: 3 },
+    ]);
+    const link = items.reduce(
+      (previous, item) => hash('sha256', linkInput(previous, item)),
+      EMPTY_LEDGER.link,
+    );
+    expect(receipt).toEqual({ ...reply.receipt, notaryId: notary.notaryId, position: 4, link });
+    expect(isSignedBy((await clientOf(server).get('/keys')).body, receipt)).toBe(true);
+  });
+
+  it('answers what is sent again with its stored number, and takes the new entries behind it', async () => {
+    const notary = await establishedNotary(server);
+    const { body } = await sync(notary, [{ ...notary.entry, seq: 7 }, newEntry(2)]);
+    expect(body.items).toMatchObject([
+      { seq: 1, position: 1 },
+      { seq: 2, position: 3 },
+    ]);
+
+    const again = await notary.post(`/entries/${notary.entry.id}/corrections`, notary.correction);
+    expect(syncReply.parse(again.body)).toMatchObject({ items: [{ position: 2 }], receipt: { position: 3 } });
+  });
+
+  it.each([1, 3])(
+    'refuses number %i when 2 is next, and names the entry and the free number',
+    async (seq) => {
+      const entry = newEntry(seq);
+      const reply = await sync(await establishedNotary(server), entry);
+      expect(reply).toMatchObject(refused(409, 'seq_taken', { id: entry.id, nextSeq: 2 }));
+    },
+  );
+
+  it('refuses other content under a known id', async () => {
+    const notary = await establishedNotary(server);
+    const { entry, correction } = notary;
+    const second = newEntry(2);
+    await sync(notary, second);
+
+    for (const [path, body] of [
+      ['/entries/sync', { ...entry, hash: randomHex() }],
+      ['/entries/sync', newEntry(3, correction)],
+      [`/entries/${entry.id}/corrections`, { ...correction, hash: randomHex() }],
+      [`/entries/${entry.id}/corrections`, entry],
+      [`/entries/${second.id}/corrections`, correction],
+    ]) {
+      expect(await notary.post(path, body)).toMatchObject(refused(403, 'immutable', { id: body.id }));
+    }
+  });
+
+  it.each(['PUT', 'PATCH', 'DELETE'])('refuses to %s an entry, a correction or an image', async (method) => {
+    const { send, entry, correction, image } = await establishedNotary(server);
+    const path = `/entries/${entry.id}`;
+    for (const each of [path, `${path}/corrections/${correction.id}`, `/media/${image.key}`]) {
+      expect(await send(method, each, Buffer.alloc(40))).toMatchObject(refused(403, 'immutable'));
+    }
+  });
+
+  it.each(['signatureKey', 'thumbprintKey', 'idPhotoKey'])(
+    'takes none of a batch that lacks a %s',
+    async (name) => {
+      const notary = await signUp(server);
+      const key = randomUUID();
+      const entry = newEntry(2, { images: { [name]: key } });
+      const reply = await sync(notary, [newEntry(1), entry]);
+      expect(reply).toMatchObject(refused(422, 'media_missing', { id: entry.id, keys: [key] }));
+      expect(await ledgerOf(notary)).toEqual({ items: [], receipt: null, lastSeq: 0 });
+    },
+  );
+
+  it('gives a number to one of the devices that race for it, and loses no correction meanwhile', async () => {
+    const notary = await establishedNotary(server);
+    const correct = () => notary.post(`/entries/${notary.entry.id}/corrections`, newCorrection());
+    const replies = await Promise.all([1, 2, 3, 4].flatMap(() => [sync(notary, newEntry(2)), correct()]));
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 200, 200, 200, 200, 409, 409, 409]);
+    expect((await ledgerOf(notary)).items.map(({ position }) => position)).toEqual([1, 2, 3, 4, 5, 6, 7]);
+  });
+
+  it('stores once an entry that races itself', async () => {
+    const [notary, entry] = [await signUp(server), newEntry(1)];
+    const replies = await Promise.all([1, 2, 3].map(() => sync(notary, entry)));
+    expect(replies.map(({ body }) => body.receipt.position)).toEqual([1, 1, 1]);
+  });
+
+  it('finds an entry with its corrections, and nothing under any other id', async () => {
+    const { get, post, entry, correction } = await establishedNotary(server);
+    const second = newCorrection();
+    await post(`/entries/${entry.id}/corrections`, second);
+    const found = sealedEntry.parse((await get(`/entries/${entry.id}`)).body);
+    expect(found).toMatchObject({ sealed: entry.sealed, corrections: [correction, second] });
+    expect((await get('/entries')).body).toEqual({ entries: [found], more: false });
+
+    for (const id of [randomUUID(), correction.id]) {
+      expect((await get(`/entries/${id}`)).status).toBe(404);
+      expect((await post(`/entries/${id}/corrections`, newCorrection())).status).toBe(404);
+    }
+  });
+
+  it('feeds from a cursor, and reports a fork when it has no such link', async () => {
+    const notary = await establishedNotary(server);
+    const { items, receipt } = await ledgerOf(notary);
+    expect((await feedAfter(notary, EMPTY_LEDGER, 0)).body).toEqual({ items: [], receipt, lastSeq: 1 });
+    expect((await feedAfter(notary, EMPTY_LEDGER, 1)).body).toEqual({
+      items: [items[0]],
+      receipt,
+      lastSeq: 1,
+    });
+    expect((await feedAfter(notary, items[0])).body).toEqual({ items: [items[1]], receipt, lastSeq: 1 });
+    expect((await feedAfter(notary, items[1])).body).toEqual({ items: [], receipt, lastSeq: 1 });
+
+    for (const position of [0, 1, 2, 3]) {
+      expect(await feedAfter(notary, { position, link: randomHex() })).toMatchObject(refused(409, 'forked'));
+    }
+  });
+
+  it('stops a page of large records near 5 MB', async () => {
+    const notary = await signUp(server);
+    const sealed = randomSealed(1_000_029);
+    for (const seq of [1, 2, 3, 4, 5]) await sync(notary, newEntry(seq, { sealed }));
+    const { items, receipt } = await ledgerOf(notary);
+    const { entries, more } = (await notary.get('/entries')).body;
+    expect([items.length, receipt.position, entries.length, more]).toEqual([4, 5, 4, true]);
+  });
+}

@@ -1,0 +1,52 @@
+import { sessionList } from '../../../src/core/wire/accounts';
+import { DAY_MS, MINUTE_MS } from '../../time';
+import { refused, signIn, signUp } from '../client';
+
+export function sessionContract(server) {
+  async function statusAfter(milliseconds, device) {
+    server.passTime(milliseconds);
+    return (await device.get('/settings')).status;
+  }
+
+  it('lists the signed-in devices, and signs one out', async () => {
+    const notary = await signUp(server);
+    server.passTime(MINUTE_MS);
+    const viewer = await signIn(server, notary, { client: 'viewer' });
+    const { sessions } = sessionList.parse((await notary.get('/sessions')).body);
+    expect(sessions).toMatchObject([
+      { deviceName: 'Another viewer', client: 'viewer', current: false },
+      { deviceName: 'First phone', client: 'phone', current: true },
+    ]);
+
+    const signOut = () => notary.send('DELETE', `/sessions/${sessions[0].id}`);
+    expect([await signOut(), await signOut()]).toMatchObject([{ status: 204 }, { status: 204 }]);
+    expect(await viewer.get('/entries')).toMatchObject(refused(401, 'session_ended'));
+  });
+
+  it.each(['phone', 'viewer'])('lets a %s end its own session, and no other', async (client) => {
+    const notary = await signUp(server);
+    const device = await signIn(server, notary, { client });
+    expect((await device.post('/auth/logout')).status).toBe(204);
+    expect([await statusAfter(0, device), await statusAfter(0, notary)]).toEqual([401, 200]);
+  });
+
+  it('keeps a phone signed in for as long as it is used', async () => {
+    const phone = await signUp(server);
+    expect(await statusAfter(179 * DAY_MS, phone)).toBe(200);
+    expect(await statusAfter(179 * DAY_MS, phone)).toBe(200);
+    expect(await statusAfter(180 * DAY_MS, phone)).toBe(401);
+  });
+
+  it('ends a viewer’s session after an idle hour, and stops listing it', async () => {
+    const notary = await signUp(server);
+    const viewer = await signIn(server, notary, { client: 'viewer' });
+    expect(await statusAfter(60 * MINUTE_MS, viewer)).toBe(401);
+    expect((await notary.get('/sessions')).body.sessions).toMatchObject([{ current: true }]);
+  });
+
+  it('ends a busy viewer’s session after twelve hours', async () => {
+    const viewer = await signIn(server, await signUp(server), { client: 'viewer' });
+    for (let step = 1; step < 16; step++) expect(await statusAfter(45 * MINUTE_MS, viewer)).toBe(200);
+    expect(await statusAfter(45 * MINUTE_MS, viewer)).toBe(401);
+  });
+}

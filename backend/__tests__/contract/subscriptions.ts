@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+
+import { DAY_MS, later } from '../../time';
+import { newEntry, refused, signUp } from '../client';
+
+const sold = new Map();
+export const verifyPurchase = (proof) => sold.get(proof);
+
+export function subscriptionContract(server) {
+  const inDays = (days) => later(server.now(), days * DAY_MS).toISOString();
+  const statusOf = async (notary) => (await notary.get('/subscription')).body;
+  const claim = (notary, proof) => notary.post('/subscription/purchase', { proof });
+
+  function buy(plan, days, purchaseId = randomUUID()) {
+    const proof = randomUUID();
+    sold.set(proof, { purchaseId, plan, paidThrough: inDays(days) });
+    return proof;
+  }
+
+  it('runs a trial for 30 days from sign-up, and still takes entries after it', async () => {
+    const notary = await signUp(server);
+    expect(await statusOf(notary)).toEqual({
+      status: 'trial',
+      trialEndsAt: inDays(30),
+      plan: null,
+      paidThrough: null,
+    });
+    server.passTime(30 * DAY_MS - 1);
+    expect((await statusOf(notary)).status).toBe('trial');
+    server.passTime(1);
+    expect((await statusOf(notary)).status).toBe('expired');
+    expect((await notary.post('/entries/sync', newEntry(1))).status).toBe(200);
+  });
+
+  it('follows a purchase through lapse and renewal, and is not shortened by an old proof', async () => {
+    const [notary, purchaseId] = [await signUp(server), randomUUID()];
+    const first = buy('monthly', 31, purchaseId);
+    expect((await claim(notary, first)).body).toMatchObject({ status: 'active', plan: 'monthly' });
+    server.passTime(31 * DAY_MS);
+    expect((await statusOf(notary)).status).toBe('expired');
+
+    await claim(notary, buy('yearly', 365, purchaseId));
+    const { body } = await claim(notary, first);
+    expect(body).toMatchObject({ status: 'active', plan: 'yearly', paidThrough: inDays(365) });
+  });
+
+  it('refuses a proof that the store does not vouch for', async () => {
+    expect(await claim(await signUp(server), 'forged')).toMatchObject(refused(402, 'purchase_refused'));
+  });
+
+  it('lets one purchase activate one account', async () => {
+    const notaries = [await signUp(server), await signUp(server)];
+    const proof = buy('yearly', 365);
+    const replies = await Promise.all(notaries.map((notary) => claim(notary, proof)));
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 402]);
+    const subscriptions = await Promise.all(notaries.map(statusOf));
+    expect(subscriptions.map(({ status }) => status).sort()).toEqual(['active', 'trial']);
+  });
+}

@@ -1,0 +1,49 @@
+import { RateLimiterRes, type RateLimiterAbstract } from 'rate-limiter-flexible';
+
+import { Refusal } from '../refusal';
+import { quickHash } from './hashes';
+
+const MINUTE = 60;
+const HOUR = 60 * MINUTE;
+
+/** So many tries in so many seconds. */
+interface RateLimit {
+  points: number;
+  duration: number;
+}
+
+/** A caller is a network address. */
+export const RATE_LIMITS = {
+  signUpsByCaller: { points: 20, duration: HOUR },
+  signInsByCaller: { points: 100, duration: 15 * MINUTE },
+  // The tight limit is on the pair, so that one stranger cannot lock a notary out.
+  guessesByCallerAtEmail: { points: 10, duration: 15 * MINUTE },
+  guessesAtEmail: { points: 100, duration: HOUR },
+  resetsByCaller: { points: 30, duration: HOUR },
+  resetMailsToEmail: { points: 5, duration: HOUR },
+} satisfies Record<string, RateLimit>;
+
+export type RateLimits = typeof RATE_LIMITS;
+
+export type LimiterFactory = (
+  options: RateLimit & { keyPrefix: string },
+) => Pick<RateLimiterAbstract, 'consume' | 'delete'>;
+
+function tooManyTries({ msBeforeNext }: RateLimiterRes): Refusal {
+  const retryAfterSeconds = Math.ceil(msBeforeNext / 1000);
+  const minutes = Math.ceil(retryAfterSeconds / MINUTE);
+  const wait = minutes > 1 ? `${minutes} minutes` : 'a minute';
+  return new Refusal('rate_limited', `Too many tries. Wait ${wait} and try again.`, { retryAfterSeconds });
+}
+
+export function createThrottle(limiterFor: LimiterFactory, limits: RateLimits, name: keyof RateLimits) {
+  const limiter = limiterFor({ ...limits[name], keyPrefix: name });
+  return {
+    async count(subject: string): Promise<void> {
+      await limiter.consume(quickHash(subject)).catch((outcome) => {
+        throw outcome instanceof RateLimiterRes ? tooManyTries(outcome) : outcome;
+      });
+    },
+    clear: (subject: string) => limiter.delete(quickHash(subject)),
+  };
+}

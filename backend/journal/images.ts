@@ -1,0 +1,48 @@
+import { LIMITS } from '../../src/core/limits';
+import { SEAL_OVERHEAD } from '../../src/core/wire/common';
+import { Refusal } from '../refusal';
+import type { MediaStore, SealedImage } from './store';
+import { areDistinct } from './uploads';
+
+/** What fills a reply once it is in base64. */
+const BATCH_BYTES = (LIMITS.requestBytes * 3) / 4;
+
+interface EncodedImage {
+  key: string;
+  sealed: string;
+}
+
+export function createImages(media: MediaStore) {
+  async function add(notaryId: string, images: SealedImage[]): Promise<void> {
+    const [key] = await media.add(notaryId, images);
+    if (key) throw new Refusal('immutable', 'A stored image can’t be changed.', { key });
+  }
+
+  return {
+    async put(notaryId: string, key: string, sealed: unknown): Promise<void> {
+      if (!Buffer.isBuffer(sealed) || sealed.length < SEAL_OVERHEAD) {
+        throw new Refusal('invalid', 'Send the encrypted image as application/octet-stream.');
+      }
+      await add(notaryId, [{ key, sealed }]);
+    },
+
+    async putBatch(notaryId: string, batch: EncodedImage[]): Promise<void> {
+      if (!areDistinct(batch.map(({ key }) => key))) {
+        throw new Refusal('invalid', 'The request holds the same image twice.');
+      }
+      const images = batch.map(({ key, sealed }) => ({ key, sealed: Buffer.from(sealed, 'base64') }));
+      await add(notaryId, images);
+    },
+
+    async get(notaryId: string, key: string): Promise<Buffer> {
+      const [image] = await media.read(notaryId, [key], BATCH_BYTES);
+      if (!image) throw new Refusal('not_found', 'There is no such image in your journal.');
+      return image.sealed;
+    },
+
+    async getBatch(notaryId: string, keys: string[]): Promise<EncodedImage[]> {
+      const images = await media.read(notaryId, keys, BATCH_BYTES);
+      return images.map(({ key, sealed }) => ({ key, sealed: sealed.toString('base64') }));
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import { EMPTY_LEDGER, type LedgerItem } from '../../src/core/ledger/chain';
+import { LIMITS } from '../../src/core/limits';
+import type { EntryPage, EntryQuery, FeedPage, FeedQuery, SealedEntry } from '../../src/core/wire/journal';
+import { Refusal } from '../refusal';
+import type { Services } from '../services';
+import type { LedgerStore } from './store';
+
+export async function findEntry(ledger: LedgerStore, notaryId: string, id: string): Promise<LedgerItem> {
+  const [item] = (await ledger.lookUp(notaryId, [id])).known;
+  if (item?.kind !== 'entry') throw new Refusal('not_found', 'There is no such entry in your journal.');
+  return item;
+}
+
+export function createReading({ store: { ledger }, signer }: Services) {
+  async function entriesAt(notaryId: string, positions: number[]): Promise<SealedEntry[]> {
+    const entries = await ledger.read(notaryId, positions, LIMITS.requestBytes);
+    const seqs = entries.map(({ seq }) => seq);
+    const corrections = await ledger.correctionsOf(notaryId, seqs);
+    return entries.map((entry) => ({
+      ...entry,
+      corrections: corrections.filter(({ seq }) => seq === entry.seq),
+    }));
+  }
+
+  return {
+    async feed(notaryId: string, { position, link, limit }: FeedQuery): Promise<FeedPage> {
+      const { head } = await ledger.lookUp(notaryId, []);
+      const end = [head, EMPTY_LEDGER].find((each) => each.position === position);
+      if (link !== (end?.link ?? (await ledger.linkAt(notaryId, position)))) {
+        throw new Refusal('forked', 'The cloud copy of your journal differs from this device’s.');
+      }
+
+      const length = Math.min(limit, head.position - position);
+      const positions = Array.from({ length }, (_, index) => position + 1 + index);
+      return {
+        items: length > 0 ? await ledger.read(notaryId, positions, LIMITS.requestBytes) : [],
+        receipt: head.position > 0 ? signer.sign(notaryId, head) : null,
+        lastSeq: head.nextSeq - 1,
+      };
+    },
+
+    async search(notaryId: string, query: EntryQuery): Promise<EntryPage> {
+      const positions = await ledger.search(notaryId, { ...query, limit: query.limit + 1 });
+      const entries = await entriesAt(notaryId, positions.slice(0, query.limit));
+      return { entries, more: positions.length > entries.length };
+    },
+
+    async entry(notaryId: string, id: string): Promise<SealedEntry | undefined> {
+      const { position } = await findEntry(ledger, notaryId, id);
+      const [entry] = await entriesAt(notaryId, [position]);
+      return entry;
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import type { LedgerHead, LedgerItem } from '../../src/core/ledger/chain';
+import type { EntryQuery, EntryUpload, SealedItem } from '../../src/core/wire/journal';
+
+export interface JournalHead extends LedgerHead {
+  nextSeq: number;
+}
+
+export type NewEntry = SealedItem & EntryUpload & { kind: 'entry' };
+export type NewItem = NewEntry | (SealedItem & { kind: 'correction' });
+
+export interface LedgerStore {
+  /** The head, and the items that have these ids, as of one moment. */
+  lookUp(notaryId: string, ids: string[]): Promise<{ head: JournalHead; known: LedgerItem[] }>;
+  /** Adds all of the items and moves the head, or does nothing. */
+  append(
+    notaryId: string,
+    change: { from: LedgerHead; to: JournalHead; items: NewItem[] },
+  ): Promise<'appended' | 'head_moved' | 'media_missing'>;
+  linkAt(notaryId: string, position: number): Promise<string | undefined>;
+  /** In the order asked. Stops with the item that reaches `maxBytes`. */
+  read(notaryId: string, positions: number[], maxBytes: number): Promise<SealedItem[]>;
+  /** The positions of the entries that match. */
+  search(notaryId: string, query: EntryQuery): Promise<number[]>;
+  /** In ledger order. */
+  correctionsOf(notaryId: string, seqs: number[]): Promise<SealedItem[]>;
+}
+
+export interface SealedImage {
+  key: string;
+  sealed: Buffer;
+}
+
+export interface MediaStore {
+  /** Stores those that are new. Resolves to the keys that hold other bytes already. */
+  add(notaryId: string, images: SealedImage[]): Promise<string[]>;
+  /** Those it has, in the order asked. Stops with the image that reaches `maxBytes`. */
+  read(notaryId: string, keys: string[], maxBytes: number): Promise<SealedImage[]>;
+  missing(notaryId: string, keys: string[]): Promise<string[]>;
+}

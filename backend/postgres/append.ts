@@ -1,0 +1,49 @@
+import { BLOCK_ENTRIES, EVERY_ENTRY } from './search';
+
+/**
+ * Adds any number of items in one statement, and so in one transaction and one round trip. The update locks
+ * the notary's row; if the head is no longer the one the links were built on, it matches nothing, and
+ * nothing else happens.
+ *
+ * Takes the notary, the old head's link, the new head's position, link and next number, and the items as JSON.
+ */
+export const APPEND = `
+  WITH notary AS (
+    UPDATE notaries SET head_position = $3, head_link = $4, next_seq = $5
+    WHERE id = $1 AND head_link = $2 RETURNING id AS notary_id
+  ), item AS (
+    SELECT * FROM notary, jsonb_to_recordset($6) AS sent (
+      position integer, kind text, id uuid, seq integer, hash text, "receivedAt" timestamptz, link text,
+      sealed text, "localDate" date, "searchTokens" text[], signers jsonb, documents jsonb
+    )
+  ), document AS (
+    SELECT notary_id, seq, (value->>'id')::uuid AS id, ordinality, value->'signerIds' AS signer_ids
+    FROM item, jsonb_array_elements(documents) WITH ORDINALITY
+  ), new_ledger AS (
+    INSERT INTO ledger (notary_id, position, kind, id, seq, hash, received_at, link, sealed)
+    SELECT notary_id, position, kind, id, seq, hash, "receivedAt", link, sealed FROM item
+  ), new_entries AS (
+    INSERT INTO entries (notary_id, seq, position, local_date, search_tokens)
+    SELECT notary_id, seq, position, "localDate", "searchTokens" FROM item WHERE kind = 'entry'
+  ), new_corrections AS (
+    INSERT INTO corrections (notary_id, seq, position)
+    SELECT notary_id, seq, position FROM item WHERE kind = 'correction'
+  ), new_signers AS (
+    INSERT INTO signers (notary_id, seq, id, ordinal, signature_key, thumbprint_key, id_photo_key)
+    SELECT notary_id, seq, (value->>'id')::uuid, ordinality,
+      (value->>'signatureKey')::uuid, (value->>'thumbprintKey')::uuid, (value->>'idPhotoKey')::uuid
+    FROM item, jsonb_array_elements(signers) WITH ORDINALITY
+  ), new_documents AS (
+    INSERT INTO documents (notary_id, seq, id, ordinal) SELECT notary_id, seq, id, ordinality FROM document
+  ), new_signer_documents AS (
+    INSERT INTO signer_documents (notary_id, seq, document_id, signer_id)
+    SELECT notary_id, seq, id, value::uuid FROM document, jsonb_array_elements_text(signer_ids)
+  ), new_search_bits AS (
+    INSERT INTO search_index (notary_id, token, block, bits)
+    SELECT notary_id, token COLLATE "C", seq / ${BLOCK_ENTRIES},
+      bit_or(B'1'::bit(${BLOCK_ENTRIES}) >> (seq % ${BLOCK_ENTRIES}))
+    FROM item, unnest(array_append("searchTokens", '${EVERY_ENTRY}')) AS token
+    WHERE kind = 'entry' GROUP BY 1, 2, 3
+    ON CONFLICT (notary_id, token, block) DO UPDATE SET bits = search_index.bits | excluded.bits
+  )
+  SELECT notary_id FROM notary`;

@@ -1,0 +1,71 @@
+import type { LedgerItem } from '../../src/core/ledger/chain';
+import type { SealedItem } from '../../src/core/wire/journal';
+import type { JournalHead, LedgerStore } from '../journal/store';
+import { APPEND } from './append';
+import { brokenConstraint, onlyRow, type Database } from './database';
+import { searchEntries } from './search';
+
+const ITEM = `position, kind, id, seq, hash, link,
+  to_char(received_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "receivedAt"`;
+
+// Journals differ in size a thousandfold, so a plan made for the average one may read all of a large one.
+// A LATERAL subquery with a LIMIT or OFFSET leaves the planner one way: an index probe for each key.
+
+const LOOK_UP = `
+  SELECT head_position AS position, head_link AS link, next_seq AS "nextSeq", (
+    SELECT coalesce(json_agg(item), '[]') FROM unnest($2::uuid[]) AS asked (id),
+      LATERAL (SELECT ${ITEM} FROM ledger WHERE id = asked.id AND notary_id = $1 LIMIT 1) AS item
+  ) AS known
+  FROM notaries WHERE id = $1`;
+
+const ITEM_ASKED = `
+  LATERAL (SELECT * FROM ledger WHERE notary_id = $1 AND position = asked.place LIMIT 1) AS item`;
+
+const READ = `
+  SELECT ${ITEM}, sealed FROM (
+    SELECT *,
+      sum(octet_length(sealed)) OVER (ORDER BY turn ROWS UNBOUNDED PRECEDING) - octet_length(sealed) AS bytes_before
+    FROM unnest($2::integer[]) WITH ORDINALITY AS asked (place, turn), ${ITEM_ASKED}
+  ) AS sized WHERE bytes_before < $3 ORDER BY turn`;
+
+const CORRECTIONS = `
+  SELECT ${ITEM}, sealed FROM unnest($2::integer[]) AS entry (number),
+    LATERAL (SELECT position AS place FROM corrections WHERE notary_id = $1 AND seq = number OFFSET 0) AS asked,
+    ${ITEM_ASKED}
+  ORDER BY position`;
+
+export const postgresLedger = ({ query }: Database): LedgerStore => ({
+  async lookUp(notaryId, ids) {
+    const { known, ...head } = onlyRow(
+      await query<JournalHead & { known: LedgerItem[] }>(LOOK_UP, [notaryId, ids]),
+    );
+    return { head, known };
+  },
+
+  async append(notaryId, { from, to, items }) {
+    try {
+      const moved = await query(APPEND, [
+        notaryId,
+        from.link,
+        to.position,
+        to.link,
+        to.nextSeq,
+        JSON.stringify(items),
+      ]);
+      return moved.length > 0 ? 'appended' : 'head_moved';
+    } catch (error) {
+      if (brokenConstraint(error)?.startsWith('media_')) return 'media_missing';
+      throw error;
+    }
+  },
+
+  async linkAt(notaryId, position) {
+    const text = 'SELECT link FROM ledger WHERE notary_id = $1 AND position = $2';
+    const [item] = await query<{ link: string }>(text, [notaryId, position]);
+    return item?.link;
+  },
+
+  read: (notaryId, positions, maxBytes) => query<SealedItem>(READ, [notaryId, positions, maxBytes]),
+  search: (notaryId, asked) => searchEntries(query, notaryId, asked),
+  correctionsOf: (notaryId, seqs) => query<SealedItem>(CORRECTIONS, [notaryId, seqs]),
+});

@@ -1,0 +1,24 @@
+import type { Store } from '../store';
+import { postgresAccounts } from './accounts';
+import type { Database } from './database';
+import { postgresLedger } from './ledger';
+import { postgresLimiter } from './limiter';
+import { postgresMedia } from './media';
+import { postgresResetCodes } from './reset-codes';
+import { postgresSessions } from './sessions';
+import { postgresSettings } from './settings';
+import { postgresSubscriptions } from './subscriptions';
+
+export const postgresStore = (database: Database): Store => ({
+  accounts: postgresAccounts(database),
+  sessions: postgresSessions(database),
+  resetCodes: postgresResetCodes(database),
+  ledger: postgresLedger(database),
+  media: postgresMedia(database),
+  settings: postgresSettings(database),
+  subscriptions: postgresSubscriptions(database),
+  limiter: postgresLimiter(database),
+  async ping() {
+    await database.query('SELECT 1');
+  },
+});

@@ -1,0 +1,18 @@
+import type { AccountStore, ResetCodeStore, SessionStore } from './accounts/store';
+import type { LimiterFactory } from './accounts/throttle';
+import type { LedgerStore, MediaStore } from './journal/store';
+import type { SettingStore } from './settings/store';
+import type { SubscriptionStore } from './subscriptions/store';
+
+/** Keeps and finds, each call atomically. The rules are all above it. */
+export interface Store {
+  accounts: AccountStore;
+  sessions: SessionStore;
+  resetCodes: ResetCodeStore;
+  ledger: LedgerStore;
+  media: MediaStore;
+  settings: SettingStore;
+  subscriptions: SubscriptionStore;
+  limiter: LimiterFactory;
+  ping(): Promise<void>;
+}

@@ -1,0 +1,83 @@
+import type { JournalHead, NewEntry, NewItem } from '../../../backend/journal/store';
+import { imageKeysOf } from '../../../backend/journal/uploads';
+import type { Store } from '../../../backend/store';
+import { EMPTY_LEDGER, ledgerItem } from '../../../src/core/ledger/chain';
+import { sealedItem, type EntryQuery } from '../../../src/core/wire/journal';
+import { perNotary } from './per-notary';
+
+const isEntry = (item: NewItem) => item.kind === 'entry';
+const asSealed = (item?: NewItem) => sealedItem.parse(item);
+
+function upTo<Item extends { sealed: { length: number } }>(maxBytes: number, items: Item[]): Item[] {
+  let bytes = 0;
+  return items.filter(({ sealed }) => {
+    const fits = bytes < maxBytes;
+    bytes += sealed.length;
+    return fits;
+  });
+}
+
+function matches({ seq, localDate, searchTokens }: NewEntry, query: EntryQuery): boolean {
+  const { q, from = localDate, to = localDate, order, after } = query;
+  const isAhead = after === undefined || (order === 'oldest' ? seq > after : seq < after);
+  return isAhead && from <= localDate && localDate <= to && q.every((token) => searchTokens.includes(token));
+}
+
+export function memoryJournal(): Pick<Store, 'ledger' | 'media'> {
+  const imagesOf = perNotary(() => new Map<string, Buffer>());
+  const ledgerOf = perNotary<{ head: JournalHead; items: NewItem[] }>(() => ({
+    head: { ...EMPTY_LEDGER, nextSeq: 1 },
+    items: [],
+  }));
+  const missing = (notaryId: string, keys: string[]) => keys.filter((key) => !imagesOf(notaryId).has(key));
+
+  return {
+    ledger: {
+      async lookUp(notaryId, ids) {
+        const { head, items } = ledgerOf(notaryId);
+        return {
+          head,
+          known: items.filter(({ id }) => ids.includes(id)).map((item) => ledgerItem.parse(item)),
+        };
+      },
+      async append(notaryId, { from, to, items }) {
+        const ledger = ledgerOf(notaryId);
+        if (ledger.head.link !== from.link) return 'head_moved';
+        if (missing(notaryId, items.filter(isEntry).flatMap(imageKeysOf)).length > 0) return 'media_missing';
+        ledger.items.push(...items);
+        ledger.head = to;
+        return 'appended';
+      },
+      linkAt: async (notaryId, position) => ledgerOf(notaryId).items[position - 1]?.link,
+      async read(notaryId, positions, maxBytes) {
+        const items = positions.map((position) => ledgerOf(notaryId).items[position - 1]);
+        return upTo(maxBytes, items.map(asSealed));
+      },
+      async search(notaryId, query) {
+        const found = ledgerOf(notaryId).items.filter((item) => isEntry(item) && matches(item, query));
+        if (query.order === 'newest') found.reverse();
+        return found.slice(0, query.limit).map(({ position }) => position);
+      },
+      correctionsOf: async (notaryId, seqs) =>
+        ledgerOf(notaryId)
+          .items.filter((item) => !isEntry(item) && seqs.includes(item.seq))
+          .map(asSealed),
+    },
+
+    media: {
+      async add(notaryId, images) {
+        const stored = imagesOf(notaryId);
+        for (const { key, sealed } of images) if (!stored.has(key)) stored.set(key, sealed);
+        return images.filter(({ key, sealed }) => !stored.get(key)?.equals(sealed)).map(({ key }) => key);
+      },
+      async read(notaryId, keys, maxBytes) {
+        const images = keys.flatMap((key) => {
+          const sealed = imagesOf(notaryId).get(key);
+          return sealed ? [{ key, sealed }] : [];
+        });
+        return upTo(maxBytes, images);
+      },
+      missing: async (notaryId, keys) => missing(notaryId, keys),
+    },
+  };
+}

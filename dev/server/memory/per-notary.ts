@@ -1,0 +1,9 @@
+/** Gives each notary a value of their own, made on first use. */
+export function perNotary<Value>(empty: () => Value): (notaryId: string) => Value {
+  const values = new Map<string, Value>();
+  return (notaryId) => {
+    const value = values.get(notaryId) ?? empty();
+    values.set(notaryId, value);
+    return value;
+  };
+}

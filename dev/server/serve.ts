@@ -1,0 +1,74 @@
+import cors from 'cors';
+import express, { type Express, type RequestHandler } from 'express';
+import { hash } from 'node:crypto';
+import { pino } from 'pino';
+
+import { createSlowHasher } from '../../backend/accounts/hashes';
+import { RATE_LIMITS, type RateLimits } from '../../backend/accounts/throttle';
+import { createApp } from '../../backend/app';
+import { listen } from '../../backend/http/listen';
+import { smtpMailer, type Mail } from '../../backend/mailer';
+import type { Services } from '../../backend/services';
+import { createReceiptSigner } from '../../backend/signing/receipt-signer';
+import type { Store } from '../../backend/store';
+import type { ServerKeys } from '../../src/core/ledger/chain';
+import { verifyFakePurchase } from '../billing.fake';
+
+export const DEV_SIGNING_KEY = hash('sha256', 'Sealbook development signing key');
+
+const QUICK_HASH_COST = 16;
+
+/** Every account in development comes from one address. */
+export const GENEROUS_LIMITS = Object.fromEntries(
+  Object.entries(RATE_LIMITS).map(([name, limit]) => [name, { ...limit, points: 1_000_000 }]),
+) as RateLimits;
+
+export interface ServeOptions extends Partial<Omit<Services, 'store' | 'mailer'>> {
+  /** Any free one by default. */
+  port?: number;
+  host?: string;
+  smtpUrl?: string;
+}
+
+export interface RunningServer {
+  url: string;
+  /** The real app, without what development adds around it. */
+  app: Express;
+  /** What was sent, when there is no `smtpUrl`. */
+  mails: Mail[];
+  keys: ServerKeys;
+  stop(): Promise<void>;
+}
+
+/** Runs the real app on a store, with development's stand-ins and with `inFront` seeing each request first. */
+export async function serve(
+  store: Store,
+  inFront: RequestHandler,
+  options: ServeOptions,
+): Promise<RunningServer> {
+  const { port = 0, host = '127.0.0.1', smtpUrl, proxyHops, viewerDirectory, ...chosen } = options;
+  const log = chosen.log ?? pino({ level: 'error' }, process.stderr);
+  const mails: Mail[] = [];
+  const services: Services = {
+    store,
+    log,
+    mailer: smtpUrl ? smtpMailer(smtpUrl, 'Sealbook <mail@sealbook.test>', log) : (mail) => mails.push(mail),
+    signer: createReceiptSigner(DEV_SIGNING_KEY),
+    hasher: createSlowHasher(QUICK_HASH_COST),
+    rateLimits: GENEROUS_LIMITS,
+    verifyPurchase: verifyFakePurchase,
+    now: () => new Date(),
+    ...chosen,
+  };
+  const app = createApp(services, { proxyHops, viewerDirectory });
+
+  // The phone app and the viewer are on ports of their own here.
+  const listener = await listen(express().use(cors({ maxAge: 7200 }), inFront, app), port, host);
+  return {
+    url: `http://127.0.0.1:${listener.port}`,
+    app,
+    mails,
+    keys: signer.published,
+    stop: () => listener.close(1_000),
+  };
+}
