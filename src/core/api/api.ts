@@ -6,8 +6,11 @@ import type { HttpReply, HttpRequest, Transport } from '../ports/network';
 import { refusal, type RefusalCode } from '../wire/common';
 
 const REPLY_TIMEOUT_MS = 30_000;
-/** About 160 kbit/s: a weak signal must still get a large upload through. */
+/** About 160 kbit/s: a weak signal must still get a large body through. */
 const SLOWEST_BYTES_PER_MS = 20;
+
+export const timeoutFor = (bytes: number, waitMs = REPLY_TIMEOUT_MS): number =>
+  waitMs + Math.ceil(bytes / SLOWEST_BYTES_PER_MS);
 
 /** No usable answer came, so the request may or may not have taken effect. */
 export class UnreachableError extends ExplainedError {
@@ -60,7 +63,7 @@ function requestOf(
   sending: Sending,
   token?: string,
 ): HttpRequest {
-  const { query = {}, timeoutMs = REPLY_TIMEOUT_MS } = sending;
+  const { query = {}, timeoutMs } = sending;
   const search = new URLSearchParams(
     Object.entries(query).flatMap(([name, value]) => (value === undefined ? [] : [[name, String(value)]])),
   ).toString();
@@ -76,7 +79,7 @@ function requestOf(
       }),
     },
     body,
-    timeoutMs: timeoutMs + Math.ceil((body?.length ?? 0) / SLOWEST_BYTES_PER_MS),
+    timeoutMs: timeoutFor(body?.length ?? 0, timeoutMs),
   };
 }
 

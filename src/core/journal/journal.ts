@@ -25,7 +25,7 @@ export interface SyncStatus {
   online: boolean;
   running: boolean;
   unsyncedEntries: number;
-  /** Corrections and settings that are waiting. */
+  /** Corrections, settings and images that are waiting. */
   unsyncedChanges: number;
   /** Why the last try failed, fit to show. */
   error?: string;
@@ -40,6 +40,7 @@ export interface Sync {
   start(): void;
   /** One whole round, begun after this call. Never rejects: a failure shows in `status`. */
   now(): Promise<void>;
+  dismiss(noticeId: string): Promise<void>;
 }
 
 /** A small value that stays on this phone, inside the encrypted database. */
@@ -56,7 +57,7 @@ export interface Journal extends JournalSource {
     /** Soonest appointment first, then those with none, last changed first. */
     list(): Promise<Draft[]>;
     find(id: string): Promise<Draft | undefined>;
-    /** Does nothing once an entry has that id. */
+    /** Deletes the images that it no longer names. Does nothing once an entry has that id. */
     save(draft: Draft): Promise<void>;
     /** Its images go with it. */
     remove(id: string): Promise<void>;

@@ -1,0 +1,90 @@
+import { eq, max } from 'drizzle-orm';
+
+import type { Tables } from '../database/database';
+import { corrections, entries, records } from '../database/schema';
+import { standingOf } from '../entry/parts';
+import { wordsColumn } from '../search/word-index';
+import { wordsOf } from '../search/words';
+import { addToDays, type Counted } from './day-totals';
+import type { HashedRecord } from './open-record';
+import { readEntries } from './read-entries';
+import { summaryOf } from './summary';
+
+/** All that the tables keep of a record. It is worked out apart from storing, which holds up other work. */
+export function rowsFor({ record, bytes, hash }: HashedRecord) {
+  const row = { id: record.id, hash, bytes };
+  if (record.kind === 'correction') {
+    return { kind: record.kind, row, entryId: record.entryId, entryHash: record.entryHash };
+  }
+  const { kind, deviceSeq, localDate, amounts } = record;
+  const words = wordsColumn(wordsOf(record));
+  return { kind, row, deviceSeq, localDate, amounts, words, summary: summaryOf(record, []) };
+}
+
+export type RecordRows = ReturnType<typeof rowsFor>;
+export type NewEntry = Extract<RecordRows, { kind: 'entry' }> & { seq: number };
+export type NewCorrection = Extract<RecordRows, { kind: 'correction' }> & { entryRef: number };
+
+/** Resolves to the `ref` of the first; the others follow it. */
+async function addRecords(tables: Tables, added: RecordRows[]): Promise<number> {
+  const [last] = await tables.select({ ref: max(records.ref) }).from(records);
+  const first = (last?.ref ?? 0) + 1;
+  await tables.insertRows(
+    records,
+    added.map(({ row }, at) => ({ ref: first + at, ...row })),
+  );
+  return first;
+}
+
+export async function addEntries(tables: Tables, added: NewEntry[]): Promise<number> {
+  const first = await addRecords(tables, added);
+  const rows = added.map(({ seq, deviceSeq, localDate, words, summary }, at) => {
+    return {
+      ref: first + at,
+      seq,
+      localDate,
+      words,
+      summary,
+      formerSeqs: deviceSeq === seq ? null : [deviceSeq],
+    };
+  });
+  await tables.insertRows(entries, rows);
+  await addToDays(
+    tables,
+    added.map(({ localDate, amounts }) => ({ localDate, amounts, voided: false, times: 1 })),
+  );
+  return first;
+}
+
+/** They count once they have a place in the ledger or the outbox, and `applyCorrections` has run. */
+export async function addCorrections(tables: Tables, added: NewCorrection[]): Promise<number> {
+  const first = await addRecords(tables, added);
+  await tables.insertRows(
+    corrections,
+    added.map(({ entryRef }, at) => ({ ref: first + at, entryRef })),
+  );
+  return first;
+}
+
+/** Brings these entries' rows and days in line with their corrections, in their present order. */
+export async function applyCorrections(tables: Tables, entryRefs: number[]): Promise<void> {
+  if (entryRefs.length === 0) return;
+  const counted: Counted[] = [];
+  for (const [at, entry] of (await readEntries(tables, entryRefs)).entries()) {
+    const { record } = entry;
+    const notes = entry.corrections.map((correction) => correction.record);
+    const isIt = eq(entries.ref, entryRefs[at] as number);
+    const before = (await tables.select({ standing: entries.standing }).from(entries).where(isIt).get())
+      ?.standing;
+    const standing = standingOf(record, notes);
+    await tables
+      .update(entries)
+      .set({ standing, summary: summaryOf(record, notes) })
+      .where(isIt);
+    counted.push(
+      { localDate: record.localDate, ...(before ?? standingOf(record, [])), times: -1 },
+      { localDate: record.localDate, ...standing, times: 1 },
+    );
+  }
+  await addToDays(tables, counted);
+}

@@ -1,0 +1,96 @@
+import { eq } from 'drizzle-orm';
+
+import { among, type Tables } from '../database/database';
+import { corrections, entries, imagesOwed, ledger, outbox, records } from '../database/schema';
+import { addCorrections, addEntries, applyCorrections, type RecordRows } from '../journal/add-records';
+import { distinct } from '../journal/lists';
+import { findEntries } from '../journal/read-entries';
+import type { LedgerItem } from '../ledger/chain';
+import { NUMBERED, renumber } from './numbering';
+
+/** A checked item of the ledger, with its record if the server sent one that opens. */
+export interface Arrival {
+  item: LedgerItem;
+  rows?: RecordRows;
+}
+
+const findHeld = (tables: Tables, ids: string[]) =>
+  tables
+    .select({
+      ref: records.ref,
+      id: records.id,
+      hash: records.hash,
+      entry: NUMBERED,
+      entryRef: corrections.entryRef,
+    })
+    .from(records)
+    .leftJoin(entries, eq(entries.ref, records.ref))
+    .leftJoin(corrections, eq(corrections.ref, records.ref))
+    .where(among(records.id, ids));
+
+/**
+ * Puts items in this phone's ledger. Records it holds leave the outbox under the ledger's number, and are
+ * never replaced; others are added. Resolves to the items left without a record.
+ */
+export async function appendToLedger(
+  tables: Tables,
+  arrivals: Arrival[],
+  from: 'feed' | 'own upload',
+): Promise<LedgerItem[]> {
+  const found = await findHeld(
+    tables,
+    arrivals.map(({ item }) => item.id),
+  );
+  const held = new Map(found.map((record) => [record.id, record]));
+  const refs = new Map<string, number>();
+
+  const own = arrivals.flatMap(({ item }) => {
+    const record = held.get(item.id);
+    return record?.hash === item.hash ? [{ ...record, to: item.seq }] : [];
+  });
+  if (own.length > 0) {
+    const ownEntries = own.flatMap(({ entry, to }) => (entry ? [{ ...entry, to }] : []));
+    for (const { id, ref } of own) refs.set(id, ref);
+    await tables.delete(outbox).where(among(outbox.ref, [...refs.values()]));
+    await renumber(tables, ownEntries);
+    // Another phone may have sent them back after a fork, without their images.
+    if (from === 'feed') {
+      await tables.insertRows(
+        imagesOwed,
+        ownEntries.map(({ ref }) => ({ entryRef: ref })),
+        'do nothing',
+      );
+    }
+  }
+
+  const unknown = arrivals.filter(({ item }) => !held.has(item.id));
+  const newEntries = unknown.flatMap(({ item, rows }) =>
+    rows?.kind === 'entry' ? [{ seq: item.seq, ...rows }] : [],
+  );
+  if (newEntries.length > 0) {
+    const first = await addEntries(tables, newEntries);
+    newEntries.forEach(({ row }, at) => refs.set(row.id, first + at));
+  }
+
+  const notes = unknown.flatMap(({ rows }) => (rows?.kind === 'correction' ? [rows] : []));
+  const corrected = own.flatMap(({ entryRef }) => entryRef ?? []);
+  if (notes.length > 0) {
+    const named = await findEntries(
+      tables,
+      notes.map(({ entryId }) => entryId),
+    );
+    const byId = new Map(named.map((entry) => [entry.id, entry]));
+    const newCorrections = notes.flatMap((note) => {
+      const entry = byId.get(note.entryId);
+      return entry?.hash === note.entryHash ? [{ ...note, entryRef: entry.ref }] : [];
+    });
+    const first = await addCorrections(tables, newCorrections);
+    newCorrections.forEach(({ row }, at) => refs.set(row.id, first + at));
+    corrected.push(...newCorrections.map(({ entryRef }) => entryRef));
+  }
+
+  const rows = arrivals.map(({ item }) => ({ ref: refs.get(item.id), ...item }));
+  await tables.insertRows(ledger, rows, '(position) do update set ref = excluded.ref');
+  await applyCorrections(tables, distinct(corrected));
+  return rows.filter(({ ref }) => ref === undefined);
+}

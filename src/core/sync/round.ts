@@ -1,0 +1,43 @@
+import { ExplainedError } from '../errors';
+import type { Store } from '../journal/context';
+import { lastSettledSeq } from '../journal/read-ledger';
+import { indexThrough } from '../search/word-index';
+import { breather } from './breather';
+import { sendOwedImages } from './image-transfer';
+import { firstRefusal } from './outbox';
+import { pull, retryUnreadItems } from './pull';
+import { pusher } from './push';
+import { refreshServerKeys } from './receipts';
+import { readServerState } from './server-state';
+import type { SettingsStore } from './settings/settings';
+
+/** Returns one round of sync, which rejects unless all is synced. Rounds must not overlap. */
+export function roundOf(store: Store, settings: SettingsStore): () => Promise<void> {
+  const { database } = store;
+  const push = pusher(store);
+  let hasRetriedUnread = false;
+
+  return async () => {
+    // Side by side, to cost one round trip. Trouble with a setting must not hold up the entries.
+    const { keys } = await database.read(readServerState);
+    const [exchanged, pulled] = await Promise.allSettled([
+      settings.exchange(),
+      pull(store),
+      keys ?? refreshServerKeys(store),
+    ]);
+    if (pulled.status === 'rejected') throw pulled.reason;
+
+    try {
+      await push();
+      await sendOwedImages(store);
+      if (!hasRetriedUnread) await retryUnreadItems(store);
+      hasRetriedUnread = true;
+    } finally {
+      await indexThrough(database, await database.read(lastSettledSeq), breather(store.clock));
+    }
+
+    if (exchanged.status === 'rejected') throw exchanged.reason;
+    const refusal = await database.read(firstRefusal);
+    if (refusal) throw new ExplainedError(refusal);
+  };
+}

@@ -1,0 +1,48 @@
+import { BATCH_BYTES, batchedSize, sendImages } from '../api/journal-requests';
+import { imagesOf } from '../entry/parts';
+import type { CorrectionRecord, EntryRecord } from '../entry/record';
+import { decodeRecord } from '../entry/record-bytes';
+import type { Store } from '../journal/context';
+import { heldImages } from '../journal/images';
+import { lastSettledSeq } from '../journal/read-ledger';
+import { keysOfImages, type SealedImage } from '../journal/sealed-images';
+import { syncReply, type EntryUpload, type SyncReply } from '../wire/journal';
+import { breather } from './breather';
+import type { Waiting } from './outbox';
+import { entryUploadOf, uploadOf } from './uploads';
+
+/** Sends as many of them as fit in one request, after their images, under the next free numbers. */
+export async function sendEntries(store: Store, waiting: Waiting[]): Promise<SyncReply> {
+  const { api, database } = store;
+  const breathe = breather(store.clock);
+  const firstSeq = (await database.read(lastSettledSeq)) + 1;
+  const uploads: EntryUpload[] = [];
+  const images: SealedImage[] = [];
+  let [uploadBytes, imageBytes] = [0, 0];
+
+  for (const { bytes, hash } of waiting) {
+    const record = decodeRecord(bytes) as EntryRecord;
+    const held = await database.read((tables) => heldImages(tables, imagesOf(record)));
+    const upload = await entryUploadOf(
+      store,
+      { record, bytes, hash },
+      firstSeq + uploads.length,
+      keysOfImages(held),
+    );
+    uploadBytes += JSON.stringify(upload).length + 1;
+    imageBytes += held.reduce((sum, image) => sum + batchedSize(image), 0);
+    if (uploads.length > 0 && Math.max(uploadBytes, imageBytes) > BATCH_BYTES) break;
+    uploads.push(upload);
+    images.push(...held);
+    await breathe();
+  }
+
+  await sendImages(api, images);
+  return api.json(syncReply, 'POST', '/entries/sync', { body: uploads });
+}
+
+export async function sendCorrection(store: Store, { bytes, hash }: Waiting): Promise<SyncReply> {
+  const record = decodeRecord(bytes) as CorrectionRecord;
+  const body = await uploadOf(store, { record, bytes, hash });
+  return store.api.json(syncReply, 'POST', `/entries/${record.entryId}/corrections`, { body });
+}

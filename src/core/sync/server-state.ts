@@ -1,0 +1,20 @@
+import type { Tables } from '../database/database';
+import { server } from '../database/schema';
+
+type ServerState = Omit<typeof server.$inferSelect, 'one'>;
+
+export const readServerState = async (tables: Tables): Promise<ServerState> =>
+  (await tables.select().from(server).get()) ?? {
+    position: 0,
+    lastSeq: 0,
+    imagesFetchedThrough: 0,
+    receipt: null,
+    keys: null,
+  };
+
+export async function saveServerState(tables: Tables, change: Partial<ServerState>): Promise<void> {
+  await tables
+    .insert(server)
+    .values({ one: 1, ...change })
+    .onConflictDoUpdate({ target: server.one, set: change });
+}

@@ -1,0 +1,115 @@
+import { Mutex } from 'async-mutex';
+
+import { explain } from '../errors';
+import type { Store } from '../journal/context';
+import type { Sync, SyncStatus } from '../journal/journal';
+import type { Lifecycle } from '../ports/lifecycle';
+import type { NetworkState } from '../ports/network';
+import { fetchMoreImages } from './image-transfer';
+import { roundOf } from './round';
+import type { SettingsStore } from './settings/settings';
+import { removeNotice, waitingProgress, type Status } from './status';
+
+const FIRST_RETRIES_MS = [5_000, 30_000, 120_000];
+const LATER_RETRY_MS = 600_000;
+
+interface SyncParts {
+  settings: SettingsStore;
+  status: Status;
+  network: NetworkState;
+  lifecycle: Lifecycle;
+}
+
+export interface SyncControl extends Sync {
+  /** A round, if syncing has been started. */
+  soon(): void;
+  stop(): Promise<void>;
+}
+
+/** Decides when rounds run. */
+export function createSync(store: Store, { settings, status, network, lifecycle }: SyncParts): SyncControl {
+  const round = roundOf(store, settings);
+  const rounds = new Mutex();
+  const imageFetching = new Mutex();
+  let phase: 'new' | 'started' | 'stopped' = 'new';
+  let watchers: (() => void)[] = [];
+  let queued: Promise<void> | undefined;
+  let failures = 0;
+  let cancelRetry = () => {};
+
+  async function report(change: Partial<SyncStatus>) {
+    const before = status.getState();
+    status.setState(change);
+    const looksDifferent = waitingProgress(before).syncState !== waitingProgress(status.getState()).syncState;
+    if (looksDifferent && before.unsyncedEntries + before.unsyncedChanges > 0) await store.changed('entries');
+  }
+
+  function retryIn(milliseconds: number) {
+    cancelRetry();
+    if (phase === 'started') cancelRetry = store.clock.after(milliseconds, soon);
+  }
+
+  /** Between rounds, so that it holds up no entry. A round that ends well starts it again. */
+  async function fetchImages() {
+    const isIdle = () => phase === 'started' && failures === 0 && !status.getState().running;
+    try {
+      while (isIdle() && (await fetchMoreImages(store)));
+    } catch {
+      if (isIdle()) retryIn(LATER_RETRY_MS);
+    }
+  }
+
+  async function run() {
+    queued = undefined;
+    if (phase === 'stopped') return;
+    cancelRetry();
+    await report({ running: true });
+    const error = await round().then(() => undefined, explain);
+    if (error) retryIn(FIRST_RETRIES_MS[failures++] ?? LATER_RETRY_MS);
+    else failures = 0;
+    await report({ running: false, error });
+    void imageFetching.runExclusive(fetchImages);
+  }
+
+  // Calls made during a round share the one that follows it.
+  const now = () => (queued ??= rounds.runExclusive(run));
+
+  function soon() {
+    if (phase === 'started') void now();
+  }
+
+  function onNetwork(online: boolean) {
+    if (online === status.getState().online) return;
+    // A failure while offline says nothing of the connection that has just come up.
+    void report({ online, error: undefined });
+    if (!online) return;
+    failures = 0;
+    soon();
+  }
+
+  return {
+    status,
+    now,
+    soon,
+
+    start() {
+      if (phase !== 'new') return;
+      phase = 'started';
+      watchers = [network.watch(onNetwork), lifecycle.watch((appPhase) => appPhase === 'active' && soon())];
+      soon();
+    },
+
+    async stop() {
+      phase = 'stopped';
+      cancelRetry();
+      watchers.splice(0).forEach((unwatch) => unwatch());
+      await rounds.waitForUnlock();
+      await imageFetching.waitForUnlock();
+    },
+
+    async dismiss(noticeId) {
+      await store.database.write((tables) => removeNotice(tables, noticeId));
+      await store.changed();
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { toBase64 } from '../bytes';
+import { seal } from '../encryption/envelope';
+import { peopleOf } from '../entry/parts';
+import type { EntryRecord, ImageRef } from '../entry/record';
+import type { Store } from '../journal/context';
+import type { HashedRecord } from '../journal/open-record';
+import { wordsOf } from '../search/words';
+import type { CorrectionUpload, EntryUpload } from '../wire/journal';
+
+export const uploadOf = async (
+  { keys }: Store,
+  { record, bytes, hash }: HashedRecord,
+): Promise<CorrectionUpload> => ({
+  id: record.id,
+  hash,
+  sealed: toBase64(await seal(keys.content, record, bytes)),
+});
+
+/**
+ * Names only the images that go with it. A phone may have to send back an entry whose images it never
+ * fetched, and the server would refuse the record for want of them.
+ */
+export async function entryUploadOf(
+  store: Store,
+  entry: HashedRecord<EntryRecord>,
+  seq: number,
+  imageKeys: string[],
+): Promise<EntryUpload> {
+  const { record } = entry;
+  const keyOf = (image?: ImageRef) => (image && imageKeys.includes(image.key) ? image.key : null);
+  return {
+    ...(await uploadOf(store, entry)),
+    seq,
+    localDate: record.localDate,
+    signers: peopleOf(record).map((person) => ({
+      id: person.id,
+      signatureKey: keyOf(person.signature),
+      thumbprintKey: keyOf(person.thumbprint?.image),
+      idPhotoKey: keyOf(person.idPhoto),
+    })),
+    documents: record.documents.map(({ id, signerIds }) => ({ id, signerIds })),
+    searchTokens: store.tokens.ofEntry(wordsOf(record)),
+  };
+}
