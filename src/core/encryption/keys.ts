@@ -12,9 +12,18 @@ export type Key<Purpose extends string> = Uint8Array & { readonly [purpose]: Pur
 export type AccountKey = Key<'account'>;
 export type SearchKey = Key<'search'>;
 export type OwnerProof = Key<'owner-proof'>;
+export type LoginSecret = Key<'login'>;
+export type PasswordWrappingKey = Key<'password-wrapping'>;
+export type RecoveryWrappingKey = Key<'recovery-wrapping'>;
+export type DatabaseKey = Key<'database'>;
+
+const KEY_BYTES = 32;
+
+export const randomKey = <Kind extends AccountKey | DatabaseKey>(cryptography: Cryptography) =>
+  cryptography.randomBytes(KEY_BYTES) as Kind;
 
 export const deriveKey = <Purpose extends string>(secret: Uint8Array, label: Purpose) =>
-  hkdf(sha256, secret, undefined, toUtf8(`sealbook/v1/${label}`), 32) as Key<Purpose>;
+  hkdf(sha256, secret, undefined, toUtf8(`sealbook/v1/${label}`), KEY_BYTES) as Key<Purpose>;
 
 export interface JournalKeys {
   content: Cipher;

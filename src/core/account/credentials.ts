@@ -1,0 +1,56 @@
+import { passwordKeysOf, type PasswordKeys } from '../encryption/password-keys';
+import { ExplainedError } from '../errors';
+import type { Cryptography } from '../ports/cryptography';
+import { tidy } from '../typing/parsed';
+import { email as emailAddress, RESET_CODE_DIGITS } from '../wire/accounts';
+import { passwordWeakness } from './weak-password';
+
+export type CredentialField = 'email' | 'password' | 'newPassword' | 'code';
+
+/** A fault in one thing that was typed, so that a form can show it beside that field. */
+export class FieldError extends ExplainedError {
+  constructor(
+    readonly field: CredentialField,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export interface Credentials extends PasswordKeys {
+  email: string;
+}
+
+export function readEmail(typed: string): string {
+  const text = tidy(typed);
+  const { data } = emailAddress.safeParse(text);
+  if (data) return data;
+  throw new FieldError('email', text ? 'Write the address as name@example.com.' : 'Enter your email address.');
+}
+
+export function readResetCode(typed: string): string {
+  const code = tidy(typed).replace(/\D/g, '');
+  if (code.length === RESET_CODE_DIGITS) return code;
+  throw new FieldError('code', `Enter the ${RESET_CODE_DIGITS} digits from the email.`);
+}
+
+export async function credentialsOf(
+  cryptography: Cryptography,
+  typedEmail: string,
+  password: string,
+): Promise<Credentials> {
+  const email = readEmail(typedEmail);
+  if (!password) throw new FieldError('password', 'Enter your password.');
+  return { email, ...(await passwordKeysOf(cryptography, email, password)) };
+}
+
+/** For a password that is being chosen. It will guard the account key, so a weak one is refused. */
+export async function newCredentialsOf(
+  cryptography: Cryptography,
+  typedEmail: string,
+  password: string,
+): Promise<Credentials> {
+  const weakness = passwordWeakness(password, readEmail(typedEmail));
+  if (weakness) throw new FieldError('newPassword', weakness);
+  return credentialsOf(cryptography, typedEmail, password);
+}

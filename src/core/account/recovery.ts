@@ -1,0 +1,50 @@
+import type { AccountKey } from '../encryption/keys';
+import { readRecoveryKey, recoveryWrappingKeyOf } from '../encryption/recovery-key';
+import { unwrapKey, type WrappingKey } from '../encryption/wrapped-key';
+import { ExplainedError } from '../errors';
+import type { Cryptography } from '../ports/cryptography';
+import { wrappedKeys, type WrappedKeys } from '../wire/accounts';
+import { credentialsOf } from './credentials';
+import type { Login } from './login';
+
+/** The three ways back to the account key after a reset. */
+export interface Recovery {
+  withRecoveryKey(typed: string): Promise<void>;
+  withPreviousPassword(password: string): Promise<void>;
+  /** Works once a phone that still holds the key has been given the new password. */
+  fromOtherPhone(): Promise<void>;
+}
+
+export function recoveryOf(
+  cryptography: Cryptography,
+  login: Login,
+  onKey: (login: Login, accountKey: AccountKey) => Promise<void>,
+): Recovery {
+  async function unwrap(which: keyof WrappedKeys, wrapping: WrappingKey, otherwise: string) {
+    const keys = await login.api.json(wrappedKeys, 'GET', '/account/keys');
+    const accountKey = await unwrapKey(cryptography, wrapping, keys[which]);
+    if (!accountKey) throw new ExplainedError(otherwise);
+    await onKey({ ...login, keys }, accountKey);
+  }
+
+  return {
+    withRecoveryKey: async (typed) =>
+      unwrap(
+        'byRecoveryKey',
+        recoveryWrappingKeyOf(readRecoveryKey(typed)),
+        'This key is typed correctly, but it doesn’t open this journal. Look for a newer one.',
+      ),
+    withPreviousPassword: async (password) =>
+      unwrap(
+        'byPassword',
+        (await credentialsOf(cryptography, login.credentials.email, password)).wrapping,
+        'That password doesn’t open this journal. Try the last one that did.',
+      ),
+    fromOtherPhone: () =>
+      unwrap(
+        'byPassword',
+        login.credentials.wrapping,
+        'Not unlocked yet. Enter your new password on the other phone first.',
+      ),
+  };
+}

@@ -1,0 +1,57 @@
+import * as z from 'zod';
+
+import { fromHex, toHex } from '../bytes';
+import type { AccountKey, DatabaseKey } from '../encryption/keys';
+import { digest, id } from '../entry/values';
+import type { Secrets } from '../ports/secrets';
+import { wrappedKeys } from '../wire/accounts';
+
+// One secret holds it all, so that each change is atomic and a database can belong to only one account.
+const SECRET_NAME = 'account';
+const VERSION = 1;
+
+const hexKey = <Kind extends Uint8Array>() =>
+  z.codec(digest, z.custom<Kind>(), { decode: (hex) => fromHex(hex) as Kind, encode: (key) => toHex(key) });
+
+/** A sign-up that was never answered, or what is left of an account whose database is gone. */
+const keyOnly = z.object({ stage: z.literal('key-only'), email: z.string(), accountKey: hexKey<AccountKey>() });
+
+const signedIn = keyOnly.extend({
+  stage: z.literal('signed-in'),
+  databaseKey: hexKey<DatabaseKey>(),
+  notaryId: id,
+  token: z.string(),
+  keys: wrappedKeys,
+  /** The server had a profile at sign-in, so Setup must wait for it rather than ask again. */
+  expectsProfile: z.boolean(),
+  /** Setup showed this key, and it may already be on paper. */
+  proposedRecoveryKey: z.string().optional(),
+  recoveryKeyUnsent: z.boolean(),
+});
+
+const savedAccount = z.discriminatedUnion('stage', [
+  keyOnly,
+  signedIn,
+  z.object({ stage: z.literal('signing-out') }),
+]);
+
+const stored = z.object({ version: z.literal(VERSION), account: savedAccount });
+
+export type SavedAccount = z.infer<typeof savedAccount>;
+export type SignedInAccount = z.infer<typeof signedIn>;
+
+/** Undefined only when nothing is stored. A secret that cannot be read or understood rejects. */
+export async function readSavedAccount(secrets: Secrets): Promise<SavedAccount | undefined> {
+  const text = await secrets.read(SECRET_NAME);
+  return text === null ? undefined : stored.parse(JSON.parse(text)).account;
+}
+
+export const saveAccount = (secrets: Secrets, account: SavedAccount): Promise<void> =>
+  secrets.write(SECRET_NAME, JSON.stringify(stored.encode({ version: VERSION, account })));
+
+export const forgetAccount = (secrets: Secrets): Promise<void> => secrets.remove(SECRET_NAME);
+
+export async function heldKeyFor(secrets: Secrets, email: string): Promise<AccountKey | undefined> {
+  const saved = await readSavedAccount(secrets);
+  return saved?.stage === 'key-only' && saved.email === email ? saved.accountKey : undefined;
+}

@@ -1,0 +1,45 @@
+import { isRefusal } from '../api/api';
+import { randomKey, type AccountKey, type DatabaseKey } from '../encryption/keys';
+import { unwrapKey } from '../encryption/wrapped-key';
+import { storedSettings } from '../wire/settings';
+import { claimLogin } from './claim-login';
+import type { Login } from './login';
+import type { AccountPorts } from './ports';
+import { heldKeyFor, saveAccount, type SignedInAccount } from './saved-account';
+
+/** Makes this phone one of the account's own. */
+export async function signInWithKey(
+  ports: AccountPorts,
+  login: Login,
+  accountKey: AccountKey,
+): Promise<SignedInAccount> {
+  const keys = await claimLogin(ports, login, accountKey);
+  const { profile } = await login.api.json(storedSettings, 'GET', '/settings');
+  const account: SignedInAccount = {
+    stage: 'signed-in',
+    email: login.credentials.email,
+    notaryId: login.notaryId,
+    token: login.token,
+    accountKey,
+    databaseKey: randomKey<DatabaseKey>(ports.cryptography),
+    keys,
+    expectsProfile: !!profile,
+    recoveryKeyUnsent: false,
+  };
+  await saveAccount(ports.secrets, account);
+  return account;
+}
+
+/** Undefined when neither the password nor this phone has the account key, as happens after a reset. */
+export async function signIn(ports: AccountPorts, login: Login): Promise<SignedInAccount | undefined> {
+  const unwrapped = await unwrapKey(ports.cryptography, login.credentials.wrapping, login.keys.byPassword);
+  if (unwrapped) return signInWithKey(ports, login, unwrapped);
+
+  const held = await heldKeyFor(ports.secrets, login.credentials.email);
+  if (!held) return undefined;
+  return signInWithKey(ports, login, held).catch((error: unknown) => {
+    // A sign-up that was refused leaves a key that belongs to no account.
+    if (isRefusal(error, 'wrong_credentials')) return undefined;
+    throw error;
+  });
+}

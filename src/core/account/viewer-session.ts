@@ -1,0 +1,44 @@
+import { createApi } from '../api/api';
+import { journalKeysOf } from '../encryption/keys';
+import { unwrapKey } from '../encryption/wrapped-key';
+import { ExplainedError } from '../errors';
+import { remoteSource } from '../journal/remote-source';
+import type { JournalSource } from '../journal/source';
+import { credentialsOf } from './credentials';
+import { logIn, logOut } from './login';
+import type { SignInPorts } from './ports';
+import { proveOwnership } from './prove-ownership';
+
+export interface ViewerSession {
+  source: JournalSource;
+  /** Never rejects. */
+  signOut(): Promise<void>;
+}
+
+/** A read-only session whose token and keys exist only in memory. */
+export async function openViewerSession(
+  ports: SignInPorts,
+  email: string,
+  password: string,
+  onEnded: () => void,
+): Promise<ViewerSession> {
+  const { cryptography, transport } = ports;
+  const credentials = await credentialsOf(cryptography, email, password);
+  const login = await logIn(ports, credentials, 'viewer');
+
+  const accountKey = await unwrapKey(cryptography, credentials.wrapping, login.keys.byPassword);
+  if (!accountKey) {
+    await logOut(login.api);
+    throw new ExplainedError(
+      'Your password was reset. Unlock your journal in the Sealbook app first, then sign in here.',
+    );
+  }
+  await proveOwnership(login.api, accountKey);
+
+  const api = createApi(transport, { token: () => login.token, onEnded });
+  const keys = await journalKeysOf(cryptography, accountKey);
+  return {
+    source: remoteSource({ api, keys, cryptography, notaryId: login.notaryId }),
+    signOut: () => logOut(login.api),
+  };
+}

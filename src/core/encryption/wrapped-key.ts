@@ -1,0 +1,44 @@
+import { concatBytes, fromBase64, fromHex, toBase64, toHex } from '../bytes';
+import type { Clock } from '../ports/clock';
+import type { Cryptography } from '../ports/cryptography';
+import { seal, unseal, type SealedAs } from './envelope';
+import type { AccountKey, PasswordWrappingKey, RecoveryWrappingKey } from './keys';
+
+// A wrapped key is base64 of envelope ‖ serial(8, big-endian).
+const SERIAL_BYTES = 8;
+
+export type WrappingKey = PasswordWrappingKey | RecoveryWrappingKey;
+
+const sealedAs = (serial: number): SealedAs => ({ kind: 'account-key', id: String(serial) });
+
+const serialOf = (wrapped: string | null) =>
+  wrapped ? parseInt(toHex(fromBase64(wrapped).subarray(-SERIAL_BYTES)), 16) : 0;
+
+/** Tells a change made on another phone from a server that has gone back to an old backup. */
+export const isNewer = (wrapped: string | null, than: string | null): boolean =>
+  serialOf(wrapped) > serialOf(than);
+
+export async function wrapKey(
+  { cryptography, clock }: { cryptography: Cryptography; clock: Clock },
+  wrapping: WrappingKey,
+  accountKey: AccountKey,
+  replacing: (string | null)[] = [],
+): Promise<string> {
+  const serial = Math.max(clock.now().getTime(), 1, ...replacing.map((old) => serialOf(old) + 1));
+  const envelope = await seal(await cryptography.aesGcm(wrapping), sealedAs(serial), accountKey);
+  return toBase64(concatBytes(envelope, fromHex(serial.toString(16).padStart(2 * SERIAL_BYTES, '0'))));
+}
+
+/** Undefined when it was wrapped under another key. */
+export async function unwrapKey(
+  cryptography: Cryptography,
+  wrapping: WrappingKey,
+  wrapped: string | null,
+): Promise<AccountKey | undefined> {
+  if (!wrapped) return undefined;
+  const envelope = fromBase64(wrapped).subarray(0, -SERIAL_BYTES);
+  return unseal(await cryptography.aesGcm(wrapping), sealedAs(serialOf(wrapped)), envelope).then(
+    (key) => key as AccountKey,
+    () => undefined,
+  );
+}
