@@ -71,7 +71,10 @@ export function createAccount(ports: AccountPorts): Account {
   }
 
   const open = (account: SignedInAccount) =>
-    openSession(ports, account).then((session) => become({ status: 'open', session, justSignedIn: true }), fail);
+    openSession(ports, account).then(
+      (session) => become({ status: 'open', session, justSignedIn: true }),
+      fail,
+    );
 
   const recover = inTurn(async (login: Login, accountKey: AccountKey) => {
     requireSignedOut();
@@ -103,7 +106,9 @@ export function createAccount(ports: AccountPorts): Account {
     start: inTurn(async () => {
       if (sessionIn(state.getState())) return;
       await launch(ports).then(({ session, setAside }) => {
-        become(session ? { status: 'open', session, justSignedIn: false } : { status: 'signed-out', setAside });
+        become(
+          session ? { status: 'open', session, justSignedIn: false } : { status: 'signed-out', setAside },
+        );
       }, fail);
     }),
     signUp: inTurn(async (email, password) => {
@@ -121,13 +126,17 @@ export function createAccount(ports: AccountPorts): Account {
       const session = sessionIn(state.getState());
       if (!session) requireSignedOut();
       const code = readResetCode(typedCode);
-      const login = await logInByResetCode(ports, await newCredentialsOf(cryptography, email, newPassword), code);
+      const login = await logInByResetCode(
+        ports,
+        await newCredentialsOf(cryptography, email, newPassword),
+        code,
+      );
       await (session ? session.adopt(login) : enter(login));
     }),
     signOut: inTurn(async () => {
       const session = sessionIn(state.getState());
       if (!session) return;
-      const obstacle = signOutObstacle(session);
+      const obstacle = signOutObstacle(session.journal.sync.status.getState(), session.status.getState());
       if (obstacle) throw new ExplainedError(obstacle);
       await close()
         .then(() => wipePhone(ports))

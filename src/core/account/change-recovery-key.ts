@@ -18,7 +18,9 @@ export async function proposeRecoveryKey({ ports, saved, update }: Keyring): Pro
 /** Saves the key's wrapping on the phone, from where `syncKeys` sends it. The key itself is not kept. */
 export async function adoptRecoveryKey({ ports, saved, update }: Keyring, key: RecoveryKey): Promise<void> {
   const { accountKey, keys: replaced } = saved();
-  const byRecoveryKey = await wrapKey(ports, recoveryWrappingKeyOf(key), accountKey, [replaced.byRecoveryKey]);
+  const byRecoveryKey = await wrapKey(ports, recoveryWrappingKeyOf(key), accountKey, [
+    replaced.byRecoveryKey,
+  ]);
   await update(({ keys }) => ({
     keys: { ...keys, byRecoveryKey },
     proposedRecoveryKey: undefined,

@@ -25,7 +25,10 @@ export function readEmail(typed: string): string {
   const text = tidy(typed);
   const { data } = emailAddress.safeParse(text);
   if (data) return data;
-  throw new FieldError('email', text ? 'Write the address as name@example.com.' : 'Enter your email address.');
+  throw new FieldError(
+    'email',
+    text ? 'Write the address as name@example.com.' : 'Enter your email address.',
+  );
 }
 
 export function readResetCode(typed: string): string {

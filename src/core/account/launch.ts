@@ -24,7 +24,10 @@ async function setDatabaseAside(ports: AccountPorts, account?: SignedInAccount) 
 }
 
 /** The account key stays, since it may be the last way back in after a reset. Alone, it signs nobody in. */
-async function dropSession({ secrets, transport }: AccountPorts, { email, accountKey, token }: SignedInAccount) {
+async function dropSession(
+  { secrets, transport }: AccountPorts,
+  { email, accountKey, token }: SignedInAccount,
+) {
   await saveAccount(secrets, { stage: 'key-only', email, accountKey });
   void logOut(createApi(transport, { token: () => token }));
 }

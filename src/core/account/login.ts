@@ -18,7 +18,12 @@ async function requestLogin(
   credentials: Credentials,
   details: object,
 ): Promise<Login> {
-  const body = { email: credentials.email, loginSecret: toHex(credentials.loginSecret), deviceName, ...details };
+  const body = {
+    email: credentials.email,
+    loginSecret: toHex(credentials.loginSecret),
+    deviceName,
+    ...details,
+  };
   const granted = await createApi(transport).json(grant, 'POST', path, { body });
   return { ...granted, credentials, api: createApi(transport, { token: () => granted.token }) };
 }
@@ -30,12 +35,13 @@ export const logIn = (
 ): Promise<Login> => requestLogin(ports, '/auth/login', credentials, { client });
 
 /** When an earlier try worked and only its reply was lost, the repeat is refused but the password is good. */
-const logInAfter = (code: RefusalCode, ports: SignInPorts, credentials: Credentials) => (refusal: unknown) => {
-  if (!isRefusal(refusal, code)) throw refusal;
-  return logIn(ports, credentials).catch((error: unknown) => {
-    throw error instanceof RefusedError ? refusal : error;
-  });
-};
+const logInAfter =
+  (code: RefusalCode, ports: SignInPorts, credentials: Credentials) => (refusal: unknown) => {
+    if (!isRefusal(refusal, code)) throw refusal;
+    return logIn(ports, credentials).catch((error: unknown) => {
+      throw error instanceof RefusedError ? refusal : error;
+    });
+  };
 
 export const register = (
   ports: SignInPorts,
@@ -48,7 +54,11 @@ export const register = (
 export const registerOrLogIn: typeof register = (ports, credentials, ...account) =>
   register(ports, credentials, ...account).catch(logInAfter('email_taken', ports, credentials));
 
-export const logInByResetCode = (ports: SignInPorts, credentials: Credentials, code: string): Promise<Login> =>
+export const logInByResetCode = (
+  ports: SignInPorts,
+  credentials: Credentials,
+  code: string,
+): Promise<Login> =>
   requestLogin(ports, '/auth/reset/confirm', credentials, { code }).catch(
     logInAfter('wrong_code', ports, credentials),
   );

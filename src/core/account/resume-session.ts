@@ -9,8 +9,10 @@ import { logIn, logOut, register, type Login } from './login';
 export const wrongPassword = () => new FieldError('password', 'That password isn’t right.');
 
 /** Needs no connection. */
-export const isKnownPassword = async ({ ports, saved }: Keyring, { wrapping }: Credentials): Promise<boolean> =>
-  !!(await unwrapKey(ports.cryptography, wrapping, saved().keys.byPassword));
+export const isKnownPassword = async (
+  { ports, saved }: Keyring,
+  { wrapping }: Credentials,
+): Promise<boolean> => !!(await unwrapKey(ports.cryptography, wrapping, saved().keys.byPassword));
 
 /** Moves the open journal over to a new login of the same account. */
 export async function adoptLogin(keyring: Keyring, login: Login): Promise<void> {
@@ -38,7 +40,10 @@ export async function resumeSession(keyring: Keyring, credentials: Credentials):
     })
     .catch((error: unknown) => {
       if (!isRefusal(error, 'email_taken')) throw error;
-      throw new FieldError('password', 'Your account has a different password now. Enter that one, or reset it.');
+      throw new FieldError(
+        'password',
+        'Your account has a different password now. Enter that one, or reset it.',
+      );
     });
   await adoptLogin(keyring, login);
 }

@@ -14,7 +14,11 @@ const hexKey = <Kind extends Uint8Array>() =>
   z.codec(digest, z.custom<Kind>(), { decode: (hex) => fromHex(hex) as Kind, encode: (key) => toHex(key) });
 
 /** A sign-up that was never answered, or what is left of an account whose database is gone. */
-const keyOnly = z.object({ stage: z.literal('key-only'), email: z.string(), accountKey: hexKey<AccountKey>() });
+const keyOnly = z.object({
+  stage: z.literal('key-only'),
+  email: z.string(),
+  accountKey: hexKey<AccountKey>(),
+});
 
 const signedIn = keyOnly.extend({
   stage: z.literal('signed-in'),

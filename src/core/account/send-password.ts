@@ -9,6 +9,10 @@ export async function sendPassword(
   byPassword: string,
 ): Promise<void> {
   await api.send('PUT', '/account/password', {
-    body: { currentLoginSecret: toHex(current.loginSecret), loginSecret: toHex(next.loginSecret), byPassword },
+    body: {
+      currentLoginSecret: toHex(current.loginSecret),
+      loginSecret: toHex(next.loginSecret),
+      byPassword,
+    },
   });
 }

@@ -1,12 +1,14 @@
 import { formatCount } from '../entry/format';
+import type { SyncStatus } from '../journal/journal';
+import type { SessionStatus } from './keyring';
 import type { AccountPorts } from './ports';
 import { forgetAccount, saveAccount } from './saved-account';
-import type { Session } from './session';
 
 /** Why wiping this phone could lose something, as far as it knows now. */
-export function signOutObstacle({ journal, status }: Session): string | undefined {
-  const { unsyncedEntries, unsyncedChanges } = journal.sync.status.getState();
-  const { ended, recoveryKey } = status.getState();
+export function signOutObstacle(
+  { unsyncedEntries, unsyncedChanges }: SyncStatus,
+  { ended, recoveryKey }: SessionStatus,
+): string | undefined {
   // A server that has forgotten the account looks the same, and then this is the only copy.
   if (ended) return 'Enter your password first, so that Sealbook can check that your journal is backed up.';
   if (unsyncedEntries > 0) {

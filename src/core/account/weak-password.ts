@@ -19,7 +19,8 @@ const RUNS = [
 /** Drops each character that only carries on a run, as the 3, 4 and 5 of 12345 do. */
 const withoutRuns = (text: string) =>
   [...text].filter(
-    (_, index, all) => index < 2 || !RUNS.some((run) => run.includes(all.slice(index - 2, index + 1).join(''))),
+    (_, index, all) =>
+      index < 2 || !RUNS.some((run) => run.includes(all.slice(index - 2, index + 1).join(''))),
   );
 
 /** Why a new password is refused, or undefined when it will do. */

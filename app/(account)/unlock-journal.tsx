@@ -1,0 +1,1 @@
+export { UnlockJournalScreen as default } from '@/features/auth/UnlockJournalScreen';

@@ -1,0 +1,41 @@
+import { formatRecoveryKey, type RecoveryKey } from '../encryption/recovery-key';
+import { formatDate } from '../entry/format';
+import { html } from '../print/html';
+import { singlePage } from '../print/letter';
+
+/** What the notary keeps, on paper or in a file. */
+export interface RecoverySheet {
+  key: RecoveryKey;
+  email: string;
+  madeOn: string;
+}
+
+export const RECOVERY_SHEET_TITLE = 'Sealbook recovery key';
+
+const ADVICE = [
+  'This key opens your notary journal if you forget your password. Sealbook has no copy of it.',
+  'To use it, choose “Forgot your password?” in the app, enter the code you get by email, and then enter this key.',
+  'Keep it locked away with your seal, apart from your phone. Support will never ask for it.',
+  'It works from when you confirm it in the app until you make a new one.',
+];
+
+const CSS = `
+  h1 { font-size: 22pt; margin: 0 0 6pt; }
+  p { font-size: 12pt; line-height: 1.5; margin: 0 0 8pt; }
+  .key { font: 700 19pt Menlo, Consolas, monospace; text-align: center; border: 1.5pt solid; border-radius: 8pt; padding: 24pt 0; margin: 24pt 0; }
+`;
+
+const owner = ({ email, madeOn }: RecoverySheet) => `For ${email}, made on ${formatDate(madeOn)}`;
+
+export const recoverySheetText = (sheet: RecoverySheet): string =>
+  `${[RECOVERY_SHEET_TITLE, owner(sheet), formatRecoveryKey(sheet.key), ...ADVICE].join('\n\n')}\n`;
+
+export const recoverySheetPage = (sheet: RecoverySheet) =>
+  singlePage({
+    title: RECOVERY_SHEET_TITLE,
+    css: CSS,
+    body: html`<h1>${RECOVERY_SHEET_TITLE}</h1>
+      <p>${owner(sheet)}</p>
+      <p class="key">${formatRecoveryKey(sheet.key)}</p>
+      ${ADVICE.map((line) => html`<p>${line}</p>`)}`,
+  });

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+
+import { TextField } from '@/design';
+
+import { Form } from './Form';
+import { useSubmission } from './useSubmission';
+
+interface RecoveryKeyFormProps {
+  submitLabel: string;
+  onSubmit(typed: string): Promise<void>;
+}
+
+export function RecoveryKeyForm({ submitLabel, onSubmit }: RecoveryKeyFormProps) {
+  const [typed, setTyped] = useState('');
+  const { failure, ...submission } = useSubmission(() => onSubmit(typed));
+  return (
+    <Form submitLabel={submitLabel} submission={submission}>
+      <TextField
+        label="Recovery key"
+        hint="Eight groups of four. Capitals, spaces and dashes don’t matter."
+        autoCapitalize="characters"
+        spellCheck={false}
+        // It wraps, so that the whole key can be checked at a glance, and Enter still submits.
+        multiline
+        blurOnSubmit
+        enterKeyHint="go"
+        value={typed}
+        error={failure}
+        onChangeText={setTyped}
+        onSubmitEditing={submission.submit}
+      />
+    </Form>
+  );
+}

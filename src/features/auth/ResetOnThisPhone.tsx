@@ -1,0 +1,22 @@
+import { Text } from '@/design';
+import { useAccount, useSession } from '@/providers/account';
+
+import { Form } from './Form';
+import { ResetCodeForm } from './ResetCodeForm';
+import { useSubmission } from './useSubmission';
+
+/** A reset with the journal open. It never shows the address, since a signer may be holding the phone. */
+export function ResetOnThisPhone({ onDone }: { onDone(): void }) {
+  const account = useAccount();
+  const { email } = useSession();
+  const request = useSubmission(() => account.requestReset(email));
+  if (request.done) return <ResetCodeForm email={email} onDone={onDone} />;
+  return (
+    <Form submitLabel="Email me a code" submission={request}>
+      <Text ink="secondary">
+        We’ll send a code to your account’s email address, so that you can choose a new password. Your journal
+        stays as it is, and you won’t need your recovery key.
+      </Text>
+    </Form>
+  );
+}

@@ -1,0 +1,73 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { signOutObstacle } from '@/core/account/sign-out';
+import { formatCount } from '@/core/entry/format';
+import { explain } from '@/core/errors';
+import { Banner, Button, SheetPanel, Text } from '@/design';
+import { useAccount, useSession, useSessionStatus } from '@/providers/account';
+import { useSyncStatus } from '@/providers/journal';
+
+import { SessionEndedBanner } from './SessionEndedBanner';
+import { useSheetAnswer } from './useSheetAnswer';
+import { useSubmission } from './useSubmission';
+
+/** Opens the sheet that checks, warns and then wipes the phone. */
+export function useSignOut(): () => void {
+  const ask = useSheetAnswer();
+  return () => void ask((close) => <SignOutPanel onClose={close} />);
+}
+
+function SignOutPanel({ onClose }: { onClose(): void }) {
+  const { journal } = useSession();
+  const sync = useSyncStatus((status) => status);
+  const obstacle = signOutObstacle(sync, useSessionStatus());
+  const signOut = useSubmission(useAccount().signOut);
+  // A last round sends what is waiting, and notices a server that has lost something.
+  const drafts = useQuery({
+    queryKey: ['sign-out'],
+    gcTime: 0,
+    queryFn: async () => {
+      if (!sync.restoring) await journal.sync.now();
+      return (await journal.drafts.list()).length;
+    },
+  });
+
+  const refusal = obstacle ?? (drafts.error && explain(drafts.error));
+  if (refusal) {
+    const retry = <Button label="Try again" busy={drafts.isFetching} onPress={() => void drafts.refetch()} />;
+    return (
+      <SheetPanel title="You can’t sign out yet" onClose={onClose} footer={retry}>
+        <Text ink="secondary">{refusal}</Text>
+        <SessionEndedBanner />
+      </SheetPanel>
+    );
+  }
+
+  const footer = (
+    <>
+      <Button
+        label={drafts.isPending ? 'Checking your backup' : 'Sign out of this phone'}
+        variant="danger"
+        busy={drafts.isFetching || signOut.busy}
+        onPress={signOut.submit}
+      />
+      <Button label="Cancel" variant="text" onPress={onClose} />
+    </>
+  );
+  return (
+    <SheetPanel title="Sign out?" onClose={onClose} footer={footer}>
+      <Text ink="secondary">
+        Your journal will be removed from this phone. It stays backed up, and you’ll need your password to get
+        it back.
+      </Text>
+      {!!drafts.data && (
+        <Banner
+          tone="danger"
+          title={`${formatCount(drafts.data, 'draft')} will be deleted`}
+          message="Drafts are kept only on this phone."
+        />
+      )}
+      {!!signOut.failure && <Banner tone="danger" message={signOut.failure} />}
+    </SheetPanel>
+  );
+}

@@ -1,0 +1,25 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useEffectEvent } from 'react';
+
+import { Button } from '@/design';
+import { useSubmission } from '@/features/auth/useSubmission';
+import { MessageScreen } from '@/features/shell/MessageScreen';
+
+import { useNotaryUnlock } from './useNotaryUnlock';
+
+export function LockScreen({ onUnlocked }: { onUnlocked(): void }) {
+  const unlock = useNotaryUnlock();
+  const attempt = useSubmission(async () => (await unlock('Unlock your journal')) && onUnlocked());
+  const askAtOnce = useEffectEvent(attempt.submit);
+  useEffect(() => askAtOnce(), []);
+  return (
+    <MessageScreen
+      icon="lock-closed"
+      title="Sealbook is locked"
+      message="Your journal stays private until you unlock it."
+    >
+      <StatusBar style="light" />
+      <Button label="Unlock" icon="finger-print" onPress={attempt.submit} />
+    </MessageScreen>
+  );
+}

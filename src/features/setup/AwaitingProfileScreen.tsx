@@ -1,0 +1,30 @@
+import { Banner, Button } from '@/design';
+import { SessionEndedBanner } from '@/features/auth/SessionEndedBanner';
+import { useSignOut } from '@/features/auth/useSignOut';
+import { MessageScreen } from '@/features/shell/MessageScreen';
+import { useSessionStatus } from '@/providers/account';
+import { useJournal, useSyncStatus } from '@/providers/journal';
+
+export function AwaitingProfileScreen() {
+  const { sync } = useJournal();
+  const { running, online, error } = useSyncStatus((status) => status);
+  const { ended } = useSessionStatus();
+  const signOut = useSignOut();
+  const trouble = online ? error : 'This phone is offline. Connect to the internet to go on.';
+  return (
+    <MessageScreen
+      icon="cloud-download-outline"
+      title="Welcome back"
+      message="Your commission and template come first. You can record while your entries follow."
+    >
+      <SessionEndedBanner />
+      {!!trouble && !ended && <Banner tone="warning" message={trouble} />}
+      <Button
+        label={running ? 'Getting your details' : 'Try again'}
+        busy={running}
+        onPress={() => void sync.now()}
+      />
+      <Button label="Sign out" variant="text" onPress={signOut} />
+    </MessageScreen>
+  );
+}

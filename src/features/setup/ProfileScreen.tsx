@@ -1,0 +1,38 @@
+import { useState } from 'react';
+
+import { saveCommission } from '@/core/account/setup';
+import { toTypedCommission } from '@/core/account/typed-commission';
+import type { Commission } from '@/core/entry/record';
+import { Screen, Text, useToast } from '@/design';
+import { useOfferPreset } from '@/features/states/useOfferPreset';
+import { goBack } from '@/navigation/go-back';
+import { useSession } from '@/providers/account';
+import { useSetting } from '@/providers/journal';
+
+import { CommissionForm } from './CommissionForm';
+
+export function ProfileScreen() {
+  const { journal, email } = useSession();
+  const current = useSetting('profile')?.commission;
+  const [typed, setTyped] = useState(() => toTypedCommission(current));
+  const offerPreset = useOfferPreset();
+  const toast = useToast();
+
+  async function save(commission: Commission) {
+    const moved = commission.state !== current?.state;
+    await saveCommission(journal, commission);
+    setTyped(toTypedCommission(commission));
+    toast('Commission saved');
+    if (moved) await offerPreset(commission.state);
+    goBack();
+  }
+
+  return (
+    <Screen narrow title="Profile and commission" subtitle={email} onBack={goBack}>
+      <Text ink="secondary">
+        Changes apply to new entries. Submitted entries keep the commission they were made under.
+      </Text>
+      <CommissionForm typed={typed} onChange={setTyped} submitLabel="Save" onSubmit={save} />
+    </Screen>
+  );
+}

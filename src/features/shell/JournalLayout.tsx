@@ -1,0 +1,23 @@
+import { Stack } from 'expo-router';
+
+import { LayerHost } from '@/design';
+import { LockGate } from '@/features/lock/LockGate';
+import { SetupGate } from '@/features/setup/SetupGate';
+import { SessionProvider, useAccountState } from '@/providers/account';
+
+/** Everything that stands between a route and the journal. */
+export function JournalLayout() {
+  const state = useAccountState();
+  if (state.status !== 'open') return null;
+  return (
+    <SessionProvider session={state.session}>
+      <LockGate justSignedIn={state.justSignedIn}>
+        <LayerHost>
+          <SetupGate>
+            <Stack screenOptions={{ headerShown: false }} />
+          </SetupGate>
+        </LayerHost>
+      </LockGate>
+    </SessionProvider>
+  );
+}

@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+
+import { Button, LayerHost } from '@/design';
+
+import { MessageScreen } from './MessageScreen';
+import { useHome } from './useHome';
+
+export function NotFoundScreen() {
+  const home = useHome();
+  return (
+    <LayerHost>
+      <MessageScreen
+        icon="compass-outline"
+        title="There’s nothing here"
+        message="The link you followed doesn’t lead anywhere in Sealbook."
+      >
+        <Button label={home.label} onPress={() => router.dismissTo(home.path)} />
+      </MessageScreen>
+    </LayerHost>
+  );
+}

@@ -1,0 +1,41 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+
+import { Column, SealMark } from '@/design';
+import { AccountProvider, useAccountState } from '@/providers/account';
+import { AppFrame } from '@/providers/AppFrame';
+
+import { LaunchFailedScreen } from './LaunchFailedScreen';
+
+export function RootLayout() {
+  return (
+    <AppFrame>
+      <StatusBar style="auto" />
+      <AccountProvider>
+        <GuardedRoutes />
+      </AccountProvider>
+    </AppFrame>
+  );
+}
+
+function GuardedRoutes() {
+  const state = useAccountState();
+  if (state.status === 'failed') return <LaunchFailedScreen fault={state.fault} />;
+  if (state.status === 'starting') {
+    return (
+      <Column fill align="center" justify="center" role="progressbar" aria-label="Opening Sealbook">
+        <SealMark size={96} />
+      </Column>
+    );
+  }
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+      <Stack.Protected guard={state.status === 'open'}>
+        <Stack.Screen name="(journal)" />
+      </Stack.Protected>
+      <Stack.Protected guard={state.status !== 'open'}>
+        <Stack.Screen name="(account)" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
