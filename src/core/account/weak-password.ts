@@ -32,7 +32,7 @@ export function passwordWeakness(password: string, email: string): string | unde
     return `Use at least ${SHORTEST_PASSWORD} characters. Four unrelated words work well.`;
 
   const isGuessable = (text: string) =>
-    withoutRuns(text.replace(/(.+?)\1+/g, '$1').replace(COMMON_WORDS, '_')).length < FEWEST_SURPRISES;
+    withoutRuns(text.replace(COMMON_WORDS, '_').replace(/(.+?)\1+/g, '$1')).length < FEWEST_SURPRISES;
   if (isGuessable(folded))
     return 'This is too easy to guess. Avoid common words, repeats and runs like 1234. Four unrelated words work well.';
 
