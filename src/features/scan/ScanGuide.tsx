@@ -1,0 +1,44 @@
+import { useEffect, useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+
+import { FIXED_COLORS, RADIUS, timing, whenMotionAllowed } from '@/design';
+
+const BREATH_MS = 2_200;
+const CARD_ASPECT = 1.586;
+
+const CORNERS = [
+  { top: 0, left: 0 },
+  { top: 0, right: 0 },
+  { bottom: 0, right: 0 },
+  { bottom: 0, left: 0 },
+];
+
+/** Four corners in the shape of a card. */
+export function ScanGuide() {
+  const [opacity] = useState(() => new Animated.Value(1));
+  useEffect(() => {
+    const fade = (to: number) => timing(opacity, to, BREATH_MS / 2);
+    return whenMotionAllowed(Animated.loop(Animated.sequence([fade(0.55), fade(1)])));
+  }, [opacity]);
+
+  return (
+    <Animated.View aria-hidden style={[styles.guide, { opacity }]}>
+      {CORNERS.map((place, turns) => (
+        <View key={turns} style={[styles.corner, place, { transform: [{ rotate: `${turns * 90}deg` }] }]} />
+      ))}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  guide: { width: '72%', maxWidth: 420, maxHeight: '86%', aspectRatio: CARD_ASPECT },
+  corner: {
+    position: 'absolute',
+    width: 34,
+    height: 34,
+    borderTopWidth: 3.5,
+    borderLeftWidth: 3.5,
+    borderTopLeftRadius: RADIUS.input,
+    borderColor: FIXED_COLORS.onCamera,
+  },
+});

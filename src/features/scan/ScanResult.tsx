@@ -1,0 +1,71 @@
+import { personFacts } from '@/core/entry/facts';
+import { formatDate, today } from '@/core/entry/format';
+import { fullName } from '@/core/entry/parts';
+import { snapshotOf, type Template } from '@/core/entry/template';
+import type { License } from '@/core/license';
+import { expiredIdVerdict } from '@/core/states';
+import { Banner, Button, Card, Facts, IconTile, Pill, Row, Screen, Text } from '@/design';
+import { useSetting } from '@/providers/journal';
+import { useServices } from '@/providers/services';
+
+import { scannedId, type ScannedId } from './scanned-id';
+
+interface ScanResultProps {
+  license: License;
+  template: Template;
+  onAccept(id: ScannedId): void;
+  onRescan(): void;
+  onCancel(): void;
+}
+
+export function ScanResult({ license, template, onAccept, onRescan, onCancel }: ScanResultProps) {
+  const { clock } = useServices();
+  const state = useSetting('profile')?.commission.state ?? '';
+  const { idExpires } = license.fields;
+  const expired = expiredIdVerdict(state, license.fields, today(clock));
+  const id = scannedId(license, template);
+  const facts = personFacts(
+    { ...id, id: '', lastName: '', idMethod: 'id', source: 'scan', customValues: {} },
+    { template: snapshotOf(template) },
+  ).filter(({ key }) => key !== 'idMethod');
+
+  const footer = (
+    <>
+      <Button
+        label={expired ? 'Continue with expired ID' : 'Use these details'}
+        variant={expired ? 'danger' : 'filled'}
+        onPress={() => onAccept(id)}
+      />
+      <Button label="Scan again" variant="text" onPress={onRescan} />
+    </>
+  );
+  return (
+    <Screen title="Confirm the details" onBack={onCancel} footer={footer}>
+      {expired && idExpires && (
+        <Banner
+          tone="danger"
+          title="ID expired"
+          message={`It was valid until ${formatDate(idExpires)}. ${expired.message}`}
+        />
+      )}
+      <Card gap="lg">
+        <Row gap="md">
+          <IconTile name="id-card-outline" tone={expired ? 'danger' : 'success'} />
+          <Text level={2} variant="title" style={{ flex: 1 }}>
+            {fullName(id)}
+          </Text>
+        </Row>
+        <Facts facts={facts} />
+        {id.neverExpires && (
+          <Row>
+            <Pill label="This card has no expiration date" />
+          </Row>
+        )}
+      </Card>
+      <Text variant="supporting" ink="secondary" centered>
+        Compare these with the front of the card, and its photo with the person. A barcode doesn’t prove that
+        a card is genuine.
+      </Text>
+    </Screen>
+  );
+}
