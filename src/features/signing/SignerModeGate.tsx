@@ -1,0 +1,53 @@
+import { useState, type ReactNode } from 'react';
+
+import { Curtain, IconButton } from '@/design';
+import { ThumbprintStep } from '@/features/thumbprint/ThumbprintStep';
+import { useDeviceValue, useJournal } from '@/providers/journal';
+
+import { HAND_OVER, type HandOver } from './hand-over';
+import { HandBackStep } from './HandBackStep';
+import { createInkStore } from './ink';
+import { saveThumbprint } from './save-signing';
+import { SignatureStep } from './SignatureStep';
+import { useTakeBack } from './useTakeBack';
+
+/** Signer mode covers the navigator and is no route of it, so no link, gesture or back button leaves it. */
+export function SignerModeGate({ children }: { children: ReactNode }) {
+  const handOver = useDeviceValue(HAND_OVER);
+  return (
+    <Curtain cover={handOver && <SignerMode key={handOver.personId} handOver={handOver} />}>
+      {children}
+    </Curtain>
+  );
+}
+
+function SignerMode({ handOver }: { handOver: HandOver }) {
+  const journal = useJournal();
+  const [ink] = useState(createInkStore);
+  const { step, signed, name, thumbprint } = handOver;
+
+  if (!signed || step === 'signature') return <SignatureStep handOver={handOver} ink={ink} exit={<Exit />} />;
+  if (step === 'finished') return <HandBackStep />;
+  return (
+    <ThumbprintStep
+      name={name}
+      required={thumbprint === 'required'}
+      exit={<Exit />}
+      onBack={() => void journal.device.write(HAND_OVER, { ...handOver, step: 'signature' })}
+      onDone={(outcome) => saveThumbprint(journal, { ...handOver, signed }, outcome)}
+    />
+  );
+}
+
+function Exit() {
+  const takeBack = useTakeBack();
+  return (
+    <IconButton
+      label="Notary unlock"
+      icon="lock-closed-outline"
+      ink="secondary"
+      disabled={takeBack.isPending}
+      onPress={() => takeBack.mutate()}
+    />
+  );
+}

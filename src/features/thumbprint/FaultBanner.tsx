@@ -1,0 +1,12 @@
+import { explain } from '@/core/errors';
+import { ReaderError } from '@/core/reader/faults';
+import { Banner } from '@/design';
+
+import { CameraDeniedError } from './usePrintCapture';
+
+export function FaultBanner({ error, onOpenSettings }: { error: unknown; onOpenSettings(): void }) {
+  const denied =
+    error instanceof CameraDeniedError || (error instanceof ReaderError && error.fault === 'denied');
+  const action = denied ? { label: 'Open settings', onPress: onOpenSettings } : undefined;
+  return <Banner tone="warning" message={explain(error)} action={action} />;
+}

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+
+import { FINGERS, type Finger } from '@/core/entry/vocabulary';
+import { PAIRED_READER } from '@/core/reader/pairing';
+import { Button, Card, Row } from '@/design';
+import { useNotaryUnlock } from '@/features/lock/useNotaryUnlock';
+import { useDeviceValue } from '@/providers/journal';
+import { usePhone } from '@/providers/services';
+
+import { CaptureStatus } from './CaptureStatus';
+import { FaultBanner } from './FaultBanner';
+import { PairSheet } from './PairSheet';
+import { PrintPreview } from './PrintPreview';
+import { usePrintCapture, type PrintImage } from './usePrintCapture';
+
+interface PrintCaptureProps {
+  finger: Finger;
+  image?: PrintImage;
+  onTaken(image: PrintImage): void;
+}
+
+/** Takes a signer's print with the reader or the camera, and shows it. */
+export function PrintCapture({ finger, image, onTaken }: PrintCaptureProps) {
+  const { handoff } = usePhone();
+  const unlock = useNotaryUnlock();
+  const reader = useDeviceValue(PAIRED_READER);
+  const [pairing, setPairing] = useState(false);
+  const { busy, progress, error, takeWith, cancel } = usePrintCapture(onTaken);
+
+  const read = { disabled: busy, onPress: () => (reader ? takeWith(reader) : setPairing(true)) };
+  const photograph = { disabled: busy, onPress: () => takeWith('camera') };
+  async function openSettings() {
+    if (await unlock('Only the notary can open this phone’s settings')) await handoff.openDeviceSettings();
+  }
+
+  if (progress) {
+    const fingerName = finger === 'other' ? 'finger' : FINGERS[finger].toLowerCase();
+    return (
+      <Card>
+        <CaptureStatus progress={progress} finger={fingerName} onCancel={cancel} />
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      {error && <FaultBanner error={error} onOpenSettings={openSettings} />}
+      {image ? (
+        <>
+          <PrintPreview image={image} />
+          <Row wrap gap="none" justify="space-evenly">
+            <Button label="Retake with reader" variant="text" {...read} />
+            <Button label="Retake as photo" variant="text" {...photograph} />
+          </Row>
+        </>
+      ) : (
+        <>
+          <Button
+            label="Use the reader"
+            icon="finger-print"
+            variant={reader ? 'filled' : 'outlined'}
+            {...read}
+          />
+          <Button
+            label="Photograph an inked print"
+            icon="camera-outline"
+            variant="outlined"
+            {...photograph}
+          />
+        </>
+      )}
+      {pairing && (
+        <PairSheet
+          onClose={() => setPairing(false)}
+          onOpenSettings={openSettings}
+          onPaired={(paired) => {
+            setPairing(false);
+            takeWith(paired);
+          }}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { toBase64 } from '@/core/bytes';
+import { FIXED_COLORS, RADIUS } from '@/design';
+
+import type { PrintImage } from './usePrintCapture';
+
+export function PrintPreview({ image }: { image: PrintImage }) {
+  const source = useMemo(() => ({ uri: `data:${image.type};base64,${toBase64(image.bytes)}` }), [image]);
+  return (
+    <View accessible role="img" aria-label="Thumbprint preview" style={styles.paper}>
+      <Image source={source} resizeMode="contain" style={StyleSheet.absoluteFill} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  paper: {
+    alignSelf: 'center',
+    width: 150,
+    height: 200,
+    overflow: 'hidden',
+    borderRadius: RADIUS.input,
+    backgroundColor: FIXED_COLORS.paper,
+  },
+});
