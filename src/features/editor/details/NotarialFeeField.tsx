@@ -1,0 +1,48 @@
+import { actFeesCents, stateMaximumCents } from '@/core/draft/fees';
+import { usualFeeCents } from '@/core/draft/habits';
+import { countActs } from '@/core/draft/parts';
+import { entrySlot } from '@/core/draft/slots';
+import { formatMoney } from '@/core/entry/format';
+import { LIMITS } from '@/core/limits';
+import { toTypedMoney } from '@/core/typing/amounts';
+import { Chip, Row } from '@/design';
+import { AmountField } from '@/features/fields/AmountField';
+
+import { useDraft, useEditing } from '../editing';
+import { SlotField } from '../Field';
+import { useHabits } from '../useHabits';
+
+export function NotarialFeeField({ required }: { required: boolean }) {
+  const actFees = useDraft(actFeesCents);
+  const fromActs = actFees !== undefined && {
+    placeholder: toTypedMoney(actFees),
+    hint: `The fees per act add up to ${formatMoney(actFees)}.`,
+  };
+  return (
+    <SlotField slot={entrySlot('fee')}>
+      {(typing) => (
+        <>
+          <AmountField amount="feeCents" required={required} {...fromActs} {...typing} />
+          {!typing.value && !fromActs && (
+            <FeeChips onPick={(cents) => typing.onChangeText(toTypedMoney(cents))} />
+          )}
+        </>
+      )}
+    </SlotField>
+  );
+}
+
+function FeeChips({ onPick }: { onPick(cents: number): void }) {
+  const { state } = useEditing().commission;
+  const usual = usualFeeCents(useHabits(), useDraft(countActs));
+  const maximum = useDraft((draft) => stateMaximumCents(draft, state));
+  return (
+    <Row wrap>
+      {!!usual && <Chip label={`Usual ${formatMoney(usual)}`} onPress={() => onPick(usual)} />}
+      {!!maximum && maximum !== usual && maximum <= LIMITS.feeCents && (
+        <Chip label={`State maximum ${formatMoney(maximum)}`} onPress={() => onPick(maximum)} />
+      )}
+      <Chip label="No charge" onPress={() => onPick(0)} />
+    </Row>
+  );
+}

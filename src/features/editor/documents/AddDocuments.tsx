@@ -1,0 +1,89 @@
+import { memo, useMemo, useState } from 'react';
+
+import { addPackage, addTitles, notYetIn } from '@/core/draft/document-edits';
+import type { Edit } from '@/core/draft/draft';
+import { completeTitle, type PackageDocument } from '@/core/packages';
+import { Button, Chip, Row } from '@/design';
+import { useSetting } from '@/providers/journal';
+import { useServices } from '@/providers/services';
+
+import { useDraft, useEditing } from '../editing';
+import { useHabits } from '../useHabits';
+import { AddDocumentsSheet } from './AddDocumentsSheet';
+
+const PACKAGES_AT_HAND = 3;
+const TITLES_AT_HAND = 4;
+/** Past this many documents the list is long enough, and suggestions move into the sheet. */
+const SHORT_LIST = 2;
+
+export const AddDocuments = memo(function AddDocuments() {
+  const { cryptography } = useServices();
+  const { current, edit } = useEditing();
+  const packages = useSetting('packages');
+  const { titles: recent } = useHabits();
+  const count = useDraft(({ documents }) => documents.length);
+  const [choosing, setChoosing] = useState(false);
+
+  const ownTitles = useMemo(
+    () => [...recent, ...(packages ?? []).flatMap(({ documents }) => documents)],
+    [recent, packages],
+  );
+  const usualTitles = useMemo(() => completeTitle('', recent), [recent]);
+  const newId = () => cryptography.randomId();
+
+  async function add(addition: Edit) {
+    const before = current();
+    await edit(addition);
+    // After a refusal the sheet stays, with what was typed in it.
+    if (current() !== before) setChoosing(false);
+  }
+  const onTitles = (titles: PackageDocument[]) => add(addTitles(titles, newId));
+  const onPackage = (documents: PackageDocument[]) => add(addPackage(documents, newId));
+
+  return (
+    <>
+      {count <= SHORT_LIST && (
+        <Row wrap>
+          {count === 0 &&
+            packages
+              ?.slice(0, PACKAGES_AT_HAND)
+              .map(({ id, name, documents }) => (
+                <Chip
+                  key={id}
+                  label={name}
+                  aria-label={`Add the ${name} package`}
+                  icon="albums-outline"
+                  onPress={() => onPackage(documents)}
+                />
+              ))}
+          {notYetIn(current(), usualTitles)
+            .slice(0, TITLES_AT_HAND)
+            .map((usual) => (
+              <Chip
+                key={usual.title}
+                label={usual.title}
+                aria-label={`Add ${usual.title}`}
+                icon="add"
+                onPress={() => onTitles([usual])}
+              />
+            ))}
+        </Row>
+      )}
+      <Button
+        label="Add documents"
+        icon="documents-outline"
+        variant="outlined"
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && (
+        <AddDocumentsSheet
+          ownTitles={ownTitles}
+          packages={packages ?? []}
+          onTitles={onTitles}
+          onPackage={onPackage}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+});

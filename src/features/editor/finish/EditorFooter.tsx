@@ -1,0 +1,110 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { nameOf, nextToSign } from '@/core/draft/parts';
+import { Banner, Button, Row, SPACE, Text } from '@/design';
+
+import { useDraft, useEditing, useEditorView } from '../editing';
+import { DeclineSheet } from './DeclineSheet';
+import { useHandOver } from './useHandOver';
+import { useKeyboardShown } from './useKeyboardShown';
+import { useSubmit } from './useSubmit';
+
+/** Its main action is always the next step: each signature in turn, then Submit. */
+export function EditorFooter() {
+  const submit = useSubmit();
+  const handTo = useHandOver();
+  const typing = useKeyboardShown();
+  const submitting = useEditorView((view) => view.submitting);
+  const nextId = useDraft((draft) => nextToSign(draft)?.id);
+  const nextRole = useDraft((draft) => (draft.people.length > 0 ? nextToSign(draft)?.role : 'signer'));
+  const [declining, setDeclining] = useState(false);
+  // Kept here, so that it survives a trip back to a missing name.
+  const [reason, setReason] = useState('');
+
+  return (
+    <>
+      <SaveFailure />
+      {!typing && <Status />}
+      {nextRole ? (
+        <Button
+          label={`Hand to ${nextRole}`}
+          icon="create-outline"
+          disabled={submitting}
+          onPress={() => handTo(nextId)}
+        />
+      ) : (
+        <Button label="Submit" icon="lock-closed" busy={submitting} onPress={() => submit()} />
+      )}
+      {!typing && (
+        <Row justify="space-evenly" style={styles.others}>
+          <Button
+            label="Record as declined"
+            variant="text"
+            disabled={submitting}
+            onPress={() => setDeclining(true)}
+          />
+          {nextRole && (
+            <Button label="Submit" variant="text" disabled={submitting} onPress={() => submit()} />
+          )}
+        </Row>
+      )}
+      {declining && (
+        <DeclineSheet
+          reason={reason}
+          onReason={setReason}
+          onRecord={(declinedReason) => {
+            setDeclining(false);
+            void submit(declinedReason);
+          }}
+          onClose={() => setDeclining(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function SaveFailure() {
+  const { open, showFailure } = useEditing();
+  if (!useStore(open.state, ({ saveFailed }) => saveFailed)) return null;
+  return (
+    <Banner
+      tone="danger"
+      message="Your latest changes are not saved. Your phone may be out of space."
+      action={{ label: 'Try again', onPress: () => void open.save().catch(showFailure) }}
+    />
+  );
+}
+
+function Status() {
+  const problems = useEditorView((view) => view.problems.length);
+  const submitting = useEditorView((view) => view.submitting);
+  const nextName = useDraft((draft) => {
+    const next = nextToSign(draft);
+    return next && draft.people.length > 1 && nameOf(next);
+  });
+
+  function words() {
+    if (submitting) return 'Adding your location and locking the entry…';
+    if (problems > 0)
+      return problems === 1 ? 'One thing needs attention' : `${problems} things need attention`;
+    return nextName && `Next to sign: ${nextName}`;
+  }
+  const status = words();
+  return (
+    !!status && (
+      <Text
+        role="status"
+        variant="supporting"
+        ink={problems > 0 ? 'danger' : 'secondary'}
+        centered
+        numberOfLines={1}
+      >
+        {status}
+      </Text>
+    )
+  );
+}
+
+const styles = StyleSheet.create({ others: { marginTop: -SPACE.xs, marginBottom: -SPACE.md } });

@@ -1,0 +1,39 @@
+import { listShownTo } from '@/core/draft/coverage';
+import { doubtsAboutIdentity } from '@/core/draft/doubts';
+import { problemsBeforeSigning, thumbprintAskedOf } from '@/core/draft/hand-over';
+import { findPerson, nameOf } from '@/core/draft/parts';
+import { today } from '@/core/entry/format';
+import { peopleOf } from '@/core/entry/parts';
+import { handOver } from '@/features/signing/hand-over';
+import { useJournal } from '@/providers/journal';
+
+import { useEditing } from '../editing';
+
+/** Starts signer mode for a person. With nobody to hand to, it shows what the entry lacks. */
+export function useHandOver(): (personId?: string) => void {
+  const journal = useJournal();
+  const { open, view, template, commission, clock, current, read, settle, showProblems, showFailure } =
+    useEditing();
+
+  async function handTo(personId?: string) {
+    if (view.getState().submitting) return;
+    const draft = current();
+    const { content, problems } = read();
+    const recorded = peopleOf(content).find(({ id }) => id === personId);
+    const person = recorded && findPerson(draft, recorded.id);
+    const inTheWay = problemsBeforeSigning(draft, person, problems);
+    if (!person || inTheWay.length > 0) return showProblems(inTheWay);
+    if (!(await settle(doubtsAboutIdentity(recorded, draft, content, today(clock))))) return;
+
+    await open.save();
+    await handOver(journal, {
+      draftId: draft.id,
+      personId: person.id,
+      name: nameOf(person),
+      role: person.role,
+      documents: listShownTo(draft, person).map(({ title, actName }) => ({ title, actName })),
+      thumbprint: thumbprintAskedOf(draft, person, template, commission.state),
+    });
+  }
+  return (personId) => void handTo(personId).catch(showFailure);
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+
+import type { Role } from '@/core/draft/draft';
+import { changePerson, withScan } from '@/core/draft/person-edits';
+import { today } from '@/core/entry/format';
+import { ID_METHODS, type IdMethod } from '@/core/entry/vocabulary';
+import { rulesOf } from '@/core/states';
+import { Banner, Button, ChoiceChips } from '@/design';
+import { CameraDeniedBanner } from '@/features/scan/CameraDeniedBanner';
+import { ScanId } from '@/features/scan/ScanId';
+
+import { useEditing } from '../editing';
+import { Field } from '../Field';
+
+const METHODS = {
+  signer: ID_METHODS,
+  witness: { id: ID_METHODS.id, personal_knowledge: ID_METHODS.personal_knowledge },
+};
+
+/** How a person is identified, with a scan for someone who was entered before their ID was at hand. */
+export function Identification({ id, role, idMethod }: { id: string; role: Role; idMethod: IdMethod }) {
+  const { template, commission, clock, edit } = useEditing();
+  const [scan, setScan] = useState<'open' | 'denied'>();
+  const state = rulesOf(commission.state);
+  return (
+    <Field spot={{ ownerId: id, key: 'idMethod' }}>
+      {() => (
+        <>
+          <ChoiceChips<IdMethod>
+            label="Identified by"
+            options={METHODS[role]}
+            value={idMethod}
+            onChange={(picked) => edit(changePerson(id, () => ({ idMethod: picked })))}
+          />
+          {idMethod === 'personal_knowledge' && state?.rejectsPersonalKnowledge && (
+            <Banner
+              tone="warning"
+              message={`${state.name} does not accept personal knowledge as identification.`}
+            />
+          )}
+          {idMethod === 'id' && (
+            <Button
+              label="Fill in from a scan"
+              icon="scan"
+              variant="outlined"
+              onPress={() => setScan('open')}
+            />
+          )}
+          {scan === 'denied' && <CameraDeniedBanner />}
+          {scan === 'open' && (
+            <ScanId
+              template={template}
+              onAccept={(details) => {
+                setScan(undefined);
+                void edit(changePerson(id, (person) => withScan(person, details, today(clock))));
+              }}
+              onManual={(denied) => setScan(denied ? 'denied' : undefined)}
+              onCancel={() => setScan(undefined)}
+            />
+          )}
+        </>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,88 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { DraftPerson, Role } from '@/core/draft/draft';
+import { nameOf } from '@/core/draft/parts';
+import { cleanLine } from '@/core/draft/text';
+import { formatDate, today } from '@/core/entry/format';
+import { ID_METHODS, ID_TYPES } from '@/core/entry/vocabulary';
+import { expiredIdVerdict } from '@/core/states';
+import { parseDate } from '@/core/typing/date';
+import { Banner, IconTile, ListGroup, Pill, Row, SPACE, Text } from '@/design';
+
+import { useEditing } from '../editing';
+import { Expandable } from '../Expandable';
+import { Field } from '../Field';
+import { PersonForm } from './PersonForm';
+import { usePerson } from './usePerson';
+
+export interface PersonProps {
+  id: string;
+  role: Role;
+}
+
+export const PersonCard = memo(function PersonCard({ id, role }: PersonProps) {
+  const { commission, clock } = useEditing();
+  const signed = usePerson(id, ({ signing }) => !!signing);
+  const expired = usePerson(id, (person) => expiryWarning(person, commission.state, today(clock)));
+  return (
+    <Field spot={{ ownerId: id, key: 'card' }}>
+      {() => (
+        <ListGroup>
+          <Expandable
+            id={id}
+            testID={role}
+            leading={
+              <IconTile
+                name={signed ? 'checkmark' : 'person'}
+                tone={signed ? 'success' : 'accent'}
+                size={40}
+              />
+            }
+            summary={<Summary id={id} role={role} />}
+            warning={expired && <Banner tone="danger" title="ID expired" message={expired} />}
+          >
+            <PersonForm id={id} role={role} />
+          </Expandable>
+        </ListGroup>
+      )}
+    </Field>
+  );
+});
+
+function expiryWarning({ idMethod, typed }: DraftPerson, state: string, date: string): string | undefined {
+  const idExpires = parseDate(typed.idExpires).value;
+  if (idMethod !== 'id' || !idExpires) return undefined;
+  const verdict = expiredIdVerdict(state, { idExpires, idIssued: parseDate(typed.idIssued).value }, date);
+  return verdict && `It expired on ${formatDate(idExpires)}. ${verdict.message}`;
+}
+
+function identification({ idMethod, idType, source, typed }: DraftPerson): string {
+  if (idMethod !== 'id') return ID_METHODS[idMethod];
+  const parts = [idType && ID_TYPES[idType], cleanLine(typed.idIssuer), source === 'scan' && 'Scanned'];
+  return parts.filter(Boolean).join(' · ') || 'No ID yet';
+}
+
+function Summary({ id, role }: PersonProps) {
+  const name = usePerson(id, nameOf);
+  const identified = usePerson(id, identification);
+  const signing = usePerson(id, (person) => person.signing);
+  return (
+    <>
+      <Text variant="strong" numberOfLines={2}>
+        {name || `New ${role}`}
+      </Text>
+      <Text variant="supporting" ink="secondary" numberOfLines={2}>
+        {identified}
+      </Text>
+      {signing && (
+        <Row wrap gap="xs" style={styles.pills}>
+          <Pill label={signing.signedByMark ? 'Signed by mark' : 'Signed'} tone="success" />
+          {signing.thumbprint && <Pill label="Thumbprint" tone="success" />}
+        </Row>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ pills: { marginTop: SPACE.xs } });
