@@ -1,0 +1,47 @@
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+
+import { formatCount, formatMoment } from '../entry/format';
+import { commissionLine } from '../print/commission';
+import { inGroups } from '../print/title-page';
+import { formatDateRange } from '../typing/date-range';
+import type { ClockGap, Findings } from './findings';
+import { nameOf } from './verify-ledger';
+
+// The same words on the phone, on the viewer's page and in the terminal.
+
+export const WHAT_IT_PROVES =
+  'Every entry, correction and image is as Sealbook received it, in the same order, and none is missing up to the receipt.';
+
+export const WHAT_IT_CANNOT_PROVE =
+  'A receipt does not prove who the notary is, when an act took place, or that an entry is true. Entries made after it show only against a later receipt.';
+
+export const WHY_CLOCKS_DIFFER =
+  'A late arrival is expected after work without a signal. A device’s clock can also be wrong, or be changed.';
+
+export const READABLE_IS_UNVERIFIED = 'The archive’s readable/ folder is an unverified copy.';
+
+export const uncoveredNote = (count: number): string =>
+  `The receipt does not cover ${formatCount(count, 'entry or correction', 'entries or corrections')} that had not synced.`;
+
+export function factsOf(findings: Findings): { label: string; value: string }[] {
+  const { receipt, entries, corrections, images, lastReceivedAt } = findings;
+  const contents = [
+    formatCount(entries, 'entry', 'entries'),
+    formatCount(corrections, 'correction'),
+    formatCount(images, 'image'),
+  ];
+  return [
+    ...[...findings.notaries.values()].map((notary) => ({ label: 'Notary', value: commissionLine(notary) })),
+    { label: 'Contents', value: contents.join(', ') },
+    { label: 'Dates', value: formatDateRange(findings.dates) },
+    ...(lastReceivedAt ? [{ label: 'Last received', value: formatMoment(lastReceivedAt, 0) }] : []),
+    { label: 'Receipt code', value: inGroups(receipt.link) },
+    { label: 'Server key', value: receipt.keyId },
+    { label: 'Journal ID', value: receipt.notaryId },
+  ];
+}
+
+export function describeGap(gap: ClockGap): string {
+  const span = formatDistanceStrict(0, gap.delayMs);
+  return `${nameOf(gap)} reached the server ${span} ${gap.delayMs > 0 ? 'after' : 'before'} the time on it.`;
+}
