@@ -8,9 +8,9 @@ import {
   getRandomValues,
   randomUUID,
 } from 'expo-crypto';
+import { argon2 } from 'react-native-quick-crypto';
 
 import type { Cryptography } from '../../core/ports/cryptography';
-import { argon2id } from './argon2';
 
 export const cryptography: Cryptography = {
   // The library's other source of random bytes falls back to Math.random in development builds.
@@ -32,5 +32,12 @@ export const cryptography: Cryptography = {
     };
   },
 
-  argon2id,
+  argon2id: (message, nonce, { memoryKiB, passes, lanes }) =>
+  new Promise((resolve, reject) =>
+    argon2(
+      'argon2id',
+      { message, nonce, memory: memoryKiB, passes, parallelism: lanes, tagLength: 32 },
+      (error, key) => (error ? reject(error) : resolve(new Uint8Array(key))),
+    ),
+  ),
 };

@@ -1,0 +1,22 @@
+import { activity } from './activity';
+import { lens } from './devices/barcode-camera';
+import { leaveFor } from './devices/lifecycle';
+import { dumpDatabase } from './devices/sqlite';
+import { switches, type Switches } from './switches';
+import { endTrialIn } from './trial';
+
+/** All that the dev panel can do. Browser tests reach it as `window.devPanel`. */
+export const controls = {
+  set: (changes: Partial<Switches>) => void switches.setState(changes),
+  showLicense: (payload: string) => lens.setState({ held: payload }),
+  leaveFor,
+  endTrialIn,
+  events: () => activity.getState(),
+  dumpDatabase,
+};
+
+declare global {
+  interface Window {
+    devPanel: typeof controls;
+  }
+}

@@ -1,0 +1,43 @@
+import { webCryptography } from '@/platform/browser/cryptography';
+import { DatePicker } from '@/platform/browser/DatePicker';
+import { browserFiles } from '@/platform/browser/files';
+import { browserPrinter } from '@/platform/browser/printer';
+import type { PhoneServices } from '@/providers/services';
+
+import { simulatedReader } from '../reader/simulator';
+import { SUPPORT_CONTACTS } from '../support-contacts';
+import { barcodeCamera } from './devices/barcode-camera';
+import { billing } from './devices/billing';
+import { handoff } from './devices/handoff';
+import { clock, lifecycle } from './devices/lifecycle';
+import { locator } from './devices/locator';
+import { network, transport } from './devices/network';
+import { photoCamera } from './devices/photo-camera';
+import { secrets } from './devices/secrets';
+import { sqlite } from './devices/sqlite';
+import { unlocker } from './devices/unlocker';
+import { launch } from './launch';
+import { switches } from './switches';
+
+export const services: PhoneServices = {
+  cryptography: webCryptography,
+  clock,
+  transport,
+  printer: { ...browserPrinter, sharePdf: browserPrinter.print },
+  files: browserFiles,
+  DatePicker,
+  deviceName: 'Phone in a browser',
+  sqlite,
+  secrets,
+  network,
+  lifecycle,
+  locator,
+  unlocker,
+  barcodeCamera,
+  photoCamera,
+  bluetooth: simulatedReader(() => switches.getState().reader),
+  billing,
+  handoff,
+  haptics: { play: () => undefined },
+  build: { viewerUrl: launch.viewerUrl, support: SUPPORT_CONTACTS },
+};

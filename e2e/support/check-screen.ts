@@ -1,0 +1,75 @@
+import path from 'node:path';
+
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import { SIZE } from '../../src/design/tokens';
+
+const PHONE_WIDTH = 390;
+const SMALL_PHONE = { width: 320, height: 568 };
+
+/** Resolves once the page has gone three frames without changing, or after a second of trying. */
+const settled = (page: Page) =>
+  page.evaluate(async () => {
+    await document.fonts.ready;
+    let quietFrames = 0;
+    const changes = new MutationObserver(() => (quietFrames = 0));
+    changes.observe(document.body, { subtree: true, childList: true, attributes: true });
+    const deadline = performance.now() + 1000;
+    while (quietFrames++ < 3 && performance.now() < deadline) await new Promise(requestAnimationFrame);
+    changes.disconnect();
+  });
+
+async function accessibilityFaults(axe: AxeBuilder) {
+  // Legacy mode runs in the page itself, where the default opens a second page for every run.
+  const { violations } = await axe.setLegacyMode().exclude('iframe').analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${html.replace(/ class="[^"]*"/g, '')} ${failureSummary}`),
+  );
+}
+
+const layoutFaults = (page: Page) =>
+  page.evaluate((target) => {
+    const roles = ['button', 'link', 'tab', 'checkbox', 'radio', 'switch', 'menuitem', 'option'];
+    const controls = ['a[href], button, input, select, textarea', ...roles.map((role) => `[role=${role}]`)].join();
+    const scrollsSideways = (element: Element | null): boolean =>
+      !!element && (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));
+
+    return [...document.querySelectorAll<HTMLElement>(`${controls}, [dir=auto], img`)].flatMap((element) => {
+      if (element.closest('[aria-hidden=true], [inert]') || !element.checkVisibility({ opacityProperty: true })) return [];
+      const name = (element.ariaLabel ?? element.textContent).slice(0, 60);
+      const { offsetWidth: width, offsetHeight: height } = element;
+      const { left, right } = element.getBoundingClientRect();
+      if (element.matches(controls) && Math.min(width, height) < target) return `"${name}" is only ${width} × ${height}`;
+      const overflows = (left < -1 || right > innerWidth + 1) && !scrollsSideways(element.parentElement);
+      return overflows ? `"${name}" runs off the side of a window ${innerWidth} wide` : [];
+    });
+  }, SIZE.target);
+
+async function savePictures(page: Page, file: string) {
+  const size = page.viewportSize();
+  const narrower = size.width > PHONE_WIDTH ? { ...size, width: PHONE_WIDTH } : SMALL_PHONE;
+  await page.screenshot({ path: `${file}-${size.width}.png` });
+  await page.setViewportSize(narrower);
+  await settled(page);
+  await page.screenshot({ path: `${file}-${narrower.width}.png` });
+  await page.setViewportSize(size);
+  await settled(page);
+}
+
+/**
+ * Checks what is showing: axe in both themes, the size of its targets, and sideways overflow. A fault fails
+ * the test but lets it go on. With SCREENSHOTS set to a folder, it also saves pictures there.
+ */
+export async function checkScreen(page: Page, name: string) {
+  const faults = [];
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await settled(page);
+    const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'] });
+    faults.push(...(await accessibilityFaults(axe)).map((fault) => `${colorScheme}: ${fault}`));
+    const folder = process.env.SCREENSHOTS;
+    if (folder) await savePictures(page, path.join(folder, `${name.replace(/\W+/g, '-')}-${colorScheme}`));
+  }
+  expect.soft([...faults, ...(await layoutFaults(page))], `faults on the screen "${name}"`).toEqual([]);
+}

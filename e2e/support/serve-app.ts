@@ -1,0 +1,16 @@
+import { once } from 'node:events';
+
+import express from 'express';
+
+import { exportFolder } from './exports';
+
+/** Serves the exported phone app on a free port. */
+export async function serveApp() {
+  const root = exportFolder('app');
+  const listener = express()
+    .use(express.static(root))
+    .use((_, reply) => reply.sendFile('index.html', { root }))
+    .listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  return { url: `http://127.0.0.1:${listener.address().port}`, stop: () => listener.close() };
+}
