@@ -1,0 +1,74 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { parseDateRange } from '@/core/typing/date-range';
+import { Column, EmptyState, IconButton, Screen, Skeleton, SPACE } from '@/design';
+import { SessionEndedBanner } from '@/features/auth/SessionEndedBanner';
+import { useNewEntry } from '@/features/editor/useNewEntry';
+import { JournalPrintSheet } from '@/features/print/JournalPrintSheet';
+import { CommissionBanner } from '@/features/settings/CommissionBanner';
+import { AccessBanner } from '@/features/subscription/AccessBanner';
+import { openEntry } from '@/navigation/open-entry';
+import { useJournal, useSyncStatus } from '@/providers/journal';
+
+import { JournalList } from './JournalList';
+import { SyncBadge } from './SyncBadge';
+import { SyncBanners } from './SyncBanners';
+
+export function JournalScreen() {
+  const { sync } = useJournal();
+  const newEntry = useNewEntry();
+  const restoring = useSyncStatus((status) => !!status.restoring);
+  const { range = {} } = parseDateRange(useLocalSearchParams<{ from?: string; to?: string }>());
+  const [text, setText] = useState('');
+  const [printing, setPrinting] = useState(false);
+  const [refreshing, setRefreshing] = useState(false);
+
+  async function refresh() {
+    setRefreshing(true);
+    await sync.now();
+    setRefreshing(false);
+  }
+
+  return (
+    <Screen
+      title="Journal"
+      scrolls={false}
+      actions={
+        <>
+          <SyncBadge />
+          <IconButton label="Print the journal" icon="print-outline" ink="accent" onPress={() => setPrinting(true)} />
+        </>
+      }
+    >
+      <JournalList
+        text={text}
+        onText={setText}
+        range={range}
+        onRange={({ from, to }) => router.setParams({ from, to })}
+        onOpen={openEntry}
+        refreshing={refreshing}
+        onRefresh={refresh}
+        header={
+          <Column gap="sm" style={styles.banners}>
+            <SessionEndedBanner />
+            <SyncBanners />
+            <AccessBanner />
+            <CommissionBanner />
+          </Column>
+        }
+        empty={
+          restoring ? (
+            <Skeleton />
+          ) : (
+            <EmptyState icon="book-outline" title="No entries yet" message="Your first entry will be number 1." action={{ label: 'New entry', onPress: newEntry }} />
+          )
+        }
+      />
+      {printing && <JournalPrintSheet filter={{ text, ...range }} onClose={() => setPrinting(false)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ banners: { paddingBottom: SPACE.xs } });

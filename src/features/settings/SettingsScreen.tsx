@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { formatCount, formatDate } from '@/core/entry/format';
+import { rulesOf } from '@/core/states';
+import { Button, IconTile, ListCard, ListGroup, ListRow, Pill, Screen, Section } from '@/design';
+import { useSignOut } from '@/features/auth/useSignOut';
+import { LockSwitchRow } from '@/features/security/LockSwitchRow';
+import { describeAccess } from '@/features/subscription/describe-access';
+import { useAccess } from '@/features/subscription/useSubscription';
+import { AddressSheet } from '@/features/support/AddressSheet';
+import { SupportRows } from '@/features/support/SupportRows';
+import { useSession } from '@/providers/account';
+import { useSetting } from '@/providers/journal';
+import { usePhone } from '@/providers/services';
+
+import { CommissionBanner } from './CommissionBanner';
+
+const open = (path: string) => () => router.navigate(path);
+
+export function SettingsScreen() {
+  const { build } = usePhone();
+  const { email } = useSession();
+  const commission = useSetting('profile')?.commission;
+  const fieldsOn = useSetting('template')?.filter(({ enabled }) => enabled).length;
+  const packages = useSetting('packages')?.length;
+  const access = useAccess();
+  const signOut = useSignOut();
+  const [showingWebAccess, setShowingWebAccess] = useState(false);
+  const stateName = commission && rulesOf(commission.state)?.name;
+
+  return (
+    <Screen title="Settings">
+      <CommissionBanner />
+      {commission && (
+        <ListCard
+          aria-label={`Profile and commission, ${commission.fullName}`}
+          leading={<IconTile name="ribbon-outline" />}
+          title={commission.fullName}
+          subtitle={email}
+          onPress={open('/settings/profile')}
+          footer={
+            <>
+              <Pill tone="accent" label={[commission.state, commission.commissionNo].filter(Boolean).join(' ')} />
+              {!!commission.commissionExpiry && <Pill label={`Through ${formatDate(commission.commissionExpiry)}`} />}
+            </>
+          }
+        />
+      )}
+
+      <Section title="Recording">
+        <ListGroup>
+          <ListRow icon="options-outline" label="Template" detail={fieldsOn ? `${formatCount(fieldsOn, 'field')} on` : undefined} onPress={open('/settings/template')} />
+          <ListRow icon="albums-outline" label="Packages" detail={packages ? `${packages} saved` : 'Lists of documents you use often'} onPress={open('/settings/packages')} />
+          <ListRow icon="finger-print" label="Thumbprint reader" onPress={open('/settings/reader')} />
+          <ListRow icon="library-outline" label="State guidance" detail={stateName} onPress={open('/settings/state')} />
+        </ListGroup>
+      </Section>
+
+      <Section title="Your journal">
+        <ListGroup>
+          <ListRow icon="shield-checkmark-outline" label="Check journal" detail="Confirm that nothing has changed" onPress={open('/settings/check')} />
+          <ListRow icon="archive-outline" label="Export archive" detail="A full copy that opens without Sealbook" onPress={open('/settings/archive')} />
+          <ListRow icon="desktop-outline" label="Web access" detail="Search and print on a computer" onPress={() => setShowingWebAccess(true)} />
+        </ListGroup>
+      </Section>
+
+      <Section title="Security">
+        <ListGroup>
+          <LockSwitchRow />
+          <ListRow icon="keypad-outline" label="Change password" onPress={open('/settings/password')} />
+          <ListRow icon="key-outline" label="New recovery key" onPress={open('/settings/recovery-key')} />
+          <ListRow icon="phone-portrait-outline" label="Signed-in devices" onPress={open('/settings/devices')} />
+        </ListGroup>
+      </Section>
+
+      <Section title="Plan">
+        <ListGroup>
+          <ListRow icon="card-outline" label="Subscription" detail={access && describeAccess(access)} onPress={open('/paywall')} />
+        </ListGroup>
+      </Section>
+
+      <Section title="Contact support">
+        <SupportRows />
+      </Section>
+
+      <Button label="Sign out" variant="outlined" icon="log-out-outline" onPress={() => void signOut()} />
+
+      {showingWebAccess && (
+        <AddressSheet
+          title="Web access"
+          message="Open this address in a browser and sign in with the same email and password. There you can search and print every synced entry, but change nothing."
+          address={build.viewerUrl}
+          onClose={() => setShowingWebAccess(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+
+import { Banner, Button, Card, Column, LayerHost, Screen, SealMark, Text } from '@/design';
+import { CredentialsForm } from '@/features/auth/CredentialsForm';
+import { useServices } from '@/providers/services';
+
+import { loadPages, Workspace } from './later';
+import { signIn, useViewerSession } from './session-store';
+
+/** Stands in for any page of the journal until the notary signs in, so a link to an entry still leads there. */
+export function SessionGate() {
+  const services = useServices();
+  const { session, notice } = useViewerSession();
+  if (session) return <Workspace />;
+  return (
+    <LayerHost>
+      <Screen narrow>
+        <Column gap="xl" justify="center" style={{ flexGrow: 1 }}>
+          <Column align="center" gap="sm">
+            <SealMark size={72} />
+            <Text level={1} variant="hero">
+              Sealbook
+            </Text>
+            <Text ink="secondary" centered>
+              Search and print your notary journal. It is decrypted in this tab, and forgotten when you close it.
+            </Text>
+          </Column>
+          {!!notice && <Banner message={notice} />}
+          <Card>
+            <CredentialsForm submitLabel="Sign in" onSubmit={(email, password) => Promise.all([signIn(services, email, password), loadPages()])} />
+            <Text variant="supporting" ink="secondary" centered>
+              Forgot your password? Reset it in the phone app.
+            </Text>
+          </Card>
+          <Button label="Verify an archive" role="link" variant="text" icon="shield-checkmark-outline" onPress={() => router.navigate('/verify')} />
+        </Column>
+      </Screen>
+    </LayerHost>
+  );
+}

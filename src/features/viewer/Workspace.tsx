@@ -1,0 +1,51 @@
+import { useQuery } from '@tanstack/react-query';
+import { router, Slot } from 'expo-router';
+
+import { Button, Column, IconButton, LayerHost, Row, SealMark, SPACE, Text, themedStyles } from '@/design';
+import { SourceProvider, useSource } from '@/providers/journal';
+
+import { signOut, useViewerSession } from './session-store';
+import { useTwoPanes } from './useTwoPanes';
+
+const LINKS = [
+  { label: 'Check journal', icon: 'shield-checkmark-outline', onPress: () => router.navigate('/check') },
+  { label: 'Export archive', icon: 'archive-outline', onPress: () => router.navigate('/archive') },
+  { label: 'Sign out', icon: 'log-out-outline', onPress: () => signOut() },
+] as const;
+
+export function Workspace() {
+  const session = useViewerSession((state) => state.session);
+  if (!session) return null;
+  return (
+    <SourceProvider source={session.source}>
+      <LayerHost>
+        <TopBar />
+        <Slot />
+      </LayerHost>
+    </SourceProvider>
+  );
+}
+
+function TopBar() {
+  const source = useSource();
+  const roomy = useTwoPanes();
+  const { data: name } = useQuery({ queryKey: ['notary-name'], queryFn: async () => (await source.commission())?.fullName ?? null });
+  return (
+    <Row gap="md" style={useStyles().bar}>
+      <SealMark size={36} />
+      <Column fill gap="none">
+        <Text variant="strong">Sealbook</Text>
+        <Text variant="supporting" ink="secondary" numberOfLines={1}>
+          {name ? `${name} · Read-only` : 'Read-only'}
+        </Text>
+      </Column>
+      <Row role="navigation" gap={roomy ? 'md' : 'none'}>
+        {LINKS.map((link) => (roomy ? <Button key={link.label} variant="text" {...link} /> : <IconButton key={link.label} ink="accent" {...link} />))}
+      </Row>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  bar: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm, borderBottomWidth: 1, borderBottomColor: theme.border, backgroundColor: theme.card },
+}));

@@ -1,0 +1,32 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { Column, EmptyState, LayerHost } from '@/design';
+import { CheckJournalScreen } from '@/features/archive/CheckJournalScreen';
+import { VerifyArchiveScreen } from '@/features/archive/VerifyArchiveScreen';
+import { EntryView } from '@/features/entry/EntryView';
+import { goBack } from '@/navigation/go-back';
+
+import { useTwoPanes } from './useTwoPanes';
+
+export { ArchivePage } from './ArchivePage';
+export { JournalPanes } from './JournalPanes';
+export { Workspace } from './Workspace';
+
+export const NoEntryPage = () => (
+  <Column fill justify="center">
+    <EmptyState icon="book-outline" title="Choose an entry" message="It opens here, ready to read or print." />
+  </Column>
+);
+
+export function EntryPage() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <EntryView key={id} id={id} printLabel="Print this entry" onBack={useTwoPanes() ? undefined : goBack} />;
+}
+
+export const CheckPage = () => <CheckJournalScreen onBack={goBack} />;
+
+export const VerifyPage = () => (
+  <LayerHost>
+    <VerifyArchiveScreen onBack={goBack} />
+  </LayerHost>
+);

@@ -1,0 +1,1 @@
+export { JournalPanes as default } from '@/features/viewer/later';

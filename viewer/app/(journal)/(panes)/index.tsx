@@ -1,0 +1,1 @@
+export { NoEntryPage as default } from '@/features/viewer/later';

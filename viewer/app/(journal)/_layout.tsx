@@ -1,0 +1,1 @@
+export { SessionGate as default } from '@/features/viewer/SessionGate';

@@ -1,0 +1,1 @@
+export { ViewerLayout as default } from '@/features/viewer/ViewerLayout';

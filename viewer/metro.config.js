@@ -1,0 +1,1 @@
+module.exports = require('../tools/workspace-metro-config')(__dirname);
