@@ -68,7 +68,7 @@ export async function serve(
     url: `http://127.0.0.1:${listener.port}`,
     app,
     mails,
-    keys: signer.published,
+    keys: services.signer.published,
     stop: () => listener.close(1_000),
   };
 }

@@ -13,7 +13,7 @@ export function subscriptionContract(server) {
 
   function buy(plan, days, purchaseId = randomUUID()) {
     const proof = randomUUID();
-    sold.set(proof, { purchaseId, plan, paidThrough: inDays(days) });
+    sold.set(proof, { purchaseId, plan, paidThrough: new Date(inDays(days)) });
     return proof;
   }
 
