@@ -17,8 +17,15 @@ export const CHOICES = {
     no_passcode: 'No passcode set',
   } satisfies Record<UnlockOutcome, string>,
   reader: SIMULATED_FAULTS,
-  store: { accept: 'Accepts', refuse: 'Refuses', cancel: 'Is canceled' } satisfies Record<StoreAnswer, string>,
-  phase: { active: 'In front', inactive: 'In the switcher', background: 'In the background' } satisfies Record<AppPhase, string>,
+  store: { accept: 'Accepts', refuse: 'Refuses', cancel: 'Is canceled' } satisfies Record<
+    StoreAnswer,
+    string
+  >,
+  phase: {
+    active: 'In front',
+    inactive: 'In the switcher',
+    background: 'In the background',
+  } satisfies Record<AppPhase, string>,
 };
 
 export type Choice = keyof typeof CHOICES;
@@ -39,4 +46,9 @@ const ALL_WELL: Switches = {
 };
 
 /** How the stand-ins behave. Like a phone's own settings, these outlast the app, which starts in front. */
-export const switches = createStore(persist(() => ALL_WELL, { name: STORAGE_KEYS.switches, partialize: (state) => ({ ...state, phase: 'active' }) }));
+export const switches = createStore(
+  persist(() => ALL_WELL, {
+    name: STORAGE_KEYS.switches,
+    partialize: (state) => ({ ...state, phase: 'active' }),
+  }),
+);

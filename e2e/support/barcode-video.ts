@@ -8,7 +8,14 @@ const [BLACK, WHITE, COLORLESS] = [16, 235, 128];
 
 /** Writes a one-frame YUV4MPEG2 video of a PDF417 barcode, which Chromium can play as its camera. */
 export async function writeBarcodeVideo(file: string, payload: string) {
-  const options = { bcid: 'pdf417', text: payload, columns: 13, eclevel: 5, scale: 4, backgroundcolor: 'FFFFFF' };
+  const options = {
+    bcid: 'pdf417',
+    text: payload,
+    columns: 13,
+    eclevel: 5,
+    scale: 4,
+    backgroundcolor: 'FFFFFF',
+  };
   const barcode = PNG.sync.read(await toBuffer(options));
   const [left, top] = [(WIDTH - barcode.width) >> 1, (HEIGHT - barcode.height) >> 1];
 

@@ -24,23 +24,34 @@ async function accessibilityFaults(axe: AxeBuilder) {
   // Legacy mode runs in the page itself, where the default opens a second page for every run.
   const { violations } = await axe.setLegacyMode().exclude('iframe').analyze();
   return violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html, failureSummary }) => `${id}: ${html.replace(/ class="[^"]*"/g, '')} ${failureSummary}`),
+    nodes.map(
+      ({ html, failureSummary }) => `${id}: ${html.replace(/ class="[^"]*"/g, '')} ${failureSummary}`,
+    ),
   );
 }
 
 const layoutFaults = (page: Page) =>
   page.evaluate((target) => {
     const roles = ['button', 'link', 'tab', 'checkbox', 'radio', 'switch', 'menuitem', 'option'];
-    const controls = ['a[href], button, input, select, textarea', ...roles.map((role) => `[role=${role}]`)].join();
+    const controls = [
+      'a[href], button, input, select, textarea',
+      ...roles.map((role) => `[role=${role}]`),
+    ].join();
     const scrollsSideways = (element: Element | null): boolean =>
-      !!element && (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));
+      !!element &&
+      (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));
 
     return [...document.querySelectorAll<HTMLElement>(`${controls}, [dir=auto], img`)].flatMap((element) => {
-      if (element.closest('[aria-hidden=true], [inert]') || !element.checkVisibility({ opacityProperty: true })) return [];
+      if (
+        element.closest('[aria-hidden=true], [inert]') ||
+        !element.checkVisibility({ opacityProperty: true })
+      )
+        return [];
       const name = (element.ariaLabel ?? element.textContent).slice(0, 60);
       const { offsetWidth: width, offsetHeight: height } = element;
       const { left, right } = element.getBoundingClientRect();
-      if (element.matches(controls) && Math.min(width, height) < target) return `"${name}" is only ${width} × ${height}`;
+      if (element.matches(controls) && Math.min(width, height) < target)
+        return `"${name}" is only ${width} × ${height}`;
       const overflows = (left < -1 || right > innerWidth + 1) && !scrollsSideways(element.parentElement);
       return overflows ? `"${name}" runs off the side of a window ${innerWidth} wide` : [];
     });

@@ -15,7 +15,8 @@ function fingerprintOf(folders: string[]) {
   const hash = createHash('sha256').update(readFileSync(fromRoot('package-lock.json')));
   for (const folder of folders) {
     for (const file of readdirSync(fromRoot(folder), { recursive: true, encoding: 'utf8' })) {
-      const isSource = /\.(tsx?|js|json|html)$/.test(file) && !/\.test\.|\b(dist|node_modules)\b|\.expo/.test(file);
+      const isSource =
+        /\.(tsx?|js|json|html)$/.test(file) && !/\.test\.|\b(dist|node_modules)\b|\.expo/.test(file);
       if (isSource) hash.update(file).update(readFileSync(fromRoot(folder, file)));
     }
   }

@@ -20,13 +20,17 @@ async function inkedPrint(height: number): Promise<Uint8Array> {
     pen.ellipse(canvas.width / 2, height * 0.46 + radius / 9, radius * 0.72, radius, 0.1, ridge, ridge + 7);
     pen.stroke();
   }
-  return new Uint8Array(await (await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.7 })).arrayBuffer());
+  return new Uint8Array(
+    await (await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.7 })).arrayBuffer(),
+  );
 }
 
 export const photoCamera: PhotoCamera = {
   async take(longestSide) {
     const { camera } = switches.getState();
     if (camera === 'broken') throw new Error('The camera failed to start.');
-    return camera === 'denied' ? { status: 'denied' } : { status: 'taken', jpeg: await inkedPrint(longestSide) };
+    return camera === 'denied'
+      ? { status: 'denied' }
+      : { status: 'taken', jpeg: await inkedPrint(longestSide) };
   },
 };

@@ -13,7 +13,9 @@ async function prepareWithHexBlobs(database: SQLiteDatabase, sql: string) {
 
   await statement.finalizeAsync();
   const columns = names.map((_, index) => `c${index}`);
-  const asText = columns.map((name) => `iif(typeof(${name}) = 'blob', '${BLOB_MARK}' || hex(${name}), ${name})`);
+  const asText = columns.map(
+    (name) => `iif(typeof(${name}) = 'blob', '${BLOB_MARK}' || hex(${name}), ${name})`,
+  );
   return database.prepareAsync(`WITH found(${columns}) AS (${sql}) SELECT ${asText} FROM found`);
 }
 

@@ -41,7 +41,15 @@ function ChoiceRow({ name, label }: { name: Choice; label: string }) {
   return <ListRow label={label} trailing={<Text ink="accent">{select}</Text>} />;
 }
 
-function Actions({ title, amounts, act }: { title: string; amounts: Record<string, number>; act(amount: number): unknown }) {
+function Actions({
+  title,
+  amounts,
+  act,
+}: {
+  title: string;
+  amounts: Record<string, number>;
+  act(amount: number): unknown;
+}) {
   return (
     <Section title={title}>
       <Row wrap>
@@ -65,7 +73,11 @@ export function Panel() {
       </Section>
       <Section title="The phone">
         <ListGroup>
-          <SwitchRow label="Airplane mode" value={airplane} onChange={(on) => controls.set({ airplane: on })} />
+          <SwitchRow
+            label="Airplane mode"
+            value={airplane}
+            onChange={(on) => controls.set({ airplane: on })}
+          />
           <ChoiceRow name="camera" label="Camera" />
           <ChoiceRow name="location" label="GPS" />
           <ChoiceRow name="unlock" label="Face or fingerprint" />

@@ -21,7 +21,12 @@ function FoldedPanel() {
   const latest = useStore(activity, (events) => events.at(-1));
   return (
     <>
-      <Touchable aria-label="Dev panel" aria-expanded={open} style={styles.strip} onPress={() => setOpen(!open)}>
+      <Touchable
+        aria-label="Dev panel"
+        aria-expanded={open}
+        style={styles.strip}
+        onPress={() => setOpen(!open)}
+      >
         <Text variant="capitals" ink="secondary">
           Dev panel
         </Text>

@@ -1,0 +1,100 @@
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+
+import { signUpNotary } from '../../dev/node/notary';
+import { startScratchServer, type ScratchServer } from '../../dev/server/start';
+import { exportFolder } from './exports';
+import { emptyPhone, rememberingCryptography, signedInPhone, type PhoneOptions } from './phone-storage';
+import { serveApp } from './serve-app';
+
+export { expect };
+export { checkScreen } from './check-screen';
+export { panel } from './panel';
+
+type Notary = Awaited<ReturnType<typeof signUpNotary>>;
+
+interface TestFixtures {
+  /** The state of `notary`'s commission: `test.use({ state: 'TX' })`. */
+  state: string;
+  /** A new account that has finished Setup, on a phone in Node. */
+  notary: Notary;
+  /** Syncs `notary`, and opens the app signed in as them, on the Journal. Each call is another phone. */
+  openPhone(options?: PhoneOptions & { as?: Notary }): Promise<Page>;
+  phone: Page;
+  /** Opens the app on an empty phone, as `page` is. */
+  newPhone(options?: PhoneOptions): Promise<Page>;
+  /** The viewer's sign-in page, on a desktop. */
+  viewer: Page;
+  /** Opens an address in a browser with no past. An uncaught error there fails the test. */
+  openWindow(url: string, options?: BrowserContextOptions): Promise<Page>;
+}
+
+interface WorkerFixtures {
+  server: ScratchServer;
+  appUrl: string;
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, provide) => {
+      const server = await startScratchServer({ viewerDirectory: exportFolder('viewer') });
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  appUrl: [
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, provide) => {
+      const app = await serveApp();
+      await provide(app.url);
+      app.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  state: ['CA', { option: true }],
+
+  async notary({ server, state }, provide) {
+    const notary = await signUpNotary(server.url, { state, cryptography: rememberingCryptography() });
+    await provide(notary);
+    await notary.close();
+  },
+
+  async openWindow({ browser }, provide) {
+    const contexts = [];
+    const uncaught = [];
+    await provide(async (url, options) => {
+      const context = await browser.newContext({ baseURL: url, ...options });
+      contexts.push(context);
+      context.on('weberror', (fault) => uncaught.push(fault.error().stack || fault.error().message));
+      const page = await context.newPage();
+      await page.goto(url);
+      return page;
+    });
+    const faults = [...uncaught];
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(faults, 'uncaught errors in the page').toEqual([]);
+  },
+
+  newPhone: ({ openWindow, appUrl, server }, provide) =>
+    provide((options) => openWindow(appUrl, { storageState: emptyPhone(appUrl, server.url, options) })),
+
+  page: async ({ newPhone }, provide) => provide(await newPhone()),
+
+  openPhone: ({ openWindow, appUrl, server, notary }, provide) =>
+    provide(async ({ as = notary, ...options } = {}) => {
+      await as.sync();
+      const page = await openWindow(appUrl, {
+        storageState: await signedInPhone(appUrl, server.url, as, options),
+      });
+      await expect(page.getByRole('heading', { name: 'Journal', exact: true })).toBeVisible();
+      return page;
+    }),
+
+  phone: async ({ openPhone }, provide) => provide(await openPhone()),
+
+  viewer: async ({ openWindow, server }, provide) =>
+    provide(await openWindow(server.url, { viewport: { width: 1280, height: 800 } })),
+});

@@ -1,0 +1,48 @@
+import { STORAGE_KEYS } from '../../dev/browser/storage-keys';
+import type { Switches } from '../../dev/browser/switches';
+import { nodeCryptography } from '../../dev/node/cryptography';
+import type { NotaryPhone } from '../../dev/node/notary';
+import { credentialsOf } from '../../src/core/account/credentials';
+import { logIn } from '../../src/core/account/login';
+import { signIn } from '../../src/core/account/sign-in';
+import { toHex } from '../../src/core/bytes';
+
+export interface PhoneOptions {
+  switches?: Partial<Switches>;
+  showsPanel?: boolean;
+}
+
+/** Real Argon2id, run once for each password, so that a second phone signs in at no cost. */
+export function rememberingCryptography() {
+  const answers = {};
+  const argon2id = async (...inputs) =>
+    (await (answers[JSON.stringify(inputs)] ??= nodeCryptography.argon2id(...inputs))).slice();
+  return { ...nodeCryptography, argon2id };
+}
+
+export function emptyPhone(origin: string, apiUrl: string, options: PhoneOptions = {}, kept = {}) {
+  const { switches = {}, showsPanel = false } = options;
+  const values = {
+    [STORAGE_KEYS.launch]: JSON.stringify({ apiUrl, viewerUrl: apiUrl, showsPanel }),
+    [STORAGE_KEYS.switches]: JSON.stringify({ state: switches }),
+    ...kept,
+  };
+  const localStorage = Object.entries(values).map(([name, value]) => ({ name, value }));
+  return { cookies: [], origins: [{ origin, localStorage }] };
+}
+
+/** A phone that signed in with the real client code, and was closed before its first sync. */
+export async function signedInPhone(
+  origin: string,
+  apiUrl: string,
+  notary: NotaryPhone,
+  options: PhoneOptions,
+) {
+  const kept = {};
+  const secrets = { write: async (name, value) => void (kept[STORAGE_KEYS.secret(name)] = value) };
+  const ports = { ...notary.device, secrets, deviceName: 'Phone in a browser' };
+  const credentials = await credentialsOf(ports.cryptography, notary.email, notary.password);
+  const { databaseKey } = await signIn(ports, await logIn(ports, credentials));
+  kept[STORAGE_KEYS.databaseFile] = JSON.stringify({ name: 'journal.db', key: toHex(databaseKey) });
+  return emptyPhone(origin, apiUrl, options, kept);
+}
