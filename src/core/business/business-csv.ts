@@ -1,6 +1,6 @@
 import { toUtf8 } from '../bytes';
 import { csvHeader, csvLines, type CsvRow } from '../csv';
-import { actName, actsOf, fullName, standingOf } from '../entry/parts';
+import { actName, actsOf, standingOf } from '../entry/parts';
 import type { Amounts, EntryRecord } from '../entry/record';
 import type { DateRange, JournalEntry, JournalSource } from '../journal/source';
 import type { OutgoingFile } from '../ports/output';
@@ -32,16 +32,12 @@ function statusOf({ record, voided, corrections, syncState }: Row): string {
 const actNamesOf = (record: EntryRecord) =>
   [...new Set(record.documents.map(({ actType }) => actName(actType, record)))].join(', ');
 
-const titlesOf = ({ documents: [first, ...others] }: EntryRecord) =>
-  first && others.length > 0 ? `${first.title} and ${others.length} more` : first?.title;
-
+// The file goes to an accountant, so it says nothing of who signed what. The entry number leads there.
 const COLUMNS: Record<string, (row: Row) => CsvRow[number]> = {
   Entry: ({ seq }) => seq,
   Date: ({ record }) => record.localDate,
   Status: statusOf,
   Label: ({ record }) => record.label,
-  Signers: ({ record }) => record.signers.map(fullName).join(', '),
-  Documents: ({ record }) => titlesOf(record),
   'Act types': ({ record }) => actNamesOf(record),
   Acts: ({ record, voided }) => (voided || record.declinedReason ? 0 : actsOf(record).length),
   Place: ({ record }) => record.place,

@@ -47,7 +47,7 @@ const parseCents = quantityParser({
 /** Cents a mile, or the same as a part of a dollar: "72.5¢" and "$0.725 per mile" are one rate. */
 export function parseRate(typed = ''): Parsed<number> {
   const text = tidy(typed).replace(/ ?(\/|per|a) ?(mile|mi)\.?$/i, '');
-  const partOfDollar = /^\$? ?0?\.(\d{1,3})$/.exec(text)?.[1];
+  const partOfDollar = /^\$? ?0?\.(\d{1,3})0*$/.exec(text)?.[1];
   const rate = partOfDollar ? { value: Number(partOfDollar.padEnd(3, '0')) } : parseCents(text);
   return rate.value !== undefined && rate.value < LEAST_RATE ? { error: IN_CENTS } : rate;
 }
