@@ -1,22 +1,28 @@
 import { isBuiltIn, type BuiltInKey, type Template, type TemplateField } from '../entry/template';
 import { rulesOf } from './table';
-import { fieldInWords, listInWords, partInWords } from './wording';
+import { fieldInWords, listInWords, partInWords, sentences } from './wording';
 
 const PRINTED_ON_AN_ID: BuiltInKey[] = ['address', 'dob', 'idNumber'];
 
 /** What a state says about one field of the template. */
 export function fieldRule(code: string, key: string) {
-  const { requires = [], bars = [], partial = [], doubted = [] } = rulesOf(code) ?? {};
+  const { requires = [], bars = [], partial = [], doubted = [], needsThumbprint } = rulesOf(code) ?? {};
   const among = (keys: BuiltInKey[]) => keys.some((listed) => listed === key);
   const pictures = (keys: BuiltInKey[]) =>
     key === 'idPhoto' && keys.some((listed) => PRINTED_ON_AN_ID.includes(listed));
   const barred = among(bars) || pictures([...bars, ...partial]);
   return {
     required: among(requires),
+    requiredForDeeds: key === 'thumbprint' && !!needsThumbprint,
     barred,
     partial: among(partial),
     doubted: !barred && (among(doubted) || pictures(doubted)),
   };
+}
+
+function recordsTooMuch(code: string, { key, enabled, partial }: TemplateField): boolean {
+  const rule = fieldRule(code, key);
+  return enabled && (rule.barred || (rule.partial && !partial));
 }
 
 /** Each confirmed rule that a field, set this way, goes against. */
@@ -30,8 +36,9 @@ export function rulesBrokenBy(code: string, { key, enabled, required, partial }:
   return [
     rule.barred && enabled && `${state} does not allow ${barredDetail} in a journal.`,
     rule.partial && enabled && !partial && `${state} allows only ${partInWords(key)}.`,
+    rule.requiredForDeeds && !enabled && `${state} requires a thumbprint for deeds and powers of attorney.`,
     rule.required && !enabled && `${state} requires a journal to record the ${field}.`,
-    rule.required && !required && `${state} requires the ${field} in each entry.`,
+    rule.required && !required && `${state} requires the ${field}, and an optional field can be left blank.`,
     rule.required && !rule.partial && partial && `${state} asks for the ${field}, not just a part of it.`,
   ].filter((broken) => typeof broken === 'string');
 }
@@ -43,8 +50,19 @@ export function ruleBrokenByChange(code: string, before: Template, after: Templa
   return brokenBy(after).find((rule) => !accepted.includes(rule));
 }
 
+/** How a template differs from the state's rules, with what is forbidden first. */
 export function conflictInWords(code: string, template: Template): string | undefined {
-  const keys = template.flatMap((field) => (rulesBrokenBy(code, field).length > 0 ? [field.key] : []));
-  if (keys.length === 0) return undefined;
-  return `Your template goes against the state’s rules on the ${listInWords(keys.filter(isBuiltIn).map(fieldInWords))}.`;
+  const rules = rulesOf(code);
+  const atOdds = template.filter((field) => rulesBrokenBy(code, field).length > 0);
+  if (!rules || atOdds.length === 0) return undefined;
+
+  const named = (fields: TemplateField[]) =>
+    listInWords(fields.flatMap(({ key }) => (isBuiltIn(key) ? fieldInWords(key) : [])));
+  const excess = named(atOdds.filter((field) => recordsTooMuch(code, field)));
+  const lacking = named(atOdds.filter((field) => !recordsTooMuch(code, field)));
+  return sentences(
+    excess && `Your template records more than ${rules.name} allows: the ${excess}.`,
+    lacking &&
+      `${excess ? 'It' : 'Your template'} asks for less than ${rules.name} requires: the ${lacking}.`,
+  );
 }

@@ -18,6 +18,8 @@ export interface StateRules {
 
   /** Beyond the name and the document title, which every entry has. */
   requires?: BuiltInKey[];
+  /** Where the law asks for less than `requires` says. */
+  proviso?: string;
   bars?: BuiltInKey[];
   /** May be recorded only in part. */
   partial?: BuiltInKey[];

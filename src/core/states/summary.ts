@@ -1,7 +1,7 @@
 import { formatCount, formatDate, formatMoney } from '../entry/format';
 import { expiredIdRule } from './expired-id';
 import type { StateRules } from './rules';
-import { fieldInWords, listInWords, partInWords } from './wording';
+import { fieldInWords, listInWords, partInWords, sentences } from './wording';
 
 const DUTIES = {
   required: 'A journal is required.',
@@ -9,8 +9,6 @@ const DUTIES = {
   optional: 'A journal is recommended, but not required.',
   unconfirmed: 'We could not confirm whether a journal is required.',
 };
-
-const sentences = (...parts: (string | false | 0 | undefined)[]) => parts.filter(Boolean).join(' ');
 
 const reach = ({ commissionsFrom }: StateRules) =>
   commissionsFrom && `This applies to commissions issued from ${formatDate(commissionsFrom)}.`;
@@ -45,10 +43,11 @@ export function summaryOf(rules: StateRules) {
       DUTIES[rules.journal ?? 'unconfirmed'],
       reach(rules),
       rules.medium === 'electronic' && 'It may be electronic.',
-      rules.keepYears && `The retention period is ${formatCount(rules.keepYears, 'year')}.`,
+      rules.keepYears && `Keep it for at least ${formatCount(rules.keepYears, 'year')}.`,
     ),
     recorded: sentences(
       requires.length && `Besides the act itself, the ${listInWords(requires.map(fieldInWords))}.`,
+      rules.proviso,
     ),
     barred: sentences(
       bars.length && `No ${listInWords(bars.map(fieldInWords), 'or')}.`,

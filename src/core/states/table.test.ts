@@ -1,6 +1,6 @@
 import { template as templateSchema } from '../entry/template';
 import { parseState, rulesOf, stateNamed, STATES, templateFor } from '.';
-import { conflictInWords } from './field-rules';
+import { conflictInWords, fieldRule } from './field-rules';
 import { paperBookNotice, summaryOf } from './summary';
 
 const presetOf = (code) => Object.fromEntries(templateFor(code).map((field) => [field.key, field]));
@@ -50,14 +50,22 @@ test('the presets leave out what is, or may be, forbidden', () => {
   expect(statesWhere((code) => !presetOf(code).thumbprint.enabled)).toBe('CO IL MT PA TX');
 });
 
+test('an ID photo is barred wherever something that it shows is', () => {
+  expect(statesWhere((code) => fieldRule(code, 'idPhoto').barred)).toBe('IL MT PA TX UT');
+  expect(statesWhere((code) => fieldRule(code, 'idPhoto').doubted)).toBe('CO MS OR');
+});
+
 test('a new preset keeps the notary’s own fields, and nothing of the old state', () => {
   const own = { key: 'own', label: 'Loan number', scope: 'entry', enabled: true, required: true };
   expect(templateFor('TX', [own, ...templateFor('UT')])).toEqual([...templateFor('TX'), own]);
 });
 
 test('a template from another state is named as being at odds', () => {
-  expect(conflictInWords('TX', templateFor('CA'))).toMatch(
-    /the address, ID number, thumbprint and document date\.$/,
+  expect(conflictInWords('TX', templateFor('CA'))).toBe(
+    'Your template records more than Texas allows: the ID number and thumbprint. It asks for less than Texas requires: the address and document date.',
+  );
+  expect(conflictInWords('CA', templateFor('MT'))).toBe(
+    'Your template asks for less than California requires: the ID number, ID issuer and thumbprint.',
   );
 });
 

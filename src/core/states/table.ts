@@ -1,6 +1,9 @@
 /* eslint-disable max-lines -- one row for each state */
 import type { StateRules } from './rules';
 
+const EITHER_ID_DATE = 'The ID’s issue date will do in place of its expiration date.';
+const PLACE_WHEN_AWAY = 'The place is needed only away from your office.';
+
 const TABLE = {
   AL: {
     name: 'Alabama',
@@ -26,6 +29,7 @@ const TABLE = {
     medium: 'paper',
     keepYears: 5,
     requires: ['address', 'idType', 'idExpires', 'fees'],
+    proviso: EITHER_ID_DATE,
     needsThumbprint: true,
     expiredId: 'never',
     feeCap: 1000,
@@ -45,6 +49,7 @@ const TABLE = {
     journal: 'required',
     medium: 'unsettled',
     requires: ['idType', 'idNumber', 'idIssuer', 'idExpires', 'fees'],
+    proviso: EITHER_ID_DATE,
     needsThumbprint: true,
     rejectsPersonalKnowledge: true,
     expiredId: { years: 5, from: 'idIssued' },
@@ -236,6 +241,7 @@ const TABLE = {
     medium: 'electronic',
     keepYears: 10,
     requires: ['address', 'idType', 'idIssued', 'idExpires', 'place', 'fees'],
+    proviso: PLACE_WHEN_AWAY,
     feeCap: 500,
     doubted: ['idNumber'],
   },
@@ -248,6 +254,7 @@ const TABLE = {
     medium: 'paper',
     keepYears: 10,
     requires: ['address', 'idType', 'idNumber', 'idIssuer', 'idExpires', 'place', 'fees'],
+    proviso: `${EITHER_ID_DATE} ${PLACE_WHEN_AWAY}`,
     feeCap: { acknowledgment: 500, jurat: 500 },
   },
   MT: {
@@ -259,6 +266,7 @@ const TABLE = {
     medium: 'electronic',
     keepYears: 10,
     requires: ['address', 'idType', 'idExpires', 'documentDate', 'fees'],
+    proviso: EITHER_ID_DATE,
     bars: ['idNumber', 'dob'],
     feeCap: 1000,
     doubted: ['thumbprint'],

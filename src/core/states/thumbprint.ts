@@ -10,4 +10,7 @@ export const stateWantsThumbprint = (
   documents: Pick<EntryDocument, 'title' | 'kind'>[],
 ): boolean =>
   !!rulesOf(code)?.needsThumbprint &&
-  documents.some(({ title, kind }) => kind !== 'other' && !EXEMPT_TITLE.test(title));
+  documents.some(
+    ({ title, kind }) =>
+      kind === 'power_of_attorney' || (kind === 'real_property' && !EXEMPT_TITLE.test(title)),
+  );

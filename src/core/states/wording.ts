@@ -1,5 +1,8 @@
 import { BUILT_IN_FIELDS, type BuiltInKey } from '../entry/template';
 
+export const sentences = (...parts: (string | false | 0 | undefined)[]): string =>
+  parts.filter(Boolean).join(' ');
+
 export const listInWords = (items: string[], conjunction: 'and' | 'or' = 'and'): string =>
   [items.slice(0, -1).join(', '), ...items.slice(-1)].filter(Boolean).join(` ${conjunction} `);
 

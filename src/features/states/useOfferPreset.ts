@@ -15,11 +15,11 @@ export function useOfferPreset(): (code: string) => Promise<void> {
   const saveTemplate = useSaveTemplate();
 
   return async (code) => {
-    const state = rulesOf(code)?.name ?? code;
+    const { name: state = code, citation } = rulesOf(code) ?? {};
     const conflict = conflictInWords(code, journal.settings.getState().template ?? []);
     const accepted = await confirm({
       title: `Use the ${state} preset?`,
-      message: conflict ? `${conflict}\n\n${EFFECT}` : EFFECT,
+      message: conflict ? `${conflict} See ${citation}.\n\n${EFFECT}` : EFFECT,
       confirmLabel: 'Use the preset',
       cancelLabel: 'Keep my template',
     });
