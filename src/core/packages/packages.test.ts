@@ -51,6 +51,8 @@ describe('titles', () => {
     ['2nd Mortgage', 'real_property'],
     ['Durable Power-of-Attorney', 'power_of_attorney'],
     ['P.O.A. for real estate', 'power_of_attorney'],
+    ['Deed of Trust (Car Wash)', 'real_property'],
+    ['Release of Lien', 'real_property'],
     ['Vehicle Lien Release', 'other'],
     ['Mortgagor’s Affidavit', 'other'],
     ['Indeed Offer Letter', 'other'],

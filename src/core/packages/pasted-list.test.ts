@@ -68,6 +68,39 @@ test('an email leaves only its list', () => {
   expect(titlesFromText(email)).toEqual(['Deed of Trust', 'Note', 'Rider']);
 });
 
+test.each(['', '> '])('a whole email loses its talk and its signature, with each line after %j', (quote) => {
+  const email = [
+    'Subject: Smith closing',
+    'Good morning Dana,',
+    'Thank you!',
+    'Here are the documents for tomorrow at 3.',
+    'Deed of Trust',
+    '  - PUD Rider',
+    'Resolution of Acme, Inc.',
+    'Your Right to Cancel',
+    'Can you call when done?',
+    'Best regards,',
+    'Kim Lee | Acme Title',
+    '(916) 555-0100',
+  ];
+  expect(titlesFromText(email.map((line) => quote + line).join('\n'))).toEqual([
+    'Deed of Trust',
+    'PUD Rider',
+    'Resolution of Acme, Inc.',
+    'Your Right to Cancel',
+  ]);
+});
+
+test.each([
+  '1. Deed of Trust 2. Note 3. W-9',
+  '1) Deed of Trust, 2) Note, and 3) W-9',
+  'Deed of Trust; Note; and W-9',
+  '(a) Deed of Trust;\n(b) Note; and\n(c) W-9',
+  '01_Deed_of_Trust.pdf\n02_Note.PDF\n03_W-9.docx',
+])('%j is three titles', (pasted) =>
+  expect(titlesFromText(pasted)).toEqual(['Deed of Trust', 'Note', 'W-9']),
+);
+
 test('a list flattened onto one line splits at its bullets', () => {
   expect(titlesFromText('• Deed • Errors, Omissions and Compliance')).toEqual([
     'Deed',

@@ -1,7 +1,7 @@
 import { tidy } from '../typing/parsed';
+import { isSignOff, isTalk } from './email-lines';
 
-const ITEM_BREAK = /[\n\r\v\f\u0085\u2028\u2029•]/;
-const HEADING_OR_GREETING = /:$|^((Hi|Hello|Dear)\b.*|Thanks|Thank you)[,!.]$/;
+const ITEM_BREAK = /[\n\r\v\f\u0085\u2028\u2029•;]/;
 
 /** What can only be list dressing at the start of a line. */
 const MARKERS = [
@@ -38,16 +38,27 @@ function withoutCounter(line: string, index: number, lines: string[]): string {
   return counts ? line.replace(POSSIBLE_COUNTER, '') : line;
 }
 
-/** One title for each line of a pasted list, without bullets, numbering, checkboxes or headings. */
+/** A list can lose its line breaks on the way: "1. Deed 2. Note". */
+const splitAtNumbers = (line: string) =>
+  /^1[.)] .* 2[.)] /.test(line) ? line.split(/ (?=\d{1,3}[.)] )/) : [line];
+
+const bareTitle = (item: string) =>
+  item
+    .replace(/^and |(, and|[ ,:*]){1,9}$/g, '')
+    .replace(/^["“]([^"”]+)["”]$/, '$1')
+    .replace(/^(.+)\.(pdf|docx?)$/i, (_, name: string) => tidy(name.replace(/_/g, ' ')));
+
+/** One title for each item of a pasted list, without bullets, numbering, checkboxes or the email around it. */
 export function titlesFromText(pasted: string): string[] {
-  return pasted
+  const lines = pasted
     .split(ITEM_BREAK)
-    .map((line) => tidy(line.replace(/\p{Cc}/gu, ' ')))
-    .flatMap((line) => {
-      const item = withoutMarkers(line);
-      const aroundTheList = item === line && HEADING_OR_GREETING.test(line);
-      return aroundTheList || !/[\p{L}\p{N}]/u.test(item) ? [] : [item];
-    })
-    .map(withoutCounter)
-    .map((title) => title.replace(/([,;] and|[ ,;:*]){1,9}$/, '').replace(/^["“]([^"”]+)["”]$/, '$1'));
+    .flatMap((line) => splitAtNumbers(tidy(line.replace(/\p{Cc}/gu, ' '))));
+  const items: string[] = [];
+  for (const quoted of lines) {
+    const line = quoted.replace(/^[> ]+/, '');
+    if (items.length > 0 && isSignOff(line)) break;
+    const item = withoutMarkers(line);
+    if (/[\p{L}\p{N}]/u.test(item) && item !== 'and' && (item !== line || !isTalk(line))) items.push(item);
+  }
+  return items.map(withoutCounter).map(bareTitle);
 }

@@ -13,7 +13,9 @@ const fold = (text: string) =>
 
 function spellingsOf(code: StateCode): string[] {
   const { name, aliases = [] } = STATES[code];
-  return [code, name, code + name, name + code, ...aliases].map(fold);
+  const withInitial = name.replace(/^(\w)\w+ /, '$1');
+  const titled = [`State of ${name}`, `Commonwealth of ${name}`, `${name} State`];
+  return [code, name, code + name, name + code, withInitial, ...titled, ...aliases].map(fold);
 }
 
 const BY_SPELLING = new Map(keysOf(STATES).flatMap((code) => spellingsOf(code).map((text) => [text, code])));
