@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { LayerHost } from '@/design';
 import { LockGate } from '@/features/lock/LockGate';
 import { SetupGate } from '@/features/setup/SetupGate';
+import { SignerModeGate } from '@/features/signing/SignerModeGate';
 import { SessionProvider, useAccountState } from '@/providers/account';
 
 /** Everything that stands between a route and the journal. */
@@ -12,11 +13,13 @@ export function JournalLayout() {
   return (
     <SessionProvider session={state.session}>
       <LockGate justSignedIn={state.justSignedIn}>
-        <LayerHost>
-          <SetupGate>
-            <Stack screenOptions={{ headerShown: false }} />
-          </SetupGate>
-        </LayerHost>
+        <SignerModeGate>
+          <LayerHost>
+            <SetupGate>
+              <Stack screenOptions={{ headerShown: false }} />
+            </SetupGate>
+          </LayerHost>
+        </SignerModeGate>
       </LockGate>
     </SessionProvider>
   );
