@@ -43,7 +43,10 @@ function openFile(path: string) {
     };
     // A folder opens, and fails only when read.
     read(0, 1);
-    return { getLength: async () => size, read: async (offset: number, length: number) => read(offset, length) };
+    return {
+      getLength: async () => size,
+      read: async (offset: number, length: number) => read(offset, length),
+    };
   } catch {
     throw new ExplainedError(`${path} is not a file that can be read.`);
   }
@@ -51,7 +54,8 @@ function openFile(path: string) {
 
 async function verify(options: { archive: string; key: string; receipt?: string }) {
   const keys = parseServerKeys(fromUtf8(await openFile(options.key).read(0, SERVER_KEY_FILE_BYTES)));
-  const receiptCode = parseReceiptCode(options.receipt);
+  const { value: receiptCode, error } = parseReceiptCode(options.receipt);
+  if (error) throw new ExplainedError(error);
   const archive = await openArchive(openFile(options.archive));
   const cryptography = { sha256: async (data: Uint8Array) => createHash('sha256').update(data).digest() };
   const findings = await verifyArchive(archive, { keys, receiptCode }, { cryptography, report() {} });
@@ -65,8 +69,7 @@ async function verify(options: { archive: string; key: string; receipt?: string 
     for (const gap of findings.clockGaps) say(`  ${wording.describeGap(gap)}`);
     say();
   }
-  if (archive.uncovered > 0) say(`${wording.uncoveredNote(archive.uncovered)} Nothing in unsynced/ is verified.`);
-  say(wording.READABLE_IS_UNVERIFIED);
+  for (const caution of wording.archiveCautions(archive.uncovered)) say(caution);
   say(wording.WHAT_IT_CANNOT_PROVE);
 }
 

@@ -57,7 +57,9 @@ async function filesOf(file: ArchiveFile): Promise<Map<string, ZipEntry>> {
     throw new Fault('This is not a ZIP file, or it is cut off.');
   });
   const entries = zip.entries.filter(({ isDirectory, name }) => !isDirectory && !CLUTTER.test(name));
-  const root = entries.find(({ name }) => `/${name}`.endsWith(`/${MANIFEST}`))?.name.slice(0, -MANIFEST.length);
+  const root = entries
+    .find(({ name }) => `/${name}`.endsWith(`/${MANIFEST}`))
+    ?.name.slice(0, -MANIFEST.length);
   if (root === undefined) throw new Fault('This ZIP file is not a Sealbook archive.');
 
   const files = new Map<string, ZipEntry>();
@@ -71,7 +73,9 @@ async function filesOf(file: ArchiveFile): Promise<Map<string, ZipEntry>> {
 }
 
 export const strayFile = (path: string) =>
-  new Fault(`The archive holds a file that is no part of the journal: ${path.slice(0, LIMITS.fieldCharacters)}`);
+  new Fault(
+    `The archive holds a file that is no part of the journal: ${path.slice(0, LIMITS.fieldCharacters)}`,
+  );
 
 /** Reads an archive's parts, a few at a time, and checks only their form. */
 export async function openArchive(file: ArchiveFile) {
@@ -99,7 +103,8 @@ export async function openArchive(file: ArchiveFile) {
 
   return {
     receipt: parse(manifest, manifestBytes, MANIFEST).receipt,
-    uncovered: [...files.keys()].filter((path) => path.startsWith(UNSYNCED_FOLDER) && path.endsWith('.json')).length,
+    uncovered: [...files.keys()].filter((path) => path.startsWith(UNSYNCED_FOLDER) && path.endsWith('.json'))
+      .length,
     /** Files that claim to be part of the journal, and that nothing has asked for yet. */
     unread: unread as ReadonlySet<string>,
 
@@ -118,7 +123,9 @@ export async function openArchive(file: ArchiveFile) {
     },
 
     async images(images: ImageRef[]): Promise<Map<string, Uint8Array>> {
-      const found = images.map(async (image) => [image.key, await read(imagePath(image), LIMITS.imageBytes)] as const);
+      const found = images.map(
+        async (image) => [image.key, await read(imagePath(image), LIMITS.imageBytes)] as const,
+      );
       return new Map(await Promise.all(found));
     },
   };

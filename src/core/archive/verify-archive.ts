@@ -24,7 +24,7 @@ export async function verifyArchive(
 
   let volume = 0;
   async function* volumes() {
-    for (let page; (page = await archive.volume(++volume)).length > 0; ) yield page;
+    for (let page; (page = await archive.volume(++volume)).length > 0;) yield page;
   }
 
   const findings = noFindings(receipt);

@@ -20,7 +20,8 @@ export interface ArchiveContents {
   missingImages: number;
 }
 
-const asLines = (lines: Uint8Array[]) => concatBytes(...lines.flatMap((line) => [line, Uint8Array.of(NEWLINE)]));
+const asLines = (lines: Uint8Array[]) =>
+  concatBytes(...lines.flatMap((line) => [line, Uint8Array.of(NEWLINE)]));
 
 function imagesIn({ bytes }: StoredRecord): ImageRef[] {
   const record = decodeRecord(bytes);
@@ -67,7 +68,8 @@ export async function writeArchive(
 
   for await (const page of readUncovered(source, covered)) {
     report({ ...progress });
-    for (const { kind, seq, id, bytes } of page) await zip.add(`${UNSYNCED_FOLDER}${kind}-${seq}-${id}.json`, bytes);
+    for (const { kind, seq, id, bytes } of page)
+      await zip.add(`${UNSYNCED_FOLDER}${kind}-${seq}-${id}.json`, bytes);
     await addImages(UNSYNCED_FOLDER, page);
     contents.uncovered += page.length;
   }

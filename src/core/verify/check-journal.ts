@@ -17,8 +17,11 @@ export async function checkJournal(source: JournalSource, checking: Checking): P
   const findings = receipt && noFindings(receipt);
   if (findings) {
     const pages = readLedger(source, EMPTY_LEDGER, receipt.position);
-    await verifyLedger(checking, { receipt, pages, images: source.images }, await source.serverKeys(), (item, record) =>
-      addToFindings(findings, item, record),
+    await verifyLedger(
+      checking,
+      { receipt, pages, images: source.images },
+      await source.serverKeys(),
+      (item, record) => addToFindings(findings, item, record),
     );
   }
 

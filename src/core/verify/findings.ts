@@ -36,8 +36,13 @@ export const noFindings = (receipt: Receipt): Findings => ({
   clockGaps: [],
 });
 
-export function addToFindings(findings: Findings, { kind, seq, receivedAt }: LedgerItem, record: JournalRecord) {
-  const delayMs = Date.parse(receivedAt) - Date.parse(record.kind === 'entry' ? record.submittedAt : record.createdAt);
+export function addToFindings(
+  findings: Findings,
+  { kind, seq, receivedAt }: LedgerItem,
+  record: JournalRecord,
+) {
+  const delayMs =
+    Date.parse(receivedAt) - Date.parse(record.kind === 'entry' ? record.submittedAt : record.createdAt);
   if (delayMs > LONG_DELAY_MS || delayMs < -CLOCK_DRIFT_MS) findings.clockGaps.push({ kind, seq, delayMs });
   findings.lastReceivedAt = receivedAt;
   if (record.kind === 'correction') {

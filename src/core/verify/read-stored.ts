@@ -14,7 +14,7 @@ export async function* readLedger(
   after: LedgerHead,
   through = Infinity,
 ): AsyncGenerator<LedgerRecord[]> {
-  for (let head: LedgerHead | undefined = after; head && head.position < through; ) {
+  for (let head: LedgerHead | undefined = after; head && head.position < through;) {
     const page: LedgerRecord[] = await source.ledger(
       { position: head.position, link: head.link },
       Math.min(RECORDS_AT_A_TIME, through - head.position),
@@ -25,7 +25,10 @@ export async function* readLedger(
 }
 
 /** The records that a receipt for `covered` says nothing about. */
-export async function* readUncovered(source: JournalSource, covered: LedgerHead): AsyncGenerator<StoredRecord[]> {
+export async function* readUncovered(
+  source: JournalSource,
+  covered: LedgerHead,
+): AsyncGenerator<StoredRecord[]> {
   // In this order, a record that syncs meanwhile is seen twice rather than never.
   const unsynced = await source.unsynced();
   const seen = new Set(unsynced.map(({ id }) => id));

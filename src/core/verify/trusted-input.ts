@@ -1,5 +1,6 @@
 import { ExplainedError } from '../errors';
 import { receipt, serverKeys, type ServerKeys } from '../ledger/chain';
+import { tidy, type Parsed } from '../typing/parsed';
 
 export const SERVER_KEY_FILE = 'server-key.json';
 export const SERVER_KEY_FILE_BYTES = 100_000;
@@ -13,10 +14,10 @@ export function parseServerKeys(text: string): ServerKeys {
 }
 
 /** In any case and spacing. Blank is no code. */
-export function parseReceiptCode(typed = ''): string | undefined {
-  const code = typed.toLowerCase().replace(/[\s-]/g, '');
-  if (code && !receipt.shape.link.safeParse(code).success) {
-    throw new ExplainedError('A receipt code has 64 characters, each a digit or a letter from a to f.');
-  }
-  return code || undefined;
+export function parseReceiptCode(typed = ''): Parsed<string> {
+  const code = tidy(typed)
+    .toLowerCase()
+    .replace(/^receipt code:?|[\s-]/g, '');
+  if (!code || receipt.shape.link.safeParse(code).success) return { value: code || undefined };
+  return { error: 'A receipt code has 64 characters, each a digit or a letter from a to f.' };
 }

@@ -27,9 +27,14 @@ export interface Evidence extends Pick<JournalSource, 'images'> {
 export const nameOf = ({ kind, seq }: Pick<StoredRecord, 'kind' | 'seq'>): string =>
   kind === 'entry' ? `Entry ${seq}` : `A correction to entry ${seq}`;
 
-const digestOf = async ({ cryptography }: Checking, bytes: Uint8Array) => toHex(await cryptography.sha256(bytes));
+export const digestOf = async ({ cryptography }: Checking, bytes: Uint8Array) =>
+  toHex(await cryptography.sha256(bytes));
 
-async function verifyRecord(checking: Checking, notaryId: string, stored: StoredRecord): Promise<JournalRecord> {
+async function verifyRecord(
+  checking: Checking,
+  notaryId: string,
+  stored: StoredRecord,
+): Promise<JournalRecord> {
   const name = nameOf(stored);
   if ((await digestOf(checking, stored.bytes)) !== stored.hash) {
     throw new Fault(`${name} is missing, or was changed after it was recorded.`);
@@ -60,13 +65,16 @@ export async function verifyRecords<Item extends StoredRecord>(
       await checkPlace?.(item);
       const record = await verifyRecord(checking, journal.notaryId, item);
       accept?.(item, record);
-      if (record.kind === 'entry') images.push(...imagesOf(record).map((image) => ({ ...image, seq: item.seq })));
+      if (record.kind === 'entry')
+        images.push(...imagesOf(record).map((image) => ({ ...image, seq: item.seq })));
     }
   } finally {
     // These belong to earlier entries, so a fault among them comes before one that was just thrown.
     for await (const [image, bytes] of readImages(journal, images)) {
       if (!bytes || (await digestOf(checking, bytes)) !== image.sha256) {
-        throw new Fault(`Entry ${image.seq} has a signature, thumbprint or ID photo that is missing or changed.`);
+        throw new Fault(
+          `Entry ${image.seq} has a signature, thumbprint or ID photo that is missing or changed.`,
+        );
       }
     }
   }
@@ -115,6 +123,8 @@ export async function verifyLedger(
     throw new Fault('These entries are not the ones that the receipt covers. The journal was rewritten.');
   }
   if (!isSignedBy(keys, receipt)) {
-    throw new Fault('The receipt was not signed by any of the server’s keys, so nothing vouches for these entries.');
+    throw new Fault(
+      'The receipt was not signed by any of the server’s keys, so nothing vouches for these entries.',
+    );
   }
 }

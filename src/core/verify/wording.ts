@@ -18,10 +18,13 @@ export const WHAT_IT_CANNOT_PROVE =
 export const WHY_CLOCKS_DIFFER =
   'A late arrival is expected after work without a signal. A device’s clock can also be wrong, or be changed.';
 
-export const READABLE_IS_UNVERIFIED = 'The archive’s readable/ folder is an unverified copy.';
-
 export const uncoveredNote = (count: number): string =>
   `The receipt does not cover ${formatCount(count, 'entry or correction', 'entries or corrections')} that had not synced.`;
+
+export const archiveCautions = (uncovered: number): string[] => [
+  'The archive’s readable/ folder is an unverified copy.',
+  ...(uncovered > 0 ? [`${uncoveredNote(uncovered)} Nothing in its unsynced/ folder is verified.`] : []),
+];
 
 export function factsOf(findings: Findings): { label: string; value: string }[] {
   const { receipt, entries, corrections, images, lastReceivedAt } = findings;

@@ -1,0 +1,1 @@
+export { PhoneArchiveScreen as default } from '@/features/archive/phone-screens';

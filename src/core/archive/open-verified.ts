@@ -1,0 +1,131 @@
+import type { CorrectionRecord, EntryRecord } from '../entry/record';
+import { decodeRecord } from '../entry/record-bytes';
+import { ExplainedError } from '../errors';
+import { distinct } from '../journal/lists';
+import type { EntryFilter, JournalEntry, JournalSource, Kept, Page, PageRequest } from '../journal/source';
+import { summaryOf } from '../journal/summary';
+import type { LedgerItem } from '../ledger/chain';
+import { matches, readingsOf } from '../search/query';
+import { wordsOf } from '../search/words';
+import type { Findings } from '../verify/findings';
+import { digestOf, type Checking } from '../verify/verify-ledger';
+import { openArchive, type ArchiveFile } from './open-archive';
+import { verifyArchive, type Trusted } from './verify-archive';
+
+export interface VerifiedArchive {
+  findings: Findings;
+  /** Records under `unsynced/`, which `source` leaves out. */
+  uncovered: number;
+  source: JournalSource;
+}
+
+/** What is remembered of a verified entry, to find it and to read it again. */
+interface Listed extends Pick<LedgerItem, 'id' | 'seq' | 'hash' | 'receivedAt' | 'position'> {
+  localDate: string;
+  words: string;
+  corrections: Kept<CorrectionRecord>[];
+}
+
+function pageOf(
+  listed: Listed[],
+  { text, from, to }: EntryFilter,
+  { order, limit, after }: PageRequest,
+): Page<Listed> {
+  const readings = readingsOf(text);
+  const found = listed.filter(
+    ({ localDate, words }) =>
+      (!from || localDate >= from) &&
+      (!to || localDate <= to) &&
+      (readings.length === 0 || matches(readings, words.split(' '))),
+  );
+  if (order === 'newest') found.reverse();
+  const end = Number(after ?? 0) + limit;
+  return { items: found.slice(end - limit, end), next: end < found.length ? String(end) : undefined };
+}
+
+/** Verifies an archive, and opens what was verified for searching, reading and printing. */
+export async function openVerified(
+  file: ArchiveFile,
+  trusted: Trusted,
+  checking: Checking,
+): Promise<VerifiedArchive> {
+  const archive = await openArchive(file);
+  const listed: Listed[] = [];
+  const volumeAt: number[] = [];
+  const findings = await verifyArchive(archive, trusted, checking, (item, record, volume) => {
+    const { id, seq, hash, receivedAt, position } = item;
+    volumeAt[position] = volume;
+    if (record.kind === 'correction') {
+      listed[seq - 1]?.corrections.push({ record, hash, receivedAt, syncState: 'synced' });
+    } else {
+      const words = wordsOf(record).join(' ');
+      listed.push({
+        id,
+        seq,
+        hash,
+        receivedAt,
+        position,
+        localDate: record.localDate,
+        words,
+        corrections: [],
+      });
+    }
+  });
+
+  // The file could change on disk, so whatever is read again must match the hash that was verified.
+  async function reread(wanted: Listed[]): Promise<JournalEntry[]> {
+    const entries: JournalEntry[] = [];
+    for (const volume of distinct(wanted.map(({ position }) => volumeAt[position] ?? 0))) {
+      const items = await archive.volume(volume);
+      for (const { position, seq, hash, receivedAt, corrections } of wanted) {
+        if (volumeAt[position] !== volume) continue;
+        const bytes = items.find((item) => item.position === position)?.bytes;
+        if (!bytes || (await digestOf(checking, bytes)) !== hash) {
+          throw new ExplainedError('The file has changed since it was verified. Verify it again.');
+        }
+        const record = decodeRecord(bytes) as EntryRecord;
+        const formerSeqs = record.deviceSeq === seq ? [] : [record.deviceSeq];
+        entries.push({ record, seq, formerSeqs, hash, receivedAt, corrections, syncState: 'synced' });
+      }
+    }
+    return entries;
+  }
+
+  const source: JournalSource = {
+    notaryId: findings.receipt.notaryId,
+    async entries(filter, page) {
+      const { items, next } = pageOf(listed, filter, page);
+      return { items: await reread(items), next };
+    },
+    async summaries(filter, page) {
+      const { items, next } = await source.entries(filter, page);
+      const summaries = items.map(({ record, corrections, seq, syncState }) => ({
+        ...summaryOf(
+          record,
+          corrections.map((correction) => correction.record),
+        ),
+        seq,
+        syncState,
+      }));
+      return { items: summaries, next };
+    },
+    entry: async (id) => (await reread(listed.filter((entry) => entry.id === id)))[0],
+    commission: async () => (await reread(listed.slice(-1)))[0]?.record.commission,
+    async images(refs) {
+      const found = await archive.images(refs);
+      for (const { key, sha256 } of refs) {
+        const bytes = found.get(key);
+        if (bytes && (await digestOf(checking, bytes)) !== sha256) found.delete(key);
+      }
+      return found;
+    },
+    async ledger(after, limit) {
+      const items = await archive.volume(volumeAt[after.position + 1] ?? 0);
+      return items.filter(({ position }) => position > after.position).slice(0, limit);
+    },
+    receipt: async () => findings.receipt,
+    serverKeys: async () => trusted.keys,
+    unsynced: async () => [],
+  };
+  return { findings, uncovered: archive.uncovered, source };
+}
