@@ -10,17 +10,22 @@ import { serveViewer } from './http/viewer';
 import { addJournalRoutes } from './journal/routes';
 import type { Services } from './services';
 import { addSettingRoutes } from './settings/routes';
+import { publishedKeys } from './signing/published-keys';
 import { addSubscriptionRoutes } from './subscriptions/routes';
 
+/** Where a TLS proxy usually stands. Nobody on the internet calls from these. */
+const PRIVATE_NETWORKS = ['loopback', 'uniquelocal'];
+
 export interface Hosting {
-  /** How many proxies stand in front. Only their `X-Forwarded-For` is believed. */
-  proxyHops?: number;
+  /** Addresses and ranges. Only their `X-Forwarded-For` is believed. */
+  trustedProxies?: string[];
   viewerDirectory?: string;
 }
 
-export function createApp(services: Services, { proxyHops = 0, viewerDirectory }: Hosting = {}): Express {
+export function createApp(services: Services, hosting: Hosting): Express {
+  const { trustedProxies = PRIVATE_NETWORKS, viewerDirectory } = hosting;
   const app = express();
-  app.set('trust proxy', proxyHops);
+  app.set('trust proxy', trustedProxies);
   app.disable('etag');
   app.use(logRequests(services.log), securityHeaders);
 
@@ -30,7 +35,7 @@ export function createApp(services: Services, { proxyHops = 0, viewerDirectory }
   addSettingRoutes(routes, services);
   addSubscriptionRoutes(routes, services);
   addAccountRoutes(routes, services, sessions);
-  routes.forAnyone('get', '/keys', async () => services.signer.published);
+  routes.forAnyone('get', '/keys', () => publishedKeys(services));
   routes.forAnyone('get', '/health', async () => {
     await services.store.ping();
     return { status: 'ok' };

@@ -14,7 +14,14 @@ export interface Mail {
 /** Sends in the background, so that a reply's timing and status say nothing of whether a mail went out. */
 export type Mailer = (mail: Mail) => void;
 
-export function smtpMailer(url: string, from: string, log: Logger): Mailer {
+/** Most mail services sign in with the address that they let send. */
+function senderAt(url: string): string {
+  const { username, hostname } = new URL(url);
+  const user = decodeURIComponent(username);
+  return `Sealbook <${user.includes('@') ? user : `sealbook@${hostname}`}>`;
+}
+
+export function smtpMailer(url: string, log: Logger, from = senderAt(url)): Mailer {
   const transport = createTransport({
     url,
     connectionTimeout: SMTP_TIMEOUT_MS,

@@ -2,6 +2,7 @@ import type { AccountStore, ResetCodeStore, SessionStore } from './accounts/stor
 import type { LimiterFactory } from './accounts/throttle';
 import type { LedgerStore, MediaStore } from './journal/store';
 import type { SettingStore } from './settings/store';
+import type { SigningKeyStore } from './signing/store';
 import type { SubscriptionStore } from './subscriptions/store';
 
 /** Keeps and finds, each call atomically. The rules are all above it. */
@@ -13,6 +14,7 @@ export interface Store {
   media: MediaStore;
   settings: SettingStore;
   subscriptions: SubscriptionStore;
+  signingKeys: SigningKeyStore;
   limiter: LimiterFactory;
   ping(): Promise<void>;
 }

@@ -7,6 +7,7 @@ import { postgresMedia } from './media';
 import { postgresResetCodes } from './reset-codes';
 import { postgresSessions } from './sessions';
 import { postgresSettings } from './settings';
+import { postgresSigningKeys } from './signing-keys';
 import { postgresSubscriptions } from './subscriptions';
 
 export const postgresStore = (database: Database): Store => ({
@@ -17,6 +18,7 @@ export const postgresStore = (database: Database): Store => ({
   media: postgresMedia(database),
   settings: postgresSettings(database),
   subscriptions: postgresSubscriptions(database),
+  signingKeys: postgresSigningKeys(database),
   limiter: postgresLimiter(database),
   async ping() {
     await database.query('SELECT 1');

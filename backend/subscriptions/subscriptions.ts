@@ -1,3 +1,6 @@
+import { addMonths } from 'date-fns/addMonths';
+import { max } from 'date-fns/max';
+
 import type { PlanName, Subscription } from '../../src/core/wire/subscription';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -14,7 +17,12 @@ type Verdict = VerifiedPurchase | undefined;
 /** Gives nothing for a proof that the store does not vouch for, and throws when the store cannot be asked. */
 export type PurchaseVerifier = (proof: string) => Verdict | Promise<Verdict>;
 
-export function createSubscriptions({ store: { subscriptions }, verifyPurchase, now }: Services) {
+const PLAN_MONTHS: Record<PlanName, number> = { monthly: 1, yearly: 12 };
+
+export function createSubscriptions(services: Pick<Services, 'store' | 'verifyPurchase' | 'now'>) {
+  const { verifyPurchase, now } = services;
+  const { subscriptions } = services.store;
+
   async function statusOf(notaryId: string): Promise<Subscription> {
     const { trialEndsAt, plan, paidThrough } = await subscriptions.of(notaryId);
     const unpaid = trialEndsAt > now() ? 'trial' : 'expired';
@@ -28,6 +36,14 @@ export function createSubscriptions({ store: { subscriptions }, verifyPurchase, 
 
   return {
     statusOf,
+
+    /** Starts where the trial or the paid time ends, so that the notary loses no day of either. */
+    async grant(notaryId: string, plan: PlanName, periods: number): Promise<Subscription> {
+      const { trialEndsAt, paidThrough } = await subscriptions.of(notaryId);
+      const start = max([now(), trialEndsAt, paidThrough ?? 0]);
+      await subscriptions.extend(notaryId, plan, addMonths(start, periods * PLAN_MONTHS[plan]));
+      return statusOf(notaryId);
+    },
 
     async claim(notaryId: string, proof: string): Promise<Subscription> {
       if (!verifyPurchase) {

@@ -5,10 +5,11 @@ import { pino } from 'pino';
 
 import { createSlowHasher } from '../../backend/accounts/hashes';
 import { RATE_LIMITS, type RateLimits } from '../../backend/accounts/throttle';
-import { createApp } from '../../backend/app';
+import { createApp, type Hosting } from '../../backend/app';
 import { listen } from '../../backend/http/listen';
 import { smtpMailer, type Mail } from '../../backend/mailer';
 import type { Services } from '../../backend/services';
+import { publishedKeys } from '../../backend/signing/published-keys';
 import { createReceiptSigner } from '../../backend/signing/receipt-signer';
 import type { Store } from '../../backend/store';
 import type { ServerKeys } from '../../src/core/ledger/chain';
@@ -23,7 +24,7 @@ export const GENEROUS_LIMITS = Object.fromEntries(
   Object.entries(RATE_LIMITS).map(([name, limit]) => [name, { ...limit, points: 1_000_000 }]),
 ) as RateLimits;
 
-export interface ServeOptions extends Partial<Omit<Services, 'store' | 'mailer'>> {
+export interface ServeOptions extends Hosting, Partial<Omit<Services, 'store' | 'mailer'>> {
   /** Any free one by default. */
   port?: number;
   host?: string;
@@ -46,13 +47,13 @@ export async function serve(
   inFront: RequestHandler,
   options: ServeOptions,
 ): Promise<RunningServer> {
-  const { port = 0, host = '127.0.0.1', smtpUrl, proxyHops, viewerDirectory, ...chosen } = options;
+  const { port = 0, host = '127.0.0.1', smtpUrl, trustedProxies, viewerDirectory, ...chosen } = options;
   const log = chosen.log ?? pino({ level: 'error' }, process.stderr);
   const mails: Mail[] = [];
   const services: Services = {
     store,
     log,
-    mailer: smtpUrl ? smtpMailer(smtpUrl, 'Sealbook <mail@sealbook.test>', log) : (mail) => mails.push(mail),
+    mailer: smtpUrl ? smtpMailer(smtpUrl, log, 'Sealbook <mail@sealbook.test>') : (mail) => mails.push(mail),
     signer: createReceiptSigner(DEV_SIGNING_KEY),
     hasher: createSlowHasher(QUICK_HASH_COST),
     rateLimits: GENEROUS_LIMITS,
@@ -60,7 +61,8 @@ export async function serve(
     now: () => new Date(),
     ...chosen,
   };
-  const app = createApp(services, { proxyHops, viewerDirectory });
+  await store.signingKeys.add(services.signer.key);
+  const app = createApp(services, { trustedProxies, viewerDirectory });
 
   // The phone app and the viewer are on ports of their own here.
   const listener = await listen(express().use(cors({ maxAge: 7200 }), inFront, app), port, host);
@@ -68,7 +70,7 @@ export async function serve(
     url: `http://127.0.0.1:${listener.port}`,
     app,
     mails,
-    keys: services.signer.published,
+    keys: await publishedKeys(services),
     stop: () => listener.close(1_000),
   };
 }

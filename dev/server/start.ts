@@ -1,6 +1,4 @@
-import { openDatabase } from '../../backend/postgres/database';
-import { migrate } from '../../backend/postgres/migrate';
-import { postgresStore } from '../../backend/postgres/store';
+import { openStore } from '../../backend/postgres/open-store';
 import { scratchDatabase, type ScratchDatabase } from './database';
 import { serve, type RunningServer, type ServeOptions } from './serve';
 import { setTrialEnd, trialRoute } from './trial';
@@ -11,9 +9,8 @@ export interface DevServer extends RunningServer {
 
 /** Migrates the database and runs the real API on it. */
 export async function startServer(options: ServeOptions & { databaseUrl: string }): Promise<DevServer> {
-  await migrate(options.databaseUrl);
-  const database = openDatabase(options.databaseUrl);
-  const server = await serve(postgresStore(database), trialRoute(database), options);
+  const { database, store } = await openStore(options.databaseUrl);
+  const server = await serve(store, trialRoute(database), options);
   return {
     ...server,
     setTrialEnd: (email, trialEndsAt) => setTrialEnd(database, email, trialEndsAt),

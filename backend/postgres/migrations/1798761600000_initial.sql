@@ -42,8 +42,12 @@ CREATE TABLE rate_limits (
   expire bigint
 );
 
--- Only a reminder of which keys must stay published. No key is ever published from the database.
-CREATE TABLE used_signing_keys (key_id text PRIMARY KEY);
+-- The public half of every key that has signed receipts. The private half is never stored.
+CREATE TABLE signing_keys (
+  key_id text PRIMARY KEY,
+  public_key text NOT NULL,
+  added_at timestamptz NOT NULL DEFAULT now()
+);
 
 CREATE TABLE subscriptions (
   notary_id uuid PRIMARY KEY REFERENCES notaries,

@@ -1,5 +1,6 @@
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 
+import type { PublicKey } from '../../../backend/signing/store';
 import type { Store } from '../../../backend/store';
 import type { StoredSubscription } from '../../../backend/subscriptions/store';
 import type { StoredSettings } from '../../../src/core/wire/settings';
@@ -15,6 +16,7 @@ export function memoryStore(): Store {
     paidThrough: null,
   }));
   const buyers = new Map<string, string>();
+  const signingKeys = new Map<string, PublicKey>();
 
   return {
     ...memoryAccounts((notaryId, trialEndsAt) => Object.assign(subscriptionOf(notaryId), { trialEndsAt })),
@@ -42,6 +44,12 @@ export function memoryStore(): Store {
         buyers.set(purchaseId, buyer);
         return buyer;
       },
+    },
+
+    signingKeys: {
+      add: async (key) => void signingKeys.set(key.keyId, key),
+      all: async () => [...signingKeys.values()].reverse(),
+      remove: async (keyId) => signingKeys.delete(keyId),
     },
 
     limiter: (options) => new RateLimiterMemory(options),

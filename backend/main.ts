@@ -1,0 +1,48 @@
+import path from 'node:path';
+import { pino } from 'pino';
+
+import { createSlowHasher } from './accounts/hashes';
+import { RATE_LIMITS } from './accounts/throttle';
+import { createApp } from './app';
+import { readEnvironment, serverVariables } from './environment';
+import { listen } from './http/listen';
+import { smtpMailer } from './mailer';
+import { openStore } from './postgres/open-store';
+import { runCommand } from './run-command';
+import type { Services } from './services';
+import { createReceiptSigner } from './signing/receipt-signer';
+
+/** Under the 30 seconds that most supervisors allow. */
+const SHUTDOWN_GRACE_MS = 25_000;
+
+runCommand(async () => {
+  const variables = readEnvironment(serverVariables);
+  const { database, store } = await openStore(variables.DATABASE_URL);
+  const log = pino();
+  const services: Services = {
+    store,
+    log,
+    signer: createReceiptSigner(variables.SIGNING_KEY),
+    hasher: createSlowHasher(),
+    mailer: smtpMailer(variables.SMTP_URL, log, variables.MAIL_FROM),
+    rateLimits: RATE_LIMITS,
+    now: () => new Date(),
+  };
+  await store.signingKeys.add(services.signer.key);
+
+  const app = createApp(services, {
+    trustedProxies: variables.TRUSTED_PROXIES,
+    viewerDirectory: path.join(__dirname, '../viewer'),
+  });
+  const listener = await listen(app, variables.PORT, variables.HOST);
+
+  // The handlers stay on, because npm passes on a Ctrl-C that the terminal has delivered already.
+  const toldToStop = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  log.info({ port: listener.port, keyId: services.signer.key.keyId }, 'listening');
+
+  await toldToStop;
+  log.info('stopping');
+  await listener.close(SHUTDOWN_GRACE_MS);
+  // The process then ends by itself, once any mail under way has gone.
+  await database.close();
+});

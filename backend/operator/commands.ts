@@ -1,0 +1,98 @@
+import { randomBytes } from 'node:crypto';
+import * as z from 'zod';
+
+import { email } from '../../src/core/wire/accounts';
+import { planName, type Subscription } from '../../src/core/wire/subscription';
+import type { Account } from '../accounts/store';
+import type { Store } from '../store';
+import { createSubscriptions } from '../subscriptions/subscriptions';
+
+const MOST_PERIODS = 99;
+
+export interface Command {
+  /** One in brackets may be left out. */
+  operands: string[];
+  summary: string;
+  /** Resolves to what to print. */
+  run(connect: () => Promise<Store>, ...operands: string[]): Promise<string>;
+}
+
+function read<Value>(schema: z.ZodType<Value>, typed: string, what: string): Value {
+  const result = schema.safeParse(typed.trim().toLowerCase());
+  if (!result.success) throw new Error(`“${typed}” is not ${what}.`);
+  return result.data;
+}
+
+const readEmail = (typed: string) => read(email, typed, 'an email address');
+
+async function accountAt(store: Store, typed: string): Promise<Account> {
+  const account = await store.accounts.byEmail(readEmail(typed));
+  if (!account) throw new Error(`No account has the address ${typed}.`);
+  return account;
+}
+
+const subscriptionsIn = (store: Store) => createSubscriptions({ store, now: () => new Date() });
+
+function describe({ status, plan, paidThrough, trialEndsAt }: Subscription): string {
+  if (status === 'active') return `${plan} plan, paid through ${paidThrough}`;
+  return status === 'trial' ? `trial until ${trialEndsAt}` : 'expired';
+}
+
+export const COMMANDS: Record<string, Command> = {
+  show: {
+    operands: ['EMAIL'],
+    summary: 'Show an account’s id, number of entries and subscription.',
+    async run(connect, address) {
+      const store = await connect();
+      const { id } = await accountAt(store, address);
+      const { head } = await store.ledger.lookUp(id, []);
+      const subscription = await subscriptionsIn(store).statusOf(id);
+      return `Notary: ${id}\nEntries: ${head.nextSeq - 1}\nSubscription: ${describe(subscription)}`;
+    },
+  },
+
+  grant: {
+    operands: ['EMAIL', 'monthly|yearly', '[COUNT]'],
+    summary: 'Grant or extend a subscription by one month or year, or by COUNT of them.',
+    async run(connect, address, typedPlan, count = '1') {
+      const plan = read(planName, typedPlan, 'a plan: write monthly or yearly');
+      const periods = z.coerce.number().int().min(1).max(MOST_PERIODS);
+      const granted = read(periods, count, `a count from 1 to ${MOST_PERIODS}`);
+      const store = await connect();
+      const account = await accountAt(store, address);
+      return `${account.email}: ${describe(await subscriptionsIn(store).grant(account.id, plan, granted))}`;
+    },
+  },
+
+  move: {
+    operands: ['EMAIL', 'NEW_EMAIL'],
+    summary: 'Move a locked account to another address, so that EMAIL can start a fresh journal.',
+    async run(connect, address, newAddress) {
+      const destination = readEmail(newAddress);
+      const store = await connect();
+      const account = await accountAt(store, address);
+      if (destination === account.email || !(await store.accounts.changeEmail(account.id, destination))) {
+        throw new Error(`${destination} already has an account.`);
+      }
+      return `The journal is kept under ${destination}. ${account.email} is free to sign up again.`;
+    },
+  },
+
+  'new-key': {
+    operands: [],
+    summary: 'Print a new value for SIGNING_KEY.',
+    run: async () => randomBytes(32).toString('hex'),
+  },
+
+  'withdraw-key': {
+    operands: ['KEY_ID'],
+    summary: 'Stop publishing a signing key that has leaked. Its receipts no longer verify.',
+    async run(connect, keyId) {
+      const { signingKeys } = await connect();
+      if (!(await signingKeys.remove(keyId.toLowerCase()))) {
+        throw new Error(`No published key has the id ${keyId}. GET /keys lists them.`);
+      }
+      return `The key ${keyId} is withdrawn. An instance that still has it as SIGNING_KEY goes on using it.`;
+    },
+  },
+};
