@@ -23,6 +23,8 @@ export function readDataElements(header: Header): LicenseReading {
   const expires = readDate(values.get('DBA'));
   if (!lastName || !idNumber || born.error || issued.error || expires.error) return GARBLED;
 
+  const city = values.get('DAI') ?? values.get('DAN');
+  const secondLine = values.get(values.get('DAG') ? 'DAH' : 'DAM');
   return {
     ok: true,
     fields: {
@@ -30,7 +32,7 @@ export function readDataElements(header: Header): LicenseReading {
       lastName,
       // The oldest cards may give the residence in place of the mailing address.
       street: values.get('DAG') ?? values.get('DAL'),
-      city: values.get('DAI') ?? values.get('DAN'),
+      city,
       region: values.get('DAJ') ?? values.get('DAO'),
       postal: readPostalCode(values.get('DAK') ?? values.get('DAP')),
       dob: born.value,
@@ -41,7 +43,8 @@ export function readDataElements(header: Header): LicenseReading {
       idExpires: expires.value,
     },
     suffix,
-    unit: values.get(values.get('DAG') ? 'DAH' : 'DAM'),
+    // Wyoming repeats the city, state and ZIP code there.
+    unit: city && secondLine?.startsWith(`${city},`) ? undefined : secondLine,
     neverExpires: !expires.value,
   };
 }

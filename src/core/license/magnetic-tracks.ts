@@ -4,7 +4,7 @@ import { CUT_OFF, GARBLED, type LicenseReading } from './reading';
 import { readDate, readPostalCode } from './values';
 
 /** Region, city, name, address. A city that fills its 13 characters has no caret after it. */
-const TRACK_1 = /^%([A-Z]{2})(?:([^^]{0,13})\^(?=[^^]*[,$][^^]*\^[^?])|([^^]{13}))([^^]+)\^([^^?]*)\^?\?/;
+const TRACK_1 = /^%([A-Z]{2})(?:([^^,$]*)\^(?=[^^]*[,$][^^]*\^[^?])|([^^]{13}))([^^]+)\^([^^?]*)\^?\?/;
 /** Issuer, number, year and month of expiry, birth date, and the digits of a number longer than 13. */
 const TRACK_2 = /;(\d{6})(\d+)=(\d\d)(\d\d)(\d{8})(\d*)=?\?/;
 const LAST_ADDRESS_LINE = /^(.+?) +([A-Z]{2}) +([A-Z]\d[A-Z] ?\d[A-Z]\d|\d{5}[\d-]*)$/;

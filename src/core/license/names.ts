@@ -1,6 +1,7 @@
 const DELIMITER = /[,$@]/;
 /** Without I and V, which are initials more often. */
 const SUFFIX = /^(.+?)[ ,]+([JS]R\.?|II|III|IV|\d(?:ST|ND|RD|TH))$/i;
+const ENDS_IN_INITIAL = /^\S{2,} \w\.?$/;
 
 export interface Name {
   firstName?: string;
@@ -49,21 +50,21 @@ export function readFullName(text: string, issuer?: string): Name {
 export function readName(values: Map<string, string | undefined>, issuer?: string): Name {
   const whole = readFullName(values.get('DAA') ?? '', issuer);
   const [lastName, suffix] = withoutSuffix(values.get('DCS') ?? values.get('DAB') ?? whole.lastName ?? '');
-  const { firstName, middleName } = readGivenNames(values, issuer) ?? whole;
+  const names = readGivenNames(values, issuer) ?? whole;
   return {
-    firstName,
-    middleName,
+    ...names,
     lastName,
-    suffix: values.get('DCU') ?? values.get('DAE') ?? suffix ?? whole.suffix,
+    suffix: values.get('DCU') ?? values.get('DAE') ?? suffix ?? names.suffix ?? whole.suffix,
   };
 }
 
-function readGivenNames(values: Map<string, string | undefined>, issuer?: string): GivenNames | undefined {
-  const first = values.get('DAC') ?? values.get('DCT');
-  const middle = values.get('DAD');
+function readGivenNames(values: Map<string, string | undefined>, issuer?: string): Name | undefined {
+  const [first, suffix] = withoutSuffix(values.get('DAC') ?? values.get('DCT') ?? '');
   if (!first) return undefined;
-  if (middle && values.get('DAC')) return given([first, ...partsOf(middle)]);
-  if (middle) return { ...splitGiven(first), middleName: joined(partsOf(middle)) };
+
+  const middle = joined(partsOf(values.get('DAD') ?? ''));
   // MARY ANN is one first name in DAC, except in Wyoming, which puts the middle name there too.
-  return values.get('DAC') && issuer !== 'WY' ? given(partsOf(first)) : splitGiven(first);
+  const holdsBoth = !values.get('DAC') || (!middle && (issuer === 'WY' || ENDS_IN_INITIAL.test(first)));
+  const { firstName, middleName } = holdsBoth ? splitGiven(first) : given(partsOf(first));
+  return { firstName, middleName: middle ?? middleName, suffix };
 }

@@ -12,7 +12,7 @@ const SHAPES: [codes: string, shape: RegExp, weight: number][] = [
   ['DAA', /^\D+[ ,$@]\D+(\d(ST|ND|RD|TH))?$/, 4],
   ['DAG', STREET, 5],
   ['DAG', /^(\D.*)?$/, 3],
-  ['DAL', STREET, 1],
+  ['DAL', STREET, 3],
   ['DAI DAN', /^\S.+$/, 4],
   ['DAJ DAO', /^[A-Z]{2}$/, 4],
   ['DAK DAP', /^(\d{5}[\d -]*|[A-Z]\d[A-Z] ?\d[A-Z]\d)$/, 4],
@@ -42,16 +42,20 @@ interface Split {
   score: number;
 }
 
+/** What the reader printed between elements. A date has a known end, so it shows after one. */
+export const fillerIn = (text: string): string =>
+  /DB[AB](?:\d[-/]?){8}(.{0,6}?)D[A-D][A-Z]/.exec(text)?.[1] ?? '';
+
 /** The elements, each with its code. Undefined when two ways of splitting are equally likely. */
-export function splitRunTogether(subfile: string, version: number): string[] | undefined {
+export function splitRunTogether(subfile: string): string[] | undefined {
   const text = subfile.replace(/[\0-\x1f]/g, '');
-  const filler = /DBB(?:\d[-/]?){8}(.{0,6}?)(?:D[A-D][A-Z]|$)/.exec(text)?.[1] ?? '';
+  const filler = fillerIn(text);
   const starts = [...text.matchAll(/D(?=[A-D][A-Z])/g)]
     .map(({ index }) => index)
     .filter((index) => index === 0 || text.endsWith(filler, index));
   if (starts.length > MOST_CODES) return undefined;
 
-  const unlikely = unlikelyCodes(text, version);
+  const unlikely = unlikelyCodes(text);
   const bestUpTo = new Map<number, Split[]>([[0, [{ elements: [], score: 0 }]]]);
   for (const end of [...starts.slice(1), text.length]) {
     const valueEnd = text.endsWith(filler, end) ? end - filler.length : end;
@@ -73,12 +77,12 @@ export function splitRunTogether(subfile: string, version: number): string[] | u
 }
 
 /** Codes that this card's layout does not use, so that HADDAD and JORDAN stay whole. */
-function unlikelyCodes(text: string, version: number): string {
+function unlikelyCodes(text: string): string {
   const splitName = /DAB\D+DAC/.test(text);
   return [
-    version > 1 && 'DAA',
+    text.includes('DCS') && 'DAA',
     !splitName && 'DAB DAE',
-    !splitName && version < 4 && 'DAC DAD',
+    !splitName && (text.includes('DCT') || !text.includes('DCS')) && 'DAC DAD',
     !/DAL.+DAN.+DAO.+DAP/.test(text) && 'DAM DAN DAO DAP',
   ].join(' ');
 }
