@@ -24,16 +24,16 @@ export function SignerModeGate({ children }: { children: ReactNode }) {
 function SignerMode({ handOver }: { handOver: HandOver }) {
   const journal = useJournal();
   const [ink] = useState(createInkStore);
-  const { step, signed, name, thumbprint } = handOver;
+  const { step, signed, name } = handOver;
 
   if (!signed || step === 'signature') return <SignatureStep handOver={handOver} ink={ink} exit={<Exit />} />;
   if (step === 'finished') return <HandBackStep />;
+  const backToSignature = () => void journal.device.write(HAND_OVER, { ...handOver, step: 'signature' });
   return (
     <ThumbprintStep
       name={name}
-      required={thumbprint === 'required'}
       exit={<Exit />}
-      onBack={() => void journal.device.write(HAND_OVER, { ...handOver, step: 'signature' })}
+      onBack={ink.getState().strokes.length > 0 ? backToSignature : undefined}
       onDone={(outcome) => saveThumbprint(journal, { ...handOver, signed }, outcome)}
     />
   );

@@ -1,31 +1,29 @@
 import { useState } from 'react';
 
 import { FINGERS, type Finger } from '@/core/entry/vocabulary';
-import { PAIRED_READER } from '@/core/reader/pairing';
+import type { Reader } from '@/core/reader/pairing';
 import { Button, Card, Row } from '@/design';
 import { useNotaryUnlock } from '@/features/lock/useNotaryUnlock';
-import { useDeviceValue } from '@/providers/journal';
 import { usePhone } from '@/providers/services';
 
 import { CaptureStatus } from './CaptureStatus';
 import { FaultBanner } from './FaultBanner';
 import { PairSheet } from './PairSheet';
 import { PrintPreview } from './PrintPreview';
-import { usePrintCapture, type PrintImage } from './usePrintCapture';
+import type { usePrintCapture } from './usePrintCapture';
 
 interface PrintCaptureProps {
+  capture: ReturnType<typeof usePrintCapture>;
+  reader?: Reader;
   finger: Finger;
-  image?: PrintImage;
-  onTaken(image: PrintImage): void;
 }
 
 /** Takes a signer's print with the reader or the camera, and shows it. */
-export function PrintCapture({ finger, image, onTaken }: PrintCaptureProps) {
+export function PrintCapture({ capture, reader, finger }: PrintCaptureProps) {
   const { handoff } = usePhone();
   const unlock = useNotaryUnlock();
-  const reader = useDeviceValue(PAIRED_READER);
   const [pairing, setPairing] = useState(false);
-  const { busy, progress, error, takeWith, cancel } = usePrintCapture(onTaken);
+  const { image, busy, progress, error, takeWith, cancel } = capture;
 
   const read = { disabled: busy, onPress: () => (reader ? takeWith(reader) : setPairing(true)) };
   const photograph = { disabled: busy, onPress: () => takeWith('camera') };

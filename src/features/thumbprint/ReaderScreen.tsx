@@ -12,7 +12,7 @@ import { CaptureStatus } from './CaptureStatus';
 import { FaultBanner } from './FaultBanner';
 import { PairSheet } from './PairSheet';
 import { PrintPreview } from './PrintPreview';
-import { usePrintCapture, type PrintImage } from './usePrintCapture';
+import { usePrintCapture } from './usePrintCapture';
 
 export function ReaderScreen() {
   const { handoff } = usePhone();
@@ -64,8 +64,7 @@ export function ReaderScreen() {
 }
 
 function ReaderTest({ reader, onOpenSettings }: { reader: Reader; onOpenSettings(): void }) {
-  const [image, setImage] = useState<PrintImage>();
-  const { progress, error, takeWith, cancel } = usePrintCapture(setImage);
+  const { image, progress, error, takeWith, cancel } = usePrintCapture();
   return (
     <Section title="Before a signing">
       <Card>

@@ -20,9 +20,10 @@ export class CameraDeniedError extends ExplainedError {
   }
 }
 
-/** `onTaken` hears only of a whole image, so a retake that fails leaves the earlier print in place. */
-export function usePrintCapture(onTaken: (image: PrintImage) => void) {
+/** A retake that fails or is canceled leaves the earlier `image` in place. */
+export function usePrintCapture() {
   const phone = usePhone();
+  const [image, setImage] = useState<PrintImage>();
   const [progress, setProgress] = useState<CaptureProgress>({ stage: 'connecting' });
   const running = useRef<AbortController>(undefined);
   useEffect(() => () => running.current?.abort(), []);
@@ -45,6 +46,7 @@ export function usePrintCapture(onTaken: (image: PrintImage) => void) {
   });
 
   return {
+    image,
     busy: capture.isPending,
     /** Present while a reader is at work. */
     progress: capture.isPending && capture.variables !== 'camera' ? progress : undefined,
@@ -52,10 +54,10 @@ export function usePrintCapture(onTaken: (image: PrintImage) => void) {
     takeWith(source: Reader | 'camera') {
       capture.mutate(source, {
         onError: () => phone.haptics.play('error'),
-        onSuccess(image) {
-          if (!image) return;
+        onSuccess(taken) {
+          if (!taken) return;
           phone.haptics.play('success');
-          onTaken(image);
+          setImage(taken);
         },
       });
     },

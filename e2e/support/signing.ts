@@ -1,0 +1,59 @@
+import { expect, type Page } from '@playwright/test';
+
+import { SIMULATED_READER } from '../../dev/reader/simulator';
+
+/** Each stroke is a list of points, as fractions of the pad's width and height. */
+// prettier-ignore
+export const DRAWINGS = {
+  signature: [[[0.1, 0.7], [0.25, 0.1], [0.2, 0.75], [0.4, 0.3], [0.45, 0.7], [0.6, 0.25], [0.65, 0.65], [0.9, 0.4]]],
+  mark: [[[0.4, 0.2], [0.5, 0.45], [0.6, 0.7]], [[0.6, 0.2], [0.5, 0.45], [0.4, 0.7]]],
+  dot: [[[0.5, 0.5]]],
+};
+
+const tap = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+
+export const signaturePad = (page: Page) => page.getByRole('img', { name: 'Signature pad' });
+export const printPreview = (page: Page) => page.getByRole('img', { name: 'Thumbprint preview' });
+
+export async function draw(page: Page, strokes = DRAWINGS.signature) {
+  await signaturePad(page).hover();
+  const { x, y, width, height } = await signaturePad(page).boundingBox();
+  const moveTo = ([across, down]: number[]) => page.mouse.move(x + across * width, y + down * height);
+  for (const [first, ...rest] of strokes) {
+    await moveTo(first);
+    await page.mouse.down();
+    for (const point of rest) await moveTo(point);
+    await page.mouse.up();
+  }
+}
+
+/** Waits for the notary's unlock, which comes up by itself once the signer is done. */
+export const handedBack = (page: Page) =>
+  expect(page.getByRole('button', { name: 'Notary unlock', includeHidden: true })).toHaveCount(0);
+
+interface Turn {
+  byMark?: boolean;
+  /** 'pair' pairs the reader first, and 'none' gives the reason "Physically unable". */
+  thumbprint?: 'reader' | 'pair' | 'photo' | 'none';
+}
+
+/** One person's whole turn, from just after "Hand to signer" until the editor is back. */
+export async function sign(page: Page, { byMark, thumbprint }: Turn = {}) {
+  if (byMark) await page.getByRole('checkbox', { name: 'Sign by mark' }).click();
+  await draw(page, byMark ? DRAWINGS.mark : DRAWINGS.signature);
+  if (thumbprint) await page.getByRole('button', { name: /^(Add|Next:) thumbprint$/ }).click();
+
+  if (thumbprint === 'none') {
+    await tap(page, 'No thumbprint');
+    await tap(page, 'Physically unable');
+  } else {
+    if (thumbprint) await tap(page, 'I agree');
+    if (thumbprint === 'photo') await tap(page, 'Photograph an inked print');
+    if (thumbprint === 'pair') {
+      await tap(page, 'Use the reader');
+      await tap(page, SIMULATED_READER.name);
+    }
+    await tap(page, 'Done');
+  }
+  await handedBack(page);
+}

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+
+import { LIMITS } from '@/core/limits';
+import { tidy } from '@/core/typing/parsed';
+import { Button, ListGroup, ListRow, Sheet, TextField } from '@/design';
+
+const USUAL_REASONS = ['Signer declined', 'Physically unable', 'No reader or ink pad'];
+
+interface NoPrintSheetProps {
+  onReason(reason: string): void;
+  onClose(): void;
+}
+
+export function NoPrintSheet({ onReason, onClose }: NoPrintSheetProps) {
+  const [typing, setTyping] = useState(false);
+  return (
+    <Sheet title="Why no thumbprint?" onClose={onClose}>
+      {typing ? (
+        <OwnReason onReason={onReason} />
+      ) : (
+        <ListGroup>
+          {USUAL_REASONS.map((reason) => (
+            <ListRow key={reason} label={reason} onPress={() => onReason(reason)} />
+          ))}
+          <ListRow label="Another reason" onPress={() => setTyping(true)} />
+        </ListGroup>
+      )}
+    </Sheet>
+  );
+}
+
+function OwnReason({ onReason }: Pick<NoPrintSheetProps, 'onReason'>) {
+  const [typed, setTyped] = useState('');
+  const [tried, setTried] = useState(false);
+  const reason = tidy(typed);
+  const record = () => (reason ? onReason(reason) : setTried(true));
+  return (
+    <>
+      <TextField
+        autoFocus
+        label="Reason"
+        maxLength={LIMITS.fieldCharacters}
+        value={typed}
+        error={tried && !reason ? 'Write the reason.' : undefined}
+        onChangeText={setTyped}
+        onSubmitEditing={record}
+      />
+      <Button label="Record reason" onPress={record} />
+    </>
+  );
+}
