@@ -33,11 +33,11 @@ export const cryptography: Cryptography = {
   },
 
   argon2id: (message, nonce, { memoryKiB, passes, lanes }) =>
-  new Promise((resolve, reject) =>
-    argon2(
-      'argon2id',
-      { message, nonce, memory: memoryKiB, passes, parallelism: lanes, tagLength: 32 },
-      (error, key) => (error ? reject(error) : resolve(new Uint8Array(key))),
+    new Promise((resolve, reject) =>
+      argon2(
+        'argon2id',
+        { message, nonce, memory: memoryKiB, passes, parallelism: lanes, tagLength: 32 },
+        (error, key) => (error ? reject(error) : resolve(new Uint8Array(key))),
+      ),
     ),
-  ),
 };
