@@ -1,11 +1,4 @@
-import {
-  createCipheriv,
-  createDecipheriv,
-  createHash,
-  createSecretKey,
-  hash,
-  randomBytes,
-} from 'node:crypto';
+import { createCipheriv, createDecipheriv, createSecretKey, hash, randomBytes } from 'node:crypto';
 
 import { concatBytes } from '../../src/core/bytes';
 import type { Cryptography } from '../../src/core/ports/cryptography';
@@ -46,8 +39,8 @@ export const nodeCryptography: Cryptography = {
   },
 };
 
-/** Skips the slow password stretch. An account made with it cannot sign in from the app or the viewer. */
+/** Barely stretches a password. An account made with it cannot sign in from the app or the viewer. */
 export const quickCryptography: Cryptography = {
   ...nodeCryptography,
-  argon2id: async (password, salt) => plainBytes(createHash('sha256').update(salt).update(password).digest()),
+  argon2id: (password, salt, cost) => nodeCryptography.argon2id(password, salt, { ...cost, memoryKiB: 256 }),
 };
