@@ -5,6 +5,8 @@ import { CELL_PADDING, COLUMNS, FONT_SIZE, LINE_HEIGHT, PICTURE_LINES, RULE } fr
 const INK = '#1c2a5e';
 const QUIET = '#4b5361';
 const RULING = '#b9c0d4';
+/** Helvetica's, in ems. A device's substitute font is scaled to match, so that it wraps as was reckoned. */
+const DIGIT_WIDTH = 0.556;
 const SERIF = 'Georgia, "Times New Roman", serif';
 
 export const JOURNAL_CSS = `${letterCss('landscape')}
@@ -16,7 +18,9 @@ export const JOURNAL_CSS = `${letterCss('landscape')}
   h2 { color: ${INK}; font: 700 14pt/22pt ${SERIF}; }
   footer { position: absolute; bottom: 0; width: ${COLUMNS.reduce((sum, { width }) => sum + width, 0)}pt; color: ${QUIET}; }
 
-  table { width: 100%; table-layout: fixed; border-collapse: collapse; border: ${RULE}pt solid ${INK}; }
+  table { width: 100%; table-layout: fixed; border-collapse: collapse; border: ${RULE}pt solid ${INK};
+    font-size-adjust: ch-width ${DIGIT_WIDTH}; }
+  tr { break-inside: avoid; }
   th { height: ${PAGE_FURNITURE.headings - RULE}pt; padding: 0 ${CELL_PADDING}pt; border: ${RULE}pt solid ${INK};
     background: #e9ecf6; color: ${INK}; text-align: left; }
   ${COLUMNS.map(({ width }, index) => `th:nth-child(${index + 1}) { width: ${width}pt; }`).join(' ')}

@@ -38,7 +38,7 @@ export function lineStarts(text: string, ems: number, bold: boolean): number[] {
     const width = widthOf(code);
     lineWidth += width;
     wordWidth += width;
-    if (text[index] === '\n') {
+    if (text[index] === '\n' && index + 1 < text.length) {
       starts.push(index + 1);
       lineWidth = 0;
     }

@@ -37,14 +37,19 @@ export function addToPages(pages: JournalPage[], { commission, rows }: EntryRows
     return page;
   }
 
-  function place(row: Row, height = heightOf(row)) {
-    if (height > ROOM) {
-      for (const part of splitRow(row, pageWithRoomFor(SHORT_ENTRY).roomLeft)) place(part);
-      return;
-    }
+  function put(row: Row, height: number) {
     const page = pageWithRoomFor(height);
     page.rows.push(row);
     page.roomLeft -= height;
+  }
+
+  function place(row: Row, height = heightOf(row)) {
+    while (height > ROOM) {
+      const [kept, carried] = splitRow(row, pageWithRoomFor(SHORT_ENTRY).roomLeft);
+      put(kept, heightOf(kept));
+      [row, height] = [carried, heightOf(carried)];
+    }
+    put(row, height);
   }
 
   const previous = pages[pages.length - 1]?.commission;
