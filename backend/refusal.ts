@@ -17,6 +17,7 @@ export class Refusal extends Error {
 export function parse<Value>(schema: z.ZodType<Value>, input: unknown, details?: object): Value {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
+  if (input === undefined) throw new Refusal('invalid', 'Send the request as application/json.');
 
   const [issue] = result.error.issues;
   const part = issue?.path.length ? `“${issue.path.join('.')}” in the request` : 'The request';

@@ -19,7 +19,7 @@ function holdsTogether({ signers, documents }: EntryUpload): boolean {
 
 /** A refusal names the entry at fault, so that the phone can set it aside and send the rest. */
 export function parseUploads(body: unknown): EntryUpload[] {
-  const sent = parse(batch, Array.isArray(body) ? body : [body]);
+  const sent = parse(batch, body && [body].flat());
   if (!areDistinct(idsOf(sent))) throw new Refusal('invalid', 'The request holds the same entry twice.');
 
   return sent.map((each) => {

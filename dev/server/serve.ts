@@ -35,6 +35,7 @@ export interface RunningServer {
   url: string;
   /** The real app, without what development adds around it. */
   app: Express;
+  store: Store;
   /** What was sent, when there is no `smtpUrl`. */
   mails: Mail[];
   keys: ServerKeys;
@@ -69,6 +70,7 @@ export async function serve(
   return {
     url: `http://127.0.0.1:${listener.port}`,
     app,
+    store,
     mails,
     keys: await publishedKeys(services),
     stop: () => listener.close(1_000),

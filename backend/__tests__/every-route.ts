@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+
+import { createFakeBilling } from '../../dev/billing.fake';
+import { FROM_THE_START, newCorrection, newEntry, newSignUp, randomSealed, requestCode } from './client';
+
+/** As “GET /entries/:id”, read from Express itself. */
+const routesOf = ({ app }) =>
+  app.router.stack.flatMap(({ route }) =>
+    Object.keys(route?.methods ?? {}).map((method) => `${method.toUpperCase()} ${route.path}`),
+  );
+
+/** A well-formed request for each route, about this notary's own things. Those that end sessions come last. */
+export async function requestsAbout(server, notary) {
+  const { email, loginSecret, ownerProof, entry, correction, image } = notary;
+  const [session] = (await notary.get('/sessions')).body.sessions.filter(({ current }) => current);
+  const { proof } = await createFakeBilling({ now: () => new Date() }).purchase('monthly');
+  const code = await requestCode(server, notary);
+  const login = { email, loginSecret, deviceName: 'Phone' };
+  const entryPath = `/entries/${entry.id}`;
+  const imagePath = `/media/${image.key}`;
+
+  const requests = {
+    'GET /health': {},
+    'GET /keys': {},
+    'GET /ledger': { path: FROM_THE_START },
+    'GET /entries': {
+      path: `/entries?q=${entry.searchTokens}&from=2031-01-01&to=2031-12-31&after=9&limit=9`,
+    },
+    'GET /entries/:id': { path: entryPath },
+    'GET /media': { path: `/media?keys=${image.key}` },
+    'GET /media/:key': { path: imagePath },
+    'GET /settings': {},
+    'GET /subscription': {},
+    'GET /sessions': {},
+    'GET /account/keys': {},
+    'POST /entries/sync': { body: newEntry(2, { images: { signatureKey: image.key } }) },
+    'POST /entries/:id/corrections': { path: `${entryPath}/corrections`, body: newCorrection() },
+    'POST /media': { body: { images: [{ key: randomUUID(), sealed: randomSealed() }] } },
+    'PUT /settings/:name': { path: '/settings/template', body: { baseRevision: 1, sealed: randomSealed() } },
+    'POST /subscription/purchase': { body: { proof } },
+    'PUT /account/recovery-key': { body: { byRecoveryKey: randomSealed() } },
+    'PUT /account/password': {
+      body: { currentLoginSecret: loginSecret, loginSecret, byPassword: randomSealed() },
+    },
+    ...Object.fromEntries(
+      ['PUT', 'PATCH', 'DELETE'].flatMap((method) => [
+        [`${method} /entries/:id`, { path: entryPath }],
+        [
+          `${method} /entries/:id/corrections/:correctionId`,
+          { path: `${entryPath}/corrections/${correction.id}` },
+        ],
+        [`${method} /media/:key`, { path: imagePath, body: Buffer.alloc(40) }],
+      ]),
+    ),
+    'POST /auth/signup': { body: newSignUp() },
+    'POST /auth/login': { body: { ...login, client: 'phone' } },
+    'POST /auth/prove': { body: { ownerProof } },
+    'DELETE /sessions/:id': { path: `/sessions/${session.id}` },
+    'POST /auth/logout': {},
+    'POST /auth/reset/confirm': { body: { ...login, code } },
+    'POST /auth/reset': { body: { email } },
+  };
+
+  // A new route fails every walk until it has a request here.
+  expect(Object.keys(requests).sort()).toEqual(routesOf(server).sort());
+  return Object.entries(requests).map(([route, request]) => {
+    const [method, path] = route.split(' ');
+    return { route, method, path, ...request };
+  });
+}

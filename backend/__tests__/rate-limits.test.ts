@@ -1,0 +1,74 @@
+import { startScratchServer, startServer } from '../../dev/server/start';
+import { RATE_LIMITS } from '../accounts/throttle';
+import { clientOf, newSignUp, randomHex, refused, signUp } from './client';
+
+const LIMITED = refused(429, 'rate_limited', { retryAfterSeconds: expect.any(Number) });
+
+let first, second;
+beforeAll(async () => {
+  first = await startScratchServer({ rateLimits: RATE_LIMITS });
+  second = await startServer({ databaseUrl: first.database.url, rateLimits: RATE_LIMITS });
+});
+afterAll(() => second.stop().then(first.stop));
+beforeEach(() => first.database.query('DELETE FROM rate_limits'));
+
+const from = (address, server = first) => clientOf(server, undefined, { 'x-forwarded-for': address });
+const logIn = (client, { email, loginSecret = randomHex() }) =>
+  client.post('/auth/login', { email, loginSecret, client: 'phone', deviceName: 'Phone' });
+const register = (client) => client.post('/auth/signup', newSignUp());
+const askForCode = (client, { email }) => client.post('/auth/reset', { email });
+const tryCode = (client) => client.post('/auth/reset/confirm', { ...newSignUp(), code: '00000000' });
+
+const oneCaller = () => '203.0.113.7';
+const manyCallers = (turn) => `198.51.100.${turn}`;
+
+/** Sends two more than the limit all at once, shared between the instances, and counts those let through. */
+async function admittedOf({ points }, addressAt, attempt, servers = [first, second]) {
+  const replies = await Promise.all(
+    Array.from({ length: points + 2 }, (_, turn) =>
+      attempt(from(addressAt(turn), servers[turn % servers.length])),
+    ),
+  );
+  return replies.filter(({ status }) => status !== 429).length;
+}
+
+const { email } = newSignUp();
+
+it.each([
+  ['sign-ups by one caller', 'signUpsByCaller', oneCaller, register],
+  ['sign-ups from one IPv6 network', 'signUpsByCaller', (turn) => `2001:db8:1:2::${turn}`, register],
+  [
+    'sign-ups by a caller who claims other addresses',
+    'signUpsByCaller',
+    (turn) => `192.0.2.${turn}, 203.0.113.7`,
+    register,
+  ],
+  ['sign-ins by one caller', 'signInsByCaller', oneCaller, (client) => logIn(client, newSignUp())],
+  [
+    'one caller’s guesses at an account',
+    'guessesByCallerAtEmail',
+    oneCaller,
+    (client) => logIn(client, { email }),
+  ],
+  ['everyone’s guesses at an account', 'guessesAtEmail', manyCallers, (client) => logIn(client, { email })],
+  ['reset mails to one address', 'resetMailsToEmail', manyCallers, (client) => askForCode(client, { email })],
+  ['reset codes tried by one caller', 'resetsByCaller', oneCaller, tryCode],
+])('limits %s across instances', async (_what, name, addressAt, attempt) => {
+  expect(await admittedOf(RATE_LIMITS[name], addressAt, attempt)).toBe(RATE_LIMITS[name].points);
+});
+
+it('does not let a stranger’s guesses lock the notary out', async () => {
+  const notary = await signUp(first);
+  await admittedOf(RATE_LIMITS.guessesByCallerAtEmail, oneCaller, (client) =>
+    logIn(client, { email: notary.email }),
+  );
+  expect(await logIn(from(oneCaller()), notary)).toMatchObject(LIMITED);
+  expect((await logIn(from(manyCallers(1)), notary)).status).toBe(200);
+});
+
+it('ignores X-Forwarded-For from anyone but a trusted proxy', async () => {
+  const hosting = { databaseUrl: first.database.url, trustedProxies: ['10.0.0.1'] };
+  const exposed = await startServer({ ...hosting, rateLimits: RATE_LIMITS });
+  const limit = RATE_LIMITS.signUpsByCaller;
+  expect(await admittedOf(limit, manyCallers, register, [exposed]).finally(exposed.stop)).toBe(limit.points);
+});
