@@ -1,6 +1,13 @@
 import { EMPTY_LEDGER, type LedgerItem } from '../../src/core/ledger/chain';
 import { LIMITS } from '../../src/core/limits';
-import type { EntryPage, EntryQuery, FeedPage, FeedQuery, SealedEntry } from '../../src/core/wire/journal';
+import {
+  MEDIA_BATCH_ITEMS,
+  type EntryPage,
+  type EntryQuery,
+  type FeedPage,
+  type FeedQuery,
+  type SealedEntry,
+} from '../../src/core/wire/journal';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import type { LedgerStore } from './store';
@@ -11,7 +18,7 @@ export async function findEntry(ledger: LedgerStore, notaryId: string, id: strin
   return item;
 }
 
-export function createReading({ store: { ledger }, signer }: Services) {
+export function createReading({ store: { ledger, media }, signer }: Services) {
   async function entriesAt(notaryId: string, positions: number[]): Promise<SealedEntry[]> {
     const entries = await ledger.read(notaryId, positions, LIMITS.requestBytes);
     const seqs = entries.map(({ seq }) => seq);
@@ -24,7 +31,10 @@ export function createReading({ store: { ledger }, signer }: Services) {
 
   return {
     async feed(notaryId: string, { position, link, limit }: FeedQuery): Promise<FeedPage> {
-      const { head } = await ledger.lookUp(notaryId, []);
+      const [{ head }, awaitedImages] = await Promise.all([
+        ledger.lookUp(notaryId, []),
+        media.awaited(notaryId, MEDIA_BATCH_ITEMS),
+      ]);
       const end = [head, EMPTY_LEDGER].find((each) => each.position === position);
       if (link !== (end?.link ?? (await ledger.linkAt(notaryId, position)))) {
         throw new Refusal('forked', 'The cloud copy of your journal differs from this device’s.');
@@ -36,6 +46,7 @@ export function createReading({ store: { ledger }, signer }: Services) {
         items: length > 0 ? await ledger.read(notaryId, positions, LIMITS.requestBytes) : [],
         receipt: head.position > 0 ? signer.sign(notaryId, head) : null,
         lastSeq: head.nextSeq - 1,
+        awaitedImages,
       };
     },
 

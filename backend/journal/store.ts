@@ -36,4 +36,6 @@ export interface MediaStore {
   /** Those it has, in the order asked. Stops with the image that reaches `maxBytes`. */
   read(notaryId: string, keys: string[], maxBytes: number): Promise<SealedImage[]>;
   missing(notaryId: string, keys: string[]): Promise<string[]>;
+  /** Keys that entries await and that are not stored. Picked at random, so that those lost for good hide no others. */
+  awaited(notaryId: string, limit: number): Promise<string[]>;
 }

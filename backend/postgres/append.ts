@@ -14,7 +14,8 @@ export const APPEND = `
   ), item AS (
     SELECT * FROM notary, jsonb_to_recordset($6) AS sent (
       position integer, kind text, id uuid, seq integer, hash text, "receivedAt" timestamptz, link text,
-      sealed text, "localDate" date, "searchTokens" text[], signers jsonb, documents jsonb
+      sealed text, "localDate" date, "searchTokens" text[], "awaitedImages" uuid[],
+      signers jsonb, documents jsonb
     )
   ), document AS (
     SELECT notary_id, seq, (value->>'id')::uuid AS id, ordinality, value->'signerIds' AS signer_ids
@@ -38,6 +39,9 @@ export const APPEND = `
   ), new_signer_documents AS (
     INSERT INTO signer_documents (notary_id, seq, document_id, signer_id)
     SELECT notary_id, seq, id, value::uuid FROM document, jsonb_array_elements_text(signer_ids)
+  ), new_awaited_media AS (
+    INSERT INTO awaited_media (notary_id, key) SELECT notary_id, unnest("awaitedImages") FROM item
+    ON CONFLICT DO NOTHING
   ), new_search_bits AS (
     INSERT INTO search_index (notary_id, token, block, bits)
     SELECT notary_id, token COLLATE "C", seq / ${BLOCK_ENTRIES},

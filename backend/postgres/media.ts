@@ -51,5 +51,12 @@ export function postgresMedia({ query }: Database): MediaStore {
         notaryId,
         keys,
       ]),
+
+    awaited: (notaryId, limit) =>
+      keysFrom(
+        `SELECT key FROM awaited_media AS asked WHERE notary_id = $1 AND (${STORED}) IS NULL
+         ORDER BY random() LIMIT $2`,
+        [notaryId, limit],
+      ),
   };
 }

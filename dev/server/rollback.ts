@@ -1,7 +1,15 @@
 import type { Database } from '../../backend/postgres/database';
 
 const APPEND_ONLY = ['media', 'ledger', 'entries', 'corrections', 'signers', 'documents', 'signer_documents'];
-const CHANGEABLE = ['sessions', 'reset_codes', 'subscriptions', 'purchases', 'settings', 'search_index'];
+const CHANGEABLE = [
+  'sessions',
+  'reset_codes',
+  'subscriptions',
+  'purchases',
+  'settings',
+  'search_index',
+  'awaited_media',
+];
 
 /** Each after those it refers to. */
 const TABLES = ['notaries', ...CHANGEABLE, ...APPEND_ONLY];

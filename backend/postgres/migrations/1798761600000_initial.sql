@@ -80,6 +80,13 @@ CREATE TABLE media (
   PRIMARY KEY (notary_id, key)
 );
 
+-- Images that an entry came back without, after a restore from backup. Another device may still hold them.
+CREATE TABLE awaited_media (
+  notary_id uuid NOT NULL REFERENCES notaries,
+  key uuid NOT NULL,
+  PRIMARY KEY (notary_id, key)
+);
+
 CREATE TABLE ledger (
   notary_id uuid NOT NULL REFERENCES notaries,
   position integer NOT NULL CHECK (position > 0),

@@ -78,6 +78,14 @@ export function memoryJournal(): Pick<Store, 'ledger' | 'media'> {
         return upTo(maxBytes, images);
       },
       missing: async (notaryId, keys) => missing(notaryId, keys),
+      async awaited(notaryId, limit) {
+        const named = ledgerOf(notaryId)
+          .items.filter(isEntry)
+          .flatMap(({ awaitedImages = [] }) => awaitedImages);
+        return missing(notaryId, [...new Set(named)])
+          .sort(() => Math.random() - 0.5)
+          .slice(0, limit);
+      },
     },
   };
 }

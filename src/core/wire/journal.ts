@@ -10,6 +10,9 @@ export const MEDIA_BATCH_ITEMS = 500;
 export const MEDIA_QUERY_KEYS = 100;
 export const QUERY_TOKENS = 12;
 
+const PEOPLE = LIMITS.signers + LIMITS.witnesses;
+const IMAGES_PER_PERSON = 3;
+
 const sealedRecord = sealedText(LIMITS.recordBytes);
 /** The first 6 bytes of an HMAC of a word's start. */
 const searchToken = z.string().regex(/^[0-9a-f]{12}$/);
@@ -36,11 +39,16 @@ export const entryUpload = z.object({
       z.object({ id, signatureKey: id.nullable(), thumbprintKey: id.nullable(), idPhotoKey: id.nullable() }),
     )
     .min(1)
-    .max(LIMITS.signers + LIMITS.witnesses),
+    .max(PEOPLE),
   documents: z
     .array(z.object({ id, signerIds: z.array(id).min(1).max(LIMITS.signers) }))
     .max(LIMITS.documents),
   searchTokens: z.array(searchToken).max(30_000),
+  /** Images that the record names but the sender lacks, as after a restore from backup. Their keys above are null. */
+  awaitedImages: z
+    .array(id)
+    .max(PEOPLE * IMAGES_PER_PERSON)
+    .optional(),
 });
 
 /** `POST /entries/sync` → `syncReply`. All of an array is accepted, or none. */
@@ -71,6 +79,8 @@ export const feedPage = z.object({
   receipt: receipt.nullable(),
   /** The highest entry number at the head, or 0. */
   lastSeq: z.int32().min(0),
+  /** Some of the awaited images that no device has sent yet. One that holds any should send them. */
+  awaitedImages: z.array(id).max(MEDIA_BATCH_ITEMS),
 });
 
 /** `GET /entries` → `entryPage`. `q` is search tokens joined by commas; an entry must have them all. */
