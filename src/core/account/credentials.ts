@@ -17,6 +17,8 @@ export class FieldError extends ExplainedError {
   }
 }
 
+export const wrongPassword = () => new FieldError('password', 'That password isn’t right.');
+
 export interface Credentials extends PasswordKeys {
   email: string;
 }

@@ -2,11 +2,9 @@ import { isRefusal } from '../api/api';
 import { unwrapKey } from '../encryption/wrapped-key';
 import { ExplainedError } from '../errors';
 import { claimLogin } from './claim-login';
-import { FieldError, type Credentials } from './credentials';
+import { FieldError, wrongPassword, type Credentials } from './credentials';
 import type { Keyring } from './keyring';
 import { logIn, logOut, register, type Login } from './login';
-
-export const wrongPassword = () => new FieldError('password', 'That password isn’t right.');
 
 /** Needs no connection. */
 export const isKnownPassword = async (

@@ -8,11 +8,11 @@ import { openJournal } from '../journal/open-journal';
 import { sessionList, type SignedInDevice } from '../wire/accounts';
 import { changePassword } from './change-password';
 import { adoptRecoveryKey, proposeRecoveryKey } from './change-recovery-key';
-import { credentialsOf } from './credentials';
+import { credentialsOf, wrongPassword } from './credentials';
 import { createKeyring, type SessionStatus } from './keyring';
 import type { Login } from './login';
 import type { AccountPorts } from './ports';
-import { adoptLogin, isKnownPassword, resumeSession, wrongPassword } from './resume-session';
+import { adoptLogin, isKnownPassword, resumeSession } from './resume-session';
 import type { SignedInAccount } from './saved-account';
 import { syncKeys } from './sync-keys';
 

@@ -4,13 +4,15 @@ import { unwrapKey } from '../encryption/wrapped-key';
 import { ExplainedError } from '../errors';
 import { remoteSource } from '../journal/remote-source';
 import type { JournalSource } from '../journal/source';
-import { credentialsOf } from './credentials';
+import { credentialsOf, wrongPassword } from './credentials';
 import { logIn, logOut } from './login';
 import type { SignInPorts } from './ports';
 import { proveOwnership } from './prove-ownership';
 
 export interface ViewerSession {
   source: JournalSource;
+  /** Rejects unless it is the password that opened this session. */
+  checkPassword(password: string): Promise<void>;
   /** Never rejects. */
   signOut(): Promise<void>;
 }
@@ -39,6 +41,10 @@ export async function openViewerSession(
   const keys = await journalKeysOf(cryptography, accountKey);
   return {
     source: remoteSource({ api, keys, cryptography, notaryId: login.notaryId }),
+    async checkPassword(typed) {
+      const { wrapping } = await credentialsOf(cryptography, email, typed);
+      if (!(await unwrapKey(cryptography, wrapping, login.keys.byPassword))) throw wrongPassword();
+    },
     signOut: () => logOut(login.api),
   };
 }

@@ -16,7 +16,9 @@ export async function checkOut(ports: SubscriptionPorts, choice: PlanName | 'res
 
   const { status } = await claimPurchase(ports, outcome.proof).catch((error: unknown) => {
     if (!(error instanceof UnreachableError)) throw error;
-    throw new ExplainedError('The store has your purchase, but Sealbook can’t be reached. It takes effect once you are back online.');
+    throw new ExplainedError(
+      'The store has your purchase, but Sealbook can’t be reached. It takes effect once you are back online.',
+    );
   });
   if (status !== 'active') throw new ExplainedError(NOT_PURCHASED.nothing_to_restore);
 }

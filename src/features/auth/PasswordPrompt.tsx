@@ -1,25 +1,18 @@
 import { useState } from 'react';
 
-import { Button, Column, SheetPanel, Text } from '@/design';
+import { Button, Column, SheetPanel } from '@/design';
 
-import { Form } from './Form';
-import { PasswordField } from './PasswordField';
+import { PasswordCheckForm, type PasswordCheckProps } from './PasswordCheckForm';
 import { ResetOnThisPhone } from './ResetOnThisPhone';
-import { useSubmission } from './useSubmission';
 
-interface PasswordPromptProps {
-  message: string;
-  /** Rejects when the password is wrong. */
-  check(password: string): Promise<void>;
+interface PasswordPromptProps extends PasswordCheckProps {
   onClose(accepted: boolean): void;
 }
 
 /** Asks for the account password, and lets a notary who has forgotten it set a new one by mail. */
 export function PasswordPrompt({ message, check, onClose }: PasswordPromptProps) {
-  const [password, setPassword] = useState('');
   const [forgotten, setForgotten] = useState(false);
   const accept = () => onClose(true);
-  const submission = useSubmission(() => check(password).then(accept));
   return (
     <SheetPanel
       title={forgotten ? 'Reset your password' : 'Enter your password'}
@@ -29,17 +22,7 @@ export function PasswordPrompt({ message, check, onClose }: PasswordPromptProps)
         <ResetOnThisPhone onDone={accept} />
       ) : (
         <Column gap="sm">
-          <Form submitLabel="Continue" submission={submission}>
-            <Text ink="secondary">{message}</Text>
-            <PasswordField
-              autoFocus
-              label="Password"
-              value={password}
-              error={submission.errorAt('password')}
-              onChangeText={setPassword}
-              onSubmitEditing={submission.submit}
-            />
-          </Form>
+          <PasswordCheckForm message={message} check={(password) => check(password).then(accept)} />
           <Button label="Forgot your password?" variant="text" onPress={() => setForgotten(true)} />
         </Column>
       )}

@@ -38,7 +38,12 @@ export function JournalScreen() {
       actions={
         <>
           <SyncBadge />
-          <IconButton label="Print the journal" icon="print-outline" ink="accent" onPress={() => setPrinting(true)} />
+          <IconButton
+            label="Print the journal"
+            icon="print-outline"
+            ink="accent"
+            onPress={() => setPrinting(true)}
+          />
         </>
       }
     >
@@ -62,7 +67,12 @@ export function JournalScreen() {
           restoring ? (
             <Skeleton />
           ) : (
-            <EmptyState icon="book-outline" title="No entries yet" message="Your first entry will be number 1." action={{ label: 'New entry', onPress: newEntry }} />
+            <EmptyState
+              icon="book-outline"
+              title="No entries yet"
+              message="Your first entry will be number 1."
+              action={{ label: 'New entry', onPress: newEntry }}
+            />
           )
         }
       />

@@ -10,7 +10,12 @@ export function SyncBadge() {
   const waiting = useSyncStatus((status) => status.unsyncedEntries);
   if (waiting === 0) return null;
   return (
-    <Touchable testID="sync-badge" aria-label={`${formatCount(waiting, 'entry', 'entries')} not synced. Sync now`} onPress={() => void sync.now()} style={styles.badge}>
+    <Touchable
+      testID="sync-badge"
+      aria-label={`${formatCount(waiting, 'entry', 'entries')} not synced. Sync now`}
+      onPress={() => void sync.now()}
+      style={styles.badge}
+    >
       <Pill tone="warning" icon="cloud-upload-outline" label={`${waiting} to sync`} />
     </Touchable>
   );

@@ -8,15 +8,34 @@ export function SyncBanners() {
   return (
     <>
       {notices.map(({ id, title, message }) => (
-        <Banner key={id} tone="warning" title={title} message={message} action={{ label: 'Got it', onPress: () => void sync.dismiss(id) }} />
+        <Banner
+          key={id}
+          tone="warning"
+          title={title}
+          message={message}
+          action={{ label: 'Got it', onPress: () => void sync.dismiss(id) }}
+        />
       ))}
       {restoring && (
-        <Banner icon="cloud-download" title="Restoring your journal" message={`${restoring.done.toLocaleString('en-US')} of ${restoring.total.toLocaleString('en-US')} so far. You can record new entries meanwhile.`}>
+        <Banner
+          icon="cloud-download"
+          title="Restoring your journal"
+          message={`${restoring.done.toLocaleString('en-US')} of ${restoring.total.toLocaleString('en-US')} so far. You can record new entries meanwhile.`}
+        >
           <ProgressBar label="Restoring your journal" {...restoring} />
         </Banner>
       )}
-      {!online && <Banner tone="warning" icon="cloud-offline" message="You’re offline. Entries are saved on this phone and sync when you reconnect." action={retry} />}
-      {online && !!error && <Banner tone="warning" title="Sync didn’t finish" message={error} action={retry} />}
+      {!online && (
+        <Banner
+          tone="warning"
+          icon="cloud-offline"
+          message="You’re offline. Entries are saved on this phone and sync when you reconnect."
+          action={retry}
+        />
+      )}
+      {online && !!error && (
+        <Banner tone="warning" title="Sync didn’t finish" message={error} action={retry} />
+      )}
     </>
   );
 }

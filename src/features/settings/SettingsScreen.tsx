@@ -41,8 +41,13 @@ export function SettingsScreen() {
           onPress={open('/settings/profile')}
           footer={
             <>
-              <Pill tone="accent" label={[commission.state, commission.commissionNo].filter(Boolean).join(' ')} />
-              {!!commission.commissionExpiry && <Pill label={`Through ${formatDate(commission.commissionExpiry)}`} />}
+              <Pill
+                tone="accent"
+                label={[commission.state, commission.commissionNo].filter(Boolean).join(' ')}
+              />
+              {!!commission.commissionExpiry && (
+                <Pill label={`Through ${formatDate(commission.commissionExpiry)}`} />
+              )}
             </>
           }
         />
@@ -50,18 +55,48 @@ export function SettingsScreen() {
 
       <Section title="Recording">
         <ListGroup>
-          <ListRow icon="options-outline" label="Template" detail={fieldsOn ? `${formatCount(fieldsOn, 'field')} on` : undefined} onPress={open('/settings/template')} />
-          <ListRow icon="albums-outline" label="Packages" detail={packages ? `${packages} saved` : 'Lists of documents you use often'} onPress={open('/settings/packages')} />
+          <ListRow
+            icon="options-outline"
+            label="Template"
+            detail={fieldsOn ? `${formatCount(fieldsOn, 'field')} on` : undefined}
+            onPress={open('/settings/template')}
+          />
+          <ListRow
+            icon="albums-outline"
+            label="Packages"
+            detail={packages ? `${packages} saved` : 'Lists of documents you use often'}
+            onPress={open('/settings/packages')}
+          />
           <ListRow icon="finger-print" label="Thumbprint reader" onPress={open('/settings/reader')} />
-          <ListRow icon="library-outline" label="State guidance" detail={stateName} onPress={open('/settings/state')} />
+          <ListRow
+            icon="library-outline"
+            label="State guidance"
+            detail={stateName}
+            onPress={open('/settings/state')}
+          />
         </ListGroup>
       </Section>
 
       <Section title="Your journal">
         <ListGroup>
-          <ListRow icon="shield-checkmark-outline" label="Check journal" detail="Confirm that nothing has changed" onPress={open('/settings/check')} />
-          <ListRow icon="archive-outline" label="Export archive" detail="A full copy that opens without Sealbook" onPress={open('/settings/archive')} />
-          <ListRow icon="desktop-outline" label="Web access" detail="Search and print on a computer" onPress={() => setShowingWebAccess(true)} />
+          <ListRow
+            icon="shield-checkmark-outline"
+            label="Check journal"
+            detail="Confirm that nothing has changed"
+            onPress={open('/settings/check')}
+          />
+          <ListRow
+            icon="archive-outline"
+            label="Export archive"
+            detail="A full copy that opens without Sealbook"
+            onPress={open('/settings/archive')}
+          />
+          <ListRow
+            icon="desktop-outline"
+            label="Web access"
+            detail="Search and print on a computer"
+            onPress={() => setShowingWebAccess(true)}
+          />
         </ListGroup>
       </Section>
 
@@ -70,13 +105,22 @@ export function SettingsScreen() {
           <LockSwitchRow />
           <ListRow icon="keypad-outline" label="Change password" onPress={open('/settings/password')} />
           <ListRow icon="key-outline" label="New recovery key" onPress={open('/settings/recovery-key')} />
-          <ListRow icon="phone-portrait-outline" label="Signed-in devices" onPress={open('/settings/devices')} />
+          <ListRow
+            icon="phone-portrait-outline"
+            label="Signed-in devices"
+            onPress={open('/settings/devices')}
+          />
         </ListGroup>
       </Section>
 
       <Section title="Plan">
         <ListGroup>
-          <ListRow icon="card-outline" label="Subscription" detail={access && describeAccess(access)} onPress={open('/paywall')} />
+          <ListRow
+            icon="card-outline"
+            label="Subscription"
+            detail={access && describeAccess(access)}
+            onPress={open('/paywall')}
+          />
         </ListGroup>
       </Section>
 

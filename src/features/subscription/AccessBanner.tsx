@@ -13,7 +13,11 @@ export function AccessBanner() {
       tone="warning"
       icon="time"
       title={describeAccess(access)}
-      message={access.endingSoon ? 'Subscribe now, so that nothing stops you at a signing.' : 'You can still search, print and export. New entries need a subscription.'}
+      message={
+        access.endingSoon
+          ? 'Subscribe now, so that nothing stops you at a signing.'
+          : 'You can still search, print and export. New entries need a subscription.'
+      }
       action={{ label: 'See plans', onPress: () => router.navigate('/paywall') }}
     />
   );

@@ -7,7 +7,20 @@ import type { Access } from '@/core/subscription/access';
 import { checkOut } from '@/core/subscription/checkout';
 import { toIsoDate } from '@/core/typing/date';
 import type { PlanName } from '@/core/wire/subscription';
-import { Banner, Button, Column, FailedState, ListGroup, ListRow, Row, Screen, SealMark, Skeleton, Text, useToast } from '@/design';
+import {
+  Banner,
+  Button,
+  Column,
+  FailedState,
+  ListGroup,
+  ListRow,
+  Row,
+  Screen,
+  SealMark,
+  Skeleton,
+  Text,
+  useToast,
+} from '@/design';
 import { SupportRows } from '@/features/support/SupportRows';
 import { goBack } from '@/navigation/go-back';
 
@@ -37,25 +50,50 @@ export function PaywallScreen() {
   const footer = chosen ? (
     <>
       {checkout.isError && <Banner tone="warning" message={explain(checkout.error)} />}
-      <Button label="Subscribe" disabled={checkout.isPending} busy={checkout.isPending && !restoring} onPress={() => checkout.mutate(chosen)} />
-      <Button label="Restore purchase" variant="text" disabled={checkout.isPending} busy={checkout.isPending && restoring} onPress={() => checkout.mutate('restore')} />
+      <Button
+        label="Subscribe"
+        disabled={checkout.isPending}
+        busy={checkout.isPending && !restoring}
+        onPress={() => checkout.mutate(chosen)}
+      />
+      <Button
+        label="Restore purchase"
+        variant="text"
+        disabled={checkout.isPending}
+        busy={checkout.isPending && restoring}
+        onPress={() => checkout.mutate('restore')}
+      />
     </>
   ) : (
     <>
       {refresh.isError && <Banner tone="warning" message={explain(refresh.error)} />}
-      <Button label="Check my subscription" variant="outlined" busy={refresh.isFetching} onPress={() => void refresh.refetch()} />
+      <Button
+        label="Check my subscription"
+        variant="outlined"
+        busy={refresh.isFetching}
+        onPress={() => void refresh.refetch()}
+      />
     </>
   );
 
   function offer() {
     if (plans.isPending) return <Skeleton cards={1} />;
     if (plans.isError) {
-      return <FailedState title="The store can’t be reached" message="Check your connection and try again." onRetry={() => void plans.refetch()} />;
+      return (
+        <FailedState
+          title="The store can’t be reached"
+          message="Check your connection and try again."
+          onRetry={() => void plans.refetch()}
+        />
+      );
     }
     if (!chosen) {
       return (
         <Column>
-          <Banner title="Subscribe through support" message="No app store is connected yet, so you can’t subscribe in the app. Contact us and we’ll set it up for you." />
+          <Banner
+            title="Subscribe through support"
+            message="No app store is connected yet, so you can’t subscribe in the app. Contact us and we’ll set it up for you."
+          />
           <SupportRows />
         </Column>
       );
@@ -64,7 +102,12 @@ export function PaywallScreen() {
       <Column gap="sm">
         <Row role="radiogroup" aria-label="Plan" gap="md" align="stretch">
           {plans.data.map((plan) => (
-            <PlanCard key={plan.name} plan={plan} selected={plan.name === chosen} onSelect={() => setPicked(plan.name)} />
+            <PlanCard
+              key={plan.name}
+              plan={plan}
+              selected={plan.name === chosen}
+              onSelect={() => setPicked(plan.name)}
+            />
           ))}
         </Row>
         <Text variant="supporting" ink="secondary" centered>
@@ -89,8 +132,17 @@ export function PaywallScreen() {
       </Column>
       {selling && offer()}
       <ListGroup>
-        <ListRow icon="infinite" label="With a subscription" detail="Unlimited entries, ID scans and thumbprints, with or without a signal." />
-        <ListRow icon="book-outline" tone="success" label="Yours either way" detail="View, search, correct, print and export what you have recorded. Your drafts are kept." />
+        <ListRow
+          icon="infinite"
+          label="With a subscription"
+          detail="Unlimited entries, ID scans and thumbprints, with or without a signal."
+        />
+        <ListRow
+          icon="book-outline"
+          tone="success"
+          label="Yours either way"
+          detail="View, search, correct, print and export what you have recorded. Your drafts are kept."
+        />
       </ListGroup>
     </Screen>
   );

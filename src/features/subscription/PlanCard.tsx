@@ -10,12 +10,21 @@ export function PlanCard({ plan, selected, onSelect }: { plan: Plan; selected: b
   const styles = useStyles();
   const { title, period } = WORDS[plan.name];
   return (
-    <Touchable role="radio" aria-label={`${title}, ${plan.price} ${period}`} aria-checked={selected} onPress={onSelect} style={[styles.plan, selected && styles.selected]}>
+    <Touchable
+      role="radio"
+      aria-label={`${title}, ${plan.price} ${period}`}
+      aria-checked={selected}
+      onPress={onSelect}
+      style={[styles.plan, selected && styles.selected]}
+    >
       <Row justify="space-between">
         <Text variant="strong" ink={selected ? 'accent' : 'primary'}>
           {title}
         </Text>
-        <Icon name={selected ? 'checkmark-circle' : 'ellipse-outline'} ink={selected ? 'accent' : 'secondary'} />
+        <Icon
+          name={selected ? 'checkmark-circle' : 'ellipse-outline'}
+          ink={selected ? 'accent' : 'secondary'}
+        />
       </Row>
       <Text variant="hero" tabular style={styles.price}>
         {plan.price}
@@ -28,7 +37,14 @@ export function PlanCard({ plan, selected, onSelect }: { plan: Plan; selected: b
 }
 
 const useStyles = themedStyles((theme) => ({
-  plan: { flex: 1, padding: SPACE.lg, borderRadius: RADIUS.card, borderWidth: 2, borderColor: theme.border, backgroundColor: theme.card },
+  plan: {
+    flex: 1,
+    padding: SPACE.lg,
+    borderRadius: RADIUS.card,
+    borderWidth: 2,
+    borderColor: theme.border,
+    backgroundColor: theme.card,
+  },
   selected: { borderColor: theme.tones.accent.fill, backgroundColor: theme.tones.accent.tint },
   price: { marginTop: SPACE.sm },
 }));

@@ -25,7 +25,11 @@ export function useSubscriptionRefresh() {
   const ports = useSubscriptionPorts();
   const { lifecycle } = usePhone();
   const online = useSyncStatus((status) => status.online);
-  const refresh = useQuery({ queryKey: ['subscription'], queryFn: () => refreshSubscription(ports), enabled: online });
+  const refresh = useQuery({
+    queryKey: ['subscription'],
+    queryFn: () => refreshSubscription(ports),
+    enabled: online,
+  });
   const { refetch } = refresh;
   useEffect(
     () =>

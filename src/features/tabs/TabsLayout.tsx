@@ -12,7 +12,12 @@ export function TabsLayout() {
   useTemplateOnDrafts();
   return (
     <TabBarCover value={TAB_BAR_COVER}>
-      <Tabs initialRouteName="index" backBehavior="initialRoute" screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} onNew={newEntry} />} />
+      <Tabs
+        initialRouteName="index"
+        backBehavior="initialRoute"
+        screenOptions={{ headerShown: false }}
+        tabBar={(bar) => <TabBar {...bar} onNew={newEntry} />}
+      />
     </TabBarCover>
   );
 }

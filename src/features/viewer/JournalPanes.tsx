@@ -27,8 +27,18 @@ export function JournalPanes() {
 
   const actions = (
     <>
-      <IconButton label="Refresh" icon="refresh" ink="accent" onPress={() => void queries.invalidateQueries({ queryKey: ['entries'] })} />
-      <IconButton label="Print the journal" icon="print-outline" ink="accent" onPress={() => setPrinting(true)} />
+      <IconButton
+        label="Refresh"
+        icon="refresh"
+        ink="accent"
+        onPress={() => void queries.invalidateQueries({ queryKey: ['entries'] })}
+      />
+      <IconButton
+        label="Print the journal"
+        icon="print-outline"
+        ink="accent"
+        onPress={() => setPrinting(true)}
+      />
     </>
   );
 
@@ -43,7 +53,13 @@ export function JournalPanes() {
             onRange={setRange}
             selectedId={id}
             onOpen={openEntry}
-            empty={<EmptyState icon="book-outline" title="No entries yet" message="Entries you submit on your phone appear here once they sync." />}
+            empty={
+              <EmptyState
+                icon="book-outline"
+                title="No entries yet"
+                message="Entries you submit on your phone appear here once they sync."
+              />
+            }
           />
         </Screen>
       </View>

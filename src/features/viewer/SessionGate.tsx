@@ -22,17 +22,27 @@ export function SessionGate() {
               Sealbook
             </Text>
             <Text ink="secondary" centered>
-              Search and print your notary journal. It is decrypted in this tab, and forgotten when you close it.
+              Search and print your notary journal. It is decrypted in this tab, and forgotten when you close
+              it.
             </Text>
           </Column>
           {!!notice && <Banner message={notice} />}
           <Card>
-            <CredentialsForm submitLabel="Sign in" onSubmit={(email, password) => Promise.all([signIn(services, email, password), loadPages()])} />
+            <CredentialsForm
+              submitLabel="Sign in"
+              onSubmit={(email, password) => Promise.all([signIn(services, email, password), loadPages()])}
+            />
             <Text variant="supporting" ink="secondary" centered>
               Forgot your password? Reset it in the phone app.
             </Text>
           </Card>
-          <Button label="Verify an archive" role="link" variant="text" icon="shield-checkmark-outline" onPress={() => router.navigate('/verify')} />
+          <Button
+            label="Verify an archive"
+            role="link"
+            variant="text"
+            icon="shield-checkmark-outline"
+            onPress={() => router.navigate('/verify')}
+          />
         </Column>
       </Screen>
     </LayerHost>

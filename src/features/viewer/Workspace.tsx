@@ -29,7 +29,10 @@ export function Workspace() {
 function TopBar() {
   const source = useSource();
   const roomy = useTwoPanes();
-  const { data: name } = useQuery({ queryKey: ['notary-name'], queryFn: async () => (await source.commission())?.fullName ?? null });
+  const { data: name } = useQuery({
+    queryKey: ['notary-name'],
+    queryFn: async () => (await source.commission())?.fullName ?? null,
+  });
   return (
     <Row gap="md" style={useStyles().bar}>
       <SealMark size={36} />
@@ -40,12 +43,24 @@ function TopBar() {
         </Text>
       </Column>
       <Row role="navigation" gap={roomy ? 'md' : 'none'}>
-        {LINKS.map((link) => (roomy ? <Button key={link.label} variant="text" {...link} /> : <IconButton key={link.label} ink="accent" {...link} />))}
+        {LINKS.map((link) =>
+          roomy ? (
+            <Button key={link.label} variant="text" {...link} />
+          ) : (
+            <IconButton key={link.label} ink="accent" {...link} />
+          ),
+        )}
       </Row>
     </Row>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
-  bar: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm, borderBottomWidth: 1, borderBottomColor: theme.border, backgroundColor: theme.card },
+  bar: {
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: theme.border,
+    backgroundColor: theme.card,
+  },
 }));

@@ -14,13 +14,19 @@ export { Workspace } from './Workspace';
 
 export const NoEntryPage = () => (
   <Column fill justify="center">
-    <EmptyState icon="book-outline" title="Choose an entry" message="It opens here, ready to read or print." />
+    <EmptyState
+      icon="book-outline"
+      title="Choose an entry"
+      message="It opens here, ready to read or print."
+    />
   </Column>
 );
 
 export function EntryPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <EntryView key={id} id={id} printLabel="Print this entry" onBack={useTwoPanes() ? undefined : goBack} />;
+  return (
+    <EntryView key={id} id={id} printLabel="Print this entry" onBack={useTwoPanes() ? undefined : goBack} />
+  );
 }
 
 export const CheckPage = () => <CheckJournalScreen onBack={goBack} />;

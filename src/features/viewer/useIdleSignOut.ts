@@ -20,13 +20,18 @@ export function useIdleSignOut(): void {
     // Compared by the clock, since timers stand still while a computer sleeps.
     function check(active: boolean) {
       const now = clock.now().getTime();
-      if (now - lastActive >= IDLE_MINUTES * 60_000) signOut(`You were signed out after ${IDLE_MINUTES} idle minutes.`);
+      if (now - lastActive >= IDLE_MINUTES * 60_000)
+        signOut(`You were signed out after ${IDLE_MINUTES} idle minutes.`);
       else if (active) lastActive = now;
     }
 
     const listening = new AbortController();
     for (const type of ACTIVITY) {
-      window.addEventListener(type, () => check(true), { capture: true, passive: true, signal: listening.signal });
+      window.addEventListener(type, () => check(true), {
+        capture: true,
+        passive: true,
+        signal: listening.signal,
+      });
     }
     // A long export counts as activity.
     const timer = setInterval(() => check(queries.isMutating() > 0), CHECK_EVERY_MS);

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+
+import { Text } from '@/design';
+
+import { Form } from './Form';
+import { PasswordField } from './PasswordField';
+import { useSubmission } from './useSubmission';
+
+export interface PasswordCheckProps {
+  message: string;
+  /** Rejects when the password is wrong. */
+  check(password: string): Promise<void>;
+}
+
+export function PasswordCheckForm({ message, check }: PasswordCheckProps) {
+  const [password, setPassword] = useState('');
+  const submission = useSubmission(() => check(password));
+  return (
+    <Form submitLabel="Continue" submission={submission}>
+      <Text ink="secondary">{message}</Text>
+      <PasswordField
+        autoFocus
+        label="Password"
+        value={password}
+        error={submission.errorAt('password')}
+        onChangeText={setPassword}
+        onSubmitEditing={submission.submit}
+      />
+    </Form>
+  );
+}

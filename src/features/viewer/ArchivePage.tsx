@@ -1,0 +1,25 @@
+import { SheetPanel } from '@/design';
+import { ArchiveScreen } from '@/features/archive/ArchiveScreen';
+import { PasswordCheckForm } from '@/features/auth/PasswordCheckForm';
+import { useSheetAnswer } from '@/features/auth/useSheetAnswer';
+import { goBack } from '@/navigation/go-back';
+
+import { useViewerSession } from './session-store';
+
+/** A browser has no passcode, so the password is the notary's unlock. */
+export function ArchivePage() {
+  const session = useViewerSession((state) => state.session);
+  const ask = useSheetAnswer();
+  if (!session) return null;
+
+  const unlock = () =>
+    ask<boolean>((close) => (
+      <SheetPanel title="Enter your password" onClose={() => close(false)}>
+        <PasswordCheckForm
+          message="The archive holds your whole journal, so show that it’s you."
+          check={(password) => session.checkPassword(password).then(() => close(true))}
+        />
+      </SheetPanel>
+    ));
+  return <ArchiveScreen unlock={unlock} onBack={goBack} />;
+}
