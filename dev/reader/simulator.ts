@@ -16,6 +16,7 @@ export const SIMULATED_FAULTS = {
   off: 'Bluetooth is off',
   denied: 'Permission denied',
   absent: 'Out of range',
+  untouched: 'Waits for a finger',
   no_finger: 'No finger',
   blank: 'Blank image',
   sensor: 'Sensor failure',
@@ -38,7 +39,10 @@ const DELAYS_MS = { radio: 150, finger: 500, everyTenthRead: 10 };
 const wait = (milliseconds: number) => new Promise((resume) => setTimeout(resume, milliseconds));
 
 /** A Unity 20 and the radio that reaches it. `fault` is asked at each step, so it can change at any time. */
-export function simulatedReader(fault: () => SimulatedFault = () => 'none'): BluetoothLink {
+export function simulatedReader(
+  fault: () => SimulatedFault = () => 'none',
+  chunkSizes = CHUNK_SIZES,
+): BluetoothLink {
   let prints = 0;
   return {
     async prepare() {
@@ -55,7 +59,7 @@ export function simulatedReader(fault: () => SimulatedFault = () => 'none'): Blu
     async connect(peripheralId) {
       await wait(DELAYS_MS.radio);
       if (fault() === 'absent' || peripheralId !== SIMULATED_READER.id) throw new BluetoothError('failed');
-      return connection(fault, () => drawPrint(++prints));
+      return connection(fault, chunkSizes, () => drawPrint(++prints));
     },
   };
 }
@@ -77,7 +81,11 @@ function replyTo(bytes: Uint8Array, fault: SimulatedFault, takePrint: () => Uint
   return [encodeHeader({ ...request, length: image.length }), withSurplus];
 }
 
-function connection(fault: () => SimulatedFault, takePrint: () => Uint8Array): BluetoothConnection {
+function connection(
+  fault: () => SimulatedFault,
+  chunkSizes: number[],
+  takePrint: () => Uint8Array,
+): BluetoothConnection {
   let listeners: { notify?(bytes: Uint8Array): void; drop?(): void } = {};
   let header: Uint8Array | undefined;
   let image: Uint8Array | undefined;
@@ -86,6 +94,7 @@ function connection(fault: () => SimulatedFault, takePrint: () => Uint8Array): B
 
   async function answer(command: Uint8Array) {
     await wait(command[1] === COMMANDS.capture ? DELAYS_MS.finger : DELAYS_MS.radio);
+    if (fault() === 'untouched' && command[1] === COMMANDS.capture) return;
     const [reply = new Uint8Array(), payload] = replyTo(command, fault(), takePrint);
     if (fault() === 'bad_checksum') reply.set([~(reply[11] ?? 0)], 11);
     if (!payload) return listeners.notify?.(reply);
@@ -111,7 +120,7 @@ function connection(fault: () => SimulatedFault, takePrint: () => Uint8Array): B
         throw new BluetoothError('dropped');
       }
       if (!image || midway === 'silent' || reads % EMPTY_READ_EVERY === 0) return new Uint8Array();
-      const chunk = image.slice(sent, sent + (CHUNK_SIZES[reads % CHUNK_SIZES.length] ?? 0));
+      const chunk = image.slice(sent, sent + (chunkSizes[reads % chunkSizes.length] ?? 0));
       sent += chunk.length;
       return chunk;
     },

@@ -33,13 +33,15 @@ export function readHeader(payload: string): Header | undefined {
   const bodyStart = first ? directoryEnd + first.index + marker.length : payload.length;
   // Cards from before the standard leave the 6 off the issuer's number.
   const numbers = digits.replace(/^360/, '6360');
-  const version = Number(numbers.slice(6, 8));
+  const ownSubfile = /Z[A-Z]/.exec(payload.slice(opening.length, bodyStart))?.[0];
+  // Version 1 cards often leave the terminator off their last subfile.
+  const terminated = Number(numbers.slice(6, 8)) > 1 || !!ownSubfile;
   return {
     iin: Number(numbers.slice(0, 6)),
     subfileType,
-    ownSubfile: /Z[A-Z]/.exec(payload.slice(opening.length, bodyStart))?.[0],
+    ownSubfile,
     body: payload.slice(bodyStart),
     claimedLength: Number(length ?? 0) - marker.length,
-    exact: version > 1 && payload.startsWith(STANDARD_OPENING) && Number(offset) === directoryEnd,
+    exact: terminated && payload.startsWith(STANDARD_OPENING) && Number(offset) === directoryEnd,
   };
 }

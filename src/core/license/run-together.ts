@@ -28,13 +28,17 @@ const SHAPES: [codes: string, shape: RegExp, weight: number][] = [
   ['DBC DCE DDD DDK DDL', /^[\dMFNY]?$/, 1],
   ['DAU DAV DAW', /^\d[\d-]+ ?([a-z]{2})?$/i, 1],
   ['DAY DAZ', /^(BL[KNOU]?|BR[NO]?|BROWN|GR[NY]|HAZ|RED|WHI|UNK|NONE)$/, 1],
+  ['DAR DAS DAT', /^\S{0,4}$/, 0.5],
 ];
-/** Class, restrictions and endorsements on the oldest cards. They follow a number, never a name. */
-const AFTER_A_NUMBER = /^DA[KPQ]DA[RST]$/;
+/** Class, restrictions and endorsements on the oldest cards, where they usually stand. */
+const LIKELY_PAIR = /^DA[KPQRS]DA[RST]$/;
+/** A second address line never follows a name, so JUDAH and ADAM stay whole. */
+const UNLIKELY_PAIR = /^(DA[A-D]|DC[ST])DA[HM]$/;
 const MISFIT = -2;
 const STARTS_A_WORD = -1.5;
 
-const SPLITS_KEPT = 12;
+const SPLITS_KEPT = 64;
+const MOST_CODES_IN_AN_ELEMENT = 8;
 const MOST_CODES = 150;
 
 interface Split {
@@ -43,8 +47,15 @@ interface Split {
 }
 
 /** What the reader printed between elements. A date has a known end, so it shows after one. */
-export const fillerIn = (text: string): string =>
-  /DB[AB](?:\d[-/]?){8}(.{0,6}?)D[A-D][A-Z]/.exec(text)?.[1] ?? '';
+const fillerIn = (text: string) => /DB[AB](?:\d[-/]?){8}(.{0,6}?)D[A-D][A-Z]/.exec(text)?.[1] ?? '';
+
+/** Puts line breaks back where a reader printed a sign, such as | or <LF> and <CR>, that no value holds. */
+export function withLineBreaks(text: string): string {
+  const filler = fillerIn(text);
+  if (!/[^\w\0- ]/.test(filler)) return text;
+  const anyLikeIt = filler.replace(/\W/g, '\\$&').replace(/[a-z]/gi, '[a-z]');
+  return text.replace(new RegExp(anyLikeIt, 'gi'), '\n');
+}
 
 /** The elements, each with its code. Undefined when two ways of splitting are equally likely. */
 export function splitRunTogether(subfile: string): string[] | undefined {
@@ -61,6 +72,7 @@ export function splitRunTogether(subfile: string): string[] | undefined {
     const valueEnd = text.endsWith(filler, end) ? end - filler.length : end;
     const splits = starts
       .filter((start) => start + 3 <= valueEnd)
+      .slice(-MOST_CODES_IN_AN_ELEMENT)
       .flatMap((start) => {
         const element = text.slice(start, valueEnd);
         const startsAWord = !filler && /\S $/.test(text.slice(Math.max(0, start - 2), start));
@@ -79,10 +91,13 @@ export function splitRunTogether(subfile: string): string[] | undefined {
 /** Codes that this card's layout does not use, so that HADDAD and JORDAN stay whole. */
 function unlikelyCodes(text: string): string {
   const splitName = /DAB\D+DAC/.test(text);
+  const has = (...codes: string[]) => codes.every((code) => text.includes(code));
   return [
-    text.includes('DCS') && 'DAA',
+    has('DCS') && 'DAA',
+    (has('DCS') || !has('DAR', 'DAS', 'DAT')) && 'DAR DAS DAT',
+    !has('DDE', 'DDF') && 'DDE DDF DDG',
     !splitName && 'DAB DAE',
-    !splitName && (text.includes('DCT') || !text.includes('DCS')) && 'DAC DAD',
+    !splitName && (has('DCT') || !has('DCS')) && 'DAC DAD',
     !/DAL.+DAN.+DAO.+DAP/.test(text) && 'DAM DAN DAO DAP',
   ].join(' ');
 }
@@ -96,9 +111,9 @@ function fitOf(element: string, unlikely: string): number {
 
 function extend({ elements, score }: Split, element: string, fit: number): Split[] {
   const code = element.slice(0, 3);
-  if (elements.some((other) => other.startsWith(code))) return [];
-  const expected = AFTER_A_NUMBER.test(`${elements.at(-1)?.slice(0, 3)}${code}`);
-  return [{ elements: [...elements, element], score: score + (expected ? 1 : fit) }];
+  const pair = `${elements.at(-1)?.slice(0, 3)}${code}`;
+  if (UNLIKELY_PAIR.test(pair) || elements.some((other) => other.startsWith(code))) return [];
+  return [{ elements: [...elements, element], score: score + (LIKELY_PAIR.test(pair) ? 1 : fit) }];
 }
 
 /** The names, address and number: where a wrong split would go unnoticed. */

@@ -1,5 +1,5 @@
 import type { Header } from './header';
-import { fillerIn, splitRunTogether } from './run-together';
+import { splitRunTogether, withLineBreaks } from './run-together';
 
 const SEPARATORS = /[\0-\x1f]+ */;
 const ELEMENT = /^D[A-Z]{2}/;
@@ -24,9 +24,7 @@ export interface Subfile {
 /** Undefined when the elements cannot be told apart. */
 export function readSubfile(header: Header): Subfile | undefined {
   const { ownSubfile, claimedLength } = header;
-  const filler = fillerIn(header.body);
-  // Unlike a letter or a space, a sign such as | or <LF> is never part of a value.
-  const body = /[^\w\0- ]/.test(filler) ? header.body.replaceAll(filler, '\n') : header.body;
+  const body = withLineBreaks(header.body);
   const separated = body.split(SEPARATORS).filter((line) => ELEMENT.test(line)).length >= FEWEST_ELEMENTS;
   const text = ownSubfile ? beforeSubfile(ownSubfile, body, separated) : body;
   const lines = separated ? text.split(SEPARATORS) : splitRunTogether(text);

@@ -1,4 +1,5 @@
-export type BluetoothFault = 'off' | 'denied' | 'unsupported' | 'location_off' | 'dropped' | 'failed';
+export type BluetoothFault =
+  'off' | 'denied' | 'unsupported' | 'location_off' | 'location_denied' | 'dropped' | 'failed';
 
 export class BluetoothError extends Error {
   constructor(readonly fault: BluetoothFault) {
@@ -30,7 +31,7 @@ export interface BluetoothConnection {
 /** Moves bytes and knows no reader's protocol. Every failure is a `BluetoothError`. */
 export interface BluetoothLink {
   /** Asks for permission, and resolves once the radio is on. */
-  prepare(): Promise<void>;
+  prepare(purpose: 'scan' | 'connect'): Promise<void>;
   /** Returns a function that stops it. */
   scan(onFound: (peripheral: Peripheral) => void, onError: (error: BluetoothError) => void): () => void;
   connect(peripheralId: string, mtu: number): Promise<BluetoothConnection>;

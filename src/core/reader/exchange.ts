@@ -46,7 +46,8 @@ const radio = new Mutex();
 /** Connects, sends one command, and resolves to the payload of its reply. Rejects with a `ReaderError`. */
 export function exchange({ bluetooth, clock }: ReaderPorts, readerId: string, request: Request) {
   const connectAndAsk = async () => {
-    await bluetooth.prepare();
+    await bluetooth.prepare('connect');
+    if (request.signal?.aborted) throw new ReaderError('cancelled');
     const connection = await bluetooth.connect(readerId, READER_MTU);
     const watch = watchOver(connection, clock, request.signal);
     try {

@@ -6,6 +6,8 @@ const MESSAGES = {
   denied: 'Sealbook isn’t allowed to use Bluetooth. Allow it in the phone’s settings, then try again.',
   unsupported: 'This device can’t connect to a Bluetooth reader.',
   location_off: 'This phone finds Bluetooth readers only while Location is on. Turn it on, then try again.',
+  location_denied:
+    'This phone finds Bluetooth readers only if Sealbook may use precise location. Allow it in the phone’s settings, then try again.',
   failed: 'The reader couldn’t be reached. Check that it is switched on and nearby.',
   dropped: 'The connection to the reader dropped. Keep it close to the phone and try again.',
   silent: 'The reader stopped answering. Switch it off and on, then try again.',

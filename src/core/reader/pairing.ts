@@ -17,7 +17,7 @@ export async function findReaders(
   signal: AbortSignal,
   onFound: (reader: Reader) => void,
 ): Promise<void> {
-  await bluetooth.prepare().catch(rethrowExplained);
+  await bluetooth.prepare('scan').catch(rethrowExplained);
   if (signal.aborted) return;
 
   const seen = new Set<string>();

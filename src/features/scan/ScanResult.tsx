@@ -4,7 +4,7 @@ import { fullName } from '@/core/entry/parts';
 import { snapshotOf, type Template } from '@/core/entry/template';
 import type { License } from '@/core/license';
 import { expiredIdVerdict } from '@/core/states';
-import { Banner, Button, Card, Facts, IconTile, Pill, Row, Screen, Text } from '@/design';
+import { Banner, Button, Card, Facts, IconTile, Row, Screen, Text } from '@/design';
 import { useSetting } from '@/providers/journal';
 import { useServices } from '@/providers/services';
 
@@ -50,16 +50,18 @@ export function ScanResult({ license, template, onAccept, onRescan, onCancel }: 
       )}
       <Card gap="lg">
         <Row gap="md">
-          <IconTile name="id-card-outline" tone={expired ? 'danger' : 'success'} />
+          <IconTile name="card-outline" tone={expired ? 'danger' : 'success'} />
           <Text level={2} variant="title" style={{ flex: 1 }}>
             {fullName(id)}
           </Text>
         </Row>
         <Facts facts={facts} />
-        {id.neverExpires && (
-          <Row>
-            <Pill label="This card has no expiration date" />
-          </Row>
+        {!idExpires && (
+          <Text variant="supporting" ink="secondary">
+            {id.neverExpires
+              ? 'This card has no expiration date.'
+              : 'The barcode doesn’t give the expiration date. Read it from the card.'}
+          </Text>
         )}
       </Card>
       <Text variant="supporting" ink="secondary" centered>

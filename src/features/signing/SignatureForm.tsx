@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { explain } from '@/core/errors';
+import type { InkStore } from '@/core/signature/ink';
 import { isSignature, type Stroke } from '@/core/signature/strokes';
 import { Button, Chip, Row, SPACE, useToast } from '@/design';
 import { useJournal } from '@/providers/journal';
 import { usePhone } from '@/providers/services';
 
 import type { HandOver } from './hand-over';
-import type { InkStore } from './ink';
 import { saveSignature } from './save-signing';
 import { SignaturePad } from './SignaturePad';
 

@@ -4,11 +4,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 
+import type { InkStore } from '@/core/signature/ink';
 import { PEN_WIDTH, type Stroke } from '@/core/signature/strokes';
 import { strokePath } from '@/core/signature/svg';
 import { FIXED_COLORS, LIGHT, RADIUS, SPACE, Text, ThemeContext } from '@/design';
-
-import type { InkStore } from './ink';
 
 interface SignaturePadProps {
   ink: InkStore;

@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import type { InkStore } from '@/core/signature/ink';
 import type { Size } from '@/core/signature/strokes';
 import { Column, Row, SIZE, SPACE, Text, themedStyles } from '@/design';
 
 import type { HandOver } from './hand-over';
-import type { InkStore } from './ink';
 import { SignatureForm } from './SignatureForm';
 import { Statement } from './Statement';
 

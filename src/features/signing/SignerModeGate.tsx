@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
+import { createInkStore } from '@/core/signature/ink';
 import { Curtain, IconButton } from '@/design';
 import { ThumbprintStep } from '@/features/thumbprint/ThumbprintStep';
 import { useDeviceValue, useJournal } from '@/providers/journal';
 
 import { HAND_OVER, type HandOver } from './hand-over';
 import { HandBackStep } from './HandBackStep';
-import { createInkStore } from './ink';
 import { saveThumbprint } from './save-signing';
 import { SignatureStep } from './SignatureStep';
 import { useTakeBack } from './useTakeBack';

@@ -26,12 +26,10 @@ export function Statement({ role, documents }: Pick<HandOver, 'role' | 'document
             <Text variant="label" ink="secondary" tabular style={styles.number}>
               {index + 1}
             </Text>
-            <Row fill wrap align="baseline" justify="space-between" style={styles.document}>
-              <Text style={styles.title}>{title}</Text>
-              <Text variant="supporting" ink="secondary" style={styles.act}>
-                {actName}
-              </Text>
-            </Row>
+            <Text style={styles.title}>{title}</Text>
+            <Text variant="supporting" ink="secondary" style={styles.act}>
+              {actName}
+            </Text>
           </Row>
         ))}
       </Card>
@@ -42,7 +40,6 @@ export function Statement({ role, documents }: Pick<HandOver, 'role' | 'document
 const styles = StyleSheet.create({
   documents: { padding: SPACE.md },
   number: { minWidth: SPACE.lg, textAlign: 'right' },
-  document: { rowGap: 0 },
-  title: { flexShrink: 1, fontWeight: '600' },
-  act: { flexShrink: 1 },
+  title: { flex: 1, fontWeight: '600' },
+  act: { maxWidth: '42%', textAlign: 'right' },
 });

@@ -1,12 +1,12 @@
 import { toUtf8 } from '@/core/bytes';
 import type { Journal } from '@/core/journal/journal';
 import type { Clock } from '@/core/ports/clock';
+import type { Ink } from '@/core/signature/ink';
 import { signatureSvg } from '@/core/signature/svg';
 import { attachSigning } from '@/features/editor/attach-signing';
 import type { ThumbprintOutcome } from '@/features/thumbprint/ThumbprintStep';
 
 import { HAND_OVER, type HandOver } from './hand-over';
-import type { Ink } from './ink';
 
 // Each step reaches the draft before the hand-over moves on. A kill in between only repeats the step.
 

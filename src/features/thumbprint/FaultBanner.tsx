@@ -6,7 +6,8 @@ import { CameraDeniedError } from './usePrintCapture';
 
 export function FaultBanner({ error, onOpenSettings }: { error: unknown; onOpenSettings(): void }) {
   const denied =
-    error instanceof CameraDeniedError || (error instanceof ReaderError && error.fault === 'denied');
+    error instanceof CameraDeniedError ||
+    (error instanceof ReaderError && ['denied', 'location_denied'].includes(error.fault));
   const action = denied ? { label: 'Open settings', onPress: onOpenSettings } : undefined;
   return <Banner tone="warning" message={explain(error)} action={action} />;
 }

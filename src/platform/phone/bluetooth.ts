@@ -1,4 +1,4 @@
-import { PermissionsAndroid, Platform } from 'react-native';
+import { PermissionsAndroid, Platform, type Permission } from 'react-native';
 import {
   BleError,
   BleErrorCode,
@@ -48,16 +48,18 @@ const ignore = () => undefined;
 let sharedManager: BleManager | undefined;
 const manager = () => (sharedManager ??= new BleManager());
 
-async function permittedOnAndroid(apiLevel: number): Promise<boolean> {
+async function obtain(permissions: Permission[], otherwise: BluetoothFault): Promise<void> {
+  const answers = Object.values(await PermissionsAndroid.requestMultiple(permissions));
+  if (answers.some((answer) => answer !== PermissionsAndroid.RESULTS.GRANTED))
+    throw new BluetoothError(otherwise);
+}
+
+async function askAndroid(apiLevel: number, scanning: boolean): Promise<void> {
   const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION, BLUETOOTH_CONNECT, BLUETOOTH_SCAN } =
     PermissionsAndroid.PERMISSIONS;
+  if (apiLevel >= 31) await obtain([BLUETOOTH_SCAN, BLUETOOTH_CONNECT], 'denied');
   // A scan finds nothing without fine location, which Android 12 grants only when asked along with coarse.
-  const answers = await PermissionsAndroid.requestMultiple([
-    ACCESS_COARSE_LOCATION,
-    ACCESS_FINE_LOCATION,
-    ...(apiLevel >= 31 ? [BLUETOOTH_SCAN, BLUETOOTH_CONNECT] : []),
-  ]);
-  return Object.values(answers).every((answer) => answer === PermissionsAndroid.RESULTS.GRANTED);
+  if (scanning) await obtain([ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION], 'location_denied');
 }
 
 function connectionTo(device: Device): BluetoothConnection {
@@ -88,10 +90,8 @@ function connectionTo(device: Device): BluetoothConnection {
 }
 
 export const bluetooth: BluetoothLink = {
-  async prepare() {
-    if (Platform.OS === 'android' && !(await permittedOnAndroid(Platform.Version))) {
-      throw new BluetoothError('denied');
-    }
+  async prepare(purpose) {
+    if (Platform.OS === 'android') await askAndroid(Platform.Version, purpose === 'scan');
     await new Promise<void>((resolve, reject) => {
       const watching = manager().onStateChange((state) => {
         const fault = FAULT_OF_STATE[state];

@@ -1,6 +1,6 @@
-import { createStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 
-import { extended, fittedTo, type Point, type Size, type Stroke } from '@/core/signature/strokes';
+import { extended, fittedTo, type Point, type Size, type Stroke } from './strokes';
 
 export interface Ink {
   strokes: Stroke[];
