@@ -65,6 +65,11 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: { 'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }] },
+  },
+  {
     files: ['src/core/**/*.ts'],
     ignores: TESTS,
     rules: {

@@ -51,6 +51,13 @@ function inTemplateOrder(
   });
 }
 
+function identification({ idMethod, source, idType, idNumber, idIssuer, signature }: Person): string {
+  if (idMethod !== 'id') return ID_METHODS[idMethod];
+  if (source === 'scan') return 'ID, scanned';
+  // Someone who was declined may never have shown one.
+  return idType || idNumber || idIssuer || signature ? ID_METHODS.id : 'No ID recorded';
+}
+
 /** Everything written about a person, their name and images aside. */
 export function personFacts(person: Person, entry: Pick<EntryContent, 'template'>): Fact[] {
   const builtIn = {
@@ -64,9 +71,8 @@ export function personFacts(person: Person, entry: Pick<EntryContent, 'template'
     phone: person.phone,
     email: person.email,
   };
-  const scanned = person.idMethod === 'id' && person.source === 'scan';
   return [
-    { key: 'idMethod', label: 'Identified by', value: scanned ? 'ID, scanned' : ID_METHODS[person.idMethod] },
+    { key: 'idMethod', label: 'Identified by', value: identification(person) },
     ...inTemplateOrder(entry.template, builtIn, person.customValues),
   ];
 }

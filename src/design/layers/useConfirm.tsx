@@ -1,4 +1,5 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../components/Button';
 import { Text } from '../components/Text';
@@ -14,7 +15,19 @@ export interface Question {
   risky?: boolean;
 }
 
+const DOUBLE_TAP_MS = 300;
+
 let questionsAsked = 0;
+
+/** Catches the second half of a double tap, which would otherwise answer the question unread. */
+function DoubleTapGuard() {
+  const [guarding, setGuarding] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setGuarding(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return guarding && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}
 
 /** Asks in a sheet. Any way of closing it but the confirming button answers no. */
 export function useConfirm(): (question: Question) => Promise<boolean> {
@@ -34,9 +47,13 @@ export function useConfirm(): (question: Question) => Promise<boolean> {
           </>
         );
         const content = (
-          <SheetPanel title={title} onClose={answer(false)} footer={footer}>
-            <Text ink="secondary">{message}</Text>
-          </SheetPanel>
+          <>
+            {' '}
+            <SheetPanel title={title} onClose={answer(false)} footer={footer}>
+              <Text ink="secondary">{message}</Text>
+            </SheetPanel>
+            <DoubleTapGuard />
+          </>
         );
         layers.show(id, { content, modal: true });
       }),
