@@ -8,14 +8,21 @@ import { useTakeBack } from './useTakeBack';
 /** Time to read the thanks and pass the phone, so that the face unlock is not spent on the signer. */
 const PASSING_MS = 1_500;
 
-export function HandBackStep() {
+interface HandBackStepProps {
+  draftId: string;
+  /** False after a restart, when the app's own lock may be asking already. */
+  justFinished: boolean;
+}
+
+export function HandBackStep({ draftId, justFinished }: HandBackStepProps) {
   const { clock, haptics } = usePhone();
-  const takeBack = useTakeBack();
+  const takeBack = useTakeBack(draftId);
   const askUnlessAsked = useEffectEvent(() => takeBack.isIdle && takeBack.mutate());
   useEffect(() => {
+    if (!justFinished) return;
     haptics.play('success');
     return clock.after(PASSING_MS, () => askUnlessAsked());
-  }, [clock, haptics]);
+  }, [clock, haptics, justFinished]);
 
   const footer = (
     <Button

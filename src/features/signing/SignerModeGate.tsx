@@ -24,23 +24,25 @@ export function SignerModeGate({ children }: { children: ReactNode }) {
 function SignerMode({ handOver }: { handOver: HandOver }) {
   const journal = useJournal();
   const [ink] = useState(createInkStore);
-  const { step, signed, name } = handOver;
+  const { draftId, step, signed, name } = handOver;
+  const [firstStep] = useState(step);
+  const exit = <Exit draftId={draftId} />;
 
-  if (!signed || step === 'signature') return <SignatureStep handOver={handOver} ink={ink} exit={<Exit />} />;
-  if (step === 'finished') return <HandBackStep />;
+  if (!signed || step === 'signature') return <SignatureStep handOver={handOver} ink={ink} exit={exit} />;
+  if (step === 'finished') return <HandBackStep draftId={draftId} justFinished={step !== firstStep} />;
   const backToSignature = () => void journal.device.write(HAND_OVER, { ...handOver, step: 'signature' });
   return (
     <ThumbprintStep
       name={name}
-      exit={<Exit />}
+      exit={exit}
       onBack={ink.getState().strokes.length > 0 ? backToSignature : undefined}
       onDone={(outcome) => saveThumbprint(journal, { ...handOver, signed }, outcome)}
     />
   );
 }
 
-function Exit() {
-  const takeBack = useTakeBack();
+function Exit({ draftId }: { draftId: string }) {
+  const takeBack = useTakeBack(draftId);
   return (
     <IconButton
       label="Notary unlock"

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { LIMITS } from '@/core/limits';
-import { tidy } from '@/core/typing/parsed';
+import { parseLine } from '@/core/draft/text';
 import { Button, ListGroup, ListRow, Sheet, TextField } from '@/design';
 
 const USUAL_REASONS = ['Signer declined', 'Physically unable', 'No reader or ink pad'];
@@ -32,16 +31,15 @@ export function NoPrintSheet({ onReason, onClose }: NoPrintSheetProps) {
 function OwnReason({ onReason }: Pick<NoPrintSheetProps, 'onReason'>) {
   const [typed, setTyped] = useState('');
   const [tried, setTried] = useState(false);
-  const reason = tidy(typed);
+  const { value: reason, error } = parseLine(typed);
   const record = () => (reason ? onReason(reason) : setTried(true));
   return (
     <>
       <TextField
         autoFocus
         label="Reason"
-        maxLength={LIMITS.fieldCharacters}
         value={typed}
-        error={tried && !reason ? 'Write the reason.' : undefined}
+        error={error ?? (tried && !reason ? 'Write the reason.' : undefined)}
         onChangeText={setTyped}
         onSubmitEditing={record}
       />
