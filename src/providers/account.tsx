@@ -5,7 +5,6 @@ import { createAccount, type Account, type AccountState } from '@/core/account/a
 import { keepInSync } from '@/core/account/keep-in-sync';
 import type { SessionStatus } from '@/core/account/keyring';
 import type { Session } from '@/core/account/session';
-import type { Api } from '@/core/api/api';
 
 import { JournalProvider } from './journal';
 import { usePhone } from './services';
@@ -41,4 +40,3 @@ export const useAccountState = (): AccountState => useStore(useAccount().state);
 
 export const useSession = (): Session => useProvided(SessionContext, 'a signed-in notary');
 export const useSessionStatus = (): SessionStatus => useStore(useSession().status);
-export const useApi = (): Api => useSession().api;

@@ -13,7 +13,7 @@ import { recoveryOf, type Recovery } from './recovery';
 import type { SignedInAccount } from './saved-account';
 import { openSession, type Session } from './session';
 import { signIn, signInWithKey } from './sign-in';
-import { signOutObstacle, wipePhone } from './sign-out';
+import { checkBackup, signOutObstacle, wipePhone } from './sign-out';
 import { signUp } from './sign-up';
 
 export type AccountState =
@@ -124,7 +124,7 @@ export function createAccount(ports: AccountPorts): Account {
     },
     resetPassword: inTurn(async (email, typedCode, newPassword) => {
       const session = sessionIn(state.getState());
-      if (!session) requireSignedOut();
+      if (session?.email !== email) requireSignedOut();
       const code = readResetCode(typedCode);
       const login = await logInByResetCode(
         ports,
@@ -136,10 +136,11 @@ export function createAccount(ports: AccountPorts): Account {
     signOut: inTurn(async () => {
       const session = sessionIn(state.getState());
       if (!session) return;
-      const obstacle = signOutObstacle(session.journal.sync.status.getState(), session.status.getState());
+      await checkBackup(session);
+      const obstacle = signOutObstacle(session);
       if (obstacle) throw new ExplainedError(obstacle);
       await close()
-        .then(() => wipePhone(ports))
+        .then(() => wipePhone(ports, session.email))
         .then(() => become({ status: 'signed-out' }), fail);
       void logOut(session.api);
     }),

@@ -15,18 +15,8 @@ export async function changePassword(keyring: Keyring, password: string, newPass
 
   const theirs = await api.json(wrappedKeys, 'GET', '/account/keys');
   const byPassword = await wrapKey(ports, next.wrapping, accountKey, [ours.byPassword, theirs.byPassword]);
-  const changeFrom = (from: typeof current) =>
-    sendPassword(api, from, next, byPassword).then(
-      () => true,
-      (error: unknown) => {
-        if (isRefusal(error, 'wrong_credentials')) return false;
-        throw error;
-      },
-    );
-  // After a lost reply, the server already has the new password.
-  const changed = (await changeFrom(current)) || (await changeFrom(next));
-  if (!changed) throw new FieldError('password', 'That isn’t your current password.');
-
-  await keyring.update(({ keys }) => ({ keys: { ...keys, byPassword } }));
-  keyring.status.setState({ passwordRolledBack: false });
+  await sendPassword(api, current, next, byPassword).catch((error: unknown) => {
+    throw isRefusal(error, 'wrong_credentials') ? new FieldError('password', error.message) : error;
+  });
+  await keyring.update(({ keys }) => ({ keys: { ...keys, byPassword }, passwordRolledBack: false }));
 }

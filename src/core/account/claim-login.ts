@@ -1,5 +1,5 @@
 import type { AccountKey } from '../encryption/keys';
-import { isNewer, unwrapKey, wrapKey } from '../encryption/wrapped-key';
+import { isNewer, isWrappingOf, wrapKey } from '../encryption/wrapped-key';
 import type { WrappedKeys } from '../wire/accounts';
 import type { Login } from './login';
 import type { SignInPorts } from './ports';
@@ -17,7 +17,7 @@ export async function claimLogin(
   known: string | null = null,
 ): Promise<WrappedKeys> {
   await proveOwnership(api, accountKey);
-  const opens = await unwrapKey(ports.cryptography, credentials.wrapping, keys.byPassword);
+  const opens = await isWrappingOf(ports.cryptography, credentials.wrapping, keys.byPassword, accountKey);
   if (opens && !isNewer(known, keys.byPassword)) return keys;
 
   const byPassword = await wrapKey(ports, credentials.wrapping, accountKey, [keys.byPassword, known]);

@@ -33,9 +33,11 @@ export function readEmail(typed: string): string {
   );
 }
 
+/** Takes the digits with any separators, or the whole email pasted around them. */
 export function readResetCode(typed: string): string {
-  const code = tidy(typed).replace(/\D/g, '');
-  if (code.length === RESET_CODE_DIGITS) return code;
+  const runs = tidy(typed).split(/\D+/);
+  const code = [runs.join(''), ...runs].find(({ length }) => length === RESET_CODE_DIGITS);
+  if (code) return code;
   throw new FieldError('code', `Enter the ${RESET_CODE_DIGITS} digits from the email.`);
 }
 

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createApi, type Api } from '../api/api';
+import { isWrappingOf, type WrappingKey } from '../encryption/wrapped-key';
 import { ExplainedError } from '../errors';
 import type { AccountPorts } from './ports';
 import { saveAccount, type SignedInAccount } from './saved-account';
@@ -21,46 +22,45 @@ export interface Keyring {
   api: Api;
   status: StoreApi<SessionStatus>;
   saved(): SignedInAccount;
+  opens(wrapping: WrappingKey, wrapped: string | null): Promise<boolean>;
   /** Takes effect once it is in secure storage. */
   update(change: (saved: SignedInAccount) => Partial<SignedInAccount>): Promise<void>;
   /** Refuses later updates, so that a late reply cannot put keys back on a wiped phone. */
   close(): Promise<void>;
 }
 
-function recoveryKeyStatus({ keys, recoveryKeyUnsent }: SignedInAccount): SessionStatus['recoveryKey'] {
-  if (!keys.byRecoveryKey) return 'none';
-  return recoveryKeyUnsent ? 'unsent' : 'in-effect';
+function statusOf({ ended, passwordRolledBack, keys, recoveryKeyUnsent }: SignedInAccount): SessionStatus {
+  const confirmed = recoveryKeyUnsent ? 'unsent' : 'in-effect';
+  return { ended, passwordRolledBack, recoveryKey: keys.byRecoveryKey ? confirmed : 'none' };
 }
 
 export function createKeyring(ports: AccountPorts, account: SignedInAccount): Keyring {
   let saved = account;
   let closed = false;
   const writing = new Mutex();
-  const status = createStore<SessionStatus>(() => ({
-    ended: false,
-    passwordRolledBack: false,
-    recoveryKey: recoveryKeyStatus(saved),
-  }));
+  const status = createStore(() => statusOf(saved));
+
+  const update: Keyring['update'] = (change) =>
+    writing.runExclusive(async () => {
+      if (closed) throw new ExplainedError('You are signed out.');
+      const next = { ...saved, ...change(saved) };
+      if (JSON.stringify(next) === JSON.stringify(saved)) return;
+      await saveAccount(ports.secrets, next);
+      saved = next;
+      status.setState(statusOf(saved));
+    });
+
+  // If this is not saved, the next request finds it out again.
+  const onEnded = (refused: string) =>
+    void update(({ token }) => (token === refused ? { ended: true } : {})).catch(() => undefined);
 
   return {
     ports,
     status,
-    api: createApi(ports.transport, {
-      token: () => saved.token,
-      onEnded(token) {
-        if (token === saved.token) status.setState({ ended: true });
-      },
-    }),
+    api: createApi(ports.transport, { token: () => saved.token, onEnded }),
     saved: () => saved,
-    update: (change) =>
-      writing.runExclusive(async () => {
-        if (closed) throw new ExplainedError('You are signed out.');
-        const next = { ...saved, ...change(saved) };
-        if (JSON.stringify(next) === JSON.stringify(saved)) return;
-        await saveAccount(ports.secrets, next);
-        saved = next;
-        status.setState({ recoveryKey: recoveryKeyStatus(saved) });
-      }),
+    opens: (wrapping, wrapped) => isWrappingOf(ports.cryptography, wrapping, wrapped, saved.accountKey),
+    update,
     close: () =>
       writing.runExclusive(() => {
         closed = true;

@@ -1,9 +1,10 @@
 import { createApi } from '../api/api';
 import { toHex } from '../bytes';
 import { NotEncryptedError, WrongDatabaseKeyError } from '../ports/sqlite';
+import { holdKey } from './held-key';
 import { logOut } from './login';
 import type { AccountPorts } from './ports';
-import { readSavedAccount, saveAccount, type SignedInAccount } from './saved-account';
+import { forgetAccount, readSavedAccount, type SignedInAccount } from './saved-account';
 import { openSession, type Session } from './session';
 import { wipePhone } from './sign-out';
 
@@ -23,12 +24,12 @@ async function setDatabaseAside(ports: AccountPorts, account?: SignedInAccount) 
   await ports.sqlite.setAside(suffix);
 }
 
-/** The account key stays, since it may be the last way back in after a reset. Alone, it signs nobody in. */
 async function dropSession(
   { secrets, transport }: AccountPorts,
   { email, accountKey, token }: SignedInAccount,
 ) {
-  await saveAccount(secrets, { stage: 'key-only', email, accountKey });
+  await holdKey(secrets, email, accountKey);
+  await forgetAccount(secrets);
   void logOut(createApi(transport, { token: () => token }));
 }
 
@@ -37,7 +38,7 @@ export async function launch(ports: AccountPorts): Promise<{ session?: Session; 
   const saved = await readSavedAccount(ports.secrets).catch(() => {
     throw new KeysUnreadableError();
   });
-  if (saved?.stage === 'signing-out') await wipePhone(ports);
+  if (saved?.stage === 'signing-out') await wipePhone(ports, saved.email);
 
   const account = saved?.stage === 'signed-in' ? saved : undefined;
   const hasDatabase = await ports.sqlite.exists();

@@ -1,9 +1,8 @@
-import { createApi, isRefusal, RefusedError, type Api } from '../api/api';
+import { createApi, isRefusal, type Api } from '../api/api';
 import { toHex } from '../bytes';
 import { ownerProofOf, type AccountKey } from '../encryption/keys';
 import { grant, type Grant, type SignedInDevice, type WrappedKeys } from '../wire/accounts';
-import type { RefusalCode } from '../wire/common';
-import type { Credentials } from './credentials';
+import { FieldError, type Credentials } from './credentials';
 import type { SignInPorts } from './ports';
 
 /** A session that the server has just granted. It opens nothing without the account key. */
@@ -34,15 +33,6 @@ export const logIn = (
   client: SignedInDevice['client'] = 'phone',
 ): Promise<Login> => requestLogin(ports, '/auth/login', credentials, { client });
 
-/** When an earlier try worked and only its reply was lost, the repeat is refused but the password is good. */
-const logInAfter =
-  (code: RefusalCode, ports: SignInPorts, credentials: Credentials) => (refusal: unknown) => {
-    if (!isRefusal(refusal, code)) throw refusal;
-    return logIn(ports, credentials).catch((error: unknown) => {
-      throw error instanceof RefusedError ? refusal : error;
-    });
-  };
-
 export const register = (
   ports: SignInPorts,
   credentials: Credentials,
@@ -51,17 +41,14 @@ export const register = (
 ): Promise<Login> =>
   requestLogin(ports, '/auth/signup', credentials, { ownerProof: toHex(ownerProofOf(accountKey)), keys });
 
-export const registerOrLogIn: typeof register = (ports, credentials, ...account) =>
-  register(ports, credentials, ...account).catch(logInAfter('email_taken', ports, credentials));
-
 export const logInByResetCode = (
   ports: SignInPorts,
   credentials: Credentials,
   code: string,
 ): Promise<Login> =>
-  requestLogin(ports, '/auth/reset/confirm', credentials, { code }).catch(
-    logInAfter('wrong_code', ports, credentials),
-  );
+  requestLogin(ports, '/auth/reset/confirm', credentials, { code }).catch((error: unknown) => {
+    throw isRefusal(error, 'wrong_code') ? new FieldError('code', error.message) : error;
+  });
 
 /** Never rejects: the device forgets its token whether or not the server hears of it. */
 export async function logOut(api: Api): Promise<void> {

@@ -7,10 +7,15 @@ import { wrappedKeys, type WrappedKeys } from '../wire/accounts';
 import { credentialsOf } from './credentials';
 import type { Login } from './login';
 
+export const OUTDATED_RECOVERY_KEY =
+  'This key is typed correctly, but it doesn’t open this journal. Look for a newer one.';
+
 /** The three ways back to the account key after a reset. */
 export interface Recovery {
+  email: string;
   withRecoveryKey(typed: string): Promise<void>;
-  withPreviousPassword(password: string): Promise<void>;
+  /** `email` is the address that the password went with, which support may since have changed. */
+  withPreviousPassword(email: string, password: string): Promise<void>;
   /** Works once a phone that still holds the key has been given the new password. */
   fromOtherPhone(): Promise<void>;
 }
@@ -28,16 +33,13 @@ export function recoveryOf(
   }
 
   return {
+    email: login.credentials.email,
     withRecoveryKey: async (typed) =>
-      unwrap(
-        'byRecoveryKey',
-        recoveryWrappingKeyOf(readRecoveryKey(typed)),
-        'This key is typed correctly, but it doesn’t open this journal. Look for a newer one.',
-      ),
-    withPreviousPassword: async (password) =>
+      unwrap('byRecoveryKey', recoveryWrappingKeyOf(readRecoveryKey(typed)), OUTDATED_RECOVERY_KEY),
+    withPreviousPassword: async (email, password) =>
       unwrap(
         'byPassword',
-        (await credentialsOf(cryptography, login.credentials.email, password)).wrapping,
+        (await credentialsOf(cryptography, email, password)).wrapping,
         'That password doesn’t open this journal. Try the last one that did.',
       ),
     fromOtherPhone: () =>

@@ -1,16 +1,9 @@
 import { isRefusal } from '../api/api';
-import { unwrapKey } from '../encryption/wrapped-key';
 import { ExplainedError } from '../errors';
 import { claimLogin } from './claim-login';
 import { FieldError, wrongPassword, type Credentials } from './credentials';
 import type { Keyring } from './keyring';
 import { logIn, logOut, register, type Login } from './login';
-
-/** Needs no connection. */
-export const isKnownPassword = async (
-  { ports, saved }: Keyring,
-  { wrapping }: Credentials,
-): Promise<boolean> => !!(await unwrapKey(ports.cryptography, wrapping, saved().keys.byPassword));
 
 /** Moves the open journal over to a new login of the same account. */
 export async function adoptLogin(keyring: Keyring, login: Login): Promise<void> {
@@ -22,8 +15,12 @@ export async function adoptLogin(keyring: Keyring, login: Login): Promise<void> 
     );
   }
   const { byPassword } = await claimLogin(keyring.ports, login, before.accountKey, before.keys.byPassword);
-  await keyring.update(({ keys }) => ({ token: login.token, keys: { ...keys, byPassword } }));
-  keyring.status.setState({ ended: false, passwordRolledBack: false });
+  await keyring.update(({ keys }) => ({
+    token: login.token,
+    keys: { ...keys, byPassword },
+    ended: false,
+    passwordRolledBack: false,
+  }));
 }
 
 /** Signs in again after the session ended, and brings the account back if the server has forgotten it. */
@@ -33,7 +30,7 @@ export async function resumeSession(keyring: Keyring, credentials: Credentials):
   const login = await logIn(ports, credentials)
     .catch(async (error: unknown) => {
       if (!isRefusal(error, 'wrong_credentials')) throw error;
-      if (!(await isKnownPassword(keyring, credentials))) throw wrongPassword();
+      if (!(await keyring.opens(credentials.wrapping, keys.byPassword))) throw wrongPassword();
       return register(ports, credentials, accountKey, keys);
     })
     .catch((error: unknown) => {

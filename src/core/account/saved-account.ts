@@ -13,15 +13,10 @@ const VERSION = 1;
 const hexKey = <Kind extends Uint8Array>() =>
   z.codec(digest, z.custom<Kind>(), { decode: (hex) => fromHex(hex) as Kind, encode: (key) => toHex(key) });
 
-/** A sign-up that was never answered, or what is left of an account whose database is gone. */
-const keyOnly = z.object({
-  stage: z.literal('key-only'),
+const signedIn = z.object({
+  stage: z.literal('signed-in'),
   email: z.string(),
   accountKey: hexKey<AccountKey>(),
-});
-
-const signedIn = keyOnly.extend({
-  stage: z.literal('signed-in'),
   databaseKey: hexKey<DatabaseKey>(),
   notaryId: id,
   token: z.string(),
@@ -31,12 +26,13 @@ const signedIn = keyOnly.extend({
   /** Setup showed this key, and it may already be on paper. */
   proposedRecoveryKey: z.string().optional(),
   recoveryKeyUnsent: z.boolean(),
+  ended: z.boolean(),
+  passwordRolledBack: z.boolean(),
 });
 
 const savedAccount = z.discriminatedUnion('stage', [
-  keyOnly,
   signedIn,
-  z.object({ stage: z.literal('signing-out') }),
+  z.object({ stage: z.literal('signing-out'), email: z.string() }),
 ]);
 
 const stored = z.object({ version: z.literal(VERSION), account: savedAccount });
@@ -54,8 +50,3 @@ export const saveAccount = (secrets: Secrets, account: SavedAccount): Promise<vo
   secrets.write(SECRET_NAME, JSON.stringify(stored.encode({ version: VERSION, account })));
 
 export const forgetAccount = (secrets: Secrets): Promise<void> => secrets.remove(SECRET_NAME);
-
-export async function heldKeyFor(secrets: Secrets, email: string): Promise<AccountKey | undefined> {
-  const saved = await readSavedAccount(secrets);
-  return saved?.stage === 'key-only' && saved.email === email ? saved.accountKey : undefined;
-}

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { UnreachableError, type Api } from '../api/api';
+import type { Api } from '../api/api';
 import { journalKeysOf } from '../encryption/keys';
 import type { RecoveryKey } from '../encryption/recovery-key';
 import type { Journal, Watchable } from '../journal/journal';
@@ -8,11 +8,12 @@ import { openJournal } from '../journal/open-journal';
 import { sessionList, type SignedInDevice } from '../wire/accounts';
 import { changePassword } from './change-password';
 import { adoptRecoveryKey, proposeRecoveryKey } from './change-recovery-key';
-import { credentialsOf, wrongPassword } from './credentials';
+import { credentialsOf } from './credentials';
+import { checkPassword, checkRecoveryKey } from './identify-notary';
 import { createKeyring, type SessionStatus } from './keyring';
 import type { Login } from './login';
 import type { AccountPorts } from './ports';
-import { adoptLogin, isKnownPassword, resumeSession } from './resume-session';
+import { adoptLogin, resumeSession } from './resume-session';
 import type { SignedInAccount } from './saved-account';
 import { syncKeys } from './sync-keys';
 
@@ -24,8 +25,9 @@ export interface Session {
   status: Watchable<SessionStatus>;
   /** Setup was done before this phone signed in, so a missing profile is on its way. */
   expectsProfile: boolean;
-  /** Rejects when it is wrong. Works offline. */
+  /** These two reject when it is wrong, and work offline. */
   checkPassword(password: string): Promise<void>;
+  checkRecoveryKey(typed: string): Promise<void>;
   resume(password: string): Promise<void>;
   adopt(login: Login): Promise<void>;
   changePassword(password: string, newPassword: string): Promise<void>;
@@ -62,15 +64,9 @@ export async function openSession(ports: AccountPorts, account: SignedInAccount)
     api,
     status,
     expectsProfile,
-    async checkPassword(password) {
-      const credentials = await credentialsOf(cryptography, email, password);
-      if (await isKnownPassword(keyring, credentials)) return;
-      if (!status.getState().ended) throw wrongPassword();
-      // It may have been changed on another device, which only the server knows.
-      await resumeSession(keyring, credentials).catch((error: unknown) => {
-        throw error instanceof UnreachableError ? wrongPassword() : error;
-      });
-    },
+    checkPassword: async (password) =>
+      checkPassword(keyring, await credentialsOf(cryptography, email, password)),
+    checkRecoveryKey: (typed) => checkRecoveryKey(keyring, typed),
     resume: async (password) => resumeSession(keyring, await credentialsOf(cryptography, email, password)),
     adopt: (login) => adoptLogin(keyring, login),
     changePassword: (password, newPassword) => changePassword(keyring, password, newPassword),

@@ -3,9 +3,10 @@ import { randomKey, type AccountKey, type DatabaseKey } from '../encryption/keys
 import { unwrapKey } from '../encryption/wrapped-key';
 import { storedSettings } from '../wire/settings';
 import { claimLogin } from './claim-login';
+import { heldKeyFor } from './held-key';
 import type { Login } from './login';
 import type { AccountPorts } from './ports';
-import { heldKeyFor, saveAccount, type SignedInAccount } from './saved-account';
+import { saveAccount, type SignedInAccount } from './saved-account';
 
 /** Makes this phone one of the account's own. */
 export async function signInWithKey(
@@ -25,6 +26,8 @@ export async function signInWithKey(
     keys,
     expectsProfile: !!profile,
     recoveryKeyUnsent: false,
+    ended: false,
+    passwordRolledBack: false,
   };
   await saveAccount(ports.secrets, account);
   return account;

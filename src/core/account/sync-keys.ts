@@ -6,7 +6,7 @@ const newerOf = <Wrapped extends string | null>(ours: Wrapped, theirs: Wrapped) 
   isNewer(ours, theirs) ? ours : theirs;
 
 /** Takes wrapped keys that were changed elsewhere, and sends a recovery key that the server lacks or has lost. */
-export async function syncKeys({ api, saved, update, status }: Keyring): Promise<void> {
+export async function syncKeys({ api, saved, update }: Keyring): Promise<void> {
   const ours = saved().keys;
   const theirs = await api.json(wrappedKeys, 'GET', '/account/keys');
 
@@ -20,9 +20,7 @@ export async function syncKeys({ api, saved, update, status }: Keyring): Promise
       byRecoveryKey: newerOf(keys.byRecoveryKey, theirs.byRecoveryKey),
     },
     recoveryKeyUnsent: isNewer(keys.byRecoveryKey, theirs.byRecoveryKey),
+    // The phone keeps no login secret, so only the notary can put a password back.
+    passwordRolledBack: keys.byPassword === ours.byPassword && isNewer(ours.byPassword, theirs.byPassword),
   }));
-
-  // The phone keeps no login secret, so only the notary can put a password back.
-  const unchangedMeanwhile = saved().keys.byPassword === ours.byPassword;
-  status.setState({ passwordRolledBack: unchangedMeanwhile && isNewer(ours.byPassword, theirs.byPassword) });
 }

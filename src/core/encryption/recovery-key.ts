@@ -49,9 +49,11 @@ export const groupsOf = (key: RecoveryKey): string[] => key.match(/.{4}/g) ?? []
 
 export const formatRecoveryKey = (key: RecoveryKey): string => groupsOf(key).join('-');
 
-/** Takes any case and spacing, and names a typo as one. */
+const AS_PRINTED = /^\w{4}(-\w{4}){7}$/m;
+
+/** Takes any case and spacing, or the whole sheet that was saved, and names a typo as one. */
 export function readRecoveryKey(typed: string): RecoveryKey {
-  const characters = typed
+  const characters = (AS_PRINTED.exec(typed)?.[0] ?? typed)
     .normalize('NFKC')
     .toUpperCase()
     .replace(/[^0-9A-Z]/g, '')

@@ -42,3 +42,14 @@ export async function unwrapKey(
     () => undefined,
   );
 }
+
+/** Anyone can wrap some key under a password of their own, so that it opens is no proof by itself. */
+export async function isWrappingOf(
+  cryptography: Cryptography,
+  wrapping: WrappingKey,
+  wrapped: string | null,
+  accountKey: AccountKey,
+): Promise<boolean> {
+  const inside = await unwrapKey(cryptography, wrapping, wrapped);
+  return !!inside && toHex(inside) === toHex(accountKey);
+}

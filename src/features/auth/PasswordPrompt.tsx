@@ -1,25 +1,25 @@
-import { useState } from 'react';
+import { useState, type ComponentType } from 'react';
 
 import { Button, Column, SheetPanel } from '@/design';
 
 import { PasswordCheckForm, type PasswordCheckProps } from './PasswordCheckForm';
-import { ResetOnThisPhone } from './ResetOnThisPhone';
 
 interface PasswordPromptProps extends PasswordCheckProps {
+  /** What serves instead, for a notary who has forgotten it. */
+  Alternative: ComponentType<{ onDone(): void }>;
   onClose(accepted: boolean): void;
 }
 
-/** Asks for the account password, and lets a notary who has forgotten it set a new one by mail. */
-export function PasswordPrompt({ message, check, onClose }: PasswordPromptProps) {
+export function PasswordPrompt({ message, check, Alternative, onClose }: PasswordPromptProps) {
   const [forgotten, setForgotten] = useState(false);
   const accept = () => onClose(true);
   return (
     <SheetPanel
-      title={forgotten ? 'Reset your password' : 'Enter your password'}
+      title={forgotten ? 'Forgot your password?' : 'Enter your password'}
       onClose={() => onClose(false)}
     >
       {forgotten ? (
-        <ResetOnThisPhone onDone={accept} />
+        <Alternative onDone={accept} />
       ) : (
         <Column gap="sm">
           <PasswordCheckForm message={message} check={(password) => check(password).then(accept)} />

@@ -2,6 +2,7 @@ import { Banner } from '@/design';
 import { useSession, useSessionStatus } from '@/providers/account';
 
 import { PasswordPrompt } from './PasswordPrompt';
+import { ResetOnThisPhone } from './ResetOnThisPhone';
 import { useSheetAnswer } from './useSheetAnswer';
 
 const ENDED = {
@@ -25,6 +26,13 @@ export function SessionEndedBanner() {
 
   const { request, ...notice } = ended ? ENDED : ROLLED_BACK;
   const onPress = () =>
-    void ask<boolean>((close) => <PasswordPrompt message={request} check={session.resume} onClose={close} />);
+    void ask<boolean>((close) => (
+      <PasswordPrompt
+        message={request}
+        check={session.resume}
+        Alternative={ResetOnThisPhone}
+        onClose={close}
+      />
+    ));
   return <Banner tone="warning" icon="key" action={{ label: 'Enter password', onPress }} {...notice} />;
 }

@@ -5,6 +5,7 @@ import { Banner, ListGroup, ListRow, Screen, Section, Sheet, Text } from '@/desi
 import { SupportRows } from '@/features/support/SupportRows';
 import { useAccountState } from '@/providers/account';
 
+import { EmailField } from './EmailField';
 import { Form } from './Form';
 import { PasswordField } from './PasswordField';
 import { RecoveryKeyForm } from './RecoveryKeyForm';
@@ -45,9 +46,16 @@ export function UnlockJournalScreen() {
 
 function PreviousPassword({ recovery }: { recovery: Recovery }) {
   const [password, setPassword] = useState('');
-  const submission = useSubmission(() => recovery.withPreviousPassword(password));
+  const [email, setEmail] = useState(recovery.email);
+  const submission = useSubmission(() => recovery.withPreviousPassword(email, password));
   return (
     <Form submitLabel="Continue" submission={submission}>
+      <EmailField
+        hint="If support changed your address, enter the earlier one."
+        value={email}
+        error={submission.errorAt('email')}
+        onChangeText={setEmail}
+      />
       <PasswordField
         autoFocus
         label="Previous password"

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { signOutObstacle } from '@/core/account/sign-out';
+import { checkBackup, signOutObstacle } from '@/core/account/sign-out';
 import { formatCount } from '@/core/entry/format';
 import { explain } from '@/core/errors';
 import { Banner, Button, SheetPanel, Text } from '@/design';
@@ -18,17 +18,16 @@ export function useSignOut(): () => void {
 }
 
 function SignOutPanel({ onClose }: { onClose(): void }) {
-  const { journal } = useSession();
-  const sync = useSyncStatus((status) => status);
-  const obstacle = signOutObstacle(sync, useSessionStatus());
+  const session = useSession();
+  useSessionStatus();
+  const obstacle = useSyncStatus(() => signOutObstacle(session));
   const signOut = useSubmission(useAccount().signOut);
-  // A last round sends what is waiting, and notices a server that has lost something.
   const drafts = useQuery({
     queryKey: ['sign-out'],
     gcTime: 0,
     queryFn: async () => {
-      if (!sync.restoring) await journal.sync.now();
-      return (await journal.drafts.list()).length;
+      await checkBackup(session);
+      return (await session.journal.drafts.list()).length;
     },
   });
 

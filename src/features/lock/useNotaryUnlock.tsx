@@ -1,25 +1,61 @@
 import { useCallback } from 'react';
+import * as z from 'zod';
 
+import type { DeviceValue } from '@/core/journal/journal';
+import { Text } from '@/design';
 import { PasswordPrompt } from '@/features/auth/PasswordPrompt';
+import { RecoveryKeyForm } from '@/features/auth/RecoveryKeyForm';
+import { ResetOnThisPhone } from '@/features/auth/ResetOnThisPhone';
 import { useSheetAnswer } from '@/features/auth/useSheetAnswer';
-import { useSession } from '@/providers/account';
+import { useSession, useSessionStatus } from '@/providers/account';
 import { usePhone } from '@/providers/services';
 
-const NO_PASSCODE = 'This phone has no passcode, so the notary’s Sealbook password unlocks it.';
+/** Whoever holds a phone without a passcode can give it one, so the notary must vouch for the first. */
+const HAD_NO_PASSCODE: DeviceValue<boolean> = { name: 'had-no-passcode', schema: z.boolean() };
+
+const WHY_PASSWORD = {
+  no_passcode: 'This phone has no passcode, so the notary’s Sealbook password unlocks it.',
+  unlocked:
+    'This phone’s passcode is new. Enter the notary’s Sealbook password once, and the passcode will do from then on.',
+};
 
 /** Resolves to true only when the notary has shown who they are. Any fault answers no. */
 export function useNotaryUnlock(): (reason: string) => Promise<boolean> {
   const { unlocker } = usePhone();
-  const { checkPassword } = useSession();
+  const { checkPassword, journal } = useSession();
   const ask = useSheetAnswer();
   return useCallback(
     async (reason) => {
-      const outcome = await unlocker.unlock(reason).catch(() => 'refused');
-      if (outcome !== 'no_passcode') return outcome === 'unlocked';
-      return ask<boolean>((close) => (
-        <PasswordPrompt message={NO_PASSCODE} check={checkPassword} onClose={close} />
+      const outcome = await unlocker.unlock(reason).catch(() => 'refused' as const);
+      if (outcome === 'refused') return false;
+      if (outcome === 'unlocked' && !journal.device.read(HAD_NO_PASSCODE)) return true;
+
+      // A full disk must not keep the notary out.
+      const remember = (had: boolean) => journal.device.write(HAD_NO_PASSCODE, had).catch(() => undefined);
+      await remember(true);
+      const accepted = await ask<boolean>((close) => (
+        <PasswordPrompt
+          message={WHY_PASSWORD[outcome]}
+          check={checkPassword}
+          Alternative={WithoutPassword}
+          onClose={close}
+        />
       ));
+      if (accepted && outcome === 'unlocked') await remember(false);
+      return accepted;
     },
-    [unlocker, checkPassword, ask],
+    [unlocker, checkPassword, journal, ask],
+  );
+}
+
+function WithoutPassword({ onDone }: { onDone(): void }) {
+  const { checkRecoveryKey } = useSession();
+  const isInSetup = useSessionStatus().recoveryKey === 'none';
+  if (isInSetup) return <ResetOnThisPhone onDone={onDone} />;
+  return (
+    <>
+      <Text ink="secondary">Unlock with your recovery key, then choose a new password in Settings.</Text>
+      <RecoveryKeyForm submitLabel="Continue" onSubmit={(typed) => checkRecoveryKey(typed).then(onDone)} />
+    </>
   );
 }

@@ -1,6 +1,6 @@
-import { readEmail, readResetCode } from './credentials';
-import { readCommission, toTypedCommission } from './typed-commission';
-import { passwordWeakness } from './weak-password';
+import { readEmail, readResetCode } from '../credentials';
+import { readCommission, toTypedCommission } from '../typed-commission';
+import { passwordWeakness } from '../weak-password';
 
 describe('a new password', () => {
   const weakness = (password) => passwordWeakness(password, 'rosalind.ferreira@example.com');

@@ -1,0 +1,110 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+
+import { toHex } from '../../bytes';
+import { NotEncryptedError } from '../../ports/sqlite';
+import { readSavedAccount } from '../saved-account';
+import { testInterrupted } from './interruptions';
+import { newEmail, PASSWORD, phonesAndServer } from './phones';
+
+const { newNotary, signedIn, reset } = phonesAndServer();
+
+function filesOn({ device }) {
+  const folder = dirname(device.databasePath);
+  return readdirSync(folder).map((name) => readFileSync(join(folder, name), 'base64'));
+}
+
+async function closedWithUnsyncedEntry() {
+  const notary = await newNotary();
+  await notary.phone.record('Unsynced');
+  await notary.phone.account.close();
+  return notary;
+}
+
+test('a cold start asks nothing of the server', async () => {
+  const { phone } = await closedWithUnsyncedEntry();
+  const requests = jest.spyOn(phone.device, 'transport');
+  expect((await phone.launch()).state).toMatchObject({ status: 'open', justSignedIn: false });
+  expect((await phone.record('Third')).seq).toBe(3);
+  expect(requests).not.toHaveBeenCalled();
+});
+
+test.each([
+  [
+    'secure storage does not answer',
+    'keys-unreadable',
+    ({ secrets }) => jest.spyOn(secrets, 'read').mockRejectedValue(new Error()),
+  ],
+  [
+    'the secret makes no sense',
+    'keys-unreadable',
+    ({ secrets }) => jest.spyOn(secrets, 'read').mockResolvedValue('{}'),
+  ],
+  [
+    'the build has no cipher',
+    'not-encrypted',
+    ({ sqlite }) => jest.spyOn(sqlite, 'open').mockRejectedValue(new NotEncryptedError()),
+  ],
+  [
+    'the disk fails',
+    'journal-unreadable',
+    ({ sqlite }) => jest.spyOn(sqlite, 'open').mockRejectedValue(new Error()),
+  ],
+])('when %s, the app stops and touches nothing', async (_, fault, breakDevice) => {
+  const { phone, email } = await closedWithUnsyncedEntry();
+  const stored = () => [filesOn(phone), [...phone.device.secrets.stored]];
+  const before = stored();
+  const broken = breakDevice(phone.device);
+
+  expect((await phone.launch()).state).toEqual({ status: 'failed', fault });
+  await expect(phone.account.signIn(email, PASSWORD)).rejects.toThrow('already holds a journal');
+  expect(stored()).toEqual(before);
+
+  broken.mockRestore();
+  await phone.account.start();
+  expect(await phone.names()).toEqual(['Unsynced', 'First']);
+});
+
+test('a database whose key is gone is set aside for good, and signing in restores the journal', async () => {
+  const { phone, email } = await closedWithUnsyncedEntry();
+  const file = readFileSync(phone.device.databasePath, 'base64');
+  phone.device.secrets.stored.clear();
+
+  expect((await phone.launch()).state).toEqual({ status: 'signed-out', setAside: true });
+  await phone.account.signIn(email, PASSWORD);
+  expect(await phone.names()).toEqual(['First']);
+  await phone.account.signOut();
+  expect(filesOn(phone)).toContain(file);
+});
+
+let notary;
+testInterrupted('a damaged database is set aside with its key', async (cut) => {
+  notary ??= await newNotary();
+  const phone = await signedIn(notary.email);
+  await phone.account.close();
+  const { databasePath, secrets } = phone.device;
+  const { databaseKey } = await readSavedAccount(secrets);
+  const damaged = readFileSync(databasePath).fill(0, 100, 200);
+  writeFileSync(databasePath, damaged);
+
+  await cut(phone, phone.account.start);
+  await phone.account.signIn(notary.email, PASSWORD);
+  expect(phone.state.status).toBe('open');
+  expect(filesOn(phone)).toContain(damaged.toString('base64'));
+  expect([...secrets.stored.values()]).toContain(toHex(databaseKey));
+});
+
+test('an app installed again must sign in, but its old key still serves after a reset', async () => {
+  const { phone, email } = await newNotary();
+  await phone.account.close();
+  await phone.device.sqlite.erase();
+  expect((await phone.launch()).state).toEqual({ status: 'signed-out', setAside: false });
+
+  // Someone who has forgotten their password may well try a new account first.
+  await phone.account.signUp(newEmail(), PASSWORD);
+  await phone.account.signOut();
+
+  expect(await (await reset(phone, email)).names()).toEqual(['First']);
+  await phone.account.signOut();
+  expect(phone.device.secrets.stored.size).toBe(0);
+});

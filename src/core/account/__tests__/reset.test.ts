@@ -1,0 +1,121 @@
+import { createApi } from '../../api/api';
+import { fromUtf8 } from '../../bytes';
+import { formatRecoveryKey, newRecoveryKey } from '../../encryption/recovery-key';
+import { recoverySheetText } from '../recovery-sheet';
+import { testInterrupted } from './interruptions';
+import { NEW_PASSWORD, newEmail, PASSWORD, phonesAndServer } from './phones';
+
+const world = phonesAndServer();
+const { newPhone, newNotary, signedIn, mailedCode, mailsTo, reset } = world;
+
+const opens = async (email, password) => (await signedIn(email, password)).state.status === 'open';
+
+const WAYS_BACK = {
+  'the recovery key': (recovery, { recoveryKey }) =>
+    recovery.withRecoveryKey(formatRecoveryKey(recoveryKey).toLowerCase()),
+  'the previous password': (recovery, { email }) => recovery.withPreviousPassword(email, PASSWORD),
+  'another phone': (recovery, { phone }) => phone.session.resume(NEW_PASSWORD).then(recovery.fromOtherPhone),
+};
+
+describe.each(Object.entries(WAYS_BACK))('after a reset on a new phone, %s', (_, unlock) => {
+  test('opens the journal, and from then on only the new password does', async () => {
+    const notary = await newNotary();
+    const phone = await reset(await newPhone(), notary.email);
+    expect(phone.state.status).toBe('needs-key');
+
+    await unlock(phone.state.recovery, notary);
+    expect(await phone.names()).toEqual(['First']);
+    expect(await opens(notary.email, NEW_PASSWORD)).toBe(true);
+    await expect(signedIn(notary.email, PASSWORD)).rejects.toThrow('Wrong email or password');
+  });
+});
+
+describe('a forgotten password', () => {
+  let notary;
+  let resets = 0;
+
+  testInterrupted('is replaced with the code and the recovery key', async (cut) => {
+    const { email, recoveryKey } = (notary ??= await newNotary());
+    const [phone, password] = [await newPhone(), `${NEW_PASSWORD} ${++resets}`];
+    const code = await mailedCode(phone, email);
+    async function recover() {
+      if (phone.state.status === 'signed-out') await phone.account.resetPassword(email, code, password);
+      await phone.state.recovery?.withRecoveryKey(recoveryKey);
+    }
+    await cut(phone, recover);
+    await recover();
+    expect([phone.state.status, await opens(email, password)]).toEqual(['open', true]);
+  });
+
+  testInterrupted('is replaced on a phone that holds the journal, with no recovery key', async (cut) => {
+    const { email } = (notary ??= await newNotary());
+    const [phone, password] = [await reset(await newPhone(), email, PASSWORD), `${NEW_PASSWORD} ${++resets}`];
+    await phone.state.recovery?.withRecoveryKey(notary.recoveryKey);
+    const code = await mailedCode(phone, email);
+    const setPassword = () => phone.account.resetPassword(email, code, password);
+    await cut(phone, setPassword);
+    await setPassword();
+    expect(await phone.names()).toEqual(['First']);
+    expect(await opens(email, password)).toBe(true);
+  });
+});
+
+test('a wrong code changes nothing, and a used one cannot set another password', async () => {
+  const { email } = await newNotary();
+  const phone = await newPhone();
+  const code = await mailedCode(phone, email);
+  const wrong = code.replace(/.$/, (digit) => (Number(digit) + 1) % 10);
+  await expect(phone.account.resetPassword(email, wrong, NEW_PASSWORD)).rejects.toMatchObject({
+    field: 'code',
+    message: expect.stringContaining('wrong or has expired'),
+  });
+  expect(await opens(email, PASSWORD)).toBe(true);
+
+  await phone.account.resetPassword(email, mailsTo(email).at(-1).text, NEW_PASSWORD);
+  await expect(phone.account.resetPassword(email, code, `other ${NEW_PASSWORD}`)).rejects.toThrow(
+    'wrong or has expired',
+  );
+});
+
+test('the mailbox alone neither reads nor destroys', async () => {
+  const { email, recoveryKey } = await newNotary();
+  const other = await newPhone();
+  await expect(other.account.signUp(email, NEW_PASSWORD)).rejects.toThrow('already has an account');
+  const requests = jest.spyOn(other.device, 'transport');
+  const { recovery, cancel } = (await reset(other, email)).state;
+
+  await expect(recovery.fromOtherPhone()).rejects.toThrow('Not unlocked yet');
+  await expect(recovery.withPreviousPassword(email, NEW_PASSWORD)).rejects.toThrow('doesn’t open');
+  await expect(recovery.withRecoveryKey(newRecoveryKey(other.device.cryptography))).rejects.toThrow(
+    'doesn’t open',
+  );
+  await expect(recovery.withRecoveryKey(recoveryKey.slice(1))).rejects.toThrow('typo');
+
+  const { token, keys } = JSON.parse(fromUtf8((await requests.mock.results[1].value).body));
+  const api = createApi(other.device.transport, { token: () => token });
+  await expect(api.send('GET', '/entries')).rejects.toMatchObject({ status: 403 });
+  const body = { byRecoveryKey: keys.byPassword };
+  await expect(api.send('PUT', '/account/recovery-key', { body })).rejects.toMatchObject({ status: 403 });
+  await cancel();
+  expect(other.state.status).toBe('signed-out');
+
+  const own = await reset(await newPhone(), email, `my own ${NEW_PASSWORD}`);
+  await own.state.recovery.withRecoveryKey(
+    recoverySheetText({ key: recoveryKey, email, madeOn: '2027-01-07' }),
+  );
+  expect(await own.names()).toEqual(['First']);
+});
+
+test('a journal that support moved aside still opens with the password it had at its old address', async () => {
+  const { email } = await newNotary();
+  const aside = newEmail();
+  await world.server.database.query('UPDATE notaries SET email = $2 WHERE email = $1', [email, aside]);
+
+  const fresh = await newPhone();
+  await fresh.account.signUp(email, NEW_PASSWORD);
+  expect(await fresh.names()).toEqual([]);
+
+  const later = await reset(await newPhone(), aside);
+  await later.state.recovery.withPreviousPassword(email, PASSWORD);
+  expect(await later.names()).toEqual(['First']);
+});

@@ -1,0 +1,183 @@
+import { forgetNotary, snapshotNotary } from '../../../../dev/server/rollback';
+import { wrapKey } from '../../encryption/wrapped-key';
+import { credentialsOf } from '../credentials';
+import { readSavedAccount } from '../saved-account';
+import { testInterrupted } from './interruptions';
+import { NEW_PASSWORD, newEmail, PASSWORD, phonesAndServer } from './phones';
+
+const world = phonesAndServer();
+const { newPhone, newNotary, signedIn, mailsTo, reset } = world;
+
+const subjectsTo = (email) => mailsTo(email).map(({ subject }) => subject);
+const recoveryFor = async (email) => (await reset(await newPhone(), email)).state.recovery;
+
+async function signedUp() {
+  const [phone, email] = [await newPhone(), newEmail()];
+  await phone.account.signUp(email, PASSWORD);
+  return { phone, email };
+}
+
+describe('an ended session', () => {
+  test('keeps recording, remembers that it ended, and syncs once it has the password', async () => {
+    const { phone, email } = await newNotary();
+    const tablet = await signedIn(email, PASSWORD, 'Tablet');
+    const devices = await tablet.session.devices();
+    expect(devices.find(({ current }) => current).deviceName).toBe('Tablet');
+    await tablet.session.signOutDevice(devices.find(({ current }) => !current).id);
+
+    await phone.record('Meanwhile');
+    expect(await phone.names()).toEqual(['Meanwhile', 'First']);
+    expect(await tablet.names()).toEqual(['First']);
+    expect((await phone.launch()).status.ended).toBe(true);
+
+    await expect(phone.session.resume(NEW_PASSWORD)).rejects.toThrow('isn’t right');
+    await phone.session.resume(PASSWORD);
+    await phone.sync();
+    expect((await phone.launch()).status.ended).toBe(false);
+    expect(await tablet.names()).toEqual(['Meanwhile', 'First']);
+  });
+
+  testInterrupted('brings back an account that the server has forgotten', async (cut) => {
+    const { phone, email, recoveryKey, notaryId } = await newNotary();
+    await forgetNotary(world.server.database, notaryId);
+    await cut(phone, () => phone.session.resume(PASSWORD));
+    await phone.sync();
+    if (phone.status.ended) await phone.session.resume(PASSWORD).then(() => phone.sync());
+
+    const replacement = await reset(await newPhone(), email);
+    await replacement.state.recovery.withRecoveryKey(recoveryKey);
+    expect(await replacement.names()).toEqual(['First']);
+    expect(replacement.journal.settings.getState()).toEqual(phone.journal.settings.getState());
+  });
+
+  test('never brings an account back under a mistyped password, nor joins another at its address', async () => {
+    const { phone, email, notaryId } = await newNotary();
+    await forgetNotary(world.server.database, notaryId);
+    await expect(phone.session.resume(NEW_PASSWORD)).rejects.toThrow('isn’t right');
+
+    const newcomer = await newPhone();
+    await newcomer.account.signUp(email, PASSWORD);
+    await expect(phone.session.resume(PASSWORD)).rejects.toThrow('different journal');
+    expect([await phone.names(), await newcomer.names()]).toEqual([['First'], []]);
+  });
+});
+
+describe('a change of password', () => {
+  test('needs the current one, is announced, and is asked for on other phones', async () => {
+    const { phone, email, recoveryKey } = await newNotary();
+    const tablet = await signedIn(email);
+    const refusalOf = (...passwords) =>
+      phone.session.changePassword(...passwords).catch(({ field }) => field);
+    expect(await refusalOf('not my password', NEW_PASSWORD)).toBe('password');
+    expect(await refusalOf(PASSWORD, PASSWORD)).toBe('newPassword');
+    expect(await refusalOf(PASSWORD, 'short')).toBe('newPassword');
+
+    await phone.session.changePassword(PASSWORD, NEW_PASSWORD);
+    expect(subjectsTo(email)).toEqual(['Your Sealbook password was changed']);
+    await Promise.all([phone.sync(), tablet.sync()]);
+    expect([phone.status.ended, tablet.status.ended]).toEqual([false, true]);
+    await expect(tablet.session.resume(PASSWORD)).rejects.toThrow('different password now');
+    await tablet.session.checkPassword(NEW_PASSWORD);
+    expect(await tablet.names()).toEqual(['First']);
+
+    const replacement = await reset(await newPhone(), email, `third ${PASSWORD}`);
+    await replacement.state.recovery.withRecoveryKey(recoveryKey);
+  });
+
+  testInterrupted('leaves the new one working on the server and the phone', async (cut) => {
+    const { phone, email } = await signedUp();
+    const change = () => phone.session.changePassword(PASSWORD, NEW_PASSWORD);
+    await cut(phone, change);
+    await change();
+    expect((await signedIn(email, NEW_PASSWORD)).state.status).toBe('open');
+    expect(subjectsTo(email)).toHaveLength(1);
+
+    phone.device.network.set(false);
+    await phone.session.checkPassword(NEW_PASSWORD);
+    await expect(phone.session.checkPassword(PASSWORD)).rejects.toThrow('isn’t right');
+  });
+
+  test('that a restored server has lost is reported until the notary settles it', async () => {
+    const { phone, email, notaryId } = await newNotary();
+    const restoreBackup = await snapshotNotary(world.server.database, notaryId);
+    await phone.session.changePassword(PASSWORD, NEW_PASSWORD);
+    await restoreBackup();
+    await phone.sync();
+    expect((await phone.launch()).status.passwordRolledBack).toBe(true);
+    await expect(phone.account.signOut()).rejects.toThrow('Enter your password first');
+
+    await reset(phone, email);
+    await phone.sync();
+    expect(phone.status.passwordRolledBack).toBe(false);
+    expect(await (await signedIn(email, NEW_PASSWORD)).names()).toEqual(['First']);
+  });
+});
+
+describe('a phone with no passcode', () => {
+  test('is not unlocked by a password that was only set by email', async () => {
+    const { phone, email, recoveryKey } = await newNotary();
+    await reset(await newPhone(), email);
+    await phone.sync();
+    await expect(phone.session.checkPassword(NEW_PASSWORD)).rejects.toThrow('set by email');
+
+    phone.device.network.set(false);
+    await phone.session.checkRecoveryKey(recoveryKey);
+    await expect(phone.session.proposeRecoveryKey().then(phone.session.checkRecoveryKey)).rejects.toThrow(
+      'doesn’t open',
+    );
+  });
+
+  test('is not unlocked by the password of a wrapped key that the server got from another account', async () => {
+    const [{ phone, email }, other] = [await signedUp(), await signedUp()];
+    const { wrapping } = await credentialsOf(phone.device.cryptography, email, NEW_PASSWORD);
+    const { accountKey } = await readSavedAccount(other.phone.device.secrets);
+    const misplaced = await wrapKey(phone.device, wrapping, accountKey);
+    await world.server.database.query('UPDATE notaries SET key_by_password = $2 WHERE email = $1', [
+      email,
+      misplaced,
+    ]);
+    await phone.sync();
+    await expect(phone.session.checkPassword(NEW_PASSWORD)).rejects.toThrow('isn’t right');
+  });
+});
+
+describe('a new recovery key', () => {
+  test('does nothing until it is confirmed', async () => {
+    const { phone, email, recoveryKey } = await newNotary();
+    const proposed = await phone.session.proposeRecoveryKey();
+    await phone.sync();
+    const recovery = await recoveryFor(email);
+    await expect(recovery.withRecoveryKey(proposed)).rejects.toThrow('doesn’t open');
+    await recovery.withRecoveryKey(recoveryKey);
+  });
+
+  test('replaces the old one for good, even from a phone whose clock is years behind', async () => {
+    const { phone, email, recoveryKey, notaryId } = await newNotary();
+    const tablet = await signedIn(email);
+    const restoreBackup = await snapshotNotary(world.server.database, notaryId);
+    tablet.device.clock.set('2001-01-01');
+    const newKey = await tablet.newRecoveryKey();
+    expect(subjectsTo(email)).toEqual(['Your Sealbook recovery key was changed']);
+
+    await phone.sync();
+    await restoreBackup();
+    await phone.sync();
+    const recovery = await recoveryFor(email);
+    await expect(recovery.withRecoveryKey(recoveryKey)).rejects.toThrow('Look for a newer one');
+    await recovery.withRecoveryKey(newKey);
+  });
+
+  testInterrupted('is on the server exactly when it is on the phone', async (cut) => {
+    const { phone, email } = await signedUp();
+    const [oldKey, newKey] = [await phone.newRecoveryKey(), await phone.session.proposeRecoveryKey()];
+    await cut(phone, () => phone.session.confirmRecoveryKey(newKey));
+    await phone.session.syncKeys();
+    expect(phone.status.recoveryKey).toBe('in-effect');
+
+    const inEffect = await phone.session.checkRecoveryKey(newKey).then(
+      () => newKey,
+      () => oldKey,
+    );
+    await (await recoveryFor(email)).withRecoveryKey(inEffect);
+  });
+});
