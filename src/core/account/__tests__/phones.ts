@@ -53,7 +53,7 @@ class Phone {
   /** The last name on each entry after a sync, newest first. */
   async names() {
     await this.sync();
-    const { items } = await this.journal.summaries({}, { limit: 50 });
+    const { items } = await this.journal.summaries({}, { limit: 50, order: 'newest' });
     return items.map(({ signerNames }) => signerNames[0].split(' ').at(-1));
   }
 

@@ -91,7 +91,7 @@ describe('Setup', () => {
 
     expect(phone.journal.settings.getState().template).toBe(template);
     expect((await phone.record('Later')).record.commission.state).toBe('TX');
-    expect((await phone.journal.entry(earlier.id)).record.commission.state).toBe('CA');
+    expect((await phone.journal.entry(earlier.record.id)).record.commission.state).toBe('CA');
   });
 });
 
