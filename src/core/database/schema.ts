@@ -7,7 +7,7 @@ import type { StoredSummary } from '../journal/summary';
 import type { LedgerItem, Receipt, ServerKeys } from '../ledger/chain';
 import type { Versioned } from '../sync/settings/versioned';
 
-// After a change here, `npm run migration` adds the step that brings a phone's file along.
+// After a change here, `npx tsx dev/node/add-migration.ts` adds the step that brings a phone's file along.
 
 /** Drizzle's own blob needs `Buffer`, which phones lack. */
 const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'blob' });
@@ -72,8 +72,8 @@ export const outbox = sqliteTable(
   (table) => [index('outbox_by_kind').on(table.kind)],
 );
 
-/** Entries that reached the ledger with no proof that the images on this phone did too. */
-export const imagesOwed = sqliteTable('images_owed', { entryRef: integer().primaryKey() });
+/** Images on this phone that the server has asked for. */
+export const imagesOwed = sqliteTable('images_owed', { key: text().primaryKey() });
 
 /** One row: what this phone last learned from the server. */
 export const server = sqliteTable('server', {

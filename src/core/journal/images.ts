@@ -2,9 +2,16 @@ import { among, type Tables } from '../database/database';
 import { images } from '../database/schema';
 import type { ImageRef } from '../entry/record';
 import type { Store } from './context';
-import { apartFrom, downloadImages, keysOfImages, openImages, plainByKey, type SealedImage } from './sealed-images';
+import {
+  apartFrom,
+  downloadImages,
+  keysOfImages,
+  openImages,
+  plainByKey,
+  type SealedImage,
+} from './sealed-images';
 
-export const heldImages = (tables: Tables, refs: ImageRef[]): Promise<SealedImage[]> =>
+export const heldImages = (tables: Tables, refs: Pick<ImageRef, 'key'>[]): Promise<SealedImage[]> =>
   tables
     .select()
     .from(images)

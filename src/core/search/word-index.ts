@@ -100,10 +100,12 @@ export async function indexThrough(database: Database, lastSeq: number, breathe:
     }
     await database.write(async (tables) => {
       await tables.insertRows(terms, rows.flat());
-      await tables.run(sql`
-        insert into ${blocks}
-        select (seq - 1) / ${sql.raw(String(BLOCK_ENTRIES))}, min(localDate), max(localDate) from ${entries}
-        where seq >= ${firstSeqOf(first)} and seq < ${firstSeqOf(next)} group by 1`);
+      for (let block = first; block < next; block++) {
+        // A block is empty when none of its entries could be opened.
+        await tables.run(sql`
+          insert into ${blocks} select ${block}, coalesce(min(localDate), ''), coalesce(max(localDate), '')
+          from ${entries} where ${inBlock(block)}`);
+      }
     });
   }
 }

@@ -76,7 +76,8 @@ export function wordsIn(fields: (string | undefined)[]): string[] {
 export function wordsOf(entry: EntryContent): string[] {
   const fields: (string | undefined)[] = entry.documents.map(({ title }) => title);
   for (const { firstName, middleName, lastName, idNumber } of peopleOf(entry)) {
-    fields.push(firstName, middleName, lastName, idNumber);
+    // People leave out the letter that starts a license number.
+    fields.push(firstName, middleName, lastName, idNumber, idNumber?.replace(/^\D+/, ''));
   }
   return wordsIn(fields);
 }

@@ -1,12 +1,14 @@
 import { eq } from 'drizzle-orm';
 
 import { among, type Tables } from '../database/database';
-import { corrections, entries, imagesOwed, ledger, outbox, records } from '../database/schema';
+import { corrections, entries, ledger, outbox, records } from '../database/schema';
 import { addCorrections, addEntries, applyCorrections, type RecordRows } from '../journal/add-records';
 import { distinct } from '../journal/lists';
 import { findEntries } from '../journal/read-entries';
+import { lastSettledSeq } from '../journal/read-ledger';
 import type { LedgerItem } from '../ledger/chain';
 import { NUMBERED, renumber } from './numbering';
+import { BadProofError } from './receipts';
 
 /** A checked item of the ledger, with its record if the server sent one that opens. */
 export interface Arrival {
@@ -22,25 +24,23 @@ const findHeld = (tables: Tables, ids: string[]) =>
       hash: records.hash,
       entry: NUMBERED,
       entryRef: corrections.entryRef,
+      position: ledger.position,
     })
     .from(records)
     .leftJoin(entries, eq(entries.ref, records.ref))
     .leftJoin(corrections, eq(corrections.ref, records.ref))
+    .leftJoin(ledger, eq(ledger.ref, records.ref))
     .where(among(records.id, ids));
 
 /**
  * Puts items in this phone's ledger. Records it holds leave the outbox under the ledger's number, and are
  * never replaced; others are added. Resolves to the items left without a record.
  */
-export async function appendToLedger(
-  tables: Tables,
-  arrivals: Arrival[],
-  from: 'feed' | 'own upload',
-): Promise<LedgerItem[]> {
-  const found = await findHeld(
-    tables,
-    arrivals.map(({ item }) => item.id),
-  );
+export async function keepArrivals(tables: Tables, arrivals: Arrival[]): Promise<LedgerItem[]> {
+  const ids = arrivals.map(({ item }) => item.id);
+  const found = await findHeld(tables, ids);
+  const isAnyTwice = distinct(ids).length < ids.length || found.some(({ position }) => position !== null);
+  if (isAnyTwice) throw new BadProofError();
   const held = new Map(found.map((record) => [record.id, record]));
   const refs = new Map<string, number>();
 
@@ -53,14 +53,6 @@ export async function appendToLedger(
     for (const { id, ref } of own) refs.set(id, ref);
     await tables.delete(outbox).where(among(outbox.ref, [...refs.values()]));
     await renumber(tables, ownEntries);
-    // Another phone may have sent them back after a fork, without their images.
-    if (from === 'feed') {
-      await tables.insertRows(
-        imagesOwed,
-        ownEntries.map(({ ref }) => ({ entryRef: ref })),
-        'do nothing',
-      );
-    }
   }
 
   const unknown = arrivals.filter(({ item }) => !held.has(item.id));
@@ -93,4 +85,12 @@ export async function appendToLedger(
   await tables.insertRows(ledger, rows, '(position) do update set ref = excluded.ref');
   await applyCorrections(tables, distinct(corrected));
   return rows.filter(({ ref }) => ref === undefined);
+}
+
+/** Keeps the items that continue this phone's ledger, unless their entries skip or repeat a number. */
+export async function appendToLedger(tables: Tables, arrivals: Arrival[]): Promise<LedgerItem[]> {
+  const first = (await lastSettledSeq(tables)) + 1;
+  const numbered = arrivals.filter(({ item }) => item.kind === 'entry');
+  if (numbered.some(({ item }, at) => item.seq !== first + at)) throw new BadProofError();
+  return keepArrivals(tables, arrivals);
 }

@@ -3,14 +3,14 @@ import { and, eq, max } from 'drizzle-orm';
 import type { Tables } from '../database/database';
 import { entries, outbox } from '../database/schema';
 import { lastSettledSeq } from '../journal/read-ledger';
-import { inLane } from './outbox';
+import { IS_PENDING_ENTRY } from './outbox';
 import { readServerState } from './server-state';
 import { addNotice } from './status';
 
 const RUNS_NAMED = 5;
 
 // SQLite keeps a cross join in the order written, so these read the outbox and never the whole journal.
-const IS_PENDING = and(eq(entries.ref, outbox.ref), inLane({ kind: 'entry', refused: false }));
+const IS_PENDING = and(eq(entries.ref, outbox.ref), IS_PENDING_ENTRY);
 export const NUMBERED = { ref: entries.ref, seq: entries.seq, formerSeqs: entries.formerSeqs };
 
 export interface Renumbering extends Pick<typeof entries.$inferSelect, keyof typeof NUMBERED> {
@@ -58,8 +58,8 @@ export async function renumber(tables: Tables, changes: Renumbering[]): Promise<
   });
 }
 
-/** Gives the waiting entries the numbers that follow the ledger's, in order. Resolves to whether any moved. */
-export async function renumberPending(tables: Tables): Promise<boolean> {
+/** Gives the waiting entries the numbers that follow the ledger's, in order. */
+export async function renumberPending(tables: Tables): Promise<void> {
   const first = (await lastSettledSeq(tables)) + 1;
   const pending = await tables
     .select(NUMBERED)
@@ -67,7 +67,8 @@ export async function renumberPending(tables: Tables): Promise<boolean> {
     .crossJoin(entries)
     .where(IS_PENDING)
     .orderBy(outbox.turn);
-  const changes = pending.map((entry, at) => ({ ...entry, to: first + at }));
-  await renumber(tables, changes);
-  return changes.some(({ seq, to }) => seq !== to);
+  await renumber(
+    tables,
+    pending.map((entry, at) => ({ ...entry, to: first + at })),
+  );
 }

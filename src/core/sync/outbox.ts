@@ -1,43 +1,50 @@
-import { and, eq, gt, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, not, sql, type SQL } from 'drizzle-orm';
 
-import type { Tables } from '../database/database';
-import { outbox, records } from '../database/schema';
+import { among, type Tables } from '../database/database';
+import { corrections, ledger, outbox, records } from '../database/schema';
 import type { LedgerItem } from '../ledger/chain';
 
-/** A part of the outbox. Refused records wait apart, so that they hold up no others. */
-export interface Lane {
-  kind: LedgerItem['kind'];
-  refused: boolean;
-}
-
-export interface Waiting {
-  turn: number;
-  hash: string;
+export interface Waiting extends Pick<LedgerItem, 'kind' | 'hash'> {
+  ref: number;
   bytes: Uint8Array;
+  refusal: string | null;
 }
 
-export const inLane = ({ kind, refused }: Lane) =>
-  and(eq(outbox.kind, kind), (refused ? isNotNull : isNull)(outbox.refusal));
+export const IS_PENDING_ENTRY = and(eq(outbox.kind, 'entry'), isNull(outbox.refusal));
 
-export const enqueue = (tables: Tables, kind: Lane['kind'], ref: number): Promise<void> =>
+const CORRECTS_SYNCED_ENTRY = sql`exists (
+  select 1 from ${corrections} join ${ledger} on ${ledger.ref} = ${corrections.entryRef}
+  where ${corrections.ref} = ${outbox.ref})`;
+
+export const enqueue = (tables: Tables, kind: Waiting['kind'], ref: number): Promise<void> =>
   tables.insertRows(outbox, [{ kind, ref }]);
 
-export const waitingIn = (
+/**
+ * A batch of entries while there are any. Then, one at a time and in the order they were made, the entries
+ * that were refused before and the corrections.
+ */
+export async function nextToSend(
   tables: Tables,
-  lane: Lane,
-  limit: number,
-  afterTurn?: number,
-): Promise<Waiting[]> =>
-  tables
-    .select({ turn: outbox.turn, hash: records.hash, bytes: records.bytes })
-    .from(outbox)
-    .innerJoin(records, eq(records.ref, outbox.ref))
-    .where(and(inLane(lane), afterTurn === undefined ? undefined : gt(outbox.turn, afterTurn)))
-    .orderBy(outbox.turn)
-    .limit(limit);
+  batchSize: number,
+  passedOver: number[],
+): Promise<Waiting[]> {
+  const { ref, kind, refusal } = outbox;
+  const select = (which: SQL | undefined, limit: number) =>
+    tables
+      .select({ ref, kind, refusal, hash: records.hash, bytes: records.bytes })
+      .from(outbox)
+      .innerJoin(records, eq(records.ref, ref))
+      .where(which)
+      .orderBy(outbox.turn)
+      .limit(limit);
 
-export async function markRefused(tables: Tables, turn: number, reason: string): Promise<void> {
-  await tables.update(outbox).set({ refusal: reason }).where(eq(outbox.turn, turn));
+  const batch = await select(IS_PENDING_ENTRY, batchSize);
+  if (batch.length > 0) return batch;
+  return select(and(not(among(ref, passedOver)), sql`(${kind} = 'entry' or ${CORRECTS_SYNCED_ENTRY})`), 1);
+}
+
+export async function markRefused(tables: Tables, ref: number, reason: string): Promise<void> {
+  await tables.update(outbox).set({ refusal: reason }).where(eq(outbox.ref, ref));
 }
 
 export async function firstRefusal(tables: Tables): Promise<string | undefined> {

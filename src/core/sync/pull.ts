@@ -9,10 +9,13 @@ import { chunksOf } from '../journal/lists';
 import { openRecord, unreadableMessage } from '../journal/open-record';
 import { ledgerHead } from '../journal/read-ledger';
 import type { LedgerHead } from '../ledger/chain';
+import { dropIndexAfter } from '../search/word-index';
 import { FEED_PAGE_ITEMS, type FeedPage, type SealedItem } from '../wire/journal';
-import { appendToLedger, type Arrival } from './append';
+import { appendToLedger, keepArrivals, type Arrival } from './append';
 import { breather } from './breather';
 import { rewindToSharedHistory } from './fork';
+import { renumberPending } from './numbering';
+import { noteOwedImages } from './owed-images';
 import { BadProofError, checkReceipt, follows } from './receipts';
 import { readServerState, saveServerState } from './server-state';
 import { addNotice } from './status';
@@ -57,8 +60,9 @@ async function storePage(store: Store, after: LedgerHead, page: FeedPage): Promi
   if (isLast) await checkReceipt(store, receipt, end);
 
   await store.database.write(async (tables) => {
-    const [unread, ...others] = await appendToLedger(tables, arrivals, 'feed');
+    const [unread, ...others] = await appendToLedger(tables, arrivals);
     await saveServerState(tables, { position, lastSeq, ...(isLast && { receipt }) });
+    if (!hasMore(page, end)) await renumberPending(tables);
     if (!unread) return;
     await addNotice(tables, {
       title: 'Part of your journal can’t be opened',
@@ -77,6 +81,7 @@ async function readFeed(store: Store): Promise<void> {
     // The next page travels while this one is stored. If storing fails, nobody awaits it.
     coming = hasMore(page, end) ? fetchFeed(store.api, end, FEED_PAGE_ITEMS) : undefined;
     coming?.catch(() => {});
+    await noteOwedImages(store, page.awaitedImages);
     await storePage(store, head, page);
     head = end;
   }
@@ -99,7 +104,7 @@ export async function retryUnreadItems(store: Store): Promise<void> {
   const unread = await database.read((tables) =>
     tables.select().from(ledger).where(isNull(ledger.ref)).orderBy(ledger.position).limit(RETRIED_ITEMS),
   );
-  for (const { position, link } of unread) {
+  for (const { position, link, kind, seq } of unread) {
     const before = await database.read((tables) => ledgerHead(tables, position - 1));
     const { items } = await fetchFeed(api, before, 1);
     const arrivals = await openItems(
@@ -107,7 +112,11 @@ export async function retryUnreadItems(store: Store): Promise<void> {
       before,
       items.filter((item) => item.link === link),
     );
-    await database.write((tables) => appendToLedger(tables, arrivals, 'feed'));
+    if (!arrivals[0]?.rows) continue;
+    await database.write(async (tables) => {
+      await keepArrivals(tables, arrivals);
+      if (kind === 'entry') await dropIndexAfter(tables, seq - 1);
+    });
     await store.changed('entries');
   }
 }

@@ -7,7 +7,7 @@ import type { RefusalCode } from '../wire/common';
 import type { SyncReply } from '../wire/journal';
 import { appendToLedger } from './append';
 import { renumberPending } from './numbering';
-import { markRefused, waitingIn, type Lane } from './outbox';
+import { markRefused, nextToSend, type Waiting } from './outbox';
 import { pull } from './pull';
 import { checkReceipt, follows } from './receipts';
 import { sendCorrection, sendEntries } from './send';
@@ -24,7 +24,7 @@ const CONTENT_REFUSALS: string[] = [
 /** Tries of one record in one round, while other devices keep taking its number. */
 const TRIES = 5;
 
-export const refusesContent = (error: unknown): error is RefusedError =>
+const refusesContent = (error: unknown): error is RefusedError =>
   error instanceof RefusedError && CONTENT_REFUSALS.includes(error.body.code);
 
 /** A reply that continues this phone's ledger to the receipt saves asking the feed for the same items. */
@@ -39,7 +39,6 @@ async function settle(store: Store, { items, receipt }: SyncReply): Promise<void
     await appendToLedger(
       tables,
       items.map((item) => ({ item })),
-      'own upload',
     );
     await saveServerState(tables, { position: receipt.position, receipt });
   });
@@ -52,54 +51,53 @@ export function pusher(store: Store): () => Promise<void> {
   // Halved by each failure. That finds the one entry at fault, and gets a backlog through a weak signal.
   let batchSize: number = LIMITS.entriesPerRequest;
 
-  async function closeNumbering() {
-    if (await database.write(renumberPending)) await store.changed('entries');
+  async function send(first: Waiting, batch: Waiting[]): Promise<RefusedError | undefined> {
+    try {
+      const sending = first.kind === 'entry' ? sendEntries(store, batch) : sendCorrection(store, first);
+      await settle(store, await sending);
+      batchSize = Math.min(2 * batchSize, LIMITS.entriesPerRequest);
+    } catch (error) {
+      if (isRefusal(error, 'seq_taken')) return void (await pull(store));
+      if (batch.length > 1) batchSize = Math.ceil(batch.length / 2);
+      if (refusesContent(error)) return error;
+      throw error;
+    }
+    return undefined;
   }
 
-  async function drain(lane: Lane): Promise<void> {
-    const isBatched = lane.kind === 'entry' && !lane.refused;
-    let refusedTurn: number | undefined;
-    let [triedTurn, tries] = [NaN, 0];
-    for (;;) {
-      const waiting = await database.read((tables) =>
-        waitingIn(tables, lane, isBatched ? batchSize : 1, refusedTurn),
-      );
-      const [first] = waiting;
-      if (!first) return;
-      [triedTurn, tries] = [first.turn, first.turn === triedTurn ? tries + 1 : 1];
-      if (tries > TRIES)
-        throw new ExplainedError('The server didn’t confirm your entries. Sealbook will try again.');
-      if (isBatched) await closeNumbering();
-
-      try {
-        await settle(
-          store,
-          await (lane.kind === 'entry' ? sendEntries(store, waiting) : sendCorrection(store, first)),
-        );
-        batchSize = Math.min(2 * batchSize, LIMITS.entriesPerRequest);
-      } catch (error) {
-        if (isRefusal(error, 'seq_taken')) {
-          await pull(store);
-          continue;
-        }
-        if (waiting.length > 1) batchSize = Math.ceil(waiting.length / 2);
-        if (!refusesContent(error)) throw error;
-        tries = 0;
-        if (waiting.length > 1) continue;
-
-        const reason = `The server didn’t accept this ${lane.kind}. ${error.message} It is safe on this phone.`;
-        await database.write((tables) => markRefused(tables, first.turn, reason));
-        await store.changed('entries');
-        refusedTurn = first.turn;
-      }
-    }
+  async function setAside({ ref, kind }: Waiting, { message }: RefusedError) {
+    const reason = `The server didn’t accept this ${kind}. ${message} It is safe on this phone.`;
+    await database.write(async (tables) => {
+      await markRefused(tables, ref, reason);
+      await renumberPending(tables);
+    });
+    await store.changed('entries');
   }
 
   return async () => {
-    for (const kind of ['entry', 'correction'] as const) {
-      const refusedBefore = await database.read((tables) => waitingIn(tables, { kind, refused: true }, 1));
-      await drain({ kind, refused: false });
-      if (refusedBefore.length > 0) await drain({ kind, refused: true });
+    const tries = new Map<number, number>();
+    const refusedOnce = new Set<number>();
+    const passedOver: number[] = [];
+    for (;;) {
+      const batch = await database.read((tables) => nextToSend(tables, batchSize, passedOver));
+      const [first] = batch;
+      if (!first) break;
+      const tried = tries.get(first.ref) ?? 0;
+      if (tried === TRIES)
+        throw new ExplainedError('The server didn’t confirm your entries. Sealbook will try again.');
+
+      const refusal = await send(first, batch);
+      if (!refusal) tries.set(first.ref, tried + 1);
+      if (!refusal || batch.length > 1) continue;
+
+      if (first.refusal || refusedOnce.has(first.ref)) {
+        await setAside(first, refusal);
+        passedOver.push(first.ref);
+      } else {
+        // The server may have just lost what this record needs, which a pull finds and queues again.
+        refusedOnce.add(first.ref);
+        await pull(store);
+      }
     }
     batchSize = LIMITS.entriesPerRequest;
   };

@@ -3,8 +3,8 @@ import type { Store } from '../journal/context';
 import { lastSettledSeq } from '../journal/read-ledger';
 import { indexThrough } from '../search/word-index';
 import { breather } from './breather';
-import { sendOwedImages } from './image-transfer';
 import { firstRefusal } from './outbox';
+import { sendOwedImages } from './owed-images';
 import { pull, retryUnreadItems } from './pull';
 import { pusher } from './push';
 import { refreshServerKeys } from './receipts';
@@ -29,7 +29,11 @@ export function roundOf(store: Store, settings: SettingsStore): () => Promise<vo
 
     try {
       await push();
-      await sendOwedImages(store);
+      const sent = new Set<string>();
+      while (await sendOwedImages(store, sent)) {
+        await pull(store);
+        await push();
+      }
       if (!hasRetriedUnread) await retryUnreadItems(store);
       hasRetriedUnread = true;
     } finally {

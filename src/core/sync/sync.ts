@@ -5,7 +5,7 @@ import type { Store } from '../journal/context';
 import type { Sync, SyncStatus } from '../journal/journal';
 import type { Lifecycle } from '../ports/lifecycle';
 import type { NetworkState } from '../ports/network';
-import { fetchMoreImages } from './image-transfer';
+import { fetchMoreImages } from './fetch-images';
 import { roundOf } from './round';
 import type { SettingsStore } from './settings/settings';
 import { removeNotice, waitingProgress, type Status } from './status';

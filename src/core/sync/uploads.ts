@@ -1,6 +1,6 @@
 import { toBase64 } from '../bytes';
 import { seal } from '../encryption/envelope';
-import { peopleOf } from '../entry/parts';
+import { imagesOf, peopleOf } from '../entry/parts';
 import type { EntryRecord, ImageRef } from '../entry/record';
 import type { Store } from '../journal/context';
 import type { HashedRecord } from '../journal/open-record';
@@ -16,10 +16,7 @@ export const uploadOf = async (
   sealed: toBase64(await seal(keys.content, record, bytes)),
 });
 
-/**
- * Names only the images that go with it. A phone may have to send back an entry whose images it never
- * fetched, and the server would refuse the record for want of them.
- */
+/** A phone may have to send back an entry whose images it never fetched. The server asks the others for them. */
 export async function entryUploadOf(
   store: Store,
   entry: HashedRecord<EntryRecord>,
@@ -39,6 +36,7 @@ export async function entryUploadOf(
       idPhotoKey: keyOf(person.idPhoto),
     })),
     documents: record.documents.map(({ id, signerIds }) => ({ id, signerIds })),
+    awaitedImages: imagesOf(record).flatMap((image) => (keyOf(image) ? [] : image.key)),
     searchTokens: store.tokens.ofEntry(wordsOf(record)),
   };
 }
