@@ -1,0 +1,55 @@
+import type { Account } from '../../src/core/account/account';
+import { FieldError } from '../../src/core/account/credentials';
+import { isRefusal } from '../../src/core/api/api';
+import type { Journal } from '../../src/core/journal/journal';
+import { SAMPLE_PASSWORD } from '../node/notary';
+import type { Phone } from './phone';
+import type { World } from './world';
+
+export async function resetPassword({ email, passwords, servers, count }: World, account: Account) {
+  await account.requestReset(email);
+  const password = `${SAMPLE_PASSWORD} ${passwords.length}`;
+  passwords.unshift(password);
+  await account.resetPassword(email, servers.mailedCode(), password);
+  count('password resets');
+}
+
+/** A rollback can bring any earlier password back, or leave none that this phone knows. */
+async function tryPasswords(world: World, account: Account, enter: (password: string) => Promise<void>) {
+  for (const password of [...world.passwords]) {
+    try {
+      await enter(password);
+      world.passwords = [...new Set([password, ...world.passwords])];
+      return;
+    } catch (error) {
+      if (!(error instanceof FieldError || isRefusal(error, 'wrong_credentials'))) throw error;
+    }
+  }
+  await resetPassword(world, account);
+}
+
+/** Does whatever the screen asks for before the phone can sync. */
+export async function getBackIn(world: World, { account, launch }: Phone): Promise<void> {
+  if (!account) return launch();
+  const state = account.state.getState();
+  if (state.status === 'needs-key') await state.recovery.withRecoveryKey(world.recoveryKey);
+  if (state.status === 'signed-out')
+    await tryPasswords(world, account, (password) => account.signIn(world.email, password));
+  if (state.status === 'open' && state.session.status.getState().ended)
+    await tryPasswords(world, account, state.session.resume);
+}
+
+/** The phone that signs in afterwards starts empty. */
+export async function signOut(world: World, phone: Phone, { sync }: Journal): Promise<void> {
+  const { account } = phone;
+  world.backups = [];
+  world.signingOut++;
+  try {
+    await sync.now();
+    if (sync.status.getState().error || world.drafts.has(phone)) return;
+    await account?.signOut();
+    world.count('new phones');
+  } finally {
+    world.signingOut--;
+  }
+}

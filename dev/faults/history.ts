@@ -1,0 +1,173 @@
+import { StorageError } from '../../src/core/database/database';
+import { ExplainedError } from '../../src/core/errors';
+import type { Journal } from '../../src/core/journal/journal';
+import { quickCryptography } from '../node/cryptography';
+import { signUpNotary } from '../node/notary';
+import { seededRandom } from '../samples/random';
+import { forgetNotary, snapshotNotary } from '../server/rollback';
+import { getBackIn, resetPassword, signOut } from './account-actions';
+import { check } from './check';
+import { addPackage, correct, record } from './journal-actions';
+import { createNetwork } from './network';
+import { createPhone, type Phone } from './phone';
+import type { Servers } from './servers';
+import { counterOf, Failure, type Count, type Tally } from './tally';
+import type { World } from './world';
+
+const EVENTS_PER_HISTORY = 45;
+const CALM_PASSES = 8;
+const DAY_MS = 86_400_000;
+const LONGEST_RETRY_MS = 600_000;
+
+type Event = (world: World, phone: Phone) => unknown;
+
+const inJournal =
+  (action: (world: World, phone: Phone, journal: Journal) => Promise<void>): Event =>
+  (world, phone) => {
+    const session = phone.session();
+    return session ? action(world, phone, session.journal) : getBackIn(world, phone);
+  };
+
+function jumpClock({ random, count }: World, { device }: Phone) {
+  device.clock.set(new Date(Date.now() + random.int(-800, 800) * DAY_MS), 60 * random.int(-11, 14));
+  count('clock jumps');
+}
+
+/** Each is started and left to run, so it interleaves with whatever follows. */
+const PHONE_EVENTS: [weight: number, event: Event][] = [
+  [12, inJournal(record)],
+  [4, inJournal(correct)],
+  [2, inJournal(addPackage)],
+  [1, inJournal(signOut)],
+  [5, getBackIn],
+  [1, (world, { account }) => account && resetPassword(world, account)],
+  [5, ({ random }, phone) => phone.killAfter(random.int(0, random.pick([30, 120])))],
+  [2, jumpClock],
+  [3, ({ random }, { device }) => device.network.set(random.chance(0.6))],
+  [2, (_world, { device }) => device.clock.advance(LONGEST_RETRY_MS)],
+];
+const WEIGHTED_EVENTS = PHONE_EVENTS.flatMap(([weight, event]) => Array<Event>(weight).fill(event));
+
+/** A backup can be restored after an older one was, so the server's history changes as well as shrinks. */
+async function disturbServer({ random, servers, notaryId, backups, signingOut, count }: World) {
+  if (signingOut > 0) return;
+  if (random.chance(0.04)) backups.push(await snapshotNotary(servers.database, notaryId));
+  if (backups.length === 0 || !random.chance(0.02)) return;
+  await random.pick(backups)();
+  count('rollbacks');
+}
+
+async function storm(world: World, start: (event: Event, phone: Phone) => Promise<void>) {
+  const { random, network, phones } = world;
+  const faultRate = random.between(0.05, 0.4);
+  for (let left = EVENTS_PER_HISTORY; left > 0; left--) {
+    const phone = random.pick(phones);
+    if (!phone.account) await start(getBackIn, phone);
+    await start(random.pick(WEIGHTED_EVENTS), phone);
+    while (network.isBusy() && random.chance(0.75)) {
+      await network.deliver(faultRate);
+      await network.settle();
+      await disturbServer(world);
+    }
+  }
+}
+
+function troubleOn({ drafts }: World, phone: Phone): string | undefined {
+  const status = phone.session()?.journal.sync.status.getState();
+  if (!status) return `the account is ${phone.account?.state.getState().status}`;
+  const isWaiting = status.restoring || status.unsyncedEntries + status.unsyncedChanges > 0;
+  return status.error ?? (isWaiting || drafts.has(phone) ? 'something is unsynced' : undefined);
+}
+
+/** The faults stop, and the notary opens each phone in turn until all say that they are synced. */
+async function calm(world: World, finish: (event: Event, phone: Phone) => Promise<void>) {
+  const open: Event = (_world, { device }) => {
+    device.network.set(true);
+    device.lifecycle.set('background');
+    device.lifecycle.set('active');
+  };
+  for (const phone of world.phones) phone.killAfter(Infinity);
+
+  // One clean pass sends everything, and a second fetches it.
+  for (let [pass, cleanPasses] = [1, 0]; cleanPasses < 2; pass++) {
+    for (const phone of world.phones) {
+      await finish(open, phone);
+      await finish(getBackIn, phone);
+      if (world.drafts.has(phone)) await finish(inJournal(record), phone);
+    }
+    const trouble = world.phones.map((phone) => troubleOn(world, phone)).find(Boolean);
+    if (trouble && pass >= CALM_PASSES) throw new Failure('stuck', trouble);
+    cleanPasses = trouble ? 0 : cleanPasses + 1;
+  }
+}
+
+async function play(world: World): Promise<void> {
+  const { network, phones } = world;
+  const crashes: unknown[] = [];
+
+  function start(event: Event, phone: Phone) {
+    const running = Promise.resolve(event(world, phone));
+    const { account } = phone;
+    running.catch((error: unknown) => {
+      const wasKilled = !account || phone.account !== account;
+      const isExplained = error instanceof ExplainedError && !(error instanceof StorageError);
+      if (error instanceof Failure || !(wasKilled || isExplained)) crashes.push(error);
+    });
+    return network.settle();
+  }
+
+  async function finish(event: Event, phone: Phone) {
+    await start(event, phone);
+    while (network.isBusy()) await network.deliver(0).then(network.settle);
+    if (crashes.length > 0) throw crashes[0];
+  }
+
+  for (const phone of phones) await phone.launch().then(() => finish(getBackIn, phone));
+  await storm(world, start);
+  await calm(world, finish);
+  await finish(check, world.random.pick(phones));
+}
+
+async function createWorld(servers: Servers, seed: number, count: Count): Promise<World> {
+  const random = seededRandom(seed);
+  const network = createNetwork(servers.instances, random, count);
+  const { email, password, recoveryKey, journal, close } = await signUpNotary(servers.instances[0], {
+    cryptography: quickCryptography,
+  });
+  await close();
+  const { notaryId } = journal;
+  return {
+    ...{ random, count, servers, network, notaryId, email, recoveryKey },
+    phones: ['A', 'B', 'C'].map((letter) => createPhone(`phone ${letter}`, network, count)),
+    passwords: [password],
+    backups: random.chance(0.3) ? [() => forgetNotary(servers.database, notaryId)] : [],
+    signingOut: 0,
+    drafts: new Map(),
+    entries: [],
+    corrections: [],
+    packageIds: [],
+  };
+}
+
+export interface Outcome {
+  seed: number;
+  tally: Tally;
+  failure?: string;
+}
+
+export async function runHistory(servers: Servers, seed: number): Promise<Outcome> {
+  const tally: Tally = { histories: 1 };
+  const world = await createWorld(servers, seed, counterOf(tally));
+  try {
+    await play(world);
+    return { seed, tally };
+  } catch (error) {
+    world.count(error instanceof Failure ? error.kind : 'stuck');
+    return { seed, tally, failure: error instanceof Failure ? error.message : (error as Error).stack };
+  } finally {
+    for (const phone of world.phones) {
+      await phone.session()?.close();
+      phone.device.discard();
+    }
+  }
+}

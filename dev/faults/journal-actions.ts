@@ -1,0 +1,42 @@
+import { newDraft } from '../../src/core/draft/draft';
+import type { Journal } from '../../src/core/journal/journal';
+import { sampleEntry } from '../samples/entries';
+import type { Phone } from './phone';
+import { Failure } from './tally';
+import type { World } from './world';
+
+/** Finishes the entry that a kill interrupted, if there is one. */
+export async function record(world: World, phone: Phone, journal: Journal): Promise<void> {
+  let content = world.drafts.get(phone);
+  if (content) {
+    const [draft, entry] = [await journal.drafts.find(content.id), await journal.entry(content.id)];
+    if (!draft === !entry) throw new Failure(draft ? 'doubled' : 'lost', 'a draft whose Submit was cut off');
+  } else {
+    content = await sampleEntry(journal, world.random.int(0, 2 ** 31), { thumbprints: false });
+    await journal.drafts.save(newDraft(content.id));
+    world.drafts.set(phone, content);
+  }
+  world.entries.push({ phone, entry: await journal.submit(content) });
+  world.drafts.delete(phone);
+  world.count('entries');
+}
+
+export async function correct({ random, corrections, count }: World, phone: Phone, journal: Journal) {
+  const { items } = await journal.summaries({}, { order: 'newest', limit: 3 });
+  if (items.length === 0) return;
+  const made = { phone, entryId: random.pick(items).id, text: `Note ${corrections.length}`, saved: false };
+  corrections.push(made);
+  const change = random.chance(0.3)
+    ? { void: random.chance(0.6) }
+    : { amounts: { feeCents: random.int(0, 9000) } };
+  await journal.correct(made.entryId, { text: made.text, ...change });
+  made.saved = true;
+  count('corrections');
+}
+
+export async function addPackage({ random, packageIds }: World, _phone: Phone, journal: Journal) {
+  const id = random.id();
+  const { packages = [] } = journal.settings.getState();
+  await journal.saveSetting('packages', [...packages, { id, name: id, documents: [{ title: 'Deed' }] }]);
+  packageIds.push(id);
+}

@@ -1,0 +1,31 @@
+import type { EntryContent } from '../../src/core/entry/record';
+import type { JournalEntry } from '../../src/core/journal/source';
+import type { Random } from '../samples/random';
+import type { Network } from './network';
+import type { Phone } from './phone';
+import type { Servers } from './servers';
+import type { Count } from './tally';
+
+/** One notary with three phones, and all that they have been told is saved. */
+export interface World {
+  random: Random;
+  count: Count;
+  servers: Servers;
+  network: Network;
+  phones: Phone[];
+  notaryId: string;
+  email: string;
+  recoveryKey: string;
+  /** Each that the notary has chosen, the likeliest to work first. */
+  passwords: string[];
+  /** Each puts the server back as it once was. */
+  backups: (() => Promise<void>)[];
+  /** No backup is taken meanwhile: one that lacked what only a wiped phone held would be a true loss. */
+  signingOut: number;
+  /** Signed, with Submit still to come or cut off. */
+  drafts: Map<Phone, EntryContent>;
+  entries: { phone: Phone; entry: JournalEntry }[];
+  /** `saved` stays false when the app was killed first. */
+  corrections: { phone: Phone; entryId: string; text: string; saved: boolean }[];
+  packageIds: string[];
+}
