@@ -1,5 +1,5 @@
 import { letterCss } from './letter';
-import { PAGE_FURNITURE } from './paginate';
+import { BYLINE, PAGE_FURNITURE } from './paginate';
 import { CELL_PADDING, COLUMNS, FONT_SIZE, LINE_HEIGHT, PICTURE_LINES, RULE } from './table';
 
 const INK = '#1c2a5e';
@@ -12,14 +12,15 @@ const SERIF = 'Georgia, "Times New Roman", serif';
 export const JOURNAL_CSS = `${letterCss('landscape')}
   body { font-size: ${FONT_SIZE}pt; line-height: ${LINE_HEIGHT}pt; }
   .page { position: relative; padding-bottom: ${PAGE_FURNITURE.footer}pt; }
-  header, footer { display: flex; justify-content: space-between; align-items: baseline; gap: 24pt; white-space: nowrap; }
-  header { height: ${PAGE_FURNITURE.header}pt; font-size: 8.5pt; line-height: 22pt; }
-  header span { overflow: hidden; text-overflow: ellipsis; }
+  header, footer { display: flex; justify-content: space-between; align-items: baseline; }
+  header { min-height: ${PAGE_FURNITURE.header}pt; padding-bottom: 6pt; white-space: nowrap; }
+  header span { flex: none; width: ${BYLINE.width}pt; font-size: ${BYLINE.fontSize}pt;
+    line-height: ${BYLINE.lineHeight}pt; text-align: right; white-space: normal; }
+  header span, table { font-size-adjust: ch-width ${DIGIT_WIDTH}; }
   h2 { color: ${INK}; font: 700 14pt/22pt ${SERIF}; }
   footer { position: absolute; bottom: 0; width: ${COLUMNS.reduce((sum, { width }) => sum + width, 0)}pt; color: ${QUIET}; }
 
-  table { width: 100%; table-layout: fixed; border-collapse: collapse; border: ${RULE}pt solid ${INK};
-    font-size-adjust: ch-width ${DIGIT_WIDTH}; }
+  table { width: 100%; table-layout: fixed; border-collapse: collapse; border: ${RULE}pt solid ${INK}; }
   tr { break-inside: avoid; }
   th { height: ${PAGE_FURNITURE.headings - RULE}pt; padding: 0 ${CELL_PADDING}pt; border: ${RULE}pt solid ${INK};
     background: #e9ecf6; color: ${INK}; text-align: left; }
@@ -42,6 +43,7 @@ export const JOURNAL_CSS = `${letterCss('landscape')}
   h1 { margin-bottom: 14pt; color: ${INK}; font: 400 32pt/38pt ${SERIF}; }
   .cover dl { display: grid; grid-template-columns: 104pt 1fr; gap: 4pt 12pt; padding: 14pt 40pt;
     border: solid ${RULING}; border-width: ${RULE}pt 0; text-align: left; }
+  .cover .blanks { margin: 22pt 40pt 0; grid-template-columns: 2fr 3fr; text-align: left; }
   .cover dt { color: ${QUIET}; }
   .cover .quiet { font-size: 8.5pt; line-height: 12pt; }
   code { font: 8.5pt/14pt Menlo, Consolas, "Liberation Mono", monospace; }

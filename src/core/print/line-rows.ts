@@ -23,7 +23,15 @@ interface Line {
   subject?: Omit<EntryDocument, 'id' | 'signerIds'> | 'witness';
 }
 
-const ID_FACTS = new Set(['idMethod', 'idType', 'idNumber', 'idIssuer', 'idIssued', 'idExpires']);
+/** How each fact opens under the heading "Identification", which makes its full label needless. */
+const ID_FACTS = new Map([
+  ['idMethod', ''],
+  ['idType', ''],
+  ['idNumber', 'No. '],
+  ['idIssuer', 'Issued by '],
+  ['idIssued', 'Issued '],
+  ['idExpires', 'Expires '],
+]);
 
 export const labelled = ({ label, value }: Omit<Fact, 'key'>): string => `${label}: ${value}`;
 
@@ -69,16 +77,27 @@ function thumbprintCell({ thumbprint, noThumbprintReason }: Person): Cell {
   };
 }
 
+function identificationCell({ template, localDate }: LineContext, person: Person, facts: Fact[]): Cell {
+  const lastFour = template.some(({ key, partial }) => key === 'idNumber' && partial);
+  const namesTheId = person.idMethod === 'id' && facts.some(({ key }) => key === 'idType');
+  const lines = facts.map(({ key, value }) => {
+    if (key === 'idMethod' && namesTheId) return undefined;
+    if (key === 'idType' && person.source === 'scan') return `${value}, scanned`;
+    if (key === 'idNumber' && lastFour) return `No. ending in ${value}`;
+    return ID_FACTS.get(key)?.concat(value);
+  });
+  return cell(
+    ...lines,
+    strong(!!person.idExpires && person.idExpires < localDate && 'ID expired at the time'),
+  );
+}
+
 function personCells(context: LineContext, person: Person) {
   const facts = personFacts(person, context);
   const details = facts.filter(({ key }) => key !== 'address' && !ID_FACTS.has(key));
-  const expired = !!person.idExpires && person.idExpires < context.localDate;
   return {
     who: cell(strong(fullName(person)), formatAddress(person), ...details.map(labelled)),
-    identification: cell(
-      ...facts.filter(({ key }) => ID_FACTS.has(key)).map(labelled),
-      strong(expired && 'ID expired at the time'),
-    ),
+    identification: identificationCell(context, person, facts),
     signature: signatureCell(context, person),
     thumbprint: thumbprintCell(person),
   };

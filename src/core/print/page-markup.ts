@@ -1,5 +1,4 @@
 import type { ImageRef } from '../entry/record';
-import { commissionLine } from './commission';
 import { html, type Html } from './html';
 import type { JournalPage } from './paginate';
 import { COLUMNS, type Cell, type Picture, type Row } from './table';
@@ -40,7 +39,7 @@ function rowMarkup({ kind, opensEntry, cells }: Row, imageAddress: ImageAddress)
 export const footerMarkup = ({ footnote, pageLabel }: Pick<PageFrame, 'footnote' | 'pageLabel'>): Html =>
   html`<footer><span>${footnote}</span> <span>${pageLabel}</span></footer>`;
 
-export function pageMarkup({ commission, rows }: JournalPage, frame: PageFrame): Html {
+export function pageMarkup({ byline, rows }: JournalPage, frame: PageFrame): Html {
   const table = html`<table>
     <thead>
       <tr>
@@ -54,7 +53,7 @@ export function pageMarkup({ commission, rows }: JournalPage, frame: PageFrame):
   return html`<section class="page">
     <header>
       <h2>${frame.heading}</h2>
-      <span>${commissionLine(commission)}</span>
+      <span>${byline}</span>
     </header>
     ${rows.length > 0 && table} ${frame.ending} ${footerMarkup(frame)}
   </section>`;

@@ -4,7 +4,7 @@ import type { Commission } from '../entry/record';
 import type { EntryFilter, JournalEntry } from '../journal/source';
 import type { Receipt } from '../ledger/chain';
 import { formatDateRange } from '../typing/date-range';
-import { commissionDetails } from './commission';
+import { commissionDetails, stateName } from './commission';
 import { html, type Html } from './html';
 
 /** What a title page says of the entries behind it. */
@@ -80,11 +80,16 @@ export function titlePage({ notary, filter, contents, receipt, footer }: TitlePa
               <dd>${value}</dd>`,
         )}
       </dl>
+      <div class="blanks">
+        <p>Signature of notary public</p>
+        <p>Address and phone</p>
+      </div>
       <p class="quiet">
         Each line is one signer on one document: line 41.2 is the second act of entry 41. Times are local to
         the act, by the notary’s device. An entry is never changed; a correction is dated and added beneath
         it. The receipt is Sealbook’s signed statement that the records reached it in this order. Its code can
-        be checked against an archive of this journal.
+        be checked against an archive of this journal. If this journal is found, or the notary has died or can
+        no longer act, tell the office that commissions notaries in ${stateName(notary)}.
       </p>
     </div>
     ${footer}
