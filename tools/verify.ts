@@ -19,7 +19,8 @@ const USAGE = `Usage: npm run verify -- ARCHIVE.zip --key server-key.json [--rec
 Exit status: 0 verified, 1 a fault in the archive, 2 the check could not run.`;
 
 /** Names come from the archive, and must not drive the terminal or start a line of their own. */
-const say = (line = '') => console.log(line.replace(/[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}]/gu, '\uFFFD'));
+const plain = (line: string) => line.replace(/[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}]/gu, '\uFFFD');
+const say = (lines: string[]) => console.log(lines.map(plain).join('\n'));
 
 function readOptions() {
   try {
@@ -60,23 +61,22 @@ async function verify(options: { archive: string; key: string; receipt?: string 
   const cryptography = { sha256: async (data: Uint8Array) => createHash('sha256').update(data).digest() };
   const findings = await verifyArchive(archive, { keys, receiptCode }, { cryptography, report() {} });
 
-  say(`VERIFIED. ${wording.WHAT_IT_PROVES}`);
-  say();
-  for (const { label, value } of wording.factsOf(findings)) say(`  ${`${label}:`.padEnd(16)}${value}`);
-  say();
-  if (findings.clockGaps.length > 0) {
-    say(`Large gaps between device time and server time. ${wording.WHY_CLOCKS_DIFFER}`);
-    for (const gap of findings.clockGaps) say(`  ${wording.describeGap(gap)}`);
-    say();
-  }
-  for (const caution of wording.archiveCautions(archive.uncovered)) say(caution);
-  say(wording.WHAT_IT_CANNOT_PROVE);
+  const gaps = findings.clockGaps.map((gap) => `  ${wording.describeGap(gap)}`);
+  say([
+    `VERIFIED. ${wording.verdictOn(receiptCode)}`,
+    '',
+    ...wording.factsOf(findings).map(({ label, value }) => `  ${`${label}:`.padEnd(16)}${value}`),
+    '',
+    ...(gaps.length > 0 ? [`Large gaps in time. ${wording.WHY_CLOCKS_DIFFER}`, ...gaps, ''] : []),
+    ...wording.archiveCautions(archive.uncovered),
+    wording.WHAT_IT_CANNOT_PROVE,
+  ]);
 }
 
 const options = readOptions();
 if (options) {
   verify(options).catch((error: unknown) => {
-    if (error instanceof Fault) say(`NOT VERIFIED. ${error.message}`);
+    if (error instanceof Fault) say([`NOT VERIFIED. ${error.message}`]);
     else console.error(error instanceof ExplainedError ? error.message : error);
     process.exitCode = error instanceof Fault ? 1 : 2;
   });

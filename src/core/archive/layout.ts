@@ -8,15 +8,16 @@ export const MANIFEST = 'archive.json';
 export const README = 'README.txt';
 export const READABLE_FOLDER = 'readable/';
 export const UNSYNCED_FOLDER = 'unsynced/';
+export const UNSYNCED_IMAGES = `${UNSYNCED_FOLDER}images/`;
 
 const EXTENSIONS = { 'image/svg+xml': 'svg', 'image/png': 'png', 'image/jpeg': 'jpg' };
 
-export const imagePath = ({ key, type }: ImageRef): string => `images/${key}.${EXTENSIONS[type]}`;
+export const imageName = ({ key, type }: ImageRef): string => `${key}.${EXTENSIONS[type]}`;
 
 /** Volumes count from 1. Line n of a volume's ledger file describes line n of its records file. */
-export function volumePaths(volume: number): { ledger: string; records: string } {
-  const name = `${String(volume).padStart(6, '0')}.jsonl`;
-  return { ledger: `ledger/${name}`, records: `records/${name}` };
+export function volumePaths(volume: number): { ledger: string; records: string; images: string } {
+  const name = String(volume).padStart(6, '0');
+  return { ledger: `ledger/${name}.jsonl`, records: `records/${name}.jsonl`, images: `images/${name}/` };
 }
 
 export const NEWLINE = 0x0a;

@@ -9,7 +9,7 @@ import { LIMITS } from '../limits';
 import { Fault } from '../verify/verify-ledger';
 import {
   ARCHIVE_FORMAT,
-  imagePath,
+  imageName,
   MANIFEST,
   NEWLINE,
   READABLE_FOLDER,
@@ -122,9 +122,10 @@ export async function openArchive(file: ArchiveFile) {
       }));
     },
 
-    async images(images: ImageRef[]): Promise<Map<string, Uint8Array>> {
+    async images(volume: number, images: ImageRef[]): Promise<Map<string, Uint8Array>> {
+      const folder = volumePaths(volume).images;
       const found = images.map(
-        async (image) => [image.key, await read(imagePath(image), LIMITS.imageBytes)] as const,
+        async (image) => [image.key, await read(folder + imageName(image), LIMITS.imageBytes)] as const,
       );
       return new Map(await Promise.all(found));
     },

@@ -1,3 +1,4 @@
+import { imagesOf } from '../entry/parts';
 import type { CorrectionRecord, EntryRecord } from '../entry/record';
 import { decodeRecord } from '../entry/record-bytes';
 import { ExplainedError } from '../errors';
@@ -9,6 +10,7 @@ import { matches, readingsOf } from '../search/query';
 import { wordsOf } from '../search/words';
 import type { Findings } from '../verify/findings';
 import { digestOf, type Checking } from '../verify/verify-ledger';
+import { entryFrom, keptFrom } from './archived-entry';
 import { openArchive, type ArchiveFile } from './open-archive';
 import { verifyArchive, type Trusted } from './verify-archive';
 
@@ -52,12 +54,14 @@ export async function openVerified(
   const archive = await openArchive(file);
   const listed: Listed[] = [];
   const volumeAt: number[] = [];
+  const volumeOfImage = new Map<string, number>();
   const findings = await verifyArchive(archive, trusted, checking, (item, record, volume) => {
     const { id, seq, hash, receivedAt, position } = item;
     volumeAt[position] = volume;
     if (record.kind === 'correction') {
-      listed[seq - 1]?.corrections.push({ record, hash, receivedAt, syncState: 'synced' });
+      listed[seq - 1]?.corrections.push(keptFrom(item, record));
     } else {
+      for (const { key } of imagesOf(record)) volumeOfImage.set(key, volume);
       const words = wordsOf(record).join(' ');
       listed.push({
         id,
@@ -77,15 +81,12 @@ export async function openVerified(
     const entries: JournalEntry[] = [];
     for (const volume of distinct(wanted.map(({ position }) => volumeAt[position] ?? 0))) {
       const items = await archive.volume(volume);
-      for (const { position, seq, hash, receivedAt, corrections } of wanted) {
-        if (volumeAt[position] !== volume) continue;
-        const bytes = items.find((item) => item.position === position)?.bytes;
-        if (!bytes || (await digestOf(checking, bytes)) !== hash) {
+      for (const entry of wanted.filter(({ position }) => volumeAt[position] === volume)) {
+        const bytes = items.find(({ position }) => position === entry.position)?.bytes;
+        if (!bytes || (await digestOf(checking, bytes)) !== entry.hash) {
           throw new ExplainedError('The file has changed since it was verified. Verify it again.');
         }
-        const record = decodeRecord(bytes) as EntryRecord;
-        const formerSeqs = record.deviceSeq === seq ? [] : [record.deviceSeq];
-        entries.push({ record, seq, formerSeqs, hash, receivedAt, corrections, syncState: 'synced' });
+        entries.push(entryFrom(entry, decodeRecord(bytes) as EntryRecord, entry.corrections));
       }
     }
     return entries;
@@ -112,10 +113,10 @@ export async function openVerified(
     entry: async (id) => (await reread(listed.filter((entry) => entry.id === id)))[0],
     commission: async () => (await reread(listed.slice(-1)))[0]?.record.commission,
     async images(refs) {
-      const found = await archive.images(refs);
-      for (const { key, sha256 } of refs) {
-        const bytes = found.get(key);
-        if (bytes && (await digestOf(checking, bytes)) !== sha256) found.delete(key);
+      const found = new Map<string, Uint8Array>();
+      for (const image of refs) {
+        const bytes = (await archive.images(volumeOfImage.get(image.key) ?? 0, [image])).get(image.key);
+        if (bytes && (await digestOf(checking, bytes)) === image.sha256) found.set(image.key, bytes);
       }
       return found;
     },

@@ -24,7 +24,7 @@ WHAT IS IN IT
   archive.json  The format's version, and the server's signed receipt.
   records/      Each entry and correction, one to a line, exactly as recorded.
   ledger/       On the same line of the same file name: its place in the order.
-  images/       Signatures, thumbprints and ID photos.
+  images/       In the folder of the same name: signatures, prints and ID photos.
   unsynced/     Records that the receipt does not cover, if there were any:
                 the server had not received them, or had refused them.
   readable/     The copy for reading.

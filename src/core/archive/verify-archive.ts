@@ -1,4 +1,4 @@
-import type { JournalRecord } from '../entry/record';
+import type { ImageRef, JournalRecord } from '../entry/record';
 import type { LedgerRecord } from '../journal/source';
 import type { ServerKeys } from '../ledger/chain';
 import { addToFindings, noFindings, type Findings } from '../verify/findings';
@@ -19,10 +19,11 @@ export async function verifyArchive(
   checking: Checking,
   onRecord?: (item: LedgerRecord, record: JournalRecord, volume: number) => void,
 ): Promise<Findings> {
-  const { receipt, images } = archive;
+  const { receipt } = archive;
   if (!receipt) throw new Fault('This archive has no receipt, so nothing in it can be verified.');
 
   let volume = 0;
+  const images = (refs: ImageRef[]) => archive.images(volume, refs);
   async function* volumes() {
     for (let page; (page = await archive.volume(++volume)).length > 0;) yield page;
   }

@@ -1,4 +1,5 @@
-import type { ImageRef } from '../entry/record';
+import type { ImageRef, JournalRecord } from '../entry/record';
+import { decodeRecord } from '../entry/record-bytes';
 import type { JournalSource, LedgerRecord } from '../journal/source';
 import type { LedgerHead } from '../ledger/chain';
 
@@ -6,7 +7,19 @@ import type { LedgerHead } from '../ledger/chain';
 const RECORDS_AT_A_TIME = 200;
 const IMAGES_AT_A_TIME = 50;
 
-export type StoredRecord = Pick<LedgerRecord, 'kind' | 'id' | 'seq' | 'hash' | 'bytes'>;
+export interface StoredRecord extends Pick<LedgerRecord, 'kind' | 'id' | 'seq' | 'hash' | 'bytes'> {
+  /** Absent until it has synced. */
+  receivedAt?: string;
+}
+
+/** Undefined when it is damaged, or in a newer format. */
+export function decodeStored({ bytes }: StoredRecord): JournalRecord | undefined {
+  try {
+    return decodeRecord(bytes);
+  } catch {
+    return undefined;
+  }
+}
 
 /** The ledger's records that follow `after`, up to a position. */
 export async function* readLedger(
@@ -30,10 +43,10 @@ export async function* readUncovered(
   covered: LedgerHead,
 ): AsyncGenerator<StoredRecord[]> {
   // In this order, a record that syncs meanwhile is seen twice rather than never.
-  const unsynced = await source.unsynced();
+  const unsynced = [...(await source.unsynced())];
   const seen = new Set(unsynced.map(({ id }) => id));
   for await (const page of readLedger(source, covered)) yield page.filter(({ id }) => !seen.has(id));
-  yield unsynced;
+  while (unsynced.length > 0) yield unsynced.splice(0, RECORDS_AT_A_TIME);
 }
 
 /** Each image with its bytes, which are absent when it is lost. */

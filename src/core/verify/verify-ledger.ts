@@ -1,14 +1,13 @@
 import { toHex } from '../bytes';
 import { imagesOf } from '../entry/parts';
 import type { ImageRef, JournalRecord } from '../entry/record';
-import { decodeRecord } from '../entry/record-bytes';
 import { ExplainedError } from '../errors';
 import type { JournalSource, LedgerRecord } from '../journal/source';
 import { EMPTY_LEDGER, linkInput, type LedgerHead, type Receipt, type ServerKeys } from '../ledger/chain';
 import { isSignedBy } from '../ledger/check-receipt';
 import type { Cryptography } from '../ports/cryptography';
 import type { ReportProgress } from '../progress';
-import { readImages, type StoredRecord } from './read-stored';
+import { decodeStored, readImages, type StoredRecord } from './read-stored';
 
 /** The journal is not what its receipt says. Any other error only means that the check could not finish. */
 export class Fault extends ExplainedError {}
@@ -39,12 +38,8 @@ async function verifyRecord(
   if ((await digestOf(checking, stored.bytes)) !== stored.hash) {
     throw new Fault(`${name} is missing, or was changed after it was recorded.`);
   }
-  let record: JournalRecord;
-  try {
-    record = decodeRecord(stored.bytes);
-  } catch {
-    throw new Fault(`${name} can’t be read. It may come from a newer version of Sealbook.`);
-  }
+  const record = decodeStored(stored);
+  if (!record) throw new Fault(`${name} can’t be read. It may come from a newer version of Sealbook.`);
   if (record.kind !== stored.kind || record.id !== stored.id || record.notaryId !== notaryId) {
     throw new Fault(`${name} does not belong to this journal.`);
   }

@@ -12,6 +12,9 @@ import { nameOf } from './verify-ledger';
 export const WHAT_IT_PROVES =
   'Every entry, correction and image is as Sealbook received it, in the same order, and none is missing up to the receipt.';
 
+export const verdictOn = (receiptCode?: string): string =>
+  receiptCode ? `${WHAT_IT_PROVES} It reaches the receipt code that you gave.` : WHAT_IT_PROVES;
+
 export const WHAT_IT_CANNOT_PROVE =
   'A receipt does not prove who the notary is, when an act took place, or that an entry is true. Entries made after it show only against a later receipt.';
 

@@ -1,8 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { writeArchive, type ArchiveContents } from '@/core/archive/write-archive';
 import { formatCount, today } from '@/core/entry/format';
-import { explain } from '@/core/errors';
+import { explain, ExplainedError } from '@/core/errors';
 import { uncoveredNote } from '@/core/verify/wording';
 import { Banner, Button, ListGroup, ListRow, Screen, Section } from '@/design';
 import { TaskProgress } from '@/features/print/TaskProgress';
@@ -22,6 +20,8 @@ export function ArchiveScreen({ unlock, onBack }: ArchiveScreenProps) {
   const source = useSource();
   const { clock, files } = useServices();
   const archive = useLongTask(async (report) => {
+    if (!(await unlock()))
+      throw new ExplainedError('Only the notary can export the journal. Unlock to go on.');
     let contents: ArchiveContents | undefined;
     await files.share({
       name: `Notary-journal-${today(clock)}.zip`,
@@ -32,8 +32,6 @@ export function ArchiveScreen({ unlock, onBack }: ArchiveScreenProps) {
     });
     return contents;
   });
-  const unlocking = useMutation({ mutationFn: () => unlock() });
-  const start = () => unlocking.mutate(undefined, { onSuccess: (unlocked) => unlocked && archive.start() });
 
   const footer = archive.running ? (
     <TaskProgress progress={archive.progress} onCancel={archive.cancel} />
@@ -43,7 +41,7 @@ export function ArchiveScreen({ unlock, onBack }: ArchiveScreenProps) {
         <Banner tone="warning" title="No archive was made" message={explain(archive.error)} />
       )}
       {archive.result && <Exported {...archive.result} />}
-      <Button label="Unlock and export" icon="lock-open-outline" busy={unlocking.isPending} onPress={start} />
+      <Button label="Unlock and export" icon="lock-open-outline" onPress={() => archive.start()} />
     </>
   );
   return (
@@ -81,10 +79,10 @@ export function ArchiveScreen({ unlock, onBack }: ArchiveScreenProps) {
   );
 }
 
-function Exported({ entries, uncovered, missingImages }: ArchiveContents) {
+function Exported({ entries, uncovered, damaged }: ArchiveContents) {
   const cautions = [
-    missingImages > 0 &&
-      `It lacks ${formatCount(missingImages, 'missing or damaged image')}. Run Check journal.`,
+    damaged > 0 &&
+      `${formatCount(damaged, 'record or image is', 'records or images are')} missing or damaged. Check journal says where.`,
     uncovered > 0 && uncoveredNote(uncovered),
   ].filter(Boolean);
   return (

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { VerifiedArchive } from '@/core/archive/open-verified';
-import { archiveCautions, WHAT_IT_PROVES } from '@/core/verify/wording';
+import { archiveCautions, verdictOn } from '@/core/verify/wording';
 import { Banner, Column, IconButton, Screen, Section, SPACE } from '@/design';
 import { EntryView } from '@/features/entry/EntryView';
 import { JournalList } from '@/features/journal/JournalList';
@@ -14,11 +14,19 @@ import { FindingsReport } from './FindingsReport';
 
 interface VerifiedJournalProps extends VerifiedArchive {
   fileName: string;
+  receiptCode?: string;
   onBack(): void;
 }
 
 /** The verdict, and the entries read from the very records that were verified. */
-export function VerifiedJournal({ fileName, findings, uncovered, source, onBack }: VerifiedJournalProps) {
+export function VerifiedJournal({
+  fileName,
+  receiptCode,
+  findings,
+  uncovered,
+  source,
+  onBack,
+}: VerifiedJournalProps) {
   const [text, setText] = useState('');
   const [range, setRange] = useState(ALL_DATES);
   const [openId, setOpenId] = useState<string>();
@@ -49,7 +57,7 @@ export function VerifiedJournal({ fileName, findings, uncovered, source, onBack 
       <View style={openId ? styles.hidden : styles.fill}>
         <Screen title="Verify an archive" subtitle={fileName} onBack={onBack} actions={print} scrolls={false}>
           <View style={styles.verdict}>
-            <Banner tone="success" title="Verified" message={WHAT_IT_PROVES} />
+            <Banner tone="success" title="Verified" message={verdictOn(receiptCode)} />
           </View>
           <JournalList
             text={text}

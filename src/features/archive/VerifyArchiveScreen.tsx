@@ -23,20 +23,25 @@ export function VerifyArchiveScreen({ onBack }: { onBack(): void }) {
   const [codeError, setCodeError] = useState<string>();
   const [fileName, setFileName] = useState('');
 
-  const check = useLongTask(async (report, { file, receiptCode }: { file: File; receiptCode?: string }) => {
+  const code = parseReceiptCode(typedCode);
+
+  const check = useLongTask(async (report, file: File) => {
     const keys = keyFile
       ? parseServerKeys(await keyFile.slice(0, SERVER_KEY_FILE_BYTES).text())
       : await fetchServerKeys(createApi(transport));
-    return openVerified(file, { keys, receiptCode }, { cryptography, report });
+    return openVerified(file, { keys, receiptCode: code.value }, { cryptography, report });
   });
-  if (check.result) return <VerifiedJournal fileName={fileName} {...check.result} onBack={check.cancel} />;
+  if (check.result) {
+    return (
+      <VerifiedJournal fileName={fileName} receiptCode={code.value} {...check.result} onBack={check.cancel} />
+    );
+  }
 
   function chooseArchive() {
-    const code = parseReceiptCode(typedCode);
     if (code.error) return setCodeError(code.error);
     chooseFile('.zip', (file) => {
       setFileName(file.name);
-      check.start({ file, receiptCode: code.value });
+      check.start(file);
     });
   }
 
