@@ -3,7 +3,6 @@ import { ExplainedError } from '../errors';
 import { LIMITS } from '../limits';
 import { usualActType, type PackageDocument } from '../packages';
 import type { Draft, DraftDocument, Edit } from './draft';
-import { actTypeOf } from './parts';
 import { fitting, sameness } from './text';
 
 type Changes = (document: DraftDocument) => Partial<DraftDocument>;
@@ -68,14 +67,11 @@ export const removeDocument =
   (id: string): Edit =>
   (draft) => ({ ...draft, documents: draft.documents.filter((document) => document.id !== id) });
 
-/** Documents that all share one act type take the new one. In a mixed entry, those with their own keep it. */
+/** For the entry and every document in it. */
 export const pickActType =
   (actType: ActType): Edit =>
-  (draft) => {
-    const mixed = new Set(draft.documents.map((document) => actTypeOf(draft, document))).size > 1;
-    const picked: Draft = { ...draft, actType, actTypePicked: true };
-    return mixed ? picked : changeDocuments(() => ({ actType: undefined }))(picked);
-  };
+  (draft) =>
+    changeDocuments(() => ({ actType: undefined }))({ ...draft, actType, actTypePicked: true });
 
 export const assignSigner = (documentId: string, signerId: string, assigned: boolean): Edit =>
   changeDocument(documentId, ({ excludedSignerIds }) => {

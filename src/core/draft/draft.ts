@@ -39,6 +39,8 @@ export interface DraftPerson {
   undated?: IdDateKey[];
   /** The past expiration date that the notary confirmed at the scan. */
   acceptedExpiry?: string;
+  /** The date of the entry that their details were copied from, until a scan replaces them. */
+  copiedFrom?: string;
   signing?: Signing;
 }
 

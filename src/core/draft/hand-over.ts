@@ -13,6 +13,7 @@ export function problemsBeforeSigning(
   problems: Problem[],
 ): Problem[] {
   const spots: Spot[] = ['actTypeOther', 'signer', 'documents'].map((key) => ({ ownerId: ENTRY, key }));
+  if (person?.role === 'witness') spots.push({ ownerId: ENTRY, key: 'witness' });
   if (person) {
     spots.push(
       { ownerId: person.id, key: 'documents' },
@@ -23,8 +24,15 @@ export function problemsBeforeSigning(
   return problems.filter((problem) => spots.some((spot) => isAt(spot, problem)));
 }
 
+const thumbprintField = (person: DraftPerson, template: Template) =>
+  fieldOf(fieldsFor(template, person), 'thumbprint');
+
+/** A print can follow a signature, which then stands. */
+export const mayAddThumbprint = (person: DraftPerson, template: Template): boolean =>
+  !!person.signing && !person.signing.thumbprint && !!thumbprintField(person, template);
+
 export function thumbprintAskedOf(draft: Draft, person: DraftPerson, template: Template, state: string) {
-  const field = fieldOf(fieldsFor(template, person), 'thumbprint');
+  const field = thumbprintField(person, template);
   if (!field) return 'off';
   const documents = documentsOf(draft, person).map((document) => ({
     title: titleOf(document),

@@ -39,8 +39,17 @@ export const titleOf = (document: DraftDocument): string => cleanLine(document.t
 export const kindOf = (document: DraftDocument): DocumentKind =>
   document.kind ?? suggestKind(titleOf(document));
 
+export const hasMixedActs = (draft: Draft): boolean =>
+  new Set(draft.documents.map((document) => actTypeOf(draft, document))).size > 1;
+
+/** An entry is never named for an act that none of its documents has. */
+export function mainActType(draft: Draft): ActType {
+  const actTypes = draft.documents.map((document) => actTypeOf(draft, document));
+  return actTypes.includes(draft.actType) ? draft.actType : (actTypes[0] ?? draft.actType);
+}
+
 export const hasOtherAct = (draft: Draft): boolean =>
-  [draft, ...draft.documents].some(({ actType }) => actType === 'other');
+  mainActType(draft) === 'other' || draft.documents.some(({ actType }) => actType === 'other');
 
 /** The signers whom the witnesses identify. */
 export const vouchedFor = (draft: Draft): DraftPerson[] =>

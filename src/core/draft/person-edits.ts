@@ -4,7 +4,7 @@ import { ExplainedError } from '../errors';
 import { LIMITS } from '../limits';
 import { toTypedDate } from '../typing/date';
 import type { DraftPerson, Edit, PersonTextKey, Role } from './draft';
-import { peopleIn } from './parts';
+import { isBlankPerson, peopleIn } from './parts';
 import { sameness } from './text';
 
 /** What an ID says, with ISO dates. */
@@ -42,6 +42,7 @@ export function withId(person: DraftPerson, id: IdDetails): DraftPerson {
 export const withScan = (person: DraftPerson, id: IdDetails, today: string): DraftPerson => ({
   ...withId(person, id),
   source: 'scan',
+  copiedFrom: undefined,
   acceptedExpiry: id.idExpires && id.idExpires < today ? id.idExpires : undefined,
 });
 
@@ -75,11 +76,12 @@ function isHolder(person: DraftPerson, scanned: DraftPerson): boolean {
   return person.source === 'manual' || (same('middleName') && same('idIssued') && same('idExpires'));
 }
 
-/** Completes someone whose name was entered ahead, or whose card was scanned before, rather than doubling them. */
+/** Completes someone who was entered ahead or scanned before, or else an empty form, rather than adding another. */
 export const addScanned =
   (blank: DraftPerson, id: IdDetails, today: string): Edit =>
   (draft) => {
     const scanned = withScan(blank, id, today);
-    const holder = peopleIn(draft, blank.role).find((person) => isHolder(person, scanned));
+    const people = peopleIn(draft, blank.role);
+    const holder = people.find((person) => isHolder(person, scanned)) ?? people.find(isBlankPerson);
     return (holder ? changePerson(holder.id, () => withScan(holder, id, today)) : addPerson(scanned))(draft);
   };

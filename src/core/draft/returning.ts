@@ -71,7 +71,7 @@ export async function findReturningSigners(source: JournalSource, typed: string)
 /** Their details alone. The signature, print and photo, and any leave to use an expired ID, were for that day. */
 export function asReturning(
   blank: DraftPerson,
-  { person, idNumberCut }: ReturningSigner,
+  { person, lastSigned, idNumberCut }: ReturningSigner,
   template: Template,
 ): DraftPerson {
   // Four digits must not pass for a whole number.
@@ -79,5 +79,6 @@ export function asReturning(
   return {
     ...withId({ ...blank, typed: { phone: person.phone, email: person.email } }, { ...person, idNumber }),
     idMethod: person.idMethod === 'personal_knowledge' ? person.idMethod : 'id',
+    copiedFrom: lastSigned,
   };
 }

@@ -17,6 +17,7 @@ import { DetailsSection } from './details/DetailsSection';
 import { DocumentsSection } from './documents/DocumentsSection';
 import { createEditing, EditingContext, newEditorView } from './editing';
 import { EditorFooter } from './finish/EditorFooter';
+import { Lapses } from './Lapses';
 import { PeopleSection } from './people/PeopleSection';
 
 /** Leaves the heading above a field in view. */
@@ -67,6 +68,7 @@ export function Editor({ open, template, commission }: EditorProps) {
         scrollRef={scroll}
       >
         <Column ref={content} collapsable={false} gap="xxl">
+          <Lapses />
           <ActSection />
           <PeopleSection role="signer" />
           <PeopleSection role="witness" />

@@ -11,12 +11,12 @@ interface ExpandableProps {
   leading?: ReactNode;
   summary: ReactNode;
   /** Shown whether it is open or not. */
-  warning?: ReactNode;
+  notices?: ReactNode;
   children: ReactNode;
 }
 
 /** A person or a document: a summary that opens onto its fields, and names its first problem while shut. */
-export function Expandable({ id, testID, leading, summary, warning, children }: ExpandableProps) {
+export function Expandable({ id, testID, leading, summary, notices, children }: ExpandableProps) {
   const { setExpanded } = useEditing();
   const expanded = useEditorView(({ expandedIds }) => expandedIds.includes(id));
   const problem = useEditorView(({ problems }) => problems.find(({ ownerId }) => ownerId === id));
@@ -34,7 +34,7 @@ export function Expandable({ id, testID, leading, summary, warning, children }: 
         </Column>
         <Icon name={expanded ? 'chevron-up' : 'chevron-down'} size={16} />
       </Touchable>
-      {warning && <Column style={styles.body}>{warning}</Column>}
+      {!!notices && <Column style={styles.body}>{notices}</Column>}
       {expanded && <Column style={styles.body}>{children}</Column>}
     </Column>
   );

@@ -6,6 +6,7 @@ import type { Slot } from '@/core/draft/slots';
 import { Banner, Column, Row, TextField, type TextFieldProps } from '@/design';
 
 import { useDraft, useEditing, useEditorView } from './editing';
+import { useNextKey } from './useNextKey';
 
 const useProblemAt = (spot: Spot) =>
   useEditorView(({ problems }) => problems.find((problem) => isAt(spot, problem))?.message);
@@ -53,7 +54,7 @@ export function ProblemBanner({ spot }: { spot: Spot }) {
   );
 }
 
-export interface Typing {
+interface Typing extends Partial<ReturnType<typeof useNextKey>> {
   value: string;
   error: string | undefined;
   onChangeText(text: string): void;
@@ -62,23 +63,27 @@ export interface Typing {
 interface SlotFieldProps {
   slot: Slot;
   half?: boolean;
+  /** Its Return key starts a line, and does not move on. */
+  multiline?: boolean;
   children(typing: Typing): ReactNode;
 }
 
 /** Ties any kind of text input to its place in the draft. */
-export function SlotField({ slot, half, children }: SlotFieldProps) {
+export function SlotField({ slot, half, multiline, children }: SlotFieldProps) {
   const { edit } = useEditing();
   const value = useDraft(slot.read) ?? '';
+  const nextKey = useNextKey(slot.ownerId);
+  const onChangeText = (text: string) => edit(slot.write(text));
   return (
     <Field spot={slot} half={half}>
-      {(error) => children({ value, error, onChangeText: (text) => edit(slot.write(text)) })}
+      {(error) => children({ value, error, onChangeText, ...(!multiline && nextKey) })}
     </Field>
   );
 }
 
 export function SlotTextField({ slot, half, ...input }: Omit<SlotFieldProps, 'children'> & TextFieldProps) {
   return (
-    <SlotField slot={slot} half={half}>
+    <SlotField slot={slot} half={half} multiline={input.multiline}>
       {(typing) => <TextField {...input} {...typing} />}
     </SlotField>
   );

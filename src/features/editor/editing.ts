@@ -15,7 +15,7 @@ import type { Commission } from '@/core/entry/record';
 import type { Template } from '@/core/entry/template';
 import type { Clock } from '@/core/ports/clock';
 import { listInWords } from '@/core/states/wording';
-import type { Question } from '@/design';
+import type { Question, TextFieldHandle } from '@/design';
 import { useProvided } from '@/providers/useProvided';
 
 /** What the editor shows besides the draft. None of it is stored. */
@@ -28,6 +28,8 @@ interface EditorView {
   scrollTarget?: Spot;
   /** The messages of the doubts that the notary has confirmed. */
   confirmed: string[];
+  /** The person whose scan the camera's permission stopped. */
+  cameraDeniedFor?: string;
   submitting: boolean;
 }
 
@@ -83,6 +85,7 @@ export function createEditing(parts: EditingParts) {
 
   return {
     ...parts,
+    inputOwners: new Map<TextFieldHandle, string>(),
     current,
     read,
     ask,

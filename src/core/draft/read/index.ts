@@ -2,7 +2,7 @@ import type { Commission, EntryContent } from '../../entry/record';
 import { snapshotOf, type Template } from '../../entry/template';
 import { applyTemplate } from '../apply-template';
 import type { Draft } from '../draft';
-import { hasOtherAct, peopleIn, vouchedFor } from '../parts';
+import { hasOtherAct, mainActType, peopleIn, vouchedFor } from '../parts';
 import { checkerFor, ENTRY, type Problem } from '../problems';
 import { parseLine } from '../text';
 import { readDetails } from './details';
@@ -45,22 +45,20 @@ export function readDraft(
   if (signers.length === 0) flag('signer', 'Add a signer.');
 
   const witnesses = peopleIn(draft, 'witness').map((person) => readPerson(person, reading));
-  if (witnesses.length === 0 && vouchedFor(draft).length > 0 && !declined) {
-    flag('witness', 'Add the witness who identifies the signer.');
+  if (vouchedFor(draft).length > 0) {
+    if (witnesses.length === 0 && !declined) flag('witness', 'Add the witness who identifies the signer.');
+  } else if (witnesses.length > 0) {
+    flag('witness', 'No signer is identified by credible witnesses. Change that, or remove the witnesses.');
   }
 
   const documents = draft.documents.map((document) => readDocument(document, reading));
   if (documents.length === 0 && !declined) flag('documents', 'Add a document.');
 
-  // An entry is never named for an act that none of its documents had.
-  const { actType } =
-    documents.find((document) => document.actType === draft.actType) ?? documents[0] ?? draft;
-
   const content: EntryContent = {
     id: draft.id,
     commission,
     template: snapshotOf(template),
-    actType,
+    actType: mainActType(draft),
     actTypeOther,
     declinedReason,
     location: { status: 'unavailable' },

@@ -72,7 +72,7 @@ export function readPerson(
         return { [key]: text(key, requiredAs) };
       case 'thumbprint':
         if (required && signing && !signing.thumbprint && !signing.noThumbprintReason) {
-          flag('signature', 'A thumbprint is required. Have them sign again.');
+          flag('signature', 'A thumbprint, or the reason for none, is required.');
         }
         return {};
       default: {

@@ -1,4 +1,4 @@
-import { actFeesCents, stateMaximumCents } from '@/core/draft/fees';
+import { actFeesCents, parseNotarialFee, stateMaximumCents } from '@/core/draft/fees';
 import { usualFeeCents } from '@/core/draft/habits';
 import { countActs } from '@/core/draft/parts';
 import { entrySlot } from '@/core/draft/slots';
@@ -13,6 +13,11 @@ import { SlotField } from '../Field';
 import { useHabits } from '../useHabits';
 
 export function NotarialFeeField({ required }: { required: boolean }) {
+  const { state } = useEditing().commission;
+  const maximum = useDraft((draft) => stateMaximumCents(draft, state));
+  const fee = useDraft((draft) => parseNotarialFee(draft).value) ?? 0;
+  const aboveMaximum = !!maximum &&
+    fee > maximum && { hint: `This is above the state maximum of ${formatMoney(maximum)}.` };
   const actFees = useDraft(actFeesCents);
   const fromActs = actFees !== undefined && {
     placeholder: toTypedMoney(actFees),
@@ -22,9 +27,9 @@ export function NotarialFeeField({ required }: { required: boolean }) {
     <SlotField slot={entrySlot('fee')}>
       {(typing) => (
         <>
-          <AmountField amount="feeCents" required={required} {...fromActs} {...typing} />
+          <AmountField amount="feeCents" required={required} {...fromActs} {...aboveMaximum} {...typing} />
           {!typing.value && !fromActs && (
-            <FeeChips onPick={(cents) => typing.onChangeText(toTypedMoney(cents))} />
+            <FeeChips maximum={maximum} onPick={(cents) => typing.onChangeText(toTypedMoney(cents))} />
           )}
         </>
       )}
@@ -32,10 +37,8 @@ export function NotarialFeeField({ required }: { required: boolean }) {
   );
 }
 
-function FeeChips({ onPick }: { onPick(cents: number): void }) {
-  const { state } = useEditing().commission;
+function FeeChips({ maximum, onPick }: { maximum?: number; onPick(cents: number): void }) {
   const usual = usualFeeCents(useHabits(), useDraft(countActs));
-  const maximum = useDraft((draft) => stateMaximumCents(draft, state));
   return (
     <Row wrap>
       {!!usual && <Chip label={`Usual ${formatMoney(usual)}`} onPress={() => onPick(usual)} />}

@@ -3,7 +3,7 @@ import { memo, useMemo, useState } from 'react';
 import { addPackage, addTitles, notYetIn } from '@/core/draft/document-edits';
 import type { Edit } from '@/core/draft/draft';
 import { completeTitle, type PackageDocument } from '@/core/packages';
-import { Button, Chip, Row } from '@/design';
+import { Chip, ListGroup, ListRow, Row } from '@/design';
 import { useSetting } from '@/providers/journal';
 import { useServices } from '@/providers/services';
 
@@ -22,6 +22,7 @@ export const AddDocuments = memo(function AddDocuments() {
   const packages = useSetting('packages');
   const { titles: recent } = useHabits();
   const count = useDraft(({ documents }) => documents.length);
+  const signed = useDraft(({ people }) => people.some(({ signing }) => signing));
   const [choosing, setChoosing] = useState(false);
 
   const ownTitles = useMemo(
@@ -42,7 +43,7 @@ export const AddDocuments = memo(function AddDocuments() {
 
   return (
     <>
-      {count <= SHORT_LIST && (
+      {count <= SHORT_LIST && !signed && (
         <Row wrap>
           {count === 0 &&
             packages
@@ -69,12 +70,15 @@ export const AddDocuments = memo(function AddDocuments() {
             ))}
         </Row>
       )}
-      <Button
-        label="Add documents"
-        icon="documents-outline"
-        variant="outlined"
-        onPress={() => setChoosing(true)}
-      />
+      <ListGroup>
+        <ListRow
+          label="Add documents"
+          aria-label="Add documents"
+          detail={count === 0 ? 'Type a title, paste a list or pick a package' : undefined}
+          icon="documents-outline"
+          onPress={() => setChoosing(true)}
+        />
+      </ListGroup>
       {choosing && (
         <AddDocumentsSheet
           ownTitles={ownTitles}

@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { nameOf, nextToSign } from '@/core/draft/parts';
-import { Banner, Button, Row, SPACE, Text } from '@/design';
+import { nextToSign } from '@/core/draft/parts';
+import { Banner, Button, Row, SPACE } from '@/design';
 
 import { useDraft, useEditing, useEditorView } from '../editing';
 import { DeclineSheet } from './DeclineSheet';
+import { FooterStatus } from './FooterStatus';
 import { useHandOver } from './useHandOver';
 import { useKeyboardShown } from './useKeyboardShown';
 import { useSubmit } from './useSubmit';
@@ -26,7 +27,7 @@ export function EditorFooter() {
   return (
     <>
       <SaveFailure />
-      {!typing && <Status />}
+      {!typing && <FooterStatus />}
       {nextRole ? (
         <Button
           label={`Hand to ${nextRole}`}
@@ -74,36 +75,6 @@ function SaveFailure() {
       message="Your latest changes are not saved. Your phone may be out of space."
       action={{ label: 'Try again', onPress: () => void open.save().catch(showFailure) }}
     />
-  );
-}
-
-function Status() {
-  const problems = useEditorView((view) => view.problems.length);
-  const submitting = useEditorView((view) => view.submitting);
-  const nextName = useDraft((draft) => {
-    const next = nextToSign(draft);
-    return next && draft.people.length > 1 && nameOf(next);
-  });
-
-  function words() {
-    if (submitting) return 'Adding your location and locking the entry…';
-    if (problems > 0)
-      return problems === 1 ? 'One thing needs attention' : `${problems} things need attention`;
-    return nextName && `Next to sign: ${nextName}`;
-  }
-  const status = words();
-  return (
-    !!status && (
-      <Text
-        role="status"
-        variant="supporting"
-        ink={problems > 0 ? 'danger' : 'secondary'}
-        centered
-        numberOfLines={1}
-      >
-        {status}
-      </Text>
-    )
   );
 }
 

@@ -9,13 +9,15 @@ import { useJournal } from '@/providers/journal';
 
 import { useEditing } from '../editing';
 
+type Purpose = 'signature' | 'thumbprint';
+
 /** Starts signer mode for a person. With nobody to hand to, it shows what the entry lacks. */
-export function useHandOver(): (personId?: string) => void {
+export function useHandOver(): (personId?: string, purpose?: Purpose) => void {
   const journal = useJournal();
   const { open, view, template, commission, clock, current, read, settle, showProblems, showFailure } =
     useEditing();
 
-  async function handTo(personId?: string) {
+  async function handTo(personId?: string, purpose?: Purpose) {
     if (view.getState().submitting) return;
     const draft = current();
     const { content, problems } = read();
@@ -33,7 +35,8 @@ export function useHandOver(): (personId?: string) => void {
       role: person.role,
       documents: listShownTo(draft, person).map(({ title, actName }) => ({ title, actName })),
       thumbprint: thumbprintAskedOf(draft, person, template, commission.state),
+      signed: purpose === 'thumbprint' ? person.signing : undefined,
     });
   }
-  return (personId) => void handTo(personId).catch(showFailure);
+  return (personId, purpose) => void handTo(personId, purpose).catch(showFailure);
 }

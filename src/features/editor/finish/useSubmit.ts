@@ -28,17 +28,16 @@ export function useSubmit(): (declinedReason?: string) => Promise<void> {
   useEffect(() => location.start(), [location]);
 
   return async (declinedReason) => {
-    if (view.getState().submitting || !mayRecord()) return;
+    if (!mayRecord()) return;
     const draft = current();
     const { content, problems } = read(declinedReason);
     showProblems(problems);
     if (problems.length > 0) return haptics.play('error');
+    const settled = await settle(doubtsBeforeSubmit(draft, content, today(clock)));
+    if (!settled || view.getState().submitting) return;
 
     view.setState({ submitting: true });
     try {
-      if (!(await settle(doubtsBeforeSubmit(draft, content, today(clock))))) {
-        return view.setState({ submitting: false });
-      }
       const located = { ...content, location: await location.current() };
       // The notary can leave during the wait, and open the draft in another editor.
       if (current() !== draft)

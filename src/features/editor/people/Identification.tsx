@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Role } from '@/core/draft/draft';
 import { changePerson, withScan } from '@/core/draft/person-edits';
-import { today } from '@/core/entry/format';
+import { formatDate, today } from '@/core/entry/format';
 import { ID_METHODS, type IdMethod } from '@/core/entry/vocabulary';
 import { rulesOf } from '@/core/states';
 import { Banner, Button, ChoiceChips } from '@/design';
@@ -11,6 +11,7 @@ import { ScanId } from '@/features/scan/ScanId';
 
 import { useEditing } from '../editing';
 import { Field } from '../Field';
+import { usePerson } from './usePerson';
 
 const METHODS = {
   signer: ID_METHODS,
@@ -19,8 +20,9 @@ const METHODS = {
 
 /** How a person is identified, with a scan for someone who was entered before their ID was at hand. */
 export function Identification({ id, role, idMethod }: { id: string; role: Role; idMethod: IdMethod }) {
-  const { template, commission, clock, edit } = useEditing();
+  const { view, template, commission, clock, edit } = useEditing();
   const [scan, setScan] = useState<'open' | 'denied'>();
+  const copiedFrom = usePerson(id, (person) => person.copiedFrom);
   const state = rulesOf(commission.state);
   return (
     <Field spot={{ ownerId: id, key: 'idMethod' }}>
@@ -38,12 +40,20 @@ export function Identification({ id, role, idMethod }: { id: string; role: Role;
               message={`${state.name} does not accept personal knowledge as identification.`}
             />
           )}
+          {idMethod === 'id' && !!copiedFrom && (
+            <Banner
+              message={`These details are from ${formatDate(copiedFrom)}. Check them against the ID shown today, or scan it.`}
+            />
+          )}
           {idMethod === 'id' && (
             <Button
               label="Fill in from a scan"
               icon="scan"
               variant="outlined"
-              onPress={() => setScan('open')}
+              onPress={() => {
+                view.setState({ cameraDeniedFor: undefined });
+                setScan('open');
+              }}
             />
           )}
           {scan === 'denied' && <CameraDeniedBanner />}

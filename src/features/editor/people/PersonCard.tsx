@@ -9,14 +9,16 @@ import { ID_METHODS, ID_TYPES } from '@/core/entry/vocabulary';
 import { expiredIdVerdict } from '@/core/states';
 import { parseDate } from '@/core/typing/date';
 import { Banner, IconTile, ListGroup, Pill, Row, SPACE, Text } from '@/design';
+import { CameraDeniedBanner } from '@/features/scan/CameraDeniedBanner';
 
-import { useEditing } from '../editing';
+import { useEditing, useEditorView } from '../editing';
 import { Expandable } from '../Expandable';
 import { Field } from '../Field';
 import { PersonForm } from './PersonForm';
+import { SigningPreview } from './SigningPreview';
 import { usePerson } from './usePerson';
 
-export interface PersonProps {
+interface PersonProps {
   id: string;
   role: Role;
 }
@@ -25,6 +27,14 @@ export const PersonCard = memo(function PersonCard({ id, role }: PersonProps) {
   const { commission, clock } = useEditing();
   const signed = usePerson(id, ({ signing }) => !!signing);
   const expired = usePerson(id, (person) => expiryWarning(person, commission.state, today(clock)));
+  const cameraDenied = useEditorView(({ cameraDeniedFor }) => cameraDeniedFor === id);
+  const notices = (cameraDenied || expired || signed) && (
+    <>
+      {cameraDenied && <CameraDeniedBanner />}
+      {!!expired && <Banner tone="danger" title="ID expired" message={expired} />}
+      {signed && <SigningPreview id={id} />}
+    </>
+  );
   return (
     <Field spot={{ ownerId: id, key: 'card' }}>
       {() => (
@@ -40,7 +50,7 @@ export const PersonCard = memo(function PersonCard({ id, role }: PersonProps) {
               />
             }
             summary={<Summary id={id} role={role} />}
-            warning={expired && <Banner tone="danger" title="ID expired" message={expired} />}
+            notices={notices}
           >
             <PersonForm id={id} role={role} />
           </Expandable>

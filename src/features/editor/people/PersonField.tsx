@@ -1,4 +1,5 @@
 import type { IdDateKey, PersonTextKey } from '@/core/draft/draft';
+import { isBlankPerson } from '@/core/draft/parts';
 import { changePerson } from '@/core/draft/person-edits';
 import { customPersonSlot, personSlot } from '@/core/draft/slots';
 import type { TemplateField } from '@/core/entry/template';
@@ -19,6 +20,7 @@ interface PersonFieldProps {
 /** The inputs for one of the template's per-signer fields. */
 export function PersonField({ id, field }: PersonFieldProps) {
   const { key, label, required, partial } = field;
+  const blank = usePerson(id, (person) => key === 'signerName' && isBlankPerson(person));
   const text = (textKey: PersonTextKey, input: TextFieldProps & { half?: boolean }) => (
     <SlotTextField slot={personSlot(id, textKey)} autoCapitalize="words" {...input} />
   );
@@ -27,7 +29,7 @@ export function PersonField({ id, field }: PersonFieldProps) {
     case 'signerName':
       return (
         <>
-          {text('firstName', { label: 'First name', half: true })}
+          {text('firstName', { label: 'First name', half: true, autoFocus: blank })}
           {text('middleName', { label: 'Middle name', half: true })}
           {text('lastName', { label: 'Last name', required: true })}
         </>

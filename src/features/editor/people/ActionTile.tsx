@@ -1,0 +1,36 @@
+import { Icon, RADIUS, SPACE, Text, themedStyles, Touchable, type IconName } from '@/design';
+
+interface ActionTileProps {
+  label: string;
+  icon: IconName;
+  /** Stands out as the usual next step. */
+  leads?: boolean;
+  onPress(): void;
+}
+
+export function ActionTile({ label, icon, leads, onPress }: ActionTileProps) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={[styles.tile, leads && styles.leading]}>
+      <Icon name={icon} ink="accent" size={22} />
+      <Text variant="label" ink="accent" centered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: SPACE.md,
+    borderRadius: RADIUS.card,
+    borderWidth: 1.5,
+    borderColor: theme.border,
+    backgroundColor: theme.card,
+  },
+  leading: { borderColor: theme.tones.accent.fill, backgroundColor: theme.tones.accent.tint },
+}));
