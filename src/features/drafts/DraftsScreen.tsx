@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { FlatList } from 'react-native';
 
 import { explain } from '@/core/errors';
 import { EmptyState, FailedState, Screen, Skeleton, useBottomClearance } from '@/design';
@@ -10,9 +10,6 @@ import { useJournal } from '@/providers/journal';
 
 import { DraftCard } from './DraftCard';
 import { useDeleteDraft } from './useDeleteDraft';
-
-/** A draft that comes back at the top belongs in view, not hidden above it. */
-const FOLLOW_THE_TOP = { disabled: true };
 
 export function DraftsScreen() {
   const journal = useJournal();
@@ -30,19 +27,16 @@ export function DraftsScreen() {
   if (drafts.isSuccess && drafts.data.length > 0) {
     return (
       <Screen title="Drafts" scrolls={false}>
-        <FlashList
+        <FlatList
           data={drafts.data}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
-            // The key keeps a reused row from staying swiped open.
             <DraftCard
-              key={item.id}
               draft={item}
               onOpen={() => openEditor(item.id)}
               onDelete={() => deleteDraft(item.id)}
             />
           )}
-          maintainVisibleContentPosition={FOLLOW_THE_TOP}
           contentContainerStyle={{ paddingBottom }}
         />
       </Screen>

@@ -1,0 +1,86 @@
+import type { Locator, Page } from '@playwright/test';
+
+import {
+  choose,
+  field,
+  fill,
+  handOverAndSign,
+  scanId,
+  startEntry,
+  submit,
+  tap,
+  typeSigner,
+} from './support/editor';
+import { checkScreen, expect, panel, test } from './support/fixtures';
+
+async function prepare(page: Page, label: string, appointment: string) {
+  await startEntry(page);
+  await fill(page, { Label: label });
+  await tap(page, 'Set the appointment');
+  await page.getByRole('dialog').getByLabel('Appointment').fill(appointment);
+  await tap(page, 'Use this date');
+  await tap(page, 'Save draft');
+}
+
+async function swipeLeft(card: Locator, distance: number) {
+  const { mouse } = card.page();
+  const { x, y, width, height } = await card.boundingBox();
+  const start = x + width * 0.75;
+  await mouse.move(start, y + height / 2);
+  await mouse.down();
+  await mouse.move(start - distance, y + height / 2, { steps: 10 });
+  await mouse.up();
+}
+
+test('drafts are listed soonest first, never empty, and a swipe deletes one with undo', async ({ phone }) => {
+  const cards = phone.getByTestId('draft-card');
+  await phone.getByRole('tab', { name: 'Drafts' }).click();
+  await tap(phone, 'Start a draft');
+  await choose(phone, 'Jurat');
+  await tap(phone, 'Enter manually');
+  await tap(phone, 'Back');
+
+  await prepare(phone, 'Nguyen refinance', '2061-03-08T15:00');
+  await prepare(phone, 'Hospital visit', '2061-03-07T09:30');
+  await expect(cards).toHaveText([/Hospital visit.*Mar 7, 2061, 9:30/, /Nguyen refinance/]);
+  await checkScreen(phone, 'drafts');
+
+  await swipeLeft(cards.first(), 220);
+  await expect(cards).toHaveText([/Nguyen refinance/]);
+  await tap(phone, 'Undo');
+  await expect(cards).toHaveText([/Hospital visit/, /Nguyen refinance/]);
+  await cards.first().click();
+  await expect(field(phone, 'Label')).toHaveValue('Hospital visit');
+});
+
+test('a draft outlives a killed app, a delete that is undone and the end of the trial', async ({ phone }) => {
+  await startEntry(phone);
+  await typeSigner(phone, { 'First name': 'Jane', 'Last name': 'Specimen', Phone: '916 555 0142' });
+  await tap(phone, 'Add Affidavit');
+  await tap(phone, 'No charge');
+  await fill(phone, { Notes: 'Ring the side doo' });
+  await expect.poll(panel(phone).dumpDatabase).toContain('Ring the side doo');
+
+  await phone.goto('/drafts');
+  await phone.getByTestId('draft-card').click();
+  await expect(field(phone, 'Notes')).toHaveValue('Ring the side doo');
+  await scanId(phone);
+  await expect(phone.getByTestId('signer')).toHaveText([/Jane Marie Specimen/i]);
+  await handOverAndSign(phone);
+
+  await panel(phone).endTrialIn(-1);
+  await expect(phone.getByRole('button', { name: 'See plans' })).toBeVisible();
+  await tap(phone, 'Submit');
+  await expect(phone).toHaveURL('/paywall');
+
+  await phone.goto('/drafts');
+  await phone.getByRole('button', { name: 'Delete Jane' }).click();
+  await expect(phone.getByText('No drafts')).toBeVisible();
+  await tap(phone, 'Undo');
+  await phone.getByTestId('draft-card').click();
+  await tap(phone, 'Submit');
+  await phone.getByRole('button', { name: /^Subscribe/ }).click();
+  await submit(phone, 1);
+  await expect(phone.getByText('916 555 0142')).toBeVisible();
+  await expect(phone.getByTestId('act').getByRole('img', { name: /^Signature of/ })).toBeVisible();
+});
