@@ -1,5 +1,5 @@
 import { chartOf } from './chart';
-import { daysOfMonth, rangeOf } from './periods';
+import { daysOfMonth, nameOfRange, rangeOf } from './periods';
 import { NO_TOTALS } from './totals';
 
 test.each([
@@ -11,6 +11,15 @@ test.each([
 ])('the %s of %s runs from %s to %s', (period, today, from, to) => {
   expect(rangeOf(period, today)).toEqual({ from, to });
 });
+
+test.each([
+  ['2026-01-01', '2026-12-31', '2026'],
+  ['2026-07-01', '2026-09-30', 'Jul–Sep 2026'],
+  ['2028-02-01', '2028-02-29', 'February 2028'],
+  ['2028-02-01', '2028-02-28', 'Feb 1, 2028 – Feb 28, 2028'],
+  ['2025-01-01', '2026-12-31', 'Jan 1, 2025 – Dec 31, 2026'],
+  [undefined, undefined, 'All dates'],
+])('%s to %s is called %s', (from, to, name) => expect(nameOfRange({ from, to })).toBe(name));
 
 test('a month opens only those of its days that were added up', () => {
   const range = { from: '2026-01-15', to: '2026-03-10' };

@@ -101,6 +101,10 @@ test.each([
   expect(titlesFromText(pasted)).toEqual(['Deed of Trust', 'Note', 'W-9']),
 );
 
+test('thanks that come before the list do not end it', () => {
+  expect(titlesFromText('Dana\nThanks!\n- Deed\n- Note')).toEqual(['Dana', 'Deed', 'Note']);
+});
+
 test('a list flattened onto one line splits at its bullets', () => {
   expect(titlesFromText('• Deed • Errors, Omissions and Compliance')).toEqual([
     'Deed',

@@ -6,7 +6,7 @@ const ITEM_BREAK = /[\n\r\v\f\u0085\u2028\u2029•;]/;
 /** What can only be list dressing at the start of a line. */
 const MARKERS = [
   /^[[(] ?[x✓✔]? ?[\])]/i,
-  // Bullets, ticks, arrows and an email's quote marks. Word's second-level bullet is a plain "o".
+  // Bullets, ticks and arrows. Word's second-level bullet is a plain "o".
   /^([^\p{L}\p{N}([#$"“'‘]+|o (?![a-z]))/u,
   /^(#|no\. ?)\d{1,3}\b/i,
   /^[[(]?(\d{1,3}[a-z]?|[a-z]|[ivx]+)\.?[\])]/i,
@@ -52,13 +52,15 @@ const bareTitle = (item: string) =>
 export function titlesFromText(pasted: string): string[] {
   const lines = pasted
     .split(ITEM_BREAK)
-    .flatMap((line) => splitAtNumbers(tidy(line.replace(/\p{Cc}/gu, ' '))));
+    .flatMap((line) => splitAtNumbers(tidy(line.replace(/^[>\s]+|\p{Cc}/gu, ' '))))
+    .map((line) => ({ line, item: withoutMarkers(line) }))
+    .filter(({ item }) => /[\p{L}\p{N}]/u.test(item) && item !== 'and');
+  const lastMarked = lines.map(({ line, item }) => item !== line && /\p{L}/u.test(item)).lastIndexOf(true);
+
   const items: string[] = [];
-  for (const quoted of lines) {
-    const line = quoted.replace(/^[> ]+/, '');
-    if (items.length > 0 && isSignOff(line)) break;
-    const item = withoutMarkers(line);
-    if (/[\p{L}\p{N}]/u.test(item) && item !== 'and' && (item !== line || !isTalk(line))) items.push(item);
+  for (const [index, { line, item }] of lines.entries()) {
+    if (items.length > 0 && index > lastMarked && isSignOff(line)) break;
+    if (item !== line || !isTalk(line)) items.push(item);
   }
-  return items.map(withoutCounter).map(bareTitle);
+  return items.map(withoutCounter).map(bareTitle).filter(Boolean);
 }

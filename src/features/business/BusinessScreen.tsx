@@ -2,16 +2,16 @@ import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { businessCsv } from '@/core/business/business-csv';
-import { PERIODS, rangeOf, type Period } from '@/core/business/periods';
+import { nameOfRange, PERIODS, rangeOf, type Period } from '@/core/business/periods';
 import { totalOf } from '@/core/business/totals';
-import { today } from '@/core/entry/format';
+import { localDateOf } from '@/core/entry/format';
 import { explain } from '@/core/errors';
 import type { DateRange } from '@/core/journal/source';
-import { formatDateRange } from '@/core/typing/date-range';
 import { Button, ChoiceChips, EmptyState, FailedState, Screen, Skeleton, useToast } from '@/design';
 import { DateRangeSheet } from '@/features/fields/DateRangeSheet';
 import { useJournal, useSetting } from '@/providers/journal';
 import { useServices } from '@/providers/services';
+import { useNow } from '@/providers/useNow';
 
 import { ChartCard } from './ChartCard';
 import { Figures } from './Figures';
@@ -26,9 +26,11 @@ export function BusinessScreen() {
   const profile = useSetting('profile');
   const { clock, files } = useServices();
   const toast = useToast();
+  const now = useNow();
+  const today = localDateOf(now, clock.utcOffsetMinutes(now));
   const [period, setPeriod] = useState<Period | DateRange>('year');
   const [choosingDates, setChoosingDates] = useState(false);
-  const range = typeof period === 'string' ? rangeOf(period, today(clock)) : period;
+  const range = typeof period === 'string' ? rangeOf(period, today) : period;
 
   const { data, error, refetch } = useQuery({
     queryKey: ['entries', 'day-totals', range],
@@ -71,7 +73,7 @@ export function BusinessScreen() {
   return (
     <Screen
       title="Business"
-      subtitle={formatDateRange(range)}
+      subtitle={nameOfRange(range)}
       actions={
         !!data?.days.length && (
           <Button

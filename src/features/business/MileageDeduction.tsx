@@ -1,21 +1,14 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 
 import { deductionLines, type DeductionLine } from '@/core/business/deduction';
 import { toTypedRate } from '@/core/business/mileage-rates';
-import { yearOf } from '@/core/business/periods';
+import { nameOfRange, yearOf } from '@/core/business/periods';
 import { formatMiles, formatMoney } from '@/core/entry/format';
 import type { Profile } from '@/core/entry/settings';
 import type { DayTotals } from '@/core/journal/journal';
 import { Banner, Icon, ListGroup, ListRow, Row, Section, Text } from '@/design';
 
 import { RateSheet } from './RateSheet';
-
-function periodName({ from, to }: DeductionLine): string {
-  const months = [from, to].map((date) => format(parseISO(date), 'MMM')).join('–');
-  return months === 'Jan–Dec' ? yearOf(from) : `${months} ${yearOf(from)}`;
-}
 
 export function MileageDeduction({ days, profile }: { days: DayTotals[]; profile: Profile }) {
   const [editedYear, setEditedYear] = useState<string>();
@@ -33,7 +26,7 @@ export function MileageDeduction({ days, profile }: { days: DayTotals[]; profile
             <ListRow
               key={line.from + line.to}
               label={`${formatMiles(line.mileageTenths)} mi at ${toTypedRate(line.rate ?? 0)}¢`}
-              detail={`${line.official ? 'IRS rate' : 'Your rate'} for ${periodName(line)}`}
+              detail={`${line.official ? 'IRS rate' : 'Your rate'} for ${nameOfRange(line)}`}
               trailing={<Amount cents={line.cents} editable={!line.official} />}
               onPress={line.official ? undefined : editRate(line)}
             />
@@ -50,8 +43,8 @@ export function MileageDeduction({ days, profile }: { days: DayTotals[]; profile
         <Banner
           key={line.from}
           icon="car"
-          title={`No IRS rate for ${yearOf(line.from)}`}
-          message={`Sealbook doesn’t have it. Enter it to see what ${formatMiles(line.mileageTenths)} miles are worth.`}
+          title={`Rate needed for ${yearOf(line.from)}`}
+          message={`Sealbook doesn’t know the IRS rate for these ${formatMiles(line.mileageTenths)} miles.`}
           action={{ label: 'Enter rate', onPress: editRate(line) }}
         />
       ))}

@@ -1,16 +1,22 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
 
-import { daysOfMonth, monthOf } from '@/core/business/periods';
+import { daysOfMonth, monthOf, nameOfRange } from '@/core/business/periods';
 import { allFeesCents, totalsBy, type Totals } from '@/core/business/totals';
 import { formatCount, formatMiles, formatMoney } from '@/core/entry/format';
 import type { DayTotals } from '@/core/journal/journal';
 import type { DateRange } from '@/core/journal/source';
 import { Icon, ListGroup, ListRow, Row, Section, Text } from '@/design';
 
+const unbroken = (text: string) => text.replace(' ', '\u00A0');
+
 const detailOf = ({ entries, mileageTenths, stampCount }: Totals) =>
-  `${formatCount(entries, 'entry', 'entries')} · ${formatMiles(mileageTenths)} mi · ${formatCount(stampCount, 'stamp')}`;
+  [
+    formatCount(entries, 'entry', 'entries'),
+    `${formatMiles(mileageTenths)} mi`,
+    formatCount(stampCount, 'stamp'),
+  ]
+    .map(unbroken)
+    .join(' · ');
 
 /** Newest first. A month opens its entries in the Journal. */
 export function MonthList({ days, range }: { days: DayTotals[]; range: DateRange }) {
@@ -20,7 +26,7 @@ export function MonthList({ days, range }: { days: DayTotals[]; range: DateRange
         {[...totalsBy(days, monthOf)].reverse().map(([month, totals]) => (
           <ListRow
             key={month}
-            label={format(parseISO(month), 'MMMM yyyy')}
+            label={nameOfRange(daysOfMonth(month))}
             detail={detailOf(totals)}
             trailing={
               <Row gap="xs">

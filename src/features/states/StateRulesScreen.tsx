@@ -22,8 +22,8 @@ export function StateRulesScreen() {
         conflict && (
           <Banner
             tone="warning"
-            message={conflict}
-            action={{ label: 'Fix it', onPress: () => offerPreset(code) }}
+            message="Your template goes against these rules."
+            action={{ label: 'Review', onPress: () => offerPreset(code) }}
           />
         )
       }

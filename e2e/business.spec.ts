@@ -1,0 +1,103 @@
+import { readFileSync } from 'node:fs';
+
+import type { Page } from '@playwright/test';
+import { parse } from 'papaparse';
+
+import { checkScreen, expect, test } from './support/fixtures';
+
+// Far from where the acts below were done.
+test.use({ timezoneId: 'Pacific/Guam' });
+const GUAM_OFFSET_MINUTES = 600;
+
+const figure = (phone: Page, label: string) => phone.getByTestId('figure').filter({ hasText: label });
+
+async function chooseDates(phone: Page, from: string, to: string) {
+  await phone.getByRole('radio', { name: 'Custom' }).click();
+  await phone.getByRole('textbox', { name: 'From' }).fill(from);
+  await phone.getByRole('textbox', { name: 'To' }).fill(to);
+  await phone.getByRole('button', { name: 'Apply' }).click();
+}
+
+test('acceptance 10: fees of $25 and $150 total $175.00 for their month', async ({ notary, openPhone }) => {
+  notary.device.clock.set(new Date(), GUAM_OFFSET_MINUTES);
+  await notary.record({ amounts: { feeCents: 2500, stampCount: 1 } });
+  await notary.record({ amounts: { feeCents: 15000, stampCount: 10, mileageTenths: 124 } });
+  const phone = await openPhone();
+
+  await phone.getByRole('tab', { name: 'Business' }).click();
+  await phone.getByRole('radio', { name: 'This month' }).click();
+  await expect(phone.getByRole('img', { name: /^Fees by day: .*\$175\.00$/ })).toBeVisible();
+  await expect(figure(phone, 'Total fees')).toContainText('$175.00');
+  await expect(figure(phone, 'Miles')).toContainText('12.4');
+  await expect(figure(phone, 'Stamps')).toContainText('11');
+  await checkScreen(phone, 'business');
+
+  await phone.getByRole('radio', { name: 'Last year' }).click();
+  await expect(phone.getByText('No entries in this period')).toBeVisible();
+  await expect(phone.getByRole('button', { name: 'Export CSV' })).toBeHidden();
+  await checkScreen(phone, 'business empty');
+  await phone.getByRole('button', { name: 'Show all dates' }).click();
+  await expect(figure(phone, 'Total fees')).toContainText('$175.00');
+});
+
+test('at tax time, a mistyped fee is found by its month and corrected, and the CSV adds up', async ({
+  notary,
+  openPhone,
+}) => {
+  const acts = [
+    ['2023-05-04T10:00', 'Early', { feeCents: 1500, mileageTenths: 200 }],
+    ['2026-06-30T10:00', 'Mistyped', { feeCents: 15000, travelFeeCents: 4000, mileageTenths: 100 }],
+    ['2026-12-31T23:30', 'Midnight', { feeCents: 3000, otherFeeCents: 650, mileageTenths: 100 }],
+    ['2027-01-01T00:30', 'Later', { feeCents: 99900 }],
+  ] as const;
+  for (const [at, lastName, amounts] of acts) {
+    notary.device.clock.set(`${at}-08:00`, -480);
+    await notary.record({ signers: [{ lastName }], amounts, place: 'Café Peña' });
+  }
+  notary.device.clock.set();
+  const phone = await openPhone();
+  await phone.getByRole('tab', { name: 'Business' }).click();
+  await chooseDates(phone, '', 'Dec 31, 2026');
+  await expect(figure(phone, 'Total fees')).toContainText('$241.50');
+  await expect(phone.getByRole('button', { name: /^December 2026/ })).toContainText('$36.50');
+
+  await phone.getByRole('button', { name: /^June 2026/ }).click();
+  await expect(phone).toHaveURL('/?from=2026-06-01&to=2026-06-30');
+  await expect(phone.getByTestId('entry-card').filter({ visible: true })).toHaveText([/Mistyped/]);
+  await phone.getByRole('button', { name: /Mistyped/ }).click();
+  await phone.getByRole('button', { name: /correction/ }).click();
+  await phone.getByRole('textbox', { name: 'Correction note' }).fill('One zero too many.');
+  await phone.getByRole('button', { name: 'Amend fees, miles or stamps' }).click();
+  await phone.getByRole('textbox', { name: 'Notarial fee' }).fill('15');
+  await phone.getByRole('dialog').getByRole('button', { name: 'Add correction' }).click();
+  await phone.getByRole('button', { name: 'Back' }).click();
+  await phone.getByRole('tab', { name: 'Business' }).click();
+  await expect(figure(phone, 'Total fees')).toContainText('$106.50');
+  await expect(figure(phone, 'Notarial fees')).toContainText('$60.00');
+
+  await expect(phone.getByText('10.0 mi at 72.5¢')).toBeVisible();
+  await expect(phone.getByText('10.0 mi at 76¢')).toBeVisible();
+  await phone.getByRole('button', { name: 'Enter rate' }).click();
+  await phone.getByRole('textbox', { name: 'Cents per mile' }).fill('655');
+  await phone.getByRole('button', { name: 'Save' }).click();
+  await expect(phone.getByText('Enter the rate in cents')).toBeVisible();
+  await checkScreen(phone, 'mileage rate');
+  await phone.getByRole('textbox', { name: 'Cents per mile' }).fill('$0.655');
+  await phone.getByRole('button', { name: 'Save' }).click();
+  await expect(phone.getByRole('button', { name: /Your rate for 2023/ })).toContainText('$13.10');
+  await expect(phone.getByText('$27.95')).toBeVisible();
+
+  const downloading = phone.waitForEvent('download');
+  await phone.getByRole('button', { name: 'Export CSV' }).click();
+  const download = await downloading;
+  const { data: rows } = parse(readFileSync(await download.path(), 'utf8'), {
+    header: true,
+    skipEmptyLines: true,
+  });
+  expect(download.suggestedFilename()).toBe('sealbook-business-to-2026-12-31.csv');
+  expect(rows).toMatchObject([
+    { Date: '2023-05-04', 'Total fees': '15.00', 'Mileage deduction': '13.10', Place: 'Café Peña' },
+    { Date: '2026-06-30', 'Total fees': '55.00', 'Mileage deduction': '7.25' },
+    { Date: '2026-12-31', 'Total fees': '36.50', 'Mileage deduction': '7.60' },
+  ]);
+});

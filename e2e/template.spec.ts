@@ -1,0 +1,95 @@
+import type { Page } from '@playwright/test';
+
+import { checkScreen, expect, test } from './support/fixtures';
+import { dragAbove, expectOrder } from './support/sortable';
+
+const tap = (phone: Page, name: string | RegExp) => phone.getByRole('button', { name, exact: true }).click();
+const fieldSwitch = (phone: Page, name: string) => phone.getByRole('switch', { name, exact: true });
+
+async function openSetting(phone: Page, name: RegExp) {
+  await phone.getByRole('tab', { name: 'Settings' }).click();
+  await tap(phone, name);
+}
+
+test('a changed template shapes the next entry, and leaves submitted ones as they were', async ({
+  notary,
+  openPhone,
+}) => {
+  await notary.record({ signers: [{ lastName: 'Earlier', phone: '(916) 555-0142' }] });
+  const phone = await openPhone();
+  await openSetting(phone, /^Template/);
+  await expect(fieldSwitch(phone, 'Name')).toBeDisabled();
+  await checkScreen(phone, 'template');
+
+  await fieldSwitch(phone, 'Phone').click();
+  await fieldSwitch(phone, 'Date of birth').click();
+  await dragAbove(phone, 'Date of birth', 'Name');
+  await expectOrder(phone, ['Date of birth', 'Name', 'Address']);
+
+  await tap(phone, 'Add field');
+  await phone.getByRole('textbox', { name: 'Field name' }).fill(' email');
+  await tap(phone, 'Save');
+  await expect(phone.getByText('There is already a field named Email.')).toBeVisible();
+  await checkScreen(phone, 'template new field');
+  await phone.getByRole('textbox', { name: 'Field name' }).fill('Title');
+  await phone.getByRole('radio', { name: 'For each signer' }).click();
+  await tap(phone, 'Save');
+
+  await tap(phone, /^Title/);
+  await tap(phone, 'Rename');
+  await phone.getByRole('textbox', { name: 'Field name' }).fill('Capacity');
+  await tap(phone, 'Save');
+  await phone.getByRole('switch', { name: /^Required/ }).click();
+  for (const place of [12, 11, 10, 9, 8]) {
+    await tap(phone, 'Move up');
+    await expect(phone.getByText(`${place} of 13`)).toBeVisible();
+  }
+  await checkScreen(phone, 'template field');
+
+  await phone.goto('/');
+  await tap(phone, /Earlier/);
+  await expect(phone.getByText('(916) 555-0142')).toBeVisible();
+  await tap(phone, 'Back');
+
+  await phone.getByRole('tab', { name: 'New' }).click();
+  await tap(phone, /manual/i);
+  await expect(phone.getByRole('textbox', { name: 'Capacity' })).toHaveAttribute('aria-required', 'true');
+  const asked = await phone.getByRole('textbox').evaluateAll((boxes) => boxes.map((box) => box.ariaLabel));
+  expect(asked.join()).toMatch(/Date of birth,First name,.*Street,.*Capacity,ID expiration date/);
+  expect(asked).not.toContain('Phone');
+});
+
+test('a notary who moves to Texas is offered its preset, and has the last word', async ({ phone }) => {
+  await openSetting(phone, /^State guidance/);
+  await expect(phone.getByText('You may still need a paper journal')).toBeVisible();
+  await expect(phone.getByText('At most $15.00 per act.')).toBeVisible();
+  await expect(phone.getByText(/not legal advice/)).toHaveCount(1);
+
+  await tap(phone, 'Change your state');
+  await tap(phone, 'Choose from a list');
+  await checkScreen(phone, 'state list');
+  await tap(phone, 'Texas');
+  await tap(phone, 'Save');
+  const offer = phone.getByRole('dialog', { name: 'Use the Texas preset?' });
+  await expect(offer).toContainText(/more than Texas allows: the ID number and thumbprint.*1 TAC §§ 87\.50/);
+  await tap(phone, 'Keep my template');
+
+  await expect(phone.getByText('No ID number or thumbprint.')).toBeVisible();
+  await checkScreen(phone, 'state rules');
+  await tap(phone, 'Review');
+  await tap(phone, 'Use the preset');
+  await expect(phone.getByText('Your template goes against')).toHaveCount(0);
+
+  await tap(phone, 'Edit your template');
+  await expect(fieldSwitch(phone, 'Thumbprint')).not.toBeChecked();
+  await fieldSwitch(phone, 'ID number').click();
+  await expect(phone.getByRole('dialog')).toContainText(
+    /Texas does not allow a signer’s ID number.*1 TAC §§ 87\.50/s,
+  );
+  await tap(phone, 'Follow the rule');
+  await expect(phone.getByRole('button', { name: /^ID number/ })).toContainText('Not allowed in Texas');
+  await fieldSwitch(phone, 'ID number').click();
+  await tap(phone, 'Change it anyway');
+  await expect(fieldSwitch(phone, 'ID number')).toBeChecked();
+  await expect(phone.getByRole('button', { name: /^ID number/ })).toContainText('Against a state rule');
+});
