@@ -12,6 +12,10 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver',
+  transformIgnorePatterns: [
+    '/node_modules/(?!@?react-native|@?expo|standard-navigation|@shopify/flash-list|uuid/|unzipit/)',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/src/platform/phone/__tests__/native-modules.ts'],
 });
 
 module.exports = { projects: [node, phone('ios'), phone('android')], testTimeout: 60_000 };

@@ -1,5 +1,5 @@
 import { Camera, CameraView, type BarcodeScanningResult } from 'expo-camera';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { BarcodeCamera, BarcodeViewProps } from '@/providers/device-views';
 
@@ -11,6 +11,8 @@ function BarcodeView({ torch, onRead, onFailure }: BarcodeViewProps) {
     <CameraView
       style={StyleSheet.absoluteFill}
       facing="back"
+      // A license's bars are too fine for the screen-sized frames that iOS scans by default.
+      pictureSize={Platform.select({ ios: '3840x2160' })}
       enableTorch={torch}
       barcodeScannerSettings={{ barcodeTypes: ['pdf417'] }}
       onBarcodeScanned={(result) => onRead(wholeText(result))}

@@ -1,14 +1,17 @@
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 
 import type { NetworkState } from '../../core/ports/network';
 
-/** An unknown state counts as online: a request that fails costs little, and one never tried loses a sync. */
+/**
+ * A network of unknown kind counts as online, though Android reports it as not connected: a request that
+ * fails costs little, and one never tried loses a sync.
+ */
 export const network: NetworkState = {
   watch(listener) {
     let awaitingFirst = true;
-    const report = ({ isConnected }: { isConnected?: boolean }) => {
+    const report = ({ type }: { type?: NetworkStateType }) => {
       awaitingFirst = false;
-      listener(isConnected !== false);
+      listener(type !== NetworkStateType.NONE);
     };
     const changes = addNetworkStateListener(report);
     void getNetworkStateAsync()

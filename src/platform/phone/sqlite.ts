@@ -11,10 +11,10 @@ const SIDE_FILES = ['-wal', '-shm', '-journal'];
 const databaseFile = (ending = '') => new File(`file://${defaultDatabaseDirectory}`, FILE_NAME + ending);
 
 async function applyKey(database: SQLiteDatabase, key: Uint8Array) {
-  // Plain SQLite ignores a key without complaint, and answers this with no row.
-  if (!(await database.getFirstAsync('PRAGMA cipher_version'))) throw new NotEncryptedError();
   // In this form SQLCipher takes the key as it is, and does not stretch it.
   await database.execAsync(`PRAGMA key = "x'${toHex(key)}'"`);
+  // Plain SQLite ignores a key without complaint. Only a connection that really encrypts answers this.
+  if (!(await database.getFirstAsync('PRAGMA cipher_provider'))) throw new NotEncryptedError();
   // A wrong key shows only at the first read.
   await database.execAsync('SELECT count(*) FROM sqlite_master').catch((error: Error) => {
     throw error.message.includes('file is not a database') ? new WrongDatabaseKeyError() : error;
