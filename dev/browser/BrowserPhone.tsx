@@ -1,5 +1,6 @@
 import { PhoneApp } from '@/features/shell/PhoneApp';
 
+import { InOneTab } from './InOneTab';
 import { Workbench } from './panel/Workbench';
 import { services } from './services';
 
@@ -8,7 +9,9 @@ const routes = require.context('../../app', true, /\.tsx$/);
 export function BrowserPhone() {
   return (
     <Workbench>
-      <PhoneApp services={services} routes={routes} />
+      <InOneTab>
+        <PhoneApp services={services} routes={routes} />
+      </InOneTab>
     </Workbench>
   );
 }

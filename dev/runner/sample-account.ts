@@ -1,4 +1,5 @@
 import { openDatabase } from '../../backend/postgres/database';
+import { STARTERS } from '../../src/core/packages';
 import { SAMPLE_PASSWORD, signUpNotary } from '../node/notary';
 import { databaseUrl } from '../server/database';
 
@@ -17,6 +18,7 @@ export async function ensureSampleAccount(apiUrl: string): Promise<void> {
   if (await hasEntries(TEST_LOGIN.email)) return;
   const notary = await signUpNotary(apiUrl, { ...TEST_LOGIN, deviceName: 'iPhone 16' });
   try {
+    await notary.journal.saveSetting('packages', STARTERS.slice(0, 2));
     await notary.recordSamples(96, { days: 150 });
     await notary.sync();
   } finally {
