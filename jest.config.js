@@ -4,6 +4,8 @@ const node = {
   testMatch: ['<rootDir>/**/*.test.ts'],
   transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: ['/node_modules/(?!unzipit/)'],
+  // Hashing reads it constantly, and a global is slow to reach through Jest's sandbox.
+  sandboxInjectedGlobals: ['Math'],
 };
 
 // Tests of components (*.test.tsx) run on each phone's own code paths.
