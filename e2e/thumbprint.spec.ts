@@ -2,7 +2,18 @@ import { decode } from 'fast-png';
 
 import { drawPrint } from '../dev/reader/print';
 import { SIMULATED_READER } from '../dev/reader/simulator';
-import { addDocuments, button, choose, fill, scanId, startEntry, submit, tap } from './support/editor';
+import {
+  addDocuments,
+  button,
+  choose,
+  fill,
+  part,
+  scanId,
+  startEntry,
+  submit,
+  tap,
+  toggle,
+} from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 import { draw, handedBack, printPreview, syncedRecord } from './support/signing';
 
@@ -86,6 +97,16 @@ test('one signer’s inked print is photographed, and the other’s reason for n
   await expect(printPreview(phone)).toBeVisible();
   await tap(phone, 'Done');
   await handedBack(phone);
+
+  await test.step('signing again keeps the print', async () => {
+    await toggle(part(phone, 'signer', 'JANE'));
+    await tap(phone, 'Have them sign again');
+    await draw(phone);
+    await phone.getByRole('button', { name: /thumbprint$/ }).click();
+    await expect(button(phone, 'I agree')).toBeVisible();
+    await tap(phone, 'Notary unlock');
+    await handedBack(phone);
+  });
 
   await signUpToThumbprint(phone);
   await tap(phone, 'No thumbprint');

@@ -9,7 +9,7 @@ export function CameraDeniedBanner() {
       tone="warning"
       icon="camera-outline"
       title="Camera access is off"
-      message="Sealbook needs the camera to scan an ID. Allow it in your phone’s settings, or enter the details below."
+      message="Sealbook needs the camera to scan an ID. You can type the details instead."
       action={{ label: 'Open settings', onPress: () => void handoff.openDeviceSettings() }}
     />
   );

@@ -24,8 +24,8 @@ interface SignatureStepProps {
 export function SignatureStep({ handOver, ink, exit }: SignatureStepProps) {
   const styles = useStyles();
   const [frame, setFrame] = useState<Size>({ width: 0, height: Infinity });
-  const turned = frame.width > frame.height;
   const tight = frame.height < ROOMY_HEIGHT;
+  const turned = tight && frame.width > frame.height;
   return (
     <SafeAreaView
       style={styles.screen}
@@ -41,7 +41,7 @@ export function SignatureStep({ handOver, ink, exit }: SignatureStepProps) {
           <Row align="flex-start">
             <Column fill gap="none">
               <Text variant="capitals" ink="accent">
-                {handOver.role === 'witness' ? 'Credible witness' : 'Signer'}
+                {handOver.role === 'witness' ? 'Witness' : 'Signer'}
               </Text>
               <Text level={1} variant={tight ? 'heading' : 'hero'}>
                 {handOver.name}
@@ -49,7 +49,7 @@ export function SignatureStep({ handOver, ink, exit }: SignatureStepProps) {
             </Column>
             {exit}
           </Row>
-          <Statement role={handOver.role} documents={handOver.documents} />
+          <Statement {...handOver} />
         </ScrollView>
         <Column gap="sm" style={turned ? styles.beside : styles.beneath}>
           <SignatureForm

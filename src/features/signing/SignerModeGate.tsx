@@ -24,11 +24,11 @@ export function SignerModeGate({ children }: { children: ReactNode }) {
 function SignerMode({ handOver }: { handOver: HandOver }) {
   const journal = useJournal();
   const [ink] = useState(createInkStore);
-  const { draftId, step, signed, name } = handOver;
+  const { draftId, step, name } = handOver;
   const [firstStep] = useState(step);
   const exit = <Exit draftId={draftId} />;
 
-  if (!signed || step === 'signature') return <SignatureStep handOver={handOver} ink={ink} exit={exit} />;
+  if (step === 'signature') return <SignatureStep handOver={handOver} ink={ink} exit={exit} />;
   if (step === 'finished') return <HandBackStep draftId={draftId} justFinished={step !== firstStep} />;
   const backToSignature = () => void journal.device.write(HAND_OVER, { ...handOver, step: 'signature' });
   return (
@@ -36,7 +36,7 @@ function SignerMode({ handOver }: { handOver: HandOver }) {
       name={name}
       exit={exit}
       onBack={ink.getState().strokes.length > 0 ? backToSignature : undefined}
-      onDone={(outcome) => saveThumbprint(journal, { ...handOver, signed }, outcome)}
+      onDone={(outcome) => saveThumbprint(journal, handOver, outcome)}
     />
   );
 }

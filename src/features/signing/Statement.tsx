@@ -5,12 +5,13 @@ import { Card, Row, SPACE, Text } from '@/design';
 import type { HandOver } from './hand-over';
 
 /** What the signature is for. */
-export function Statement({ role, documents }: Pick<HandOver, 'role' | 'documents'>) {
+export function Statement({ role, toMarkOnly, documents }: HandOver) {
   if (role === 'witness') {
+    const deed = toMarkOnly ? 'saw the signer make their mark' : 'vouched for the signer’s identity';
     return (
       <Text ink="secondary">
-        You are signing the notary’s journal as a credible witness. Your signature records that you vouched
-        for the signer’s identity. It does not make you a party to their documents.
+        Your signature in the notary’s journal records that you {deed}. It does not make you a party to their
+        documents.
       </Text>
     );
   }
@@ -26,10 +27,12 @@ export function Statement({ role, documents }: Pick<HandOver, 'role' | 'document
             <Text variant="label" ink="secondary" tabular style={styles.number}>
               {index + 1}
             </Text>
-            <Text style={styles.title}>{title}</Text>
-            <Text variant="supporting" ink="secondary" style={styles.act}>
-              {actName}
-            </Text>
+            <Row fill wrap gap="none" align="baseline" justify="space-between">
+              <Text style={styles.title}>{title}</Text>
+              <Text variant="supporting" ink="secondary" style={styles.act}>
+                {actName}
+              </Text>
+            </Row>
           </Row>
         ))}
       </Card>
@@ -40,6 +43,6 @@ export function Statement({ role, documents }: Pick<HandOver, 'role' | 'document
 const styles = StyleSheet.create({
   documents: { padding: SPACE.md },
   number: { minWidth: SPACE.lg, textAlign: 'right' },
-  title: { flex: 1, fontWeight: '600' },
-  act: { maxWidth: '42%', textAlign: 'right' },
+  title: { flexShrink: 1, marginRight: SPACE.sm, fontWeight: '600' },
+  act: { flexShrink: 1 },
 });

@@ -1,7 +1,5 @@
 import * as z from 'zod';
 
-import { imageRef } from '@/core/entry/record';
-import { instant } from '@/core/entry/values';
 import type { DeviceValue, Journal } from '@/core/journal/journal';
 
 const handOverSchema = z.object({
@@ -9,12 +7,10 @@ const handOverSchema = z.object({
   personId: z.string(),
   name: z.string(),
   role: z.enum(['signer', 'witness']),
+  /** A witness who vouches for nobody, and only saw a signer make their mark. */
+  toMarkOnly: z.boolean().optional(),
   documents: z.array(z.object({ title: z.string(), actName: z.string() })),
   thumbprint: z.enum(['off', 'optional', 'required']),
-  /** The signature, once it is in the draft. */
-  signed: z
-    .object({ signature: imageRef, signedAt: instant, signedByMark: z.literal(true).optional() })
-    .optional(),
   step: z.enum(['signature', 'thumbprint', 'finished']),
 });
 
@@ -24,9 +20,9 @@ export type HandOver = z.infer<typeof handOverSchema>;
 /** Signer mode shows for as long as this is stored, so closing the app is no way out of it. */
 export const HAND_OVER: DeviceValue<HandOver> = { name: 'hand-over', schema: handOverSchema };
 
-/** Starts signer mode. Someone who has already `signed` gives only their thumbprint. */
-export const handOver = (journal: Journal, to: Omit<HandOver, 'step'>): Promise<void> =>
-  journal.device.write(
-    HAND_OVER,
-    handOverSchema.parse({ ...to, step: to.signed ? 'thumbprint' : 'signature' }),
-  );
+/** Starts signer mode. Someone who has already signed can start at their thumbprint. */
+export const handOver = (
+  journal: Journal,
+  to: Omit<HandOver, 'step'>,
+  step: 'signature' | 'thumbprint' = 'signature',
+): Promise<void> => journal.device.write(HAND_OVER, handOverSchema.parse({ ...to, step }));

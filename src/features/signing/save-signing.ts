@@ -1,42 +1,53 @@
 import { toUtf8 } from '@/core/bytes';
+import type { Signing } from '@/core/draft/draft';
+import { openDraft } from '@/core/draft/open-draft';
+import { findPerson } from '@/core/draft/parts';
+import { changePerson } from '@/core/draft/person-edits';
+import { ExplainedError } from '@/core/errors';
 import type { Journal } from '@/core/journal/journal';
 import type { Clock } from '@/core/ports/clock';
 import type { Ink } from '@/core/signature/ink';
 import { signatureSvg } from '@/core/signature/svg';
-import { attachSigning } from '@/features/editor/attach-signing';
 import type { ThumbprintOutcome } from '@/features/thumbprint/ThumbprintStep';
 
 import { HAND_OVER, type HandOver } from './hand-over';
 
-// Each step reaches the draft before the hand-over moves on. A kill in between only repeats the step.
+/** Each step reaches the draft before the hand-over moves on. A kill in between only repeats the step. */
+async function saveStep(journal: Journal, next: HandOver, amend: (earlier?: Signing) => Signing | undefined) {
+  const open = await openDraft(journal, next.draftId);
+  const person = findPerson(open.state.getState().draft, next.personId);
+  const signing = person && amend(person.signing);
+  if (!signing) throw new ExplainedError('The entry has changed. Hand the phone back to the notary.');
+  open.change(changePerson(person.id, () => ({ signing })));
+  await open.save();
+  await journal.device.write(HAND_OVER, next);
+}
 
+/** Someone who signs again keeps the thumbprint they gave. */
 export async function saveSignature(
   journal: Journal,
   clock: Clock,
   next: HandOver,
   { strokes, byMark }: Ink,
 ): Promise<void> {
-  const { draftId, personId } = next;
   const signed = {
-    signature: await journal.drafts.addImage(draftId, toUtf8(signatureSvg(strokes)), 'image/svg+xml'),
+    signature: await journal.drafts.addImage(next.draftId, toUtf8(signatureSvg(strokes)), 'image/svg+xml'),
     signedAt: clock.now().toISOString(),
-    ...(byMark && { signedByMark: byMark }),
+    signedByMark: byMark || undefined,
   };
-  await attachSigning(journal, draftId, personId, signed);
-  await journal.device.write(HAND_OVER, { ...next, signed });
+  await saveStep(journal, next, (earlier) => ({ ...earlier, ...signed }));
 }
 
 export async function saveThumbprint(
   journal: Journal,
-  handOver: Required<HandOver>,
+  handOver: HandOver,
   { print, noThumbprintReason }: ThumbprintOutcome,
 ): Promise<void> {
-  const { draftId, personId, signed } = handOver;
   const thumbprint = print && {
-    image: await journal.drafts.addImage(draftId, print.bytes, print.type),
+    image: await journal.drafts.addImage(handOver.draftId, print.bytes, print.type),
     finger: print.finger,
     consentedAt: print.consentedAt,
   };
-  await attachSigning(journal, draftId, personId, { ...signed, thumbprint, noThumbprintReason });
-  await journal.device.write(HAND_OVER, { ...handOver, step: 'finished' });
+  const next: HandOver = { ...handOver, step: 'finished' };
+  await saveStep(journal, next, (signed) => signed && { ...signed, thumbprint, noThumbprintReason });
 }

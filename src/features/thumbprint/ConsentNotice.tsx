@@ -1,6 +1,6 @@
 import { formatCount } from '@/core/entry/format';
 import { rulesOf } from '@/core/states';
-import { Column, IconTile, ListGroup, ListRow, Text } from '@/design';
+import { ListGroup, ListRow, Text } from '@/design';
 import { useSetting } from '@/providers/journal';
 
 /** Biometric privacy laws ask that the purpose and the term be told before a print is taken. */
@@ -9,14 +9,11 @@ export function ConsentNotice() {
   const least = keepYears ? `: in ${name}, at least ${formatCount(keepYears, 'year')}` : '';
   return (
     <>
-      <Column align="center">
-        <IconTile name="finger-print" size={64} />
-        <Text level={2} variant="title" centered>
-          May the notary take your thumbprint?
-        </Text>
-      </Column>
+      <Text level={2} variant="title">
+        May the notary take your thumbprint?
+      </Text>
       <ListGroup>
-        <ListRow icon="shield-checkmark-outline" label="It is proof that it was you who signed." />
+        <ListRow icon="finger-print" label="It is proof that it was you who signed." />
         <ListRow icon="lock-closed-outline" label="It is stored encrypted in the notary’s journal." />
         <ListRow icon="time-outline" label={`It is kept as long as the journal is${least}.`} />
       </ListGroup>

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { FINGERS, type Finger } from '@/core/entry/vocabulary';
 import { explain } from '@/core/errors';
 import { PAIRED_READER } from '@/core/reader/pairing';
-import { Banner, Button, ChoiceChips, Screen } from '@/design';
+import { Banner, Button, ChoiceChips, Column, Screen } from '@/design';
 import { useDeviceValue } from '@/providers/journal';
 import { useServices } from '@/providers/services';
 
@@ -41,7 +41,7 @@ export function ThumbprintStep({ name, exit, onBack, onDone }: ThumbprintStepPro
     if (reader) capture.takeWith(reader);
   }
 
-  const footer = (
+  const choices = (
     <>
       {finish.error && <Banner tone="warning" message={explain(finish.error)} />}
       {!consentedAt && <Button label="I agree" onPress={agree} />}
@@ -62,14 +62,24 @@ export function ThumbprintStep({ name, exit, onBack, onDone }: ThumbprintStepPro
     </>
   );
   return (
-    <Screen title="Thumbprint" subtitle={name} onBack={onBack} actions={exit} footer={footer}>
+    <Screen
+      title="Thumbprint"
+      subtitle={name}
+      onBack={onBack}
+      actions={exit}
+      footer={!!consentedAt && choices}
+    >
       {consentedAt ? (
         <>
           <PrintCapture capture={capture} reader={reader} finger={finger} />
           <ChoiceChips<Finger> label="Finger used" options={FINGERS} value={finger} onChange={setFinger} />
         </>
       ) : (
-        <ConsentNotice />
+        // The answers follow the notice, so that they cannot cover it on a turned phone.
+        <>
+          <ConsentNotice />
+          <Column gap="sm">{choices}</Column>
+        </>
       )}
       {givingReason && (
         <NoPrintSheet

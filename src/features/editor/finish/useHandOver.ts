@@ -1,7 +1,7 @@
 import { listShownTo } from '@/core/draft/coverage';
 import { doubtsAboutIdentity } from '@/core/draft/doubts';
 import { problemsBeforeSigning, thumbprintAskedOf } from '@/core/draft/hand-over';
-import { findPerson, nameOf } from '@/core/draft/parts';
+import { findPerson, nameOf, vouchedFor } from '@/core/draft/parts';
 import { today } from '@/core/entry/format';
 import { peopleOf } from '@/core/entry/parts';
 import { handOver } from '@/features/signing/hand-over';
@@ -28,15 +28,19 @@ export function useHandOver(): (personId?: string, purpose?: Purpose) => void {
     if (!(await settle(doubtsAboutIdentity(recorded, draft, content, today(clock))))) return;
 
     await open.save();
-    await handOver(journal, {
-      draftId: draft.id,
-      personId: person.id,
-      name: nameOf(person),
-      role: person.role,
-      documents: listShownTo(draft, person).map(({ title, actName }) => ({ title, actName })),
-      thumbprint: thumbprintAskedOf(draft, person, template, commission.state),
-      signed: purpose === 'thumbprint' ? person.signing : undefined,
-    });
+    await handOver(
+      journal,
+      {
+        draftId: draft.id,
+        personId: person.id,
+        name: nameOf(person),
+        role: person.role,
+        toMarkOnly: vouchedFor(draft).length === 0,
+        documents: listShownTo(draft, person).map(({ title, actName }) => ({ title, actName })),
+        thumbprint: thumbprintAskedOf(draft, person, template, commission.state),
+      },
+      purpose,
+    );
   }
   return (personId, purpose) => void handTo(personId, purpose).catch(showFailure);
 }
