@@ -14,7 +14,7 @@ import type { Servers } from './servers';
 import { counterOf, Failure, type Count, type Tally } from './tally';
 import type { World } from './world';
 
-const EVENTS_PER_HISTORY = 45;
+const EVENTS_PER_HISTORY = 25;
 const CALM_PASSES = 8;
 const DAY_MS = 86_400_000;
 const LONGEST_RETRY_MS = 600_000;
@@ -51,8 +51,8 @@ const WEIGHTED_EVENTS = PHONE_EVENTS.flatMap(([weight, event]) => Array<Event>(w
 /** A backup can be restored after an older one was, so the server's history changes as well as shrinks. */
 async function disturbServer({ random, servers, notaryId, backups, signingOut, count }: World) {
   if (signingOut > 0) return;
-  if (random.chance(0.04)) backups.push(await snapshotNotary(servers.database, notaryId));
-  if (backups.length === 0 || !random.chance(0.02)) return;
+  if (random.chance(0.08)) backups.push(await snapshotNotary(servers.database, notaryId));
+  if (backups.length === 0 || !random.chance(0.05)) return;
   await random.pick(backups)();
   count('rollbacks');
 }
@@ -64,7 +64,7 @@ async function storm(world: World, start: (event: Event, phone: Phone) => Promis
     const phone = random.pick(phones);
     if (!phone.account) await start(getBackIn, phone);
     await start(random.pick(WEIGHTED_EVENTS), phone);
-    while (network.isBusy() && random.chance(0.75)) {
+    while (network.isBusy() && random.chance(0.8)) {
       await network.deliver(faultRate);
       await network.settle();
       await disturbServer(world);
