@@ -4,30 +4,12 @@ import type { Journal } from '../../src/core/journal/journal';
 import { openJournal } from '../../src/core/journal/open-journal';
 import type { NodeDevice } from './devices';
 
-export interface JournalIdentity {
-  notaryId: string;
-  accountKey: AccountKey;
-  token: string;
-}
-
-export const TEST_DATABASE_KEY = new Uint8Array(32).fill(7);
-
-const NOBODY: JournalIdentity = {
-  notaryId: '00000000-0000-4000-8000-000000000001',
-  accountKey: new Uint8Array(32).fill(1) as AccountKey,
-  token: 'none',
-};
-
-export const accessOf = async (device: NodeDevice, { notaryId, accountKey, token }: JournalIdentity) => ({
-  notaryId,
-  cryptography: device.cryptography,
-  keys: await journalKeysOf(device.cryptography, accountKey),
-  api: createApi(device.transport, { token: () => token }),
-});
-
-/** The real journal on a device, with no sign-in around it. */
-export async function journalOn(device: NodeDevice, identity = NOBODY): Promise<Journal> {
-  const { clock, network, lifecycle } = device;
-  const connection = await device.sqlite.open(TEST_DATABASE_KEY);
-  return openJournal({ connection, clock, network, lifecycle, ...(await accessOf(device, identity)) });
-}
+/** The real journal on a device, with no account around it. */
+export const journalOn = async (device: NodeDevice): Promise<Journal> =>
+  openJournal({
+    ...device,
+    connection: await device.sqlite.open(new Uint8Array(32).fill(7)),
+    notaryId: '00000000-0000-4000-8000-000000000001',
+    keys: await journalKeysOf(device.cryptography, new Uint8Array(32).fill(1) as AccountKey),
+    api: createApi(device.transport),
+  });

@@ -38,6 +38,7 @@ export interface NotaryPhone extends Credentials {
   recordSamples(count: number, options?: Pick<SampleJournal, 'days' | 'seed'>): Promise<JournalEntry[]>;
   /** Rejects unless everything is synced. */
   sync(): Promise<void>;
+  relaunch(): Promise<void>;
   /** Deletes the phone's files too. */
   close(): Promise<void>;
 }
@@ -52,32 +53,39 @@ async function phoneWith(
   const account = createAccount(device);
   await account.start();
   await account[enter](email, password);
-  const session = sessionOf(account);
-  const { journal } = session;
+  const opened = () => ({ session: sessionOf(account), journal: sessionOf(account).journal });
   const { clock } = device;
 
-  return {
-    ...{ email, password, device, account, session, journal },
+  const phone: NotaryPhone = {
+    ...{ email, password, device, account },
+    ...opened(),
     async record({ at, seed = ++lastSeed, ...options } = {}) {
       if (at) clock.set(at);
       try {
         const appointmentAt = clock.now().toISOString();
-        return await journal.submit(
-          await sampleEntry(journal, seed, { id: randomUUID(), appointmentAt, ...options }),
+        return await phone.journal.submit(
+          await sampleEntry(phone.journal, seed, { id: randomUUID(), appointmentAt, ...options }),
         );
       } finally {
         if (at) clock.set();
       }
     },
-    recordSamples: (count, options) => recordSamples(journal, { count, clock, seed: ++lastSeed, ...options }),
+    recordSamples: (count, options) =>
+      recordSamples(phone.journal, { count, clock, seed: ++lastSeed, ...options }),
     async sync() {
-      await journal.sync.now();
-      await session.syncKeys();
-      const { error } = journal.sync.status.getState();
+      await phone.journal.sync.now();
+      await phone.session.syncKeys();
+      const { error } = phone.journal.sync.status.getState();
       if (error) throw new Error(`The phone did not sync: ${error}`);
+    },
+    async relaunch() {
+      await account.close();
+      await account.start();
+      Object.assign(phone, opened());
     },
     close: () => account.close().finally(device.discard),
   };
+  return phone;
 }
 
 export interface NewNotary extends PhoneOptions, Partial<Credentials> {
@@ -97,7 +105,7 @@ export async function signUpNotary(
   const recoveryKey = await phone.session.proposeRecoveryKey();
   await phone.session.confirmRecoveryKey(recoveryKey);
   await phone.sync();
-  return { ...phone, recoveryKey: formatRecoveryKey(recoveryKey) };
+  return Object.assign(phone, { recoveryKey: formatRecoveryKey(recoveryKey) });
 }
 
 /** Signs in on another phone, whose journal is empty until `sync`. */

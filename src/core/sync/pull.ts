@@ -61,7 +61,11 @@ async function storePage(store: Store, after: LedgerHead, page: FeedPage): Promi
 
   await store.database.write(async (tables) => {
     const [unread, ...others] = await appendToLedger(tables, arrivals);
-    await saveServerState(tables, { position, lastSeq, ...(isLast && { receipt }) });
+    // No receipt covers `lastSeq`, so it counts only until the ledger itself is here.
+    await saveServerState(
+      tables,
+      hasMore(page, end) ? { position, lastSeq } : { position, receipt, lastSeq: 0 },
+    );
     if (!hasMore(page, end)) await renumberPending(tables);
     if (!unread) return;
     await addNotice(tables, {

@@ -8,7 +8,7 @@ import { wordsOf } from '../search/words';
 import type { CorrectionUpload, EntryUpload } from '../wire/journal';
 
 export const uploadOf = async (
-  { keys }: Store,
+  { keys }: Pick<Store, 'keys'>,
   { record, bytes, hash }: HashedRecord,
 ): Promise<CorrectionUpload> => ({
   id: record.id,
@@ -18,7 +18,7 @@ export const uploadOf = async (
 
 /** A phone may have to send back an entry whose images it never fetched. The server asks the others for them. */
 export async function entryUploadOf(
-  store: Store,
+  store: Pick<Store, 'keys' | 'tokens'>,
   entry: HashedRecord<EntryRecord>,
   seq: number,
   imageKeys: string[],
