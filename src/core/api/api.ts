@@ -98,7 +98,9 @@ export function createApi(transport: Transport, session?: ApiSession): Api {
     if (reply.status >= 200 && reply.status < 300) return reply.body;
 
     const error = new RefusedError(reply.status, readJson(refusal, reply.body));
-    if (token && isRefusal(error, 'session_ended')) session?.onEnded?.(token);
+    // A server restored from a backup can know a session and have forgotten its proof.
+    const isOver = isRefusal(error, 'session_ended') || isRefusal(error, 'proof_needed');
+    if (token && isOver) session?.onEnded?.(token);
     throw error;
   };
   return { send, json: async (schema, ...request) => readJson(schema, await send(...request)) };
