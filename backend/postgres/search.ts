@@ -38,17 +38,19 @@ function seqsIn({ block, bits }: Block): number[] {
   return seqs;
 }
 
-/** The numbers that the blocks mark, in the query's order, about a block's worth at a time. */
-function* candidatesIn(blocks: Block[], { order, after }: EntryQuery): Generator<number[]> {
+/** The numbers that the blocks mark, in the query's order: a page of them, then more if the dates thinned it. */
+function* candidatesIn(blocks: Block[], { order, after, limit }: EntryQuery): Generator<number[]> {
   const inOrder = <Item>(ascending: Item[]) => (order === 'oldest' ? ascending : ascending.reverse());
   const isAhead = (seq: number) => after === undefined || (order === 'oldest' ? seq > after : seq < after);
+  const reachesAhead = ({ block }: Block) => [block, block + 1].some((edge) => isAhead(edge * BLOCK_ENTRIES));
 
-  const batch = [];
-  for (const block of inOrder(blocks)) {
-    batch.push(...inOrder(seqsIn(block)).filter(isAhead));
-    if (batch.length >= BLOCK_ENTRIES) yield batch.splice(0);
+  const waiting = [];
+  let wanted = limit;
+  for (const block of inOrder(blocks.filter(reachesAhead))) {
+    waiting.push(...inOrder(seqsIn(block)).filter(isAhead));
+    for (; waiting.length >= wanted; wanted = BLOCK_ENTRIES) yield waiting.splice(0, wanted);
   }
-  if (batch.length > 0) yield batch;
+  if (waiting.length > 0) yield waiting;
 }
 
 export async function searchEntries(query: Query, notaryId: string, asked: EntryQuery): Promise<number[]> {
