@@ -1,9 +1,13 @@
 import { addMonths } from 'date-fns/addMonths';
 
+import { quickCryptography as cryptography } from '../../dev/node/cryptography';
+import { nodeDevice } from '../../dev/node/devices';
+import { signUpNotary } from '../../dev/node/notary';
 import { startScratchServer } from '../../dev/server/start';
+import { createAccount, sessionOf } from '../../src/core/account/account';
 import { COMMANDS } from '../operator/commands';
 import { DAY_MS } from '../time';
-import { establishedNotary, newSignUp, refused, signIn, signUp } from './client';
+import { establishedNotary, newSignUp, refused, requestCode, signIn, signUp } from './client';
 
 let server;
 beforeAll(async () => (server = await startScratchServer()));
@@ -48,6 +52,24 @@ it('moves a locked account aside with its journal, and frees the address', async
   const moved = await signIn(server, { ...locked, email });
   expect((await moved.get('/entries')).body.entries).toMatchObject([{ id: locked.entry.id }]);
   await expect(run('move', fresh.email, email)).rejects.toThrow(`${email} already has an account.`);
+});
+
+it('lets a moved journal be opened again when its recovery key turns up', async () => {
+  const locked = await signUpNotary(server.url, { cryptography });
+  const { record } = await locked.record();
+  await locked.sync().finally(locked.close);
+  const { email } = newSignUp();
+  await run('move', locked.email, email);
+
+  const device = nodeDevice({ server: server.url, cryptography });
+  const account = createAccount(device);
+  await account.start();
+  await account.resetPassword(email, await requestCode(server, { email }), 'walnut harbor ribbon goat');
+  await account.state.getState().recovery.withRecoveryKey(locked.recoveryKey);
+  const { journal } = sessionOf(account);
+  await journal.sync.now();
+  expect((await journal.entry(record.id)).record).toEqual(record);
+  await account.close().finally(device.discard);
 });
 
 it.each([

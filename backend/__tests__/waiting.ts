@@ -1,7 +1,7 @@
 import { setTimeout as wait } from 'node:timers/promises';
 
 export async function until(isSo) {
-  while (!(await isSo())) await wait(10);
+  while (!(await isSo())) await wait(10, undefined, { ref: false });
 }
 
 const WAITING = `FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;

@@ -31,10 +31,7 @@ export function createReading({ store: { ledger, media }, signer }: Services) {
 
   return {
     async feed(notaryId: string, { position, link, limit }: FeedQuery): Promise<FeedPage> {
-      const [{ head }, awaitedImages] = await Promise.all([
-        ledger.lookUp(notaryId, []),
-        media.awaited(notaryId, MEDIA_BATCH_ITEMS),
-      ]);
+      const { head } = await ledger.lookUp(notaryId, []);
       const end = [head, EMPTY_LEDGER].find((each) => each.position === position);
       if (link !== (end?.link ?? (await ledger.linkAt(notaryId, position)))) {
         throw new Refusal('forked', 'The cloud copy of your journal differs from this device’s.');
@@ -46,7 +43,8 @@ export function createReading({ store: { ledger, media }, signer }: Services) {
         items: length > 0 ? await ledger.read(notaryId, positions, LIMITS.requestBytes) : [],
         receipt: head.position > 0 ? signer.sign(notaryId, head) : null,
         lastSeq: head.nextSeq - 1,
-        awaitedImages,
+        // Read after the head, so that no entry shows as synced before its awaited images do.
+        awaitedImages: await media.awaited(notaryId, MEDIA_BATCH_ITEMS),
       };
     },
 

@@ -15,12 +15,12 @@ import type { Store } from '../../backend/store';
 import type { ServerKeys } from '../../src/core/ledger/chain';
 import { verifyFakePurchase } from '../billing.fake';
 
-export const DEV_SIGNING_KEY = hash('sha256', 'Sealbook development signing key');
+const DEV_SIGNING_KEY = hash('sha256', 'Sealbook development signing key');
 
 const QUICK_HASH_COST = 16;
 
 /** Every account in development comes from one address. */
-export const GENEROUS_LIMITS = Object.fromEntries(
+const GENEROUS_LIMITS = Object.fromEntries(
   Object.entries(RATE_LIMITS).map(([name, limit]) => [name, { ...limit, points: 1_000_000 }]),
 ) as RateLimits;
 

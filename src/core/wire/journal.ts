@@ -27,6 +27,7 @@ const commaList = (item: z.ZodType<string, string>, most: number) =>
     .transform((list) => list.split(',').filter(Boolean))
     .pipe(z.array(item).max(most));
 
+/** `POST /entries/sync` takes one or an array → `syncReply`. All of an array is accepted, or none. */
 export const entryUpload = z.object({
   id,
   seq: entryNumber,
@@ -51,14 +52,8 @@ export const entryUpload = z.object({
     .optional(),
 });
 
-/** `POST /entries/sync` → `syncReply`. All of an array is accepted, or none. */
-export const syncRequest = z.union([entryUpload, z.array(entryUpload).min(1).max(LIMITS.entriesPerRequest)]);
-
 /** The ledger's items for what was sent, in the order sent, and a receipt for the ledger's head. */
 export const syncReply = z.object({ items: z.array(ledgerItem), receipt });
-
-/** What `seq_taken` adds to a refusal. Any other refusal that one entry causes names it by `id` too. */
-export const seqTaken = z.object({ id, nextSeq: entryNumber });
 
 /** `POST /entries/:id/corrections` → `syncReply`. */
 export const correctionUpload = z.object({ id, hash: digest, sealed: sealedRecord });
