@@ -1,22 +1,21 @@
-import { and, asc, desc, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { and, gte, sql, type SQL } from 'drizzle-orm';
 
 import { among, type Tables } from '../database/database';
-import { entries, outbox } from '../database/schema';
+import { entries } from '../database/schema';
 import { readingsOf } from '../search/query';
 import { blockOf, candidatesIn, firstSeqOf, inBlock, indexedBlocks, wordsMatch } from '../search/word-index';
 import { within } from './day-totals';
-import { chunksOf, distinct } from './lists';
-import { OUTBOX_STATE } from './read-entries';
 import type { EntryFilter, PageRequest } from './source';
+import type { StoredSummary } from './summary';
 
 /** A common word fills a page from the nearest blocks; only a rare one goes on to ask of them all. */
-const FIRST_LOOKUP_BLOCKS = 2;
+const FIRST_LOOKUP_BLOCKS = 24;
 const LOOKUP_GROWTH = 16;
 
 /** A page of the journal's rows. Two can share a pending number, so the cursor also holds the `ref`. */
 export async function listEntries(tables: Tables, filter: EntryFilter, page: PageRequest) {
   const newest = page.order === 'newest';
-  const direction = newest ? desc : asc;
+  const direction = sql.raw(newest ? 'desc' : 'asc');
   const inOrder = (one: number, other: number) => (newest ? other - one : one - other);
   const [afterSeq, afterRef] = page.after?.split('.').map(Number) ?? [];
   const readings = readingsOf(filter.text);
@@ -28,14 +27,19 @@ export async function listEntries(tables: Tables, filter: EntryFilter, page: Pag
     readings.length > 0 ? wordsMatch(readings) : undefined,
   );
 
-  const select = (part: SQL | undefined, limit: number) =>
-    tables
-      .select({ ref: entries.ref, seq: entries.seq, summary: entries.summary, ...OUTBOX_STATE })
-      .from(entries)
-      .leftJoin(outbox, eq(outbox.ref, entries.ref))
-      .where(and(part, isWanted))
-      .orderBy(direction(entries.seq), direction(entries.ref))
-      .limit(limit);
+  // Written out, since Drizzle's builder takes longer to make this query than SQLite does to run it.
+  async function select(part: SQL | undefined, limit: number) {
+    const rows = await tables.values<[number, number, string, number | null, string | null]>(sql`
+      select ref, seq, summary, turn, refusal from entries left join outbox using (ref)
+      where ${and(part, isWanted) ?? sql`true`} order by seq ${direction}, ref ${direction} limit ${limit}`);
+    return rows.map(([ref, seq, summary, turn, refusal]) => ({
+      ref,
+      seq,
+      turn,
+      refusal,
+      summary: JSON.parse(summary) as StoredSummary,
+    }));
+  }
 
   // One row more than the page holds shows whether another page follows.
   const found: Awaited<ReturnType<typeof select>> = [];
@@ -47,10 +51,12 @@ export async function listEntries(tables: Tables, filter: EntryFilter, page: Pag
   async function gatherByWords(blocks: number[]) {
     for (let size = FIRST_LOOKUP_BLOCKS; blocks.length > 0 && lacking() > 0; size *= LOOKUP_GROWTH) {
       const nearest = blocks.splice(0, size);
-      const candidates: number[][] = [];
-      for (const reading of readings) candidates.push(await candidatesIn(tables, nearest, reading));
-      for (const seqs of chunksOf(distinct(candidates.flat()).sort(inOrder), page.limit + 1)) {
-        if (lacking() > 0) await gather(among(entries.seq, seqs));
+      const candidatesOf = await candidatesIn(tables, nearest, readings);
+      while (nearest.length > 0 && lacking() > 0) {
+        const seqs: number[] = [];
+        while (nearest.length > 0 && seqs.length < lacking())
+          seqs.push(...nearest.splice(0, 1).flatMap(candidatesOf));
+        if (seqs.length > 0) await gather(among(entries.seq, seqs));
       }
     }
   }

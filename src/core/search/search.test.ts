@@ -4,11 +4,13 @@ import { uploadSamples } from '../../../dev/node/upload-samples';
 import { FIRST_NAMES, LAST_NAMES, SINGLE_DOCUMENTS } from '../../../dev/samples/vocabulary';
 import { snapshotNotary } from '../../../dev/server/rollback';
 import { startScratchServer } from '../../../dev/server/start';
+import type { SearchKey } from '../encryption/keys';
 import type { EntryFilter, JournalSource, PageRequest } from '../journal/source';
 import { on, openOffice, rewrite } from '../sync/__tests__/office';
 import type { FeedPage } from '../wire/journal';
 import { matches, readingsOf } from './query';
-import { wordsOf } from './words';
+import { tokenizer } from './tokens';
+import { wordsIn, wordsOf } from './words';
 
 const { newPhone, server } = openOffice(startScratchServer);
 
@@ -57,6 +59,21 @@ test('what people type finds the entry, on the phone and in the viewer', async (
     const found = expected.map(async ({ text }) => ({ text, seqs: await find(source, { text }) }));
     expect(await Promise.all(found)).toEqual(expected);
   }
+});
+
+test('in any script, the start of a field matches it, and the server’s tokens do not hide the match', () => {
+  const tokens = tokenizer(new Uint8Array(32) as SearchKey);
+  const characters = fc.array(fc.constantFrom(..."abs12 -'’éßİΣσщ王明𠮷さ김ع😀\u0301"), { maxLength: 12 });
+  fc.assert(
+    fc.property(characters, characters, (start, rest) => {
+      const words = wordsIn([[...start, ...rest].join('')]);
+      const readings = readingsOf(start.join(''));
+      expect(matches(readings, words)).toBe(readings.length > 0);
+      for (const reading of readings.filter((each) => matches([each], words)))
+        expect(tokens.ofEntry(words)).toEqual(expect.arrayContaining(tokens.ofReading(reading)));
+    }),
+    { seed: 7, numRuns: 500 },
+  );
 });
 
 test('the phone’s index, the viewer and a plain reading of every entry agree, page by page', async () => {

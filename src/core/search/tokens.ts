@@ -5,7 +5,7 @@ import { toHex, toUtf8 } from '../bytes';
 import type { SearchKey } from '../encryption/keys';
 import { distinct } from '../journal/lists';
 import { QUERY_TOKENS } from '../wire/journal';
-import { isIdeograph, startOf } from './words';
+import { startOf, startsWithIdeograph } from './words';
 
 export const TOKEN_LENGTHS = [2, 4, 6];
 const TOKEN_BYTES = 6;
@@ -13,7 +13,7 @@ const REMEMBERED_TOKENS = 5_000;
 
 /** Shortest first. A single letter has none, since the server could tell the letters apart by counting. */
 function startsOf(word: string): string[] {
-  if (isIdeograph(word)) return [word];
+  if (startsWithIdeograph(word)) return [startOf(word, 1)];
   const characters = Array.from(word).length;
   return TOKEN_LENGTHS.filter((length) => length <= characters).map((length) => startOf(word, length));
 }

@@ -1,8 +1,8 @@
 import { between, gte, sql, type SQL } from 'drizzle-orm';
 
-import { among, type Database, type Tables } from '../database/database';
+import { type Database, type Tables } from '../database/database';
 import { blocks, entries, terms } from '../database/schema';
-import { distinct } from '../journal/lists';
+import { distinct, groupBy } from '../journal/lists';
 import type { DateRange } from '../journal/source';
 import type { Reading } from './query';
 import { startOf } from './words';
@@ -28,7 +28,7 @@ export const wordsColumn = (words: string[]): string => ` ${words.join(' ')}`;
 
 /** `matches`, as SQL. */
 export function wordsMatch(readings: Reading[]): SQL {
-  const hasStart = (start: string) => sql`instr(${entries.words}, ${` ${start}`})`;
+  const hasStart = (start: string) => sql`instr(words, ${` ${start}`})`;
   const hasAll = (reading: Reading) => sql.join(reading.map(hasStart), sql` and `);
   return sql`(${sql.join(readings.map(hasAll), sql` or `)})`;
 }
@@ -41,25 +41,33 @@ export async function indexedBlocks(tables: Tables, { from, to }: DateRange) {
   return { count, inRange: (JSON.parse(inRange) as number[]).sort((one, other) => one - other) };
 }
 
-/** The numbers, within these blocks, of the entries that may match. */
-export async function candidatesIn(tables: Tables, within: number[], reading: Reading): Promise<number[]> {
-  const lookups = reading.slice(0, WORDS_LOOKED_UP).map((start) => {
+/** For each of these blocks that has every word of the reading: the block, then each word's members. */
+function lookUp(tables: Tables, within: number[], reading: Reading) {
+  const lookups = reading.slice(0, WORDS_LOOKED_UP).map((start, at) => {
     const isShort = SHORT_STARTS.some((length) => startOf(start, length) === start);
     const term = isShort ? sql`= ${start}` : sql`between ${start} and ${start} || char(0x10ffff)`;
-    return sql`join (
-      select block, group_concat(members, '') from ${terms}
-      where term ${term} and block between ${Math.min(...within)} and ${Math.max(...within)} group by block
-    ) using (block)`;
+    const members = sql`(
+      select block, group_concat(members, '') from terms
+      where term ${term} and block between ${Math.min(...within)} and ${Math.max(...within)} group by block)`;
+    return at === 0 ? members : sql` join ${members} using (block)`;
   });
-  const rows = await tables.values<[number, ...string[]]>(
-    sql`select * from (select block from ${blocks} where ${among(blocks.block, within)}) ${sql.join(lookups, sql` `)}`,
-  );
-  return rows.flatMap(([block, ...lists]) => {
-    const [shortest = '', ...others] = lists.sort((one, other) => one.length - other.length);
-    return distinct(shortest.split(''))
-      .filter((member) => others.every((list) => list.includes(member)))
-      .map((member) => firstSeqOf(block) + member.charCodeAt(0) - FIRST_MEMBER);
-  });
+  return tables.values<[number, ...string[]]>(sql`select * from ${sql.join(lookups)}`);
+}
+
+function seqsInAll([block, ...lists]: [number, ...string[]]): number[] {
+  const [shortest = '', ...others] = lists.sort((one, other) => one.length - other.length);
+  return shortest
+    .split('')
+    .filter((member) => others.every((list) => list.includes(member)))
+    .map((member) => firstSeqOf(block) + member.charCodeAt(0) - FIRST_MEMBER);
+}
+
+/** Resolves to a function that gives, for one of these blocks, the numbers of the entries that may match. */
+export async function candidatesIn(tables: Tables, within: number[], readings: Reading[]) {
+  const rows = [];
+  for (const reading of readings) rows.push(...(await lookUp(tables, within, reading)));
+  const byBlock = groupBy(rows, ([block]) => block);
+  return (block: number): number[] => distinct(byBlock.get(block)?.flatMap(seqsInAll) ?? []);
 }
 
 async function termsOf(tables: Tables, block: number) {

@@ -24,7 +24,7 @@ const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g
 const APOSTROPHE = /[\u00b4\u02b9-\u02bf\u2018\u2019]/g;
 const IDEOGRAPH = /[\u3400-\u9fff\u{20000}-\u{323af}]/gu;
 
-export const isIdeograph = (word: string): boolean => word.search(IDEOGRAPH) === 0;
+export const startsWithIdeograph = (word: string): boolean => word.search(IDEOGRAPH) === 0;
 
 /** All punctuation comes out as ASCII, for `piecesOf` to split on. */
 export function fold(text: string): string {
