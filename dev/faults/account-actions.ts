@@ -32,7 +32,8 @@ async function tryPasswords(world: World, account: Account, enter: (password: st
 export async function getBackIn(world: World, { account, launch }: Phone): Promise<void> {
   if (!account) return launch();
   const state = account.state.getState();
-  if (state.status === 'needs-key') await state.recovery.withRecoveryKey(world.recoveryKey).catch(state.cancel);
+  if (state.status === 'needs-key')
+    await state.recovery.withRecoveryKey(world.recoveryKey).catch(state.cancel);
   if (state.status === 'signed-out')
     await tryPasswords(world, account, (password) => account.signIn(world.email, password));
   if (state.status === 'open' && state.session.status.getState().ended)

@@ -14,6 +14,7 @@ export const plainBytes = (buffer: Uint8Array): Uint8Array =>
 /** Native like a phone's, without the thread hop that WebCrypto makes for each call. */
 export const nodeCryptography: Cryptography = {
   ...webCryptography,
+  fromBase64: (text) => plainBytes(Buffer.from(text, 'base64')),
   sha256: async (data) => plainBytes(hash('sha256', data, 'buffer')),
 
   async aesGcm(keyBytes) {

@@ -1,4 +1,4 @@
-import { fromBase64, fromUtf8, toHex } from '../bytes';
+import { fromUtf8, toHex } from '../bytes';
 import { unseal } from '../encryption/envelope';
 import { RECORD_FORMAT, type JournalRecord } from '../entry/record';
 import type { SealedItem } from '../wire/journal';
@@ -14,9 +14,12 @@ export const hashOf = async ({ cryptography }: Access, bytes: Uint8Array): Promi
   toHex(await cryptography.sha256(bytes));
 
 /** Undefined when it does not decrypt. */
-export async function unsealItem({ keys }: Access, item: SealedItem): Promise<Uint8Array | undefined> {
+export async function unsealItem(
+  { keys, cryptography }: Access,
+  item: SealedItem,
+): Promise<Uint8Array | undefined> {
   try {
-    return await unseal(keys.content, item, fromBase64(item.sealed));
+    return await unseal(keys.content, item, cryptography.fromBase64(item.sealed));
   } catch {
     return undefined;
   }

@@ -7,7 +7,7 @@ import { decodeRecord } from '../entry/record-bytes';
 import { groupBy } from './lists';
 import type { JournalEntry, Kept, SyncState } from './source';
 
-export const OUTBOX_STATE = { turn: outbox.turn, refusal: outbox.refusal };
+const OUTBOX_STATE = { turn: outbox.turn, refusal: outbox.refusal };
 const KEPT = { hash: records.hash, bytes: records.bytes, receivedAt: ledger.receivedAt, ...OUTBOX_STATE };
 
 interface OutboxState {

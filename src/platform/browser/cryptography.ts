@@ -1,6 +1,6 @@
 import { argon2id } from 'hash-wasm';
 
-import { concatBytes } from '../../core/bytes';
+import { concatBytes, fromBase64 } from '../../core/bytes';
 import type { Cryptography } from '../../core/ports/cryptography';
 
 const IV_BYTES = 12;
@@ -17,6 +17,7 @@ const gcm = (iv: Uint8Array, additionalData: Uint8Array) => ({
 export const webCryptography: Cryptography = {
   randomBytes,
   randomId: () => crypto.randomUUID(),
+  fromBase64,
   sha256: async (data) => new Uint8Array(await crypto.subtle.digest('SHA-256', unshared(data))),
 
   async aesGcm(keyBytes) {

@@ -8,6 +8,7 @@ import {
   getRandomValues,
   randomUUID,
 } from 'expo-crypto';
+import { toByteArray } from 'react-native-quick-base64';
 import { argon2 } from 'react-native-quick-crypto';
 
 import type { Cryptography } from '../../core/ports/cryptography';
@@ -16,6 +17,7 @@ export const cryptography: Cryptography = {
   // The library's other source of random bytes falls back to Math.random in development builds.
   randomBytes: (length) => getRandomValues(new Uint8Array(length)),
   randomId: randomUUID,
+  fromBase64: toByteArray,
   sha256: async (data) =>
     new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, data as Uint8Array<ArrayBuffer>)),
 
