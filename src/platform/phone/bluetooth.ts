@@ -42,6 +42,12 @@ function rethrow(error: unknown): never {
   throw translated(error);
 }
 
+/** Android reports a device that it never reached as disconnected. */
+function rethrowUnreached(error: unknown): never {
+  const { fault } = translated(error);
+  throw new BluetoothError(fault === 'dropped' ? 'failed' : fault);
+}
+
 const ignore = () => undefined;
 
 // Made on first use: it raises iOS's permission prompt, and must not be able to break start-up.
@@ -116,7 +122,7 @@ export const bluetooth: BluetoothLink = {
 
   async connect(peripheralId, mtu) {
     const options = { requestMTU: mtu, timeout: CONNECT_TIMEOUT_MS };
-    const device = await manager().connectToDevice(peripheralId, options).catch(rethrow);
+    const device = await manager().connectToDevice(peripheralId, options).catch(rethrowUnreached);
     const connection = connectionTo(device);
     try {
       await device.discoverAllServicesAndCharacteristics();
