@@ -10,7 +10,7 @@ import type { StoredSummary } from './summary';
 
 /** A common word fills a page from the nearest blocks; only a rare one goes on to ask of them all. */
 const FIRST_LOOKUP_BLOCKS = 24;
-const LOOKUP_GROWTH = 16;
+const LOOKUP_GROWTH = 3;
 
 /** A page of the journal's rows. Two can share a pending number, so the cursor also holds the `ref`. */
 export async function listEntries(tables: Tables, filter: EntryFilter, page: PageRequest) {

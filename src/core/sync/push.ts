@@ -6,7 +6,6 @@ import { LIMITS } from '../limits';
 import type { RefusalCode } from '../wire/common';
 import type { SyncReply } from '../wire/journal';
 import { appendToLedger } from './append';
-import { renumberPending } from './numbering';
 import { markRefused, nextToSend, type Waiting } from './outbox';
 import { pull } from './pull';
 import { checkReceipt, follows } from './receipts';
@@ -67,10 +66,7 @@ export function pusher(store: Store): () => Promise<void> {
 
   async function setAside({ ref, kind }: Waiting, { message }: RefusedError) {
     const reason = `The server didn’t accept this ${kind}. ${message} It is safe on this phone.`;
-    await database.write(async (tables) => {
-      await markRefused(tables, ref, reason);
-      await renumberPending(tables);
-    });
+    await database.write((tables) => markRefused(tables, ref, reason));
     await store.changed('entries');
   }
 
