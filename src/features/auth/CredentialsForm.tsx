@@ -20,7 +20,7 @@ export function CredentialsForm({ submitLabel, newPassword, onSubmit, onChangeEm
   const [email, setEmail] = useState('');
   const [password, setPassword] = useState('');
   const passwordField = useRef<TextFieldHandle>(null);
-  const submission = useSubmission(() => onSubmit(email, password));
+  const submission = useSubmission(() => onSubmit(email, password), [email, password]);
   return (
     <Form submitLabel={submitLabel} submission={submission}>
       <EmailField

@@ -14,7 +14,7 @@ export interface PasswordCheckProps {
 
 export function PasswordCheckForm({ message, check }: PasswordCheckProps) {
   const [password, setPassword] = useState('');
-  const submission = useSubmission(() => check(password));
+  const submission = useSubmission(() => check(password), [password]);
   return (
     <Form submitLabel="Continue" submission={submission}>
       <Text ink="secondary">{message}</Text>

@@ -12,7 +12,7 @@ interface RecoveryKeyFormProps {
 
 export function RecoveryKeyForm({ submitLabel, onSubmit }: RecoveryKeyFormProps) {
   const [typed, setTyped] = useState('');
-  const { failure, ...submission } = useSubmission(() => onSubmit(typed));
+  const { failure, ...submission } = useSubmission(() => onSubmit(typed), [typed]);
   return (
     <Form submitLabel={submitLabel} submission={submission}>
       <TextField

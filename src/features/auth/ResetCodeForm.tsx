@@ -13,14 +13,17 @@ export function ResetCodeForm({ email, onDone }: { email: string; onDone?(): voi
   const [code, setCode] = useState('');
   const [password, setPassword] = useState('');
   const passwordField = useRef<TextFieldHandle>(null);
-  const reset = useSubmission(() => account.resetPassword(email, code, password).then(onDone));
+  const reset = useSubmission(
+    () => account.resetPassword(email, code, password).then(onDone),
+    [code, password],
+  );
   const resend = useSubmission(() => account.requestReset(email));
   return (
     <Column gap="sm">
       <Form submitLabel="Set new password" submission={reset}>
         <TextField
           label="Code"
-          hint={`${RESET_CODE_DIGITS} digits. If no email comes, look in your spam folder.`}
+          hint={`The ${RESET_CODE_DIGITS} digits in our email. Check your spam folder too.`}
           inputMode="numeric"
           autoComplete="one-time-code"
           enterKeyHint="next"

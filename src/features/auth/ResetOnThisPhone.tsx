@@ -5,7 +5,7 @@ import { Form } from './Form';
 import { ResetCodeForm } from './ResetCodeForm';
 import { useSubmission } from './useSubmission';
 
-/** A reset with the journal open. It never shows the address, since a signer may be holding the phone. */
+/** A reset with the journal open, whose key the phone wraps under the new password. */
 export function ResetOnThisPhone({ onDone }: { onDone(): void }) {
   const account = useAccount();
   const { email } = useSession();

@@ -14,7 +14,7 @@ export function ResetPasswordScreen() {
   const typedBefore = useLocalSearchParams().email;
   const [email, setEmail] = useState(typeof typedBefore === 'string' ? typedBefore : '');
   const [sent, setSent] = useState(false);
-  const request = useSubmission(() => account.requestReset(email).then(() => setSent(true)));
+  const request = useSubmission(() => account.requestReset(email).then(() => setSent(true)), [email]);
 
   if (sent) {
     return (

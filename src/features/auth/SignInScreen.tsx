@@ -14,15 +14,15 @@ export function SignInScreen() {
   const [email, setEmail] = useState('');
   return (
     <Screen narrow>
-      <Column gap="xxl" justify="center" style={styles.page}>
+      <Column gap="xl" justify="center" style={styles.page}>
         <Column align="center">
-          <SealMark size={84} />
+          <SealMark size={72} />
           <Column gap="xs">
             <Text level={1} variant="hero" centered>
               Sealbook
             </Text>
             <Text ink="secondary" centered>
-              Your notary journal.{'\n'}Private, in order and always with you.
+              Your notary journal, always with you.
             </Text>
           </Column>
         </Column>

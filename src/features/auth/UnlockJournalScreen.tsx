@@ -47,7 +47,7 @@ export function UnlockJournalScreen() {
 function PreviousPassword({ recovery }: { recovery: Recovery }) {
   const [password, setPassword] = useState('');
   const [email, setEmail] = useState(recovery.email);
-  const submission = useSubmission(() => recovery.withPreviousPassword(email, password));
+  const submission = useSubmission(() => recovery.withPreviousPassword(email, password), [email, password]);
   return (
     <Form submitLabel="Continue" submission={submission}>
       <EmailField

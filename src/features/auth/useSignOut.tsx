@@ -19,6 +19,7 @@ export function useSignOut(): () => void {
 
 function SignOutPanel({ onClose }: { onClose(): void }) {
   const session = useSession();
+  // The obstacle depends on both statuses.
   useSessionStatus();
   const obstacle = useSyncStatus(() => signOutObstacle(session));
   const signOut = useSubmission(useAccount().signOut);
@@ -57,7 +58,7 @@ function SignOutPanel({ onClose }: { onClose(): void }) {
     <SheetPanel title="Sign out?" onClose={onClose} footer={footer}>
       <Text ink="secondary">
         Your journal will be removed from this phone. It stays backed up, and you’ll need your password to get
-        it back.
+        it back. If you’re unsure of it, change it first.
       </Text>
       {!!drafts.data && (
         <Banner

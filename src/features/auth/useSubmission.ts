@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { FieldError, type CredentialField } from '@/core/account/credentials';
 import { explain } from '@/core/errors';
@@ -14,19 +15,21 @@ export interface Submission {
   failure?: string;
 }
 
-export function useSubmission(action: () => Promise<unknown>): Submission {
+/** A failure shows for as long as `typed` is what it was about. */
+export function useSubmission(action: () => Promise<unknown>, typed: string[] = []): Submission {
   const underWay = useRef(false);
-  const { mutate, isPending, isSuccess, error } = useMutation({
-    mutationFn: () => action(),
+  const { mutate, isPending, isSuccess, ...last } = useMutation({
+    mutationFn: (_typed: string[]) => action(),
     onSettled: () => {
       underWay.current = false;
     },
   });
+  const error = shallow(last.variables, typed) ? last.error : null;
   return {
     submit() {
       if (underWay.current) return;
       underWay.current = true;
-      mutate();
+      mutate(typed);
     },
     busy: isPending,
     done: isSuccess,

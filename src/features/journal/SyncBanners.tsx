@@ -1,9 +1,11 @@
 import { Banner, ProgressBar } from '@/design';
+import { useSessionStatus } from '@/providers/account';
 import { useJournal, useSyncStatus } from '@/providers/journal';
 
 export function SyncBanners() {
   const { sync } = useJournal();
   const { online, error, restoring, notices } = useSyncStatus((status) => status);
+  const { ended } = useSessionStatus();
   const retry = { label: 'Retry', onPress: () => void sync.now() };
   return (
     <>
@@ -33,7 +35,7 @@ export function SyncBanners() {
           action={retry}
         />
       )}
-      {online && !!error && (
+      {online && !!error && !ended && (
         <Banner tone="warning" title="Sync didn’t finish" message={error} action={retry} />
       )}
     </>

@@ -13,11 +13,7 @@ export function LockScreen({ onUnlocked }: { onUnlocked(): void }) {
   const askAtOnce = useEffectEvent(attempt.submit);
   useEffect(() => askAtOnce(), []);
   return (
-    <MessageScreen
-      icon="lock-closed"
-      title="Sealbook is locked"
-      message="Your journal stays private until you unlock it."
-    >
+    <MessageScreen icon="lock-closed" title="Sealbook is locked" message="Unlock to open your journal.">
       <StatusBar style="light" />
       <Button label="Unlock" icon="finger-print" onPress={attempt.submit} />
     </MessageScreen>

@@ -1,22 +1,17 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { formOf, readForm } from '@/core/packages/package-form';
 import { useToast } from '@/design';
-import { useDiscardQuestion } from '@/features/fields/useDiscardQuestion';
-import { goBack } from '@/navigation/go-back';
+import { useFormExit } from '@/features/fields/useFormExit';
 import { useServices } from '@/providers/services';
 
 import { usePackages } from './usePackages';
 
-/** An id that no package has starts a new one. Every way of leaving with unsaved changes asks first. */
+/** An id that no package has starts a new one. */
 export function usePackageForm(openedId: string) {
   const { cryptography } = useServices();
   const { packages, save } = usePackages();
-  const navigation = useNavigation();
-  const mayDiscard = useDiscardQuestion();
   const toast = useToast();
 
   const [start] = useState(() => {
@@ -30,13 +25,7 @@ export function usePackageForm(openedId: string) {
     packages.filter(({ id }) => id !== start.id),
   );
 
-  usePreventRemove(stage !== 'saved' && !shallow(form, start.form), async ({ data }) => {
-    if (await mayDiscard()) navigation.dispatch(data.action);
-  });
-  // Leaves only after the render that lifts the guard above.
-  useEffect(() => {
-    if (stage === 'saved') goBack();
-  }, [stage]);
+  useFormExit({ changed: !shallow(form, start.form), saved: stage === 'saved' });
 
   async function submit() {
     const problem = errors.name ?? errors.documents;

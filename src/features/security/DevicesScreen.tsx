@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { formatDate, formatTime, localDateOf } from '@/core/entry/format';
+import { formatDate, formatTime, localDateOf, today } from '@/core/entry/format';
 import { explain } from '@/core/errors';
 import type { SignedInDevice } from '@/core/wire/accounts';
 import {
@@ -72,8 +72,10 @@ function DeviceRow({ device, onSignedOut }: { device: SignedInDevice; onSignedOu
     onError: (error) => toast(explain(error), { failed: true }),
   });
 
-  const offset = usePhone().clock.utcOffsetMinutes(new Date(lastSeenAt));
-  const lastUsed = `${formatDate(localDateOf(lastSeenAt, offset))}, ${formatTime(lastSeenAt, offset)}`;
+  const { clock } = usePhone();
+  const offset = clock.utcOffsetMinutes(new Date(lastSeenAt));
+  const day = localDateOf(lastSeenAt, offset);
+  const lastUsed = day === today(clock) ? `at ${formatTime(lastSeenAt, offset)}` : formatDate(day);
   return (
     <ListRow
       icon={client === 'phone' ? 'phone-portrait-outline' : 'desktop-outline'}

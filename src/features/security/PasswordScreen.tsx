@@ -21,7 +21,10 @@ export function PasswordScreen() {
     toast('Password changed');
     goBack();
   }
-  const change = useSubmission(() => session.changePassword(password, newPassword).then(finish));
+  const change = useSubmission(
+    () => session.changePassword(password, newPassword).then(finish),
+    [password, newPassword],
+  );
 
   return (
     <Screen narrow title="Change password" onBack={goBack}>

@@ -1,9 +1,11 @@
 import { useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { saveCommission } from '@/core/account/setup';
 import { toTypedCommission } from '@/core/account/typed-commission';
 import type { Commission } from '@/core/entry/record';
 import { Screen, Text, useToast } from '@/design';
+import { useFormExit } from '@/features/fields/useFormExit';
 import { useOfferPreset } from '@/features/states/useOfferPreset';
 import { goBack } from '@/navigation/go-back';
 import { useSession } from '@/providers/account';
@@ -14,17 +16,19 @@ import { CommissionForm } from './CommissionForm';
 export function ProfileScreen() {
   const { journal, email } = useSession();
   const current = useSetting('profile')?.commission;
-  const [typed, setTyped] = useState(() => toTypedCommission(current));
+  const [opened] = useState(() => toTypedCommission(current));
+  const [typed, setTyped] = useState(opened);
+  const [saved, setSaved] = useState(false);
+  useFormExit({ changed: !shallow(typed, opened), saved });
   const offerPreset = useOfferPreset();
   const toast = useToast();
 
   async function save(commission: Commission) {
     const moved = commission.state !== current?.state;
     await saveCommission(journal, commission);
-    setTyped(toTypedCommission(commission));
     toast('Commission saved');
     if (moved) await offerPreset(commission.state);
-    goBack();
+    setSaved(true);
   }
 
   return (

@@ -16,7 +16,10 @@ export function JournalLayout() {
         <SignerModeGate>
           <LayerHost>
             <SetupGate>
-              <Stack screenOptions={{ headerShown: false }} />
+              <Stack screenOptions={{ headerShown: false }}>
+                {/* A stack that mounts late, as after Setup, opens its first screen. */}
+                <Stack.Screen name="(tabs)" />
+              </Stack>
             </SetupGate>
           </LayerHost>
         </SignerModeGate>

@@ -1,0 +1,63 @@
+import { STORAGE_KEYS } from '../dev/browser/storage-keys';
+import { arriveAt, openTab, signIn } from './support/account';
+import { startEntry, tap, typeSigner } from './support/editor';
+import { checkScreen, expect, panel, test } from './support/fixtures';
+
+const ACCOUNT_SECRET = STORAGE_KEYS.secret('account');
+
+test('a crash or a dead link shows a way back, and loses no draft', async ({ phone }) => {
+  await phone.goto('/no/such/page');
+  await arriveAt(phone, 'There’s nothing here');
+  await checkScreen(phone, 'not found');
+  await tap(phone, 'Back to the journal');
+
+  await startEntry(phone);
+  await typeSigner(phone, { 'Last name': 'Specimen' });
+  await phone.evaluate(() => {
+    const create = document.createElement.bind(document);
+    document.createElement = (tag) => {
+      if (tag === 'textarea') throw new Error('A fault that quotes Specimen');
+      return create(tag);
+    };
+  });
+  await tap(phone, 'Add documents');
+  await arriveAt(phone, 'Something went wrong');
+  await expect(phone.getByText('Specimen')).toHaveCount(0);
+  await checkScreen(phone, 'crash');
+
+  await tap(phone, 'Back to the journal');
+  await arriveAt(phone, 'Journal');
+  await openTab(phone, 'Drafts');
+  await expect(phone.getByText('Specimen')).toBeVisible();
+});
+
+test('an unreadable key stops the app until it reads again, and a missing one leads to sign-in', async ({
+  phone,
+  notary,
+}) => {
+  const setSecret = (value) =>
+    phone.evaluate(([name, text]) => localStorage.setItem(name, text), [ACCOUNT_SECRET, value]);
+  const secret = await phone.evaluate((name) => localStorage.getItem(name), ACCOUNT_SECRET);
+
+  await setSecret('garbled');
+  await phone.reload();
+  await arriveAt(phone, 'Sealbook can’t reach its keys');
+  await checkScreen(phone, 'launch failed');
+  await setSecret(secret);
+  await tap(phone, 'Try again');
+  await arriveAt(phone, 'Journal');
+
+  await phone.evaluate((name) => localStorage.removeItem(name), ACCOUNT_SECRET);
+  await phone.reload();
+  await expect(phone.getByText('Sign in to restore your journal')).toBeVisible();
+
+  // The signal fails between signing in, which asks for the settings once, and the first sync.
+  let requests = 0;
+  await phone.route('**/settings', (route) => (++requests > 1 ? route.abort() : route.continue()));
+  await signIn(phone, notary);
+  await expect(phone.getByText('Sealbook can’t be reached')).toBeVisible();
+  await checkScreen(phone, 'awaiting profile');
+  await phone.unrouteAll({ behavior: 'wait' });
+  await panel(phone).leaveFor(0);
+  await arriveAt(phone, 'Journal');
+});
