@@ -32,3 +32,20 @@ test('the lock covering the pad does not shrink the ink', () => {
   ink.resize({ width: 0, height: 0 });
   expect(ink.getState().strokes).toEqual([KEPT_ON_THE_PAD]);
 });
+
+test('ink that shrank on a narrower pad is saved, and shown again, as it was drawn', () => {
+  const ink = inkWithWetStroke();
+  ink.resize({ width: 150, height: 200 });
+  expect(ink.getState().strokes[0][1].x).toBeLessThan(150);
+  expect(ink.asDrawn()).toEqual([KEPT_ON_THE_PAD]);
+  ink.resize({ width: 300, height: 200 });
+  expect(ink.getState().strokes).toEqual([KEPT_ON_THE_PAD]);
+});
+
+test('a stroke added to shrunken ink is saved in its place beside it', () => {
+  const ink = inkWithWetStroke();
+  ink.resize({ width: 150, height: 200 });
+  ink.touch({ x: 5, y: 5 });
+  ink.lift();
+  expect(ink.asDrawn()).toBe(ink.getState().strokes);
+});

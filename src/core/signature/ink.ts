@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { extended, fittedTo, type Point, type Size, type Stroke } from './strokes';
 
-export interface Ink {
+interface Ink {
   strokes: Stroke[];
   /** The stroke under the finger. Kept apart, so that a move redraws nothing else. */
   wet: Stroke;
@@ -15,11 +15,15 @@ const within = (value: number, most: number) => Math.min(Math.max(value, 0), mos
 export function createInkStore() {
   const store = createStore<Ink>(() => ({ strokes: [], wet: [], byMark: false }));
   let pad: Size = { width: Infinity, height: Infinity };
+  const beforeFitting = new WeakMap<Stroke[], Stroke[]>();
+  /** The strokes at their own size, where turning the phone has shrunk them since. */
+  const asDrawn = () => beforeFitting.get(store.getState().strokes) ?? store.getState().strokes;
   const lift = () =>
     store.setState(({ strokes, wet }) => (wet.length > 0 ? { strokes: [...strokes, wet], wet: [] } : {}));
 
   return {
     ...store,
+    asDrawn,
     lift,
     touch({ x, y }: Point) {
       const point = { x: within(x, pad.width), y: within(y, pad.height) };
@@ -30,7 +34,9 @@ export function createInkStore() {
       if (size.width === 0 || size.height === 0) return;
       pad = size;
       lift();
-      store.setState(({ strokes }) => ({ strokes: fittedTo(size, strokes) }));
+      const strokes = fittedTo(size, asDrawn());
+      beforeFitting.set(strokes, asDrawn());
+      store.setState({ strokes });
     },
   };
 }

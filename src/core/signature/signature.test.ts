@@ -68,8 +68,14 @@ test('a line of relative steps ends where the finger did', () => {
   );
 });
 
+test('a line drawn in parts has no seam', () => {
+  const [stroke] = drawn('0,40 20,0 60,40 80,0');
+  expect(strokePath(stroke, { to: 2 })).toBe('M0 40q0 0 10 -20q10 -20 30 0');
+  expect(strokePath(stroke, { from: 2 })).toBe('M40 20q20 20 30 0q10 -20 10 -20');
+});
+
 test('the stored image is cropped to the ink, curves through corners and keeps the dot of an i', () => {
   const svg = signatureSvg(drawn('100,90 120,50 160,90; 140,40'));
   expect(svg).toContain('viewBox="0 0 66 56"');
-  expect(svg).toContain('d="M3 53l10 -20q10 -20 30 0l20 20M43 3l0.1 0"');
+  expect(svg).toContain('d="M3 53q0 0 10 -20q10 -20 30 0q20 20 20 20M43 3l0.1 0"');
 });

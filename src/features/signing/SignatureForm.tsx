@@ -30,8 +30,7 @@ export function SignatureForm({ handOver, ink, padHeight }: SignatureFormProps) 
   const [refused, setRefused] = useState<Stroke[]>();
 
   const save = useMutation({
-    mutationFn: (step: HandOver['step']) =>
-      saveSignature(journal, clock, { ...handOver, step }, ink.getState()),
+    mutationFn: (step: HandOver['step']) => saveSignature(journal, clock, { ...handOver, step }, ink),
     onError: (error) => toast(explain(error), { failed: true }),
   });
   const goOnTo = (step: HandOver['step']) => ({

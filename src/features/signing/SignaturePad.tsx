@@ -1,13 +1,11 @@
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Path } from 'react-native-svg';
-import { useStore } from 'zustand';
 
 import type { InkStore } from '@/core/signature/ink';
-import { PEN_WIDTH, type Stroke } from '@/core/signature/strokes';
-import { strokePath } from '@/core/signature/svg';
 import { FIXED_COLORS, LIGHT, RADIUS, SPACE, Text, ThemeContext } from '@/design';
+
+import { InkLines } from './InkLines';
 
 interface SignaturePadProps {
   ink: InkStore;
@@ -18,11 +16,9 @@ interface SignaturePadProps {
 }
 
 export function SignaturePad({ ink, hint, error, style }: SignaturePadProps) {
-  const strokes = useStore(ink, (state) => state.strokes);
   const pen = useMemo(
     () =>
       Gesture.Pan()
-        .withTestId('pen')
         .runOnJS(true)
         .minDistance(0)
         .maxPointers(1)
@@ -55,35 +51,12 @@ export function SignaturePad({ ink, hint, error, style }: SignaturePadProps) {
             style={StyleSheet.absoluteFill}
             onLayout={({ nativeEvent }) => ink.resize(nativeEvent.layout)}
           >
-            <Svg width="100%" height="100%" style={styles.drawing}>
-              {strokes.map((stroke, index) => (
-                <Line key={index} stroke={stroke} />
-              ))}
-              <WetLine ink={ink} />
-            </Svg>
+            <InkLines ink={ink} />
           </View>
         </GestureDetector>
       </View>
     </ThemeContext>
   );
-}
-
-const Line = memo(function Line({ stroke }: { stroke: Stroke }) {
-  return (
-    <Path
-      d={strokePath(stroke)}
-      fill="none"
-      stroke={FIXED_COLORS.ink}
-      strokeWidth={PEN_WIDTH}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    />
-  );
-});
-
-function WetLine({ ink }: { ink: InkStore }) {
-  const wet = useStore(ink, (state) => state.wet);
-  return wet.length > 0 && <Line stroke={wet} />;
 }
 
 const styles = StyleSheet.create({
@@ -103,5 +76,4 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: FIXED_COLORS.paperLine,
   },
-  drawing: { pointerEvents: 'none' },
 });

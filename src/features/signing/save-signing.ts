@@ -6,7 +6,7 @@ import { changePerson } from '@/core/draft/person-edits';
 import { ExplainedError } from '@/core/errors';
 import type { Journal } from '@/core/journal/journal';
 import type { Clock } from '@/core/ports/clock';
-import type { Ink } from '@/core/signature/ink';
+import type { InkStore } from '@/core/signature/ink';
 import { signatureSvg } from '@/core/signature/svg';
 import type { ThumbprintOutcome } from '@/features/thumbprint/ThumbprintStep';
 
@@ -28,12 +28,16 @@ export async function saveSignature(
   journal: Journal,
   clock: Clock,
   next: HandOver,
-  { strokes, byMark }: Ink,
+  ink: InkStore,
 ): Promise<void> {
   const signed = {
-    signature: await journal.drafts.addImage(next.draftId, toUtf8(signatureSvg(strokes)), 'image/svg+xml'),
+    signature: await journal.drafts.addImage(
+      next.draftId,
+      toUtf8(signatureSvg(ink.asDrawn())),
+      'image/svg+xml',
+    ),
     signedAt: clock.now().toISOString(),
-    signedByMark: byMark || undefined,
+    signedByMark: ink.getState().byMark || undefined,
   };
   await saveStep(journal, next, (earlier) => ({ ...earlier, ...signed }));
 }
