@@ -3,6 +3,8 @@ import { Platform, StyleSheet } from 'react-native';
 
 import type { BarcodeCamera, BarcodeViewProps } from '@/providers/device-views';
 
+import { isPermitted } from './permission';
+
 // On Android `data` is only a summary of a license, and a missing `raw` arrives as "null". iOS has no `raw`.
 const wholeText = ({ raw, data }: BarcodeScanningResult) => (raw && raw !== 'null' ? raw : data);
 
@@ -22,6 +24,7 @@ function BarcodeView({ torch, onRead, onFailure }: BarcodeViewProps) {
 }
 
 export const barcodeCamera: BarcodeCamera = {
-  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+  requestPermission: () =>
+    isPermitted(Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync),
   View: BarcodeView,
 };

@@ -23,8 +23,8 @@ import { unlocker } from './unlocker';
 
 /** The phone's real devices, cleared of any plaintext file that a killed run left behind. */
 export function startDevices({ apiUrl, ...build }: PhoneBuild): Omit<PhoneServices, 'billing'> {
-  deletePhotoFiles();
-  sweepTemporaryFiles();
+  // A file that cannot be deleted must not keep the notary out of their journal.
+  void Promise.allSettled([deletePhotoFiles, sweepTemporaryFiles].map(async (sweep) => sweep()));
   return {
     cryptography,
     clock: systemClock,

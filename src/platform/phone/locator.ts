@@ -1,11 +1,17 @@
-import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
 
 import type { Locator } from '../../core/ports/location';
+import { isPermitted } from './permission';
 
 export const locator: Locator = {
   async locate() {
     try {
-      if (!(await requestForegroundPermissionsAsync()).granted) return null;
+      if (!(await isPermitted(getForegroundPermissionsAsync, requestForegroundPermissionsAsync))) return null;
       // A fix is asked for while the notary types, so Android must not interrupt with its settings.
       const { coords, timestamp } = await getCurrentPositionAsync({
         accuracy: Accuracy.High,

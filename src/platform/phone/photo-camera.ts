@@ -1,8 +1,13 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getCameraPermissionsAsync,
+  launchCameraAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 
 import type { PhotoCamera } from '../../core/ports/photos';
+import { isPermitted } from './permission';
 
 const JPEG_QUALITY = 0.8;
 /** Where the two libraries write inside the cache, on both platforms. */
@@ -29,7 +34,8 @@ async function scaledDown(uri: string, longestSide: number) {
 
 export const photoCamera: PhotoCamera = {
   async take(longestSide) {
-    if (!(await requestCameraPermissionsAsync()).granted) return { status: 'denied' };
+    if (!(await isPermitted(getCameraPermissionsAsync, requestCameraPermissionsAsync)))
+      return { status: 'denied' };
     try {
       const photo = (await launchCameraAsync({ mediaTypes: 'images' })).assets?.[0];
       return photo

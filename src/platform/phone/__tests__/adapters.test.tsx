@@ -2,7 +2,11 @@ import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync } from 'expo-image-picker';
 import { authenticateAsync } from 'expo-local-authentication';
-import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import {
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 
 import { locator } from '../locator';
@@ -18,7 +22,7 @@ jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(),
 }));
 jest.mock('expo-image-picker', () => ({
-  requestCameraPermissionsAsync: async () => ({ granted: true }),
+  getCameraPermissionsAsync: async () => ({ granted: true }),
   launchCameraAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({
@@ -44,7 +48,13 @@ describe('unlocking', () => {
   });
 });
 
+test('a permission that was granted is not requested again', async () => {
+  expect(await locator.locate()).toMatchObject({ lat: 38.57661, lng: -121.49342 });
+  expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
 test('a denied or failed location is no fix, and no error', async () => {
+  getForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
   requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
   expect(await locator.locate()).toBeNull();
   getCurrentPositionAsync.mockRejectedValueOnce(new Error('Current location is unavailable'));

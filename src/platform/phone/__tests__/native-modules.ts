@@ -13,11 +13,12 @@ jest.mock('expo-local-authentication', () => ({
 }));
 jest.mock('expo-camera', () => ({
   ...jest.requireActual('expo-camera'),
-  Camera: { requestCameraPermissionsAsync: async () => ({ granted: true }) },
+  Camera: { getCameraPermissionsAsync: async () => ({ granted: true }) },
 }));
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
-  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  requestForegroundPermissionsAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getCurrentPositionAsync: jest.fn(async () => ({
     coords: { latitude: 38.57661, longitude: -121.49342, accuracy: 4.748651528 },
     timestamp: Date.now() - 0.25,
