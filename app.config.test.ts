@@ -62,6 +62,12 @@ describe('the native projects', () => {
     ]);
   });
 
+  test('both have the app’s icon and splash', () => {
+    expect(generated('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml')).toContain('<monochrome');
+    for (const image of ['AppIcon.appiconset', 'SplashScreenLogo.imageset'])
+      expect(generated(`ios/Sealbook/Images.xcassets/${image}/Contents.json`)).toContain('.png');
+  });
+
   test('both are built with SQLCipher', () => {
     expect(generated('android/gradle.properties')).toContain('expo.sqlite.useSQLCipher=true');
     expect(JSON.parse(generated('ios/Podfile.properties.json'))['expo.sqlite.useSQLCipher']).toBe('true');
