@@ -102,6 +102,17 @@ describe('sending', () => {
     expect(JSON.stringify(requests)).not.toMatch(/"Adams|Affidavit|<svg/i);
   });
 
+  test('images too large for one request go up and come down in several', async () => {
+    const phone = await newPhone();
+    const id = '00000000-0000-4000-8000-000000000001';
+    const signers = [];
+    for (const size of [5_000_000, 100_000])
+      signers.push({ idPhoto: await phone.journal.drafts.addImage(id, new Uint8Array(size), 'image/jpeg') });
+    const { record } = await phone.record({ id, signers, thumbprints: false });
+    await phone.sync();
+    expect((await (await phone.viewer()).images(imagesOf(record))).size).toBe(4);
+  });
+
   test('a backlog gets through a signal too weak to carry it at once', async () => {
     const phone = await newPhone();
     for (const name of ['Adams', 'Baker', 'Clark', 'Davis']) await phone.notarize(name);

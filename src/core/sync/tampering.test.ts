@@ -2,14 +2,13 @@ import { hash, randomUUID } from 'node:crypto';
 
 import { createReceiptSigner } from '../../../backend/signing/receipt-signer';
 import { startMemoryServer } from '../../../dev/server/memory/start';
-import { DEV_SIGNING_KEY } from '../../../dev/server/serve';
 import { imagesOf } from '../entry/parts';
 import { EMPTY_LEDGER, linkInput } from '../ledger/chain';
 import type { FeedPage, SyncReply } from '../wire/journal';
 import { on, openOffice, reply, rewrite } from './__tests__/office';
 
-const { newPhone } = openOffice(startMemoryServer);
-const signer = createReceiptSigner(DEV_SIGNING_KEY);
+const signer = createReceiptSigner('ef'.repeat(32));
+const { newPhone } = openOffice(() => startMemoryServer({ signer }));
 
 /** What a server that holds the signing key can do to cover a change. */
 function signAgain(page: Pick<FeedPage, 'receipt'> & Pick<SyncReply, 'items'>) {
@@ -91,6 +90,23 @@ test('an entry is not called synced on a forged receipt', async () => {
   );
   await expect(phone.sync()).rejects.toThrow('receipt doesn’t match');
   expect(await phone.rows()).toEqual(['1 Adams error']);
+});
+
+test('a server that swaps its signing key and disowns the old one is pointed out', async () => {
+  const phone = await newPhone();
+  await phone.notarize('Adams');
+  await phone.sync();
+  const other = createReceiptSigner('cd'.repeat(32));
+  const signAsOther = rewrite<FeedPage>(
+    (page) => (page.receipt = other.sign(page.receipt!.notaryId, page.receipt!)),
+  );
+  phone.line.meddle = async (request, pass) =>
+    request.path === '/keys'
+      ? reply(200, { keys: [other.key] })
+      : on('GET /ledger', signAsOther)(request, pass);
+  await phone.sync();
+  await phone.journal.serverKeys();
+  expect(phone.notices()).toEqual(['The server has a new signing key']);
 });
 
 test('a server that answers 409 for ever ends the round, not the entry', async () => {
