@@ -1,6 +1,6 @@
-import { eq, max } from 'drizzle-orm';
+import { max } from 'drizzle-orm';
 
-import type { Tables } from '../database/database';
+import { among, type Tables } from '../database/database';
 import { corrections, entries, records } from '../database/schema';
 import { standingOf } from '../entry/parts';
 import { wordsColumn } from '../search/word-index';
@@ -8,6 +8,7 @@ import { wordsOf } from '../search/words';
 import { addToDays, type Counted } from './day-totals';
 import type { HashedRecord } from './open-record';
 import { readEntries } from './read-entries';
+import type { JournalEntry } from './source';
 import { summaryOf } from './summary';
 
 /** All that the tables keep of a record. It is worked out apart from storing, which holds up other work. */
@@ -69,22 +70,26 @@ export async function addCorrections(tables: Tables, added: NewCorrection[]): Pr
 /** Brings these entries' rows and days in line with their corrections, in their present order. */
 export async function applyCorrections(tables: Tables, entryRefs: number[]): Promise<void> {
   if (entryRefs.length === 0) return;
+  const rows = await tables.select().from(entries).where(among(entries.ref, entryRefs));
+  const whole = await readEntries(
+    tables,
+    rows.map(({ ref }) => ref),
+  );
   const counted: Counted[] = [];
-  for (const [at, entry] of (await readEntries(tables, entryRefs)).entries()) {
-    const { record } = entry;
-    const notes = entry.corrections.map((correction) => correction.record);
-    const isIt = eq(entries.ref, entryRefs[at] as number);
-    const before = (await tables.select({ standing: entries.standing }).from(entries).where(isIt).get())
-      ?.standing;
+  const changed = rows.map((row, at) => {
+    const { record, corrections: kept } = whole[at] as JournalEntry;
+    const notes = kept.map((correction) => correction.record);
     const standing = standingOf(record, notes);
-    await tables
-      .update(entries)
-      .set({ standing, summary: summaryOf(record, notes) })
-      .where(isIt);
     counted.push(
-      { localDate: record.localDate, ...(before ?? standingOf(record, [])), times: -1 },
-      { localDate: record.localDate, ...standing, times: 1 },
+      { localDate: row.localDate, ...(row.standing ?? standingOf(record, [])), times: -1 },
+      { localDate: row.localDate, ...standing, times: 1 },
     );
-  }
+    return { ...row, standing, summary: summaryOf(record, notes) };
+  });
+  await tables.insertRows(
+    entries,
+    changed,
+    'do update set standing = excluded.standing, summary = excluded.summary',
+  );
   await addToDays(tables, counted);
 }

@@ -83,7 +83,7 @@ export async function keepArrivals(tables: Tables, arrivals: Arrival[]): Promise
 
   const rows = arrivals.map(({ item }) => ({ ref: refs.get(item.id), ...item }));
   await tables.insertRows(ledger, rows, '(position) do update set ref = excluded.ref');
-  await applyCorrections(tables, distinct(corrected));
+  await applyCorrections(tables, corrected);
   return rows.filter(({ ref }) => ref === undefined);
 }
 
