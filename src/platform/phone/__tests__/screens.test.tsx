@@ -3,7 +3,8 @@ import { CameraView } from 'expo-camera';
 import { authenticateAsync } from 'expo-local-authentication';
 import { router } from 'expo-router';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
 import { STARTERS } from '@/core/packages';
 import { NotEncryptedError } from '@/core/ports/sqlite';
@@ -109,7 +110,7 @@ test('an entry goes from a scan, a signature and a thumbprint to locked', async 
   act(() => void DeviceEventEmitter.emit('hardwareBackPress'));
   await expectScreen(/Specimen/i);
   const stroke = Array.from({ length: 12 }, (_, step) => ({ x: 30 + 25 * step, y: step % 2 ? 40 : 160 }));
-  act(() => fireGestureHandler(getByGestureTestId('pen'), stroke));
+  act(() => fireGestureHandler(screen.UNSAFE_getByType(GestureDetector).props.gesture, stroke));
   await tap(/thumbprint/);
   await expectScreen('Thumbprint');
   for (const button of ['I agree', 'Use the reader', SIMULATED_READER.name, 'Done', 'Submit'])
