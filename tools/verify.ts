@@ -61,11 +61,12 @@ async function verify(options: { archive: string; key: string; receipt?: string 
   const cryptography = { sha256: async (data: Uint8Array) => createHash('sha256').update(data).digest() };
   const findings = await verifyArchive(archive, { keys, receiptCode }, { cryptography, report() {} });
 
+  const facts = [...wording.factsOf(findings), ...wording.receiptFacts(findings)];
   const gaps = findings.clockGaps.map((gap) => `  ${wording.describeGap(gap)}`);
   say([
     `VERIFIED. ${wording.verdictOn(receiptCode)}`,
     '',
-    ...wording.factsOf(findings).map(({ label, value }) => `  ${`${label}:`.padEnd(16)}${value}`),
+    ...facts.map(({ label, value }) => `  ${`${label}:`.padEnd(16)}${value}`),
     '',
     ...(gaps.length > 0 ? [`Large gaps in time. ${wording.WHY_CLOCKS_DIFFER}`, ...gaps, ''] : []),
     ...wording.archiveCautions(archive.uncovered),

@@ -30,7 +30,7 @@ export const archiveCautions = (uncovered: number): string[] => [
 ];
 
 export function factsOf(findings: Findings): { label: string; value: string }[] {
-  const { receipt, entries, corrections, images, lastReceivedAt } = findings;
+  const { entries, corrections, images } = findings;
   const contents = [
     formatCount(entries, 'entry', 'entries'),
     formatCount(corrections, 'correction'),
@@ -40,6 +40,11 @@ export function factsOf(findings: Findings): { label: string; value: string }[] 
     ...[...findings.notaries.values()].map((notary) => ({ label: 'Notary', value: commissionLine(notary) })),
     { label: 'Contents', value: contents.join(', ') },
     { label: 'Dates', value: formatDateRange(findings.dates) },
+  ];
+}
+
+export function receiptFacts({ receipt, lastReceivedAt }: Findings): { label: string; value: string }[] {
+  return [
     ...(lastReceivedAt ? [{ label: 'Last received', value: formatMoment(lastReceivedAt, 0) }] : []),
     { label: 'Receipt code', value: inGroups(receipt.link) },
     { label: 'Server key', value: receipt.keyId },

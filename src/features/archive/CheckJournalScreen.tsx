@@ -2,7 +2,7 @@ import { explain } from '@/core/errors';
 import { checkJournal, type JournalCheck } from '@/core/verify/check-journal';
 import { Fault } from '@/core/verify/verify-ledger';
 import { uncoveredNote, WHAT_IT_PROVES } from '@/core/verify/wording';
-import { Banner, Button, Column, Screen, Text } from '@/design';
+import { Banner, Button, Column, ListGroup, ListRow, Screen, Text } from '@/design';
 import { TaskProgress } from '@/features/print/TaskProgress';
 import { useLongTask } from '@/features/print/useLongTask';
 import { useSource } from '@/providers/journal';
@@ -30,13 +30,8 @@ export function CheckJournalScreen({ onBack }: { onBack(): void }) {
   );
   return (
     <Screen title="Check journal" onBack={onBack} footer={footer}>
-      {!finished && (
-        <Introduction
-          icon="shield-checkmark-outline"
-          title="Confirm that nothing has changed"
-          message="Each time you sync, Sealbook signs a receipt for your whole journal. This check compares every entry, correction, signature and thumbprint with the newest one."
-        />
-      )}
+      {error && !fault && <Banner tone="warning" title="The check didn’t finish" message={explain(error)} />}
+      {!finished && <WhatIsChecked />}
       {result && <Passed {...result} />}
       {fault && (
         <Column>
@@ -46,10 +41,28 @@ export function CheckJournalScreen({ onBack }: { onBack(): void }) {
           </Text>
         </Column>
       )}
-      {error && !fault && <Banner tone="warning" title="The check didn’t finish" message={explain(error)} />}
     </Screen>
   );
 }
+
+const WhatIsChecked = () => (
+  <>
+    <Introduction
+      icon="shield-checkmark-outline"
+      title="Confirm that nothing has changed"
+      message="Each time you sync, Sealbook signs a receipt for your whole journal. This compares your journal with the newest receipt."
+    />
+    <ListGroup>
+      <ListRow
+        icon="document-text-outline"
+        label="Entries and corrections"
+        detail="Word for word as you submitted them"
+      />
+      <ListRow icon="finger-print" label="Signatures and thumbprints" detail="Each one with its own entry" />
+      <ListRow icon="list-outline" label="Numbering and order" detail="Nothing removed, added or moved" />
+    </ListGroup>
+  </>
+);
 
 function Passed({ findings, uncovered }: JournalCheck) {
   if (!findings && uncovered === 0) {

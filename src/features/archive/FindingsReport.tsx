@@ -1,7 +1,13 @@
 import { useState } from 'react';
 
 import type { Findings } from '@/core/verify/findings';
-import { describeGap, factsOf, WHAT_IT_CANNOT_PROVE, WHY_CLOCKS_DIFFER } from '@/core/verify/wording';
+import {
+  describeGap,
+  factsOf,
+  receiptFacts,
+  WHAT_IT_CANNOT_PROVE,
+  WHY_CLOCKS_DIFFER,
+} from '@/core/verify/wording';
 import { Button, Card, Column, Facts, Section, Text } from '@/design';
 
 const GAPS_AT_FIRST = 5;
@@ -14,9 +20,6 @@ export function FindingsReport({ findings }: { findings: Findings }) {
     <Column gap="xl">
       <Card>
         <Facts facts={factsOf(findings)} />
-        <Text variant="supporting" ink="secondary">
-          {WHAT_IT_CANNOT_PROVE}
-        </Text>
       </Card>
       {clockGaps.length > 0 && (
         <Section title={`Large gaps in time (${clockGaps.length})`}>
@@ -33,6 +36,14 @@ export function FindingsReport({ findings }: { findings: Findings }) {
           </Card>
         </Section>
       )}
+      <Section title="Receipt">
+        <Card>
+          <Facts facts={receiptFacts(findings)} />
+          <Text variant="supporting" ink="secondary">
+            {WHAT_IT_CANNOT_PROVE}
+          </Text>
+        </Card>
+      </Section>
     </Column>
   );
 }

@@ -1,13 +1,14 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { VerifiedArchive } from '@/core/archive/open-verified';
 import { archiveCautions, verdictOn } from '@/core/verify/wording';
-import { Banner, Column, IconButton, Screen, Section, SPACE } from '@/design';
+import { Banner, Button, Column, IconButton, LayerHost, Screen } from '@/design';
 import { EntryView } from '@/features/entry/EntryView';
 import { JournalList } from '@/features/journal/JournalList';
 import { ALL_DATES } from '@/features/journal/JournalSearch';
 import { JournalPrintSheet } from '@/features/print/JournalPrintSheet';
+import { Panes } from '@/features/viewer/Panes';
+import { useTwoPanes } from '@/features/viewer/useTwoPanes';
 import { SourceProvider } from '@/providers/journal';
 
 import { FindingsReport } from './FindingsReport';
@@ -18,69 +19,68 @@ interface VerifiedJournalProps extends VerifiedArchive {
   onBack(): void;
 }
 
-/** The verdict, and the entries read from the very records that were verified. */
-export function VerifiedJournal({
-  fileName,
-  receiptCode,
-  findings,
-  uncovered,
-  source,
-  onBack,
-}: VerifiedJournalProps) {
-  const [text, setText] = useState('');
-  const [range, setRange] = useState(ALL_DATES);
+/** The verdict, beside the entries read from the very records that were verified. */
+export function VerifiedJournal(props: VerifiedJournalProps) {
+  const twoPanes = useTwoPanes();
+  const [filter, setFilter] = useState({ text: '', ...ALL_DATES });
+  const [browsing, setBrowsing] = useState(false);
   const [openId, setOpenId] = useState<string>();
   const [printing, setPrinting] = useState(false);
-  const searching = !!(text || range.from || range.to);
+  const { text, ...range } = filter;
 
-  const report = (
-    <Column gap="xl" style={styles.report}>
-      <FindingsReport findings={findings} />
-      <Section title="Verified entries">
-        <Banner
-          tone="neutral"
-          message={['Rely on the entries below.', ...archiveCautions(uncovered)].join(' ')}
-        />
-      </Section>
-    </Column>
+  const detail = openId ? (
+    <EntryView key={openId} id={openId} printLabel="Print this entry" onBack={() => setOpenId(undefined)} />
+  ) : (
+    <Verdict {...props} onBrowse={twoPanes ? undefined : () => setBrowsing(true)} />
   );
   const print = (
     <IconButton
-      label="Print the journal"
       icon="print-outline"
+      label="Print the journal"
       ink="accent"
       onPress={() => setPrinting(true)}
     />
   );
   return (
-    <SourceProvider source={source}>
-      <View style={openId ? styles.hidden : styles.fill}>
-        <Screen title="Verify an archive" subtitle={fileName} onBack={onBack} actions={print} scrolls={false}>
-          <View style={styles.verdict}>
-            <Banner tone="success" title="Verified" message={verdictOn(receiptCode)} />
-          </View>
-          <JournalList
-            text={text}
-            onText={setText}
-            range={range}
-            onRange={setRange}
-            onOpen={setOpenId}
-            header={!searching && report}
-            empty={null}
-          />
-        </Screen>
-      </View>
-      {!!openId && (
-        <EntryView id={openId} printLabel="Print this entry" onBack={() => setOpenId(undefined)} />
-      )}
-      {printing && <JournalPrintSheet filter={{ text, ...range }} onClose={() => setPrinting(false)} />}
+    <SourceProvider source={props.source}>
+      <LayerHost>
+        <Panes front={browsing && !openId ? 'list' : 'detail'} detail={detail}>
+          <Screen
+            title="Verified entries"
+            onBack={twoPanes ? undefined : () => setBrowsing(false)}
+            actions={print}
+            scrolls={false}
+          >
+            <JournalList
+              text={text}
+              onText={(typed) => setFilter((before) => ({ ...before, text: typed }))}
+              range={range}
+              onRange={(dates) => setFilter((before) => ({ ...dates, text: before.text }))}
+              selectedId={openId}
+              onOpen={setOpenId}
+              empty={null}
+            />
+          </Screen>
+        </Panes>
+        {printing && <JournalPrintSheet filter={filter} onClose={() => setPrinting(false)} />}
+      </LayerHost>
     </SourceProvider>
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  hidden: { display: 'none' },
-  verdict: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
-  report: { paddingVertical: SPACE.xs },
-});
+function Verdict(props: VerifiedJournalProps & { onBrowse?(): void }) {
+  const { fileName, receiptCode, findings, uncovered, onBack, onBrowse } = props;
+  const footer = onBrowse && <Button label="Show the verified entries" onPress={onBrowse} />;
+  return (
+    <Screen title="Verify an archive" subtitle={fileName} onBack={onBack} footer={footer}>
+      <Column gap="sm">
+        <Banner tone="success" title="Verified" message={verdictOn(receiptCode)} />
+        <Banner
+          tone="neutral"
+          message={['Rely on the entries shown here.', ...archiveCautions(uncovered)].join(' ')}
+        />
+      </Column>
+      <FindingsReport findings={findings} />
+    </Screen>
+  );
+}

@@ -6,7 +6,18 @@ import { openVerified } from '@/core/archive/open-verified';
 import { explain } from '@/core/errors';
 import { parseReceiptCode, parseServerKeys, SERVER_KEY_FILE_BYTES } from '@/core/verify/trusted-input';
 import { Fault } from '@/core/verify/verify-ledger';
-import { Banner, Button, Card, IconButton, ListGroup, ListRow, Screen, Section, TextField } from '@/design';
+import {
+  Banner,
+  Button,
+  Card,
+  IconButton,
+  LayerHost,
+  ListGroup,
+  ListRow,
+  Screen,
+  Section,
+  TextField,
+} from '@/design';
 import { TaskProgress } from '@/features/print/TaskProgress';
 import { useLongTask } from '@/features/print/useLongTask';
 import { useServices } from '@/providers/services';
@@ -47,63 +58,65 @@ export function VerifyArchiveScreen({ onBack }: { onBack(): void }) {
 
   const { error } = check;
   return (
-    <Screen narrow title="Verify an archive" onBack={onBack}>
-      <Introduction
-        icon="shield-checkmark-outline"
-        title="Is this journal unchanged?"
-        message="Choose the ZIP file that a notary exported from Sealbook. It is read in this tab, and nothing is uploaded."
-      />
-      {error instanceof Fault ? (
-        <Banner tone="danger" title={`Not verified: ${fileName}`} message={error.message} />
-      ) : (
-        error && <Banner tone="warning" title="The check didn’t finish" message={explain(error)} />
-      )}
-      {check.running ? (
-        <TaskProgress progress={check.progress} onCancel={check.cancel} />
-      ) : (
-        <>
-          <Button label="Choose an archive" icon="folder-open-outline" onPress={chooseArchive} />
-          <Section title="Optional, before you choose">
-            <Card>
-              <TextField
-                label="Receipt code"
-                hint="From the title page of a printed journal. It shows that the archive was not cut short before that printout."
-                autoCapitalize="none"
-                autoCorrect={false}
-                value={typedCode}
-                error={codeError}
-                onChangeText={(typed) => {
-                  setTypedCode(typed);
-                  setCodeError(undefined);
-                }}
-              />
-            </Card>
-            <ListGroup>
-              {keyFile ? (
-                <ListRow
-                  icon="key-outline"
-                  label={keyFile.name}
-                  detail="Trust it only if it did not come with the archive."
-                  trailing={
-                    <IconButton
-                      label="Remove the key file"
-                      icon="close"
-                      onPress={() => setKeyFile(undefined)}
-                    />
-                  }
+    <LayerHost>
+      <Screen narrow title="Verify an archive" onBack={onBack}>
+        <Introduction
+          icon="shield-checkmark-outline"
+          title="Is this journal unchanged?"
+          message="Choose the ZIP file that a notary exported from Sealbook. It is read in this tab, and nothing is uploaded."
+        />
+        {error instanceof Fault ? (
+          <Banner tone="danger" title={`Not verified: ${fileName}`} message={error.message} />
+        ) : (
+          error && <Banner tone="warning" title="The check didn’t finish" message={explain(error)} />
+        )}
+        {check.running ? (
+          <TaskProgress progress={check.progress} onCancel={check.cancel} />
+        ) : (
+          <>
+            <Button label="Choose an archive" icon="folder-open-outline" onPress={chooseArchive} />
+            <Section title="Optional, before you choose">
+              <Card>
+                <TextField
+                  label="Receipt code"
+                  hint="From the title page of a printed journal. It shows that the archive was not cut short before that printout."
+                  autoCapitalize="none"
+                  autoCorrect={false}
+                  value={typedCode}
+                  error={codeError}
+                  onChangeText={(typed) => {
+                    setTypedCode(typed);
+                    setCodeError(undefined);
+                  }}
                 />
-              ) : (
-                <ListRow
-                  icon="key-outline"
-                  label="Use a saved server key"
-                  detail="Without one, the keys that this server publishes are used."
-                  onPress={() => chooseFile('.json', setKeyFile)}
-                />
-              )}
-            </ListGroup>
-          </Section>
-        </>
-      )}
-    </Screen>
+              </Card>
+              <ListGroup>
+                {keyFile ? (
+                  <ListRow
+                    icon="key-outline"
+                    label={keyFile.name}
+                    detail="Trust it only if it did not come with the archive."
+                    trailing={
+                      <IconButton
+                        label="Remove the key file"
+                        icon="close"
+                        onPress={() => setKeyFile(undefined)}
+                      />
+                    }
+                  />
+                ) : (
+                  <ListRow
+                    icon="key-outline"
+                    label="Use a saved server key"
+                    detail="Without one, the keys that this server publishes are used."
+                    onPress={() => chooseFile('.json', setKeyFile)}
+                  />
+                )}
+              </ListGroup>
+            </Section>
+          </>
+        )}
+      </Screen>
+    </LayerHost>
   );
 }

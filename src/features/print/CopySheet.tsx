@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { actsOf } from '@/core/entry/parts';
+import { actsOf, fullName } from '@/core/entry/parts';
 import type { JournalEntry } from '@/core/journal/source';
 import { additionsFor, type Addition } from '@/core/print/copy-additions';
 import { Button, CheckRow, ListGroup, ListRow, Section, Sheet, Text } from '@/design';
@@ -27,6 +27,9 @@ export function CopySheet({ entry, onClose }: { entry: JournalEntry; onClose(): 
   }
 
   const offered = additionsFor(entry, lines);
+  const names = new Set(
+    actsOf(entry.record).flatMap(({ line, signer }) => (lines.includes(line) ? fullName(signer) : [])),
+  );
   const numbers = lines.map((line) => `${entry.seq}.${line}`).join(', ');
   const chosen =
     lines.length > LINES_NAMED
@@ -40,7 +43,7 @@ export function CopySheet({ entry, onClose }: { entry: JournalEntry; onClose(): 
     >
       <ListGroup>
         <ListRow
-          label={chosen}
+          label={`${chosen}: ${[...names].join(', ')}`}
           detail="Date, document, act, name, address, how identified, fee and signature. Other signers are left out."
           onPress={onlyLine ? undefined : () => setPicking(true)}
         />

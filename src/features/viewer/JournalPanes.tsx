@@ -1,29 +1,23 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { Slot, useGlobalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 
-import { EmptyState, IconButton, Screen, themedStyles } from '@/design';
+import { EmptyState, IconButton, Screen } from '@/design';
 import { JournalList } from '@/features/journal/JournalList';
 import { ALL_DATES } from '@/features/journal/JournalSearch';
 import { JournalPrintSheet } from '@/features/print/JournalPrintSheet';
 import { openEntry } from '@/navigation/open-entry';
 
-import { useTwoPanes } from './useTwoPanes';
-
-const LIST_WIDTH = 420;
+import { Panes } from './Panes';
 
 /** The list beside the open entry, or one of them at a time in a narrow window. */
 export function JournalPanes() {
-  const styles = useStyles();
   const queries = useQueryClient();
-  const twoPanes = useTwoPanes();
   const { id } = useGlobalSearchParams<{ id?: string }>();
   // A search names people, so it stays out of the address and the browser's history.
   const [text, setText] = useState('');
   const [range, setRange] = useState(ALL_DATES);
   const [printing, setPrinting] = useState(false);
-  const alone = (shown: boolean) => (shown ? styles.fill : styles.hidden);
 
   const actions = (
     <>
@@ -43,8 +37,8 @@ export function JournalPanes() {
   );
 
   return (
-    <View style={styles.panes}>
-      <View style={twoPanes ? styles.list : alone(!id)}>
+    <>
+      <Panes front={id ? 'detail' : 'list'} detail={<Slot />}>
         <Screen title="Journal" scrolls={false} actions={actions}>
           <JournalList
             text={text}
@@ -62,18 +56,8 @@ export function JournalPanes() {
             }
           />
         </Screen>
-      </View>
-      <View style={alone(twoPanes || !!id)}>
-        <Slot />
-      </View>
+      </Panes>
       {printing && <JournalPrintSheet filter={{ text, ...range }} onClose={() => setPrinting(false)} />}
-    </View>
+    </>
   );
 }
-
-const useStyles = themedStyles((theme) => ({
-  panes: { flex: 1, flexDirection: 'row' },
-  list: { width: LIST_WIDTH, borderRightWidth: 1, borderRightColor: theme.border },
-  fill: { flex: 1 },
-  hidden: { display: 'none' },
-}));

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { Column, EmptyState, LayerHost } from '@/design';
+import { Column, EmptyState } from '@/design';
 import { CheckJournalScreen } from '@/features/archive/CheckJournalScreen';
 import { VerifyArchiveScreen } from '@/features/archive/VerifyArchiveScreen';
 import { EntryView } from '@/features/entry/EntryView';
@@ -31,8 +31,4 @@ export function EntryPage() {
 
 export const CheckPage = () => <CheckJournalScreen onBack={goBack} />;
 
-export const VerifyPage = () => (
-  <LayerHost>
-    <VerifyArchiveScreen onBack={goBack} />
-  </LayerHost>
-);
+export const VerifyPage = () => <VerifyArchiveScreen onBack={goBack} />;
