@@ -1,5 +1,6 @@
+import { readFile } from 'node:fs/promises';
+
 import type { Page } from '@playwright/test';
-import { extractText } from 'unpdf';
 
 /** Stands in for the print dialog: resolves to the document that the next frame prints. */
 function catchNextPrint() {
@@ -20,6 +21,27 @@ function catchNextPrint() {
   return { html };
 }
 
+/** PDF.js needs a newer Node than the project does, so it runs in the browser. */
+async function textOfPages(page: Page, pdf: Buffer): Promise<string[]> {
+  const source = await readFile(require.resolve('unpdf/pdfjs'), 'utf8');
+  const address = await page.evaluate(
+    (code) => URL.createObjectURL(new Blob([code], { type: 'text/javascript' })),
+    source,
+  );
+  const pdfjs = await page.evaluateHandle(`import('${address}')`);
+  return pdfjs.evaluate(async ({ getDocument }, base64) => {
+    const file = await getDocument({ data: atob(base64) }).promise;
+    const pages = Array.from({ length: file.numPages }, async (_, index) => {
+      const { items } = await (await file.getPage(index + 1)).getTextContent();
+      return items
+        .map(({ str, hasEOL }) => (hasEOL ? `${str} ` : str))
+        .join('')
+        .replace(/\s+/g, ' ');
+    });
+    return Promise.all(pages);
+  }, pdf.toString('base64'));
+}
+
 /** Runs the action, and makes a PDF of what it sent to print. In its text, any white space is one space. */
 export async function printedBy(page: Page, action: () => Promise<unknown>) {
   const caught = await page.evaluateHandle(catchNextPrint);
@@ -29,9 +51,8 @@ export async function printedBy(page: Page, action: () => Promise<unknown>) {
   const paper = await page.context().newPage();
   await paper.setContent(html);
   const pdf = await paper.pdf({ preferCSSPageSize: true });
+  const pages = await textOfPages(paper, pdf);
   await paper.close();
-
-  const pages = (await extractText(new Uint8Array(pdf))).text.map((text) => text.replace(/\s+/g, ' '));
   return { html, pdf, pages, text: pages.join(' ') };
 }
 

@@ -1,0 +1,110 @@
+import { readFile } from 'node:fs/promises';
+
+import { fill, tap } from './support/editor';
+import { checkScreen, expect, panel, test } from './support/fixtures';
+import { printFromSheet } from './support/print';
+
+async function downloadedBy(page, name) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name }).click(),
+  ]);
+  return { name: download.suggestedFilename(), mimeType: '', buffer: await readFile(await download.path()) };
+}
+
+async function chooseFile(page, name, file) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByRole('button', { name }).click(),
+  ]);
+  await chooser.setFiles(file);
+}
+
+test.beforeEach(async ({ notary, server }) => {
+  await notary.recordSamples(8);
+  await notary.sync();
+  await server.setTrialEnd(notary.email, new Date(Date.now() - 86_400_000));
+});
+
+test('after the trial, the phone checks and exports a journal that anyone can verify', async ({
+  phone,
+  viewer,
+}) => {
+  await expect(phone.getByText(/trial has ended/i)).toBeVisible();
+  await expect(phone.getByTestId('entry-card').first()).toBeVisible();
+  await phone.getByRole('tab', { name: 'Settings' }).click();
+  await phone.getByRole('button', { name: /^Check journal/ }).click();
+  await checkScreen(phone, 'Check journal');
+  await tap(phone, 'Check now');
+  await expect(phone.getByText('Your journal is intact')).toBeVisible();
+  await checkScreen(phone, 'Journal intact');
+  await tap(phone, 'Back');
+
+  await phone.getByRole('button', { name: /^Export archive/ }).click();
+  await expect(phone.getByText('The archive is not encrypted')).toBeVisible();
+  await panel(phone).set({ unlock: 'refused' });
+  await tap(phone, 'Unlock and export');
+  await expect(phone.getByText('No archive was made')).toBeVisible();
+  await panel(phone).set({ unlock: 'unlocked' });
+  const archive = await downloadedBy(phone, 'Unlock and export');
+  await expect(phone.getByText('Archive made, with 8 entries')).toBeVisible();
+  await checkScreen(phone, 'Export archive');
+
+  const requests = [];
+  viewer.on('request', (request) => {
+    if (request.postData() || request.resourceType() === 'fetch')
+      requests.push(`${request.method()} ${new URL(request.url()).pathname}`);
+  });
+  await viewer.getByRole('link', { name: 'Verify an archive' }).click();
+  const changed = { ...archive, buffer: Buffer.from(archive.buffer) };
+  changed.buffer[changed.buffer.indexOf('Specimen')]++;
+  await chooseFile(viewer, 'Choose an archive', changed);
+  await expect(viewer.getByRole('alert')).toContainText('Entry 1 is missing, or was changed');
+  await checkScreen(viewer, 'Not verified');
+
+  await chooseFile(viewer, 'Choose an archive', archive);
+  for (const fact of [
+    /^Verified$/,
+    /^Dana Whitlock/,
+    /^8 entries, 1 correction/,
+    /^Entry 1 reached/,
+    /unverified copy/,
+  ]) {
+    await expect(viewer.getByText(fact)).toBeVisible();
+  }
+  await checkScreen(viewer, 'Verified');
+  await viewer.getByLabel('Search the journal').fill('avery specimen');
+  await viewer.getByRole('button', { name: /Avery Specimen/ }).click();
+  await expect(viewer.getByRole('img', { name: 'Signature of Avery Specimen' }).first()).toBeVisible();
+  await tap(viewer, 'Print this entry');
+  expect((await printFromSheet(viewer)).text).toContain('3.24');
+  expect(requests).toEqual(['GET /keys', 'GET /keys']);
+});
+
+test('the viewer checks and exports too, and a saved key verifies with no server', async ({
+  notary,
+  viewer,
+}) => {
+  await fill(viewer, { Email: notary.email, Password: notary.password });
+  await tap(viewer, 'Sign in');
+  await tap(viewer, 'Check journal');
+  await tap(viewer, 'Check now');
+  const receiptCode = await viewer.getByText(/^([0-9a-f]{8} ?){8}$/).innerText();
+
+  await tap(viewer, 'Export archive');
+  const key = await downloadedBy(viewer, /^Save the server key/);
+  await tap(viewer, 'Unlock and export');
+  await fill(viewer, { Password: notary.password });
+  const archive = await downloadedBy(viewer, 'Continue');
+  await tap(viewer, 'Sign out');
+
+  await viewer.getByRole('link', { name: 'Verify an archive' }).click();
+  await chooseFile(viewer, /^Use a saved server key/, key);
+  await viewer.context().setOffline(true);
+  await fill(viewer, { 'Receipt code': receiptCode.slice(1) });
+  await tap(viewer, 'Choose an archive');
+  await expect(viewer.getByText('A receipt code has 64 characters')).toBeVisible();
+  await fill(viewer, { 'Receipt code': receiptCode.toUpperCase() });
+  await chooseFile(viewer, 'Choose an archive', archive);
+  await expect(viewer.getByText('It reaches the receipt code that you gave.')).toBeVisible();
+});

@@ -1,0 +1,100 @@
+import { PDFDocument } from 'pdf-lib';
+
+import { REFINANCE_DOCUMENTS } from '../dev/samples/vocabulary';
+import { tap } from './support/editor';
+import { checkScreen, expect, test } from './support/fixtures';
+import { printFromSheet } from './support/print';
+
+const AWKWARD_NAME = `<b>Zoë</b> "O'Núñez" & <img src=x onerror=alert(1)> </td>`.padEnd(200, 'Wé');
+/** A PDF's text has a space wherever a line wrapped. */
+const unwrapped = (text) => text.replaceAll(' ', '');
+
+test('the journal prints on Letter, with an awkward name as typed and every page whole in any font', async ({
+  notary,
+  openPhone,
+}) => {
+  const [{ record }] = await notary.recordSamples(11);
+  await notary.record({
+    commission: { ...record.commission, fullName: 'Wilhelmina '.repeat(18).trim() },
+    signers: [{ firstName: undefined, middleName: undefined, lastName: AWKWARD_NAME }],
+    documents: ['M'.repeat(200), 'fill '.repeat(40).trim()],
+    notes: 'The signer’s daughter read each page aloud. '.repeat(220).trim(),
+  });
+  const phone = await openPhone();
+  await expect(phone.getByText(AWKWARD_NAME)).toBeVisible();
+
+  await tap(phone, 'Print the journal');
+  await checkScreen(phone, 'Print the journal');
+  const { html, pdf, pages, text } = await printFromSheet(phone);
+
+  expect(unwrapped(text)).toContain(unwrapped(AWKWARD_NAME));
+  expect(pages[0]).toContain('12 entries');
+  pages.forEach((page, index) => expect(page).toContain(`Page ${index + 1} of ${pages.length}`));
+  expect((await PDFDocument.load(pdf)).getPage(1).getSize()).toEqual({ width: 792, height: 612 });
+  await expect(phone.locator('iframe')).toHaveCount(0);
+
+  const paper = await phone.context().newPage();
+  await paper.setContent(html);
+  for (const font of ['Verdana, "DejaVu Sans"', 'Roboto, Inter, system-ui', 'serif']) {
+    await paper.addStyleTag({ content: `body { font-family: ${font} }` });
+    const heights = await paper.locator('.page').evaluateAll((all) => all.map((page) => page.scrollHeight));
+    expect(new Set(heights).size, `page heights in ${font}: ${heights}`).toBe(1);
+  }
+});
+
+test('a copy of one line of the refinance holds nothing of the other borrower', async ({
+  notary,
+  openPhone,
+}) => {
+  const jordan = {
+    firstName: 'Jordan',
+    middleName: 'Lee',
+    lastName: 'Abara',
+    street: '12 Elm St',
+    city: 'Davis',
+    postal: '95616',
+  };
+  const avery = {
+    firstName: 'Avery',
+    middleName: 'Simone',
+    lastName: 'Quintero',
+    street: '900 Harbor Way',
+    city: 'Eureka',
+    postal: '95501',
+    phone: '555-0999',
+    idNumber: 'Q9998887',
+    idIssuer: 'Oregon',
+  };
+  const { record } = await notary.record({
+    label: 'Abara and Quintero',
+    notes: 'Avery Quintero came late.',
+    signers: [{ ...jordan, idNumber: 'J1112223' }, avery],
+    documents: REFINANCE_DOCUMENTS,
+  });
+  await notary.journal.correct(record.id, { text: 'Avery lives at 900 Harbor Way.' });
+  const phone = await openPhone();
+  await phone.getByRole('button', { name: /Jordan Lee Abara/ }).click();
+
+  async function chooseTheDeed(look = async (_sheet) => {}) {
+    await tap(phone, 'Print/Share PDF');
+    await look('Print an entry');
+    await phone.getByRole('button', { name: /^Make a copy/ }).click();
+    await phone.getByRole('checkbox', { name: /^Deed of Trust/ }).click();
+    await look('Choose lines');
+    await tap(phone, 'Continue');
+    await look('Copy');
+  }
+
+  await chooseTheDeed((sheet) => checkScreen(phone, sheet));
+  const { html, pages, text } = await printFromSheet(phone);
+  expect(pages).toHaveLength(1);
+  for (const shown of [...Object.values(jordan), 'Deed of Trust', 'true and correct copy'])
+    expect(text).toContain(shown);
+  for (const hidden of [...Object.values(avery), 'J1112223', 'GPS']) expect(text).not.toContain(hidden);
+  expect(html.match(/<img/g)).toHaveLength(1);
+
+  await chooseTheDeed();
+  for (const name of [/^ID number/, /^Notes/]) await phone.getByRole('checkbox', { name }).click();
+  const fuller = await printFromSheet(phone);
+  expect(fuller.text).toMatch(/J1112223.*\[withheld\] came late/);
+});
