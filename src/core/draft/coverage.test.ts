@@ -16,11 +16,11 @@ import { assignSigner, changeDocument, pickActType, removeDocument } from './doc
 import { changePerson, removePerson, withScan } from './person-edits';
 import { documentSlot, entrySlot, personSlot } from './slots';
 
-const outdatedBy = (draft, edit) => signaturesOutdated(draft, edit(draft)).map(({ id }) => id);
+const outdatedBy = (draft, edit) => signaturesOutdated(edit(draft)).map(({ id }) => id);
 
 const both = closing();
 const [deed, affidavit] = both.documents.map(({ id }) => id);
-const signed = edited(both, assignSigner(affidavit, ROBERT, false));
+const signed = edited(both, assignSigner(affidavit, ROBERT, false), sign(ROBERT));
 
 test.each([
   ['adding a document', titled('Rider'), [JANE, ROBERT]],
@@ -46,6 +46,11 @@ test.each([
   expect(outdatedBy(signed, edit)).toEqual(outdated);
 });
 
+test('a document that was taken away by mistake can be given back', () => {
+  const slipped = edited(signed, assignSigner(deed, JANE, false));
+  expect(outdatedBy(slipped, assignSigner(deed, JANE, true))).toEqual([]);
+});
+
 test('renaming an act of another type changes what was signed', () => {
   const draft = walkIn(pickActType('other'), entrySlot('actTypeOther').write('Protest'));
   expect(outdatedBy(draft, entrySlot('actTypeOther').write('Proof'))).toEqual([JANE]);
@@ -60,6 +65,6 @@ test('a witness signs for whom they identify, whatever the documents', () => {
 });
 
 test('only the outdated signatures are dropped', () => {
-  const after = withoutOutdatedSignatures(signed, edited(signed, assignSigner(affidavit, ROBERT, true)));
+  const after = withoutOutdatedSignatures(edited(signed, assignSigner(affidavit, ROBERT, true)));
   expect(after.people.map(({ signing }) => signing)).toEqual([signed.people[0].signing, undefined]);
 });

@@ -1,5 +1,6 @@
-import type { Draft, DraftPerson } from './draft';
-import { actNameOf, documentsOf, findPerson, nameOf, titleOf, vouchedFor } from './parts';
+import type { Draft, DraftPerson, Edit, Signing } from './draft';
+import { actNameOf, documentsOf, nameOf, titleOf, vouchedFor } from './parts';
+import { changePerson } from './person-edits';
 import { sameness } from './text';
 
 /** The documents as a signer sees them above the signature pad. */
@@ -21,21 +22,20 @@ function coveredBy(draft: Draft, person: DraftPerson): string[] {
   ].map(sameness);
 }
 
-/** Those whose signature would stand for something that they did not see. Taking a line away adds nothing. */
-export function signaturesOutdated(before: Draft, after: Draft): DraftPerson[] {
-  return before.people.filter((person) => {
-    const changed = findPerson(after, person.id);
-    if (!person.signing || !changed?.signing) return false;
-    const seen = new Set(coveredBy(before, person));
-    return coveredBy(after, changed).some((line) => !seen.has(line));
-  });
-}
+export const addSigning =
+  (personId: string, signing: Signing): Edit =>
+  (draft) =>
+    changePerson(personId, (person) => ({ signing, seen: coveredBy(draft, person) }))(draft);
 
-export function withoutOutdatedSignatures(before: Draft, after: Draft): Draft {
-  const outdated = signaturesOutdated(before, after).map(({ id }) => id);
-  if (outdated.length === 0) return after;
-  const people = after.people.map((person) =>
-    outdated.includes(person.id) ? { ...person, signing: undefined } : person,
+/** Those whose signature would stand for something that they did not see. Taking a line away adds nothing. */
+export const signaturesOutdated = (draft: Draft): DraftPerson[] =>
+  draft.people.filter((person) => {
+    const seen = new Set(person.seen);
+    return person.signing && coveredBy(draft, person).some((line) => !seen.has(line));
+  });
+
+export const withoutOutdatedSignatures: Edit = (draft) =>
+  signaturesOutdated(draft).reduce(
+    (result, { id }) => changePerson(id, () => ({ signing: undefined, seen: undefined }))(result),
+    draft,
   );
-  return { ...after, people };
-}

@@ -67,6 +67,18 @@ export const removeDocument =
   (id: string): Edit =>
   (draft) => ({ ...draft, documents: draft.documents.filter((document) => document.id !== id) });
 
+/** Undoes a removal from the draft as it was before. */
+export const restoreDocument =
+  (before: Draft, id: string): Edit =>
+  (draft) => {
+    const index = before.documents.findIndex((document) => document.id === id);
+    const { documents } = removeDocument(id)(draft);
+    documents.splice(index, 0, ...before.documents.slice(index, index + 1));
+    return { ...draft, documents };
+  };
+
+export const removeAllDocuments: Edit = (draft) => ({ ...draft, documents: [] });
+
 /** For the entry and every document in it. */
 export const pickActType =
   (actType: ActType): Edit =>

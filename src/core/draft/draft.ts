@@ -42,6 +42,8 @@ export interface DraftPerson {
   /** The date of the entry that their details were copied from, until a scan replaces them. */
   copiedFrom?: string;
   signing?: Signing;
+  /** The names and documents that their signature stands for. */
+  seen?: string[];
 }
 
 export type DocumentTextKey = 'title' | 'docDate' | 'pages' | 'actFee';

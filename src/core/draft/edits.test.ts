@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { STARTERS } from '../packages';
 import { drafted, edited, JANE, JANES_ID, ROBERT, ROBERTS_ID, scan, titled, TODAY } from './__tests__/drafts';
-import { addPackage, dateTheRest, pickActType } from './document-edits';
+import { addPackage, dateTheRest, pickActType, removeDocument, restoreDocument } from './document-edits';
 import { actTypeOf, countActs, isBlank } from './parts';
 import { addPerson, changePerson, newPerson, withScan } from './person-edits';
 import { documentSlot, entrySlot, personSlot } from './slots';
@@ -51,7 +51,19 @@ test('one answer dates the documents that have no date yet', () => {
   expect(dated.documents.map(({ typed }) => typed.docDate)).toEqual(['1/2/2027', '01/07/2027']);
 });
 
+test('a removed document comes back in its place', () => {
+  const draft = drafted(titled('Will', 'Trust', 'Lease'));
+  const { id } = draft.documents[1];
+  expect(edited(draft, removeDocument(id), restoreDocument(draft, id))).toEqual(draft);
+});
+
 describe('a scan', () => {
+  test('fills a form that was opened and left empty', () => {
+    expect(drafted(addPerson(newPerson(JANE, 'signer')), scan(ROBERT, JANES_ID)).people).toMatchObject([
+      { id: JANE, source: 'scan' },
+    ]);
+  });
+
   test('completes the signer whose name was entered ahead', () => {
     const prepared = {
       ...newPerson(JANE, 'signer'),

@@ -51,7 +51,7 @@ function track(journal: Journal, initial: Draft): OpenDraft {
 
   const change = (edit: Edit) => {
     const { draft } = state.getState();
-    state.setState({ draft: withinTemplate(journal, withoutOutdatedSignatures(draft, edit(draft))) });
+    state.setState({ draft: withinTemplate(journal, withoutOutdatedSignatures(edit(draft))) });
     // A failure shows through `saveFailed`.
     save().catch(() => undefined);
   };

@@ -7,7 +7,7 @@ import { signaturesOutdated } from '@/core/draft/coverage';
 import type { Doubt } from '@/core/draft/doubts';
 import type { Draft, DraftPerson, Edit } from '@/core/draft/draft';
 import type { OpenDraft } from '@/core/draft/open-draft';
-import { nameOf } from '@/core/draft/parts';
+import { findPerson, nameOf } from '@/core/draft/parts';
 import { ENTRY, isAt, type Problem, type Spot } from '@/core/draft/problems';
 import { readDraft } from '@/core/draft/read';
 import { today } from '@/core/entry/format';
@@ -96,7 +96,9 @@ export function createEditing(parts: EditingParts) {
     async edit(edit: Edit): Promise<void> {
       if (view.getState().submitting) return;
       try {
-        const outdated = signaturesOutdated(current(), edit(current()));
+        const outdated = signaturesOutdated(edit(current())).flatMap(
+          ({ id }) => findPerson(current(), id) ?? [],
+        );
         if (outdated.length === 0 || (await ask(signAgainQuestion(outdated)))) open.change(edit);
       } catch (error) {
         showFailure(error);

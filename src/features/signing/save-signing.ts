@@ -1,8 +1,8 @@
 import { toUtf8 } from '@/core/bytes';
+import { addSigning } from '@/core/draft/coverage';
 import type { Signing } from '@/core/draft/draft';
 import { openDraft } from '@/core/draft/open-draft';
 import { findPerson } from '@/core/draft/parts';
-import { changePerson } from '@/core/draft/person-edits';
 import { ExplainedError } from '@/core/errors';
 import type { Journal } from '@/core/journal/journal';
 import type { Clock } from '@/core/ports/clock';
@@ -18,7 +18,7 @@ async function saveStep(journal: Journal, next: HandOver, amend: (earlier?: Sign
   const person = findPerson(open.state.getState().draft, next.personId);
   const signing = person && amend(person.signing);
   if (!signing) throw new ExplainedError('The entry has changed. Hand the phone back to the notary.');
-  open.change(changePerson(person.id, () => ({ signing })));
+  open.change(addSigning(person.id, signing));
   await open.save();
   await journal.device.write(HAND_OVER, next);
 }

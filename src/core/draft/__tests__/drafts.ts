@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { DEFAULT_TEMPLATE } from '../../entry/template';
+import { addSigning } from '../coverage';
 import { addTitles } from '../document-edits';
 import { newDraft } from '../draft';
-import { addScanned, changePerson, newPerson } from '../person-edits';
+import { addScanned, newPerson } from '../person-edits';
 import { readDraft } from '../read';
 
 export const TODAY = '2027-01-07';
@@ -38,7 +39,7 @@ export const titled = (...titles) =>
     randomUUID,
   );
 export const sign = (id, more = {}) =>
-  changePerson(id, () => ({ signing: { signature: image(), signedAt: `${TODAY}T15:00:00.000Z`, ...more } }));
+  addSigning(id, { signature: image(), signedAt: `${TODAY}T15:00:00.000Z`, ...more });
 
 export const walkIn = (...edits) => drafted(scan(JANE, JANES_ID), titled('Grant Deed'), sign(JANE), ...edits);
 export const closing = (...edits) =>

@@ -173,6 +173,10 @@ test('credible witnesses must be there and sign, and are recorded apart from the
   expect(content).toMatchObject({ witnesses: [{ id: NURSE }], documents: [{ signerIds: [JANE] }] });
 });
 
+test('a witness who identifies nobody is not recorded as one', () => {
+  expect(keysOf(read(walkIn(scan(NURSE, ROBERTS_ID, 'witness'), sign(NURSE))))).toEqual(['witness']);
+});
+
 test('an act of another type needs its name, which goes when no act uses it', () => {
   const other = walkIn(pickActType('other'));
   expect(keysOf(read(other))).toEqual(['actTypeOther']);

@@ -1,6 +1,6 @@
 import { memo, useMemo, useState } from 'react';
 
-import { addPackage, addTitles, notYetIn } from '@/core/draft/document-edits';
+import { addPackage, addTitles, notYetIn, removeAllDocuments } from '@/core/draft/document-edits';
 import type { Edit } from '@/core/draft/draft';
 import { completeTitle, type PackageDocument } from '@/core/packages';
 import { Chip, ListGroup, ListRow, Row } from '@/design';
@@ -18,7 +18,7 @@ const SHORT_LIST = 2;
 
 export const AddDocuments = memo(function AddDocuments() {
   const { cryptography } = useServices();
-  const { current, edit } = useEditing();
+  const { current, edit, ask } = useEditing();
   const packages = useSetting('packages');
   const { titles: recent } = useHabits();
   const count = useDraft(({ documents }) => documents.length);
@@ -40,6 +40,16 @@ export const AddDocuments = memo(function AddDocuments() {
   }
   const onTitles = (titles: PackageDocument[]) => add(addTitles(titles, newId));
   const onPackage = (documents: PackageDocument[]) => add(addPackage(documents, newId));
+
+  async function removeAll() {
+    const question = {
+      title: `Remove all ${count} documents?`,
+      message: 'The signers and everything else stay in this draft.',
+      confirmLabel: 'Remove them',
+      risky: true,
+    };
+    if (await ask(question)) await edit(removeAllDocuments);
+  }
 
   return (
     <>
@@ -78,6 +88,15 @@ export const AddDocuments = memo(function AddDocuments() {
           icon="documents-outline"
           onPress={() => setChoosing(true)}
         />
+        {count > SHORT_LIST && (
+          <ListRow
+            label="Remove all documents"
+            icon="trash-outline"
+            tone="neutral"
+            trailing={false}
+            onPress={removeAll}
+          />
+        )}
       </ListGroup>
       {choosing && (
         <AddDocumentsSheet

@@ -1,4 +1,4 @@
-import { assignSigner, changeDocument, changeDocuments, removeDocument } from '@/core/draft/document-edits';
+import { assignSigner, changeDocument, changeDocuments } from '@/core/draft/document-edits';
 import { fieldOf, fieldsIn } from '@/core/draft/fields';
 import { actTypeOf, hasOtherAct, kindOf, nameOf, peopleIn, signersOf } from '@/core/draft/parts';
 import { ENTRY } from '@/core/draft/problems';
@@ -6,7 +6,7 @@ import { documentSlot } from '@/core/draft/slots';
 import type { TemplateField } from '@/core/entry/template';
 import { ACT_TYPES, DOCUMENT_KINDS, type ActType } from '@/core/entry/vocabulary';
 import { parsePages } from '@/core/typing/amounts';
-import { Button, Chip, ChoiceChips, FieldFrame, Row } from '@/design';
+import { Chip, ChoiceChips, FieldFrame, Row } from '@/design';
 import { AmountField } from '@/features/fields/AmountField';
 import { DateField } from '@/features/fields/DateField';
 import { ParsedField } from '@/features/fields/ParsedField';
@@ -16,7 +16,7 @@ import { Field, SlotField, SlotTextField } from '../Field';
 import { useDocument } from './useDocument';
 
 export function DocumentForm({ id }: { id: string }) {
-  const { template, edit } = useEditing();
+  const { template } = useEditing();
   return (
     <>
       {fieldsIn(template, 'document').map((field) => (
@@ -40,12 +40,6 @@ export function DocumentForm({ id }: { id: string }) {
           )}
         </SlotField>
       )}
-      <Button
-        label="Remove document"
-        icon="trash-outline"
-        variant="text"
-        onPress={() => edit(removeDocument(id))}
-      />
     </>
   );
 }

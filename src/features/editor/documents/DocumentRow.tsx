@@ -1,16 +1,25 @@
 import { memo } from 'react';
 
+import { removeDocument, restoreDocument } from '@/core/draft/document-edits';
 import type { Draft, DraftDocument } from '@/core/draft/draft';
 import { actNameOf, nameOf, peopleIn, signersOf, titleOf } from '@/core/draft/parts';
-import { Text } from '@/design';
+import { Text, useToast } from '@/design';
 
+import { useEditing } from '../editing';
 import { Expandable } from '../Expandable';
 import { DocumentForm } from './DocumentForm';
 import { useDocument } from './useDocument';
 
 export const DocumentRow = memo(function DocumentRow({ id }: { id: string }) {
+  const { current, edit } = useEditing();
+  const toast = useToast();
+  async function remove() {
+    const undo = restoreDocument(current(), id);
+    await edit(removeDocument(id));
+    toast('Document removed', { action: { label: 'Undo', onPress: () => edit(undo) } });
+  }
   return (
-    <Expandable id={id} testID="document" summary={<Summary id={id} />}>
+    <Expandable id={id} kind="document" onRemove={remove} summary={<Summary id={id} />}>
       <DocumentForm id={id} />
     </Expandable>
   );

@@ -20,6 +20,7 @@ export function EditorFooter() {
   const submitting = useEditorView((view) => view.submitting);
   const nextId = useDraft((draft) => nextToSign(draft)?.id);
   const nextRole = useDraft((draft) => (draft.people.length > 0 ? nextToSign(draft)?.role : 'signer'));
+  const begun = useDraft(({ people }) => people.length > 0);
   const [declining, setDeclining] = useState(false);
   // Kept here, so that it survives a trip back to a missing name.
   const [reason, setReason] = useState('');
@@ -32,6 +33,7 @@ export function EditorFooter() {
         <Button
           label={`Hand to ${nextRole}`}
           icon="create-outline"
+          variant={begun ? 'filled' : 'outlined'}
           disabled={submitting}
           onPress={() => handTo(nextId)}
         />

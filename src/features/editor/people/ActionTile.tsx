@@ -10,10 +10,11 @@ interface ActionTileProps {
 
 export function ActionTile({ label, icon, leads, onPress }: ActionTileProps) {
   const styles = useStyles();
+  const ink = leads ? 'onFill' : 'accent';
   return (
     <Touchable aria-label={label} onPress={onPress} style={[styles.tile, leads && styles.leading]}>
-      <Icon name={icon} ink="accent" size={22} />
-      <Text variant="label" ink="accent" centered>
+      <Icon name={icon} ink={ink} size={22} />
+      <Text variant="label" ink={ink} centered>
         {label}
       </Text>
     </Touchable>
@@ -32,5 +33,5 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.border,
     backgroundColor: theme.card,
   },
-  leading: { borderColor: theme.tones.accent.fill, backgroundColor: theme.tones.accent.tint },
+  leading: { borderColor: theme.tones.accent.fill, backgroundColor: theme.tones.accent.fill },
 }));

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { changePerson } from '@/core/draft/person-edits';
 import type { ImageRef } from '@/core/entry/record';
-import { Banner, Button, FieldFrame, Row } from '@/design';
+import { Banner, Button, FieldFrame, IconButton, Row } from '@/design';
 import { StoredImage } from '@/features/images/StoredImage';
 import { useJournal } from '@/providers/journal';
 import { usePhone } from '@/providers/services';
@@ -46,7 +46,14 @@ export function IdPhotoField({ id, label, required }: { id: string; label: strin
               busy={take.isPending}
               onPress={() => take.mutate()}
             />
-            {photo && <Button label="Remove photo" variant="text" onPress={() => setPhoto()} />}
+            {photo && (
+              <IconButton
+                label="Remove photo"
+                icon="trash-outline"
+                ink="secondary"
+                onPress={() => setPhoto()}
+              />
+            )}
           </Row>
           {take.data === 'denied' && (
             <Banner

@@ -2,7 +2,8 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { DraftPerson, Role } from '@/core/draft/draft';
-import { nameOf } from '@/core/draft/parts';
+import { findPerson, isBlankPerson, nameOf } from '@/core/draft/parts';
+import { removePerson } from '@/core/draft/person-edits';
 import { cleanLine } from '@/core/draft/text';
 import { formatDate, today } from '@/core/entry/format';
 import { ID_METHODS, ID_TYPES } from '@/core/entry/vocabulary';
@@ -24,7 +25,7 @@ interface PersonProps {
 }
 
 export const PersonCard = memo(function PersonCard({ id, role }: PersonProps) {
-  const { commission, clock } = useEditing();
+  const { commission, clock, current, edit, ask } = useEditing();
   const signed = usePerson(id, ({ signing }) => !!signing);
   const expired = usePerson(id, (person) => expiryWarning(person, commission.state, today(clock)));
   const cameraDenied = useEditorView(({ cameraDeniedFor }) => cameraDeniedFor === id);
@@ -35,13 +36,27 @@ export const PersonCard = memo(function PersonCard({ id, role }: PersonProps) {
       {signed && <SigningPreview id={id} />}
     </>
   );
+
+  async function remove() {
+    const person = findPerson(current(), id);
+    if (!person) return;
+    const question = {
+      title: `Remove ${nameOf(person) || `this ${role}`}?`,
+      message: `Their details${person.signing ? ' and signature' : ''} will be deleted from this draft.`,
+      confirmLabel: 'Remove',
+      risky: true,
+    };
+    if (isBlankPerson(person) || (await ask(question))) await edit(removePerson(id));
+  }
+
   return (
     <Field spot={{ ownerId: id, key: 'card' }}>
       {() => (
         <ListGroup>
           <Expandable
             id={id}
-            testID={role}
+            kind={role}
+            onRemove={remove}
             leading={
               <IconTile
                 name={signed ? 'checkmark' : 'person'}

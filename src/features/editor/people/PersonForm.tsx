@@ -2,10 +2,7 @@ import { memo } from 'react';
 
 import type { Role } from '@/core/draft/draft';
 import { fieldsFor, isIdField } from '@/core/draft/fields';
-import { findPerson, isBlankPerson, nameOf } from '@/core/draft/parts';
-import { removePerson } from '@/core/draft/person-edits';
 import type { TemplateField } from '@/core/entry/template';
-import { Button } from '@/design';
 
 import { useEditing } from '../editing';
 import { Fields, ProblemBanner } from '../Field';
@@ -15,7 +12,7 @@ import { SignatureField } from './SignatureField';
 import { usePerson } from './usePerson';
 
 export const PersonForm = memo(function PersonForm({ id, role }: { id: string; role: Role }) {
-  const { template, current, edit, ask } = useEditing();
+  const { template } = useEditing();
   const idMethod = usePerson(id, (person) => person.idMethod) ?? 'id';
 
   // The way they were identified is asked just above the fields that depend on it.
@@ -24,28 +21,13 @@ export const PersonForm = memo(function PersonForm({ id, role }: { id: string; r
   const split = firstIdField < 0 ? fields.length : firstIdField;
   const inputFor = (field: TemplateField) => <PersonField key={field.key} id={id} field={field} />;
 
-  async function remove() {
-    const person = findPerson(current(), id);
-    if (!person) return;
-    const question = {
-      title: `Remove ${nameOf(person) || `this ${role}`}?`,
-      message: `Their details${person.signing ? ' and signature' : ''} will be deleted from this draft.`,
-      confirmLabel: 'Remove',
-      risky: true,
-    };
-    if (isBlankPerson(person) || (await ask(question))) await edit(removePerson(id));
-  }
-
   return (
-    <>
-      <Fields>
-        {fields.slice(0, split).map(inputFor)}
-        <Identification id={id} role={role} idMethod={idMethod} />
-        {fields.slice(split).map(inputFor)}
-        <ProblemBanner spot={{ ownerId: id, key: 'documents' }} />
-        <SignatureField id={id} />
-      </Fields>
-      <Button label={`Remove ${role}`} icon="trash-outline" variant="text" onPress={remove} />
-    </>
+    <Fields>
+      {fields.slice(0, split).map(inputFor)}
+      <Identification id={id} role={role} idMethod={idMethod} />
+      {fields.slice(split).map(inputFor)}
+      <ProblemBanner spot={{ ownerId: id, key: 'documents' }} />
+      <SignatureField id={id} />
+    </Fields>
   );
 });
