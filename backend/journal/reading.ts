@@ -1,4 +1,4 @@
-import { EMPTY_LEDGER, type LedgerItem } from '../../src/core/ledger/chain';
+import { EMPTY_LEDGER, type LedgerHead, type LedgerItem } from '../../src/core/ledger/chain';
 import { LIMITS } from '../../src/core/limits';
 import {
   MEDIA_BATCH_ITEMS,
@@ -18,6 +18,18 @@ export async function findEntry(ledger: LedgerStore, notaryId: string, id: strin
   return item;
 }
 
+export async function refuseFork(
+  ledger: LedgerStore,
+  notaryId: string,
+  head: LedgerHead,
+  { position, link }: LedgerHead,
+): Promise<void> {
+  const end = [head, EMPTY_LEDGER].find((each) => each.position === position);
+  if (link !== (end?.link ?? (await ledger.linkAt(notaryId, position)))) {
+    throw new Refusal('forked', 'The cloud copy of your journal differs from this device’s.');
+  }
+}
+
 export function createReading({ store: { ledger, media }, signer }: Services) {
   async function entriesAt(notaryId: string, positions: number[]): Promise<SealedEntry[]> {
     const entries = await ledger.read(notaryId, positions, LIMITS.requestBytes);
@@ -32,10 +44,7 @@ export function createReading({ store: { ledger, media }, signer }: Services) {
   return {
     async feed(notaryId: string, { position, link, limit }: FeedQuery): Promise<FeedPage> {
       const { head } = await ledger.lookUp(notaryId, []);
-      const end = [head, EMPTY_LEDGER].find((each) => each.position === position);
-      if (link !== (end?.link ?? (await ledger.linkAt(notaryId, position)))) {
-        throw new Refusal('forked', 'The cloud copy of your journal differs from this device’s.');
-      }
+      await refuseFork(ledger, notaryId, head, { position, link });
 
       const length = Math.min(limit, head.position - position);
       const positions = Array.from({ length }, (_, index) => position + 1 + index);

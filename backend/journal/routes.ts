@@ -7,6 +7,7 @@ import {
   mediaBatch,
   mediaPath,
   mediaQuery,
+  uploadQuery,
 } from '../../src/core/wire/journal';
 import { bytesBody, jsonBody } from '../http/bodies';
 import type { Routes } from '../http/routes';
@@ -31,14 +32,20 @@ export function addJournalRoutes({ forOwner }: Routes, services: Services): void
   forOwner(
     'post',
     '/entries/sync',
-    ({ body }, { notaryId }) => accept.entries(notaryId, parseUploads(body)),
+    ({ query, body }, { notaryId }) =>
+      accept.entries(notaryId, parse(uploadQuery, query), parseUploads(body)),
     RECORDS,
   );
   forOwner(
     'post',
     '/entries/:id/corrections',
-    ({ params, body }, { notaryId }) =>
-      accept.correction(notaryId, parse(identified, params).id, parse(correctionUpload, body)),
+    ({ params, query, body }, { notaryId }) =>
+      accept.correction(
+        notaryId,
+        parse(uploadQuery, query),
+        parse(identified, params).id,
+        parse(correctionUpload, body),
+      ),
     RECORDS,
   );
   forOwner('get', '/ledger', ({ query }, { notaryId }) => read.feed(notaryId, parse(feedQuery, query)));

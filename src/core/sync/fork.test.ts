@@ -86,6 +86,19 @@ test.each(['POST /entries/sync', 'POST /entries/0'])(
   },
 );
 
+test('a correction does not land ahead of one that the server has just lost', async () => {
+  const phone = await newPhone();
+  const { record } = await phone.notarize('Adams');
+  await phone.sync();
+  const restore = await backUp(phone);
+  await phone.journal.correct(record.id, { text: 'First', amounts: { feeCents: 100 } });
+  await phone.sync();
+  await phone.journal.correct(record.id, { text: 'Second', amounts: { feeCents: 200 } });
+  phone.line.meddle = on('POST /entries', (_request, pass) => restore().then(() => pass()), 1);
+  await phone.sync();
+  expect(await phone.journal.dayTotals({})).toMatchObject([{ feeCents: 200 }]);
+});
+
 test('a server that forgot the account gets it back for the password, and recording goes on meanwhile', async () => {
   const phone = await newPhone();
   await phone.notarize('Adams');

@@ -56,7 +56,7 @@ export function pusher(store: Store): () => Promise<void> {
       await settle(store, await sending);
       batchSize = Math.min(2 * batchSize, LIMITS.entriesPerRequest);
     } catch (error) {
-      if (isRefusal(error, 'seq_taken')) return void (await pull(store));
+      if (isRefusal(error, 'seq_taken') || isRefusal(error, 'forked')) return void (await pull(store));
       if (batch.length > 1) batchSize = Math.ceil(batch.length / 2);
       if (refusesContent(error)) return error;
       throw error;

@@ -4,12 +4,17 @@ import type { CorrectionRecord, EntryRecord } from '../entry/record';
 import { decodeRecord } from '../entry/record-bytes';
 import type { Store } from '../journal/context';
 import { heldImages } from '../journal/images';
-import { lastSettledSeq } from '../journal/read-ledger';
+import { lastSettledSeq, ledgerHead } from '../journal/read-ledger';
 import { keysOfImages, type SealedImage } from '../journal/sealed-images';
 import { syncReply, type EntryUpload, type SyncReply } from '../wire/journal';
 import { breather } from './breather';
 import type { Waiting } from './outbox';
 import { entryUploadOf, uploadOf } from './uploads';
+
+/** Names this phone's last link, so that nothing lands ahead of records that the server has just lost. */
+async function post({ api, database }: Store, path: string, body: object): Promise<SyncReply> {
+  return api.json(syncReply, 'POST', path, { query: await database.read(ledgerHead), body });
+}
 
 /** Sends as many of them as fit in one request, after their images, under the next free numbers. */
 export async function sendEntries(store: Store, waiting: Waiting[]): Promise<SyncReply> {
@@ -38,11 +43,11 @@ export async function sendEntries(store: Store, waiting: Waiting[]): Promise<Syn
   }
 
   await sendImages(api, images);
-  return api.json(syncReply, 'POST', '/entries/sync', { body: uploads });
+  return post(store, '/entries/sync', uploads);
 }
 
 export async function sendCorrection(store: Store, { bytes, hash }: Waiting): Promise<SyncReply> {
   const record = decodeRecord(bytes) as CorrectionRecord;
   const body = await uploadOf(store, { record, bytes, hash });
-  return store.api.json(syncReply, 'POST', `/entries/${record.entryId}/corrections`, { body });
+  return post(store, `/entries/${record.entryId}/corrections`, body);
 }

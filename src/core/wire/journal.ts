@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { digest, entryNumber, id, isoDate } from '../entry/values';
-import { ledgerItem, receipt } from '../ledger/chain';
+import { EMPTY_LEDGER, ledgerItem, receipt } from '../ledger/chain';
 import { LIMITS } from '../limits';
 import { sealedText } from './common';
 
@@ -66,6 +66,12 @@ export const feedQuery = z.object({
   position: z.coerce.number().pipe(z.int32().min(0)),
   link: digest,
   limit: z.coerce.number().int().min(0).max(FEED_PAGE_ITEMS).default(FEED_PAGE_ITEMS),
+});
+
+/** An upload may name the sender's last link. It is then `forked` rather than added to another history. */
+export const uploadQuery = z.object({
+  position: feedQuery.shape.position.default(EMPTY_LEDGER.position),
+  link: digest.default(EMPTY_LEDGER.link),
 });
 
 /** A page stops near 5 MB. `receipt` is for the ledger's head, and null while it is empty. */
