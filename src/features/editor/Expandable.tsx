@@ -55,6 +55,7 @@ export function Expandable({ id, kind, leading, summary, notices, onRemove, chil
 
 const styles = StyleSheet.create({
   header: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
