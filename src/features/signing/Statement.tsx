@@ -5,13 +5,12 @@ import { Card, Row, SPACE, Text } from '@/design';
 import type { HandOver } from './hand-over';
 
 /** What the signature is for. */
-export function Statement({ role, toMarkOnly, documents }: HandOver) {
+export function Statement({ role, documents }: HandOver) {
   if (role === 'witness') {
-    const deed = toMarkOnly ? 'saw the signer make their mark' : 'vouched for the signer’s identity';
     return (
       <Text ink="secondary">
-        Your signature in the notary’s journal records that you {deed}. It does not make you a party to their
-        documents.
+        Your signature in the notary’s journal records that you vouched for the signer’s identity. It does not
+        make you a party to their documents.
       </Text>
     );
   }

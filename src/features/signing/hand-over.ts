@@ -7,8 +7,6 @@ const handOverSchema = z.object({
   personId: z.string(),
   name: z.string(),
   role: z.enum(['signer', 'witness']),
-  /** A witness who vouches for nobody, and only saw a signer make their mark. */
-  toMarkOnly: z.boolean().optional(),
   documents: z.array(z.object({ title: z.string(), actName: z.string() })),
   thumbprint: z.enum(['off', 'optional', 'required']),
   step: z.enum(['signature', 'thumbprint', 'finished']),

@@ -1,7 +1,7 @@
 import { listShownTo } from '@/core/draft/coverage';
 import { doubtsAboutIdentity } from '@/core/draft/doubts';
 import { problemsBeforeSigning, thumbprintAskedOf } from '@/core/draft/hand-over';
-import { findPerson, nameOf, vouchedFor } from '@/core/draft/parts';
+import { findPerson, nameOf } from '@/core/draft/parts';
 import { today } from '@/core/entry/format';
 import { peopleOf } from '@/core/entry/parts';
 import { handOver } from '@/features/signing/hand-over';
@@ -35,7 +35,6 @@ export function useHandOver(): (personId?: string, purpose?: Purpose) => void {
         personId: person.id,
         name: nameOf(person),
         role: person.role,
-        toMarkOnly: vouchedFor(draft).length === 0,
         documents: listShownTo(draft, person).map(({ title, actName }) => ({ title, actName })),
         thumbprint: thumbprintAskedOf(draft, person, template, commission.state),
       },
