@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const node = {
   displayName: 'node',
   testEnvironment: 'node',
@@ -20,4 +22,9 @@ const phone = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/src/platform/phone/__tests__/native-modules.ts'],
 });
 
-module.exports = { projects: [node, phone('ios'), phone('android')], testTimeout: 60_000 };
+module.exports = {
+  projects: [node, phone('ios'), phone('android')],
+  // The default leaves a core idle, which is half of a small machine.
+  maxWorkers: Math.min(4, availableParallelism()),
+  testTimeout: 60_000,
+};
