@@ -1,12 +1,18 @@
 import { isRefusal } from '../api/api';
-import { randomKey, type AccountKey, type DatabaseKey } from '../encryption/keys';
+import { journalKeysOf, randomKey, type AccountKey, type DatabaseKey } from '../encryption/keys';
 import { unwrapKey } from '../encryption/wrapped-key';
-import { storedSettings } from '../wire/settings';
+import { fetchSettings, openSetting } from '../sync/settings/sealed-setting';
 import { claimLogin } from './claim-login';
 import { heldKeyFor } from './held-key';
 import type { Login } from './login';
 import type { AccountPorts } from './ports';
 import { saveAccount, type SignedInAccount } from './saved-account';
+
+/** A damaged profile counts as none, or the app would wait for it for ever. */
+async function hasProfile({ cryptography }: AccountPorts, { api }: Login, accountKey: AccountKey) {
+  const { profile } = await fetchSettings(api);
+  return !!(await openSetting(await journalKeysOf(cryptography, accountKey), 'profile', profile));
+}
 
 /** Makes this phone one of the account's own. */
 export async function signInWithKey(
@@ -15,7 +21,6 @@ export async function signInWithKey(
   accountKey: AccountKey,
 ): Promise<SignedInAccount> {
   const keys = await claimLogin(ports, login, accountKey);
-  const { profile } = await login.api.json(storedSettings, 'GET', '/settings');
   const account: SignedInAccount = {
     stage: 'signed-in',
     email: login.credentials.email,
@@ -24,7 +29,7 @@ export async function signInWithKey(
     accountKey,
     databaseKey: randomKey<DatabaseKey>(ports.cryptography),
     keys,
-    expectsProfile: !!profile,
+    expectsProfile: await hasProfile(ports, login, accountKey),
     recoveryKeyUnsent: false,
     ended: false,
     passwordRolledBack: false,

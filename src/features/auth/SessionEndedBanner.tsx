@@ -7,7 +7,7 @@ import { useSheetAnswer } from './useSheetAnswer';
 
 const ENDED = {
   title: 'Backup is paused',
-  message: 'This phone was signed out. You can keep recording, and nothing is lost.',
+  message: 'Sealbook needs your password again. You can keep recording meanwhile.',
   request: 'Your Sealbook password starts the backup again.',
 };
 

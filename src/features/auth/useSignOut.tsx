@@ -19,8 +19,7 @@ export function useSignOut(): () => void {
 
 function SignOutPanel({ onClose }: { onClose(): void }) {
   const session = useSession();
-  // The obstacle depends on both statuses.
-  useSessionStatus();
+  const { ended, passwordRolledBack } = useSessionStatus();
   const obstacle = useSyncStatus(() => signOutObstacle(session));
   const signOut = useSubmission(useAccount().signOut);
   const drafts = useQuery({
@@ -36,7 +35,11 @@ function SignOutPanel({ onClose }: { onClose(): void }) {
   if (refusal) {
     const retry = <Button label="Try again" busy={drafts.isFetching} onPress={() => void drafts.refetch()} />;
     return (
-      <SheetPanel title="You can’t sign out yet" onClose={onClose} footer={retry}>
+      <SheetPanel
+        title="You can’t sign out yet"
+        onClose={onClose}
+        footer={!ended && !passwordRolledBack && retry}
+      >
         <Text ink="secondary">{refusal}</Text>
         <SessionEndedBanner />
       </SheetPanel>

@@ -15,7 +15,7 @@ export function AwaitingProfileScreen() {
     <MessageScreen
       icon="cloud-download-outline"
       title="Welcome back"
-      message="Your commission and template come first. You can record while your entries follow."
+      message="Sealbook is getting your commission and template. Then you can record while your entries download."
     >
       <SessionEndedBanner />
       {!!trouble && !ended && <Banner tone="warning" message={trouble} />}

@@ -37,12 +37,20 @@ describe('an ended session', () => {
     expect(await tablet.names()).toEqual(['Meanwhile', 'First']);
   });
 
-  testInterrupted('brings back an account that the server has forgotten', async (cut) => {
-    const { phone, email, recoveryKey, notaryId } = await newNotary();
-    await forgetNotary(world.server.database, notaryId);
+  testInterrupted('signs a forgotten account up again', async (cut) => {
+    const { phone, email } = await signedUp();
+    await forgetNotary(world.server.database, phone.journal.notaryId);
     await cut(phone, () => phone.session.resume(PASSWORD));
     await phone.sync();
-    if (phone.status.ended) await phone.session.resume(PASSWORD).then(() => phone.sync());
+    if (phone.status.ended) await phone.session.resume(PASSWORD);
+    expect((await signedIn(email)).journal.notaryId).toBe(phone.journal.notaryId);
+  });
+
+  test('brings back the entries, settings and recovery key of a forgotten account', async () => {
+    const { phone, email, recoveryKey, notaryId } = await newNotary();
+    await forgetNotary(world.server.database, notaryId);
+    await phone.session.resume(PASSWORD);
+    await phone.sync();
 
     const replacement = await reset(await newPhone(), email);
     await replacement.state.recovery.withRecoveryKey(recoveryKey);

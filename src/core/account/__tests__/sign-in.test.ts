@@ -103,6 +103,15 @@ describe('signing in', () => {
     expect(await second.names()).toEqual(['First']);
   });
 
+  test('asks for the commission again when the server’s copy is damaged', async () => {
+    const { email, notaryId } = await newNotary();
+    await world.server.database.query(
+      "UPDATE profiles SET sealed = overlay(sealed PLACING 'AAAAAAAA' FROM 9) WHERE notary_id = $1",
+      [notaryId],
+    );
+    expect((await signedIn(email)).session.expectsProfile).toBe(false);
+  });
+
   test('answers a wrong password and an unknown address alike, and saves nothing', async () => {
     const { email } = await newNotary();
     const { account, device } = await newPhone();
