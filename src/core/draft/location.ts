@@ -7,7 +7,7 @@ const REFRESH_AFTER_MS = 60_000;
 const RETRY_AFTER_MS = 1_000;
 const LONGEST_WAIT_MS = 10_000;
 
-export interface LocationTracker {
+interface LocationTracker {
   /** Keeps a fresh fix at hand until the function that it returns is called. */
   start(): () => void;
   /** At once with a fresh fix at hand, and within ten seconds without one. */

@@ -8,7 +8,7 @@ import { withoutOutdatedSignatures } from './coverage';
 import { newDraft, type Draft, type Edit } from './draft';
 import { isBlank } from './parts';
 
-export interface DraftState {
+interface DraftState {
   draft: Draft;
   saveFailed: boolean;
 }

@@ -18,7 +18,7 @@ export interface Problem extends Spot {
 export const isAt = (spot: Spot, other: Spot | undefined): boolean =>
   spot.ownerId === other?.ownerId && spot.key === other.key;
 
-export interface Checker {
+interface Checker {
   flag(key: string, message: string): void;
   /** Flags text that cannot be read, and no text where `requiredAs` names what is wanted. */
   read<Value>(key: string, parsed: Parsed<Value>, requiredAs?: string | false): Value | undefined;

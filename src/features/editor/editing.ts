@@ -135,7 +135,7 @@ export function createEditing(parts: EditingParts) {
   };
 }
 
-export type Editing = ReturnType<typeof createEditing>;
+type Editing = ReturnType<typeof createEditing>;
 
 export const EditingContext = createContext<Editing | null>(null);
 export const useEditing = (): Editing => useProvided(EditingContext, 'an open draft');

@@ -10,14 +10,14 @@ import { readDocument } from './document';
 import { readPerson } from './person';
 import type { Reading } from './reading';
 
-export interface Circumstances {
+interface Circumstances {
   template: Template;
   commission: Commission;
   today: string;
   declinedReason?: string;
 }
 
-export interface ReadDraft {
+interface ReadDraft {
   /** Fit to submit, once given its location, only where there are no problems. */
   content: EntryContent;
   /** From the top of the editor down. */
