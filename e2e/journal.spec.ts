@@ -1,0 +1,83 @@
+import { button, fill, recordEntry, tap } from './support/editor';
+import { checkScreen, expect, panel, test } from './support/fixtures';
+import { chooseDates, entryCards, expectListed, heading, searchFor } from './support/journal';
+
+test('acceptance 8: two entries submitted in airplane mode are counted, and sync when the signal returns', async ({
+  phone,
+  notary,
+}) => {
+  await panel(phone).set({ airplane: true });
+  for (const license of ['borrower', 'coBorrower']) {
+    await recordEntry(phone, { license });
+    await tap(phone, 'Back');
+  }
+  await expect(phone.getByTestId('sync-badge')).toHaveText(/2 to sync/);
+
+  await phone.reload();
+  await expect(phone.getByTestId('sync-badge')).toHaveText(/2 to sync/);
+  await expect(entryCards(phone)).toHaveText([/Number pending/, /Number pending/]);
+  await checkScreen(phone, 'journal offline');
+
+  await panel(phone).set({ airplane: false });
+  await expect(entryCards(phone)).toHaveText([/Synced$/, /Synced$/]);
+  await expect(phone.getByTestId('sync-badge')).toBeHidden();
+  await notary.sync();
+  expect((await notary.journal.receipt()).position).toBe(2);
+});
+
+test('an entry whose number another phone took is renumbered, and the notary is told', async ({ phone, notary }) => {
+  await panel(phone).set({ airplane: true });
+  await notary.record();
+  await notary.sync();
+  await recordEntry(phone);
+  await expect(heading(phone, 'Entry 1')).toBeVisible();
+
+  await panel(phone).set({ airplane: false });
+  await expect(heading(phone, 'Entry 2')).toBeVisible();
+  await expect(phone.getByText('Recorded as entry 1, and now entry 2.')).toBeVisible();
+
+  await phone.goto('/');
+  await expectListed(phone, [2, 1]);
+  await checkScreen(phone, 'journal renumbered');
+  await tap(phone, 'Got it');
+  await expect(button(phone, 'Got it')).toBeHidden();
+});
+
+test('an entry is found by name, ID number, title or date, and corrected', async ({ notary, openPhone }) => {
+  await notary.record({
+    at: '2026-03-07T20:00:00Z',
+    signers: [{ firstName: 'José', lastName: 'O’Núñez-Featherstonehaugh', idNumber: 'D123-4567' }],
+    documents: ['Grant Deed', 'Affidavit of Death of Joint Tenant'],
+    thumbprints: true,
+    amounts: { feeCents: 30_000, mileageTenths: 124, stampCount: 2 },
+  });
+  await notary.record({ at: '2026-05-02T20:00:00Z', signers: [{ lastName: 'Grant' }], documents: ['Will'] });
+  const phone = await openPhone();
+  await expectListed(phone, [2, 1]);
+
+  for (const [text, numbers] of [['JOSE nunez', [1]], ['grant', [2, 1]], [' d1234567', [1]], ['zebra', []]]) {
+    await searchFor(phone, text);
+    await expectListed(phone, numbers);
+  }
+  await checkScreen(phone, 'journal no match');
+  await tap(phone, 'Show all entries');
+  await chooseDates(phone, '3/1/2026', 'Mar 31, 2026');
+  await expectListed(phone, [1]);
+
+  await entryCards(phone).click();
+  await expect(phone.getByRole('img', { name: /^Thumbprint of José/ })).toBeVisible();
+  await checkScreen(phone, 'entry');
+
+  await tap(phone, 'Add correction note');
+  const sheet = phone.getByRole('dialog');
+  await tap(sheet, 'Amend fees, miles or stamps');
+  await fill(sheet, { 'Notarial fee': '$30' });
+  await tap(sheet, 'Add correction');
+  await expect(sheet.getByRole('alert')).toBeVisible();
+  await checkScreen(phone, 'correction');
+  await fill(sheet, { 'Correction note': 'The fee was $30, not $300.' });
+  await button(sheet, 'Add correction').dblclick();
+
+  await expect(phone.getByTestId('correction')).toHaveText([/The fee was \$30, not \$300\..*Synced/]);
+  await expect(phone.getByText('$30.00 (corrected from $300.00)')).toBeVisible();
+});

@@ -1,0 +1,51 @@
+import { addDocuments, choose, fill, handOverAndSign, scanId, startEntry, submit, tap } from './support/editor';
+import { checkScreen, expect, panel, test } from './support/fixtures';
+import { entryCards, expectListed, heading, openTab, searchFor } from './support/journal';
+import { printFromSheet } from './support/print';
+
+const DAY_MS = 86_400_000;
+
+test('acceptance 11: after the trial, New opens the Paywall and the Journal still opens', async ({
+  notary,
+  server,
+  openPhone,
+}) => {
+  await notary.record({ signers: [{ lastName: 'Specimen' }] });
+  await server.setTrialEnd(notary.email, new Date(Date.now() - DAY_MS));
+  const phone = await openPhone();
+  await expect(phone.getByText('Your free trial has ended')).toBeVisible();
+
+  await openTab(phone, 'New');
+  await expect(heading(phone, 'Your free trial has ended')).toBeVisible();
+  await expect(phone.getByRole('radio')).toHaveText([/Monthly/, /Yearly/]);
+  await checkScreen(phone, 'paywall');
+
+  await tap(phone, 'Back');
+  await searchFor(phone, 'specimen');
+  await expectListed(phone, [1]);
+  await entryCards(phone).click();
+  await tap(phone, 'Print/Share PDF');
+  expect((await printFromSheet(phone)).text).toContain('Specimen');
+});
+
+test('a trial that ends at the table keeps the draft, which is submitted after subscribing', async ({ phone }) => {
+  await panel(phone).endTrialIn(3);
+  await expect(phone.getByText('3 days left in your free trial')).toBeVisible();
+
+  await startEntry(phone);
+  await scanId(phone);
+  await addDocuments(phone, 'Affidavit');
+  await fill(phone, { 'Notarial fee': '10' });
+  await handOverAndSign(phone);
+  await panel(phone).endTrialIn(-1);
+  await expect(phone.getByText('Your free trial has ended').first()).toBeAttached();
+  await tap(phone, 'Submit');
+
+  await panel(phone).set({ store: 'refuse' });
+  await tap(phone, 'Subscribe');
+  await expect(phone.getByText('The payment method was declined. Nothing was charged.')).toBeVisible();
+  await panel(phone).set({ store: 'accept' });
+  await choose(phone, 'Yearly, $99.99 a year');
+  await tap(phone, 'Subscribe');
+  await submit(phone, 1);
+});

@@ -1,0 +1,26 @@
+import { expect, type Page } from '@playwright/test';
+
+import { fill, tap } from './editor';
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+export const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+export const entryCards = (page: Page) => page.getByTestId('entry-card');
+export const searchFor = (page: Page, text: string) => page.getByRole('searchbox').fill(text);
+
+/** From the top down. The list recycles its rows, so their order in the document says nothing. */
+export const expectListed = (page: Page, numbers: number[]) =>
+  expect
+    .poll(() =>
+      entryCards(page).evaluateAll((cards) =>
+        cards
+          .sort((one, other) => one.getBoundingClientRect().top - other.getBoundingClientRect().top)
+          .map((card) => Number(/No\.(\d+)/.exec(card.textContent)[1])),
+      ),
+    )
+    .toEqual(numbers);
+
+export async function chooseDates(page: Page, From: string, To: string) {
+  await tap(page, 'Date range');
+  await fill(page, { From, To });
+  await page.getByRole('dialog').getByRole('button', { name: /^Apply|^Show/ }).first().click();
+}
