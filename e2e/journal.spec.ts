@@ -25,7 +25,10 @@ test('acceptance 8: two entries submitted in airplane mode are counted, and sync
   expect((await notary.journal.receipt()).position).toBe(2);
 });
 
-test('an entry whose number another phone took is renumbered, and the notary is told', async ({ phone, notary }) => {
+test('an entry whose number another phone took is renumbered, and the notary is told', async ({
+  phone,
+  notary,
+}) => {
   await panel(phone).set({ airplane: true });
   await notary.record();
   await notary.sync();
@@ -55,7 +58,12 @@ test('an entry is found by name, ID number, title or date, and corrected', async
   const phone = await openPhone();
   await expectListed(phone, [2, 1]);
 
-  for (const [text, numbers] of [['JOSE nunez', [1]], ['grant', [2, 1]], [' d1234567', [1]], ['zebra', []]]) {
+  for (const [text, numbers] of [
+    ['JOSE nunez', [1]],
+    ['grant', [2, 1]],
+    [' d1234567', [1]],
+    ['zebra', []],
+  ]) {
     await searchFor(phone, text);
     await expectListed(phone, numbers);
   }

@@ -7,7 +7,10 @@ import { tap } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 import { openTab } from './support/journal';
 
-test('Settings shows what is running out, and reaches support on any device', async ({ notary, openPhone }) => {
+test('Settings shows what is running out, and reaches support on any device', async ({
+  notary,
+  openPhone,
+}) => {
   const commissionExpiry = format(addDays(new Date(), 20), 'yyyy-MM-dd');
   await saveCommission(notary.journal, { ...SAMPLE_COMMISSION, commissionExpiry });
   const phone = await openPhone();

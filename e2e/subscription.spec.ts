@@ -1,4 +1,13 @@
-import { addDocuments, choose, fill, handOverAndSign, scanId, startEntry, submit, tap } from './support/editor';
+import {
+  addDocuments,
+  choose,
+  fill,
+  handOverAndSign,
+  scanId,
+  startEntry,
+  submit,
+  tap,
+} from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 import { entryCards, expectListed, heading, openTab, searchFor } from './support/journal';
 import { printFromSheet } from './support/print';
@@ -28,9 +37,14 @@ test('acceptance 11: after the trial, New opens the Paywall and the Journal stil
   expect((await printFromSheet(phone)).text).toContain('Specimen');
 });
 
-test('a trial that ends at the table keeps the draft, which is submitted after subscribing', async ({ phone }) => {
+test('a trial that ends at the table keeps the draft, which is submitted after subscribing', async ({
+  phone,
+}) => {
+  await openTab(phone, 'Settings');
+  await expect(phone.getByText('30 days left in your free trial')).toBeVisible();
+  await openTab(phone, 'Journal');
   await panel(phone).endTrialIn(3);
-  await expect(phone.getByText('3 days left in your free trial')).toBeVisible();
+  await expect(phone.getByRole('status')).toContainText('3 days left in your free trial');
 
   await startEntry(phone);
   await scanId(phone);

@@ -6,14 +6,21 @@ import { signInToViewer } from './support/viewer';
 
 test.beforeEach(async ({ notary }) => {
   const record = (at, firstName, lastName, idNumber, title) =>
-    notary.record({ at, signers: [{ firstName, middleName: undefined, lastName, idNumber }], documents: [title] });
+    notary.record({
+      at,
+      signers: [{ firstName, middleName: undefined, lastName, idNumber }],
+      documents: [title],
+    });
   await record('2026-03-07T20:00:00Z', 'Avery', 'Specimen', 'D1234567', 'Grant Deed');
   await record('2026-04-11T20:00:00Z', 'Noor', 'Haddad', 'F7654321', 'Power of Attorney');
   await record('2026-05-02T20:00:00Z', 'Blake', 'Specimen', 'N5550001', 'Vehicle Title');
   await notary.sync();
 });
 
-test('acceptance 12: the viewer finds entries by a last name, and prints them', async ({ viewer, notary }) => {
+test('acceptance 12: the viewer finds entries by a last name, and prints them', async ({
+  viewer,
+  notary,
+}) => {
   const requests = [];
   const complaints = [];
   viewer.on('request', (request) => requests.push(`${request.url()} ${request.postData()}`));
@@ -79,5 +86,7 @@ test('the viewer signs out when left idle', async ({ viewer, notary }) => {
   await viewer.clock.fastForward('01:01');
   await expect(viewer.getByText('You were signed out after 15 idle minutes.')).toBeVisible();
   await expect(viewer.locator('body')).not.toContainText('Specimen');
-  await expect.poll(async () => (await notary.session.devices()).map(({ client }) => client)).toEqual(['phone']);
+  await expect
+    .poll(async () => (await notary.session.devices()).map(({ client }) => client))
+    .toEqual(['phone']);
 });

@@ -1,5 +1,5 @@
 import type { Account } from '../../src/core/account/account';
-import { FieldError } from '../../src/core/account/credentials';
+import { FieldError } from '../../src/core/account/field-error';
 import { isRefusal } from '../../src/core/api/api';
 import type { Journal } from '../../src/core/journal/journal';
 import { SAMPLE_PASSWORD } from '../node/notary';

@@ -22,5 +22,9 @@ export const expectListed = (page: Page, numbers: number[]) =>
 export async function chooseDates(page: Page, From: string, To: string) {
   await tap(page, 'Date range');
   await fill(page, { From, To });
-  await page.getByRole('dialog').getByRole('button', { name: /^Apply|^Show/ }).first().click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Apply|^Show/ })
+    .first()
+    .click();
 }

@@ -100,6 +100,7 @@ export const TYPE = {
   body: { fontSize: 15, lineHeight: 22, fontWeight: '400' },
   supporting: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   label: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  caption: { fontSize: 11, lineHeight: 16, fontWeight: '600' },
   capitals: {
     fontSize: 11,
     lineHeight: 14,

@@ -26,7 +26,7 @@ export function TabBar({ state, navigation, insets, onNew }: BottomTabBarProps &
   const caption = (label: string, active: boolean) => (
     <>
       <Text
-        variant="label"
+        variant="caption"
         ink={active ? 'accent' : 'secondary'}
         maxFontSizeMultiplier={LABEL_GROWTH}
         numberOfLines={1}
@@ -96,6 +96,7 @@ const useStyles = themedStyles((theme) => ({
     maxWidth: SIZE.form,
     flexDirection: 'row',
     alignItems: 'flex-end',
+    paddingHorizontal: SPACE.xs,
     pointerEvents: 'box-none',
   },
   plate: {

@@ -1,7 +1,8 @@
 import { isRefusal } from '../api/api';
 import { wrapKey } from '../encryption/wrapped-key';
 import { wrappedKeys } from '../wire/accounts';
-import { credentialsOf, FieldError, newCredentialsOf } from './credentials';
+import { credentialsOf, newCredentialsOf } from './credentials';
+import { FieldError } from './field-error';
 import type { Keyring } from './keyring';
 import { sendPassword } from './send-password';
 

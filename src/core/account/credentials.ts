@@ -1,23 +1,9 @@
 import { passwordKeysOf, type PasswordKeys } from '../encryption/password-keys';
-import { ExplainedError } from '../errors';
 import type { Cryptography } from '../ports/cryptography';
 import { tidy } from '../typing/parsed';
 import { email as emailAddress, RESET_CODE_DIGITS } from '../wire/accounts';
+import { FieldError } from './field-error';
 import { passwordWeakness } from './weak-password';
-
-export type CredentialField = 'email' | 'password' | 'newPassword' | 'code';
-
-/** A fault in one thing that was typed, so that a form can show it beside that field. */
-export class FieldError extends ExplainedError {
-  constructor(
-    readonly field: CredentialField,
-    message: string,
-  ) {
-    super(message);
-  }
-}
-
-export const wrongPassword = () => new FieldError('password', 'That password isn’t right.');
 
 export interface Credentials extends PasswordKeys {
   email: string;

@@ -1,7 +1,8 @@
 import { isRefusal, UnreachableError } from '../api/api';
 import { readRecoveryKey, recoveryWrappingKeyOf } from '../encryption/recovery-key';
 import { ExplainedError } from '../errors';
-import { wrongPassword, type Credentials } from './credentials';
+import { type Credentials } from './credentials';
+import { wrongPassword } from './field-error';
 import type { Keyring } from './keyring';
 import { logIn, logOut } from './login';
 import { OUTDATED_RECOVERY_KEY } from './recovery';

@@ -2,7 +2,8 @@ import { createApi, isRefusal, type Api } from '../api/api';
 import { toHex } from '../bytes';
 import { ownerProofOf, type AccountKey } from '../encryption/keys';
 import { grant, type Grant, type SignedInDevice, type WrappedKeys } from '../wire/accounts';
-import { FieldError, type Credentials } from './credentials';
+import { type Credentials } from './credentials';
+import { FieldError } from './field-error';
 import type { SignInPorts } from './ports';
 
 /** A session that the server has just granted. It opens nothing without the account key. */

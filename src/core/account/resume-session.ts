@@ -1,7 +1,8 @@
 import { isRefusal } from '../api/api';
 import { ExplainedError } from '../errors';
 import { claimLogin } from './claim-login';
-import { FieldError, wrongPassword, type Credentials } from './credentials';
+import { type Credentials } from './credentials';
+import { FieldError, wrongPassword } from './field-error';
 import type { Keyring } from './keyring';
 import { logIn, logOut, register, type Login } from './login';
 

@@ -16,6 +16,9 @@ const ICONS: Record<Tone, IconName> = {
   danger: 'warning',
 };
 
+/** An action this short leaves room for the message beside it. */
+const SHORT_LABEL = 7;
+
 export interface Action {
   label: string;
   onPress(): void;
@@ -39,6 +42,14 @@ export function Banner({
   children,
 }: BannerProps) {
   const { tint, fill } = useTheme().tones[tone];
+  const beneath = !!title || (action?.label.length ?? 0) > SHORT_LABEL;
+  const button = action && (
+    <Touchable onPress={action.onPress} style={[styles.action, beneath && styles.beneath]}>
+      <Text variant="supporting" ink={tone} style={styles.actionLabel}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
   return (
     <Row
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -58,20 +69,16 @@ export function Banner({
           </Text>
         )}
         {children}
+        {beneath && button}
       </Column>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="label" ink={tone} centered style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {!beneath && button}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { padding: SPACE.md, borderRadius: RADIUS.input, borderWidth: 1 },
-  action: { maxWidth: '32%', alignSelf: 'center', justifyContent: 'center', marginVertical: -SPACE.md },
-  actionLabel: { textDecorationLine: 'underline' },
+  action: { alignSelf: 'center', justifyContent: 'center', marginVertical: -SPACE.md },
+  beneath: { alignSelf: 'flex-start', marginTop: -SPACE.sm },
+  actionLabel: { fontWeight: '700', textDecorationLine: 'underline' },
 });

@@ -79,7 +79,7 @@ const useStyles = themedStyles((theme) => ({
   outlined: { backgroundColor: theme.card, borderWidth: 1, borderColor: theme.controlBorder },
   danger: { backgroundColor: theme.card, borderWidth: 1, borderColor: theme.tones.danger.fill },
   text: { minHeight: SIZE.target, paddingHorizontal: SPACE.sm },
-  fill: { flexGrow: 1, flexShrink: 1 },
+  fill: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.md },
   label: { flexShrink: 1 },
   iconButton: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
 }));

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { shallow } from 'zustand/shallow';
 
-import { FieldError, type CredentialField } from '@/core/account/credentials';
+import { FieldError, type CredentialField } from '@/core/account/field-error';
 import { explain } from '@/core/errors';
 
 export interface Submission {

@@ -4,8 +4,8 @@ import { Banner, Button, Card, Column, LayerHost, Screen, SealMark, Text } from 
 import { CredentialsForm } from '@/features/auth/CredentialsForm';
 import { useServices } from '@/providers/services';
 
-import { loadPages, Workspace } from './later';
-import { signIn, useViewerSession } from './session-store';
+import { signIn, Workspace } from './later';
+import { useViewerSession } from './session-store';
 
 /** Stands in for any page of the journal until the notary signs in, so a link to an entry still leads there. */
 export function SessionGate() {
@@ -30,7 +30,7 @@ export function SessionGate() {
           <Card>
             <CredentialsForm
               submitLabel="Sign in"
-              onSubmit={(email, password) => Promise.all([signIn(services, email, password), loadPages()])}
+              onSubmit={(email, password) => signIn(services, email, password)}
             />
             <Text variant="supporting" ink="secondary" centered>
               Forgot your password? Reset it in the phone app.

@@ -4,9 +4,11 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import type * as pages from './pages';
 
 /** Everything past the sign-in form is one download, made when it is first needed. */
-export const loadPages = () => import('./pages');
+const loadPages = () => import('./pages');
 
-function later(name: keyof typeof pages) {
+export const signIn: typeof pages.signIn = async (...given) => (await loadPages()).signIn(...given);
+
+function later(name: Exclude<keyof typeof pages, 'signIn'>) {
   const Page = lazy(async () => ({ default: (await loadPages())[name] }));
   return function LaterPage() {
     return (

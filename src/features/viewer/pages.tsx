@@ -10,6 +10,7 @@ import { useTwoPanes } from './useTwoPanes';
 
 export { ArchivePage } from './ArchivePage';
 export { JournalPanes } from './JournalPanes';
+export { signIn } from './sign-in';
 export { Workspace } from './Workspace';
 
 export const NoEntryPage = () => (
