@@ -16,10 +16,7 @@ export function JournalLayout() {
         <SignerModeGate>
           <LayerHost>
             <SetupGate>
-              <Stack screenOptions={{ headerShown: false }}>
-                {/* A stack that mounts late, as after Setup, opens its first screen. */}
-                <Stack.Screen name="(tabs)" />
-              </Stack>
+              <Stack screenOptions={{ headerShown: false }} />
             </SetupGate>
           </LayerHost>
         </SignerModeGate>

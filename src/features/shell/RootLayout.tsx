@@ -28,10 +28,13 @@ function GuardedRoutes() {
       </Column>
     );
   }
+  // During Setup the group has no navigator, so the router would give it any screen's address.
+  // At launch this must stay unset, or it would override a link.
+  const landing = state.status === 'open' && state.justSignedIn ? { screen: '(tabs)' } : undefined;
   return (
     <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
       <Stack.Protected guard={state.status === 'open'}>
-        <Stack.Screen name="(journal)" />
+        <Stack.Screen name="(journal)" initialParams={landing} />
       </Stack.Protected>
       <Stack.Protected guard={state.status !== 'open'}>
         <Stack.Screen name="(account)" />
