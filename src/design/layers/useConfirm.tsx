@@ -48,7 +48,6 @@ export function useConfirm(): (question: Question) => Promise<boolean> {
         );
         const content = (
           <>
-            {' '}
             <SheetPanel title={title} onClose={answer(false)} footer={footer}>
               <Text ink="secondary">{message}</Text>
             </SheetPanel>
