@@ -38,12 +38,13 @@ export const JOURNAL_CSS = `${letterCss('landscape')}
     .join(' ')}
   .idPhoto { object-position: left; }
 
-  .cover { display: flex; flex-direction: column; justify-content: space-evenly; gap: 12pt; min-height: 526pt;
-    padding: 12pt 64pt; border: 3pt double ${INK}; font-size: 10pt; line-height: 14pt; text-align: center; }
+  .cover { display: flex; flex-direction: column; justify-content: space-evenly; gap: 6pt; min-height: 526pt;
+    padding: 4pt 56pt; border: 3pt double ${INK}; font-size: 10pt; line-height: 14pt; text-align: center; }
   h1 { margin-bottom: 14pt; color: ${INK}; font: 400 32pt/38pt ${SERIF}; }
   .cover dl { display: grid; grid-template-columns: 104pt 1fr; gap: 4pt 12pt; padding: 14pt 40pt;
     border: solid ${RULING}; border-width: ${RULE}pt 0; text-align: left; }
   .cover .blanks { margin: 22pt 40pt 0; grid-template-columns: 2fr 3fr; text-align: left; }
+  .cover h2 { margin-bottom: 2pt; line-height: 17pt; }
   .cover dt { color: ${QUIET}; }
   .cover .quiet { font-size: 8.5pt; line-height: 12pt; }
   code { font: 8.5pt/14pt Menlo, Consolas, "Liberation Mono", monospace; }
