@@ -3,7 +3,11 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-const LONG_VALUE = 22;
+/** The characters that half a row holds, on a phone and on a wide display. */
+const SHORT = 22;
+const MIDDLING = 40;
+
+const sizeOf = ({ length }: string) => (length <= SHORT ? 'short' : length <= MIDDLING ? 'middling' : 'long');
 
 /** Labelled values, side by side where they are short enough. One without a value is left out. */
 export function Facts({ facts }: { facts: { label: string; value?: string }[] }) {
@@ -12,7 +16,7 @@ export function Facts({ facts }: { facts: { label: string; value?: string }[] })
       {facts.map(
         ({ label, value }, index) =>
           !!value && (
-            <Column key={index} gap="none" style={value.length > LONG_VALUE ? styles.long : styles.short}>
+            <Column key={index} gap="none" style={styles[sizeOf(value)]}>
               <Text variant="label" ink="secondary">
                 {label}
               </Text>
@@ -24,4 +28,8 @@ export function Facts({ facts }: { facts: { label: string; value?: string }[] })
   );
 }
 
-const styles = StyleSheet.create({ long: { width: '100%' }, short: { width: '46%' } });
+const styles = StyleSheet.create({
+  short: { width: '46%', flexGrow: 1 },
+  middling: { width: '46%', minWidth: 240, flexGrow: 1 },
+  long: { width: '100%' },
+});
