@@ -2,14 +2,13 @@ import { explain } from '@/core/errors';
 import { checkJournal, type JournalCheck } from '@/core/verify/check-journal';
 import { Fault } from '@/core/verify/verify-ledger';
 import { uncoveredNote, WHAT_IT_PROVES } from '@/core/verify/wording';
-import { Banner, Button, Column, ListGroup, ListRow, Screen, Text } from '@/design';
+import { Banner, Button, Column, EmptyState, ListGroup, ListRow, Screen, Text } from '@/design';
 import { TaskProgress } from '@/features/print/TaskProgress';
 import { useLongTask } from '@/features/print/useLongTask';
 import { useSource } from '@/providers/journal';
 import { useServices } from '@/providers/services';
 
 import { FindingsReport } from './FindingsReport';
-import { Introduction } from './Introduction';
 
 export function CheckJournalScreen({ onBack }: { onBack(): void }) {
   const source = useSource();
@@ -47,7 +46,7 @@ export function CheckJournalScreen({ onBack }: { onBack(): void }) {
 
 const WhatIsChecked = () => (
   <>
-    <Introduction
+    <EmptyState
       icon="shield-checkmark-outline"
       title="Confirm that nothing has changed"
       message="Each time you sync, Sealbook signs a receipt for your whole journal. This compares your journal with the newest receipt."

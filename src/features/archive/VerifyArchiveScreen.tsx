@@ -10,6 +10,7 @@ import {
   Banner,
   Button,
   Card,
+  EmptyState,
   IconButton,
   LayerHost,
   ListGroup,
@@ -23,7 +24,6 @@ import { useLongTask } from '@/features/print/useLongTask';
 import { useServices } from '@/providers/services';
 
 import { chooseFile } from './choose-file';
-import { Introduction } from './Introduction';
 import { VerifiedJournal } from './VerifiedJournal';
 
 /** The viewer's page for anyone who is handed an archive. It asks the server only for its public keys. */
@@ -60,7 +60,7 @@ export function VerifyArchiveScreen({ onBack }: { onBack(): void }) {
   return (
     <LayerHost>
       <Screen narrow title="Verify an archive" onBack={onBack}>
-        <Introduction
+        <EmptyState
           icon="shield-checkmark-outline"
           title="Is this journal unchanged?"
           message="Choose the ZIP file that a notary exported from Sealbook. It is read in this tab, and nothing is uploaded."
