@@ -1,8 +1,14 @@
+import { setTimeout } from 'node:timers/promises';
+
+import { sendImages } from '../../src/core/api/journal-requests';
+import { seal } from '../../src/core/encryption/envelope';
 import { imagesOf } from '../../src/core/entry/parts';
 import { RECORD_FORMAT, type EntryRecord, type ImageRef } from '../../src/core/entry/record';
 import { encodeRecord } from '../../src/core/entry/record-bytes';
+import type { Access } from '../../src/core/journal/context';
 import { chunksOf } from '../../src/core/journal/lists';
 import { hashOf } from '../../src/core/journal/open-record';
+import type { SealedImage } from '../../src/core/journal/sealed-images';
 import { LIMITS } from '../../src/core/limits';
 import { tokenizer } from '../../src/core/search/tokens';
 import { entryUploadOf } from '../../src/core/sync/uploads';
@@ -15,28 +21,36 @@ import type { NodeDevice } from './devices';
 const DAY_MS = 86_400_000;
 const ENTRIES_PER_DAY = 14;
 
-interface Samples {
+export interface Samples {
   count: number;
   seed?: number;
   /** The uploads carry their images' keys, so a server takes them only once it holds those. */
   withImages?: boolean;
 }
 
-/** Makes what a phone would send for each number. The entries run up to today at an office's pace. */
-export function sampleUploads(access: Access, { count, seed = 1, withImages }: Samples) {
+/**
+ * Makes what a phone would send for each number. The entries run up to today at an office's pace. Their images
+ * are added to `drawn`. Without it there are no thumbprints, which are slow to draw.
+ */
+export function sampleUploads(
+  access: Access,
+  { count, seed = 1, withImages }: Samples,
+  drawn?: SealedImage[],
+) {
   const sealing = { keys: access.keys, tokens: tokenizer(access.keys.search) };
   const random = seededRandom(seed);
-  const addImage = async (_draftId: string, bytes: Uint8Array, type: ImageRef['type']) => ({
-    key: random.id(),
-    sha256: await hashOf(access, bytes),
-    type,
-  });
-  const nowhere = { commission: async () => undefined, drafts: { addImage } };
+  const thumbprints = drawn ? undefined : false;
+  async function addImage(_draftId: string, bytes: Uint8Array, type: ImageRef['type']) {
+    const key = random.id();
+    drawn?.push({ key, sealed: await seal(access.keys.content, { kind: 'image', id: key }, bytes) });
+    return { key, sha256: await hashOf(access, bytes), type };
+  }
+  const images = { commission: async () => undefined, drafts: { addImage } };
 
   return async (seq: number): Promise<EntryUpload> => {
     const submittedAt = new Date(Date.now() - ((count - seq) * DAY_MS) / ENTRIES_PER_DAY).toISOString();
     const record: EntryRecord = {
-      ...(await sampleEntry(nowhere, random.int(0, 2 ** 31), { id: random.id(), thumbprints: false })),
+      ...(await sampleEntry(images, random.int(0, 2 ** 31), { id: random.id(), thumbprints })),
       ...{ kind: 'entry', format: RECORD_FORMAT, notaryId: access.notaryId, nonce: random.digits(32) },
       ...{ deviceSeq: seq, submittedAt, localDate: submittedAt.slice(0, 10), utcOffsetMinutes: 0 },
     };
@@ -51,12 +65,23 @@ export function sampleUploads(access: Access, { count, seed = 1, withImages }: S
   };
 }
 
-/** Fills an empty journal on the server, far faster than a phone could. The images it names exist nowhere. */
-export async function uploadSamples(device: NodeDevice, samples: Omit<Samples, 'withImages'>) {
+/** Fills an empty journal on the server, far faster than a phone could. Images go only `withImages`. */
+export async function uploadSamples(device: NodeDevice, samples: Samples) {
   const access = await accessOf(device);
-  const uploadNumbered = sampleUploads(access, samples);
-  const seqs = Array.from({ length: samples.count }, (_, at) => at + 1);
-  for (const batch of chunksOf(seqs, LIMITS.entriesPerRequest)) {
-    await access.api.send('POST', '/entries/sync', { body: await Promise.all(batch.map(uploadNumbered)) });
+  const unsent: SealedImage[] = [];
+  const uploadNumbered = sampleUploads(access, samples, samples.withImages ? unsent : undefined);
+
+  async function send(body: EntryUpload[]) {
+    await sendImages(access.api, unsent.splice(0));
+    await access.api.send('POST', '/entries/sync', { body });
   }
+
+  const seqs = Array.from({ length: samples.count }, (_, at) => at + 1);
+  let ready: EntryUpload[] | undefined;
+  for (const batch of chunksOf(seqs, LIMITS.entriesPerRequest)) {
+    // The pause lets a request leave, so that the server stores one batch while the next is made.
+    const making = setTimeout(2).then(() => Promise.all(batch.map(uploadNumbered)));
+    [ready] = await Promise.all([making, ready && send(ready)]);
+  }
+  if (ready) await send(ready);
 }
