@@ -11,7 +11,7 @@ const ITEM = `position, kind, id, seq, hash, link,
 // Journals differ in size a thousandfold, so a plan made for the average one may read all of a large one.
 // A LATERAL subquery with a LIMIT or OFFSET leaves the planner one way: an index probe for each key.
 
-const LOOK_UP = `
+export const LOOK_UP = `
   SELECT head_position AS position, head_link AS link, next_seq AS "nextSeq", (
     SELECT coalesce(json_agg(item), '[]') FROM unnest($2::uuid[]) AS asked (id),
       LATERAL (SELECT ${ITEM} FROM ledger WHERE id = asked.id AND notary_id = $1 LIMIT 1) AS item

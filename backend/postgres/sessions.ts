@@ -6,6 +6,8 @@ const SESSIONS = `
     created_at AS "createdAt", last_seen_at AS "lastSeenAt", expires_at AS "expiresAt"
   FROM sessions`;
 
+export const SESSION_BY_TOKEN = `${SESSIONS} WHERE token_hash = $1`;
+
 const ONE_SESSION = 'notary_id = $1 AND id = $2';
 
 export const postgresSessions = ({ query }: Database): SessionStore => ({
@@ -26,7 +28,7 @@ export const postgresSessions = ({ query }: Database): SessionStore => ({
     return added.length > 0;
   },
 
-  byToken: async (tokenHash) => (await query<Session>(`${SESSIONS} WHERE token_hash = $1`, [tokenHash]))[0],
+  byToken: async (tokenHash) => (await query<Session>(SESSION_BY_TOKEN, [tokenHash]))[0],
   ofNotary: (notaryId) => query<Session>(`${SESSIONS} WHERE notary_id = $1`, [notaryId]),
 
   async renew({ notaryId, id }, lastSeenAt, expiresAt) {
