@@ -4,8 +4,15 @@ import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { extendLedger, type Submission } from './extend-ledger';
 import { findEntry, refuseFork } from './reading';
-import type { NewItem } from './store';
+import type { JournalHead, NewItem } from './store';
 import { imageKeysOf } from './uploads';
+
+/** What the head is, if `base` is the last link and these entries come next. */
+function headImpliedBy(base: LedgerHead, entries: Submission[]): JournalHead | undefined {
+  const nextSeq = entries[0]?.seq ?? 1;
+  const couldBe = nextSeq <= base.position + 1 && entries.every(({ seq }, at) => seq === nextSeq + at);
+  return couldBe ? { ...base, nextSeq } : undefined;
+}
 
 /** Billing has no say here: an entry that was submitted is always taken. */
 export function createAccepting({ store, signer, now }: Services) {
@@ -37,13 +44,20 @@ export function createAccepting({ store, signer, now }: Services) {
     return { items, receipt: signer.sign(notaryId, head) };
   }
 
+  /** Saves looking the head up. The store adds nothing unless the sender is right about it, and every id is new. */
+  async function acceptIfUpToDate(notaryId: string, base: LedgerHead, entries: Submission[]) {
+    const from = headImpliedBy(base, entries);
+    if (!from) return undefined;
+    const { items, added, head } = extendLedger(from, [], entries, now());
+    const outcome = await store.ledger.append(notaryId, { from, to: head, items: added });
+    return outcome === 'appended' ? { items, receipt: signer.sign(notaryId, head) } : undefined;
+  }
+
   return {
-    entries: (notaryId: string, base: LedgerHead, uploads: EntryUpload[]) =>
-      accept(
-        notaryId,
-        base,
-        uploads.map((upload) => ({ ...upload, kind: 'entry' })),
-      ),
+    async entries(notaryId: string, base: LedgerHead, uploads: EntryUpload[]): Promise<SyncReply> {
+      const entries = uploads.map((upload): Submission => ({ ...upload, kind: 'entry' }));
+      return (await acceptIfUpToDate(notaryId, base, entries)) ?? accept(notaryId, base, entries);
+    },
 
     async correction(
       notaryId: string,

@@ -14,8 +14,8 @@ export interface LedgerStore {
   /** Adds all of the items and moves the head, or does nothing. */
   append(
     notaryId: string,
-    change: { from: LedgerHead; to: JournalHead; items: NewItem[] },
-  ): Promise<'appended' | 'head_moved' | 'media_missing'>;
+    change: { from: JournalHead; to: JournalHead; items: NewItem[] },
+  ): Promise<'appended' | 'head_moved' | 'id_taken' | 'media_missing'>;
   linkAt(notaryId: string, position: number): Promise<string | undefined>;
   /** In the order asked. Stops with the item that reaches `maxBytes`. */
   read(notaryId: string, positions: number[], maxBytes: number): Promise<SealedItem[]>;

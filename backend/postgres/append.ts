@@ -5,14 +5,14 @@ import { BLOCK_ENTRIES, EVERY_ENTRY } from './search';
  * the notary's row; if the head is no longer the one the links were built on, it matches nothing, and
  * nothing else happens.
  *
- * Takes the notary, the old head's link, the new head's position, link and next number, and the items as JSON.
+ * Takes the notary, the old head and the new (each a position, link and next number), and the items as JSON.
  */
 export const APPEND = `
   WITH notary AS (
-    UPDATE notaries SET head_position = $3, head_link = $4, next_seq = $5
-    WHERE id = $1 AND head_link = $2 RETURNING id AS notary_id
+    UPDATE notaries SET head_position = $5, head_link = $6, next_seq = $7
+    WHERE id = $1 AND head_position = $2 AND head_link = $3 AND next_seq = $4 RETURNING id AS notary_id
   ), item AS (
-    SELECT * FROM notary, jsonb_to_recordset($6) AS sent (
+    SELECT * FROM notary, jsonb_to_recordset($8) AS sent (
       position integer, kind text, id uuid, seq integer, hash text, "receivedAt" timestamptz, link text,
       sealed text, "localDate" date, "searchTokens" text[], "awaitedImages" uuid[],
       signers jsonb, documents jsonb

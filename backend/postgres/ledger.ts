@@ -11,7 +11,7 @@ const ITEM = `position, kind, id, seq, hash, link,
 // Journals differ in size a thousandfold, so a plan made for the average one may read all of a large one.
 // A LATERAL subquery with a LIMIT or OFFSET leaves the planner one way: an index probe for each key.
 
-export const LOOK_UP = `
+const LOOK_UP = `
   SELECT head_position AS position, head_link AS link, next_seq AS "nextSeq", (
     SELECT coalesce(json_agg(item), '[]') FROM unnest($2::uuid[]) AS asked (id),
       LATERAL (SELECT ${ITEM} FROM ledger WHERE id = asked.id AND notary_id = $1 LIMIT 1) AS item
@@ -44,17 +44,13 @@ export const postgresLedger = ({ query }: Database): LedgerStore => ({
 
   async append(notaryId, { from, to, items }) {
     try {
-      const moved = await query(APPEND, [
-        notaryId,
-        from.link,
-        to.position,
-        to.link,
-        to.nextSeq,
-        JSON.stringify(items),
-      ]);
+      const heads = [from, to].flatMap(({ position, link, nextSeq }) => [position, link, nextSeq]);
+      const moved = await query(APPEND, [notaryId, ...heads, JSON.stringify(items)]);
       return moved.length > 0 ? 'appended' : 'head_moved';
     } catch (error) {
-      if (brokenConstraint(error)?.startsWith('media_')) return 'media_missing';
+      const constraint = brokenConstraint(error);
+      if (constraint === 'ledger_id_notary_id_key') return 'id_taken';
+      if (constraint?.startsWith('media_')) return 'media_missing';
       throw error;
     }
   },

@@ -71,6 +71,29 @@ export function ledgerContract(server) {
     },
   );
 
+  it('takes nothing on trust from a sender who names its last link', async () => {
+    const notary = await establishedNotary(server);
+    const [first, last] = (await ledgerOf(notary)).items;
+    const syncOn = ({ position, link }, body) =>
+      notary.post(`/entries/sync?position=${position}&link=${link}`, body);
+
+    for (const [base, body, reply] of [
+      [last, newEntry(1), refused(409, 'seq_taken', { nextSeq: 2 })],
+      [last, newEntry(3), refused(409, 'seq_taken', { nextSeq: 2 })],
+      [last, [newEntry(1), newEntry(3)], refused(409, 'seq_taken', { nextSeq: 2 })],
+      [last, newEntry(2, { id: notary.entry.id }), refused(403, 'immutable')],
+      [last, newEntry(2, { images: { signatureKey: randomUUID() } }), refused(422, 'media_missing')],
+      [last, { ...notary.entry, seq: 2 }, { body: { items: [{ seq: 1 }], receipt: { position: 2 } } }],
+      [{ ...last, position: 3 }, newEntry(2), refused(409, 'forked')],
+      [{ ...last, position: 2 ** 31 - 1 }, newEntry(2), refused(400, 'invalid')],
+      [{ ...last, link: randomHex() }, newEntry(2), refused(409, 'forked')],
+      [last, newEntry(2), { body: { items: [{ seq: 2, position: 3 }] } }],
+      [first, newEntry(3), { body: { items: [{ seq: 3, position: 4 }] } }],
+    ]) {
+      expect(await syncOn(base, body)).toMatchObject(reply);
+    }
+  });
+
   it('refuses other content under a known id', async () => {
     const notary = await establishedNotary(server);
     const { entry, correction } = notary;

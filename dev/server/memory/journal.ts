@@ -42,7 +42,9 @@ export function memoryJournal(): Pick<Store, 'ledger' | 'media'> {
       },
       async append(notaryId, { from, to, items }) {
         const ledger = ledgerOf(notaryId);
-        if (ledger.head.link !== from.link) return 'head_moved';
+        const { position, link, nextSeq } = ledger.head;
+        if (from.position !== position || from.link !== link || from.nextSeq !== nextSeq) return 'head_moved';
+        if (ledger.items.some(({ id }) => items.some((item) => item.id === id))) return 'id_taken';
         if (missing(notaryId, items.filter(isEntry).flatMap(imageKeysOf)).length > 0) return 'media_missing';
         ledger.items.push(...items);
         ledger.head = to;

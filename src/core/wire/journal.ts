@@ -12,6 +12,8 @@ export const QUERY_TOKENS = 12;
 
 const PEOPLE = LIMITS.signers + LIMITS.witnesses;
 const IMAGES_PER_PERSON = 3;
+/** Leaves room to count on from it in 32 bits. */
+const LAST_POSITION = 2_000_000_000;
 
 const sealedRecord = sealedText(LIMITS.recordBytes);
 /** The first 6 bytes of an HMAC of a word's start. */
@@ -63,7 +65,7 @@ export const sealedItem = ledgerItem.extend({ sealed: z.string() });
 
 /** `GET /ledger` → `feedPage`, or `forked` when the server has no such link at that position. */
 export const feedQuery = z.object({
-  position: z.coerce.number().pipe(z.int32().min(0)),
+  position: z.coerce.number().pipe(z.int32().min(0).max(LAST_POSITION)),
   link: digest,
   limit: z.coerce.number().int().min(0).max(FEED_PAGE_ITEMS).default(FEED_PAGE_ITEMS),
 });
