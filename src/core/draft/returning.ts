@@ -48,7 +48,7 @@ async function latestEntryIds(source: JournalSource, typed: string): Promise<str
   return [...ids];
 }
 
-const cutsIdNumber = (fields: RecordedField[]) =>
+const cutsIdNumber = (fields: Template | RecordedField[]) =>
   fields.some(({ key, partial }) => key === 'idNumber' && partial);
 
 const signersIn = ({ signers, template, localDate }: EntryRecord): ReturningSigner[] =>

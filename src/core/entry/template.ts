@@ -54,9 +54,18 @@ export const DEFAULT_TEMPLATE: Template = keysOf(BUILT_IN_FIELDS).map((key) => {
 
 export const isBuiltIn = (key: string): key is BuiltInKey => Object.hasOwn(BUILT_IN_FIELDS, key);
 
-/** What a record keeps of the template: the fields that were on, in order. */
-export const recordedField = templateField.omit({ enabled: true });
+/** What a record keeps of the template: the fields that were on, in order. Every record repeats it. */
+export const recordedField = templateField
+  .pick({ key: true, label: true, partial: true })
+  .extend({ required: z.literal(true).optional() });
 export type RecordedField = z.infer<typeof recordedField>;
 
 export const snapshotOf = (fields: Template): RecordedField[] =>
-  fields.flatMap(({ enabled, ...field }) => (enabled ? [field] : []));
+  fields
+    .filter(({ enabled }) => enabled)
+    .map(({ key, label, required, partial }) => ({
+      key,
+      label,
+      ...(required && { required }),
+      ...(partial && { partial }),
+    }));
