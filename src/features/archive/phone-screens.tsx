@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
-import { EmptyState, Screen } from '@/design';
+import { Screen } from '@/design';
+import { StillRestoring, useRestoring } from '@/features/journal/StillRestoring';
 import { useNotaryUnlock } from '@/features/lock/useNotaryUnlock';
 import { goBack } from '@/navigation/go-back';
-import { useSyncStatus } from '@/providers/journal';
 
 import { ArchiveScreen } from './ArchiveScreen';
 import { CheckJournalScreen } from './CheckJournalScreen';
@@ -25,17 +25,12 @@ export function PhoneArchiveScreen() {
 
 /** Keeps part of a journal from passing for the whole of it. */
 function OnceRestored({ title, children }: { title: string; children: ReactNode }) {
-  const restoring = useSyncStatus((status) => !!status.restoring);
+  const restoring = useRestoring();
   const [waiting, setWaiting] = useState(restoring);
   if (!waiting || !restoring) return children;
   return (
     <Screen title={title} onBack={goBack}>
-      <EmptyState
-        icon="cloud-download-outline"
-        title="Your journal is still restoring"
-        message="This phone doesn’t have every entry yet. This screen opens as soon as it does."
-        action={{ label: 'Go on with part of it', onPress: () => setWaiting(false) }}
-      />
+      <StillRestoring action={{ label: 'Go on with part of it', onPress: () => setWaiting(false) }} />
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { explain } from '@/core/errors';
 import type { DateRange } from '@/core/journal/source';
 import { Button, ChoiceChips, EmptyState, FailedState, Screen, Skeleton, useToast } from '@/design';
 import { DateRangeSheet } from '@/features/fields/DateRangeSheet';
+import { StillRestoring, useRestoring } from '@/features/journal/StillRestoring';
 import { useJournal, useSetting } from '@/providers/journal';
 import { useServices } from '@/providers/services';
 import { useNow } from '@/providers/useNow';
@@ -26,6 +27,7 @@ export function BusinessScreen() {
   const profile = useSetting('profile');
   const { clock, files } = useServices();
   const toast = useToast();
+  const restoring = useRestoring();
   const now = useNow();
   const today = localDateOf(now, clock.utcOffsetMinutes(now));
   const [period, setPeriod] = useState<Period | DateRange>('year');
@@ -43,6 +45,7 @@ export function BusinessScreen() {
   });
 
   function report() {
+    if (restoring) return <StillRestoring />;
     if (error)
       return <FailedState title="Couldn’t add up your entries" message={explain(error)} onRetry={refetch} />;
     if (!data) return <Skeleton />;
@@ -75,6 +78,7 @@ export function BusinessScreen() {
       title="Business"
       subtitle={nameOfRange(range)}
       actions={
+        !restoring &&
         !!data?.days.length && (
           <Button
             label="Export CSV"

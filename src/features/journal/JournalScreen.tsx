@@ -3,23 +3,24 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { parseDateRange } from '@/core/typing/date-range';
-import { Column, EmptyState, IconButton, Screen, Skeleton, SPACE } from '@/design';
+import { Column, EmptyState, IconButton, Screen, Sheet, Skeleton, SPACE } from '@/design';
 import { SessionEndedBanner } from '@/features/auth/SessionEndedBanner';
 import { useNewEntry } from '@/features/editor/useNewEntry';
 import { JournalPrintSheet } from '@/features/print/JournalPrintSheet';
 import { CommissionBanner } from '@/features/settings/CommissionBanner';
 import { AccessBanner } from '@/features/subscription/AccessBanner';
 import { openEntry } from '@/navigation/open-entry';
-import { useJournal, useSyncStatus } from '@/providers/journal';
+import { useJournal } from '@/providers/journal';
 
 import { JournalList } from './JournalList';
+import { StillRestoring, useRestoring } from './StillRestoring';
 import { SyncBadge } from './SyncBadge';
 import { SyncBanners } from './SyncBanners';
 
 export function JournalScreen() {
   const { sync } = useJournal();
   const newEntry = useNewEntry();
-  const restoring = useSyncStatus((status) => !!status.restoring);
+  const restoring = useRestoring();
   const { range = {} } = parseDateRange(useLocalSearchParams<{ from?: string; to?: string }>());
   const [text, setText] = useState('');
   const [printing, setPrinting] = useState(false);
@@ -76,7 +77,14 @@ export function JournalScreen() {
           )
         }
       />
-      {printing && <JournalPrintSheet filter={{ text, ...range }} onClose={() => setPrinting(false)} />}
+      {printing && restoring && (
+        <Sheet title="Print the journal" onClose={() => setPrinting(false)}>
+          <StillRestoring />
+        </Sheet>
+      )}
+      {printing && !restoring && (
+        <JournalPrintSheet filter={{ text, ...range }} onClose={() => setPrinting(false)} />
+      )}
     </Screen>
   );
 }
