@@ -1,3 +1,4 @@
+import { openTab, signIn } from './support/account';
 import { button, fill, recordEntry, tap } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 import { chooseDates, entryCards, expectListed, heading, searchFor } from './support/journal';
@@ -88,4 +89,28 @@ test('an entry is found by name, ID number, title or date, and corrected', async
 
   await expect(phone.getByTestId('correction')).toHaveText([/The fee was \$30, not \$300\..*Synced/]);
   await expect(phone.getByText('$30.00 (corrected from $300.00)')).toBeVisible();
+});
+
+test('while a journal is restoring, part of it is not printed or totaled as the whole', async ({
+  notary,
+  page: phone,
+}) => {
+  await notary.recordSamples(55);
+  await notary.sync();
+  let finishRestore;
+  const finished = new Promise((resolve) => (finishRestore = resolve));
+  await phone.route(/\/ledger\?.*position=50\b/, (route) => finished.then(() => route.continue()));
+  await signIn(phone, notary);
+  await expect(phone.getByRole('progressbar', { name: 'Restoring your journal' })).toBeVisible();
+
+  await openTab(phone, 'Business');
+  await expect(heading(phone, 'Your journal is still restoring')).toBeVisible();
+  await expect(button(phone, 'Export CSV')).toBeHidden();
+  await openTab(phone, 'Journal');
+  await tap(phone, 'Print the journal');
+  await expect(phone.getByRole('dialog')).toContainText('still restoring');
+  await checkScreen(phone, 'journal restoring');
+
+  finishRestore();
+  await expect(phone.getByRole('dialog').getByRole('button', { name: /^Print/ })).toBeVisible();
 });
