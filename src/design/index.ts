@@ -1,4 +1,6 @@
-export { Banner, type Action } from './components/Banner';
+import { useSheetAnswer } from './layers/useSheetAnswer';
+
+export { Banner } from './components/Banner';
 export { Button, IconButton } from './components/Button';
 export { Card, ListCard } from './components/Card';
 export { Chip, ChoiceChips } from './components/Chip';
@@ -19,10 +21,11 @@ export { Text } from './components/Text';
 export { SearchField, TextField, type TextFieldHandle, type TextFieldProps } from './components/TextField';
 export { Touchable } from './components/Touchable';
 export { Curtain } from './layers/Curtain';
-export { LayerHost, ModalLayer, useLayers } from './layers/LayerHost';
+export { LayerHost, ModalLayer } from './layers/LayerHost';
 export { Sheet, SheetPanel } from './layers/Sheet';
 export { useConfirm, type Question } from './layers/useConfirm';
 export { useDialogKeys } from './layers/useDialogKeys';
+export { useSheetAnswer } from './layers/useSheetAnswer';
 export { useToast } from './layers/useToast';
 export { timing, whenMotionAllowed } from './motion';
 export { ThemeContext, themedStyles, useTheme } from './theme';

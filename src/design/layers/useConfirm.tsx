@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../components/Button';
 import { Text } from '../components/Text';
-import { useLayers } from './LayerHost';
 import { SheetPanel } from './Sheet';
+import { useSheetAnswer } from './useSheetAnswer';
 
 export interface Question {
   title: string;
@@ -16,8 +16,6 @@ export interface Question {
 }
 
 const DOUBLE_TAP_MS = 300;
-
-let questionsAsked = 0;
 
 /** Catches the second half of a double tap, which would otherwise answer the question unread. */
 function DoubleTapGuard() {
@@ -31,31 +29,26 @@ function DoubleTapGuard() {
 
 /** Asks in a sheet. Any way of closing it but the confirming button answers no. */
 export function useConfirm(): (question: Question) => Promise<boolean> {
-  const layers = useLayers();
+  const ask = useSheetAnswer();
   return useCallback(
     ({ title, message, confirmLabel, cancelLabel = 'Cancel', risky }) =>
-      new Promise((resolve) => {
-        const id = `question-${++questionsAsked}`;
-        const answer = (confirmed: boolean) => () => {
-          layers.remove(id);
-          resolve(confirmed);
-        };
+      ask((answer) => {
+        const decline = () => answer(false);
         const footer = (
           <>
-            <Button label={confirmLabel} variant={risky ? 'danger' : 'filled'} onPress={answer(true)} />
-            <Button label={cancelLabel} variant="text" onPress={answer(false)} />
+            <Button label={confirmLabel} variant={risky ? 'danger' : 'filled'} onPress={() => answer(true)} />
+            <Button label={cancelLabel} variant="text" onPress={decline} />
           </>
         );
-        const content = (
+        return (
           <>
-            <SheetPanel title={title} onClose={answer(false)} footer={footer}>
+            <SheetPanel title={title} onClose={decline} footer={footer}>
               <Text ink="secondary">{message}</Text>
             </SheetPanel>
             <DoubleTapGuard />
           </>
         );
-        layers.show(id, { content, modal: true });
       }),
-    [layers],
+    [ask],
   );
 }

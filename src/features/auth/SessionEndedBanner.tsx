@@ -1,9 +1,8 @@
-import { Banner } from '@/design';
+import { Banner, useSheetAnswer } from '@/design';
 import { useSession, useSessionStatus } from '@/providers/account';
 
 import { PasswordPrompt } from './PasswordPrompt';
 import { ResetOnThisPhone } from './ResetOnThisPhone';
-import { useSheetAnswer } from './useSheetAnswer';
 
 const ENDED = {
   title: 'Backup is paused',
@@ -26,7 +25,7 @@ export function SessionEndedBanner() {
 
   const { request, ...notice } = ended ? ENDED : ROLLED_BACK;
   const onPress = () =>
-    void ask<boolean>((close) => (
+    void ask((close) => (
       <PasswordPrompt
         message={request}
         check={session.resume}

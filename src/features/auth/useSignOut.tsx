@@ -3,18 +3,17 @@ import { useQuery } from '@tanstack/react-query';
 import { checkBackup, signOutObstacle } from '@/core/account/sign-out';
 import { formatCount } from '@/core/entry/format';
 import { explain } from '@/core/errors';
-import { Banner, Button, SheetPanel, Text } from '@/design';
+import { Banner, Button, SheetPanel, Text, useSheetAnswer } from '@/design';
 import { useAccount, useSession, useSessionStatus } from '@/providers/account';
 import { useSyncStatus } from '@/providers/journal';
 
 import { SessionEndedBanner } from './SessionEndedBanner';
-import { useSheetAnswer } from './useSheetAnswer';
 import { useSubmission } from './useSubmission';
 
 /** Opens the sheet that checks, warns and then wipes the phone. */
 export function useSignOut(): () => void {
   const ask = useSheetAnswer();
-  return () => void ask((close) => <SignOutPanel onClose={close} />);
+  return () => void ask((close) => <SignOutPanel onClose={() => close(false)} />);
 }
 
 function SignOutPanel({ onClose }: { onClose(): void }) {

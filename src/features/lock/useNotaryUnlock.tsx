@@ -2,11 +2,10 @@ import { useCallback } from 'react';
 import * as z from 'zod';
 
 import type { DeviceValue } from '@/core/journal/journal';
-import { Text } from '@/design';
+import { Text, useSheetAnswer } from '@/design';
 import { PasswordPrompt } from '@/features/auth/PasswordPrompt';
 import { RecoveryKeyForm } from '@/features/auth/RecoveryKeyForm';
 import { ResetOnThisPhone } from '@/features/auth/ResetOnThisPhone';
-import { useSheetAnswer } from '@/features/auth/useSheetAnswer';
 import { useSession, useSessionStatus } from '@/providers/account';
 import { usePhone } from '@/providers/services';
 
@@ -33,7 +32,7 @@ export function useNotaryUnlock(): (reason: string) => Promise<boolean> {
       // A full disk must not keep the notary out.
       const remember = (had: boolean) => journal.device.write(HAD_NO_PASSCODE, had).catch(() => undefined);
       await remember(true);
-      const accepted = await ask<boolean>((close) => (
+      const accepted = await ask((close) => (
         <PasswordPrompt
           message={WHY_PASSWORD[outcome]}
           check={checkPassword}

@@ -1,7 +1,6 @@
-import { SheetPanel } from '@/design';
+import { SheetPanel, useSheetAnswer } from '@/design';
 import { ArchiveScreen } from '@/features/archive/ArchiveScreen';
 import { PasswordCheckForm } from '@/features/auth/PasswordCheckForm';
-import { useSheetAnswer } from '@/features/auth/useSheetAnswer';
 import { goBack } from '@/navigation/go-back';
 
 import { useViewerSession } from './session-store';
@@ -13,7 +12,7 @@ export function ArchivePage() {
   if (!session) return null;
 
   const unlock = () =>
-    ask<boolean>((close) => (
+    ask((close) => (
       <SheetPanel title="Enter your password" onClose={() => close(false)}>
         <PasswordCheckForm
           message="The archive holds your whole journal, so show that it’s you."
