@@ -1,4 +1,6 @@
 import { useSheetAnswer } from './layers/useSheetAnswer';
+import { usePulse } from './motion';
+import { DURATION } from './tokens';
 
 export { Banner } from './components/Banner';
 export { Button, IconButton } from './components/Button';
@@ -10,6 +12,7 @@ export { FieldFrame } from './components/FieldFrame';
 export { Icon, IconTile, type IconName } from './components/Icon';
 export { Column, Row } from './components/Layout';
 export { CheckRow, ListGroup, ListRow, SwitchRow } from './components/List';
+export { MessageScreen } from './components/MessageScreen';
 export { Pill } from './components/Pill';
 export { ProgressBar } from './components/ProgressBar';
 export { Screen, TabBarCover, useBottomClearance } from './components/Screen';
@@ -27,6 +30,6 @@ export { useConfirm, type Question } from './layers/useConfirm';
 export { useDialogKeys } from './layers/useDialogKeys';
 export { useSheetAnswer } from './layers/useSheetAnswer';
 export { useToast } from './layers/useToast';
-export { timing, whenMotionAllowed } from './motion';
+export { usePulse } from './motion';
 export { ThemeContext, themedStyles, useTheme } from './theme';
 export { DARK, DURATION, FIXED_COLORS, LIGHT, RADIUS, SIZE, SPACE, type Tone } from './tokens';

@@ -1,4 +1,7 @@
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
+
+import { DURATION } from './tokens';
 
 // The viewer downloads these components, so they move with React Native's own API.
 // Reanimated is for the phone's gestures.
@@ -22,4 +25,14 @@ export function whenMotionAllowed(animation: Animated.CompositeAnimation, instea
     stopped = true;
     animation.stop();
   };
+}
+
+/** An opacity that fades to `faintest` and back, over and over. */
+export function usePulse(faintest: number): Animated.Value {
+  const [opacity] = useState(() => new Animated.Value(1));
+  useEffect(() => {
+    const fade = (to: number) => timing(opacity, to, DURATION.pulse / 2);
+    return whenMotionAllowed(Animated.loop(Animated.sequence([fade(faintest), fade(1)])));
+  }, [opacity, faintest]);
+  return opacity;
 }

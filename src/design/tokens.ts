@@ -90,7 +90,7 @@ export const SIZE = {
   tabBar: 68,
   raised: 64,
 } as const;
-export const DURATION = { quick: 160, usual: 240, slow: 360 } as const;
+export const DURATION = { quick: 160, usual: 240, pulse: 2_200 } as const;
 
 export const TYPE = {
   hero: { fontSize: 26, lineHeight: 32, fontWeight: '700', letterSpacing: -0.3 },

@@ -1,21 +1,14 @@
-import { useEffect, useState } from 'react';
 import { Animated, View } from 'react-native';
 
-import { timing, whenMotionAllowed } from '../motion';
+import { usePulse } from '../motion';
 import { themedStyles } from '../theme';
 import { RADIUS, SIZE } from '../tokens';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
 
-const SHIMMER_MS = 1_050;
-
 export function Skeleton({ cards = 3 }: { cards?: number }) {
   const styles = useStyles();
-  const [opacity] = useState(() => new Animated.Value(1));
-  useEffect(() => {
-    const fade = (to: number) => timing(opacity, to, SHIMMER_MS);
-    return whenMotionAllowed(Animated.loop(Animated.sequence([fade(0.5), fade(1)])));
-  }, [opacity]);
+  const opacity = usePulse(0.5);
 
   return (
     <Animated.View accessible role="progressbar" aria-label="Loading" style={{ opacity }}>

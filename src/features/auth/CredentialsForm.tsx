@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 
 import type { TextFieldHandle } from '@/design';
+import { Form } from '@/features/fields/Form';
+import { useSubmission } from '@/features/fields/useSubmission';
 
 import { EmailField } from './EmailField';
-import { Form } from './Form';
 import { PasswordField } from './PasswordField';
-import { useSubmission } from './useSubmission';
 
 interface CredentialsFormProps {
   submitLabel: string;

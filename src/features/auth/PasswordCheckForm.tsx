@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { Text } from '@/design';
+import { Form } from '@/features/fields/Form';
+import { useSubmission } from '@/features/fields/useSubmission';
 
-import { Form } from './Form';
 import { PasswordField } from './PasswordField';
-import { useSubmission } from './useSubmission';
 
 export interface PasswordCheckProps {
   message: string;

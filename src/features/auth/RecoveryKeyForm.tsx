@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
 import { TextField } from '@/design';
-
-import { Form } from './Form';
-import { useSubmission } from './useSubmission';
+import { Form } from '@/features/fields/Form';
+import { useSubmission } from '@/features/fields/useSubmission';
 
 interface RecoveryKeyFormProps {
   submitLabel: string;

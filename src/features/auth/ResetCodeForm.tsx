@@ -2,11 +2,11 @@ import { useRef, useState } from 'react';
 
 import { RESET_CODE_DIGITS } from '@/core/wire/accounts';
 import { Banner, Button, Column, TextField, type TextFieldHandle } from '@/design';
+import { Form } from '@/features/fields/Form';
+import { useSubmission } from '@/features/fields/useSubmission';
 import { useAccount } from '@/providers/account';
 
-import { Form } from './Form';
 import { PasswordField } from './PasswordField';
-import { useSubmission } from './useSubmission';
 
 export function ResetCodeForm({ email, onDone }: { email: string; onDone?(): void }) {
   const account = useAccount();

@@ -1,9 +1,9 @@
 import { Text } from '@/design';
+import { Form } from '@/features/fields/Form';
+import { useSubmission } from '@/features/fields/useSubmission';
 import { useAccount, useSession } from '@/providers/account';
 
-import { Form } from './Form';
 import { ResetCodeForm } from './ResetCodeForm';
-import { useSubmission } from './useSubmission';
 
 /** A reset with the journal open, whose key the phone wraps under the new password. */
 export function ResetOnThisPhone({ onDone }: { onDone(): void }) {

@@ -2,12 +2,12 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { Screen, Text } from '@/design';
+import { Form } from '@/features/fields/Form';
+import { useSubmission } from '@/features/fields/useSubmission';
 import { useAccount } from '@/providers/account';
 
 import { EmailField } from './EmailField';
-import { Form } from './Form';
 import { ResetCodeForm } from './ResetCodeForm';
-import { useSubmission } from './useSubmission';
 
 export function ResetPasswordScreen() {
   const account = useAccount();

@@ -2,14 +2,14 @@ import { useState } from 'react';
 
 import type { Recovery } from '@/core/account/recovery';
 import { Banner, ListGroup, ListRow, Screen, Section, Sheet, Text } from '@/design';
+import { Form } from '@/features/fields/Form';
+import { useSubmission } from '@/features/fields/useSubmission';
 import { SupportRows } from '@/features/support/SupportRows';
 import { useAccountState } from '@/providers/account';
 
 import { EmailField } from './EmailField';
-import { Form } from './Form';
 import { PasswordField } from './PasswordField';
 import { RecoveryKeyForm } from './RecoveryKeyForm';
-import { useSubmission } from './useSubmission';
 
 const OTHER_WAYS = [
   { label: 'Use your previous password', icon: 'time-outline', Content: PreviousPassword },

@@ -4,11 +4,11 @@ import { checkBackup, signOutObstacle } from '@/core/account/sign-out';
 import { formatCount } from '@/core/entry/format';
 import { explain } from '@/core/errors';
 import { Banner, Button, SheetPanel, Text, useSheetAnswer } from '@/design';
+import { useSubmission } from '@/features/fields/useSubmission';
 import { useAccount, useSession, useSessionStatus } from '@/providers/account';
 import { useSyncStatus } from '@/providers/journal';
 
 import { SessionEndedBanner } from './SessionEndedBanner';
-import { useSubmission } from './useSubmission';
 
 /** Opens the sheet that checks, warns and then wipes the phone. */
 export function useSignOut(): () => void {

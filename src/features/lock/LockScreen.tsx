@@ -1,9 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent } from 'react';
 
-import { Button } from '@/design';
-import { useSubmission } from '@/features/auth/useSubmission';
-import { MessageScreen } from '@/features/shell/MessageScreen';
+import { Button, MessageScreen } from '@/design';
+import { useSubmission } from '@/features/fields/useSubmission';
 
 import { useNotaryUnlock } from './useNotaryUnlock';
 

@@ -1,9 +1,7 @@
-import { useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
-import { FIXED_COLORS, RADIUS, timing, whenMotionAllowed } from '@/design';
+import { FIXED_COLORS, RADIUS, usePulse } from '@/design';
 
-const BREATH_MS = 2_200;
 const CARD_ASPECT = 1.586;
 
 const CORNERS = [
@@ -15,11 +13,7 @@ const CORNERS = [
 
 /** Four corners in the shape of a card. */
 export function ScanGuide() {
-  const [opacity] = useState(() => new Animated.Value(1));
-  useEffect(() => {
-    const fade = (to: number) => timing(opacity, to, BREATH_MS / 2);
-    return whenMotionAllowed(Animated.loop(Animated.sequence([fade(0.55), fade(1)])));
-  }, [opacity]);
+  const opacity = usePulse(0.55);
 
   return (
     <Animated.View aria-hidden style={[styles.guide, { opacity }]}>

@@ -1,6 +1,6 @@
 import { explain } from '@/core/errors';
 import { SwitchRow, useToast } from '@/design';
-import { useSubmission } from '@/features/auth/useSubmission';
+import { useSubmission } from '@/features/fields/useSubmission';
 import { LOCK_AFTER_MINUTES } from '@/features/lock/absence';
 import { BIOMETRIC_LOCK, useIsLockOn } from '@/features/lock/lock-setting';
 import { useNotaryUnlock } from '@/features/lock/useNotaryUnlock';

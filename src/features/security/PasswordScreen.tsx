@@ -2,11 +2,11 @@ import { useRef, useState } from 'react';
 
 import { Button, Column, Screen, Sheet, Text, useToast, type TextFieldHandle } from '@/design';
 import { EmailField } from '@/features/auth/EmailField';
-import { Form } from '@/features/auth/Form';
 import { PasswordField } from '@/features/auth/PasswordField';
 import { ResetOnThisPhone } from '@/features/auth/ResetOnThisPhone';
 import { SessionEndedBanner } from '@/features/auth/SessionEndedBanner';
-import { useSubmission } from '@/features/auth/useSubmission';
+import { Form } from '@/features/fields/Form';
+import { useSubmission } from '@/features/fields/useSubmission';
 import { goBack } from '@/navigation/go-back';
 import { useSession } from '@/providers/account';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Banner, Button, Card, IconTile, Screen, Text } from '@/design';
 import { SessionEndedBanner } from '@/features/auth/SessionEndedBanner';
-import { useSubmission } from '@/features/auth/useSubmission';
+import { useSubmission } from '@/features/fields/useSubmission';
 import { useNotaryUnlock } from '@/features/lock/useNotaryUnlock';
 import { goBack } from '@/navigation/go-back';
 import { useSessionStatus } from '@/providers/account';

@@ -1,7 +1,6 @@
-import { Banner, Button } from '@/design';
+import { Banner, Button, MessageScreen } from '@/design';
 import { SessionEndedBanner } from '@/features/auth/SessionEndedBanner';
 import { useSignOut } from '@/features/auth/useSignOut';
-import { MessageScreen } from '@/features/shell/MessageScreen';
 import { useSessionStatus } from '@/providers/account';
 import { useJournal, useSyncStatus } from '@/providers/journal';
 

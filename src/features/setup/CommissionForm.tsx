@@ -5,9 +5,9 @@ import { today } from '@/core/entry/format';
 import type { Commission } from '@/core/entry/record';
 import { parseDate } from '@/core/typing/date';
 import { Banner, TextField, type TextFieldHandle } from '@/design';
-import { Form } from '@/features/auth/Form';
-import { useSubmission } from '@/features/auth/useSubmission';
 import { DateField } from '@/features/fields/DateField';
+import { Form } from '@/features/fields/Form';
+import { useSubmission } from '@/features/fields/useSubmission';
 import { StateField } from '@/features/states/StateField';
 import { useServices } from '@/providers/services';
 

@@ -6,7 +6,7 @@ import { commission, type Commission } from '@/core/entry/record';
 import type { DeviceValue } from '@/core/journal/journal';
 import { Banner, Button, Screen, Text } from '@/design';
 import { useSignOut } from '@/features/auth/useSignOut';
-import { useSubmission } from '@/features/auth/useSubmission';
+import { useSubmission } from '@/features/fields/useSubmission';
 import { StateSummary } from '@/features/states/StateSummary';
 import { useSession } from '@/providers/account';
 import { useDeviceValue } from '@/providers/journal';

@@ -1,9 +1,8 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 
-import { Button, LayerHost } from '@/design';
+import { Button, LayerHost, MessageScreen } from '@/design';
 import { SupportRows } from '@/features/support/SupportRows';
 
-import { MessageScreen } from './MessageScreen';
 import { useHome } from './useHome';
 
 /** Shows nothing of the error, which can quote the journal while a signer holds the phone. */

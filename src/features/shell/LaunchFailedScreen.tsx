@@ -3,11 +3,9 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import type { LaunchFault } from '@/core/account/launch';
-import { Button, LayerHost } from '@/design';
+import { Button, LayerHost, MessageScreen } from '@/design';
 import { SupportRows } from '@/features/support/SupportRows';
 import { useAccount } from '@/providers/account';
-
-import { MessageScreen } from './MessageScreen';
 
 const FAULTS: Record<LaunchFault, { title: string; message: string }> = {
   'keys-unreadable': {

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 
-import { Button, LayerHost } from '@/design';
+import { Button, LayerHost, MessageScreen } from '@/design';
 
-import { MessageScreen } from './MessageScreen';
 import { useHome } from './useHome';
 
 export function NotFoundScreen() {

@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { Column, IconTile, Screen, Text, type IconName, type Tone } from '@/design';
+import type { Tone } from '../tokens';
+import { IconTile, type IconName } from './Icon';
+import { Column } from './Layout';
+import { Screen } from './Screen';
+import { Text } from './Text';
 
 interface MessageScreenProps {
   icon: IconName;
