@@ -3,21 +3,12 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { formatDate, formatTime, localDateOf, today } from '@/core/entry/format';
 import { explain } from '@/core/errors';
 import type { SignedInDevice } from '@/core/wire/accounts';
-import {
-  Button,
-  FailedState,
-  ListGroup,
-  ListRow,
-  Screen,
-  Skeleton,
-  Text,
-  useConfirm,
-  useToast,
-} from '@/design';
+import { Button, FailedState, ListGroup, ListRow, Screen, Skeleton, Text, useConfirm } from '@/design';
 import { SessionEndedBanner } from '@/features/auth/SessionEndedBanner';
 import { goBack } from '@/navigation/go-back';
 import { useSession, useSessionStatus } from '@/providers/account';
 import { usePhone } from '@/providers/services';
+import { useShowFailure } from '@/providers/useShowFailure';
 
 export function DevicesScreen() {
   const { ended } = useSessionStatus();
@@ -56,7 +47,7 @@ function DeviceRow({ device, onSignedOut }: { device: SignedInDevice; onSignedOu
   const { id, deviceName, client, current, lastSeenAt } = device;
   const session = useSession();
   const confirm = useConfirm();
-  const toast = useToast();
+  const showFailure = useShowFailure();
   const signOut = useMutation({
     mutationFn: async () => {
       const confirmed = await confirm({
@@ -69,7 +60,7 @@ function DeviceRow({ device, onSignedOut }: { device: SignedInDevice; onSignedOu
       });
       if (confirmed) await session.signOutDevice(id).finally(onSignedOut);
     },
-    onError: (error) => toast(explain(error), { failed: true }),
+    onError: showFailure,
   });
 
   const { clock } = usePhone();

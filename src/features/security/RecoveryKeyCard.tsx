@@ -5,20 +5,21 @@ import { RECOVERY_SHEET_TITLE, recoverySheetPage, recoverySheetText } from '@/co
 import { toUtf8 } from '@/core/bytes';
 import { formatRecoveryKey, groupsOf, type RecoveryKey } from '@/core/encryption/recovery-key';
 import { today } from '@/core/entry/format';
-import { explain } from '@/core/errors';
 import { Card, Chip, RADIUS, Row, SPACE, Text, themedStyles, useToast } from '@/design';
 import { useSession } from '@/providers/account';
 import { usePhone } from '@/providers/services';
+import { useShowFailure } from '@/providers/useShowFailure';
 
 /** The key, with the ways to keep it. */
 export function RecoveryKeyCard({ recoveryKey }: { recoveryKey: RecoveryKey }) {
   const styles = useStyles();
   const { printer, files, handoff, clock } = usePhone();
   const toast = useToast();
+  const showFailure = useShowFailure();
   const sheet = { key: recoveryKey, email: useSession().email, madeOn: today(clock) };
   const keep = useMutation({
     mutationFn: (way: () => Promise<void>) => way(),
-    onError: (error) => toast(explain(error), { failed: true }),
+    onError: showFailure,
   });
 
   const print = () => printer.print(recoverySheetPage(sheet));

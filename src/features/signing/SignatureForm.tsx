@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { explain } from '@/core/errors';
 import type { InkStore } from '@/core/signature/ink';
 import { isSignature, type Stroke } from '@/core/signature/strokes';
-import { Button, Chip, Row, SPACE, useToast } from '@/design';
+import { Button, Chip, Row, SPACE } from '@/design';
 import { useJournal } from '@/providers/journal';
 import { usePhone } from '@/providers/services';
+import { useShowFailure } from '@/providers/useShowFailure';
 
 import type { HandOver } from './hand-over';
 import { saveSignature } from './save-signing';
@@ -24,14 +24,14 @@ interface SignatureFormProps {
 export function SignatureForm({ handOver, ink, padHeight }: SignatureFormProps) {
   const journal = useJournal();
   const { clock, haptics } = usePhone();
-  const toast = useToast();
+  const showFailure = useShowFailure();
   const strokes = useStore(ink, (state) => state.strokes);
   const byMark = useStore(ink, (state) => state.byMark);
   const [refused, setRefused] = useState<Stroke[]>();
 
   const save = useMutation({
     mutationFn: (step: HandOver['step']) => saveSignature(journal, clock, { ...handOver, step }, ink),
-    onError: (error) => toast(explain(error), { failed: true }),
+    onError: showFailure,
   });
   const goOnTo = (step: HandOver['step']) => ({
     disabled: save.isPending,

@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useGlobalSearchParams } from 'expo-router';
 
-import { explain } from '@/core/errors';
-import { useToast } from '@/design';
 import { useOpenEditor } from '@/features/editor/useOpenEditor';
 import { useNotaryUnlock } from '@/features/lock/useNotaryUnlock';
 import { useJournal } from '@/providers/journal';
+import { useShowFailure } from '@/providers/useShowFailure';
 
 import { HAND_OVER } from './hand-over';
 
@@ -13,7 +12,7 @@ import { HAND_OVER } from './hand-over';
 export function useTakeBack(draftId: string) {
   const { device } = useJournal();
   const unlock = useNotaryUnlock();
-  const toast = useToast();
+  const showFailure = useShowFailure();
   const openEditor = useOpenEditor();
   const editorIsBeneath = useGlobalSearchParams().id === draftId;
   return useMutation({
@@ -23,6 +22,6 @@ export function useTakeBack(draftId: string) {
       if (!editorIsBeneath) openEditor(draftId);
       await device.write(HAND_OVER, undefined);
     },
-    onError: (error) => toast(explain(error), { failed: true }),
+    onError: showFailure,
   });
 }

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { explain } from '@/core/errors';
 import { PAIRED_READER, type Reader } from '@/core/reader/pairing';
-import { Button, Card, EmptyState, ListGroup, ListRow, Screen, Section, Text, useToast } from '@/design';
+import { Button, Card, EmptyState, ListGroup, ListRow, Screen, Section, Text } from '@/design';
 import { goBack } from '@/navigation/go-back';
 import { useDeviceValue, useJournal } from '@/providers/journal';
 import { usePhone } from '@/providers/services';
+import { useShowFailure } from '@/providers/useShowFailure';
 
 import { CaptureStatus } from './CaptureStatus';
 import { FaultBanner } from './FaultBanner';
@@ -17,12 +17,12 @@ import { usePrintCapture } from './usePrintCapture';
 export function ReaderScreen() {
   const { handoff } = usePhone();
   const { device } = useJournal();
-  const toast = useToast();
+  const showFailure = useShowFailure();
   const reader = useDeviceValue(PAIRED_READER);
   const [pairing, setPairing] = useState(false);
   const forget = useMutation({
     mutationFn: () => device.write(PAIRED_READER, undefined),
-    onError: (error) => toast(explain(error), { failed: true }),
+    onError: showFailure,
   });
   const openSettings = () => void handoff.openDeviceSettings();
 
