@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { fill, tap } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 import { printFromSheet } from './support/print';
@@ -23,7 +25,7 @@ async function chooseFile(page, name, file) {
 test.beforeEach(async ({ notary, server }) => {
   await notary.recordSamples(8);
   await notary.sync();
-  await server.setTrialEnd(notary.email, new Date(Date.now() - 86_400_000));
+  await server.setTrialEnd(notary.email, new Date(Date.now() - millisecondsInDay));
 });
 
 test('after the trial, the phone checks and exports a journal that anyone can verify', async ({

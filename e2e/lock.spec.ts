@@ -1,8 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { alertSays, arriveAt, heading, openTab, send } from './support/account';
 import { tap } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 
-const MINUTE = 60_000;
 const LOCKED = 'Sealbook is locked';
 
 test('the lock comes down at launch and after two minutes away, and stays down when unlock fails', async ({
@@ -14,10 +15,10 @@ test('the lock comes down at launch and after two minutes away, and stays down w
   const signer = phone.getByText('Specimen').filter({ visible: true });
   await panel(phone).set({ unlock: 'refused', phase: 'inactive' });
   await expect(phone.getByTestId('switcher-cover')).toBeVisible();
-  await panel(phone).leaveFor(MINUTE);
+  await panel(phone).leaveFor(millisecondsInMinute);
   await signer.click({ trial: true });
 
-  await panel(phone).leaveFor(2 * MINUTE);
+  await panel(phone).leaveFor(2 * millisecondsInMinute);
   await tap(phone, 'Unlock');
   await checkScreen(phone, 'lock');
   await expect(signer).toHaveCount(0);
@@ -35,7 +36,7 @@ test('the lock comes down at launch and after two minutes away, and stays down w
   const lock = phone.getByRole('switch', { name: 'Biometric lock' });
   await panel(phone).set({ unlock: 'refused' });
   await lock.click();
-  await panel(phone).leaveFor(2 * MINUTE);
+  await panel(phone).leaveFor(2 * millisecondsInMinute);
   await arriveAt(phone, LOCKED);
   await panel(phone).set({ unlock: 'unlocked' });
   await tap(phone, 'Unlock');
@@ -51,7 +52,7 @@ test('a phone with no passcode takes the password or recovery key, and not a pas
   notary,
 }) => {
   await panel(phone).set({ unlock: 'no_passcode', airplane: true });
-  await panel(phone).leaveFor(2 * MINUTE);
+  await panel(phone).leaveFor(2 * millisecondsInMinute);
   await send(phone, { Password: 'a guess' }, 'Continue');
   await alertSays(phone, 'That password isn’t right.');
   await tap(phone, 'Close');

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import {
   addDocuments,
   choose,
@@ -12,15 +14,13 @@ import { checkScreen, expect, panel, test } from './support/fixtures';
 import { entryCards, expectListed, heading, openTab, searchFor } from './support/journal';
 import { printFromSheet } from './support/print';
 
-const DAY_MS = 86_400_000;
-
 test('acceptance 11: after the trial, New opens the Paywall and the Journal still opens', async ({
   notary,
   server,
   openPhone,
 }) => {
   await notary.record({ signers: [{ lastName: 'Specimen' }] });
-  await server.setTrialEnd(notary.email, new Date(Date.now() - DAY_MS));
+  await server.setTrialEnd(notary.email, new Date(Date.now() - millisecondsInDay));
   const phone = await openPhone();
   await expect(phone.getByText('Your free trial has ended')).toBeVisible();
 

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { StorageError } from '../../src/core/database/database';
 import { ExplainedError } from '../../src/core/errors';
 import type { Journal } from '../../src/core/journal/journal';
@@ -16,7 +18,6 @@ import type { World } from './world';
 
 const EVENTS_PER_HISTORY = 25;
 const CALM_PASSES = 8;
-const DAY_MS = 86_400_000;
 const LONGEST_RETRY_MS = 600_000;
 
 type Event = (world: World, phone: Phone) => unknown;
@@ -29,7 +30,10 @@ const inJournal =
   };
 
 function jumpClock({ random, count }: World, { device }: Phone) {
-  device.clock.set(new Date(Date.now() + random.int(-800, 800) * DAY_MS), 60 * random.int(-11, 14));
+  device.clock.set(
+    new Date(Date.now() + random.int(-800, 800) * millisecondsInDay),
+    60 * random.int(-11, 14),
+  );
   count('clock jumps');
 }
 

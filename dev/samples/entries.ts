@@ -1,3 +1,5 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
 import type { Commission, EntryContent, Person } from '../../src/core/entry/record';
 import { DEFAULT_TEMPLATE, snapshotOf } from '../../src/core/entry/template';
 import type { Journal } from '../../src/core/journal/journal';
@@ -19,7 +21,6 @@ import {
 } from './vocabulary';
 
 const FEE_PER_ACT_CENTS = 1_500;
-const DAY_MS = 86_400_000;
 
 export const SAMPLE_COMMISSION: Commission = {
   fullName: 'Dana Whitlock',
@@ -152,7 +153,10 @@ export interface SampleJournal {
 export async function recordSamples(journal: Journal, { count, seed = 1, clock, days = 150 }: SampleJournal) {
   const random = seededRandom(seed);
   const moments = Array.from({ length: count }, () =>
-    new Date(Date.now() - random.int(1, days) * DAY_MS).setHours(random.int(9, 17), random.int(0, 59)),
+    new Date(Date.now() - random.int(1, days) * millisecondsInDay).setHours(
+      random.int(9, 17),
+      random.int(0, 59),
+    ),
   ).sort((one, other) => one - other);
 
   const entries: JournalEntry[] = [];
@@ -161,7 +165,7 @@ export async function recordSamples(journal: Journal, { count, seed = 1, clock, 
     const place = index % 25;
     const content = await (place === 2 ? sampleRefinance : sampleEntry)(journal, random.int(0, 2 ** 31), {
       id: random.id(),
-      ...(clock && { appointmentAt: new Date(moment - 5 * 60_000).toISOString() }),
+      ...(clock && { appointmentAt: new Date(moment - 5 * millisecondsInMinute).toISOString() }),
       ...(place === 0 && { signers: [{ lastName: 'Specimen' }] }),
       ...(place === 10 && { declinedReason: random.pick(DECLINED_REASONS) }),
     });

@@ -1,8 +1,13 @@
+import { fromByteArray as toBase64, toByteArray as fromBase64 } from 'base64-js';
+
 export { bytesToHex as toHex, concatBytes, hexToBytes as fromHex } from '@noble/hashes/utils';
-export { fromByteArray as toBase64, toByteArray as fromBase64 } from 'base64-js';
+export { fromBase64, toBase64 };
 
 const encoder = new TextEncoder();
 const decoder = new TextDecoder();
 
 export const toUtf8 = (text: string): Uint8Array => encoder.encode(text);
 export const fromUtf8 = (bytes: Uint8Array): string => decoder.decode(bytes);
+
+export const toDataUrl = (type: string, bytes: Uint8Array): string =>
+  `data:${type};base64,${toBase64(bytes)}`;

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -9,7 +10,7 @@ const wallTime = new Intl.DateTimeFormat('en-US', { hour: 'numeric', minute: '2-
 
 /** A date whose UTC fields read as the clock on the wall did. */
 const wallClock = (at: Date | string, utcOffsetMinutes: number) =>
-  new Date(new Date(at).getTime() + utcOffsetMinutes * 60_000);
+  new Date(new Date(at).getTime() + utcOffsetMinutes * millisecondsInMinute);
 
 export const localDateOf = (at: Date | string, utcOffsetMinutes: number): string =>
   wallClock(at, utcOffsetMinutes).toISOString().slice(0, 10);
@@ -23,14 +24,18 @@ export const formatMoney = (cents: number): string => dollars.format(cents / 100
 export const formatMiles = (mileageTenths: number): string => tenths.format(mileageTenths / 10);
 export const formatDate = (isoDate: string): string => format(parseISO(isoDate), 'MMM d, yyyy');
 
+export const formatNumber = (count: number): string => count.toLocaleString('en-US');
 export const formatCount = (count: number, one: string, many = `${one}s`): string =>
-  `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
+  `${formatNumber(count)} ${count === 1 ? one : many}`;
+
+/** In groups, so that it can be read aloud and compared. */
+export const formatHex = (hex: string): string => hex.replace(/.{8}(?!$)/g, '$& ');
 
 export const formatTime = (at: string, utcOffsetMinutes: number): string =>
   wallTime.format(wallClock(at, utcOffsetMinutes));
 
 export function formatOffset(utcOffsetMinutes: number): string {
-  const span = new Date(Math.abs(utcOffsetMinutes) * 60_000).toISOString().slice(11, 16);
+  const span = new Date(Math.abs(utcOffsetMinutes) * millisecondsInMinute).toISOString().slice(11, 16);
   return `UTC${utcOffsetMinutes < 0 ? '-' : '+'}${span}`;
 }
 

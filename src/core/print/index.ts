@@ -1,4 +1,4 @@
-import { toBase64 } from '../bytes';
+import { toDataUrl } from '../bytes';
 import { formatMoment, today } from '../entry/format';
 import { ExplainedError } from '../errors';
 import type { EntryFilter, JournalEntry, JournalSource } from '../journal/source';
@@ -85,7 +85,7 @@ async function embedImages(source: JournalSource, pages: JournalPage[]): Promise
   const addresses = new Map<string, string>();
   for (const { key, type } of images) {
     const bytes = found.get(key);
-    if (bytes) addresses.set(key, `data:${type};base64,${toBase64(bytes)}`);
+    if (bytes) addresses.set(key, toDataUrl(type, bytes));
   }
   return ({ key }) => addresses.get(key);
 }

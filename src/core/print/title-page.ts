@@ -1,4 +1,4 @@
-import { formatCount, formatDate } from '../entry/format';
+import { formatCount, formatDate, formatHex } from '../entry/format';
 import { actsOf } from '../entry/parts';
 import type { Commission } from '../entry/record';
 import type { EntryFilter, JournalEntry } from '../journal/source';
@@ -30,9 +30,6 @@ export function withEntry(contents: Contents | undefined, entry: JournalEntry): 
   };
 }
 
-/** In groups, so that it can be read aloud and compared. */
-export const inGroups = (hex: string): string => hex.replace(/.{8}(?!$)/g, '$& ');
-
 interface TitlePage {
   notary: Commission;
   filter: EntryFilter;
@@ -58,8 +55,8 @@ export function titlePage({ notary, filter, contents, receipt, footer }: TitlePa
     'Newest receipt': receipt
       ? `Covers ${formatCount(receipt.position, 'record')} (entries and corrections), signed with key ${receipt.keyId}`
       : 'None yet. This journal has not been synced.',
-    'Receipt code': receipt && html`<code>${inGroups(receipt.link)}</code>`,
-    'Receipt signature': receipt && html`<code>${inGroups(receipt.signature)}</code>`,
+    'Receipt code': receipt && html`<code>${formatHex(receipt.link)}</code>`,
+    'Receipt signature': receipt && html`<code>${formatHex(receipt.signature)}</code>`,
     'Journal ID': receipt && html`<code>${receipt.notaryId}</code>`,
     'Not synced yet':
       unsynced > 0 &&

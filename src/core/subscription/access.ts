@@ -1,10 +1,10 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import * as z from 'zod';
 
 import { instant } from '../entry/values';
 import type { DeviceValue } from '../journal/journal';
 import { subscription, type Subscription } from '../wire/subscription';
 
-const DAY_MS = 86_400_000;
 const WARNING_DAYS = 7;
 /** A phone's clock that runs a little slow must not make a 30-day trial read as 31. */
 const CLOCK_SLACK_MS = 600_000;
@@ -39,7 +39,8 @@ export function accessOf(known: KnownSubscription, now: Date): Access {
   // A trial can run out offline, unless the server has contradicted this clock. A paid period may have renewed.
   const trialRanOut = known.status === 'trial' && left <= 0 && known.checkedAt < endsAt;
   const status = trialRanOut ? 'expired' : known.status;
-  const daysLeft = status === 'expired' ? 0 : Math.max(1, Math.ceil((left - CLOCK_SLACK_MS) / DAY_MS));
+  const daysLeft =
+    status === 'expired' ? 0 : Math.max(1, Math.ceil((left - CLOCK_SLACK_MS) / millisecondsInDay));
   const continues = status === 'active' && known.renews;
   return {
     status,

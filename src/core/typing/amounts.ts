@@ -1,4 +1,4 @@
-import { formatMiles, formatMoney } from '../entry/format';
+import { formatMiles, formatMoney, formatNumber } from '../entry/format';
 import type { Amounts } from '../entry/record';
 import { LIMITS } from '../limits';
 import { tidy, type Parsed } from './parsed';
@@ -51,7 +51,7 @@ const countParser = (unit: RegExp, most: number) =>
     most,
     example: '2',
     tooPrecise: 'Enter a whole number.',
-    tooLarge: `The most is ${most.toLocaleString('en-US')}.`,
+    tooLarge: `The most is ${formatNumber(most)}.`,
   });
 
 /** Dollars, to cents. */

@@ -1,12 +1,13 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
 import { imagesOf } from '../entry/parts';
 import type { Commission, JournalRecord } from '../entry/record';
 import type { LedgerItem, Receipt } from '../ledger/chain';
 
-const MINUTE_MS = 60_000;
 /** A day's work without a signal is ordinary. */
-const LONG_DELAY_MS = 24 * 60 * MINUTE_MS;
+const LONG_DELAY_MS = millisecondsInDay;
 /** Nothing can arrive before it is made, so here only a clock's drift is excused. */
-const CLOCK_DRIFT_MS = 10 * MINUTE_MS;
+const CLOCK_DRIFT_MS = 10 * millisecondsInMinute;
 
 export interface ClockGap extends Pick<LedgerItem, 'kind' | 'seq'> {
   /** The server's time less the device's. */

@@ -1,8 +1,7 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
-import { formatCount, formatMoment } from '../entry/format';
+import { formatCount, formatHex, formatMoment } from '../entry/format';
 import { commissionLine } from '../print/commission';
-import { inGroups } from '../print/title-page';
 import { formatDateRange } from '../typing/date-range';
 import type { ClockGap, Findings } from './findings';
 import { nameOf } from './verify-ledger';
@@ -46,7 +45,7 @@ export function factsOf(findings: Findings): { label: string; value: string }[] 
 export function receiptFacts({ receipt, lastReceivedAt }: Findings): { label: string; value: string }[] {
   return [
     ...(lastReceivedAt ? [{ label: 'Last received', value: formatMoment(lastReceivedAt, 0) }] : []),
-    { label: 'Receipt code', value: inGroups(receipt.link) },
+    { label: 'Receipt code', value: formatHex(receipt.link) },
     { label: 'Server key', value: receipt.keyId },
     { label: 'Journal ID', value: receipt.notaryId },
   ];

@@ -1,5 +1,5 @@
 import { amountFacts, entryFacts, formatAmount, formatLocation } from '@/core/entry/facts';
-import { formatDate, formatMoment } from '@/core/entry/format';
+import { formatDate, formatHex, formatMoment } from '@/core/entry/format';
 import { actName, standingOf } from '@/core/entry/parts';
 import type { Amounts } from '@/core/entry/record';
 import type { JournalEntry } from '@/core/journal/source';
@@ -98,7 +98,7 @@ export function EntryBody({ entry }: { entry: JournalEntry }) {
                 value: commission.commissionExpiry && formatDate(commission.commissionExpiry),
               },
               { label: 'Received by Sealbook', value: moment(entry.receivedAt) },
-              { label: 'Hash (SHA-256)', value: entry.hash.replace(/.{8}(?!$)/g, '$& ') },
+              { label: 'Hash (SHA-256)', value: formatHex(entry.hash) },
             ]}
           />
         </Card>

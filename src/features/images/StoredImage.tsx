@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { parse, SvgAst } from 'react-native-svg';
 
-import { fromUtf8, toBase64 } from '@/core/bytes';
+import { fromUtf8, toDataUrl } from '@/core/bytes';
 import type { ImageRef } from '@/core/entry/record';
 import { FIXED_COLORS, RADIUS, SPACE, Text, themedStyles, Touchable } from '@/design';
 import { useSource } from '@/providers/journal';
@@ -29,7 +29,7 @@ export function StoredImage({ image, label, height, width }: StoredImageProps) {
       if (!bytes) return null;
       return image.type === 'image/svg+xml'
         ? { svg: parse(fromUtf8(bytes)) }
-        : { uri: `data:${image.type};base64,${toBase64(bytes)}` };
+        : { uri: toDataUrl(image.type, bytes) };
     },
   });
 

@@ -1,3 +1,4 @@
+import { formatNumber } from '@/core/entry/format';
 import { Banner, ProgressBar } from '@/design';
 import { useSessionStatus } from '@/providers/account';
 import { useJournal, useSyncStatus } from '@/providers/journal';
@@ -22,7 +23,7 @@ export function SyncBanners() {
         <Banner
           icon="cloud-download"
           title="Restoring your journal"
-          message={`${restoring.done.toLocaleString('en-US')} of ${restoring.total.toLocaleString('en-US')} so far. You can record new entries meanwhile.`}
+          message={`${formatNumber(restoring.done)} of ${formatNumber(restoring.total)} so far. You can record new entries meanwhile.`}
         >
           <ProgressBar label="Restoring your journal" {...restoring} />
         </Banner>

@@ -1,6 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 export const LOCK_AFTER_MINUTES = 2;
 
-const LOCK_AFTER_MS = LOCK_AFTER_MINUTES * 60_000;
+const LOCK_AFTER_MS = LOCK_AFTER_MINUTES * millisecondsInMinute;
 /** The network corrects a phone's clock by less than this. */
 const CLOCK_SLACK_MS = 2_000;
 

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { toBase64 } from '@/core/bytes';
+import { toDataUrl } from '@/core/bytes';
 import { FIXED_COLORS, RADIUS } from '@/design';
 
 import type { PrintImage } from './usePrintCapture';
 
 export function PrintPreview({ image }: { image: PrintImage }) {
-  const source = useMemo(() => ({ uri: `data:${image.type};base64,${toBase64(image.bytes)}` }), [image]);
+  const source = useMemo(() => ({ uri: toDataUrl(image.type, image.bytes) }), [image]);
   return (
     <View accessible role="img" aria-label="Thumbprint preview" style={styles.paper}>
       <Image source={source} resizeMode="contain" style={StyleSheet.absoluteFill} />

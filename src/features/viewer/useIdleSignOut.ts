@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect } from 'react';
 
 import { useServices } from '@/providers/services';
@@ -20,7 +21,7 @@ export function useIdleSignOut(): void {
     // Compared by the clock, since timers stand still while a computer sleeps.
     function check(active: boolean) {
       const now = clock.now().getTime();
-      if (now - lastActive >= IDLE_MINUTES * 60_000)
+      if (now - lastActive >= IDLE_MINUTES * millisecondsInMinute)
         signOut(`You were signed out after ${IDLE_MINUTES} idle minutes.`);
       else if (active) lastActive = now;
     }
