@@ -1,7 +1,7 @@
 import { decode } from 'fast-png';
 
-import { drawPrint } from '../dev/reader/print';
 import { SIMULATED_READER } from '../dev/reader/simulator';
+import { drawThumbprint } from '../dev/reader/thumbprint';
 import {
   addDocuments,
   button,
@@ -15,7 +15,7 @@ import {
   toggle,
 } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
-import { draw, handedBack, printPreview, syncedRecord } from './support/signing';
+import { draw, handedBack, thumbprintPreview, syncedRecord } from './support/signing';
 
 async function prepareDeed(phone, ...licenses) {
   await startEntry(phone);
@@ -53,7 +53,7 @@ test('acceptance 9: a paired reader’s print is previewed and stored with the s
   await expect(phone.getByText('proof that it was you who signed')).toBeVisible();
   await checkScreen(phone, 'thumbprint consent');
   await tap(phone, 'I agree');
-  await expect(printPreview(phone)).toBeVisible();
+  await expect(thumbprintPreview(phone)).toBeVisible();
   await checkScreen(phone, 'thumbprint preview');
 
   await test.step('a retake that drops or is canceled keeps the first print', async () => {
@@ -65,7 +65,7 @@ test('acceptance 9: a paired reader’s print is previewed and stored with the s
     await expect(phone.getByRole('status')).toHaveText('Press your right thumb flat on the reader');
     await checkScreen(phone, 'thumbprint waiting');
     await tap(phone, 'Cancel');
-    await expect(printPreview(phone)).toBeVisible();
+    await expect(thumbprintPreview(phone)).toBeVisible();
   });
 
   await tap(phone, 'Done');
@@ -75,7 +75,7 @@ test('acceptance 9: a paired reader’s print is previewed and stored with the s
   const [{ thumbprint }] = (await syncedRecord(notary)).signers;
   expect(thumbprint).toMatchObject({ finger: 'right_thumb', consentedAt: expect.any(String) });
   const [png] = (await notary.journal.images([thumbprint.image])).values();
-  expect(Buffer.compare(decode(png).data, drawPrint(1))).toBe(0);
+  expect(Buffer.compare(decode(png).data, drawThumbprint(1))).toBe(0);
 });
 
 test('one signer’s inked print is photographed, and the other’s reason for none is recorded', async ({
@@ -94,7 +94,7 @@ test('one signer’s inked print is photographed, and the other’s reason for n
 
   await panel(phone).set({ camera: 'allowed', unlock: 'unlocked' });
   await tap(phone, 'Photograph an inked print');
-  await expect(printPreview(phone)).toBeVisible();
+  await expect(thumbprintPreview(phone)).toBeVisible();
   await tap(phone, 'Done');
   await handedBack(phone);
 

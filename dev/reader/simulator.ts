@@ -9,7 +9,7 @@ import {
   READY_MARKS,
   TO_READER,
 } from '../../src/core/reader/protocol';
-import { drawPrint } from './print';
+import { drawThumbprint } from './thumbprint';
 
 export const SIMULATED_FAULTS = {
   none: 'Works',
@@ -59,12 +59,12 @@ export function simulatedReader(
     async connect(peripheralId) {
       await wait(DELAYS_MS.radio);
       if (fault() === 'absent' || peripheralId !== SIMULATED_READER.id) throw new BluetoothError('failed');
-      return connection(fault, chunkSizes, () => drawPrint(++prints));
+      return connection(fault, chunkSizes, () => drawThumbprint(++prints));
     },
   };
 }
 
-function replyTo(bytes: Uint8Array, fault: SimulatedFault, takePrint: () => Uint8Array): Uint8Array[] {
+function replyTo(bytes: Uint8Array, fault: SimulatedFault, takeThumbprint: () => Uint8Array): Uint8Array[] {
   const request = decodeHeader(bytes);
   if (!request) return [encodeHeader({ command: bytes[1] ?? 0, error: ERRORS.badChecksum })];
   if (request.command === COMMANDS.version) return [encodeHeader({ ...request, param1: 0x02, param2: 0x31 })];
@@ -75,7 +75,7 @@ function replyTo(bytes: Uint8Array, fault: SimulatedFault, takePrint: () => Uint
   if (fault === 'no_finger') return failing(ERRORS.timedOut);
   if (fault === 'sensor') return failing(ERRORS.sensor);
   const image =
-    fault === 'blank' ? new Uint8Array(FULL_IMAGE.width * FULL_IMAGE.height).fill(245) : takePrint();
+    fault === 'blank' ? new Uint8Array(FULL_IMAGE.width * FULL_IMAGE.height).fill(245) : takeThumbprint();
   const withSurplus = new Uint8Array(image.length + 7);
   withSurplus.set(image);
   return [encodeHeader({ ...request, length: image.length }), withSurplus];
@@ -84,7 +84,7 @@ function replyTo(bytes: Uint8Array, fault: SimulatedFault, takePrint: () => Uint
 function connection(
   fault: () => SimulatedFault,
   chunkSizes: number[],
-  takePrint: () => Uint8Array,
+  takeThumbprint: () => Uint8Array,
 ): BluetoothConnection {
   let listeners: { notify?(bytes: Uint8Array): void; drop?(): void } = {};
   let header: Uint8Array | undefined;
@@ -95,7 +95,7 @@ function connection(
   async function answer(command: Uint8Array) {
     await wait(command[1] === COMMANDS.capture ? DELAYS_MS.finger : DELAYS_MS.radio);
     if (fault() === 'untouched' && command[1] === COMMANDS.capture) return;
-    const [reply = new Uint8Array(), payload] = replyTo(command, fault(), takePrint);
+    const [reply = new Uint8Array(), payload] = replyTo(command, fault(), takeThumbprint);
     if (fault() === 'bad_checksum') reply.set([~(reply[11] ?? 0)], 11);
     if (!payload) return listeners.notify?.(reply);
     [header, image, sent] = [reply, payload, 0];

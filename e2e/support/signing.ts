@@ -14,7 +14,7 @@ export const DRAWINGS = {
 const tap = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 
 export const signaturePad = (page: Page) => page.getByRole('img', { name: 'Signature pad' });
-export const printPreview = (page: Page) => page.getByRole('img', { name: 'Thumbprint preview' });
+export const thumbprintPreview = (page: Page) => page.getByRole('img', { name: 'Thumbprint preview' });
 
 export async function draw(page: Page, strokes = DRAWINGS.signature) {
   await signaturePad(page).hover();

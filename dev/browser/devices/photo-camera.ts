@@ -5,7 +5,7 @@ import { switches } from '../switches';
 const RIDGES = 22;
 
 /** An inked thumbprint on paper, different each time so that a retake shows. */
-async function inkedPrint(height: number): Promise<Uint8Array> {
+async function inkedThumbprint(height: number): Promise<Uint8Array> {
   const canvas = new OffscreenCanvas(Math.round(height * 0.75), height);
   const pen = canvas.getContext('2d')!;
   pen.fillStyle = '#f3efe6';
@@ -31,6 +31,6 @@ export const photoCamera: PhotoCamera = {
     if (camera === 'broken') throw new Error('The camera failed to start.');
     return camera === 'denied'
       ? { status: 'denied' }
-      : { status: 'taken', jpeg: await inkedPrint(longestSide) };
+      : { status: 'taken', jpeg: await inkedThumbprint(longestSide) };
   },
 };

@@ -17,7 +17,7 @@ interface CaptureOptions {
 }
 
 /** Takes one print and resolves to it as a PNG. Rejects with a `ReaderError`. */
-export async function capturePrint(
+export async function captureThumbprint(
   ports: ReaderPorts,
   readerId: string,
   { signal, onProgress }: CaptureOptions,

@@ -1,10 +1,10 @@
 import { PNG } from 'pngjs';
 
-import { drawPrint } from '../../../dev/reader/print';
 import { SIMULATED_READER, simulatedReader } from '../../../dev/reader/simulator';
+import { drawThumbprint } from '../../../dev/reader/thumbprint';
 import { systemClock as clock } from '../../platform/clock';
 import { BluetoothError } from '../ports/bluetooth';
-import { capturePrint } from './capture';
+import { captureThumbprint } from './capture';
 import { checkReader, findReaders } from './pairing';
 import { decodeHeader, encodeHeader } from './protocol';
 
@@ -37,7 +37,7 @@ function bench({ fault = 'none', chunkSizes, alter = () => ({}) } = {}) {
       reader.progress.push(progress);
       if (cancelWhen(progress)) run.abort();
     }
-    return capturePrint(ports, SIMULATED_READER.id, { signal: run.signal, onProgress });
+    return captureThumbprint(ports, SIMULATED_READER.id, { signal: run.signal, onProgress });
   }
   return Object.assign(reader, { ports, start, capture: (cancelWhen) => outcomeOf(start(cancelWhen)) });
 }
@@ -48,7 +48,7 @@ function expectPrint(png, seed = 1) {
   expect(
     Buffer.compare(
       data.filter((_, index) => index % 4 === 0),
-      drawPrint(seed),
+      drawThumbprint(seed),
     ),
   ).toBe(0);
 }

@@ -7,7 +7,7 @@ import { Card, Column, Facts, Pill, Row, Text } from '@/design';
 import { StoredImage } from '@/features/images/StoredImage';
 
 const INK_HEIGHT = 112;
-const PRINT_WIDTH = 84;
+const THUMBPRINT_WIDTH = 84;
 const PHOTO_HEIGHT = 200;
 
 export function PersonCard({ person, record }: { person: Person; record: EntryRecord }) {
@@ -38,7 +38,7 @@ export function PersonCard({ person, record }: { person: Person; record: EntryRe
                 image={thumbprint.image}
                 label={`Thumbprint of ${name}`}
                 height={INK_HEIGHT}
-                width={PRINT_WIDTH}
+                width={THUMBPRINT_WIDTH}
               />
             )}
           </Row>

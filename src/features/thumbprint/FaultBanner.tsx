@@ -2,7 +2,7 @@ import { explain } from '@/core/errors';
 import { ReaderError } from '@/core/reader/faults';
 import { Banner } from '@/design';
 
-import { CameraDeniedError } from './usePrintCapture';
+import { CameraDeniedError } from './useThumbprintCapture';
 
 export function FaultBanner({ error, onOpenSettings }: { error: unknown; onOpenSettings(): void }) {
   const denied =

@@ -11,8 +11,8 @@ import { useShowFailure } from '@/providers/useShowFailure';
 import { CaptureStatus } from './CaptureStatus';
 import { FaultBanner } from './FaultBanner';
 import { PairSheet } from './PairSheet';
-import { PrintPreview } from './PrintPreview';
-import { usePrintCapture } from './usePrintCapture';
+import { ThumbprintPreview } from './ThumbprintPreview';
+import { useThumbprintCapture } from './useThumbprintCapture';
 
 export function ReaderScreen() {
   const { handoff } = usePhone();
@@ -64,7 +64,7 @@ export function ReaderScreen() {
 }
 
 function ReaderTest({ reader, onOpenSettings }: { reader: Reader; onOpenSettings(): void }) {
-  const { image, progress, error, takeWith, cancel } = usePrintCapture();
+  const { image, progress, error, takeWith, cancel } = useThumbprintCapture();
   return (
     <Section title="Before a signing">
       <Card>
@@ -75,7 +75,7 @@ function ReaderTest({ reader, onOpenSettings }: { reader: Reader; onOpenSettings
             {error ? (
               <FaultBanner error={error} onOpenSettings={onOpenSettings} />
             ) : (
-              image && <PrintPreview image={image} />
+              image && <ThumbprintPreview image={image} />
             )}
             <Text variant="supporting" ink="secondary" centered>
               Try it with your own thumb. A test print is not kept.

@@ -9,12 +9,12 @@ import { useDeviceValue } from '@/providers/journal';
 import { useServices } from '@/providers/services';
 
 import { ConsentNotice } from './ConsentNotice';
-import { NoPrintSheet } from './NoPrintSheet';
-import { PrintCapture } from './PrintCapture';
-import { usePrintCapture, type PrintImage } from './usePrintCapture';
+import { NoThumbprintSheet } from './NoThumbprintSheet';
+import { ThumbprintCapture } from './ThumbprintCapture';
+import { useThumbprintCapture, type ThumbprintImage } from './useThumbprintCapture';
 
 export interface ThumbprintOutcome {
-  print?: PrintImage & { finger: Finger; consentedAt: string };
+  print?: ThumbprintImage & { finger: Finger; consentedAt: string };
   noThumbprintReason?: string;
 }
 
@@ -32,7 +32,7 @@ export function ThumbprintStep({ name, exit, onBack, onDone }: ThumbprintStepPro
   const [consentedAt, setConsentedAt] = useState<string>();
   const [finger, setFinger] = useState<Finger>('right_thumb');
   const [givingReason, setGivingReason] = useState(false);
-  const capture = usePrintCapture();
+  const capture = useThumbprintCapture();
   const finish = useMutation({ mutationFn: onDone });
   const print = consentedAt && capture.image && { ...capture.image, finger, consentedAt };
 
@@ -71,7 +71,7 @@ export function ThumbprintStep({ name, exit, onBack, onDone }: ThumbprintStepPro
     >
       {consentedAt ? (
         <>
-          <PrintCapture capture={capture} reader={reader} finger={finger} />
+          <ThumbprintCapture capture={capture} reader={reader} finger={finger} />
           <ChoiceChips<Finger> label="Finger used" options={FINGERS} value={finger} onChange={setFinger} />
         </>
       ) : (
@@ -82,7 +82,7 @@ export function ThumbprintStep({ name, exit, onBack, onDone }: ThumbprintStepPro
         </>
       )}
       {givingReason && (
-        <NoPrintSheet
+        <NoThumbprintSheet
           onClose={() => setGivingReason(false)}
           onReason={(noThumbprintReason) => {
             setGivingReason(false);

@@ -9,17 +9,17 @@ import { usePhone } from '@/providers/services';
 import { CaptureStatus } from './CaptureStatus';
 import { FaultBanner } from './FaultBanner';
 import { PairSheet } from './PairSheet';
-import { PrintPreview } from './PrintPreview';
-import type { usePrintCapture } from './usePrintCapture';
+import { ThumbprintPreview } from './ThumbprintPreview';
+import type { useThumbprintCapture } from './useThumbprintCapture';
 
-interface PrintCaptureProps {
-  capture: ReturnType<typeof usePrintCapture>;
+interface ThumbprintCaptureProps {
+  capture: ReturnType<typeof useThumbprintCapture>;
   reader?: Reader;
   finger: Finger;
 }
 
 /** Takes a signer's print with the reader or the camera, and shows it. */
-export function PrintCapture({ capture, reader, finger }: PrintCaptureProps) {
+export function ThumbprintCapture({ capture, reader, finger }: ThumbprintCaptureProps) {
   const { handoff } = usePhone();
   const unlock = useNotaryUnlock();
   const [pairing, setPairing] = useState(false);
@@ -44,7 +44,7 @@ export function PrintCapture({ capture, reader, finger }: PrintCaptureProps) {
       {error && <FaultBanner error={error} onOpenSettings={openSettings} />}
       {image ? (
         <>
-          <PrintPreview image={image} />
+          <ThumbprintPreview image={image} />
           <Row wrap gap="none" justify="space-evenly">
             <Button label="Retake with reader" variant="text" {...read} />
             <Button label="Retake as photo" variant="text" {...photograph} />

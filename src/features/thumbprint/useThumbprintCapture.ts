@@ -2,14 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import { ExplainedError } from '@/core/errors';
-import { capturePrint, type CaptureProgress } from '@/core/reader/capture';
+import { captureThumbprint, type CaptureProgress } from '@/core/reader/capture';
 import type { Reader } from '@/core/reader/pairing';
 import { usePhone } from '@/providers/services';
 
 /** Enough to show the ridges of a print that fills a third of the photo. */
 const PHOTO_LONGEST_SIDE = 1_280;
 
-export interface PrintImage {
+export interface ThumbprintImage {
   bytes: Uint8Array;
   type: 'image/png' | 'image/jpeg';
 }
@@ -21,21 +21,24 @@ export class CameraDeniedError extends ExplainedError {
 }
 
 /** A retake that fails or is canceled leaves the earlier `image` in place. */
-export function usePrintCapture() {
+export function useThumbprintCapture() {
   const phone = usePhone();
-  const [image, setImage] = useState<PrintImage>();
+  const [image, setImage] = useState<ThumbprintImage>();
   const [progress, setProgress] = useState<CaptureProgress>({ stage: 'connecting' });
   const running = useRef<AbortController>(undefined);
   useEffect(() => () => running.current?.abort(), []);
 
-  async function fromReader({ id }: Reader): Promise<PrintImage> {
+  async function fromReader({ id }: Reader): Promise<ThumbprintImage> {
     running.current?.abort();
     running.current = new AbortController();
-    const bytes = await capturePrint(phone, id, { signal: running.current.signal, onProgress: setProgress });
+    const bytes = await captureThumbprint(phone, id, {
+      signal: running.current.signal,
+      onProgress: setProgress,
+    });
     return { bytes, type: 'image/png' };
   }
 
-  async function fromCamera(): Promise<PrintImage | undefined> {
+  async function fromCamera(): Promise<ThumbprintImage | undefined> {
     const photo = await phone.photoCamera.take(PHOTO_LONGEST_SIDE);
     if (photo.status === 'denied') throw new CameraDeniedError();
     return photo.status === 'taken' ? { bytes: photo.jpeg, type: 'image/jpeg' } : undefined;

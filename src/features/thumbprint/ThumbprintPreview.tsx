@@ -4,9 +4,9 @@ import { Image, StyleSheet, View } from 'react-native';
 import { toDataUrl } from '@/core/bytes';
 import { FIXED_COLORS, RADIUS } from '@/design';
 
-import type { PrintImage } from './usePrintCapture';
+import type { ThumbprintImage } from './useThumbprintCapture';
 
-export function PrintPreview({ image }: { image: PrintImage }) {
+export function ThumbprintPreview({ image }: { image: ThumbprintImage }) {
   const source = useMemo(() => ({ uri: toDataUrl(image.type, image.bytes) }), [image]);
   return (
     <View accessible role="img" aria-label="Thumbprint preview" style={styles.paper}>

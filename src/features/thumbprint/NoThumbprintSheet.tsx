@@ -5,12 +5,12 @@ import { Button, ListGroup, ListRow, Sheet, TextField } from '@/design';
 
 const USUAL_REASONS = ['Signer declined', 'Physically unable', 'No reader or ink pad'];
 
-interface NoPrintSheetProps {
+interface NoThumbprintSheetProps {
   onReason(reason: string): void;
   onClose(): void;
 }
 
-export function NoPrintSheet({ onReason, onClose }: NoPrintSheetProps) {
+export function NoThumbprintSheet({ onReason, onClose }: NoThumbprintSheetProps) {
   const [typing, setTyping] = useState(false);
   return (
     <Sheet title="Why no thumbprint?" onClose={onClose}>
@@ -28,7 +28,7 @@ export function NoPrintSheet({ onReason, onClose }: NoPrintSheetProps) {
   );
 }
 
-function OwnReason({ onReason }: Pick<NoPrintSheetProps, 'onReason'>) {
+function OwnReason({ onReason }: Pick<NoThumbprintSheetProps, 'onReason'>) {
   const [typed, setTyped] = useState('');
   const [tried, setTried] = useState(false);
   const { value: reason, error } = parseLine(typed);

@@ -12,7 +12,7 @@ const scatter = (n: number) => abs(sin(n * 12.9898) * 43758.5453) % 1;
 const clamp = (value: number) => min(1, max(0, value));
 
 /** The grey pixels of a made-up whorl. Each twist in the ridges' phase makes one of them end or fork. */
-export function drawPrint(seed: number): Uint8Array {
+export function drawThumbprint(seed: number): Uint8Array {
   const { width, height } = FULL_IMAGE;
   const core = {
     x: width * (0.42 + 0.16 * scatter(seed + 0.1)),
