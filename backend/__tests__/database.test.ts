@@ -48,7 +48,7 @@ describe('PostgreSQL itself', () => {
       `INSERT INTO signers VALUES ($1, 1, '${randomUUID()}', 2, '${randomUUID()}')`,
       'media_signature',
     ],
-    ['to remove a notary who has a journal', 'DELETE FROM notaries WHERE id = $1', 'foreign key'],
+    ['to remove a notary who has a journal', 'DELETE FROM notaries WHERE id = $1', '_notary_id_fkey'],
   ])('refuses %s', async (_what, statement, reason) => {
     await expect(database.query(statement, [notary.notaryId])).rejects.toThrow(reason);
   });

@@ -1,12 +1,13 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
+import { Client } from 'pg';
 
 /** Stands between the server and a database, so that a test can take PostgreSQL away without stopping it. */
 export async function relayTo(databaseUrl) {
-  const { hostname, port } = new URL(databaseUrl);
+  const { host, port } = new Client(databaseUrl);
   const sockets = new Set();
   const relay = createServer((near) => {
-    const far = connect(Number(port || 5432), hostname);
+    const far = host.startsWith('/') ? connect(`${host}/.s.PGSQL.${port}`) : connect(port, host);
     near.pipe(far).pipe(near);
     for (const socket of [near, far]) sockets.add(socket.on('error', () => {}));
   });
@@ -14,8 +15,10 @@ export async function relayTo(databaseUrl) {
 
   await open(0);
   const relayPort = relay.address().port;
+  const url = Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${relayPort}` });
+  for (const name of ['host', 'port']) url.searchParams.delete(name);
   return {
-    url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${relayPort}` }).href,
+    url: url.href,
     reopen: () => open(relayPort),
     async cut() {
       for (const socket of sockets) socket.destroy();

@@ -1,5 +1,3 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import { pino } from 'pino';
 
 import { quickCryptography } from '../../dev/node/cryptography';
@@ -26,11 +24,14 @@ beforeAll(
 );
 afterAll(() => server.stop());
 
-/** The dump as it is, and with each run of hex and of base64 decoded from every offset. */
+/** Every row of every table as it is, and with each run of hex and of base64 decoded from every offset. */
 async function readableInDump() {
-  const { stdout: dump } = await promisify(execFile)('pg_dump', ['--data-only', server.database.url], {
-    maxBuffer: Infinity,
-  });
+  const { query } = server.database;
+  const tables = await query(`SELECT tablename FROM pg_tables WHERE schemaname = current_schema`);
+  const rows = await query(
+    tables.map(({ tablename }) => `SELECT each::text FROM ${tablename} AS each`).join(' UNION ALL '),
+  );
+  const dump = rows.map(({ each }) => each).join('\n');
   const decoded = (pattern, encoding, offsets) =>
     dump
       .match(pattern)

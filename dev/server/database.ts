@@ -10,18 +10,22 @@ export const databaseUrl = process.env.DATABASE_URL || 'postgres://localhost:543
 
 const sibling = (url: string, name: string) => Object.assign(new URL(url), { pathname: `/${name}` }).href;
 
-async function runOnce(url: string, statement: string): Promise<void> {
+async function runOnce(url: string, ...statements: string[]): Promise<void> {
   const database = openDatabase(url);
-  await database.query(statement).finally(database.close);
+  try {
+    for (const statement of statements) await database.query(statement);
+  } finally {
+    await database.close();
+  }
 }
 
-const administer = (url: string, statement: string) => runOnce(sibling(url, 'postgres'), statement);
+const administer = (url: string, ...statements: string[]) => runOnce(sibling(url, 'postgres'), ...statements);
 const create = (url: string, name: string) => administer(url, `CREATE DATABASE ${escapeIdentifier(name)}`);
 
 const explainFailure = (url: string) => (error: unknown) => {
-  throw new Error(
-    `${describeFailure(url, error)} Start PostgreSQL, or set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/NAME.`,
-  );
+  const advice =
+    'set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/NAME, with a user who may create databases';
+  throw new Error(`${describeFailure(url, error)} Start PostgreSQL, or ${advice}.`);
 };
 
 /** Creates the database if it is missing. Rejects with one line that says what to set. */
@@ -52,7 +56,9 @@ export async function scratchDatabase(): Promise<ScratchDatabase> {
     transaction,
     async drop() {
       await close();
-      await administer(url, `DROP DATABASE ${name} WITH (FORCE)`);
+      // WITH (FORCE) would also signal autovacuum, which only a superuser may do.
+      const ours = `pg_stat_activity WHERE datname = '${name}' AND usename = session_user`;
+      await administer(url, `SELECT pg_terminate_backend(pid) FROM ${ours}`, `DROP DATABASE ${name}`);
     },
   };
 }
