@@ -25,7 +25,8 @@ function fingerprintOf(folders: string[]) {
 
 /** Exports the app and the viewer, unless their sources are as they were. ONLY_EXPORT can name just one. */
 export default async function refreshExports() {
-  for (const [name, { project, sources }] of Object.entries(EXPORTS)) {
+  for (const name of ['app', 'viewer'] as const) {
+    const { project, sources } = EXPORTS[name];
     if ((process.env.ONLY_EXPORT ?? name) !== name) continue;
     const stamp = path.join(exportFolder(name), `${fingerprintOf(sources)}.stamp`);
     if (existsSync(stamp)) continue;

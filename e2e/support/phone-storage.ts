@@ -14,13 +14,18 @@ export interface PhoneOptions {
 
 /** Real Argon2id, run once for each password, so that a second phone signs in at no cost. */
 export function rememberingCryptography() {
-  const answers = {};
-  const argon2id = async (...inputs) =>
+  const answers: Record<string, Promise<Uint8Array>> = {};
+  const argon2id = async (...inputs: Parameters<typeof nodeCryptography.argon2id>) =>
     (await (answers[JSON.stringify(inputs)] ??= nodeCryptography.argon2id(...inputs))).slice();
   return { ...nodeCryptography, argon2id };
 }
 
-export function emptyPhone(origin: string, apiUrl: string, options: PhoneOptions = {}, kept = {}) {
+export function emptyPhone(
+  origin: string,
+  apiUrl: string,
+  options: PhoneOptions = {},
+  kept: Record<string, string> = {},
+) {
   const { switches = {}, showsPanel = false } = options;
   const values = {
     [STORAGE_KEYS.launch]: JSON.stringify({ apiUrl, viewerUrl: apiUrl, showsPanel }),
@@ -38,11 +43,14 @@ export async function signedInPhone(
   notary: NotaryPhone,
   options: PhoneOptions,
 ) {
-  const kept = {};
-  const secrets = { write: async (name, value) => void (kept[STORAGE_KEYS.secret(name)] = value) };
+  const kept: Record<string, string> = {};
+  const secrets = {
+    ...notary.device.secrets,
+    write: async (name: string, value: string) => void (kept[STORAGE_KEYS.secret(name)] = value),
+  };
   const ports = { ...notary.device, secrets, deviceName: 'Phone in a browser' };
   const credentials = await credentialsOf(ports.cryptography, notary.email, notary.password);
-  const { databaseKey } = await signIn(ports, await logIn(ports, credentials));
+  const { databaseKey } = (await signIn(ports, await logIn(ports, credentials)))!;
   kept[STORAGE_KEYS.databaseFile] = JSON.stringify({ name: 'journal.db', key: toHex(databaseKey) });
   return emptyPhone(origin, apiUrl, options, kept);
 }

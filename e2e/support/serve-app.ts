@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 
 import express from 'express';
 
@@ -12,5 +13,8 @@ export async function serveApp() {
     .use((_, reply) => reply.sendFile('index.html', { root }))
     .listen(0, '127.0.0.1');
   await once(listener, 'listening');
-  return { url: `http://127.0.0.1:${listener.address().port}`, stop: () => listener.close() };
+  return {
+    url: `http://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    stop: () => listener.close(),
+  };
 }

@@ -3,9 +3,12 @@ import { expect, type Page } from '@playwright/test';
 import type { NotaryPhone } from '../../dev/node/notary';
 import { SIMULATED_READER } from '../../dev/reader/simulator';
 
-/** Each stroke is a list of points, as fractions of the pad's width and height. */
+/** As fractions of the pad's width and height. */
+type Point = [across: number, down: number];
+type Stroke = [Point, ...Point[]];
+
 // prettier-ignore
-export const DRAWINGS = {
+export const DRAWINGS: Record<'signature' | 'mark' | 'dot', Stroke[]> = {
   signature: [[[0.1, 0.7], [0.25, 0.1], [0.2, 0.75], [0.4, 0.3], [0.45, 0.7], [0.6, 0.25], [0.65, 0.65], [0.9, 0.4]]],
   mark: [[[0.4, 0.2], [0.5, 0.45], [0.6, 0.7]], [[0.6, 0.2], [0.5, 0.45], [0.4, 0.7]]],
   dot: [[[0.5, 0.5]]],
@@ -18,8 +21,8 @@ export const thumbprintPreview = (page: Page) => page.getByRole('img', { name: '
 
 export async function draw(page: Page, strokes = DRAWINGS.signature) {
   await signaturePad(page).hover();
-  const { x, y, width, height } = await signaturePad(page).boundingBox();
-  const moveTo = ([across, down]: number[]) => page.mouse.move(x + across * width, y + down * height);
+  const { x, y, width, height } = (await signaturePad(page).boundingBox())!;
+  const moveTo = ([across, down]: Point) => page.mouse.move(x + across * width, y + down * height);
   for (const [first, ...rest] of strokes) {
     await moveTo(first);
     await page.mouse.down();
@@ -63,5 +66,5 @@ export async function sign(page: Page, { byMark, thumbprint }: Turn = {}) {
 export async function syncedRecord(notary: NotaryPhone) {
   const newest = async () => (await notary.journal.entries({}, { order: 'newest', limit: 1 })).items[0];
   await expect.poll(() => notary.sync().then(newest), { intervals: [100] }).toBeDefined();
-  return (await newest()).record;
+  return (await newest())!.record;
 }
