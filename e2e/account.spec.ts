@@ -1,15 +1,18 @@
 import { SAMPLE_PASSWORD } from '../dev/node/notary';
 import { forgetNotary } from '../dev/server/rollback';
+import { resetByMail, shownRecoveryKey, signIn } from './support/account';
 import {
   alertSays,
   arriveAt,
+  button,
+  field,
+  fill,
   openSetting,
-  resetByMail,
+  openTab,
   send,
-  shownRecoveryKey,
-  signIn,
-} from './support/account';
-import { button, field, fill, lockedEntry, recordEntry, startEntry, tap } from './support/editor';
+  tap,
+} from './support/controls';
+import { lockedEntry, recordEntry, startEntry } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 import { printedBy } from './support/print';
 
@@ -136,6 +139,6 @@ test('signing out waits for sync, warns of drafts and wipes the phone', async ({
 
   await signIn(phone, notary);
   await expect(phone.getByTestId('entry-card')).toHaveCount(1);
-  await phone.getByRole('tab', { name: 'Drafts' }).click();
+  await openTab(phone, 'Drafts');
   await expect(phone.getByText('No drafts')).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { fill, tap } from './support/editor';
+import { fill, openTab, tap } from './support/controls';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 import { printFromSheet } from './support/print';
 
@@ -34,15 +34,15 @@ test('after the trial, the phone checks and exports a journal that anyone can ve
 }) => {
   await expect(phone.getByText(/trial has ended/i)).toBeVisible();
   await expect(phone.getByTestId('entry-card').first()).toBeVisible();
-  await phone.getByRole('tab', { name: 'Settings' }).click();
-  await phone.getByRole('button', { name: /^Check journal/ }).click();
+  await openTab(phone, 'Settings');
+  await tap(phone, /^Check journal/);
   await checkScreen(phone, 'Check journal');
   await tap(phone, 'Check now');
   await expect(phone.getByText('Your journal is intact')).toBeVisible();
   await checkScreen(phone, 'Journal intact');
   await tap(phone, 'Back');
 
-  await phone.getByRole('button', { name: /^Export archive/ }).click();
+  await tap(phone, /^Export archive/);
   await expect(phone.getByText('The archive is not encrypted')).toBeVisible();
   await panel(phone).set({ unlock: 'refused' });
   await tap(phone, 'Unlock and export');
@@ -76,7 +76,7 @@ test('after the trial, the phone checks and exports a journal that anyone can ve
   }
   await checkScreen(viewer, 'Verified');
   await viewer.getByLabel('Search the journal').fill('avery specimen');
-  await viewer.getByRole('button', { name: /Avery Specimen/ }).click();
+  await tap(viewer, /Avery Specimen/);
   await expect(viewer.getByRole('img', { name: 'Signature of Avery Specimen' }).first()).toBeVisible();
   await tap(viewer, 'Print this entry');
   expect((await printFromSheet(viewer)).text).toContain('3.24');

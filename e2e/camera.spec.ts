@@ -4,7 +4,8 @@ import path from 'node:path';
 
 import { SAMPLE_LICENSES } from '../dev/samples/licenses';
 import { writeBarcodeVideo } from './support/barcode-video';
-import { addDocuments, fill, handOverAndSign, startEntry, submit, tap } from './support/editor';
+import { fill, tap } from './support/controls';
+import { addDocuments, handOverAndSign, startEntry, submit } from './support/editor';
 import { checkScreen, expect, test } from './support/fixtures';
 import { syncedRecord } from './support/signing';
 

@@ -1,16 +1,7 @@
 import { actsOf } from '../src/core/entry/parts';
 import { STARTERS } from '../src/core/packages/starters';
-import {
-  button,
-  fill,
-  handOverAndSign,
-  lockedEntry,
-  scanId,
-  startEntry,
-  submit,
-  tap,
-  typeSigner,
-} from './support/editor';
+import { button, fill, tap } from './support/controls';
+import { handOverAndSign, lockedEntry, scanId, startEntry, submit, typeSigner } from './support/editor';
 import { watchEffort } from './support/effort';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 import { recordShown } from './support/other-phone';

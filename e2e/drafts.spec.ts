@@ -1,16 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
-import {
-  choose,
-  field,
-  fill,
-  handOverAndSign,
-  scanId,
-  startEntry,
-  submit,
-  tap,
-  typeSigner,
-} from './support/editor';
+import { choose, field, fill, openTab, tap } from './support/controls';
+import { handOverAndSign, scanId, startEntry, submit, typeSigner } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 
 async function prepare(page: Page, label: string, appointment: string) {
@@ -34,7 +25,7 @@ async function swipeLeft(card: Locator, distance: number) {
 
 test('drafts are listed soonest first, never empty, and a swipe deletes one with undo', async ({ phone }) => {
   const cards = phone.getByTestId('draft-card');
-  await phone.getByRole('tab', { name: 'Drafts' }).click();
+  await openTab(phone, 'Drafts');
   await tap(phone, 'Start a draft');
   await choose(phone, 'Jurat');
   await tap(phone, 'Enter manually');
@@ -79,7 +70,7 @@ test('a draft outlives a killed app, a delete that is undone and the end of the 
   await tap(phone, 'Undo');
   await phone.getByTestId('draft-card').click();
   await tap(phone, 'Submit');
-  await phone.getByRole('button', { name: /^Subscribe/ }).click();
+  await tap(phone, /^Subscribe/);
   await submit(phone, 1);
   await expect(phone.getByText('916 555 0142')).toBeVisible();
   await expect(phone.getByTestId('act').getByRole('img', { name: /^Signature of/ })).toBeVisible();

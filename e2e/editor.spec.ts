@@ -1,17 +1,13 @@
 import { saveCommission } from '../src/core/account/setup';
+import { button, choose, field, fill, openTab, tap } from './support/controls';
 import {
   addDocuments,
-  button,
-  choose,
-  field,
-  fill,
   handOverAndSign,
   lockedEntry,
   part,
   scanId,
   startEntry,
   submit,
-  tap,
   toggle,
   typeSigner,
 } from './support/editor';
@@ -99,7 +95,7 @@ test('acceptance 5: Submit, even tapped twice, numbers, stamps and locks one ent
   await lockedEntry(phone, 2);
   await tap(phone, 'Back');
   await expect(phone.getByTestId('entry-card')).toHaveCount(2);
-  await phone.getByRole('tab', { name: 'Drafts' }).click();
+  await openTab(phone, 'Drafts');
   await expect(phone.getByText('No drafts')).toBeVisible();
 });
 

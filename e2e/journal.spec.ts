@@ -1,7 +1,8 @@
-import { openTab, signIn } from './support/account';
-import { button, fill, recordEntry, tap } from './support/editor';
+import { signIn } from './support/account';
+import { arriveAt, button, fill, openTab, tap } from './support/controls';
+import { recordEntry } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
-import { chooseDates, entryCards, expectListed, heading, searchFor } from './support/journal';
+import { chooseDates, entryCards, expectListed, searchFor } from './support/journal';
 
 test('acceptance 8: two entries submitted in airplane mode are counted, and sync when the signal returns', async ({
   phone,
@@ -34,10 +35,10 @@ test('an entry whose number another phone took is renumbered, and the notary is 
   await notary.record();
   await notary.sync();
   await recordEntry(phone);
-  await expect(heading(phone, 'Entry 1')).toBeVisible();
+  await arriveAt(phone, 'Entry 1');
 
   await panel(phone).set({ airplane: false });
-  await expect(heading(phone, 'Entry 2')).toBeVisible();
+  await arriveAt(phone, 'Entry 2');
   await expect(phone.getByText('Recorded as entry 1, and now entry 2.')).toBeVisible();
 
   await phone.goto('/');
@@ -104,7 +105,7 @@ test('while a journal is restoring, part of it is not printed or totaled as the 
   await expect(phone.getByRole('progressbar', { name: 'Restoring your journal' })).toBeVisible();
 
   await openTab(phone, 'Business');
-  await expect(heading(phone, 'Your journal is still restoring')).toBeVisible();
+  await arriveAt(phone, 'Your journal is still restoring');
   await expect(button(phone, 'Export CSV')).toBeHidden();
   await openTab(phone, 'Journal');
   await tap(phone, 'Print the journal');

@@ -1,7 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { alertSays, arriveAt, heading, openTab, send } from './support/account';
-import { tap } from './support/editor';
+import { alertSays, arriveAt, openTab, send, tap } from './support/controls';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 
 const LOCKED = 'Sealbook is locked';
@@ -67,5 +66,5 @@ test('a phone with no passcode takes the password or recovery key, and not a pas
   await arriveAt(phone, 'Journal');
 
   await phone.reload();
-  await expect(heading(phone, 'Journal')).toBeVisible();
+  await arriveAt(phone, 'Journal');
 });

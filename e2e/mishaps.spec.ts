@@ -1,6 +1,7 @@
 import { STORAGE_KEYS } from '../dev/browser/storage-keys';
-import { arriveAt, openTab, signIn } from './support/account';
-import { startEntry, tap, typeSigner } from './support/editor';
+import { signIn } from './support/account';
+import { arriveAt, openTab, tap } from './support/controls';
+import { startEntry, typeSigner } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 
 const ACCOUNT_SECRET = STORAGE_KEYS.secret('account');

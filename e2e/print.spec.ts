@@ -1,7 +1,7 @@
 import { PDFDocument } from 'pdf-lib';
 
 import { REFINANCE_DOCUMENTS } from '../dev/samples/vocabulary';
-import { tap } from './support/editor';
+import { tap } from './support/controls';
 import { checkScreen, expect, test } from './support/fixtures';
 import { printFromSheet } from './support/print';
 
@@ -73,12 +73,12 @@ test('a copy of one line of the refinance holds nothing of the other borrower', 
   });
   await notary.journal.correct(record.id, { text: 'Avery lives at 900 Harbor Way.' });
   const phone = await openPhone();
-  await phone.getByRole('button', { name: /Jordan Lee Abara/ }).click();
+  await tap(phone, /Jordan Lee Abara/);
 
   async function chooseTheDeed(look = async (_sheet) => {}) {
     await tap(phone, 'Print/Share PDF');
     await look('Print an entry');
-    await phone.getByRole('button', { name: /^Make a copy/ }).click();
+    await tap(phone, /^Make a copy/);
     await phone.getByRole('checkbox', { name: /^Deed of Trust/ }).click();
     await look('Choose lines');
     await tap(phone, 'Continue');

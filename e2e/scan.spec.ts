@@ -1,5 +1,6 @@
 import { SAMPLE_LICENSES } from '../dev/samples/licenses';
-import { button, field, part, startEntry, tap } from './support/editor';
+import { button, field, tap } from './support/controls';
+import { part, startEntry } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 
 test('acceptance 3: a denied camera is explained, and manual entry opens', async ({ phone }) => {

@@ -1,15 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
-import {
-  alertSays,
-  arriveAt,
-  NEW_PASSWORD,
-  openSetting,
-  resetByMail,
-  send,
-  shownRecoveryKey,
-} from './support/account';
-import { button, field, fill, tap } from './support/editor';
+import { NEW_PASSWORD, resetByMail, shownRecoveryKey } from './support/account';
+import { alertSays, arriveAt, button, field, fill, openSetting, send, tap } from './support/controls';
 import { checkScreen, expect, test } from './support/fixtures';
 
 test('the notary signs out another device, and changes the recovery key and the password', async ({

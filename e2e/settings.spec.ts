@@ -3,9 +3,8 @@ import { addDays, format } from 'date-fns';
 import { SAMPLE_COMMISSION } from '../dev/samples/entries';
 import { SUPPORT_CONTACTS } from '../dev/support-contacts';
 import { saveCommission } from '../src/core/account/setup';
-import { tap } from './support/editor';
+import { openTab, tap } from './support/controls';
 import { checkScreen, expect, panel, test } from './support/fixtures';
-import { openTab } from './support/journal';
 
 test('Settings shows what is running out, and reaches support on any device', async ({
   notary,

@@ -1,14 +1,5 @@
-import {
-  addDocuments,
-  button,
-  fill,
-  handOverAndSign,
-  part,
-  scanId,
-  startEntry,
-  tap,
-  toggle,
-} from './support/editor';
+import { button, fill, openTab, tap } from './support/controls';
+import { addDocuments, handOverAndSign, part, scanId, startEntry, toggle } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 import { draw, DRAWINGS, handedBack, signaturePad } from './support/signing';
 
@@ -22,7 +13,7 @@ test('acceptance 6: a signer sees nobody else, and only the notary’s unlock en
   const phone = await openPhone();
   await expect(phone.getByText(/Ada.*Yesterday/)).toBeVisible();
   // Signer mode has to hold without the app's lock.
-  await phone.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(phone, 'Settings');
   await phone.getByRole('switch', { name: /lock/i }).click();
   await expect(phone.getByRole('switch', { name: /lock/i })).not.toBeChecked();
   await startEntry(phone);

@@ -1,17 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import {
-  addDocuments,
-  choose,
-  fill,
-  handOverAndSign,
-  scanId,
-  startEntry,
-  submit,
-  tap,
-} from './support/editor';
+import { arriveAt, choose, fill, openTab, tap } from './support/controls';
+import { addDocuments, handOverAndSign, scanId, startEntry, submit } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
-import { entryCards, expectListed, heading, openTab, searchFor } from './support/journal';
+import { entryCards, expectListed, searchFor } from './support/journal';
 import { printFromSheet } from './support/print';
 
 test('acceptance 11: after the trial, New opens the Paywall and the Journal still opens', async ({
@@ -25,7 +17,7 @@ test('acceptance 11: after the trial, New opens the Paywall and the Journal stil
   await expect(phone.getByText('Your free trial has ended')).toBeVisible();
 
   await openTab(phone, 'New');
-  await expect(heading(phone, 'Your free trial has ended')).toBeVisible();
+  await arriveAt(phone, 'Your free trial has ended');
   await expect(phone.getByRole('radio')).toHaveText([/Monthly/, /Yearly/]);
   await checkScreen(phone, 'paywall');
 

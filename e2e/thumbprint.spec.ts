@@ -2,18 +2,8 @@ import { decode } from 'fast-png';
 
 import { SIMULATED_READER } from '../dev/reader/simulator';
 import { drawThumbprint } from '../dev/reader/thumbprint';
-import {
-  addDocuments,
-  button,
-  choose,
-  fill,
-  part,
-  scanId,
-  startEntry,
-  submit,
-  tap,
-  toggle,
-} from './support/editor';
+import { button, choose, fill, openTab, tap } from './support/controls';
+import { addDocuments, part, scanId, startEntry, submit, toggle } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 import { draw, handedBack, thumbprintPreview, syncedRecord } from './support/signing';
 
@@ -34,7 +24,7 @@ test('acceptance 9: a paired reader’s print is previewed and stored with the s
   phone,
   notary,
 }) => {
-  await phone.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(phone, 'Settings');
   await phone.getByRole('button', { name: 'Thumbprint reader' }).click();
   await panel(phone).set({ reader: 'off' });
   await tap(phone, 'Pair a reader');
@@ -102,7 +92,7 @@ test('one signer’s inked print is photographed, and the other’s reason for n
     await toggle(part(phone, 'signer', 'JANE'));
     await tap(phone, 'Have them sign again');
     await draw(phone);
-    await phone.getByRole('button', { name: /thumbprint$/ }).click();
+    await tap(phone, /thumbprint$/);
     await expect(button(phone, 'I agree')).toBeVisible();
     await tap(phone, 'Notary unlock');
     await handedBack(phone);

@@ -1,6 +1,6 @@
-import { button, tap } from './support/editor';
+import { arriveAt, button, tap } from './support/controls';
 import { checkScreen, expect, test } from './support/fixtures';
-import { chooseDates, entryCards, expectListed, heading, searchFor } from './support/journal';
+import { chooseDates, entryCards, expectListed, searchFor } from './support/journal';
 import { printFromSheet } from './support/print';
 import { signInToViewer } from './support/viewer';
 
@@ -60,14 +60,14 @@ test('the viewer works by keyboard, with Back and Forward, and keeps nothing', a
   await expectListed(viewer, [3, 2, 1]);
   await viewer.getByRole('searchbox').focus();
   for (const key of ['Tab', 'Tab', 'Enter']) await viewer.keyboard.press(key);
-  await expect(heading(viewer, 'Entry 3')).toBeVisible();
+  await arriveAt(viewer, 'Entry 3');
   for (const key of ['Tab', 'Enter']) await viewer.keyboard.press(key);
-  await expect(heading(viewer, 'Entry 2')).toBeVisible();
+  await arriveAt(viewer, 'Entry 2');
 
   await viewer.goBack();
-  await expect(heading(viewer, 'Entry 3')).toBeVisible();
+  await arriveAt(viewer, 'Entry 3');
   await viewer.goForward();
-  await expect(heading(viewer, 'Entry 2')).toBeVisible();
+  await arriveAt(viewer, 'Entry 2');
 
   expect(await viewer.context().storageState({ indexedDB: true })).toEqual({ cookies: [], origins: [] });
   await viewer.reload();
@@ -81,7 +81,7 @@ test('the viewer signs out when left idle', async ({ viewer, notary }) => {
   await viewer.clock.fastForward('14:00');
   await entryCards(viewer).first().click();
   await viewer.clock.fastForward('14:00');
-  await expect(heading(viewer, 'Entry 3')).toBeVisible();
+  await arriveAt(viewer, 'Entry 3');
 
   await viewer.clock.fastForward('01:01');
   await expect(viewer.getByText('You were signed out after 15 idle minutes.')).toBeVisible();

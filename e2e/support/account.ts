@@ -1,25 +1,9 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { RunningServer } from '../../dev/server/serve';
-import { fill, tap } from './editor';
+import { send, tap } from './controls';
 
 export const NEW_PASSWORD = 'velvet harbor quince drum';
-
-export const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
-export const arriveAt = (page: Page, title: string) => expect(heading(page, title)).toBeVisible();
-export const alertSays = (page: Page, text: string) =>
-  expect(page.getByRole('alert').filter({ hasText: text })).toBeVisible();
-export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
-
-export async function openSetting(page: Page, name: string) {
-  await openTab(page, 'Settings');
-  await page.getByRole('button', { name }).click();
-}
-
-export async function send(scope: Page | Locator, textByLabel: Record<string, string>, buttonName: string) {
-  await fill(scope, textByLabel);
-  await tap(scope, buttonName);
-}
 
 export const signIn = (page: Page, { email, password }: { email: string; password: string }) =>
   send(page, { Email: email, Password: password }, 'Sign in');

@@ -1,19 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { SAMPLE_LICENSES } from '../../dev/samples/licenses';
+import { choose, fill, openTab, tap } from './controls';
 import { panel } from './panel';
 import { sign } from './signing';
-
-type Scope = Page | Locator;
-
-export const button = (scope: Scope, name: string) => scope.getByRole('button', { name, exact: true });
-export const field = (scope: Scope, name: string) => scope.getByRole('textbox', { name, exact: true });
-export const tap = (scope: Scope, name: string) => button(scope, name).click();
-export const choose = (scope: Scope, name: string) => scope.getByRole('radio', { name, exact: true }).click();
-
-export async function fill(scope: Scope, textByLabel: Record<string, string>) {
-  for (const [label, text] of Object.entries(textByLabel)) await field(scope, label).fill(text);
-}
 
 /** A person's card or a document's row. */
 export const part = (page: Page, kind: 'signer' | 'witness' | 'document', text: string) =>
@@ -23,7 +13,7 @@ export const part = (page: Page, kind: 'signer' | 'witness' | 'document', text: 
 export const toggle = (shown: Locator) => shown.getByRole('button').first().click();
 
 export async function startEntry(page: Page) {
-  await page.getByRole('tab', { name: 'New' }).click();
+  await openTab(page, 'New');
   await expect(page.getByRole('heading', { name: 'New entry' })).toBeVisible();
 }
 
@@ -49,12 +39,12 @@ export async function typeSigner(page: Page, textByLabel: Record<string, string>
 export async function addDocuments(page: Page, ...titles: string[]) {
   await tap(page, 'Add documents');
   await fill(page, { 'Document titles': titles.join('\n') });
-  await page.getByRole('button', { name: /^Add \d+ documents?$/ }).click();
+  await tap(page, /^Add \d+ documents?$/);
 }
 
 /** Hands the phone to whoever is next, who signs and hands it back. */
 export async function handOverAndSign(page: Page, turn?: Parameters<typeof sign>[1]) {
-  await page.getByRole('button', { name: /^Hand to/ }).click();
+  await tap(page, /^Hand to/);
   await sign(page, turn);
 }
 

@@ -2,6 +2,7 @@ import { test as base, expect, type BrowserContextOptions, type Page } from '@pl
 
 import { signUpNotary } from '../../dev/node/notary';
 import { startScratchServer, type ScratchServer } from '../../dev/server/start';
+import { arriveAt } from './controls';
 import { exportFolder } from './exports';
 import { emptyPhone, rememberingCryptography, signedInPhone, type PhoneOptions } from './phone-storage';
 import { serveApp } from './serve-app';
@@ -89,7 +90,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       const page = await openWindow(appUrl, {
         storageState: await signedInPhone(appUrl, server.url, as, options),
       });
-      await expect(page.getByRole('heading', { name: 'Journal', exact: true })).toBeVisible();
+      await arriveAt(page, 'Journal');
       return page;
     }),
 

@@ -1,9 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { fill, tap } from './editor';
+import { fill, tap } from './controls';
 
-export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
-export const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 export const entryCards = (page: Page) => page.getByTestId('entry-card');
 export const searchFor = (page: Page, text: string) => page.getByRole('searchbox').fill(text);
 

@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { NotaryPhone } from '../../dev/node/notary';
 import { SIMULATED_READER } from '../../dev/reader/simulator';
+import { tap } from './controls';
 
 /** As fractions of the pad's width and height. */
 type Point = [across: number, down: number];
@@ -13,8 +14,6 @@ export const DRAWINGS: Record<'signature' | 'mark' | 'dot', Stroke[]> = {
   mark: [[[0.4, 0.2], [0.5, 0.45], [0.6, 0.7]], [[0.6, 0.2], [0.5, 0.45], [0.4, 0.7]]],
   dot: [[[0.5, 0.5]]],
 };
-
-const tap = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 
 export const signaturePad = (page: Page) => page.getByRole('img', { name: 'Signature pad' });
 export const thumbprintPreview = (page: Page) => page.getByRole('img', { name: 'Thumbprint preview' });
@@ -45,7 +44,7 @@ interface Turn {
 export async function sign(page: Page, { byMark, thumbprint }: Turn = {}) {
   if (byMark) await page.getByRole('checkbox', { name: 'Sign by mark' }).click();
   await draw(page, byMark ? DRAWINGS.mark : DRAWINGS.signature);
-  if (thumbprint) await page.getByRole('button', { name: /^(Add|Next:) thumbprint$/ }).click();
+  if (thumbprint) await tap(page, /^(Add|Next:) thumbprint$/);
 
   if (thumbprint === 'none') {
     await tap(page, 'No thumbprint');

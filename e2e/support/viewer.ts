@@ -1,10 +1,10 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import { heading } from './journal';
+import { arriveAt } from './controls';
 
 export async function signInToViewer(viewer: Page, { email, password }, landsOn = 'Journal') {
   await viewer.getByLabel('Email').fill(email);
   await viewer.getByLabel('Password', { exact: true }).fill(password);
   await viewer.keyboard.press('Enter');
-  await expect(heading(viewer, landsOn)).toBeVisible();
+  await arriveAt(viewer, landsOn);
 }
