@@ -1,6 +1,6 @@
 import canonicalize from 'canonicalize';
 
-import { standingOf } from '../../src/core/entry/parts';
+import { currentStanding } from '../../src/core/entry/parts';
 import type { Journal } from '../../src/core/journal/journal';
 import type { JournalEntry, JournalSource } from '../../src/core/journal/source';
 import { remoteSource } from '../../src/core/journal/remote-source';
@@ -88,12 +88,7 @@ async function checkFeesAndPackages(
   where: string,
 ) {
   const fees = held
-    .map(({ record, corrections }) =>
-      standingOf(
-        record,
-        corrections.map((correction) => correction.record),
-      ),
-    )
+    .map(currentStanding)
     .reduce((sum, { voided, amounts }) => sum + (voided ? 0 : (amounts.feeCents ?? 0)), 0);
   const counted = (await journal.dayTotals({})).reduce((sum, day) => sum + day.feeCents, 0);
   if (counted !== fees) throw new Failure('changed', `${where} totals ${counted} cents of ${fees}`);

@@ -1,4 +1,4 @@
-import { actsOf, peopleOf, standingOf } from '../entry/parts';
+import { actsOf, currentStanding, peopleOf } from '../entry/parts';
 import type { EntryContent } from '../entry/record';
 import type { JournalEntry } from '../journal/source';
 import { LIMITS } from '../limits';
@@ -57,10 +57,7 @@ function placesOf(entries: EntryContent[]): Pick<Habits, 'workplaces' | 'otherPl
 }
 
 function feeOf({ record, corrections }: JournalEntry): Habits['fees'] {
-  const { amounts, voided } = standingOf(
-    record,
-    corrections.map((correction) => correction.record),
-  );
+  const { amounts, voided } = currentStanding({ record, corrections });
   return amounts.feeCents && !voided ? [{ acts: actsOf(record).length, cents: amounts.feeCents }] : [];
 }
 

@@ -1,3 +1,4 @@
+import { distinct } from '../journal/lists';
 import type { Amounts, CorrectionContent, EntryContent, EntryDocument, ImageRef, Person } from './record';
 import { ACT_TYPES, type ActType } from './vocabulary';
 
@@ -31,6 +32,12 @@ export const fullName = (name: Partial<Pick<Person, 'firstName' | 'middleName' |
 export const actName = (type: ActType, entry: { actTypeOther?: string }): string =>
   (type === 'other' && entry.actTypeOther) || ACT_TYPES[type];
 
+/** Each kind of act in the entry, once. A declined entry may have no document to name it. */
+export function actNamesOf(entry: EntryContent): string[] {
+  const typed = entry.documents.length > 0 ? entry.documents : [entry];
+  return distinct(typed.map(({ actType }) => actName(actType, entry)));
+}
+
 export interface Standing {
   amounts: Amounts;
   voided: boolean;
@@ -46,3 +53,13 @@ export function standingOf(entry: Pick<EntryContent, 'amounts'>, corrections: Co
     { amounts: entry.amounts, voided: false },
   );
 }
+
+/** An entry as it stands after all of its corrections. */
+export const currentStanding = (entry: {
+  record: EntryContent;
+  corrections: { record: CorrectionContent }[];
+}): Standing =>
+  standingOf(
+    entry.record,
+    entry.corrections.map(({ record }) => record),
+  );

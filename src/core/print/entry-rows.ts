@@ -1,6 +1,6 @@
 import { amountFacts, entryFacts, formatLocation } from '../entry/facts';
 import { formatMoment } from '../entry/format';
-import { actsOf, fullName, peopleOf, standingOf } from '../entry/parts';
+import { actsOf, currentStanding, fullName, peopleOf } from '../entry/parts';
 import type { CorrectionRecord } from '../entry/record';
 import type { JournalEntry } from '../journal/source';
 import { labelled, lineRows, type LineContext } from './line-rows';
@@ -8,10 +8,7 @@ import type { EntryRows } from './paginate';
 import { cell, COLUMNS, quiet, strong, type Cell, type Row } from './table';
 
 export function marksOf({ record, syncState, formerSeqs, corrections }: JournalEntry): string[] {
-  const { voided } = standingOf(
-    record,
-    corrections.map((correction) => correction.record),
-  );
+  const { voided } = currentStanding({ record, corrections });
   return [
     syncState !== 'synced' && 'Number pending',
     formerSeqs.length > 0 && `Formerly ${formerSeqs.join(', ')}`,

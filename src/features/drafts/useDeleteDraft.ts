@@ -1,10 +1,10 @@
 import { useRef } from 'react';
 
 import { discardDraft } from '@/core/draft/discard';
-import { explain } from '@/core/errors';
 import { useToast } from '@/design';
 import { useJournal } from '@/providers/journal';
 import { useServices } from '@/providers/services';
+import { useShowFailure } from '@/providers/useShowFailure';
 
 const DOUBLE_TAP_MS = 500;
 
@@ -12,8 +12,8 @@ export function useDeleteDraft(): (id: string) => void {
   const journal = useJournal();
   const { clock } = useServices();
   const toast = useToast();
+  const showFailure = useShowFailure();
   const justDeleted = useRef(false);
-  const showFailure = (error: unknown) => toast(explain(error), { failed: true });
 
   async function deleteWithUndo(id: string) {
     const restore = await discardDraft(journal, id);

@@ -6,10 +6,10 @@ import type { OpenDraft } from '@/core/draft/open-draft';
 import { isBlank } from '@/core/draft/parts';
 import type { Commission } from '@/core/entry/record';
 import type { Template } from '@/core/entry/template';
-import { explain } from '@/core/errors';
-import { Button, Column, Screen, useConfirm, useToast } from '@/design';
+import { Button, Column, Screen, useConfirm } from '@/design';
 import { goBack } from '@/navigation/go-back';
 import { useServices } from '@/providers/services';
+import { useShowFailure } from '@/providers/useShowFailure';
 
 import { ActSection } from './ActSection';
 import { AppointmentSection } from './details/AppointmentSection';
@@ -45,15 +45,14 @@ interface EditorProps {
 export function Editor({ open, template, commission }: EditorProps) {
   const { clock } = useServices();
   const confirm = useConfirm();
-  const toast = useToast();
+  const showFailure = useShowFailure();
   const [view] = useState(newEditorView);
   const [{ scroll, content, scrollTo }] = useState(newScroller);
   const [title] = useState(() => (isBlank(open.state.getState().draft) ? 'New entry' : 'Draft'));
 
   const editing = useMemo(() => {
-    const showFailure = (error: unknown) => toast(explain(error), { failed: true });
     return createEditing({ open, view, template, commission, clock, confirm, showFailure, scrollTo });
-  }, [open, view, template, commission, clock, confirm, toast, scrollTo]);
+  }, [open, view, template, commission, clock, confirm, showFailure, scrollTo]);
   useEffect(() => open.state.subscribe(editing.clearSolvedProblems), [open, editing]);
 
   const saveAndLeave = () => open.save().then(() => router.dismissTo('/drafts'), editing.showFailure);

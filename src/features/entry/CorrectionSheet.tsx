@@ -7,7 +7,7 @@ import {
   readCorrection,
   type CorrectionForm,
 } from '@/core/entry/correction-form';
-import { standingOf } from '@/core/entry/parts';
+import { currentStanding } from '@/core/entry/parts';
 import type { CorrectionContent } from '@/core/entry/record';
 import { explain } from '@/core/errors';
 import type { JournalEntry } from '@/core/journal/source';
@@ -30,12 +30,7 @@ export function CorrectionSheet({ entry, onClose }: { entry: JournalEntry; onClo
   const journal = useJournal();
   const confirm = useConfirm();
   const toast = useToast();
-  const [before] = useState(() =>
-    standingOf(
-      entry.record,
-      entry.corrections.map(({ record }) => record),
-    ),
-  );
+  const [before] = useState(() => currentStanding(entry));
   const [changes, setChanges] = useState<Partial<CorrectionForm>>();
   const [amending, setAmending] = useState(false);
   const [tried, setTried] = useState(false);

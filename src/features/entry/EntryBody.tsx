@@ -1,6 +1,6 @@
 import { amountFacts, entryFacts, formatAmount, formatLocation } from '@/core/entry/facts';
 import { formatDate, formatHex, formatMoment } from '@/core/entry/format';
-import { actName, standingOf } from '@/core/entry/parts';
+import { actNamesOf, currentStanding } from '@/core/entry/parts';
 import type { Amounts } from '@/core/entry/record';
 import type { JournalEntry } from '@/core/journal/source';
 import { Card, Column, Facts, Pill, Row, Section } from '@/design';
@@ -15,14 +15,8 @@ import { PersonCard } from './PersonCard';
 export function EntryBody({ entry }: { entry: JournalEntry }) {
   const { record, corrections } = entry;
   const { commission } = record;
-  const standing = standingOf(
-    record,
-    corrections.map((correction) => correction.record),
-  );
+  const standing = currentStanding(entry);
   const moment = (at?: string) => at && formatMoment(at, record.utcOffsetMinutes);
-  const actTypes = new Set(
-    (record.documents.length ? record.documents : [record]).map(({ actType }) => actType),
-  );
 
   const amounts = amountFacts(standing.amounts).map((fact) => {
     const key = fact.key as keyof Amounts;
@@ -46,7 +40,7 @@ export function EntryBody({ entry }: { entry: JournalEntry }) {
           <Facts
             facts={[
               { label: 'Date and time', value: moment(record.submittedAt) },
-              { label: 'Act type', value: [...actTypes].map((type) => actName(type, record)).join(', ') },
+              { label: 'Act type', value: actNamesOf(record).join(', ') },
               { label: 'GPS location', value: formatLocation(record.location) },
               { label: 'Label', value: record.label },
               { label: 'Appointment', value: moment(record.appointmentAt) },

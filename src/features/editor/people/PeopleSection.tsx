@@ -9,7 +9,7 @@ import { Section, SPACE, Text } from '@/design';
 import { useDraft } from '../editing';
 import { ProblemBanner } from '../Field';
 import { AddPerson } from './AddPerson';
-import { PersonCard } from './PersonCard';
+import { DraftPersonCard } from './DraftPersonCard';
 
 const WORDS = {
   signer: { title: 'Signers', first: undefined, another: 'Add another signer' },
@@ -30,7 +30,7 @@ export function PeopleSection({ role }: { role: Role }) {
   return (
     <Section title={WORDS[role].title}>
       {ids.map((id) => (
-        <PersonCard key={id} id={id} role={role} />
+        <DraftPersonCard key={id} id={id} role={role} />
       ))}
       <ProblemBanner spot={{ ownerId: ENTRY, key: role }} />
       {wanted && ids.length < MOST_PEOPLE[role] && (

@@ -24,7 +24,7 @@ interface PersonProps {
   role: Role;
 }
 
-export const PersonCard = memo(function PersonCard({ id, role }: PersonProps) {
+export const DraftPersonCard = memo(function DraftPersonCard({ id, role }: PersonProps) {
   const { commission, clock, current, edit, ask } = useEditing();
   const signed = usePerson(id, ({ signing }) => !!signing);
   const expired = usePerson(id, (person) => expiryWarning(person, commission.state, today(clock)));
