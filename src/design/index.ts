@@ -2,7 +2,7 @@ import { useSheetAnswer } from './layers/useSheetAnswer';
 import { usePulse } from './motion';
 import { DURATION } from './tokens';
 
-export { Banner } from './components/Banner';
+export { Banner, type Action } from './components/Banner';
 export { Button, IconButton } from './components/Button';
 export { Card, ListCard } from './components/Card';
 export { Chip, ChoiceChips } from './components/Chip';
