@@ -16,6 +16,14 @@ test('recent titles leave out any that names a client or an address', () => {
   ]);
 });
 
+test.each([
+  ['WEISS', 'Weiß Family Trust'],
+  ['欧阳', '欧阳授权书'],
+])('a client named %s is recognized in the title %s', (lastName, title) => {
+  const draft = drafted(scan(JANE, JANES_ID), personSlot(JANE, 'lastName').write(lastName), titled(title));
+  expect(habitsOf([entry(draft)]).titles).toEqual([]);
+});
+
 test('a place counts as a workplace only once three families have signed there', () => {
   const at = (place, lastName) =>
     entry(walkIn(entrySlot('place').write(place), personSlot(JANE, 'lastName').write(lastName)));

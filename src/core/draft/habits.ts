@@ -3,7 +3,8 @@ import type { EntryContent } from '../entry/record';
 import type { JournalEntry } from '../journal/source';
 import { LIMITS } from '../limits';
 import type { PackageDocument } from '../packages';
-import { foldTitle } from '../packages/fold-title';
+import { startsWithIdeograph } from '../search/words';
+import { plainWords } from '../typing/plain-words';
 import { sameness } from './text';
 
 /** More documents than this most likely came from a package, which is offered whole. */
@@ -25,10 +26,11 @@ export interface Habits {
 }
 
 function namesAClient(text: string, entry: EntryContent): boolean {
-  const words = foldTitle(text).split(' ');
+  const words = plainWords(text).split(' ');
   return peopleOf(entry)
-    .flatMap(({ firstName = '', lastName }) => foldTitle(`${firstName} ${lastName}`).split(' '))
-    .some((name) => name.length > 1 && (words.includes(name) || words.includes(`${name}s`)));
+    .flatMap(({ firstName = '', lastName }) => plainWords(`${firstName} ${lastName}`).split(' '))
+    .filter((name) => name.length > 1 || startsWithIdeograph(name))
+    .some((name) => words.includes(name) || words.includes(`${name}s`));
 }
 
 function titlesOf(entries: EntryContent[]): PackageDocument[] {
@@ -56,9 +58,9 @@ function placesOf(entries: EntryContent[]): Pick<Habits, 'workplaces' | 'otherPl
   return { workplaces: places(true), otherPlaces: places(false) };
 }
 
-function feeOf({ record, corrections }: JournalEntry): Habits['fees'] {
-  const { amounts, voided } = currentStanding({ record, corrections });
-  return amounts.feeCents && !voided ? [{ acts: actsOf(record).length, cents: amounts.feeCents }] : [];
+function feeOf(entry: JournalEntry): Habits['fees'] {
+  const { amounts, voided } = currentStanding(entry);
+  return amounts.feeCents && !voided ? [{ acts: actsOf(entry.record).length, cents: amounts.feeCents }] : [];
 }
 
 /** Takes entries newest first. */

@@ -2,7 +2,7 @@ import { fullName } from '../entry/parts';
 import type { EntryRecord, Person } from '../entry/record';
 import type { RecordedField, Template } from '../entry/template';
 import type { JournalSource } from '../journal/source';
-import { foldTitle } from '../packages/fold-title';
+import { plainWords, startsWordsOf } from '../typing/plain-words';
 import type { DraftPerson } from './draft';
 import { withId } from './person-edits';
 
@@ -21,12 +21,9 @@ export interface ReturningSigner {
   idNumberCut: boolean;
 }
 
-export const isEnoughOfAName = (typed: string): boolean => foldTitle(typed).length >= FEWEST_LETTERS;
+export const isEnoughOfAName = (typed: string): boolean => plainWords(typed).length >= FEWEST_LETTERS;
 
-const fitsName = (typed: string, name: string) =>
-  foldTitle(typed)
-    .split(' ')
-    .every((word) => ` ${foldTitle(name)}`.includes(` ${word}`));
+const fitsName = (typed: string, name: string) => startsWordsOf(plainWords(typed), plainWords(name));
 
 async function latestEntryIds(source: JournalSource, typed: string): Promise<string[]> {
   const entriesByName = new Map<string, number>();
@@ -36,7 +33,7 @@ async function latestEntryIds(source: JournalSource, typed: string): Promise<str
     const page = await source.summaries({ text: typed }, { order: 'newest', limit: ENTRIES_PER_PAGE, after });
     // Someone who was turned away, or entered by mistake, was never identified.
     for (const { id, signerNames } of page.items.filter(({ declined, voided }) => !declined && !voided)) {
-      for (const name of signerNames.filter((signer) => fitsName(typed, signer)).map(foldTitle)) {
+      for (const name of signerNames.filter((signer) => fitsName(typed, signer)).map(plainWords)) {
         const seen = entriesByName.get(name) ?? 0;
         if (seen === 0 ? entriesByName.size >= MOST_NAMES : seen >= ENTRIES_PER_NAME) continue;
         entriesByName.set(name, seen + 1);
@@ -62,7 +59,7 @@ export async function findReturningSigners(source: JournalSource, typed: string)
   for (const signer of entries.flatMap((entry) => (entry ? signersIn(entry.record) : []))) {
     const { idNumber, street } = signer.person;
     const name = fullName(signer.person);
-    const identity = foldTitle(`${name} ${idNumber ?? street ?? ''}`);
+    const identity = plainWords(`${name} ${idNumber ?? street ?? ''}`);
     if (fitsName(typed, name) && !found.has(identity)) found.set(identity, signer);
   }
   return [...found.values()];

@@ -1,15 +1,13 @@
 import type { Person } from '../entry/record';
+import { plainWords } from '../typing/plain-words';
 
 const WITHHELD = '[withheld]';
-const WORD = /[\p{L}\p{M}\p{N}]+/gu;
+/** Chinese and Japanese are written without spaces, so each ideograph counts as one. */
+const WORD = /[\u3400-\u9fff]|((?![\u3400-\u9fff])[\p{L}\p{M}\p{N}])+/gu;
 /** An initial identifies nobody, and would take every "a" with it. */
 const SHORTEST_MENTION = 2;
 
-const fold = (text: string) =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
+const fold = (text: string) => plainWords(text).replaceAll(' ', '');
 
 function mentionsOf({ firstName, middleName, lastName, street, phone, email, idNumber }: Person): string[] {
   const names = [firstName, middleName, lastName];
