@@ -1,8 +1,7 @@
 import type { Commission } from '../entry/record';
-import { LIMITS } from '../limits';
 import { parseState, rulesOf } from '../states';
 import { parseDate, toTypedDate } from '../typing/date';
-import { tidy, type Parsed } from '../typing/parsed';
+import { parseLine } from '../typing/text';
 
 export type TypedCommission = Record<keyof Commission, string>;
 
@@ -13,21 +12,14 @@ export const toTypedCommission = (commission?: Commission): TypedCommission => (
   commissionExpiry: commission?.commissionExpiry ? toTypedDate(commission.commissionExpiry) : '',
 });
 
-function parseText(typed: string): Parsed<string> {
-  const text = tidy(typed);
-  if (text.length > LIMITS.fieldCharacters)
-    return { error: `Use at most ${LIMITS.fieldCharacters} characters.` };
-  return { value: text || undefined };
-}
-
 /** The commission, or what is wrong with each field that stands in its way. */
 export function readCommission(typed: TypedCommission): {
   commission?: Commission;
   errors: Partial<TypedCommission>;
 } {
-  const fullName = parseText(typed.fullName);
+  const fullName = parseLine(typed.fullName);
   const state = parseState(typed.state);
-  const number = parseText(typed.commissionNo);
+  const number = parseLine(typed.commissionNo);
   const expiry = parseDate(typed.commissionExpiry);
   const errors = {
     fullName: fullName.value ? undefined : (fullName.error ?? 'Enter your name.'),

@@ -1,7 +1,7 @@
+import { sameness } from '../typing/text';
 import type { Draft, DraftPerson, Edit, Signing } from './draft';
 import { actNameOf, documentsOf, nameOf, titleOf, vouchedFor } from './parts';
 import { changePerson } from './person-edits';
-import { sameness } from './text';
 
 /** The documents as a signer sees them above the signature pad. */
 export const listShownTo = (draft: Draft, person: DraftPerson) =>

@@ -2,8 +2,8 @@ import type { ActType } from '../entry/vocabulary';
 import { ExplainedError } from '../errors';
 import { LIMITS } from '../limits';
 import { usualActType, type PackageDocument } from '../packages';
+import { fitting, sameness } from '../typing/text';
 import type { Draft, DraftDocument, Edit } from './draft';
-import { fitting, sameness } from './text';
 
 type Changes = (document: DraftDocument) => Partial<DraftDocument>;
 

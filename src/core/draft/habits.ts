@@ -5,7 +5,7 @@ import { LIMITS } from '../limits';
 import type { PackageDocument } from '../packages';
 import { startsWithIdeograph } from '../search/words';
 import { plainWords } from '../typing/plain-words';
-import { sameness } from './text';
+import { sameness } from '../typing/text';
 
 /** More documents than this most likely came from a package, which is offered whole. */
 const FEW_DOCUMENTS = 3;

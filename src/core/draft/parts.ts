@@ -2,8 +2,8 @@ import { actName, fullName } from '../entry/parts';
 import type { ImageRef } from '../entry/record';
 import type { ActType, DocumentKind } from '../entry/vocabulary';
 import { suggestKind } from '../packages';
+import { cleanLine } from '../typing/text';
 import type { Draft, DraftDocument, DraftPerson, Role } from './draft';
-import { cleanLine } from './text';
 
 export const peopleIn = (draft: Draft, role: Role): DraftPerson[] =>
   draft.people.filter((person) => person.role === role);

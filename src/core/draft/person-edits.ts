@@ -3,9 +3,9 @@ import { keysOf } from '../entry/vocabulary';
 import { ExplainedError } from '../errors';
 import { LIMITS } from '../limits';
 import { toTypedDate } from '../typing/date';
+import { sameness } from '../typing/text';
 import type { DraftPerson, Edit, PersonTextKey, Role } from './draft';
 import { isBlankPerson, peopleIn } from './parts';
-import { sameness } from './text';
 
 /** What an ID says, with ISO dates. */
 export type IdDetails = Partial<Pick<Person, Exclude<PersonTextKey, 'phone' | 'email'> | 'idType'>> & {

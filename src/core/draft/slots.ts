@@ -1,9 +1,9 @@
+import { fitting, parseLine, parseNote } from '../typing/text';
 import { changeDocument } from './document-edits';
 import type { DocumentTextKey, Draft, Edit, EntryTextKey, PersonTextKey } from './draft';
 import { findDocument, findPerson } from './parts';
 import { changePerson } from './person-edits';
 import { ENTRY, type Spot } from './problems';
-import { fitting, parseLine, parseNote } from './text';
 
 /** A place in a draft that holds typed text. */
 export interface Slot extends Spot {

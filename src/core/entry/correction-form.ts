@@ -1,5 +1,5 @@
-import { LIMITS } from '../limits';
 import { TYPED_AMOUNTS } from '../typing/amounts';
+import { parseNote } from '../typing/text';
 import type { Standing } from './parts';
 import type { Amounts, CorrectionContent } from './record';
 import { keysOf } from './vocabulary';
@@ -25,10 +25,8 @@ export function readCorrection(
   before: Standing,
 ): { content?: CorrectionContent; errors: CorrectionErrors } {
   const errors: CorrectionErrors = {};
-  const text = form.text.trim();
-  if (!text) errors.text = 'Say what you are correcting, and why.';
-  if (text.length > LIMITS.noteCharacters)
-    errors.text = `Use at most ${LIMITS.noteCharacters.toLocaleString('en-US')} characters.`;
+  const { value: text = '', error: tooLong } = parseNote(form.text);
+  if (!text) errors.text = tooLong ?? 'Say what you are correcting, and why.';
 
   const content: CorrectionContent = form.voided === before.voided ? { text } : { text, void: form.voided };
   for (const key of AMOUNT_KEYS) {

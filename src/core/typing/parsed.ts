@@ -2,7 +2,7 @@
 export type Parsed<Value> =
   { value: Value | undefined; error?: undefined } | { value?: undefined; error: string };
 
-/** Folds full-width characters, invisible marks and runs of spaces, all of which come along in a paste. */
+/** Folds what comes along in a paste, before text is read as a value. Text that is kept takes `cleanLine`. */
 export const tidy = (text: string): string =>
   text
     .normalize('NFKC')

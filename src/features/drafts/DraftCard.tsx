@@ -5,7 +5,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { formatAppointment } from '@/core/draft/appointment';
 import type { Draft } from '@/core/draft/draft';
 import { nameOf, peopleIn, titleOf } from '@/core/draft/parts';
-import { cleanLine } from '@/core/draft/text';
+import { cleanLine } from '@/core/typing/text';
 import {
   Icon,
   IconButton,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { parseLine } from '@/core/draft/text';
+import { parseLine } from '@/core/typing/text';
 import { Button, ListGroup, ListRow, Sheet, TextField } from '@/design';
 
 const USUAL_REASONS = ['Signer declined', 'Physically unable', 'No reader or ink pad'];

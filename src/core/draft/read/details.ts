@@ -1,9 +1,9 @@
 import type { Amounts, EntryContent } from '../../entry/record';
 import { parseMiles, parseMoney, parseStamps } from '../../typing/amounts';
+import { parseLine, parseNote } from '../../typing/text';
 import { parseNotarialFee } from '../fees';
 import { fieldsIn } from '../fields';
 import { checkerFor, ENTRY } from '../problems';
-import { parseLine, parseNote } from '../text';
 import type { Reading } from './reading';
 
 type Details = Pick<EntryContent, 'place' | 'notes' | 'amounts' | 'customValues'>;

@@ -2,11 +2,11 @@ import type { EntryDocument } from '../../entry/record';
 import type { TemplateField } from '../../entry/template';
 import { parseMoney, parsePages } from '../../typing/amounts';
 import { parseDate } from '../../typing/date';
+import { parseLine } from '../../typing/text';
 import type { DraftDocument } from '../draft';
 import { fieldsIn } from '../fields';
 import { actTypeOf, kindOf, peopleIn, signersOf } from '../parts';
 import { checkerFor } from '../problems';
-import { parseLine } from '../text';
 import type { Reading } from './reading';
 
 export function readDocument(

@@ -1,10 +1,10 @@
 import type { Commission, EntryContent } from '../../entry/record';
 import { snapshotOf, type Template } from '../../entry/template';
+import { parseLine } from '../../typing/text';
 import { applyTemplate } from '../apply-template';
 import type { Draft } from '../draft';
 import { hasOtherAct, mainActType, peopleIn, vouchedFor } from '../parts';
 import { checkerFor, ENTRY, type Problem } from '../problems';
-import { parseLine } from '../text';
 import { readDetails } from './details';
 import { readDocument } from './document';
 import { readPerson } from './person';

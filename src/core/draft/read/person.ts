@@ -3,11 +3,11 @@ import type { TemplateField } from '../../entry/template';
 import { stateNamed } from '../../states';
 import { parseDate } from '../../typing/date';
 import type { Parsed } from '../../typing/parsed';
+import { parseLine } from '../../typing/text';
 import type { DraftPerson, IdDateKey, PersonTextKey } from '../draft';
 import { fieldsFor } from '../fields';
 import { documentsOf } from '../parts';
 import { checkerFor } from '../problems';
-import { parseLine } from '../text';
 import type { Reading } from './reading';
 
 /** Anything that is not a state stays as typed: the address or the ID may be foreign. */

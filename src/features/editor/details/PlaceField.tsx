@@ -3,8 +3,8 @@ import { useState } from 'react';
 import type { Draft } from '@/core/draft/draft';
 import { peopleIn } from '@/core/draft/parts';
 import { entrySlot } from '@/core/draft/slots';
-import { cleanLine } from '@/core/draft/text';
 import { formatAddress } from '@/core/entry/facts';
+import { cleanLine } from '@/core/typing/text';
 import { Chip, Row, TextField } from '@/design';
 
 import { useDraft, useEditing } from '../editing';

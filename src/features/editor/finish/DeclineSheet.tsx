@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { parseNote } from '@/core/draft/text';
+import { parseNote } from '@/core/typing/text';
 import { Button, Chip, Row, Sheet, Text, TextField } from '@/design';
 
 const USUAL_REASONS = [

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import type { DraftPerson, Role } from '@/core/draft/draft';
 import { findPerson, isBlankPerson, nameOf } from '@/core/draft/parts';
 import { removePerson } from '@/core/draft/person-edits';
-import { cleanLine } from '@/core/draft/text';
 import { formatDate, today } from '@/core/entry/format';
 import { ID_METHODS, ID_TYPES } from '@/core/entry/vocabulary';
 import { expiredIdVerdict } from '@/core/states';
 import { parseDate } from '@/core/typing/date';
+import { cleanLine } from '@/core/typing/text';
 import { Banner, IconTile, ListGroup, Pill, Row, SPACE, Text } from '@/design';
 import { CameraDeniedBanner } from '@/features/scan/CameraDeniedBanner';
 

@@ -1,14 +1,20 @@
 import { formatCount } from '../entry/format';
 import { ExplainedError } from '../errors';
 import { LIMITS } from '../limits';
-import type { Parsed } from '../typing/parsed';
+import type { Parsed } from './parsed';
 
-const INVISIBLE = /[\0-\b\x0E-\x1F\x7F\u200B\u202A-\u202E\u2060\u2066-\u2069]/g;
+const INVISIBLE = /[\0-\b\x0E-\x1F\x7F\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
 
 // Gentler than `tidy`, which would turn the house number 12½ into 121⁄2.
 const clean = (typed: string) => typed.normalize('NFC').replace(INVISIBLE, '').trim();
 
-export const cleanLine = (typed = ''): string => clean(typed).replace(/\s+/g, ' ');
+/** Full-width letters and a PDF's ligatures. */
+const PASTED_FORMS = /[\uFB00-\uFB06\uFF01-\uFF5E]/g;
+
+export const cleanLine = (typed = ''): string =>
+  clean(typed)
+    .replace(PASTED_FORMS, (form) => form.normalize('NFKC'))
+    .replace(/\s+/g, ' ');
 
 /** Equal for two texts that differ only in spacing or letter case. */
 export const sameness = (typed?: string): string => cleanLine(typed).toLowerCase();
