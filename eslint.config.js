@@ -102,7 +102,7 @@ module.exports = defineConfig([
         'error',
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
-          message: 'Take colours from the theme.',
+          message: 'Take colors from the theme.',
         },
         { selector: 'Property[key.name="fontSize"]', message: 'Use a variant of Text.' },
       ],

@@ -45,7 +45,7 @@ export function createFakeBilling(clock: Pick<Clock, 'now'>): FakeBilling {
   function declined() {
     if (answer === 'refuse')
       return { status: 'refused', reason: 'The payment method was declined.' } as const;
-    return answer === 'cancel' ? ({ status: 'cancelled' } as const) : undefined;
+    return answer === 'cancel' ? ({ status: 'canceled' } as const) : undefined;
   }
 
   function buy(plan: PlanName) {

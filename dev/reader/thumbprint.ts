@@ -11,7 +11,7 @@ const MINUTIAE = 16;
 const scatter = (n: number) => abs(sin(n * 12.9898) * 43758.5453) % 1;
 const clamp = (value: number) => min(1, max(0, value));
 
-/** The grey pixels of a made-up whorl. Each twist in the ridges' phase makes one of them end or fork. */
+/** The gray pixels of a made-up whorl. Each twist in the ridges' phase makes one of them end or fork. */
 export function drawThumbprint(seed: number): Uint8Array {
   const { width, height } = FULL_IMAGE;
   const core = {

@@ -8,7 +8,7 @@ import type { Login } from './login';
 import type { AccountPorts } from './ports';
 import { saveAccount, type SignedInAccount } from './saved-account';
 
-/** A damaged profile counts as none, or the app would wait for it for ever. */
+/** A damaged profile counts as none, or the app would wait for it forever. */
 async function hasProfile({ cryptography }: AccountPorts, { api }: Login, accountKey: AccountKey) {
   const { profile } = await fetchSettings(api);
   return !!(await openSetting(await journalKeysOf(cryptography, accountKey), 'profile', profile));

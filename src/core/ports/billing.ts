@@ -10,7 +10,7 @@ export interface Plan {
 export type PurchaseOutcome =
   | { status: 'purchased'; proof: string }
   | { status: 'refused'; reason: string }
-  | { status: 'cancelled' | 'nothing_to_restore' };
+  | { status: 'canceled' | 'nothing_to_restore' };
 
 export interface Billing {
   /** Empty while no store is connected. */

@@ -114,12 +114,12 @@ test('a note longer than a page runs on, and loses nothing', async () => {
   expect(pages[1]).toContain('1 Continued');
 });
 
-test('printing stops when it is cancelled', async () => {
+test('printing stops when it is canceled', async () => {
   await recordOne();
   const cancel = ({ step }) => {
-    if (step === 'Preparing the pages') throw new Error('Cancelled');
+    if (step === 'Preparing the pages') throw new Error('Canceled');
   };
-  await expect(printJournal({}, cancel)).rejects.toThrow('Cancelled');
+  await expect(printJournal({}, cancel)).rejects.toThrow('Canceled');
 });
 
 describe('a copy of one line', () => {

@@ -6,7 +6,7 @@ import { COMMANDS, FULL_IMAGE } from './protocol';
 
 /** The reader has a timeout of its own for a missing finger. This is for one that never answers. */
 const FINGER_PATIENCE_MS = 30_000;
-/** Grey levels between the darkest and the lightest pixel of even a faint print. */
+/** Gray levels between the darkest and the lightest pixel of even a faint print. */
 const LEAST_CONTRAST = 32;
 
 export type CaptureProgress = { stage: 'connecting' | 'waiting' } | { stage: 'receiving'; percent: number };

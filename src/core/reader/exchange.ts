@@ -40,14 +40,14 @@ interface Request {
   onReceived?(bytes: number): void;
 }
 
-/** A cancelled exchange must hang up before the next one connects. */
+/** A canceled exchange must hang up before the next one connects. */
 const radio = new Mutex();
 
 /** Connects, sends one command, and resolves to the payload of its reply. Rejects with a `ReaderError`. */
 export function exchange({ bluetooth, clock }: ReaderPorts, readerId: string, request: Request) {
   const connectAndAsk = async () => {
     await bluetooth.prepare('connect');
-    if (request.signal?.aborted) throw new ReaderError('cancelled');
+    if (request.signal?.aborted) throw new ReaderError('canceled');
     const connection = await bluetooth.connect(readerId, READER_MTU);
     const watch = watchOver(connection, clock, request.signal);
     try {
@@ -62,14 +62,14 @@ export function exchange({ bluetooth, clock }: ReaderPorts, readerId: string, re
 
 /** Ends whichever step is under way when the link drops, the reader goes quiet or the caller cancels. */
 function watchOver(connection: BluetoothConnection, clock: ReaderPorts['clock'], signal?: AbortSignal) {
-  let failure = signal?.aborted ? new ReaderError('cancelled') : undefined;
+  let failure = signal?.aborted ? new ReaderError('canceled') : undefined;
   let interrupt: ((error: ReaderError) => void) | undefined;
   const failWith = (fault: ReaderFault) => () => {
     failure ??= new ReaderError(fault);
     interrupt?.(failure);
   };
   connection.onDisconnect(failWith('dropped'));
-  signal?.addEventListener('abort', failWith('cancelled'));
+  signal?.addEventListener('abort', failWith('canceled'));
 
   function step<Result>(start: () => Promise<Result>, patienceMs = SILENCE_MS): Promise<Result> {
     if (failure) return Promise.reject(failure);

@@ -15,7 +15,7 @@ const MESSAGES = {
   no_finger: 'The reader didn’t find a finger. Press it flat on the glass and hold still.',
   sensor: 'The reader’s sensor isn’t working. Wipe the glass, then switch the reader off and on.',
   refused: 'The reader turned down the request. Check that it is a SecuGen Unity 20.',
-  cancelled: 'The capture was canceled.',
+  canceled: 'The capture was canceled.',
 };
 
 export type ReaderFault = keyof typeof MESSAGES;

@@ -11,7 +11,7 @@ export const ERRORS = { none: 0x00, sensor: 0x02, timedOut: 0x08, badChecksum: 0
 /** In a notification's first byte, either one means that the reply is ready to be read. */
 export const READY_MARKS = [0x4e, 0x6e] as const;
 
-/** Uncompressed 8-bit grey, row by row from the top. */
+/** Uncompressed 8-bit gray, row by row from the top. */
 export const FULL_IMAGE = { param1: 0x0001, width: 300, height: 400 } as const;
 
 export const HEADER_BYTES = 12;

@@ -130,7 +130,7 @@ describe('a fault', () => {
 describe('canceling', () => {
   test('before the connection makes none', async () => {
     const reader = bench();
-    expect(await reader.capture(() => true)).toMatchObject({ fault: 'cancelled' });
+    expect(await reader.capture(() => true)).toMatchObject({ fault: 'canceled' });
     expect(reader.calls).toEqual([]);
   });
 
@@ -141,7 +141,7 @@ describe('canceling', () => {
       const outcome = await reader.capture(
         (now) => now.stage === point.stage && now.percent === point.percent,
       );
-      expect(outcome).toMatchObject({ fault: 'cancelled' });
+      expect(outcome).toMatchObject({ fault: 'canceled' });
       expect(reader.progress.at(-1)).toEqual(point);
     },
   );

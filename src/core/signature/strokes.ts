@@ -45,7 +45,7 @@ export function isSignature(strokes: Stroke[]): boolean {
   return ink >= LEAST_INK && Math.max(width, height) >= LEAST_SPAN;
 }
 
-/** Where the ink would run off a pad of this size, centres it and shrinks it without changing its shape. */
+/** Where the ink would run off a pad of this size, centers it and shrinks it without changing its shape. */
 export function fittedTo(pad: Size, strokes: Stroke[]): Stroke[] {
   const { x, y, width, height } = boundsOf(strokes);
   if (strokes.length === 0 || (x + width <= pad.width && y + height <= pad.height)) return strokes;

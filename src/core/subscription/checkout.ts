@@ -4,7 +4,7 @@ import type { PlanName } from '../wire/subscription';
 import { claimPurchase, type SubscriptionPorts } from './refresh';
 
 const NOT_PURCHASED = {
-  cancelled: 'You canceled, and nothing was charged.',
+  canceled: 'You canceled, and nothing was charged.',
   nothing_to_restore: 'The store has no current subscription for the account signed in to it.',
 };
 

@@ -17,7 +17,7 @@ interface ListCardProps extends TouchableProps {
   subtitle?: string;
   /** A further line, cut short where it does not fit. */
   detail?: string;
-  /** Colours the stripe on its edge. */
+  /** Colors the stripe on its edge. */
   tone?: Tone;
   selected?: boolean;
   footer?: ReactNode;

@@ -9,7 +9,7 @@ const MIDDLING = 40;
 
 const sizeOf = ({ length }: string) => (length <= SHORT ? 'short' : length <= MIDDLING ? 'middling' : 'long');
 
-/** Labelled values, side by side where they are short enough. One without a value is left out. */
+/** Labeled values, side by side where they are short enough. One without a value is left out. */
 export function Facts({ facts }: { facts: { label: string; value?: string }[] }) {
   return (
     <Row wrap gap="md" align="flex-start">

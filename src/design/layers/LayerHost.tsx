@@ -22,7 +22,7 @@ export function useLayers(): Layers {
   return layers;
 }
 
-/** Whether the host has room to centre a dialog. */
+/** Whether the host has room to center a dialog. */
 export const WideHost = createContext(false);
 
 const outOfReach = (covered: boolean) => ({ 'aria-hidden': covered, inert: covered });

@@ -22,7 +22,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** Open for as long as it is rendered: a bottom sheet on a phone, a centred dialog on a wide display. */
+/** Open for as long as it is rendered: a bottom sheet on a phone, a centered dialog on a wide display. */
 export function Sheet(props: SheetProps) {
   return (
     <ModalLayer>
@@ -37,7 +37,7 @@ const settle = (offset: Animated.Value) =>
 export function SheetPanel({ title, onClose, footer, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const centred = use(WideHost);
+  const centered = use(WideHost);
   const dialogKeys = useDialogKeys(onClose);
   const [offset] = useState(() => new Animated.Value(ENTRY_OFFSET));
   useEffect(() => settle(offset), [offset]);
@@ -56,7 +56,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps) {
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, centred && styles.centred]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, centered && styles.centered]}>
       <View
         style={StyleSheet.absoluteFill}
         onStartShouldSetResponder={() => true}
@@ -67,11 +67,11 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps) {
           role="dialog"
           aria-modal
           aria-label={title}
-          style={[styles.panel, centred ? styles.dialog : { paddingBottom: insets.bottom + SPACE.lg }]}
+          style={[styles.panel, centered ? styles.dialog : { paddingBottom: insets.bottom + SPACE.lg }]}
           {...dialogKeys}
         >
           <View {...drag.panHandlers}>
-            {!centred && <View style={styles.handle} />}
+            {!centered && <View style={styles.handle} />}
             <Row style={styles.header}>
               <Text level={1} variant="heading" style={styles.title}>
                 {title}
@@ -99,7 +99,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps) {
 
 const useStyles = themedStyles((theme) => ({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: theme.scrim },
-  centred: { justifyContent: 'center' },
+  centered: { justifyContent: 'center' },
   frame: { width: '100%', maxWidth: 560, maxHeight: '88%' },
   panel: {
     flexShrink: 1,

@@ -11,7 +11,7 @@ import { useNextKey } from './useNextKey';
 const useProblemAt = (spot: Spot) =>
   useEditorView(({ problems }) => problems.find((problem) => isAt(spot, problem))?.message);
 
-/** Lays fields out from top to bottom, with neighbouring halves side by side. */
+/** Lays fields out from top to bottom, with neighboring halves side by side. */
 export function Fields({ children }: { children: ReactNode }) {
   return (
     <Row wrap gap="md" align="flex-start">

@@ -40,7 +40,7 @@ export const photoCamera: PhotoCamera = {
       const photo = (await launchCameraAsync({ mediaTypes: 'images' })).assets?.[0];
       return photo
         ? { status: 'taken', jpeg: await scaledDown(photo.uri, longestSide) }
-        : { status: 'cancelled' };
+        : { status: 'canceled' };
     } finally {
       deletePhotoFiles();
     }

@@ -76,11 +76,11 @@ test('keeps no file after a closed dialog, a failure or a cancel', async () => {
     .mockRejectedValueOnce(new Error('No printer'));
   await phonePrinter.print(printout());
   await expect(phonePrinter.print(printout())).rejects.toThrow('No printer');
-  function* cancelled() {
+  function* canceled() {
     yield '101';
-    throw new Error('Cancelled');
+    throw new Error('Canceled');
   }
-  await expect(phonePrinter.print(printout(cancelled()))).rejects.toThrow('Cancelled');
+  await expect(phonePrinter.print(printout(canceled()))).rejects.toThrow('Canceled');
   expect(printAsync).toHaveBeenCalledTimes(2);
   expect(mockCache.size).toBe(0);
 });
