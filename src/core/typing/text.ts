@@ -23,7 +23,7 @@ const textParser =
   (limit: number, read: (typed: string) => string) =>
   (typed = ''): Parsed<string> => {
     const text = typed.length > limit ? typed : read(typed);
-    if (text.length > limit) return { error: `The most that fits is ${formatCount(limit, 'character')}.` };
+    if (text.length > limit) return { error: `Use at most ${formatCount(limit, 'character')}.` };
     return { value: text || undefined };
   };
 
