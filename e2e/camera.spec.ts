@@ -7,7 +7,7 @@ import { writeBarcodeVideo } from './support/barcode-video';
 import { fill, tap } from './support/controls';
 import { addDocuments, handOverAndSign, startEntry, submit } from './support/editor';
 import { checkScreen, expect, test } from './support/fixtures';
-import { syncedRecord } from './support/signing';
+import { syncedRecord } from './support/other-phone';
 
 test.use({
   permissions: ['camera'],

@@ -5,7 +5,8 @@ import { drawThumbprint } from '../dev/reader/thumbprint';
 import { button, choose, fill, openTab, tap } from './support/controls';
 import { addDocuments, part, scanId, startEntry, submit, toggle } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
-import { draw, handedBack, thumbprintPreview, syncedRecord } from './support/signing';
+import { syncedRecord } from './support/other-phone';
+import { draw, handedBack, thumbprintPreview } from './support/signing';
 
 async function prepareDeed(phone, ...licenses) {
   await startEntry(phone);

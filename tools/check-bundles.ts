@@ -2,6 +2,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { runCommand } from '../backend/run-command';
 import { EXAMPLE_BUILD_SETTINGS } from './example-build-settings';
 import { fromRoot, runExpo } from './expo';
 
@@ -40,11 +41,6 @@ async function check({ name, project, platform }: (typeof BUNDLES)[number]) {
   }
 }
 
-async function checkAll() {
+runCommand(async () => {
   for (const bundle of BUNDLES) await check(bundle);
-}
-
-checkAll().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
 });

@@ -1,10 +1,9 @@
-import path from 'node:path';
-
 import { chromium } from '@playwright/test';
 
 import { SEAL_PATH, SEAL_VIEW_BOX } from '../src/design/seal';
 import { DARK, LIGHT } from '../src/design/tokens';
 import { chromiumPath } from './chromium';
+import { fromRoot } from './expo';
 
 interface Picture {
   pixels: number;
@@ -40,7 +39,7 @@ async function drawIcons() {
   for (const [name, picture] of Object.entries(PICTURES)) {
     await page.setViewportSize({ width: picture.pixels, height: picture.pixels });
     await page.setContent(pageOf(picture));
-    await page.screenshot({ path: path.join(__dirname, `../assets/${name}.png`), omitBackground: true });
+    await page.screenshot({ path: fromRoot(`assets/${name}.png`), omitBackground: true });
   }
   await browser.close();
 }

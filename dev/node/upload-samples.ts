@@ -1,5 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { sendImages } from '../../src/core/api/journal-requests';
 import { seal } from '../../src/core/encryption/envelope';
 import { imagesOf } from '../../src/core/entry/parts';
@@ -18,7 +20,6 @@ import { seededRandom } from '../samples/random';
 import { accessOf } from './access';
 import type { NodeDevice } from './devices';
 
-const DAY_MS = 86_400_000;
 const ENTRIES_PER_DAY = 14;
 
 export interface Samples {
@@ -48,7 +49,9 @@ export function sampleUploads(
   const images = { commission: async () => undefined, drafts: { addImage } };
 
   return async (seq: number): Promise<EntryUpload> => {
-    const submittedAt = new Date(Date.now() - ((count - seq) * DAY_MS) / ENTRIES_PER_DAY).toISOString();
+    const submittedAt = new Date(
+      Date.now() - ((count - seq) * millisecondsInDay) / ENTRIES_PER_DAY,
+    ).toISOString();
     const record: EntryRecord = {
       ...(await sampleEntry(images, random.int(0, 2 ** 31), { id: random.id(), thumbprints })),
       ...{ kind: 'entry', format: RECORD_FORMAT, notaryId: access.notaryId, nonce: random.digits(32) },

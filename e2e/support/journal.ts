@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { fill, tap } from './controls';
+import { send, tap } from './controls';
 
 export const entryCards = (page: Page) => page.getByTestId('entry-card');
 export const searchFor = (page: Page, text: string) => page.getByRole('searchbox').fill(text);
@@ -19,10 +19,5 @@ export const expectListed = (page: Page, numbers: number[]) =>
 
 export async function chooseDates(page: Page, From: string, To: string) {
   await tap(page, 'Date range');
-  await fill(page, { From, To });
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Apply|^Show/ })
-    .first()
-    .click();
+  await send(page, { From, To }, 'Apply');
 }

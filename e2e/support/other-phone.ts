@@ -10,6 +10,13 @@ export async function recordShown(page: Page, notary: NotaryPhone) {
   return (await notary.journal.entry(page.url().split('/').pop())).record;
 }
 
+/** The newest entry, as the notary's other phone receives it. */
+export async function syncedRecord(notary: NotaryPhone) {
+  const newest = async () => (await notary.journal.entries({}, { order: 'newest', limit: 1 })).items[0];
+  await expect.poll(() => notary.sync().then(newest), { intervals: [100] }).toBeDefined();
+  return (await newest())!.record;
+}
+
 /** Call it before the phone is opened. */
 export function changeTemplate({ journal }: NotaryPhone, changes: Record<string, Partial<TemplateField>>) {
   const { template } = journal.settings.getState();

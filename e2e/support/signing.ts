@@ -1,6 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { NotaryPhone } from '../../dev/node/notary';
 import { SIMULATED_READER } from '../../dev/reader/simulator';
 import { tap } from './controls';
 
@@ -59,11 +58,4 @@ export async function sign(page: Page, { byMark, thumbprint }: Turn = {}) {
     await tap(page, 'Done');
   }
   await handedBack(page);
-}
-
-/** The newest entry, as the notary's other phone receives it. */
-export async function syncedRecord(notary: NotaryPhone) {
-  const newest = async () => (await notary.journal.entries({}, { order: 'newest', limit: 1 })).items[0];
-  await expect.poll(() => notary.sync().then(newest), { intervals: [100] }).toBeDefined();
-  return (await newest())!.record;
 }

@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
 
+import { localDateOf } from '@/core/entry/format';
+
 import { usePhone } from './services';
 
 /** The time as of when the app last came forward: fresh enough for counting days. */
@@ -14,4 +16,9 @@ export function useNow(): Date {
     [clock, lifecycle],
   );
   return now;
+}
+
+export function useToday(): string {
+  const now = useNow();
+  return localDateOf(now, usePhone().clock.utcOffsetMinutes(now));
 }

@@ -1,6 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-import { toHex } from '@/core/bytes';
+import { fromUtf8, toHex } from '@/core/bytes';
 import { WrongDatabaseKeyError, type Sqlite, type SqliteConnection } from '@/core/ports/sqlite';
 
 import { STORAGE_KEYS } from '../storage-keys';
@@ -37,11 +37,10 @@ export const sqlite: Sqlite = {
 /** Every value in every table, with bytes read as text. */
 export async function dumpDatabase(): Promise<string> {
   if (!latestConnection) throw new Error('The phone has no database open.');
-  const decoder = new TextDecoder();
   const lines: string[] = [];
   for (const [table] of await latestConnection.query("SELECT name FROM sqlite_master WHERE type = 'table'")) {
     for (const row of await latestConnection.query(`SELECT * FROM "${table}"`)) {
-      const values = row.map((value) => (value instanceof Uint8Array ? decoder.decode(value) : value));
+      const values = row.map((value) => (value instanceof Uint8Array ? fromUtf8(value) : value));
       lines.push([table, ...values].join('\t'));
     }
   }

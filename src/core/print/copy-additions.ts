@@ -2,6 +2,7 @@ import { formatLocation } from '../entry/facts';
 import { formatDate } from '../entry/format';
 import { actsOf, fullName } from '../entry/parts';
 import { FINGERS, keysOf } from '../entry/vocabulary';
+import { distinct } from '../journal/lists';
 import type { JournalEntry } from '../journal/source';
 
 /** What a copy leaves out unless the notary adds it: private details, and typed text that could be about others. */
@@ -24,7 +25,7 @@ export type Addition = keyof typeof ADDITIONS;
 /** The additions that these lines have something for, each with what it holds. */
 export function additionsFor({ record, corrections }: JournalEntry, lines: number[]) {
   const acts = actsOf(record).filter(({ line }) => lines.includes(line));
-  const signers = [...new Set(acts.map(({ signer }) => signer))];
+  const signers = distinct(acts.map(({ signer }) => signer));
   const values: Record<Addition, (string | undefined)[]> = {
     idNumber: signers.map(({ idNumber }) => idNumber),
     dob: signers.map(({ dob }) => dob && formatDate(dob)),

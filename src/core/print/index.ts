@@ -1,6 +1,7 @@
 import { toDataUrl } from '../bytes';
 import { formatMoment, today } from '../entry/format';
 import { ExplainedError } from '../errors';
+import { chunksOf, distinct } from '../journal/lists';
 import type { EntryFilter, JournalEntry, JournalSource } from '../journal/source';
 import type { Clock } from '../ports/clock';
 import type { Printout } from '../ports/output';
@@ -80,7 +81,7 @@ async function copyLayout({ source }: Printing, entry: JournalEntry, choice: Cop
 }
 
 async function embedImages(source: JournalSource, pages: JournalPage[]): Promise<ImageAddress> {
-  const images = [...new Set(pages.flatMap(imagesOn))];
+  const images = distinct(pages.flatMap(imagesOn));
   const found = await source.images(images);
   const addresses = new Map<string, string>();
   for (const { key, type } of images) {
@@ -98,8 +99,7 @@ async function* partsOf({ source, clock, report }: Printing, { heading, pages, c
   const nextFoot = () => ({ footnote, pageLabel: `Page ${++done} of ${total}` });
 
   let part = cover?.(footerMarkup(nextFoot())).markup ?? '';
-  for (let first = 0; first < pages.length; first += PAGES_PER_FETCH) {
-    const batch = pages.slice(first, first + PAGES_PER_FETCH);
+  for (const batch of chunksOf(pages, PAGES_PER_FETCH)) {
     const imageAddress = await embedImages(source, batch);
     report({ step: 'Preparing the pages', done, total });
     for (const page of batch) {

@@ -1,4 +1,5 @@
 import type { ImageRef } from '../entry/record';
+import { distinct } from '../journal/lists';
 import { html, type Html } from './html';
 import type { JournalPage } from './paginate';
 import { COLUMNS, type Cell, type Picture, type Row } from './table';
@@ -61,5 +62,5 @@ export function pageMarkup({ byline, rows }: JournalPage, frame: PageFrame): Htm
 
 export function imagesOn({ rows }: JournalPage): ImageRef[] {
   const images = rows.flatMap(({ cells }) => cells.flatMap(({ picture }) => picture?.image ?? []));
-  return [...new Set(images)];
+  return distinct(images);
 }

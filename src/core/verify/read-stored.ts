@@ -1,5 +1,6 @@
 import type { ImageRef, JournalRecord } from '../entry/record';
 import { decodeRecord } from '../entry/record-bytes';
+import { chunksOf } from '../journal/lists';
 import type { JournalSource, LedgerRecord } from '../journal/source';
 import type { LedgerHead } from '../ledger/chain';
 
@@ -43,10 +44,10 @@ export async function* readUncovered(
   covered: LedgerHead,
 ): AsyncGenerator<StoredRecord[]> {
   // In this order, a record that syncs meanwhile is seen twice rather than never.
-  const unsynced = [...(await source.unsynced())];
+  const unsynced = await source.unsynced();
   const seen = new Set(unsynced.map(({ id }) => id));
   for await (const page of readLedger(source, covered)) yield page.filter(({ id }) => !seen.has(id));
-  while (unsynced.length > 0) yield unsynced.splice(0, RECORDS_AT_A_TIME);
+  yield* chunksOf(unsynced, RECORDS_AT_A_TIME);
 }
 
 /** Each image with its bytes, which are absent when it is lost. */
@@ -54,8 +55,7 @@ export async function* readImages<Image extends ImageRef>(
   source: Pick<JournalSource, 'images'>,
   images: Image[],
 ): AsyncGenerator<[Image, Uint8Array | undefined]> {
-  for (let first = 0; first < images.length; first += IMAGES_AT_A_TIME) {
-    const batch = images.slice(first, first + IMAGES_AT_A_TIME);
+  for (const batch of chunksOf(images, IMAGES_AT_A_TIME)) {
     const found = await source.images(batch);
     for (const image of batch) yield [image, found.get(image.key)];
   }

@@ -5,7 +5,7 @@ import { snapshotOf, type Template } from '@/core/entry/template';
 import type { License } from '@/core/license';
 import { expiredIdVerdict } from '@/core/states';
 import { Banner, Button, Card, Facts, IconTile, Row, Screen, Text } from '@/design';
-import { useSetting } from '@/providers/journal';
+import { useStateCode } from '@/features/states/useStateCode';
 import { useServices } from '@/providers/services';
 
 import { scannedId, type ScannedId } from './scanned-id';
@@ -20,7 +20,7 @@ interface ScanResultProps {
 
 export function ScanResult({ license, template, onAccept, onRescan, onCancel }: ScanResultProps) {
   const { clock } = useServices();
-  const state = useSetting('profile')?.commission.state ?? '';
+  const state = useStateCode();
   const { idExpires } = license.fields;
   const expired = expiredIdVerdict(state, license.fields, today(clock));
   const id = scannedId(license, template);

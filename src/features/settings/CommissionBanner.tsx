@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 
 import { commissionWarning } from '@/core/entry/commission';
-import { toIsoDate } from '@/core/typing/date';
 import { Banner } from '@/design';
 import { useSetting } from '@/providers/journal';
-import { useNow } from '@/providers/useNow';
+import { useToday } from '@/providers/useNow';
 
 export function CommissionBanner() {
   const profile = useSetting('profile');
-  const today = toIsoDate(useNow());
+  const today = useToday();
   const warning = profile && commissionWarning(profile.commission, today);
   if (!warning) return null;
   return (

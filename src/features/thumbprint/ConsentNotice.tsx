@@ -1,11 +1,11 @@
 import { formatCount } from '@/core/entry/format';
 import { rulesOf } from '@/core/states';
 import { ListGroup, ListRow, Text } from '@/design';
-import { useSetting } from '@/providers/journal';
+import { useStateCode } from '@/features/states/useStateCode';
 
 /** Biometric privacy laws ask that the purpose and the term be told before a print is taken. */
 export function ConsentNotice() {
-  const { name, keepYears } = rulesOf(useSetting('profile')?.commission.state ?? '') ?? {};
+  const { name, keepYears } = rulesOf(useStateCode()) ?? {};
   const least = keepYears ? `: in ${name}, at least ${formatCount(keepYears, 'year')}` : '';
   return (
     <>
