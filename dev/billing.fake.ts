@@ -17,7 +17,7 @@ interface Purchase {
   paidThrough: Date;
 }
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   answerWith(answer: StoreAnswer): void;
   /** Ends the trial and any purchase, as far as the store is concerned. */
   expire(): void;

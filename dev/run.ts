@@ -1,6 +1,7 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
+import { runCommand } from '../backend/run-command';
 import { startBundler, startWebBundler } from './runner/bundlers';
 import { startMailCatcher } from './runner/mail-catcher';
 import { localUrl, PORTS, requireFreePorts } from './runner/ports';
@@ -48,7 +49,4 @@ Sealbook is running. Mails are printed here, and Ctrl-C stops everything.
 // A signal's default action would skip the exit handlers, which stop the bundlers.
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
 
-run().catch((error: Error) => {
-  console.error(error.message);
-  process.exit(1);
-});
+runCommand(run);

@@ -88,7 +88,7 @@ async function phoneWith(
   return phone;
 }
 
-export interface NewNotary extends PhoneOptions, Partial<Credentials> {
+interface NewNotary extends PhoneOptions, Partial<Credentials> {
   state?: string;
   commission?: Partial<Commission>;
 }

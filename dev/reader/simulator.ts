@@ -25,7 +25,7 @@ export const SIMULATED_FAULTS = {
   dropped: 'Drops mid-image',
 };
 
-export type SimulatedFault = keyof typeof SIMULATED_FAULTS;
+type SimulatedFault = keyof typeof SIMULATED_FAULTS;
 
 export const SIMULATED_READER = { id: 'CC:35:5A:00:41:17', name: 'Unity20BT2-BLE-4117' };
 const BYSTANDER = { id: '5C:F3:70:12:9A:02', name: 'Kitchen speaker' };

@@ -27,7 +27,7 @@ type Holder = Record<'DAQ' | 'DCS' | 'DAC' | 'DAD' | 'DBB' | 'DBD' | 'DBA', stri
 type Address = Record<'DAG' | 'DAI' | 'DAJ' | 'DAK', string>;
 
 /** Adds the elements that every current card has and no journal reads. */
-export function cardElements({ DAQ, DCS, DAC, DAD, ...dates }: Holder, address: Address): Card['elements'] {
+function cardElements({ DAQ, DCS, DAC, DAD, ...dates }: Holder, address: Address): Card['elements'] {
   const name = { DCS, DDE: 'N', DAC, DDF: 'N', DAD, DDG: 'N' };
   const privileges = { DCA: 'C', DCB: 'NONE', DCD: 'NONE' };
   const looks = { DBC: '9', DAU: '067 IN', DAY: 'BRO' };

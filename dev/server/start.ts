@@ -3,7 +3,7 @@ import { scratchDatabase, type ScratchDatabase } from './database';
 import { serve, type RunningServer, type ServeOptions } from './serve';
 import { setTrialEnd, trialRoute } from './trial';
 
-export interface DevServer extends RunningServer {
+interface DevServer extends RunningServer {
   setTrialEnd(email: string, trialEndsAt: Date): Promise<void>;
 }
 

@@ -2,7 +2,7 @@ import { serve, type RunningServer, type ServeOptions } from '../serve';
 import { createFaults, type Faults } from './faults';
 import { memoryStore } from './store';
 
-export interface MemoryServer extends RunningServer {
+interface MemoryServer extends RunningServer {
   faults: Faults;
 }
 

@@ -4,7 +4,7 @@ import { html } from '../print/html';
 import { singlePage } from '../print/letter';
 
 /** What the notary keeps, on paper or in a file. */
-export interface RecoverySheet {
+interface RecoverySheet {
   key: RecoveryKey;
   email: string;
   madeOn: string;

@@ -37,7 +37,7 @@ const savedAccount = z.discriminatedUnion('stage', [
 
 const stored = z.object({ version: z.literal(VERSION), account: savedAccount });
 
-export type SavedAccount = z.infer<typeof savedAccount>;
+type SavedAccount = z.infer<typeof savedAccount>;
 export type SignedInAccount = z.infer<typeof signedIn>;
 
 /** Undefined only when nothing is stored. A secret that cannot be read or understood rejects. */

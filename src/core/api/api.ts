@@ -83,7 +83,7 @@ function requestOf(
   };
 }
 
-export interface ApiSession {
+interface ApiSession {
   token(): string;
   /** Told the token that the server no longer accepts. */
   onEnded?(token: string): void;

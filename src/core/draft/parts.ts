@@ -16,7 +16,7 @@ export const findDocument = (draft: Draft, id: string): DraftDocument | undefine
 
 export const nameOf = (person: DraftPerson): string => cleanLine(fullName(person.typed));
 
-export const signs = (person: DraftPerson, document: DraftDocument): boolean =>
+const signs = (person: DraftPerson, document: DraftDocument): boolean =>
   person.role === 'signer' && !document.excludedSignerIds.includes(person.id);
 
 export const signersOf = (draft: Draft, document: DraftDocument): DraftPerson[] =>

@@ -11,7 +11,7 @@ export type Key<Purpose extends string> = Uint8Array & { readonly [purpose]: Pur
 
 export type AccountKey = Key<'account'>;
 export type SearchKey = Key<'search'>;
-export type OwnerProof = Key<'owner-proof'>;
+type OwnerProof = Key<'owner-proof'>;
 export type LoginSecret = Key<'login'>;
 export type PasswordWrappingKey = Key<'password-wrapping'>;
 export type RecoveryWrappingKey = Key<'recovery-wrapping'>;

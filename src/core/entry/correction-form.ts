@@ -7,7 +7,7 @@ import { keysOf } from './vocabulary';
 export const AMOUNT_KEYS = keysOf(TYPED_AMOUNTS);
 
 export type CorrectionForm = Partial<Record<keyof Amounts, string>> & { text: string; voided: boolean };
-export type CorrectionErrors = Partial<Record<keyof Amounts | 'text', string>>;
+type CorrectionErrors = Partial<Record<keyof Amounts | 'text', string>>;
 
 /** The form starts from the entry as it now stands. */
 export function correctionFormOf({ amounts, voided }: Standing): CorrectionForm {

@@ -3,7 +3,7 @@ const DELIMITER = /[,$@]/;
 const SUFFIX = /^(.+?)[ ,]+([JS]R\.?|II|III|IV|\d(?:ST|ND|RD|TH))$/i;
 const ENDS_IN_INITIAL = /^\S{2,} \w\.?$/;
 
-export interface Name {
+interface Name {
   firstName?: string;
   middleName?: string;
   lastName?: string;

@@ -7,7 +7,7 @@ import { COLUMNS, type Cell, type Picture, type Row } from './table';
 /** Where a page finds an image, or nothing when the image is lost. */
 export type ImageAddress = (image: ImageRef) => string | undefined;
 
-export interface PageFrame {
+interface PageFrame {
   heading: string;
   footnote: string;
   pageLabel: string;

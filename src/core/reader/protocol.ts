@@ -16,7 +16,7 @@ export const FULL_IMAGE = { param1: 0x0001, width: 300, height: 400 } as const;
 
 export const HEADER_BYTES = 12;
 
-export interface Header {
+interface Header {
   command: number;
   param1: number;
   param2: number;

@@ -17,7 +17,7 @@ export interface Checking {
   report: ReportProgress;
 }
 
-export interface Evidence extends Pick<JournalSource, 'images'> {
+interface Evidence extends Pick<JournalSource, 'images'> {
   receipt: Receipt;
   /** The whole ledger, in order. */
   pages: AsyncIterable<LedgerRecord[]>;

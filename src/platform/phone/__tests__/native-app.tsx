@@ -14,7 +14,7 @@ import { systemClock } from '../../clock';
 import { readBuildSettings } from '../build-settings';
 import { startDevices } from '../devices';
 
-export const routes = getMockContext('app');
+const routes = getMockContext('app');
 
 /** Expo's `fetch` has no native side here. */
 export const transportTo =
