@@ -3,7 +3,7 @@ import { DrizzleQueryError, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { ExplainedError } from '../errors';
-import type { SqliteConnection } from '../ports/sqlite';
+import type { SqliteConnection, SqlValue } from '../ports/sqlite';
 import { rowInserter, type InsertRows } from './insert-rows';
 import { migrate } from './migrate';
 
@@ -27,7 +27,11 @@ export class StorageError extends ExplainedError {
   }
 }
 
-export type Tables = SqliteRemoteDatabase & { insertRows: InsertRows };
+export type Tables = SqliteRemoteDatabase & {
+  insertRows: InsertRows;
+  /** For a query that runs at each keystroke, which Drizzle takes longer to build than SQLite to answer. */
+  selectRows<Row extends SqlValue[]>(statement: string, parameters?: SqlValue[]): Promise<Row[]>;
+};
 
 /** One piece of work at a time, in the order asked. Work must not wait for other work. */
 export interface Database {
@@ -50,7 +54,10 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
     const rows = await query(statement, parameters);
     return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
   });
-  const tables: Tables = Object.assign(proxy, { insertRows: rowInserter(query) });
+  const tables: Tables = Object.assign(proxy, {
+    insertRows: rowInserter(query),
+    selectRows: query as Tables['selectRows'],
+  });
 
   // There is one connection, so a statement let in during a transaction would become part of it.
   const turns = new Mutex();

@@ -18,7 +18,7 @@ export interface Counted extends Standing {
   times: 1 | -1;
 }
 
-export const within = (localDate: SQLWrapper, { from, to }: DateRange): SQL | undefined =>
+const within = (localDate: SQLWrapper, { from, to }: DateRange): SQL | undefined =>
   and(from ? gte(localDate, from) : undefined, to ? lte(localDate, to) : undefined);
 
 export function addToDays(tables: Tables, counted: Counted[]): Promise<void> {

@@ -96,11 +96,9 @@ export async function openJournal({
       const { items, next } = await database.read((tables) => listEntries(tables, filter, page));
       const progress = waiting();
       return {
-        items: items.map((row) => ({
-          ...row.summary,
-          seq: row.seq,
-          syncState: progressOf(row, progress).syncState,
-        })),
+        items: items.map((row) =>
+          Object.assign(row.summary, { seq: row.seq, syncState: progressOf(row, progress).syncState }),
+        ),
         next,
       };
     },

@@ -20,55 +20,73 @@ const FIRST_MEMBER = 0x30;
 
 export const blockOf = (seq: number): number => Math.floor((seq - 1) / BLOCK_ENTRIES);
 export const firstSeqOf = (block: number): number => block * BLOCK_ENTRIES + 1;
-export const inBlock = (block: number): SQL =>
-  between(entries.seq, firstSeqOf(block), firstSeqOf(block + 1) - 1);
+export const lastSeqOf = (block: number): number => firstSeqOf(block + 1) - 1;
 
 /** How `entries.words` keeps them: a space before each, so that a word's start is a substring. */
 export const wordsColumn = (words: string[]): string => ` ${words.join(' ')}`;
 
-/** `matches`, as SQL. */
-export function wordsMatch(readings: Reading[]): SQL {
-  const hasStart = (start: string) => sql`instr(words, ${` ${start}`})`;
-  const hasAll = (reading: Reading) => sql.join(reading.map(hasStart), sql` and `);
-  return sql`(${sql.join(readings.map(hasAll), sql` or `)})`;
+export async function indexedBlockCount(tables: Tables): Promise<number> {
+  const [last] = await tables.selectRows<[number]>('select block from blocks order by block desc limit 1');
+  return last ? last[0] + 1 : 0;
 }
 
-/** How many blocks are indexed, and those of them that reach into the range, in order. */
-export async function indexedBlocks(tables: Tables, { from, to }: DateRange) {
-  const [count, inRange] = await tables.get<[number, string]>(sql`
-    select count(*), json_group_array(block) filter (where lastDate >= ${from || ''} and firstDate <= ${to || '~'})
-    from ${blocks}`);
-  return { count, inRange: (JSON.parse(inRange) as number[]).sort((one, other) => one - other) };
+export async function blocksReaching(tables: Tables, { from, to }: Required<DateRange>): Promise<number[]> {
+  const statement = 'select block from blocks where lastDate >= ? and firstDate <= ?';
+  return (await tables.selectRows<[number]>(statement, [from, to])).flat();
 }
 
-/** For each of these blocks that has every word of the reading: the block, then each word's members. */
-function lookUp(tables: Tables, within: number[], reading: Reading) {
-  const lookups = reading.slice(0, WORDS_LOOKED_UP).map((start, at) => {
-    const isShort = SHORT_STARTS.some((length) => startOf(start, length) === start);
-    const term = isShort ? sql`= ${start}` : sql`between ${start} and ${start} || char(0x10ffff)`;
-    const members = sql`(
-      select block, group_concat(members, '') from terms
-      where term ${term} and block between ${Math.min(...within)} and ${Math.max(...within)} group by block)`;
-    return at === 0 ? members : sql` join ${members} using (block)`;
-  });
-  return tables.values<[number, ...string[]]>(sql`select * from ${sql.join(lookups)}`);
+/** One text for each range of terms, since handing over a row costs far more than reading it. */
+const MEMBERS_OF_TERMS = `
+  select (
+    select group_concat(char(${FIRST_MEMBER} + block) || members, ' ') from terms
+    where term between value ->> 0 and value ->> 1 and block between ? and ?
+  ) from json_each(?) order by key`;
+
+function termsStarting(start: string): [first: string, last: string] {
+  const isShort = SHORT_STARTS.some((length) => startOf(start, length) === start);
+  return [start, isShort ? start : `${start}\u{10ffff}`];
 }
 
-function seqsInAll([block, ...lists]: [number, ...string[]]): number[] {
-  const [shortest = '', ...others] = lists.sort((one, other) => one.length - other.length);
-  return shortest
-    .split('')
-    .filter((member) => others.every((list) => list.includes(member)))
-    .map((member) => firstSeqOf(block) + member.charCodeAt(0) - FIRST_MEMBER);
+function membersByBlock(lists: string | null): string[] {
+  const members: string[] = [];
+  for (const list of lists?.split(' ') ?? []) {
+    const block = list.charCodeAt(0) - FIRST_MEMBER;
+    members[block] = (members[block] ?? '') + list.slice(1);
+  }
+  return members;
 }
 
 /** Resolves to a function that gives, for one of these blocks, the numbers of the entries that may match. */
 export async function candidatesIn(tables: Tables, within: number[], readings: Reading[]) {
-  const rows = [];
-  for (const reading of readings) rows.push(...(await lookUp(tables, within, reading)));
-  const byBlock = groupBy(rows, ([block]) => block);
-  return (block: number): number[] => distinct(byBlock.get(block)?.flatMap(seqsInAll) ?? []);
+  const lookedUp = readings.map((reading) => reading.slice(0, WORDS_LOOKED_UP));
+  const starts = distinct(lookedUp.flat());
+  const rows = await tables.selectRows<[string | null]>(MEMBERS_OF_TERMS, [
+    Math.min(...within),
+    Math.max(...within),
+    JSON.stringify(starts.map(termsStarting)),
+  ]);
+  const members = rows.map(([lists]) => membersByBlock(lists));
+  const possible = lookedUp
+    .map((reading) => reading.map((start) => members[starts.indexOf(start)] ?? []))
+    .filter((words) => words.every(({ length }) => length > 0));
+
+  return (block: number): number[] => {
+    const seqs: number[] = [];
+    for (const words of possible) {
+      if (!words.every((word) => word[block])) continue;
+      const lists = words.map((word) => word[block] ?? '');
+      const shortest = lists.reduce((one, other) => (one.length <= other.length ? one : other));
+      for (const member of shortest) {
+        if (lists.every((list) => list === shortest || list.includes(member))) {
+          seqs.push(firstSeqOf(block) + member.charCodeAt(0) - FIRST_MEMBER);
+        }
+      }
+    }
+    return seqs;
+  };
 }
+
+const inBlock = (block: number): SQL => between(entries.seq, firstSeqOf(block), lastSeqOf(block));
 
 async function termsOf(tables: Tables, block: number) {
   const members = new Map<string, string>();
@@ -98,7 +116,7 @@ async function termsOf(tables: Tables, block: number) {
 /** Indexes every block whose numbers are all settled. */
 export async function indexThrough(database: Database, lastSeq: number, breathe: () => Promise<void>) {
   const complete = blockOf(lastSeq + 1);
-  let { count: next } = await database.read((tables) => indexedBlocks(tables, {}));
+  let next = await database.read(indexedBlockCount);
   while (next < complete) {
     const first = next;
     const rows: (typeof terms.$inferInsert)[][] = [];
