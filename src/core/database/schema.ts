@@ -110,12 +110,14 @@ export const blocks = sqliteTable('blocks', {
 export const terms = sqliteTable(
   'terms',
   {
+    /** A run of blocks. Coming first, it keeps a search of recent years from reading through the rest. */
+    shelf: integer().notNull(),
     term: text().notNull(),
     block: integer().notNull(),
     /** One character for each entry of the block that has the term. */
     members: text().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.term, table.block] })],
+  (table) => [primaryKey({ columns: [table.shelf, table.term, table.block] })],
 );
 
 export const days = sqliteTable('days', {

@@ -23,7 +23,7 @@ import type { EntryFilter, PageRequest } from './source';
 
 /** A common word fills a page from the nearest blocks; only a rare one goes on to ask of them all. */
 const FIRST_LOOKUP_BLOCKS = 24;
-const LOOKUP_GROWTH = 8;
+const LOOKUP_GROWTH = 2;
 
 /** A page of the journal's rows. Two can share a pending number, so the cursor also holds the `ref`. */
 export async function listEntries(tables: Tables, filter: EntryFilter, { order, limit, after }: PageRequest) {

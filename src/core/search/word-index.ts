@@ -2,7 +2,7 @@ import { between, gte, sql, type SQL } from 'drizzle-orm';
 
 import { type Database, type Tables } from '../database/database';
 import { blocks, entries, terms } from '../database/schema';
-import { distinct, groupBy } from '../journal/lists';
+import { distinct } from '../journal/lists';
 import type { DateRange } from '../journal/source';
 import type { Reading } from './query';
 import { startOf } from './words';
@@ -11,7 +11,8 @@ import { startOf } from './words';
 // follow the last block are searched by reading them, so Submit and renumbering never touch the index.
 
 const BLOCK_ENTRIES = 512;
-const BLOCKS_PER_WRITE = 20;
+/** Stored in every phone's index, as is the size of a block: changing either means indexing again. */
+const SHELF_BLOCKS = 24;
 /** Starts this short are terms of their own, since each stands for thousands of words. */
 const SHORT_STARTS = [1, 2];
 /** The longest few words of a reading narrow it enough. */
@@ -19,6 +20,7 @@ const WORDS_LOOKED_UP = 4;
 const FIRST_MEMBER = 0x30;
 
 export const blockOf = (seq: number): number => Math.floor((seq - 1) / BLOCK_ENTRIES);
+const shelfOf = (block: number): number => Math.floor(block / SHELF_BLOCKS);
 export const firstSeqOf = (block: number): number => block * BLOCK_ENTRIES + 1;
 export const lastSeqOf = (block: number): number => firstSeqOf(block + 1) - 1;
 
@@ -39,8 +41,9 @@ export async function blocksReaching(tables: Tables, { from, to }: Required<Date
 const MEMBERS_OF_TERMS = `
   select (
     select group_concat(char(${FIRST_MEMBER} + block) || members, ' ') from terms
-    where term between value ->> 0 and value ->> 1 and block between ? and ?
-  ) from json_each(?) order by key`;
+    where shelf in (select value from json_each(?))
+      and term between sought.value ->> 0 and sought.value ->> 1 and block between ? and ?
+  ) from json_each(?) as sought order by key`;
 
 function termsStarting(start: string): [first: string, last: string] {
   const isShort = SHORT_STARTS.some((length) => startOf(start, length) === start);
@@ -61,6 +64,7 @@ export async function candidatesIn(tables: Tables, within: number[], readings: R
   const lookedUp = readings.map((reading) => reading.slice(0, WORDS_LOOKED_UP));
   const starts = distinct(lookedUp.flat());
   const rows = await tables.selectRows<[string | null]>(MEMBERS_OF_TERMS, [
+    JSON.stringify(distinct(within.map(shelfOf))),
     Math.min(...within),
     Math.max(...within),
     JSON.stringify(starts.map(termsStarting)),
@@ -107,6 +111,7 @@ async function termsOf(tables: Tables, block: number) {
     }
   }
   return Array.from(members, ([term, list]) => ({
+    shelf: shelfOf(block),
     term,
     block,
     members: shortStarts.has(term) ? distinct(list.split('')).join('') : list,
@@ -120,7 +125,7 @@ export async function indexThrough(database: Database, lastSeq: number, breathe:
   while (next < complete) {
     const first = next;
     const rows: (typeof terms.$inferInsert)[][] = [];
-    for (; next < Math.min(complete, first + BLOCKS_PER_WRITE); next++) {
+    for (; next < Math.min(complete, (shelfOf(first) + 1) * SHELF_BLOCKS); next++) {
       rows.push(await database.read((tables) => termsOf(tables, next)));
       await breathe();
     }
