@@ -4,5 +4,6 @@ export function describeFailure(url: string, error: unknown): string {
   const { host, pathname } = new URL(url);
   const { cause = error } = error as Error;
   const { message, code } = cause as NodeJS.ErrnoException;
-  return `PostgreSQL at ${host}${pathname} can’t be used: ${message || code}.`;
+  const reason = /password must be a/.test(message) ? 'it wants a password' : message || code;
+  return `PostgreSQL at ${host}${pathname} can’t be used: ${reason}.`;
 }
