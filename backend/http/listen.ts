@@ -5,6 +5,8 @@ import type { AddressInfo } from 'node:net';
 
 /** Longer than proxies keep an idle connection, so that they never reuse one that is closing. */
 const KEEP_ALIVE_MS = 75_000;
+/** Longer than a phone gives the largest upload on a weak signal. Node's own five minutes are not. */
+const REQUEST_MS = 600_000;
 const IDLE_SWEEP_MS = 50;
 
 export interface Listener {
@@ -23,7 +25,7 @@ function messageClassesOf(app: Express) {
 }
 
 export async function listen(app: Express, port: number, host?: string): Promise<Listener> {
-  const options = { ...messageClassesOf(app), keepAliveTimeout: KEEP_ALIVE_MS };
+  const options = { ...messageClassesOf(app), keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: REQUEST_MS };
   const server = createServer(options, app).listen(port, host);
   await once(server, 'listening');
   return {
