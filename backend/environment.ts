@@ -5,8 +5,13 @@ const wanting = (what: string) => ({
     `${input === undefined ? 'is not set' : 'is not valid'}: ${what}.`,
 });
 
-const address = (protocol: RegExp, example: string) =>
-  z.url({ protocol, ...wanting(`give it as ${example}`) });
+/** A password with a bare / or # would be read as a host and a path, and then quoted as such. */
+const PASSWORD_SPILLS = /^\w+:\/\/[^/#?]*[/#][^?]*@/;
+
+function address(protocol: RegExp, example: string) {
+  const advice = wanting(`give it as ${example}, with any symbols in the password percent-encoded`);
+  return z.url({ protocol, abort: true, ...advice }).refine((url) => !PASSWORD_SPILLS.test(url), advice);
+}
 
 const PORT = wanting('give a number from 0 to 65535');
 const SIGNING_KEY = wanting('give the 64 hex digits that “npm run operator new-key” prints');
