@@ -8,6 +8,7 @@ import { startMailCatcher } from '../../dev/runner/mail-catcher';
 import { dumpObstacle, runClientProgram } from '../../dev/server/client-programs';
 import { databaseUrl, scratchDatabase } from '../../dev/server/database';
 import { productionBuild } from '../../dev/server/production';
+import { startServer } from '../../dev/server/start';
 import { isSignedBy } from '../../src/core/ledger/check-receipt';
 import { checkJournal } from '../../src/core/verify/check-journal';
 import { RATE_LIMITS } from '../accounts/throttle';
@@ -44,6 +45,10 @@ it('stops with one line that names the setting at fault, and quotes no secret', 
   for (const [changes, line] of [
     [{ DATABASE_URL: undefined, SMTP_URL: ' ' }, /^DATABASE_URL is not set: .+ SMTP_URL is not set: .+\n$/],
     [{ SIGNING_KEY: 'hunter2' }, /^SIGNING_KEY is not valid: (?!.*hunter2).+new-key.+\n$/],
+    [
+      { DATABASE_URL: 'postgres://localhost:/hunter2@localhost/x' },
+      /^DATABASE_URL is not valid: (?!.*hunter2).+percent.+\n$/,
+    ],
     [{ DATABASE_URL: noDatabase }, /^PostgreSQL at [^@]+ used: .*sealbook_absent.* Check DATABASE_URL\.\n$/],
   ]) {
     const outcome = await build.run('main.js', [], { ...variables, ...changes });
@@ -140,6 +145,12 @@ it('verifies old receipts after the signing key is replaced, until that key is w
 
   await operator('withdraw-key', older.keyId);
   expect(verifiedBy(await keysOf(successor))).toEqual([false, true]);
+});
+
+it('does not come to publish the development key when that server is run on its database', async () => {
+  const before = await keysOf(server);
+  await (await startServer({ databaseUrl: database.url })).stop();
+  expect(await keysOf(server)).toEqual(before);
 });
 
 const obstacle = dumpObstacle(databaseUrl);

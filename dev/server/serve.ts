@@ -15,6 +15,7 @@ import type { Store } from '../../backend/store';
 import type { ServerKeys } from '../../src/core/ledger/chain';
 import { verifyFakePurchase } from '../billing.fake';
 
+/** Anyone can sign with it, so it is never recorded in a database, where a real server would publish it. */
 const DEV_SIGNING_KEY = hash('sha256', 'Sealbook development signing key');
 
 const QUICK_HASH_COST = 16;
@@ -62,7 +63,6 @@ export async function serve(
     now: () => new Date(),
     ...chosen,
   };
-  await store.signingKeys.add(services.signer.key);
   const app = createApp(services, { trustedProxies, viewerDirectory });
 
   // The phone app and the viewer are on ports of their own here.
