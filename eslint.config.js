@@ -105,6 +105,11 @@ module.exports = defineConfig([
           message: 'Take colors from the theme.',
         },
         { selector: 'Property[key.name="fontSize"]', message: 'Use a variant of Text.' },
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A phone refuses a string outside a Text.',
+        },
       ],
     },
   },

@@ -87,6 +87,8 @@ export const SIZE = {
   button: 50,
   column: 680,
   form: 440,
+  /** The least width that a row needs, at the usual text size. */
+  narrowest: 280,
   tabBar: 68,
   raised: 64,
 } as const;

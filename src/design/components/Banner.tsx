@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useCramped } from '../text-size';
 import { useTheme } from '../theme';
 import { RADIUS, SPACE, type Tone } from '../tokens';
 import { Icon, type IconName } from './Icon';
@@ -42,7 +43,7 @@ export function Banner({
   children,
 }: BannerProps) {
   const { tint, fill } = useTheme().tones[tone];
-  const beneath = !!title || (action?.label.length ?? 0) > SHORT_LABEL;
+  const beneath = useCramped() || !!title || (action?.label.length ?? 0) > SHORT_LABEL;
   const button = action && (
     <Touchable onPress={action.onPress} style={[styles.action, beneath && styles.beneath]}>
       <Text variant="supporting" ink={tone} style={styles.actionLabel}>

@@ -70,6 +70,7 @@ const useStyles = themedStyles((theme) => ({
     justifyContent: 'center',
     gap: SPACE.xs,
     paddingHorizontal: SPACE.md + 2,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.sheet,
     borderWidth: 1.5,
     borderColor: theme.border,

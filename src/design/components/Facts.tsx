@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useCramped } from '../text-size';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -11,12 +12,13 @@ const sizeOf = ({ length }: string) => (length <= SHORT ? 'short' : length <= MI
 
 /** Labeled values, side by side where they are short enough. One without a value is left out. */
 export function Facts({ facts }: { facts: { label: string; value?: string }[] }) {
+  const cramped = useCramped();
   return (
     <Row wrap gap="md" align="flex-start">
       {facts.map(
         ({ label, value }, index) =>
           !!value && (
-            <Column key={index} gap="none" style={styles[sizeOf(value)]}>
+            <Column key={index} gap="none" style={styles[cramped ? 'long' : sizeOf(value)]}>
               <Text variant="label" ink="secondary">
                 {label}
               </Text>

@@ -1,6 +1,7 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCramped } from '../text-size';
 import { themedStyles } from '../theme';
 import { RADIUS, SIZE, SPACE, type Tone } from '../tokens';
 import { Card } from './Card';
@@ -37,9 +38,10 @@ interface ListRowProps extends TouchableProps {
 
 export function ListRow({ label, detail, icon, tone, trailing, ...touchable }: ListRowProps) {
   const styles = useStyles();
+  const cramped = useCramped();
   const content = (
     <>
-      {icon && <IconTile name={icon} tone={tone} size={34} />}
+      {icon && !cramped && <IconTile name={icon} tone={tone} size={34} />}
       <Column fill gap="none">
         <Text ink={tone === 'danger' ? 'danger' : 'primary'}>{label}</Text>
         {!!detail && (

@@ -6,7 +6,8 @@ import { KEYBOARD_SCROLLABLE } from '../keyboard';
 import { themedStyles } from '../theme';
 import { SIZE, SPACE } from '../tokens';
 import { IconButton } from './Button';
-import { Column, Row } from './Layout';
+import { Column } from './Layout';
+import { Pinned, useFooterPadding } from './Pinned';
 import { Text } from './Text';
 
 /** How much of a screen's bottom edge a floating tab bar covers, above the safe area. */
@@ -36,6 +37,7 @@ export function Screen(props: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const clearance = useBottomClearance();
+  const footerPadding = useFooterPadding();
   const column = [styles.column, narrow && styles.narrow];
   return (
     <KeyboardAvoidingView
@@ -46,7 +48,7 @@ export function Screen(props: ScreenProps) {
       ]}
     >
       {!!title && (
-        <Row gap="xs" style={[column, styles.header]}>
+        <Pinned style={[column, styles.header]}>
           {onBack && <IconButton label="Back" icon="chevron-back" onPress={onBack} style={styles.back} />}
           <Column fill gap="none">
             <Text level={1} variant={onBack ? 'heading' : 'hero'} numberOfLines={2}>
@@ -59,7 +61,7 @@ export function Screen(props: ScreenProps) {
             )}
           </Column>
           {actions}
-        </Row>
+        </Pinned>
       )}
       {scrolls ? (
         <ScrollView
@@ -74,11 +76,11 @@ export function Screen(props: ScreenProps) {
         <View style={[column, styles.fill]}>{children}</View>
       )}
       {footer && (
-        <View style={[styles.footer, { paddingBottom: insets.bottom + SPACE.lg }]}>
+        <Pinned style={[styles.footer, { paddingBottom: footerPadding }]}>
           <Column gap="sm" style={[column, styles.gutter]}>
             {footer}
           </Column>
-        </View>
+        </Pinned>
       )}
     </KeyboardAvoidingView>
   );
@@ -90,7 +92,15 @@ const useStyles = themedStyles((theme) => ({
   column: { width: '100%', maxWidth: SIZE.column, alignSelf: 'center' },
   narrow: { maxWidth: SIZE.form },
   gutter: { paddingHorizontal: SPACE.lg },
-  header: { minHeight: 64, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+  header: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.sm,
+  },
   back: { marginLeft: -SPACE.md },
   content: { flexGrow: 1, gap: SPACE.xl, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
   footer: { paddingTop: SPACE.md, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: theme.border },

@@ -1,7 +1,12 @@
+import { use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
+import { TextGrowth } from '../text-size';
 import { useTheme } from '../theme';
 import { TYPE, type Theme, type Tone } from '../tokens';
+
+/** Text that is large already grows less, as the system's own titles do. */
+const HERO_GROWTH = 1.5;
 
 export type Ink = Tone | 'primary' | 'secondary' | 'onFill';
 
@@ -30,9 +35,11 @@ export function Text({
   ...rest
 }: TextProps) {
   const color = inkColor(useTheme(), ink);
+  const growth = use(TextGrowth);
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={variant === 'hero' ? Math.min(growth, HERO_GROWTH) : growth}
       style={[styles[variant], { color }, centered && styles.centered, tabular && styles.tabular, style]}
       {...rest}
     />

@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { MOST_GROWTH } from '../text-size';
 import { themedStyles, useTheme } from '../theme';
 import { RADIUS, SIZE, SPACE } from '../tokens';
 import { IconButton } from './Button';
@@ -42,6 +43,7 @@ export function TextField(props: TextFieldProps) {
           // A keyboard that learns or a browser that remembers would offer one client's details to the next.
           autoComplete="off"
           autoCorrect={false}
+          maxFontSizeMultiplier={MOST_GROWTH}
           placeholderTextColor={theme.secondaryText}
           style={[styles.input, input.multiline && styles.multiline]}
           onFocus={(event) => {

@@ -1,9 +1,9 @@
 import { use, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, PanResponder, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../components/Button';
-import { Column, Row } from '../components/Layout';
+import { Row } from '../components/Layout';
+import { Pinned, useFooterPadding } from '../components/Pinned';
 import { Text } from '../components/Text';
 import { KEYBOARD_SCROLLABLE } from '../keyboard';
 import { timing, whenMotionAllowed } from '../motion';
@@ -36,7 +36,7 @@ const settle = (offset: Animated.Value) =>
 
 export function SheetPanel({ title, onClose, footer, children }: SheetProps) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const paddingBottom = useFooterPadding();
   const centered = use(WideHost);
   const dialogKeys = useDialogKeys(onClose);
   const [offset] = useState(() => new Animated.Value(ENTRY_OFFSET));
@@ -67,10 +67,10 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps) {
           role="dialog"
           aria-modal
           aria-label={title}
-          style={[styles.panel, centered ? styles.dialog : { paddingBottom: insets.bottom + SPACE.lg }]}
+          style={[styles.panel, centered ? styles.dialog : { paddingBottom }]}
           {...dialogKeys}
         >
-          <View {...drag.panHandlers}>
+          <Pinned {...drag.panHandlers}>
             {!centered && <View style={styles.handle} />}
             <Row style={styles.header}>
               <Text level={1} variant="heading" style={styles.title}>
@@ -78,7 +78,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps) {
               </Text>
               <IconButton label="Close" icon="close" ink="secondary" onPress={onClose} />
             </Row>
-          </View>
+          </Pinned>
           <ScrollView
             {...KEYBOARD_SCROLLABLE}
             keyboardShouldPersistTaps="handled"
@@ -86,11 +86,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps) {
           >
             {children}
           </ScrollView>
-          {footer && (
-            <Column gap="sm" style={styles.footer}>
-              {footer}
-            </Column>
-          )}
+          {footer && <Pinned style={styles.footer}>{footer}</Pinned>}
         </View>
       </Animated.View>
     </KeyboardAvoidingView>
@@ -123,5 +119,5 @@ const useStyles = themedStyles((theme) => ({
   header: { paddingLeft: SPACE.lg, paddingRight: SPACE.xs, paddingVertical: SPACE.xs },
   title: { flex: 1 },
   content: { gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
-  footer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
 }));

@@ -3,7 +3,7 @@ import { StyleSheet, type View } from 'react-native';
 
 import { isAt, type Spot } from '@/core/draft/problems';
 import type { Slot } from '@/core/draft/slots';
-import { Banner, Column, Row, TextField, type TextFieldProps } from '@/design';
+import { Banner, Column, Row, TextField, useCramped, type TextFieldProps } from '@/design';
 
 import { useDraft, useEditing, useEditorView } from './editing';
 import { useNextKey } from './useNextKey';
@@ -29,6 +29,7 @@ interface FieldProps {
 /** A place that Submit can highlight and scroll to. */
 export function Field({ spot, half, children }: FieldProps) {
   const { view, scrollTo } = useEditing();
+  const cramped = useCramped();
   const frame = useRef<View>(null);
   const wanted = useEditorView(({ scrollTarget }) => isAt(spot, scrollTarget));
   useEffect(() => {
@@ -38,7 +39,7 @@ export function Field({ spot, half, children }: FieldProps) {
   }, [wanted, scrollTo, view]);
 
   return (
-    <Column ref={frame} collapsable={false} gap="sm" style={half ? styles.half : styles.whole}>
+    <Column ref={frame} collapsable={false} gap="sm" style={half && !cramped ? styles.half : styles.whole}>
       {children(useProblemAt(spot))}
     </Column>
   );

@@ -5,7 +5,7 @@ import { RECOVERY_SHEET_TITLE, recoverySheetPage, recoverySheetText } from '@/co
 import { toUtf8 } from '@/core/bytes';
 import { formatRecoveryKey, groupsOf, type RecoveryKey } from '@/core/encryption/recovery-key';
 import { today } from '@/core/entry/format';
-import { Card, Chip, RADIUS, Row, SPACE, Text, themedStyles, useToast } from '@/design';
+import { Card, Chip, RADIUS, Row, SPACE, Text, themedStyles, useCramped, useToast } from '@/design';
 import { useSession } from '@/providers/account';
 import { usePhone } from '@/providers/services';
 import { useShowFailure } from '@/providers/useShowFailure';
@@ -14,6 +14,7 @@ import { useShowFailure } from '@/providers/useShowFailure';
 export function RecoveryKeyCard({ recoveryKey }: { recoveryKey: RecoveryKey }) {
   const styles = useStyles();
   const { printer, files, handoff, clock } = usePhone();
+  const minWidth = useCramped() ? '50%' : '25%';
   const toast = useToast();
   const showFailure = useShowFailure();
   const sheet = { key: recoveryKey, email: useSession().email, madeOn: today(clock) };
@@ -38,7 +39,7 @@ export function RecoveryKeyCard({ recoveryKey }: { recoveryKey: RecoveryKey }) {
     <Card>
       <Row wrap gap="none" accessible role="img" aria-label={spoken} testID="recovery-key" style={styles.key}>
         {groups.map((group, index) => (
-          <Text key={index} variant="heading" ink="accent" centered style={styles.group}>
+          <Text key={index} variant="heading" ink="accent" centered style={[styles.group, { minWidth }]}>
             {group}
           </Text>
         ))}
@@ -55,7 +56,6 @@ export function RecoveryKeyCard({ recoveryKey }: { recoveryKey: RecoveryKey }) {
 const useStyles = themedStyles((theme) => ({
   key: { padding: SPACE.sm, borderRadius: RADIUS.input, backgroundColor: theme.tones.accent.tint },
   group: {
-    minWidth: '25%',
     paddingVertical: SPACE.sm,
     paddingHorizontal: SPACE.xs,
     fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),

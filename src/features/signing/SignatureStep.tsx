@@ -4,7 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import type { InkStore } from '@/core/signature/ink';
 import type { Size } from '@/core/signature/strokes';
-import { Column, Row, SIZE, SPACE, Text, themedStyles } from '@/design';
+import { Column, Pinned, Row, SIZE, SPACE, Text, themedStyles } from '@/design';
 
 import type { HandOver } from './hand-over';
 import { SignatureForm } from './SignatureForm';
@@ -51,13 +51,13 @@ export function SignatureStep({ handOver, ink, exit }: SignatureStepProps) {
           </Row>
           <Statement {...handOver} />
         </ScrollView>
-        <Column gap="sm" style={turned ? styles.beside : styles.beneath}>
+        <Pinned style={[styles.form, turned ? styles.beside : styles.beneath]}>
           <SignatureForm
             handOver={handOver}
             ink={ink}
             padHeight={turned ? undefined : PAD_HEIGHTS[tight ? 'tight' : 'roomy']}
           />
-        </Column>
+        </Pinned>
       </View>
     </SafeAreaView>
   );
@@ -69,6 +69,7 @@ const useStyles = themedStyles((theme) => ({
   upright: { flex: 1, width: '100%', maxWidth: SIZE.column, alignSelf: 'center' },
   turned: { flex: 1, flexDirection: 'row' },
   reading: { gap: SPACE.md, padding: SPACE.lg },
+  form: { gap: SPACE.sm },
   beneath: { padding: SPACE.lg, paddingTop: SPACE.sm, borderTopWidth: 1, borderTopColor: theme.border },
   beside: { width: '60%', padding: SPACE.md, paddingLeft: 0 },
 }));

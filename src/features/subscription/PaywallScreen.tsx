@@ -100,7 +100,7 @@ export function PaywallScreen() {
     }
     return (
       <Column gap="sm">
-        <Row role="radiogroup" aria-label="Plan" gap="md" align="stretch">
+        <Row wrap role="radiogroup" aria-label="Plan" gap="md" align="stretch">
           {plans.data.map((plan) => (
             <PlanCard
               key={plan.name}

@@ -1,5 +1,5 @@
 import type { Plan } from '@/core/ports/billing';
-import { Icon, RADIUS, Row, SPACE, Text, themedStyles, Touchable } from '@/design';
+import { Icon, RADIUS, Row, SPACE, Text, themedStyles, Touchable, useCramped } from '@/design';
 
 const WORDS = {
   monthly: { title: 'Monthly', period: 'a month' },
@@ -8,6 +8,7 @@ const WORDS = {
 
 export function PlanCard({ plan, selected, onSelect }: { plan: Plan; selected: boolean; onSelect(): void }) {
   const styles = useStyles();
+  const cramped = useCramped();
   const { title, period } = WORDS[plan.name];
   return (
     <Touchable
@@ -15,7 +16,7 @@ export function PlanCard({ plan, selected, onSelect }: { plan: Plan; selected: b
       aria-label={`${title}, ${plan.price} ${period}`}
       aria-checked={selected}
       onPress={onSelect}
-      style={[styles.plan, selected && styles.selected]}
+      style={[styles.plan, cramped ? styles.stacked : styles.beside, selected && styles.selected]}
     >
       <Row justify="space-between">
         <Text variant="strong" ink={selected ? 'accent' : 'primary'}>
@@ -38,13 +39,14 @@ export function PlanCard({ plan, selected, onSelect }: { plan: Plan; selected: b
 
 const useStyles = themedStyles((theme) => ({
   plan: {
-    flex: 1,
     padding: SPACE.lg,
     borderRadius: RADIUS.card,
     borderWidth: 2,
     borderColor: theme.border,
     backgroundColor: theme.card,
   },
+  beside: { flex: 1 },
+  stacked: { width: '100%' },
   selected: { borderColor: theme.tones.accent.fill, backgroundColor: theme.tones.accent.tint },
   price: { marginTop: SPACE.sm },
 }));

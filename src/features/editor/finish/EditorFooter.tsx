@@ -3,13 +3,12 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { nextToSign } from '@/core/draft/parts';
-import { Banner, Button, Row, SPACE } from '@/design';
+import { Banner, Button, Row, SPACE, useKeyboardShown } from '@/design';
 
 import { useDraft, useEditing, useEditorView } from '../editing';
 import { DeclineSheet } from './DeclineSheet';
 import { FooterStatus } from './FooterStatus';
 import { useHandOver } from './useHandOver';
-import { useKeyboardShown } from './useKeyboardShown';
 import { useSubmit } from './useSubmit';
 
 /** Its main action is always the next step: each signature in turn, then Submit. */

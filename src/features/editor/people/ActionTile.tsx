@@ -1,4 +1,4 @@
-import { Icon, RADIUS, SPACE, Text, themedStyles, Touchable, type IconName } from '@/design';
+import { Icon, RADIUS, SPACE, Text, themedStyles, Touchable, useCramped, type IconName } from '@/design';
 
 interface ActionTileProps {
   label: string;
@@ -10,9 +10,14 @@ interface ActionTileProps {
 
 export function ActionTile({ label, icon, leads, onPress }: ActionTileProps) {
   const styles = useStyles();
+  const cramped = useCramped();
   const ink = leads ? 'onFill' : 'accent';
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.tile, leads && styles.leading]}>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.tile, cramped ? styles.stacked : styles.beside, leads && styles.leading]}
+    >
       <Icon name={icon} ink={ink} size={22} />
       <Text variant="label" ink={ink} centered>
         {label}
@@ -23,7 +28,6 @@ export function ActionTile({ label, icon, leads, onPress }: ActionTileProps) {
 
 const useStyles = themedStyles((theme) => ({
   tile: {
-    flex: 1,
     alignItems: 'center',
     gap: SPACE.xs,
     paddingHorizontal: SPACE.xs,
@@ -33,5 +37,7 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.border,
     backgroundColor: theme.card,
   },
+  beside: { flex: 1 },
+  stacked: { width: '100%' },
   leading: { borderColor: theme.tones.accent.fill, backgroundColor: theme.tones.accent.fill },
 }));

@@ -33,7 +33,7 @@ export function AddPerson({ role, first }: { role: Role; first: boolean }) {
 
   return (
     <>
-      <Row role="group" aria-label={`Add ${role}`} align="stretch">
+      <Row wrap role="group" aria-label={`Add ${role}`} align="stretch">
         <ActionTile label={WORDS[role].scan} icon="scan" leads={first} onPress={() => setAdding('scan')} />
         <ActionTile
           label={WORDS[role].byHand}
