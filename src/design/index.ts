@@ -1,7 +1,3 @@
-import { useSheetAnswer } from './layers/useSheetAnswer';
-import { usePulse } from './motion';
-import { DURATION } from './tokens';
-
 export { Banner, type Action } from './components/Banner';
 export { Button, IconButton } from './components/Button';
 export { Card, ListCard } from './components/Card';
