@@ -106,13 +106,13 @@ test('an ended session only asks for the password, even when the server has forg
   const { notaryId } = notary.journal;
   await forgetNotary(server.database, notaryId);
   await phone.goto('/');
-  await expect(phone.getByText('Backup is paused')).toBeVisible();
+  await expect(phone.getByText('Sync is paused')).toBeVisible();
   await expect(phone.getByText('Ada Specimen')).toBeVisible();
   await tap(phone, 'Enter password');
   await checkScreen(phone, 'ended session');
   await send(phone, { Password: notary.password }, 'Continue');
 
-  await expect(phone.getByText('Backup is paused')).toBeHidden();
+  await expect(phone.getByText('Sync is paused')).toBeHidden();
   await expect
     .poll(() => server.database.query('SELECT seq FROM entries WHERE notary_id = $1', [notaryId]))
     .toEqual([{ seq: 1 }]);

@@ -60,7 +60,7 @@ test('a changed template shapes the next entry, and leaves submitted ones as the
 });
 
 test('a notary who moves to Texas is offered its preset, and has the last word', async ({ phone }) => {
-  await openSetting(phone, /^State guidance/);
+  await openSetting(phone, /^State rules/);
   await expect(phone.getByText('You may still need a paper journal')).toBeVisible();
   await expect(phone.getByText('At most $15.00 per act.')).toBeVisible();
   await expect(phone.getByText(/not legal advice/)).toHaveCount(1);

@@ -56,7 +56,7 @@ const feeAboveCap: Check = (entry, { name }) => {
   for (const { fee = 0, cap = Infinity, acts } of charges) {
     if (fee <= cap) continue;
     const message = `${name} allows at most ${formatMoney(cap)} for ${formatCount(acts, 'act')}, and you entered ${formatMoney(fee)}. Travel and other charges have their own fields.`;
-    return [{ key: 'fee', title: 'The fee is above the state’s cap', message }];
+    return [{ key: 'fee', title: 'The fee is above the state maximum', message }];
   }
   return [];
 };

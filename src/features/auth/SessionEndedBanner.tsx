@@ -5,9 +5,9 @@ import { PasswordPrompt } from './PasswordPrompt';
 import { ResetOnThisPhone } from './ResetOnThisPhone';
 
 const ENDED = {
-  title: 'Backup is paused',
+  title: 'Sync is paused',
   message: 'Sealbook needs your password again. You can keep recording meanwhile.',
-  request: 'Your Sealbook password starts the backup again.',
+  request: 'Enter your Sealbook password to start syncing again.',
 };
 
 const ROLLED_BACK = {

@@ -73,8 +73,8 @@ function OtherPhone({ recovery }: { recovery: Recovery }) {
   return (
     <Form submitLabel="I’ve done that" submission={useSubmission(recovery.fromOtherPhone)}>
       <Text ink="secondary">
-        Open Sealbook on a phone or tablet that still has your journal. It will say that backup is paused.
-        Enter your new password there, then come back here.
+        Open Sealbook on a phone or tablet that still has your journal. It will say that sync is paused. Enter
+        your new password there, then come back here.
       </Text>
     </Form>
   );

@@ -48,7 +48,7 @@ function SignOutPanel({ onClose }: { onClose(): void }) {
   const footer = (
     <>
       <Button
-        label={drafts.isPending ? 'Checking your backup' : 'Sign out of this phone'}
+        label={drafts.isPending ? 'Syncing first' : 'Sign out of this phone'}
         variant="danger"
         busy={drafts.isFetching || signOut.busy}
         onPress={signOut.submit}

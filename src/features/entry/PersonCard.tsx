@@ -45,8 +45,8 @@ export function PersonCard({ person, record }: { person: Person; record: EntryRe
           <Facts
             facts={[
               { label: person.signedByMark ? 'Signed by mark' : 'Signed', value: moment(person.signedAt) },
-              { label: 'Print', value: thumbprint && FINGERS[thumbprint.finger] },
-              { label: 'Consented to the print', value: moment(thumbprint?.consentedAt) },
+              { label: 'Finger used', value: thumbprint && FINGERS[thumbprint.finger] },
+              { label: 'Consented to the thumbprint', value: moment(thumbprint?.consentedAt) },
               { label: 'No thumbprint', value: person.noThumbprintReason },
             ]}
           />

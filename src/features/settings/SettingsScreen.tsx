@@ -70,7 +70,7 @@ export function SettingsScreen() {
           <ListRow icon="finger-print" label="Thumbprint reader" onPress={open('/settings/reader')} />
           <ListRow
             icon="library-outline"
-            label="State guidance"
+            label="State rules"
             detail={stateName}
             onPress={open('/settings/state')}
           />
