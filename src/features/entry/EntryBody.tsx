@@ -31,6 +31,7 @@ export function EntryBody({ entry }: { entry: JournalEntry }) {
   return (
     <Column gap="xl">
       <Column gap="sm">
+        <EntryNotices entry={entry} voided={standing.voided} />
         <Card>
           <Row wrap gap="xs">
             <Pill label="Locked" tone="accent" icon="lock-closed" />
@@ -48,7 +49,6 @@ export function EntryBody({ entry }: { entry: JournalEntry }) {
             ]}
           />
         </Card>
-        <EntryNotices entry={entry} voided={standing.voided} />
       </Column>
 
       {corrections.length > 0 && (
