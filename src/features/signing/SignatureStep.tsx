@@ -12,6 +12,7 @@ import { Statement } from './Statement';
 
 /** On a phone shorter than this the pad and the name give way, so that the documents still show. */
 const ROOMY_HEIGHT = 700;
+const LONG_NAME = 40;
 const PAD_HEIGHTS = { roomy: 220, tight: 160 };
 
 interface SignatureStepProps {
@@ -43,7 +44,7 @@ export function SignatureStep({ handOver, ink, exit }: SignatureStepProps) {
               <Text variant="capitals" ink="accent">
                 {handOver.role === 'witness' ? 'Witness' : 'Signer'}
               </Text>
-              <Text level={1} variant={tight ? 'heading' : 'hero'}>
+              <Text level={1} variant={tight || handOver.name.length > LONG_NAME ? 'heading' : 'hero'}>
                 {handOver.name}
               </Text>
             </Column>

@@ -42,6 +42,6 @@ export function Statement({ role, documents }: HandOver) {
 const styles = StyleSheet.create({
   documents: { padding: SPACE.md },
   number: { minWidth: SPACE.lg, textAlign: 'right' },
-  title: { flexShrink: 1, marginRight: SPACE.sm, fontWeight: '600' },
+  title: { flexShrink: 1, minWidth: 0, marginRight: SPACE.sm, fontWeight: '600' },
   act: { flexShrink: 1 },
 });
