@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { nextToSign } from '@/core/draft/parts';
@@ -11,7 +11,10 @@ import { FooterStatus } from './FooterStatus';
 import { useHandOver } from './useHandOver';
 import { useSubmit } from './useSubmit';
 
-/** Its main action is always the next step: each signature in turn, then Submit. */
+/**
+ * Its main action is the next step: each signature in turn, then Submit. Above a keyboard it only
+ * puts that away, since a thumb that overshot a key would lock the entry.
+ */
 export function EditorFooter() {
   const submit = useSubmit();
   const handTo = useHandOver();
@@ -24,10 +27,10 @@ export function EditorFooter() {
   // Kept here, so that it survives a trip back to a missing name.
   const [reason, setReason] = useState('');
 
-  return (
+  const steps = (
     <>
-      <SaveFailure />
-      {!typing && <FooterStatus />}
+      {' '}
+      <FooterStatus />
       {nextRole ? (
         <Button
           label={`Hand to ${nextRole}`}
@@ -39,18 +42,25 @@ export function EditorFooter() {
       ) : (
         <Button label="Submit" icon="lock-closed" busy={submitting} onPress={() => submit()} />
       )}
-      {!typing && (
-        <Row justify="space-evenly" style={styles.others}>
-          <Button
-            label="Record as declined"
-            variant="text"
-            disabled={submitting}
-            onPress={() => setDeclining(true)}
-          />
-          {nextRole && (
-            <Button label="Submit" variant="text" disabled={submitting} onPress={() => submit()} />
-          )}
-        </Row>
+      <Row justify="space-evenly" style={styles.others}>
+        <Button
+          label="Record as declined"
+          variant="text"
+          disabled={submitting}
+          onPress={() => setDeclining(true)}
+        />
+        {nextRole && <Button label="Submit" variant="text" disabled={submitting} onPress={() => submit()} />}
+      </Row>
+    </>
+  );
+
+  return (
+    <>
+      <SaveFailure />
+      {typing ? (
+        <Button label="Done typing" variant="text" style={styles.done} onPress={() => Keyboard.dismiss()} />
+      ) : (
+        steps
       )}
       {declining && (
         <DeclineSheet
@@ -79,4 +89,7 @@ function SaveFailure() {
   );
 }
 
-const styles = StyleSheet.create({ others: { marginTop: -SPACE.xs, marginBottom: -SPACE.md } });
+const styles = StyleSheet.create({
+  others: { marginTop: -SPACE.xs, marginBottom: -SPACE.md },
+  done: { alignSelf: 'flex-end', marginTop: -SPACE.md, marginBottom: -SPACE.sm },
+});
