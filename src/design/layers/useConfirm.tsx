@@ -1,8 +1,9 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../components/Button';
 import { Text } from '../components/Text';
+import { useLayers } from './LayerHost';
 import { SheetPanel } from './Sheet';
 import { useSheetAnswer } from './useSheetAnswer';
 
@@ -17,22 +18,26 @@ export interface Question {
 
 const DOUBLE_TAP_MS = 300;
 
-/** Catches the second half of a double tap, which would otherwise answer the question unread. */
-function DoubleTapGuard() {
-  const [guarding, setGuarding] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setGuarding(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return guarding && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+let guardsRaised = 0;
+
+/** Catches the second half of a double tap, which would answer a question unread, or land on Submit beneath it. */
+function useDoubleTapGuard(): () => void {
+  const layers = useLayers();
+  return useCallback(() => {
+    const id = `guard-${++guardsRaised}`;
+    layers.show(id, { content: <View collapsable={false} style={StyleSheet.absoluteFill} />, modal: false });
+    setTimeout(() => layers.remove(id), DOUBLE_TAP_MS);
+  }, [layers]);
 }
 
 /** Asks in a sheet. Any way of closing it but the confirming button answers no. */
 export function useConfirm(): (question: Question) => Promise<boolean> {
   const ask = useSheetAnswer();
+  const guard = useDoubleTapGuard();
   return useCallback(
-    ({ title, message, confirmLabel, cancelLabel = 'Cancel', risky }) =>
-      ask((answer) => {
+    ({ title, message, confirmLabel, cancelLabel = 'Cancel', risky }) => {
+      guard();
+      return ask((answer) => {
         const decline = () => answer(false);
         const footer = (
           <>
@@ -41,14 +46,12 @@ export function useConfirm(): (question: Question) => Promise<boolean> {
           </>
         );
         return (
-          <>
-            <SheetPanel title={title} onClose={decline} footer={footer}>
-              <Text ink="secondary">{message}</Text>
-            </SheetPanel>
-            <DoubleTapGuard />
-          </>
+          <SheetPanel title={title} onClose={decline} footer={footer}>
+            <Text ink="secondary">{message}</Text>
+          </SheetPanel>
         );
-      }),
-    [ask],
+      }).finally(guard);
+    },
+    [ask, guard],
   );
 }
