@@ -29,6 +29,8 @@ export function SortableList<Item>({ items, keyOf, scroller, onReorder, children
       scrollableRef={scroller}
       overDrag="vertical"
       dragActivationDelay={0}
+      // Otherwise a finger that moves within the first frame picks nothing up.
+      dragActivationFailOffset={Infinity}
       enableActiveItemSnap={false}
       activeItemScale={1.02}
       activationAnimationDuration={DURATION.quick}
