@@ -29,7 +29,6 @@ export function EditorFooter() {
 
   const steps = (
     <>
-      {' '}
       <FooterStatus />
       {nextRole ? (
         <Button
