@@ -4,12 +4,12 @@ import type { Store } from '../journal/context';
 import { ledgerHead } from '../journal/read-ledger';
 import { LIMITS } from '../limits';
 import type { RefusalCode } from '../wire/common';
-import type { SyncReply } from '../wire/journal';
+import type { EntryUpload, SyncReply } from '../wire/journal';
 import { appendToLedger } from './append';
 import { markRefused, nextToSend, type Waiting } from './outbox';
 import { pull } from './pull';
 import { checkReceipt, follows } from './receipts';
-import { sendCorrection, sendEntries } from './send';
+import { packEntries, sendCorrection, sendEntries } from './send';
 import { saveServerState } from './server-state';
 
 /** Refusals of what was sent, which sending it again would not cure. */
@@ -44,15 +44,40 @@ async function settle(store: Store, { items, receipt }: SyncReply): Promise<void
   await store.changed('entries');
 }
 
-/** Returns the step that empties the outbox. It expects the ledger to have just been pulled. */
-export function pusher(store: Store): () => Promise<void> {
+interface Pusher {
+  /** Images have no number, so those of the first batch need not wait for the pull. */
+  packAhead(isWorthTrying: boolean): Promise<void>;
+  /** Empties the outbox. It expects the ledger to have just been pulled. */
+  push(): Promise<void>;
+}
+
+export function pusher(store: Store): Pusher {
   const { database } = store;
   // Halved by each failure. That finds the one entry at fault, and gets a backlog through a weak signal.
   let batchSize: number = LIMITS.entriesPerRequest;
+  let ahead: { batch: Waiting[]; packing: Promise<EntryUpload[]> } | undefined;
+
+  async function packAhead(isWorthTrying: boolean) {
+    ahead = undefined;
+    if (!isWorthTrying) return;
+    const batch = await database.read((tables) => nextToSend(tables, batchSize, []));
+    if (batch[0]?.kind === 'entry') ahead = { batch, packing: packEntries(store, batch) };
+    await ahead?.packing;
+  }
+
+  /** What was packed ahead counts, failure included, unless the pull took some of it out of the outbox. */
+  function pack(batch: Waiting[]): Promise<EntryUpload[]> {
+    const early = ahead;
+    ahead = undefined;
+    return early?.batch.every(({ ref }, at) => ref === batch[at]?.ref)
+      ? early.packing
+      : packEntries(store, batch);
+  }
 
   async function send(first: Waiting, batch: Waiting[]): Promise<RefusedError | undefined> {
     try {
-      const sending = first.kind === 'entry' ? sendEntries(store, batch) : sendCorrection(store, first);
+      const sending =
+        first.kind === 'entry' ? sendEntries(store, await pack(batch)) : sendCorrection(store, first);
       await settle(store, await sending);
       batchSize = Math.min(2 * batchSize, LIMITS.entriesPerRequest);
     } catch (error) {
@@ -70,7 +95,7 @@ export function pusher(store: Store): () => Promise<void> {
     await store.changed('entries');
   }
 
-  return async () => {
+  async function push() {
     const tries = new Map<number, number>();
     const refusedOnce = new Set<number>();
     const passedOver: number[] = [];
@@ -96,5 +121,7 @@ export function pusher(store: Store): () => Promise<void> {
       }
     }
     batchSize = LIMITS.entriesPerRequest;
-  };
+  }
+
+  return { packAhead, push };
 }

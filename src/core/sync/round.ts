@@ -1,5 +1,6 @@
 import { ExplainedError } from '../errors';
 import type { Store } from '../journal/context';
+import type { SyncStatus } from '../journal/journal';
 import { lastSettledSeq } from '../journal/read-ledger';
 import { indexThrough } from '../search/word-index';
 import { breather } from './breather';
@@ -12,18 +13,20 @@ import { readServerState } from './server-state';
 import type { SettingsStore } from './settings/settings';
 
 /** Returns one round of sync, which rejects unless all is synced. Rounds must not overlap. */
-export function roundOf(store: Store, settings: SettingsStore): () => Promise<void> {
+export function roundOf(store: Store, settings: SettingsStore): (status: SyncStatus) => Promise<void> {
   const { database } = store;
-  const push = pusher(store);
+  const { packAhead, push } = pusher(store);
   let hasRetriedUnread = false;
 
-  return async () => {
+  return async ({ online, error }) => {
     // Side by side, to cost one round trip. Trouble with a setting must not hold up the entries.
     const { keys } = await database.read(readServerState);
     const [exchanged, pulled] = await Promise.allSettled([
       settings.exchange(),
       pull(store),
       keys ?? refreshServerKeys(store),
+      // After a failure the server may have the images already, or the signal may be too weak to share.
+      packAhead(online && !error),
     ]);
     if (pulled.status === 'rejected') throw pulled.reason;
 

@@ -16,11 +16,10 @@ async function post({ api, database }: Store, path: string, body: object): Promi
   return api.json(syncReply, 'POST', path, { query: await database.read(ledgerHead), body });
 }
 
-/** Sends as many of them as fit in one request, after their images, under the next free numbers. */
-export async function sendEntries(store: Store, waiting: Waiting[]): Promise<SyncReply> {
+/** Makes the uploads of as many of them as fit in one request, and sends their images. */
+export async function packEntries(store: Store, waiting: Waiting[]): Promise<EntryUpload[]> {
   const { api, database } = store;
   const breathe = breather(store.clock);
-  const firstSeq = (await database.read(lastSettledSeq)) + 1;
   const uploads: EntryUpload[] = [];
   const images: SealedImage[] = [];
   let [uploadBytes, imageBytes] = [0, 0];
@@ -28,12 +27,7 @@ export async function sendEntries(store: Store, waiting: Waiting[]): Promise<Syn
   for (const { bytes, hash } of waiting) {
     const record = decodeRecord(bytes) as EntryRecord;
     const held = await database.read((tables) => heldImages(tables, imagesOf(record)));
-    const upload = await entryUploadOf(
-      store,
-      { record, bytes, hash },
-      firstSeq + uploads.length,
-      keysOfImages(held),
-    );
+    const upload = await entryUploadOf(store, { record, bytes, hash }, record.deviceSeq, keysOfImages(held));
     uploadBytes += JSON.stringify(upload).length + 1;
     imageBytes += held.reduce((sum, image) => sum + batchedSize(image), 0);
     if (uploads.length > 0 && Math.max(uploadBytes, imageBytes) > BATCH_BYTES) break;
@@ -43,7 +37,14 @@ export async function sendEntries(store: Store, waiting: Waiting[]): Promise<Syn
   }
 
   await sendImages(api, images);
-  return post(store, '/entries/sync', uploads);
+  return uploads;
+}
+
+/** Under the next free numbers. */
+export async function sendEntries(store: Store, uploads: EntryUpload[]): Promise<SyncReply> {
+  const firstSeq = (await store.database.read(lastSettledSeq)) + 1;
+  const body = uploads.map((upload, at) => ({ ...upload, seq: firstSeq + at }));
+  return post(store, '/entries/sync', body);
 }
 
 export async function sendCorrection(store: Store, { bytes, hash }: Waiting): Promise<SyncReply> {

@@ -70,6 +70,23 @@ describe('offline', () => {
 });
 
 describe('sending', () => {
+  test('images go without waiting for the ledger, but not again while it keeps failing', async () => {
+    const phone = await newPhone();
+    await phone.notarize('Adams');
+    const imagesSent = () => phone.line.requests.filter(({ path }) => path.startsWith('/media')).length;
+    phone.line.meddle = on('GET /ledger', dropRequest, 2);
+    for (const _round of [1, 2]) {
+      await expect(phone.sync()).rejects.toThrow('can’t be reached');
+      expect(imagesSent()).toBe(1);
+    }
+    await phone.sync();
+
+    await phone.notarize('Baker');
+    await phone.sync();
+    expect(imagesSent()).toBe(3);
+    expect(await phone.rows()).toEqual(['1 Adams synced', '2 Baker synced']);
+  });
+
   test.each(['PUT /media', 'POST /entries/sync', 'POST /entries/0'])(
     'a lost reply to %s doubles nothing',
     async (route) => {

@@ -64,7 +64,7 @@ export function createSync(store: Store, { settings, status, network, lifecycle 
     if (phase === 'stopped') return;
     cancelRetry();
     await report({ running: true });
-    const error = await round().then(() => undefined, explain);
+    const error = await round(status.getState()).then(() => undefined, explain);
     if (error) retryIn(FIRST_RETRIES_MS[failures++] ?? LATER_RETRY_MS);
     else failures = 0;
     await report({ running: false, error });
