@@ -43,6 +43,8 @@ export function TextField(props: TextFieldProps) {
           // A keyboard that learns or a browser that remembers would offer one client's details to the next.
           autoComplete="off"
           autoCorrect={false}
+          // Long text grows the field, so that the screen is the one thing that scrolls.
+          scrollEnabled={false}
           maxFontSizeMultiplier={MOST_GROWTH}
           placeholderTextColor={theme.secondaryText}
           style={[styles.input, input.multiline && styles.multiline]}

@@ -101,7 +101,13 @@ test('an entry goes from a scan, a signature and a thumbprint to locked', async 
   await fill('Document titles', 'Grant Deed');
   await expectScreen('Add documents');
   await tap('Add 1 document');
+  act(
+    () => void DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 900, height: 300 } }),
+  );
   await fill('Notarial fee', '15');
+  expect(screen.queryByText('Submit')).toBeNull();
+  await tap('Done typing');
+  act(() => void DeviceEventEmitter.emit('keyboardDidHide', {}));
 
   await tap('Hand to signer');
   const layout = { x: 0, y: 0, width: 358, height: 220 };
