@@ -10,13 +10,11 @@ import { StoredImage } from '@/features/images/StoredImage';
 
 /** An entry can hold 4,000 acts. */
 const ACTS_AT_A_TIME = 60;
-/** The screen appears with these, and the rest follow without holding it up. */
-const FIRST_ACTS = 3;
 const SIGNATURE_WIDTH = 76;
 
 export const ActList = memo(function ActList({ record, seq }: { record: EntryRecord; seq: number }) {
   const [wanted, setWanted] = useState(ACTS_AT_A_TIME);
-  const shown = useDeferredValue(wanted, FIRST_ACTS);
+  const shown = useDeferredValue(wanted);
   const acts = actsOf(record);
   return (
     <Section title={record.declinedReason ? 'Acts requested' : formatCount(acts.length, 'act')}>

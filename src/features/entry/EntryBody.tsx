@@ -7,6 +7,7 @@ import { Card, Column, Facts, Pill, Row, Section } from '@/design';
 import { SyncPill } from '@/features/journal/SyncPill';
 
 import { ActList } from './ActList';
+import { AfterFirstFrame } from './AfterFirstFrame';
 import { CorrectionCard } from './CorrectionCard';
 import { EntryNotices } from './EntryNotices';
 import { PersonCard } from './PersonCard';
@@ -63,40 +64,47 @@ export function EntryBody({ entry }: { entry: JournalEntry }) {
         (role) =>
           record[role].length > 0 && (
             <Section key={role} title={role === 'signers' ? 'Signers' : 'Credible witnesses'}>
-              {record[role].map((person) => (
-                <PersonCard key={person.id} person={person} record={record} />
-              ))}
+              {record[role].map((person) => {
+                const card = <PersonCard key={person.id} person={person} record={record} />;
+                return person === record.signers[0] ? (
+                  card
+                ) : (
+                  <AfterFirstFrame key={person.id}>{card}</AfterFirstFrame>
+                );
+              })}
             </Section>
           ),
       )}
 
-      {record.documents.length > 0 && <ActList record={record} seq={entry.seq} />}
+      <AfterFirstFrame>
+        {record.documents.length > 0 && <ActList record={record} seq={entry.seq} />}
 
-      {amounts.length > 0 && (
-        <Section title="Fees, mileage and stamps">
+        {amounts.length > 0 && (
+          <Section title="Fees, mileage and stamps">
+            <Card>
+              <Facts facts={amounts} />
+            </Card>
+          </Section>
+        )}
+
+        <Section title="Record">
           <Card>
-            <Facts facts={amounts} />
+            <Facts
+              facts={[
+                { label: 'Notary', value: commission.fullName },
+                { label: 'State', value: commission.state },
+                { label: 'Commission number', value: commission.commissionNo },
+                {
+                  label: 'Commission expires',
+                  value: commission.commissionExpiry && formatDate(commission.commissionExpiry),
+                },
+                { label: 'Received by Sealbook', value: moment(entry.receivedAt) },
+                { label: 'Hash (SHA-256)', value: formatHex(entry.hash) },
+              ]}
+            />
           </Card>
         </Section>
-      )}
-
-      <Section title="Record">
-        <Card>
-          <Facts
-            facts={[
-              { label: 'Notary', value: commission.fullName },
-              { label: 'State', value: commission.state },
-              { label: 'Commission number', value: commission.commissionNo },
-              {
-                label: 'Commission expires',
-                value: commission.commissionExpiry && formatDate(commission.commissionExpiry),
-              },
-              { label: 'Received by Sealbook', value: moment(entry.receivedAt) },
-              { label: 'Hash (SHA-256)', value: formatHex(entry.hash) },
-            ]}
-          />
-        </Card>
-      </Section>
+      </AfterFirstFrame>
     </Column>
   );
 }
