@@ -35,7 +35,7 @@ export function JournalList({
   ...search
 }: JournalListProps) {
   const filter = { text: useDeferredValue(search.text.trim()), ...search.range };
-  const entries = useEntrySummaries(filter);
+  const { entries, loadMore, dropFarPages } = useEntrySummaries(filter);
   const paddingBottom = useBottomClearance();
   const list = useRef<FlashListRef<EntrySummary>>(null);
   useEffect(() => {
@@ -50,12 +50,6 @@ export function JournalList({
     ),
     [onOpen, selectedId],
   );
-
-  async function loadMore() {
-    // The list asks only once, and a request made during a refresh would merely join it.
-    if (entries.isRefetching) await entries.refetch({ cancelRefetch: false });
-    if (entries.hasNextPage) await entries.fetchNextPage({ cancelRefetch: false });
-  }
 
   function showAll() {
     search.onText('');
@@ -100,6 +94,7 @@ export function JournalList({
         ListFooterComponent={<View style={[styles.row, { paddingBottom }]}>{ending()}</View>}
         maintainVisibleContentPosition={FOLLOW_THE_TOP}
         keyboardShouldPersistTaps="handled"
+        onStartReached={dropFarPages}
         onEndReachedThreshold={2}
         onEndReached={() => void loadMore()}
         refreshing={refreshing}
