@@ -27,7 +27,9 @@ interface PersonProps {
 export const DraftPersonCard = memo(function DraftPersonCard({ id, role }: PersonProps) {
   const { commission, clock, current, edit, ask } = useEditing();
   const signed = usePerson(id, ({ signing }) => !!signing);
-  const expired = usePerson(id, (person) => expiryWarning(person, commission.state, today(clock)));
+  // A selector runs on every keystroke, so the dates are parsed outside it.
+  const idDates = usePerson(id, typedIdDates);
+  const expired = idDates && expiryWarning(idDates, commission.state, today(clock));
   const cameraDenied = useEditorView(({ cameraDeniedFor }) => cameraDeniedFor === id);
   const notices = (cameraDenied || expired || signed) && (
     <>
@@ -75,9 +77,12 @@ export const DraftPersonCard = memo(function DraftPersonCard({ id, role }: Perso
   );
 });
 
-function expiryWarning({ idMethod, typed }: DraftPerson, state: string, date: string): string | undefined {
+const typedIdDates = ({ idMethod, typed: { idIssued, idExpires } }: DraftPerson) =>
+  idMethod === 'id' ? { idIssued, idExpires } : undefined;
+
+function expiryWarning(typed: DraftPerson['typed'], state: string, date: string): string | undefined {
   const idExpires = parseDate(typed.idExpires).value;
-  if (idMethod !== 'id' || !idExpires) return undefined;
+  if (!idExpires) return undefined;
   const verdict = expiredIdVerdict(state, { idExpires, idIssued: parseDate(typed.idIssued).value }, date);
   return verdict && `It expired on ${formatDate(idExpires)}. ${verdict.message}`;
 }
