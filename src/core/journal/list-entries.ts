@@ -21,9 +21,9 @@ import {
 } from './select-entries';
 import type { EntryFilter, PageRequest } from './source';
 
-/** A common word fills a page from the nearest blocks; only a rare one goes on to ask of them all. */
-const FIRST_LOOKUP_BLOCKS = 24;
-const LOOKUP_GROWTH = 2;
+/** A common word fills a page from the nearest blocks; how few a rarer one finds there sizes the next lookup. */
+const LEAST_LOOKUP_BLOCKS = 24;
+const LOOKUP_MARGIN = 1.3;
 
 /** A page of the journal's rows. Two can share a pending number, so the cursor also holds the `ref`. */
 export async function listEntries(tables: Tables, filter: EntryFilter, { order, limit, after }: PageRequest) {
@@ -47,8 +47,11 @@ export async function listEntries(tables: Tables, filter: EntryFilter, { order, 
 
   async function gatherByWords(blocks: number[]) {
     const candidates = new Set<number>();
-    for (let size = FIRST_LOOKUP_BLOCKS; blocks.length > 0 && lacking() > 0; size *= LOOKUP_GROWTH) {
-      const nearest = blocks.splice(0, size);
+    for (let searched = 0; searched < blocks.length && lacking() > 0;) {
+      const blocksPerMatch = searched / (found.length + candidates.size + 1);
+      const likelyEnough = LOOKUP_MARGIN * blocksPerMatch * (lacking() - candidates.size);
+      const nearest = blocks.slice(searched, searched + Math.max(LEAST_LOOKUP_BLOCKS, likelyEnough));
+      searched += nearest.length;
       const candidatesOf = await candidatesIn(tables, nearest, readings);
       for (const block of nearest) {
         for (const seq of candidatesOf(block)) candidates.add(seq);
