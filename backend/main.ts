@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { pino } from 'pino';
+import pino from 'pino';
 
 import { createSlowHasher } from './accounts/hashes';
 import { RATE_LIMITS } from './accounts/throttle';
@@ -15,10 +15,13 @@ import { createReceiptSigner } from './signing/receipt-signer';
 /** Under the 30 seconds that most supervisors allow. */
 const SHUTDOWN_GRACE_MS = 25_000;
 
+/** Written every 4 KB or 200 ms, and at exit. */
+const BUFFERED_LOG = { sync: false, minLength: 4096, periodicFlush: 200 };
+
 runCommand(async () => {
   const variables = readEnvironment(serverVariables);
   const { database, store } = await openStore(variables.DATABASE_URL);
-  const log = pino();
+  const log = pino(pino.destination(BUFFERED_LOG));
   const services: Services = {
     store,
     log,

@@ -41,7 +41,7 @@ export function createAccepting({ store, signer, now }: Services) {
       // Another request got in first, so this one is judged again on what that one left.
       if (outcome !== 'appended') return accept(notaryId, base, submissions);
     }
-    return { items, receipt: signer.sign(notaryId, head) };
+    return { items, receipt: await signer.signInThreadPool(notaryId, head) };
   }
 
   /** Saves looking the head up. The store adds nothing unless the sender is right about it, and every id is new. */
@@ -50,7 +50,8 @@ export function createAccepting({ store, signer, now }: Services) {
     if (!from) return undefined;
     const { items, added, head } = extendLedger(from, [], entries, now());
     const outcome = await store.ledger.append(notaryId, { from, to: head, items: added });
-    return outcome === 'appended' ? { items, receipt: signer.sign(notaryId, head) } : undefined;
+    if (outcome !== 'appended') return undefined;
+    return { items, receipt: await signer.signInThreadPool(notaryId, head) };
   }
 
   return {

@@ -1,4 +1,5 @@
 import { createHash, createPrivateKey, createPublicKey, sign } from 'node:crypto';
+import { promisify } from 'node:util';
 
 import { receiptInput, type LedgerHead, type Receipt } from '../../src/core/ledger/chain';
 import type { PublicKey } from './store';
@@ -6,9 +7,13 @@ import type { PublicKey } from './store';
 /** What precedes an Ed25519 private key's 32 bytes in PKCS #8 (RFC 8410). */
 const PKCS8_PREFIX = '302e020100300506032b657004220420';
 
+const signAsync = promisify(sign);
+
 export interface ReceiptSigner {
   key: PublicKey;
   sign(notaryId: string, head: LedgerHead): Receipt;
+  /** Leaves the main thread free for other requests. */
+  signInThreadPool(notaryId: string, head: LedgerHead): Promise<Receipt>;
 }
 
 /** Keys are 32 bytes in hex. */
@@ -19,11 +24,21 @@ export function createReceiptSigner(signingKey: string): ReceiptSigner {
   const publicKey = spki.subarray(-32).toString('hex');
   const keyId = createHash('sha256').update(publicKey, 'hex').digest('hex').slice(0, 16);
 
+  function receiptFor(notaryId: string, { position, link }: LedgerHead) {
+    const statement = { keyId, notaryId, position, link };
+    const signedWith = (signature: Buffer) => ({ ...statement, signature: signature.toString('hex') });
+    return { input: receiptInput(statement), signedWith };
+  }
+
   return {
     key: { keyId, publicKey },
-    sign(notaryId, { position, link }) {
-      const statement = { keyId, notaryId, position, link };
-      return { ...statement, signature: sign(null, receiptInput(statement), privateKey).toString('hex') };
+    sign(notaryId, head) {
+      const { input, signedWith } = receiptFor(notaryId, head);
+      return signedWith(sign(null, input, privateKey));
+    },
+    async signInThreadPool(notaryId, head) {
+      const { input, signedWith } = receiptFor(notaryId, head);
+      return signedWith(await signAsync(null, input, privateKey));
     },
   };
 }
