@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import { loggable } from './loggable';
 
 const SMTP_TIMEOUT_MS = 15_000;
+const THIS_MACHINE = ['localhost', '127.0.0.1', '[::1]'];
 
 export interface Mail {
   to: string;
@@ -21,9 +22,17 @@ function senderAt(url: string): string {
   return `Sealbook <${user.includes('@') ? user : `sealbook@${hostname}`}>`;
 }
 
+/** Left alone, nodemailer sends its password and reset codes in the clear when STARTTLS is not offered. */
+export function needsTls(url: string): boolean {
+  const { hostname, searchParams } = new URL(url);
+  const chosen = searchParams.get('requireTLS');
+  return chosen ? chosen !== 'false' : !THIS_MACHINE.includes(hostname);
+}
+
 export function smtpMailer(url: string, log: Logger, from = senderAt(url)): Mailer {
   const transport = createTransport({
     url,
+    requireTLS: needsTls(url),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
