@@ -75,7 +75,7 @@ describe('sending', () => {
     await phone.notarize('Adams');
     const imagesSent = () => phone.line.requests.filter(({ path }) => path.startsWith('/media')).length;
     phone.line.meddle = on('GET /ledger', dropRequest, 2);
-    for (const _round of [1, 2]) {
+    for (let round = 0; round < 2; round++) {
       await expect(phone.sync()).rejects.toThrow('can’t be reached');
       expect(imagesSent()).toBe(1);
     }
