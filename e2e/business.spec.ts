@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { parse } from 'papaparse';
 
+import { button, choose, field, tap } from './support/controls';
 import { checkScreen, expect, test } from './support/fixtures';
 
 // Far from where the acts below were done.
@@ -12,10 +13,10 @@ const GUAM_OFFSET_MINUTES = 600;
 const figure = (phone: Page, label: string) => phone.getByTestId('figure').filter({ hasText: label });
 
 async function chooseDates(phone: Page, from: string, to: string) {
-  await phone.getByRole('radio', { name: 'Custom' }).click();
-  await phone.getByRole('textbox', { name: 'From' }).fill(from);
-  await phone.getByRole('textbox', { name: 'To' }).fill(to);
-  await phone.getByRole('button', { name: 'Apply' }).click();
+  await choose(phone, 'Custom');
+  await field(phone, 'From').fill(from);
+  await field(phone, 'To').fill(to);
+  await tap(phone, 'Apply');
 }
 
 test('acceptance 10: fees of $25 and $150 total $175.00 for their month', async ({ notary, openPhone }) => {
@@ -25,18 +26,18 @@ test('acceptance 10: fees of $25 and $150 total $175.00 for their month', async 
   const phone = await openPhone();
 
   await phone.getByRole('tab', { name: 'Business' }).click();
-  await phone.getByRole('radio', { name: 'This month' }).click();
+  await choose(phone, 'This month');
   await expect(phone.getByRole('img', { name: /^Fees by day: .*\$175\.00$/ })).toBeVisible();
   await expect(figure(phone, 'Total fees')).toContainText('$175.00');
   await expect(figure(phone, 'Miles')).toContainText('12.4');
   await expect(figure(phone, 'Stamps')).toContainText('11');
   await checkScreen(phone, 'business');
 
-  await phone.getByRole('radio', { name: 'Last year' }).click();
+  await choose(phone, 'Last year');
   await expect(phone.getByText('No entries in this period')).toBeVisible();
-  await expect(phone.getByRole('button', { name: 'Export CSV' })).toBeHidden();
+  await expect(button(phone, 'Export CSV')).toBeHidden();
   await checkScreen(phone, 'business empty');
-  await phone.getByRole('button', { name: 'Show all dates' }).click();
+  await tap(phone, 'Show all dates');
   await expect(figure(phone, 'Total fees')).toContainText('$175.00');
 });
 
@@ -59,36 +60,36 @@ test('at tax time, a mistyped fee is found by its month and corrected, and the C
   await phone.getByRole('tab', { name: 'Business' }).click();
   await chooseDates(phone, '', 'Dec 31, 2026');
   await expect(figure(phone, 'Total fees')).toContainText('$241.50');
-  await expect(phone.getByRole('button', { name: /^December 2026/ })).toContainText('$36.50');
+  await expect(button(phone, /^December 2026/)).toContainText('$36.50');
 
-  await phone.getByRole('button', { name: /^June 2026/ }).click();
+  await tap(phone, /^June 2026/);
   await expect(phone).toHaveURL('/?from=2026-06-01&to=2026-06-30');
   await expect(phone.getByTestId('entry-card').filter({ visible: true })).toHaveText([/Mistyped/]);
-  await phone.getByRole('button', { name: /Mistyped/ }).click();
-  await phone.getByRole('button', { name: /correction/ }).click();
-  await phone.getByRole('textbox', { name: 'Correction note' }).fill('One zero too many.');
-  await phone.getByRole('button', { name: 'Amend fees, miles or stamps' }).click();
-  await phone.getByRole('textbox', { name: 'Notarial fee' }).fill('15');
+  await tap(phone, /Mistyped/);
+  await tap(phone, /correction/);
+  await field(phone, 'Correction note').fill('One zero too many.');
+  await tap(phone, 'Amend fees, miles or stamps');
+  await field(phone, 'Notarial fee').fill('15');
   await phone.getByRole('dialog').getByRole('button', { name: 'Add correction' }).click();
-  await phone.getByRole('button', { name: 'Back' }).click();
+  await tap(phone, 'Back');
   await phone.getByRole('tab', { name: 'Business' }).click();
   await expect(figure(phone, 'Total fees')).toContainText('$106.50');
   await expect(figure(phone, 'Notarial fees')).toContainText('$60.00');
 
   await expect(phone.getByText('10.0 mi at 72.5¢')).toBeVisible();
   await expect(phone.getByText('10.0 mi at 76¢')).toBeVisible();
-  await phone.getByRole('button', { name: 'Enter rate' }).click();
-  await phone.getByRole('textbox', { name: 'Cents per mile' }).fill('655');
-  await phone.getByRole('button', { name: 'Save' }).click();
+  await tap(phone, 'Enter rate');
+  await field(phone, 'Cents per mile').fill('655');
+  await tap(phone, 'Save');
   await expect(phone.getByText('Enter the rate in cents')).toBeVisible();
   await checkScreen(phone, 'mileage rate');
-  await phone.getByRole('textbox', { name: 'Cents per mile' }).fill('$0.655');
-  await phone.getByRole('button', { name: 'Save' }).click();
-  await expect(phone.getByRole('button', { name: /Your rate for 2023/ })).toContainText('$13.10');
+  await field(phone, 'Cents per mile').fill('$0.655');
+  await tap(phone, 'Save');
+  await expect(button(phone, /Your rate for 2023/)).toContainText('$13.10');
   await expect(phone.getByText('$27.95')).toBeVisible();
 
   const downloading = phone.waitForEvent('download');
-  await phone.getByRole('button', { name: 'Export CSV' }).click();
+  await tap(phone, 'Export CSV');
   const download = await downloading;
   const { data: rows } = parse(readFileSync(await download.path(), 'utf8'), {
     header: true,

@@ -1,3 +1,4 @@
+import { button, tap } from './support/controls';
 import { checkScreen, expect, test } from './support/fixtures';
 import { dragAbove, expectOrder } from './support/sortable';
 
@@ -8,47 +9,46 @@ test('a package is pasted from an email, put in order, and kept beside a starter
   notary,
   phone,
 }) => {
-  const button = (name: string | RegExp) => phone.getByRole('button', { name, exact: true });
   const titles = phone.getByRole('textbox', { name: 'Add documents' });
   await phone.getByRole('tab', { name: 'Settings' }).click();
-  await button(/^Packages/).click();
+  await tap(phone, /^Packages/);
   await expect(phone.getByText('No packages yet')).toBeVisible();
-  await button('Add Vehicle title').click();
-  await button('Add HELOC').click();
+  await tap(phone, 'Add Vehicle title');
+  await tap(phone, 'Add HELOC');
 
-  await button('New package').click();
+  await tap(phone, 'New package');
   await titles.fill(EMAIL);
-  await button('Add 4 documents').click();
+  await tap(phone, 'Add 4 documents');
   await titles.fill('occ');
-  await button('Occupancy Affidavit').click();
-  await button('Remove W-9').click();
+  await tap(phone, 'Occupancy Affidavit');
+  await tap(phone, 'Remove W-9');
   await dragAbove(phone, 'Deed of Trust', 'Note');
-  await button(/^Note/).click();
+  await tap(phone, /^Note/);
   await phone.getByRole('radio', { name: 'Oath' }).click();
-  await button('Move down').click();
+  await tap(phone, 'Move down');
   await checkScreen(phone, 'package document');
-  await button('Done').click();
+  await tap(phone, 'Done');
 
-  await button('Back').click();
-  await button('Keep editing').click();
-  await button('Save package').click();
+  await tap(phone, 'Back');
+  await tap(phone, 'Keep editing');
+  await tap(phone, 'Save package');
   const name = phone.getByRole('textbox', { name: 'Package name' });
   await expect(name).toHaveAttribute('aria-invalid', 'true');
   await name.fill('Acme closing');
   await checkScreen(phone, 'package');
-  await button('Save package').click();
+  await tap(phone, 'Save package');
 
   await dragAbove(phone, 'Acme closing', 'Vehicle title');
   await checkScreen(phone, 'packages');
-  await button('Options for Acme closing').click();
+  await tap(phone, 'Options for Acme closing');
   await checkScreen(phone, 'package options');
-  await button('Delete package').click();
-  await expect(button('Options for Acme closing')).toBeHidden();
-  await button('Undo').click();
+  await tap(phone, 'Delete package');
+  await expect(button(phone, 'Options for Acme closing')).toBeHidden();
+  await tap(phone, 'Undo');
   await expectOrder(phone, ['Acme closing', 'Vehicle title', 'HELOC']);
-  await button('Options for Vehicle title').click();
-  await button('Delete package').click();
-  await expect(button('Add Vehicle title')).toBeVisible();
+  await tap(phone, 'Options for Vehicle title');
+  await tap(phone, 'Delete package');
+  await expect(button(phone, 'Add Vehicle title')).toBeVisible();
 
   const onAnotherPhone = () => notary.sync().then(() => notary.journal.settings.getState().packages);
   await expect.poll(onAnotherPhone).toMatchObject([

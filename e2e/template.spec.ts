@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { checkScreen, expect, test } from './support/fixtures';
+import { button, choose, field, tap } from './support/controls';
+import { startEntry, typeSigner } from './support/editor';
+import { checkScreen, expect, panel, test } from './support/fixtures';
 import { dragAbove, expectOrder } from './support/sortable';
 
-const tap = (phone: Page, name: string | RegExp) => phone.getByRole('button', { name, exact: true }).click();
 const fieldSwitch = (phone: Page, name: string) => phone.getByRole('switch', { name, exact: true });
 
 async function openSetting(phone: Page, name: RegExp) {
@@ -27,17 +28,17 @@ test('a changed template shapes the next entry, and leaves submitted ones as the
   await expectOrder(phone, ['Date of birth', 'Name', 'Address']);
 
   await tap(phone, 'Add field');
-  await phone.getByRole('textbox', { name: 'Field name' }).fill(' email');
+  await field(phone, 'Field name').fill(' email');
   await tap(phone, 'Save');
   await expect(phone.getByText('There is already a field named Email.')).toBeVisible();
   await checkScreen(phone, 'template new field');
-  await phone.getByRole('textbox', { name: 'Field name' }).fill('Title');
-  await phone.getByRole('radio', { name: 'For each signer' }).click();
+  await field(phone, 'Field name').fill('Title');
+  await choose(phone, 'For each signer');
   await tap(phone, 'Save');
 
   await tap(phone, /^Title/);
   await tap(phone, 'Rename');
-  await phone.getByRole('textbox', { name: 'Field name' }).fill('Capacity');
+  await field(phone, 'Field name').fill('Capacity');
   await tap(phone, 'Save');
   await phone.getByRole('switch', { name: /^Required/ }).click();
   for (const place of [12, 11, 10, 9, 8]) {
@@ -51,12 +52,22 @@ test('a changed template shapes the next entry, and leaves submitted ones as the
   await expect(phone.getByText('(916) 555-0142')).toBeVisible();
   await tap(phone, 'Back');
 
-  await phone.getByRole('tab', { name: 'New' }).click();
-  await tap(phone, /manual/i);
-  await expect(phone.getByRole('textbox', { name: 'Capacity' })).toHaveAttribute('aria-required', 'true');
+  await startEntry(phone);
+  await typeSigner(phone, { 'Last name': 'Later', Capacity: 'Trustee' });
+  await expect(field(phone, 'Capacity')).toHaveAttribute('aria-required', 'true');
   const asked = await phone.getByRole('textbox').evaluateAll((boxes) => boxes.map((box) => box.ariaLabel));
   expect(asked.join()).toMatch(/Date of birth,First name,.*Street,.*Capacity,ID expiration date/);
   expect(asked).not.toContain('Phone');
+
+  await tap(phone, 'Save draft');
+  await expect.poll(panel(phone).dumpDatabase).toContain('Trustee');
+  await openSetting(phone, /^Template/);
+  await tap(phone, /^Capacity/);
+  await tap(phone, 'Remove field');
+  await tap(phone, 'Remove');
+  await tap(phone.getByRole('dialog', { name: 'Erase details from 1 draft?' }), 'Erase and continue');
+  await expect(phone.getByText('Capacity')).toHaveCount(0);
+  await expect.poll(panel(phone).dumpDatabase).not.toContain('Trustee');
 });
 
 test('a notary who moves to Texas is offered its preset, and has the last word', async ({ phone }) => {
@@ -64,6 +75,8 @@ test('a notary who moves to Texas is offered its preset, and has the last word',
   await expect(phone.getByText('You may still need a paper journal')).toBeVisible();
   await expect(phone.getByText('At most $15.00 per act.')).toBeVisible();
   await expect(phone.getByText(/not legal advice/)).toHaveCount(1);
+  await phone.getByRole('link', { name: /^Open the official page/ }).click();
+  await expect.poll(panel(phone).events).toContain('Browse: https://www.sos.ca.gov/notary');
 
   await tap(phone, 'Change your state');
   await tap(phone, 'Choose from a list');
@@ -87,9 +100,9 @@ test('a notary who moves to Texas is offered its preset, and has the last word',
     /Texas does not allow a signer’s ID number.*1 TAC §§ 87\.50/s,
   );
   await tap(phone, 'Follow the rule');
-  await expect(phone.getByRole('button', { name: /^ID number/ })).toContainText('Not allowed in Texas');
+  await expect(button(phone, /^ID number/)).toContainText('Not allowed in Texas');
   await fieldSwitch(phone, 'ID number').click();
   await tap(phone, 'Change it anyway');
   await expect(fieldSwitch(phone, 'ID number')).toBeChecked();
-  await expect(phone.getByRole('button', { name: /^ID number/ })).toContainText('Against a state rule');
+  await expect(button(phone, /^ID number/)).toContainText('Against a state rule');
 });

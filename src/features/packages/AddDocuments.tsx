@@ -1,17 +1,20 @@
+import type { Ref } from 'react';
+
 import { formatCount } from '@/core/entry/format';
 import { completeTitle } from '@/core/packages';
 import { readPending, withDocuments, type PackageForm } from '@/core/packages/package-form';
-import { Button, Chip, Column, Row, TextField } from '@/design';
+import { Button, Chip, Column, Row, TextField, type TextFieldHandle } from '@/design';
 import { useSetting } from '@/providers/journal';
 
 interface AddDocumentsProps {
   form: PackageForm;
   error?: string;
+  ref: Ref<TextFieldHandle>;
   onChange(form: PackageForm): void;
 }
 
 /** One box for a typed title or a pasted list. Its last line is completed. */
-export function AddDocuments({ form, error, onChange }: AddDocumentsProps) {
+export function AddDocuments({ form, error, ref, onChange }: AddDocumentsProps) {
   const ownTitles = (useSetting('packages') ?? []).flatMap(({ documents }) => documents);
   const { documents, error: refusal } = readPending(form);
   const last = documents.at(-1);
@@ -19,6 +22,7 @@ export function AddDocuments({ form, error, onChange }: AddDocumentsProps) {
     <Column gap="sm">
       <TextField
         multiline
+        ref={ref}
         label="Add documents"
         placeholder="Type a title, or paste a list from an email"
         hint={last ? undefined : 'One title on each line. Bullets and numbering are dropped.'}

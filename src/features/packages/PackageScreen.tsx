@@ -13,7 +13,7 @@ import { usePackageForm } from './usePackageForm';
 
 export function PackageScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { isNew, form, setForm, errors, saving, submit } = usePackageForm(id);
+  const { isNew, form, setForm, nameField, documentsField, errors, saving, submit } = usePackageForm(id);
   const scroller = useAnimatedRef<ScrollView>();
   const setRows = useCallback(
     (rows: DocumentRow[]) => setForm((current) => ({ ...current, rows })),
@@ -27,13 +27,14 @@ export function PackageScreen() {
       footer={<Button label="Save package" busy={saving} onPress={submit} />}
     >
       <TextField
+        ref={nameField}
         label="Package name"
         value={form.name}
         error={errors?.name}
         onChangeText={(name) => setForm({ ...form, name })}
       />
       {form.rows.length > 0 && <DocumentList rows={form.rows} scroller={scroller} onChange={setRows} />}
-      <AddDocuments form={form} error={errors?.documents} onChange={setForm} />
+      <AddDocuments ref={documentsField} form={form} error={errors?.documents} onChange={setForm} />
     </Screen>
   );
 }

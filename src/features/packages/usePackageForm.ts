@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { formOf, readForm } from '@/core/packages/package-form';
-import { useToast } from '@/design';
+import type { TextFieldHandle } from '@/design';
 import { useFormExit } from '@/features/fields/useFormExit';
 import { useServices } from '@/providers/services';
 
@@ -12,7 +12,8 @@ import { usePackages } from './usePackages';
 export function usePackageForm(openedId: string) {
   const { cryptography } = useServices();
   const { packages, save } = usePackages();
-  const toast = useToast();
+  const nameField = useRef<TextFieldHandle>(null);
+  const documentsField = useRef<TextFieldHandle>(null);
 
   const [start] = useState(() => {
     const saved = packages.find(({ id }) => id === openedId);
@@ -28,10 +29,9 @@ export function usePackageForm(openedId: string) {
   useFormExit({ changed: !shallow(form, start.form), saved: stage === 'saved' });
 
   async function submit() {
-    const problem = errors.name ?? errors.documents;
-    setStage(problem ? 'refused' : 'saving');
-    // The field at fault may be scrolled out of sight.
-    if (problem) toast(problem, { failed: true });
+    const atFault = (errors.name && nameField) || (errors.documents && documentsField);
+    setStage(atFault ? 'refused' : 'saving');
+    if (atFault) atFault.current?.focus();
     else setStage((await save({ id: start.id, ...content })) ? 'saved' : 'editing');
   }
 
@@ -39,6 +39,8 @@ export function usePackageForm(openedId: string) {
     isNew: start.isNew,
     form,
     setForm,
+    nameField,
+    documentsField,
     errors: stage === 'refused' ? errors : undefined,
     saving: stage === 'saving' || stage === 'saved',
     submit,

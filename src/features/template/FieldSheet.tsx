@@ -44,7 +44,7 @@ export function FieldSheet({ editor, field, onClose }: FieldSheetProps) {
           />
           <SwitchRow
             label="Required"
-            detail="Submit waits for an answer"
+            detail="Must be filled in before you submit"
             value={field.required}
             disabled={!enabled}
             onChange={(required) => editor.change(key, { required })}

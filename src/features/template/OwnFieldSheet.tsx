@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { TemplateField } from '@/core/entry/template';
 import { parseFieldName, type FieldScope } from '@/core/template/editing';
-import { Button, ChoiceChips, ListGroup, Sheet, SwitchRow, TextField } from '@/design';
+import { Button, ChoiceChips, ListGroup, Sheet, SwitchRow, TextField, useToast } from '@/design';
 import { useDiscardQuestion } from '@/features/fields/useDiscardQuestion';
 import { useServices } from '@/providers/services';
 
@@ -20,6 +20,7 @@ interface OwnFieldSheetProps {
 export function OwnFieldSheet({ editor, field, onClose }: OwnFieldSheetProps) {
   const { cryptography } = useServices();
   const mayDiscard = useDiscardQuestion();
+  const toast = useToast();
   const [key] = useState(() => field?.key ?? cryptography.randomId());
   const [name, setName] = useState(field?.label ?? '');
   const [scope, setScope] = useState<FieldScope>('entry');
@@ -36,7 +37,10 @@ export function OwnFieldSheet({ editor, field, onClose }: OwnFieldSheetProps) {
     const saved = field
       ? editor.change(key, { label })
       : editor.add({ key, label, scope, enabled: true, required });
-    if (await saved) onClose();
+    if (!(await saved)) return;
+    // A new field joins the end of its list, which may be out of sight.
+    if (!field) toast('Field added');
+    onClose();
   }
 
   async function leave() {
