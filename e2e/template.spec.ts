@@ -1,16 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { button, choose, field, tap } from './support/controls';
+import { button, choose, field, openSetting, tap } from './support/controls';
 import { startEntry, typeSigner } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 import { dragAbove, expectOrder } from './support/sortable';
 
 const fieldSwitch = (phone: Page, name: string) => phone.getByRole('switch', { name, exact: true });
-
-async function openSetting(phone: Page, name: RegExp) {
-  await phone.getByRole('tab', { name: 'Settings' }).click();
-  await tap(phone, name);
-}
 
 test('a changed template shapes the next entry, and leaves submitted ones as they were', async ({
   notary,
