@@ -1,17 +1,18 @@
 import { uploadSamples } from '../dev/node/upload-samples';
-import { tap } from './support/controls';
+import { arriveAt, tap } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { entryCards, searchFor } from './support/journal';
 
 const ENTRIES = 150;
 
-test('a long journal scrolls to its first entry, also after a return to the top and after a search', async ({
+test('a long journal scrolls to its first entry, keeps its place under an entry, and lets far rows go', async ({
   notary,
   openPhone,
 }) => {
   await uploadSamples(notary.device, { count: ENTRIES });
   const phone = await openPhone();
   const list = phone.getByTestId('entry-list');
+  const length = () => list.evaluate((scroller) => scroller.scrollHeight);
   const number = (seq) => entryCards(phone).getByText(String(seq), { exact: true });
 
   const scrollToFirstEntry = () =>
@@ -22,8 +23,16 @@ test('a long journal scrolls to its first entry, also after a return to the top 
 
   await expect(number(ENTRIES)).toBeInViewport();
   await scrollToFirstEntry();
+  await number(1).click();
+  await arriveAt(phone, 'Entry 1');
+  await tap(phone, 'Back');
+  await expect(number(1)).toBeInViewport();
+  expect(await entryCards(phone).count()).toBeLessThan(ENTRIES / 3);
+
+  const wholeLength = await length();
   await list.evaluate((scroller) => void (scroller.scrollTop = 0));
   await expect(number(ENTRIES)).toBeInViewport();
+  await expect.poll(length).toBeLessThan(wholeLength * 0.6);
   await scrollToFirstEntry();
 
   await searchFor(phone, 'Nobody');

@@ -21,6 +21,7 @@ export { Text } from './components/Text';
 export { SearchField, TextField, type TextFieldHandle, type TextFieldProps } from './components/TextField';
 export { Touchable } from './components/Touchable';
 export { Curtain } from './layers/Curtain';
+export { Hideable, useIsHidden } from './layers/Hideable';
 export { LayerHost, ModalLayer } from './layers/LayerHost';
 export { Sheet, SheetPanel } from './layers/Sheet';
 export { useConfirm, type Question } from './layers/useConfirm';

@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 
+import { Hideable } from './Hideable';
 import { LayerHost } from './LayerHost';
 
 /**
@@ -19,12 +20,10 @@ export function Curtain({ cover, children }: { cover: ReactNode; children: React
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={drawn} collapsable={false} style={drawn ? styles.hidden : styles.fill}>
-        {children}
-      </View>
+      <Hideable hidden={drawn}>{children}</Hideable>
       {drawn && <LayerHost>{cover}</LayerHost>}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

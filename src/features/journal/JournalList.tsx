@@ -1,10 +1,10 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
+import { Activity, useCallback, useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { explain } from '@/core/errors';
 import type { EntrySummary } from '@/core/journal/source';
-import { EmptyState, FailedState, Skeleton, SPACE, useBottomClearance } from '@/design';
+import { EmptyState, FailedState, Skeleton, SPACE, useBottomClearance, useIsHidden } from '@/design';
 
 import { EntryCard } from './EntryCard';
 import { ALL_DATES, JournalSearch, type JournalSearchProps } from './JournalSearch';
@@ -12,6 +12,9 @@ import { useEntrySummaries } from './useEntrySummaries';
 
 /** A new entry belongs in view at the top, not hidden above it. */
 const FOLLOW_THE_TOP = { disabled: true };
+
+/** FlashList throws if rows are taken away while it is still measuring them. */
+const SETTLED_MS = 1_000;
 
 interface JournalListProps extends JournalSearchProps {
   onOpen(id: string): void;
@@ -37,6 +40,7 @@ export function JournalList({
   const filter = { text: useDeferredValue(search.text.trim()), ...search.range };
   const { entries, loadMore, dropFarPages } = useEntrySummaries(filter);
   const paddingBottom = useBottomClearance();
+  const hidden = useIsHidden();
   const list = useRef<FlashListRef<EntrySummary>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -50,6 +54,14 @@ export function JournalList({
     ),
     [onOpen, selectedId],
   );
+
+  const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
+  function dropFarPagesOnceSettled() {
+    clearTimeout(settling.current);
+    settling.current = setTimeout(() => {
+      if (list.current?.getFirstVisibleIndex() === 0) dropFarPages();
+    }, SETTLED_MS);
+  }
 
   function showAll() {
     search.onText('');
@@ -84,22 +96,25 @@ export function JournalList({
   return (
     <>
       <JournalSearch {...search} />
-      <FlashList
-        ref={list}
-        testID="entry-list"
-        data={entries.data}
-        renderItem={renderItem}
-        keyExtractor={idOf}
-        ListHeaderComponent={<View style={styles.gutter}>{header}</View>}
-        ListFooterComponent={<View style={[styles.row, { paddingBottom }]}>{ending()}</View>}
-        maintainVisibleContentPosition={FOLLOW_THE_TOP}
-        keyboardShouldPersistTaps="handled"
-        onStartReached={dropFarPages}
-        onEndReachedThreshold={2}
-        onEndReached={() => void loadMore()}
-        refreshing={refreshing}
-        onRefresh={onRefresh}
-      />
+      {/* Hidden rows measure as nothing, and the list would load the whole journal to fill itself. */}
+      <Activity mode={hidden ? 'hidden' : 'visible'}>
+        <FlashList
+          ref={list}
+          testID="entry-list"
+          data={entries.data}
+          renderItem={renderItem}
+          keyExtractor={idOf}
+          ListHeaderComponent={<View style={styles.gutter}>{header}</View>}
+          ListFooterComponent={<View style={[styles.row, { paddingBottom }]}>{ending()}</View>}
+          maintainVisibleContentPosition={FOLLOW_THE_TOP}
+          keyboardShouldPersistTaps="handled"
+          onStartReached={dropFarPagesOnceSettled}
+          onEndReachedThreshold={2}
+          onEndReached={() => void loadMore()}
+          refreshing={refreshing}
+          onRefresh={onRefresh}
+        />
+      </Activity>
     </>
   );
 }

@@ -1,9 +1,9 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { parseDateRange } from '@/core/typing/date-range';
-import { Column, EmptyState, IconButton, Screen, Sheet, Skeleton, SPACE } from '@/design';
+import { Column, EmptyState, Hideable, IconButton, Screen, Sheet, Skeleton, SPACE } from '@/design';
 import { SessionEndedBanner } from '@/features/auth/SessionEndedBanner';
 import { useNewEntry } from '@/features/editor/useNewEntry';
 import { JournalPrintSheet } from '@/features/print/JournalPrintSheet';
@@ -22,6 +22,8 @@ export function JournalScreen() {
   const newEntry = useNewEntry();
   const restoring = useRestoring();
   const { range = {} } = parseDateRange(useLocalSearchParams<{ from?: string; to?: string }>());
+  // In a browser the navigator hides a screen that another one covers. On a phone it stays laid out.
+  const covered = !useIsFocused() && Platform.OS === 'web';
   const [text, setText] = useState('');
   const [printing, setPrinting] = useState(false);
   const [refreshing, setRefreshing] = useState(false);
@@ -48,35 +50,37 @@ export function JournalScreen() {
         </>
       }
     >
-      <JournalList
-        text={text}
-        onText={setText}
-        range={range}
-        onRange={({ from, to }) => router.setParams({ from, to })}
-        onOpen={openEntry}
-        refreshing={refreshing}
-        onRefresh={refresh}
-        header={
-          <Column gap="sm" style={styles.banners}>
-            <SessionEndedBanner />
-            <SyncBanners />
-            <AccessBanner />
-            <CommissionBanner />
-          </Column>
-        }
-        empty={
-          restoring ? (
-            <Skeleton />
-          ) : (
-            <EmptyState
-              icon="book-outline"
-              title="No entries yet"
-              message="Your first entry will be number 1."
-              action={{ label: 'New entry', onPress: newEntry }}
-            />
-          )
-        }
-      />
+      <Hideable hidden={covered}>
+        <JournalList
+          text={text}
+          onText={setText}
+          range={range}
+          onRange={({ from, to }) => router.setParams({ from, to })}
+          onOpen={openEntry}
+          refreshing={refreshing}
+          onRefresh={refresh}
+          header={
+            <Column gap="sm" style={styles.banners}>
+              <SessionEndedBanner />
+              <SyncBanners />
+              <AccessBanner />
+              <CommissionBanner />
+            </Column>
+          }
+          empty={
+            restoring ? (
+              <Skeleton />
+            ) : (
+              <EmptyState
+                icon="book-outline"
+                title="No entries yet"
+                message="Your first entry will be number 1."
+                action={{ label: 'New entry', onPress: newEntry }}
+              />
+            )
+          }
+        />
+      </Hideable>
       {printing && restoring && (
         <Sheet title="Print the journal" onClose={() => setPrinting(false)}>
           <StillRestoring />

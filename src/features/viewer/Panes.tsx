@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { themedStyles } from '@/design';
+import { Hideable, themedStyles } from '@/design';
 
 import { useTwoPanes } from './useTwoPanes';
 
@@ -18,11 +18,12 @@ interface PanesProps {
 export function Panes({ front, detail, children }: PanesProps) {
   const styles = useStyles();
   const twoPanes = useTwoPanes();
-  const alone = (shown: boolean) => (shown ? styles.fill : styles.hidden);
   return (
     <View style={styles.panes}>
-      <View style={twoPanes ? styles.list : alone(front === 'list')}>{children}</View>
-      <View style={alone(twoPanes || front === 'detail')}>{detail}</View>
+      <Hideable hidden={!twoPanes && front !== 'list'} style={twoPanes ? styles.list : undefined}>
+        {children}
+      </Hideable>
+      <Hideable hidden={!twoPanes && front !== 'detail'}>{detail}</Hideable>
     </View>
   );
 }
@@ -30,6 +31,4 @@ export function Panes({ front, detail, children }: PanesProps) {
 const useStyles = themedStyles((theme) => ({
   panes: { flex: 1, flexDirection: 'row' },
   list: { width: LIST_WIDTH, borderRightWidth: 1, borderRightColor: theme.border },
-  fill: { flex: 1 },
-  hidden: { display: 'none' },
 }));
