@@ -76,7 +76,6 @@ export const RADIUS = {
   badge: 8,
   input: 12,
   card: 16,
-  panel: 20,
   sheet: 24,
   tabBar: 28,
   round: 999,
