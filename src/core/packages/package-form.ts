@@ -1,6 +1,6 @@
 import type { DocumentPackage } from '../entry/settings';
 import { LIMITS } from '../limits';
-import { tidy } from '../typing/parsed';
+import { cleanLine, parseLine } from '../typing/text';
 import { usualActType, type PackageDocument } from './completion';
 import { foldTitle } from './fold-title';
 import { titlesFromText } from './pasted-list';
@@ -17,8 +17,6 @@ export interface PackageForm {
   /** Typed or pasted, and not yet turned into rows. */
   pending: string;
 }
-
-const TOO_LONG = `Use at most ${LIMITS.fieldCharacters} characters.`;
 
 export function withDocuments(form: PackageForm, documents: PackageDocument[]): PackageForm {
   const lastKey = Math.max(0, ...form.rows.map(({ key }) => Number(key)));
@@ -41,16 +39,14 @@ export function readPending({ rows, pending }: PackageForm): {
 }
 
 export function titleError(typed: string): string | undefined {
-  const { length } = tidy(typed);
-  if (length === 0) return 'Give this document a title.';
-  return length > LIMITS.fieldCharacters ? TOO_LONG : undefined;
+  const { value, error } = parseLine(typed);
+  return value ? undefined : (error ?? 'Give this document a title.');
 }
 
 function nameError(name: string, others: DocumentPackage[]): string | undefined {
   if (!name) return 'Give the package a name.';
-  if (name.length > LIMITS.fieldCharacters) return TOO_LONG;
   const taken = others.some((other) => foldTitle(other.name) === foldTitle(name));
-  return taken ? 'You already have a package with this name.' : undefined;
+  return taken ? 'You already have a package with this name.' : parseLine(name).error;
 }
 
 function documentsError(documents: PackageDocument[]): string | undefined {
@@ -62,10 +58,10 @@ function documentsError(documents: PackageDocument[]): string | undefined {
 
 /** The package to save, its pending text included, and whatever stands in the way. */
 export function readForm(form: PackageForm, others: DocumentPackage[]) {
-  const name = tidy(form.name);
+  const name = cleanLine(form.name);
   const pending = readPending(form);
   const documents = [...form.rows, ...pending.documents].map(({ title, actType }) => ({
-    title: tidy(title),
+    title: cleanLine(title),
     ...(actType && { actType }),
   }));
   return {

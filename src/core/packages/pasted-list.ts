@@ -1,4 +1,4 @@
-import { tidy } from '../typing/parsed';
+import { cleanLine } from '../typing/text';
 import { isSignOff, isTalk } from './email-lines';
 
 const ITEM_BREAK = /[\n\r\v\f\u0085\u2028\u2029•;]/;
@@ -8,6 +8,7 @@ const MARKERS = [
   /^[[(] ?[x✓✔]? ?[\])]/i,
   // Bullets, ticks and arrows. Word's second-level bullet is a plain "o".
   /^([^\p{L}\p{N}([#$"“'‘]+|o (?![a-z]))/u,
+  /^[①-⒛]/,
   /^(#|no\. ?)\d{1,3}\b/i,
   /^[[(]?(\d{1,3}[a-z]?|[a-z]|[ivx]+)\.?[\])]/i,
   /^\d{1,3}(\.\d\d?)*[.:](?!\d\d?\b)|^\d{1,2}(\.\d\d?)+ |^\d{1,3} [-–—] (?!4 Family)/,
@@ -46,13 +47,13 @@ const bareTitle = (item: string) =>
   item
     .replace(/^and |(, and|[ ,:*]){1,9}$/g, '')
     .replace(/^["“]([^"”]+)["”]$/, '$1')
-    .replace(/^(.+)\.(pdf|docx?)$/i, (_, name: string) => tidy(name.replace(/_/g, ' ')));
+    .replace(/^(.+)\.(pdf|docx?)$/i, (_, name: string) => cleanLine(name.replace(/_/g, ' ')));
 
 /** One title for each item of a pasted list, without bullets, numbering, checkboxes or the email around it. */
 export function titlesFromText(pasted: string): string[] {
   const lines = pasted
     .split(ITEM_BREAK)
-    .flatMap((line) => splitAtNumbers(tidy(line.replace(/^[>\s]+|\p{Cc}/gu, ' '))))
+    .flatMap((line) => splitAtNumbers(cleanLine(line.replace(/^[>\s]+|\p{Cc}/gu, ' '))))
     .map((line) => ({ line, item: withoutMarkers(line) }))
     .filter(({ item }) => /[\p{L}\p{N}]/u.test(item) && item !== 'and');
   const lastMarked = lines.map(({ line, item }) => item !== line && /\p{L}/u.test(item)).lastIndexOf(true);

@@ -1,6 +1,7 @@
 import { isBuiltIn, type Template, type TemplateField } from '../entry/template';
 import { LIMITS } from '../limits';
-import { tidy, type Parsed } from '../typing/parsed';
+import type { Parsed } from '../typing/parsed';
+import { parseLine, sameness } from '../typing/text';
 
 export type FieldScope = TemplateField['scope'];
 
@@ -28,10 +29,8 @@ export const withFieldChanged = (template: Template, key: string, change: FieldC
 
 /** The name of one of the notary's own fields, which must differ from those of the `others`. */
 export function parseFieldName(typed: string, others: Template): Parsed<string> {
-  const name = tidy(typed);
-  if (!name) return { error: 'Give the field a name.' };
-  if (name.length > LIMITS.fieldCharacters)
-    return { error: `Use at most ${LIMITS.fieldCharacters} characters.` };
-  const twin = others.find(({ label }) => label.toLowerCase() === name.toLowerCase());
+  const { value: name, error } = parseLine(typed);
+  if (!name) return { error: error ?? 'Give the field a name.' };
+  const twin = others.find(({ label }) => sameness(label) === sameness(name));
   return twin ? { error: `There is already a field named ${twin.label}.` } : { value: name };
 }
