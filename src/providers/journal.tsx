@@ -39,6 +39,8 @@ export function useSetting<Name extends SettingName>(name: Name): Settings[Name]
   return useStore(useJournal().settings, (settings) => settings[name]);
 }
 
+export const useStateCode = (): string => useSetting('profile')?.commission.state ?? '';
+
 export function useSyncStatus<Part>(select: (status: SyncStatus) => Part): Part {
   return useStore(useJournal().sync.status, select);
 }

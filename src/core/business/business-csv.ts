@@ -1,7 +1,7 @@
 import { toUtf8 } from '../bytes';
 import { csvHeader, csvLines, type CsvRow } from '../csv';
-import { actName, actsOf, standingOf } from '../entry/parts';
-import type { Amounts, EntryRecord } from '../entry/record';
+import { actNamesOf, actsOf, currentStanding } from '../entry/parts';
+import type { Amounts } from '../entry/record';
 import type { DateRange, JournalEntry, JournalSource } from '../journal/source';
 import type { OutgoingFile } from '../ports/output';
 import { toTypedMiles, toTypedMoney } from '../typing/amounts';
@@ -29,16 +29,13 @@ function statusOf({ record, voided, corrections, syncState }: Row): string {
     .join(', ');
 }
 
-const actNamesOf = (record: EntryRecord) =>
-  [...new Set(record.documents.map(({ actType }) => actName(actType, record)))].join(', ');
-
 // The file goes to an accountant, so it says nothing of who signed what. The entry number leads there.
 const COLUMNS: Record<string, (row: Row) => CsvRow[number]> = {
   Entry: ({ seq }) => seq,
   Date: ({ record }) => record.localDate,
   Status: statusOf,
   Label: ({ record }) => record.label,
-  'Act types': ({ record }) => actNamesOf(record),
+  'Act types': ({ record }) => actNamesOf(record).join(', '),
   Acts: ({ record, voided }) => (voided || record.declinedReason ? 0 : actsOf(record).length),
   Place: ({ record }) => record.place,
   'Notarial fees': ({ amounts }) => toTypedMoney(amounts.feeCents ?? 0),
@@ -64,14 +61,10 @@ export function businessCsv(
     async produce(write) {
       const tally = deductionTally(ownRates);
       const cellsOf = (entry: JournalEntry) => {
-        const { record, corrections } = entry;
-        const standing = standingOf(
-          record,
-          corrections.map((kept) => kept.record),
-        );
+        const standing = currentStanding(entry);
         const amounts = standing.voided ? {} : standing.amounts;
         const deduction = tally.add({
-          localDate: record.localDate,
+          localDate: entry.record.localDate,
           mileageTenths: amounts.mileageTenths ?? 0,
         });
         const row = { ...entry, voided: standing.voided, amounts, deduction };

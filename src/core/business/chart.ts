@@ -19,7 +19,7 @@ const UNITS = {
   year: { each: eachYearOfInterval, keyOf: yearOf, name: 'yyyy', tick: 'yy' },
 };
 
-export interface Chart {
+interface Chart {
   unit: keyof typeof UNITS;
   /** A tick is the name in a character or two. */
   bars: { name: string; tick: string; totals: Totals }[];

@@ -1,5 +1,5 @@
 import type { DocumentKind } from '../entry/vocabulary';
-import { foldTitle } from './fold-title';
+import { plainWords } from '../typing/plain-words';
 
 const POWER_OF_ATTORNEY = /\b(powers? of (attorney|atty)|[dlms]?poa)\b/;
 const REAL_PROPERTY = [
@@ -11,7 +11,7 @@ const REAL_PROPERTY = [
 
 /** A guess from the title, which the notary can change. It decides when a thumbprint is asked for. */
 export function suggestKind(title: string): DocumentKind {
-  const words = foldTitle(title);
+  const words = plainWords(title);
   if (POWER_OF_ATTORNEY.test(words)) return 'power_of_attorney';
   return REAL_PROPERTY.some((sign) => sign.test(words)) ? 'real_property' : 'other';
 }

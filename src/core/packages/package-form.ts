@@ -1,19 +1,19 @@
 import type { DocumentPackage } from '../entry/settings';
 import { LIMITS } from '../limits';
+import { plainWords } from '../typing/plain-words';
 import { cleanLine, parseLine } from '../typing/text';
 import { usualActType, type PackageDocument } from './completion';
-import { foldTitle } from './fold-title';
 import { titlesFromText } from './pasted-list';
 
 /** Titles can repeat and change, so a row being edited has a key of its own. */
-export interface DocumentRow extends PackageDocument {
+export interface PackageRow extends PackageDocument {
   key: string;
 }
 
 /** A package as it is being typed. */
 export interface PackageForm {
   name: string;
-  rows: DocumentRow[];
+  rows: PackageRow[];
   /** Typed or pasted, and not yet turned into rows. */
   pending: string;
 }
@@ -45,7 +45,7 @@ export function titleError(typed: string): string | undefined {
 
 function nameError(name: string, others: DocumentPackage[]): string | undefined {
   if (!name) return 'Give the package a name.';
-  const taken = others.some((other) => foldTitle(other.name) === foldTitle(name));
+  const taken = others.some((other) => plainWords(other.name) === plainWords(name));
   return taken ? 'You already have a package with this name.' : parseLine(name).error;
 }
 

@@ -1,6 +1,6 @@
 import type { DocumentPackage } from '../entry/settings';
+import { plainWords } from '../typing/plain-words';
 import { commonDocument, type CommonTitle } from './common-titles';
-import { foldTitle } from './fold-title';
 
 // A starter keeps its id once added, so that it is not offered again under a new name.
 const starter = (id: string, name: string, titles: CommonTitle[]): DocumentPackage => ({
@@ -61,5 +61,5 @@ export const STARTERS = [
 
 export const startersToOffer = (packages: DocumentPackage[] = []): DocumentPackage[] =>
   STARTERS.filter(
-    ({ id, name }) => !packages.some((own) => own.id === id || foldTitle(own.name) === foldTitle(name)),
+    ({ id, name }) => !packages.some((own) => own.id === id || plainWords(own.name) === plainWords(name)),
   );

@@ -1,4 +1,4 @@
-export { cautionsFor, type Caution } from './cautions';
+export { cautionsFor } from './cautions';
 export { expiredIdVerdict } from './expired-id';
 export { feeCapCents } from './fee-cap';
 export { parseState, stateNamed } from './parse-state';

@@ -36,7 +36,7 @@ function feeRule({ feeCap, closingFee }: StateRules) {
 }
 
 /** The state's rules in a few lines. Only the last topic holds anything unconfirmed. */
-export function summaryOf(rules: StateRules) {
+export function rulesInWords(rules: StateRules) {
   const { requires = [], bars = [], partial = [], doubted = [] } = rules;
   return {
     journal: sentences(

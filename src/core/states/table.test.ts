@@ -1,7 +1,7 @@
 import { template as templateSchema } from '../entry/template';
 import { parseState, rulesOf, stateNamed, STATES, templateFor } from '.';
 import { conflictInWords, fieldRule } from './field-rules';
-import { paperBookNotice, summaryOf } from './summary';
+import { paperBookNotice, rulesInWords } from './summary';
 
 const presetOf = (code) => Object.fromEntries(templateFor(code).map((field) => [field.key, field]));
 const statesWhere = (holds) => Object.keys(STATES).filter(holds).sort().join(' ');
@@ -37,7 +37,7 @@ describe.each(Object.entries(STATES))('%s', (code, rules) => {
   });
 
   test('is summed up in whole sentences', () => {
-    const lines = Object.values(summaryOf(rules)).filter(Boolean);
+    const lines = Object.values(rulesInWords(rules)).filter(Boolean);
     expect(lines.length).toBeGreaterThan(0);
     for (const line of lines) expect(line).toMatch(/^(?!.*(undefined|NaN| {2}))[A-Z].*\.$/);
   });
@@ -76,13 +76,13 @@ test('the paper book is announced where it is required, and doubted where that i
 });
 
 test('what is unconfirmed is never summed up as a rule', () => {
-  expect(summaryOf(STATES.MS)).toMatchObject({
+  expect(rulesInWords(STATES.MS)).toMatchObject({
     barred: '',
     unconfirmed: expect.stringContaining('ID number'),
   });
-  expect(summaryOf(STATES.IL).barred).not.toMatch(/signature/);
-  expect(summaryOf(STATES.IL).unconfirmed).toMatch(/signing on a screen/);
-  expect(summaryOf(STATES.OK)).toMatchObject({
+  expect(rulesInWords(STATES.IL).barred).not.toMatch(/signature/);
+  expect(rulesInWords(STATES.IL).unconfirmed).toMatch(/signing on a screen/);
+  expect(rulesInWords(STATES.OK)).toMatchObject({
     journal: expect.stringContaining('could not confirm'),
     fees: '',
   });

@@ -1,5 +1,5 @@
 import { allFeesCents, type Totals } from '@/core/business/totals';
-import { formatCount, formatMiles, formatMoney } from '@/core/entry/format';
+import { formatCount, formatMiles, formatMoney, formatNumber } from '@/core/entry/format';
 import { Card, Column, Icon, Pill, Row, SPACE, Text, themedStyles, type IconName } from '@/design';
 
 export function Figures({ totals }: { totals: Totals }) {
@@ -25,7 +25,7 @@ export function Figures({ totals }: { totals: Totals }) {
           <Figure icon="car-outline" label="Miles" value={formatMiles(totals.mileageTenths)} />
         </Card>
         <Card fill>
-          <Figure icon="ribbon-outline" label="Stamps" value={totals.stampCount.toLocaleString('en-US')} />
+          <Figure icon="ribbon-outline" label="Stamps" value={formatNumber(totals.stampCount)} />
         </Card>
       </Row>
     </Column>

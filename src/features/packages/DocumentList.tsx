@@ -2,7 +2,7 @@ import { memo, useState, type ReactNode } from 'react';
 
 import { formatCount } from '@/core/entry/format';
 import { ACT_TYPES } from '@/core/entry/vocabulary';
-import { titleError, type DocumentRow } from '@/core/packages/package-form';
+import { titleError, type PackageRow } from '@/core/packages/package-form';
 import { Button, ChoiceChips, IconButton, Section, Sheet, Text, TextField } from '@/design';
 import { MoveButtons } from '@/features/reorder/MoveButtons';
 import { reordered } from '@/features/reorder/reordered';
@@ -11,19 +11,19 @@ import { SortableList, type Scroller } from '@/features/reorder/SortableList';
 
 const ACT_CHOICES = { entry: 'Same as the entry', ...ACT_TYPES };
 
-const keyOf = ({ key }: DocumentRow) => key;
+const keyOf = ({ key }: PackageRow) => key;
 
 interface DocumentListProps {
-  rows: DocumentRow[];
+  rows: PackageRow[];
   scroller: Scroller;
-  onChange(rows: DocumentRow[]): void;
+  onChange(rows: PackageRow[]): void;
 }
 
 export const DocumentList = memo(function DocumentList({ rows, scroller, onChange }: DocumentListProps) {
   const [openKey, setOpenKey] = useState<string>();
   const open = rows.find(({ key }) => key === openKey);
   const reorder = (keys: string[]) => onChange(reordered(rows, keys, keyOf));
-  const finish = (edited: DocumentRow) => {
+  const finish = (edited: PackageRow) => {
     setOpenKey(undefined);
     if (edited !== open) onChange(rows.map((row) => (row.key === edited.key ? edited : row)));
   };
@@ -56,9 +56,9 @@ export const DocumentList = memo(function DocumentList({ rows, scroller, onChang
 });
 
 interface DocumentSheetProps {
-  row: DocumentRow;
+  row: PackageRow;
   /** However the sheet is closed, so that nothing typed is lost. */
-  onDone(row: DocumentRow): void;
+  onDone(row: PackageRow): void;
   children: ReactNode;
 }
 

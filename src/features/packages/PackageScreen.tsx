@@ -3,11 +3,11 @@ import { useCallback } from 'react';
 import type { ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 
-import type { DocumentRow } from '@/core/packages/package-form';
+import type { PackageRow } from '@/core/packages/package-form';
 import { Button, Screen, TextField } from '@/design';
 import { goBack } from '@/navigation/go-back';
 
-import { AddDocuments } from './AddDocuments';
+import { TitlesField } from './TitlesField';
 import { DocumentList } from './DocumentList';
 import { usePackageForm } from './usePackageForm';
 
@@ -16,7 +16,7 @@ export function PackageScreen() {
   const { isNew, form, setForm, nameField, documentsField, errors, saving, submit } = usePackageForm(id);
   const scroller = useAnimatedRef<ScrollView>();
   const setRows = useCallback(
-    (rows: DocumentRow[]) => setForm((current) => ({ ...current, rows })),
+    (rows: PackageRow[]) => setForm((current) => ({ ...current, rows })),
     [setForm],
   );
   return (
@@ -34,7 +34,7 @@ export function PackageScreen() {
         onChangeText={(name) => setForm({ ...form, name })}
       />
       {form.rows.length > 0 && <DocumentList rows={form.rows} scroller={scroller} onChange={setRows} />}
-      <AddDocuments ref={documentsField} form={form} error={errors?.documents} onChange={setForm} />
+      <TitlesField ref={documentsField} form={form} error={errors?.documents} onChange={setForm} />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { snapshotOf, type Template } from '@/core/entry/template';
 import type { License } from '@/core/license';
 import { expiredIdVerdict } from '@/core/states';
 import { Banner, Button, Card, Facts, IconTile, Row, Screen, Text } from '@/design';
-import { useStateCode } from '@/features/states/useStateCode';
+import { useStateCode } from '@/providers/journal';
 import { useServices } from '@/providers/services';
 
 import { scannedId, type ScannedId } from './scanned-id';

@@ -4,11 +4,10 @@ import { rulesOf } from '@/core/states';
 import { conflictInWords } from '@/core/states/field-rules';
 import { Banner, ListGroup, ListRow, Screen } from '@/design';
 import { goBack } from '@/navigation/go-back';
-import { useSetting } from '@/providers/journal';
+import { useSetting, useStateCode } from '@/providers/journal';
 
 import { StateSummary } from './StateSummary';
 import { useOfferPreset } from './useOfferPreset';
-import { useStateCode } from './useStateCode';
 
 export function StateRulesScreen() {
   const code = useStateCode();

@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { keysOf } from '@/core/entry/vocabulary';
 import { rulesOf } from '@/core/states';
-import { paperBookNotice, summaryOf } from '@/core/states/summary';
+import { paperBookNotice, rulesInWords } from '@/core/states/summary';
 import { Banner, Column, Icon, ListGroup, ListRow, Text } from '@/design';
 
 import { useBrowse } from './useBrowse';
@@ -24,7 +24,7 @@ export function StateSummary({ code }: { code: string }) {
   if (!rules) return null;
 
   const paperBook = paperBookNotice(rules);
-  const summary = summaryOf(rules);
+  const summary = rulesInWords(rules);
   return (
     <Column>
       {paperBook && <Banner tone="warning" icon="book" {...paperBook} />}

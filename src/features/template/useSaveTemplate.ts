@@ -1,18 +1,18 @@
 import { applyTemplate } from '@/core/draft/apply-template';
 import { formatCount } from '@/core/entry/format';
 import type { Template } from '@/core/entry/template';
-import { explain } from '@/core/errors';
-import { useConfirm, useToast } from '@/design';
+import { useConfirm } from '@/design';
 import { useJournal } from '@/providers/journal';
 import { useChangeSetting } from '@/providers/useChangeSetting';
+import { useShowFailure } from '@/providers/useShowFailure';
 
-export type TemplateEdit = (template: Template) => Template;
+type TemplateEdit = (template: Template) => Template;
 
 /** Drafts lose whatever the template stops recording, so such an edit is confirmed first. True once saved. */
 export function useSaveTemplate(): (edit: TemplateEdit) => Promise<boolean> {
   const journal = useJournal();
   const confirm = useConfirm();
-  const toast = useToast();
+  const showFailure = useShowFailure();
   const changeTemplate = useChangeSetting('template');
 
   async function draftsMayFollow(template: Template) {
@@ -34,7 +34,7 @@ export function useSaveTemplate(): (edit: TemplateEdit) => Promise<boolean> {
       const agreed = await draftsMayFollow(edit(journal.settings.getState().template ?? []));
       return agreed && (await changeTemplate((current = []) => edit(current)));
     } catch (error) {
-      toast(explain(error), { failed: true });
+      showFailure(error);
       return false;
     }
   };

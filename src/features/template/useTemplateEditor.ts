@@ -4,8 +4,7 @@ import { fieldRule, ruleBrokenByChange } from '@/core/states/field-rules';
 import { withFieldChanged, type FieldChange } from '@/core/template/editing';
 import { useConfirm } from '@/design';
 import { reordered } from '@/features/reorder/reordered';
-import { useStateCode } from '@/features/states/useStateCode';
-import { useSetting } from '@/providers/journal';
+import { useSetting, useStateCode } from '@/providers/journal';
 
 import { useSaveTemplate } from './useSaveTemplate';
 

@@ -1,7 +1,7 @@
 import { formatCount } from '@/core/entry/format';
 import { rulesOf } from '@/core/states';
 import { ListGroup, ListRow, Text } from '@/design';
-import { useStateCode } from '@/features/states/useStateCode';
+import { useStateCode } from '@/providers/journal';
 
 /** Biometric privacy laws ask that the purpose and the term be told before a print is taken. */
 export function ConsentNotice() {

@@ -6,7 +6,7 @@ import { readPending, withDocuments, type PackageForm } from '@/core/packages/pa
 import { Button, Chip, Column, Row, TextField, type TextFieldHandle } from '@/design';
 import { useSetting } from '@/providers/journal';
 
-interface AddDocumentsProps {
+interface TitlesFieldProps {
   form: PackageForm;
   error?: string;
   ref: Ref<TextFieldHandle>;
@@ -14,7 +14,7 @@ interface AddDocumentsProps {
 }
 
 /** One box for a typed title or a pasted list. Its last line is completed. */
-export function AddDocuments({ form, error, ref, onChange }: AddDocumentsProps) {
+export function TitlesField({ form, error, ref, onChange }: TitlesFieldProps) {
   const ownTitles = (useSetting('packages') ?? []).flatMap(({ documents }) => documents);
   const { documents, error: refusal } = readPending(form);
   const last = documents.at(-1);

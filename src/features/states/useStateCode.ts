@@ -1,3 +1,0 @@
-import { useSetting } from '@/providers/journal';
-
-export const useStateCode = (): string => useSetting('profile')?.commission.state ?? '';
