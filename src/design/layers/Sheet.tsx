@@ -73,7 +73,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps) {
           <Pinned {...drag.panHandlers}>
             {!centered && <View style={styles.handle} />}
             <Row style={styles.header}>
-              <Text level={1} variant="heading" style={styles.title}>
+              <Text level={1} variant="heading" numberOfLines={3} style={styles.title}>
                 {title}
               </Text>
               <IconButton label="Close" icon="close" ink="secondary" onPress={onClose} />
