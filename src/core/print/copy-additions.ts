@@ -23,20 +23,21 @@ const ADDITIONS = {
 export type Addition = keyof typeof ADDITIONS;
 
 /** The additions that these lines have something for, each with what it holds. */
-export function additionsFor({ record, corrections }: JournalEntry, lines: number[]) {
+export function additionsFor({ record, corrections }: JournalEntry, lines: number[], added: Addition[] = []) {
   const acts = actsOf(record).filter(({ line }) => lines.includes(line));
-  const signers = distinct(acts.map(({ signer }) => signer));
+  const witnesses = added.includes('witnesses') ? record.witnesses : [];
+  const people = [...distinct(acts.map(({ signer }) => signer)), ...witnesses];
   const values: Record<Addition, (string | undefined)[]> = {
-    idNumber: signers.map(({ idNumber }) => idNumber),
-    dob: signers.map(({ dob }) => dob && formatDate(dob)),
-    thumbprint: signers.map(({ thumbprint, noThumbprintReason }) =>
+    idNumber: people.map(({ idNumber }) => idNumber),
+    dob: people.map(({ dob }) => dob && formatDate(dob)),
+    thumbprint: people.map(({ thumbprint, noThumbprintReason }) =>
       thumbprint ? FINGERS[thumbprint.finger] : noThumbprintReason,
     ),
     location: record.location.status === 'ok' ? [formatLocation(record.location)] : [],
-    contact: signers.flatMap(({ phone, email }) => [phone, email]),
+    contact: people.flatMap(({ phone, email }) => [phone, email]),
     place: [record.place],
     witnesses: record.witnesses.map(fullName),
-    ownFields: [record, ...signers].flatMap(({ customValues }) => Object.values(customValues)),
+    ownFields: [record, ...people].flatMap(({ customValues }) => Object.values(customValues)),
     notes: [record.notes],
     declinedReason: [record.declinedReason],
     corrections: corrections.map((correction) => correction.record.text),

@@ -26,7 +26,7 @@ export function CopySheet({ entry, onClose }: { entry: JournalEntry; onClose(): 
     );
   }
 
-  const offered = additionsFor(entry, lines);
+  const offered = additionsFor(entry, lines, additions);
   const names = new Set(
     actsOf(entry.record).flatMap(({ line, signer }) => (lines.includes(line) ? fullName(signer) : [])),
   );

@@ -1,0 +1,15 @@
+import { additionsFor } from './copy-additions';
+
+test('once witnesses are in a copy, an addition shows their details as well as the signer’s', () => {
+  const record = {
+    signers: [{ id: 'a', lastName: 'Ames', idNumber: 'A1', customValues: {} }],
+    witnesses: [{ id: 'w', lastName: 'Ward', idNumber: 'W2', customValues: {} }],
+    documents: [{ signerIds: ['a'] }],
+    location: { status: 'unavailable' },
+    customValues: {},
+  };
+  const idNumbers = (added) =>
+    additionsFor({ record, corrections: [] }, [1], added).find(({ key }) => key === 'idNumber').value;
+  expect(idNumbers([])).toBe('A1');
+  expect(idNumbers(['witnesses'])).toBe('A1 · W2');
+});
