@@ -4,14 +4,14 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { sendImages } from '../../src/core/api/journal-requests';
 import { seal } from '../../src/core/encryption/envelope';
+import { hashOf } from '../../src/core/encryption/hash';
 import { imagesOf } from '../../src/core/entry/parts';
 import { RECORD_FORMAT, type EntryRecord, type ImageRef } from '../../src/core/entry/record';
 import { encodeRecord } from '../../src/core/entry/record-bytes';
 import type { Access } from '../../src/core/journal/context';
-import { chunksOf } from '../../src/core/journal/lists';
-import { hashOf } from '../../src/core/journal/open-record';
 import type { SealedImage } from '../../src/core/journal/sealed-images';
 import { LIMITS } from '../../src/core/limits';
+import { chunksOf } from '../../src/core/lists';
 import { tokenizer } from '../../src/core/search/tokens';
 import { entryUploadOf } from '../../src/core/sync/uploads';
 import type { EntryUpload } from '../../src/core/wire/journal';

@@ -1,8 +1,8 @@
 import { fromBase64, toBase64 } from '../bytes';
-import { distinct } from '../journal/lists';
 import type { SealedImage } from '../journal/sealed-images';
 import { serverKeys, type LedgerHead, type ServerKeys } from '../ledger/chain';
 import { LIMITS } from '../limits';
+import { distinct } from '../lists';
 import {
   FEED_PAGE_ITEMS,
   feedPage,

@@ -1,13 +1,14 @@
 import type { CsvRow } from '../csv';
 import { entryFacts, formatLocation, personFacts } from '../entry/facts';
 import { formatOffset, formatTime } from '../entry/format';
-import { actName, actsOf, fullName, standingOf } from '../entry/parts';
+import { actName, actsOf, currentStanding, fullName } from '../entry/parts';
 import type { Amounts, EntryDocument, Person } from '../entry/record';
 import { isBuiltIn } from '../entry/template';
 import { ID_METHODS, ID_TYPES } from '../entry/vocabulary';
 import type { JournalEntry } from '../journal/source';
 import { marksOf } from '../print/entry-rows';
 import { labelled } from '../print/line-rows';
+import { toTypedMoney } from '../typing/amounts';
 
 interface CsvLine extends JournalEntry {
   line?: number;
@@ -17,7 +18,7 @@ interface CsvLine extends JournalEntry {
   once?: { amounts: Amounts };
 }
 
-const dollars = (cents?: number) => (cents === undefined ? undefined : (cents / 100).toFixed(2));
+const dollars = (cents?: number) => (cents === undefined ? undefined : toTypedMoney(cents));
 const ownFields = (facts: ReturnType<typeof entryFacts>) =>
   facts
     .filter(({ key }) => !isBuiltIn(key))
@@ -68,11 +69,8 @@ export const ACT_COLUMNS = Object.keys(COLUMNS);
 
 /** One row for each act, and for a signer who has none. Amounts are as corrected; a void entry has none. */
 export function actRows(entry: JournalEntry): CsvRow[] {
-  const { record, corrections } = entry;
-  const { amounts, voided } = standingOf(
-    record,
-    corrections.map((correction) => correction.record),
-  );
+  const { record } = entry;
+  const { amounts, voided } = currentStanding(entry);
   const acts = actsOf(record);
   const withoutActs = record.signers.filter((person) => !acts.some(({ signer }) => signer === person));
   return [...acts, ...withoutActs.map((signer) => ({ signer }))].map((act, index) => {

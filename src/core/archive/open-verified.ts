@@ -1,16 +1,17 @@
+import { hashOf } from '../encryption/hash';
 import { imagesOf } from '../entry/parts';
 import type { CorrectionRecord, EntryRecord } from '../entry/record';
 import { decodeRecord } from '../entry/record-bytes';
 import { ExplainedError } from '../errors';
-import { distinct } from '../journal/lists';
+import { entryFrom, keptFrom } from '../journal/listed-entry';
 import type { EntryFilter, JournalEntry, JournalSource, Kept, Page, PageRequest } from '../journal/source';
-import { summaryOf } from '../journal/summary';
+import { summarize } from '../journal/summary';
 import type { LedgerItem } from '../ledger/chain';
+import { distinct } from '../lists';
 import { matches, readingsOf } from '../search/query';
 import { wordsOf } from '../search/words';
 import type { Findings } from '../verify/findings';
-import { digestOf, type Checking } from '../verify/verify-ledger';
-import { entryFrom, keptFrom } from './archived-entry';
+import type { Checking } from '../verify/verify-ledger';
 import { openArchive, type ArchiveFile } from './open-archive';
 import { verifyArchive, type Trusted } from './verify-archive';
 
@@ -83,7 +84,7 @@ export async function openVerified(
       const items = await archive.volume(volume);
       for (const entry of wanted.filter(({ position }) => volumeAt[position] === volume)) {
         const bytes = items.find(({ position }) => position === entry.position)?.bytes;
-        if (!bytes || (await digestOf(checking, bytes)) !== entry.hash) {
+        if (!bytes || (await hashOf(checking, bytes)) !== entry.hash) {
           throw new ExplainedError('The file has changed since it was verified. Verify it again.');
         }
         entries.push(entryFrom(entry, decodeRecord(bytes) as EntryRecord, entry.corrections));
@@ -100,15 +101,7 @@ export async function openVerified(
     },
     async summaries(filter, page) {
       const { items, next } = await source.entries(filter, page);
-      const summaries = items.map(({ record, corrections, seq, syncState }) => ({
-        ...summaryOf(
-          record,
-          corrections.map((correction) => correction.record),
-        ),
-        seq,
-        syncState,
-      }));
-      return { items: summaries, next };
+      return { items: items.map(summarize), next };
     },
     entry: async (id) => (await reread(listed.filter((entry) => entry.id === id)))[0],
     commission: async () => (await reread(listed.slice(-1)))[0]?.record.commission,
@@ -116,7 +109,7 @@ export async function openVerified(
       const found = new Map<string, Uint8Array>();
       for (const image of refs) {
         const bytes = (await archive.images(volumeOfImage.get(image.key) ?? 0, [image])).get(image.key);
-        if (bytes && (await digestOf(checking, bytes)) === image.sha256) found.set(image.key, bytes);
+        if (bytes && (await hashOf(checking, bytes)) === image.sha256) found.set(image.key, bytes);
       }
       return found;
     },

@@ -1,6 +1,7 @@
 import { concatBytes } from '../bytes';
 import { imagesOf } from '../entry/parts';
 import type { ImageRef } from '../entry/record';
+import { entryFrom, keptFrom } from '../journal/listed-entry';
 import type { JournalEntry, JournalSource } from '../journal/source';
 import { canonicalBytes } from '../ledger/canonical';
 import { EMPTY_LEDGER, ledgerItem } from '../ledger/chain';
@@ -13,7 +14,6 @@ import {
   readUncovered,
   type StoredRecord,
 } from '../verify/read-stored';
-import { entryFrom, keptFrom } from './archived-entry';
 import {
   ARCHIVE_FORMAT,
   imageName,

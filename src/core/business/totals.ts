@@ -1,6 +1,6 @@
 import type { Amounts } from '../entry/record';
-import { keysOf } from '../entry/vocabulary';
 import type { DayTotals } from '../journal/journal';
+import { keysOf } from '../lists';
 
 export type Totals = Omit<DayTotals, 'localDate'>;
 

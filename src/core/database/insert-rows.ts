@@ -1,7 +1,7 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import { chunksOf } from '../journal/lists';
+import { chunksOf } from '../lists';
 import type { SqliteConnection, SqlValue } from '../ports/sqlite';
 
 const PARAMETERS_PER_STATEMENT = 1_000;

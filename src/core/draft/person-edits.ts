@@ -1,7 +1,7 @@
 import type { Person } from '../entry/record';
-import { keysOf } from '../entry/vocabulary';
 import { ExplainedError } from '../errors';
 import { LIMITS } from '../limits';
+import { keysOf } from '../lists';
 import { toTypedDate } from '../typing/date';
 import { sameness } from '../typing/text';
 import type { DraftPerson, Edit, PersonTextKey, Role } from './draft';

@@ -1,8 +1,8 @@
+import { keysOf } from '../lists';
 import { TYPED_AMOUNTS } from '../typing/amounts';
 import { parseNote } from '../typing/text';
 import type { Standing } from './parts';
 import type { Amounts, CorrectionContent } from './record';
-import { keysOf } from './vocabulary';
 
 export const AMOUNT_KEYS = keysOf(TYPED_AMOUNTS);
 

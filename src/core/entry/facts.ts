@@ -1,7 +1,8 @@
+import { keysOf } from '../lists';
 import { formatDate, formatMiles, formatMoney } from './format';
 import type { Amounts, EntryContent, EntryLocation, Person } from './record';
 import { isBuiltIn, type BuiltInKey, type RecordedField } from './template';
-import { ID_METHODS, ID_TYPES, keysOf } from './vocabulary';
+import { ID_METHODS, ID_TYPES } from './vocabulary';
 
 /** A recorded value in words, the same on screen and on paper. */
 export interface Fact {

@@ -1,4 +1,4 @@
-import { distinct } from '../journal/lists';
+import { distinct } from '../lists';
 import type { Amounts, CorrectionContent, EntryContent, EntryDocument, ImageRef, Person } from './record';
 import { ACT_TYPES, type ActType } from './vocabulary';
 

@@ -1,9 +1,10 @@
 import * as z from 'zod';
 
 import { LIMITS } from '../limits';
+import { keysOf } from '../lists';
 import { recordedField } from './template';
 import { cents, digest, entryNumber, fieldText, id, instant, isoDate, noteText } from './values';
-import { ACT_TYPES, DOCUMENT_KINDS, FINGERS, ID_METHODS, ID_TYPES, keysOf } from './vocabulary';
+import { ACT_TYPES, DOCUMENT_KINDS, FINGERS, ID_METHODS, ID_TYPES } from './vocabulary';
 
 export const RECORD_FORMAT = 1;
 

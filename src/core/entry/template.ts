@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
 import { LIMITS } from '../limits';
+import { keysOf } from '../lists';
 import { fieldText } from './values';
-import { keysOf } from './vocabulary';
 
 /** In default order, each as it starts before a state's preset. */
 export const BUILT_IN_FIELDS = {

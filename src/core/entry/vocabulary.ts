@@ -39,5 +39,3 @@ export type IdType = keyof typeof ID_TYPES;
 export type IdMethod = keyof typeof ID_METHODS;
 export type DocumentKind = keyof typeof DOCUMENT_KINDS;
 export type Finger = keyof typeof FINGERS;
-
-export const keysOf = <Key extends string>(table: Record<Key, unknown>) => Object.keys(table) as Key[];

@@ -1,7 +1,7 @@
 import { imagesOf, peopleOf } from '../entry/parts';
 import { entryContent, type EntryContent } from '../entry/record';
 import { LIMITS } from '../limits';
-import { distinct } from './lists';
+import { distinct } from '../lists';
 import { keysOfImages } from './sealed-images';
 
 const hasRepeats = (values: string[]) => distinct(values).length < values.length;

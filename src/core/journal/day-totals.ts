@@ -4,9 +4,8 @@ import type { Tables } from '../database/database';
 import { days } from '../database/schema';
 import type { Standing } from '../entry/parts';
 import { amounts } from '../entry/record';
-import { keysOf } from '../entry/vocabulary';
+import { groupBy, keysOf } from '../lists';
 import type { DayTotals } from './journal';
-import { groupBy } from './lists';
 import type { DateRange } from './source';
 
 const AMOUNTS = keysOf(amounts.shape);

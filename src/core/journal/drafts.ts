@@ -5,11 +5,11 @@ import { draftImages, drafts, images } from '../database/schema';
 import type { Draft } from '../draft/draft';
 import { imagesOfDraft } from '../draft/parts';
 import { seal } from '../encryption/envelope';
+import { hashOf } from '../encryption/hash';
 import { ExplainedError } from '../errors';
 import { LIMITS } from '../limits';
 import type { Store } from './context';
 import type { Journal } from './journal';
-import { hashOf } from './open-record';
 import { findEntry } from './read-entries';
 import { apartFrom, keysOfImages } from './sealed-images';
 

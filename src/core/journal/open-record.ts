@@ -1,5 +1,6 @@
-import { fromUtf8, toHex } from '../bytes';
+import { fromUtf8 } from '../bytes';
 import { unseal } from '../encryption/envelope';
+import { hashOf } from '../encryption/hash';
 import { RECORD_FORMAT, type JournalRecord } from '../entry/record';
 import type { SealedItem } from '../wire/journal';
 import type { Access } from './context';
@@ -9,9 +10,6 @@ export interface HashedRecord<Record extends JournalRecord = JournalRecord> {
   bytes: Uint8Array;
   hash: string;
 }
-
-export const hashOf = async ({ cryptography }: Access, bytes: Uint8Array): Promise<string> =>
-  toHex(await cryptography.sha256(bytes));
 
 /** Undefined when it does not decrypt. */
 export async function unsealItem(

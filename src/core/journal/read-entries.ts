@@ -4,7 +4,7 @@ import { among, type Tables } from '../database/database';
 import { corrections, entries, ledger, outbox, records } from '../database/schema';
 import type { CorrectionRecord, EntryRecord } from '../entry/record';
 import { decodeRecord } from '../entry/record-bytes';
-import { groupBy } from './lists';
+import { groupBy } from '../lists';
 import type { JournalEntry, Kept, SyncState } from './source';
 
 const OUTBOX_STATE = { turn: outbox.turn, refusal: outbox.refusal };

@@ -3,22 +3,22 @@ import { fetchFeed, fetchServerKeys } from '../api/journal-requests';
 import { ExplainedError } from '../errors';
 import { EMPTY_LEDGER } from '../ledger/chain';
 import { LIMITS } from '../limits';
+import { distinct } from '../lists';
 import { matches, readingsOf } from '../search/query';
 import { tokenizer } from '../search/tokens';
 import { wordsOf } from '../search/words';
 import { fetchSettings, openSetting } from '../sync/settings/sealed-setting';
-import { entryPage, sealedEntry, type SealedEntry, type SealedItem } from '../wire/journal';
+import { entryPage, sealedEntry, type SealedEntry } from '../wire/journal';
 import type { Access } from './context';
-import { distinct } from './lists';
+import { entryFrom, keptFrom } from './listed-entry';
 import { openRecord, unreadableMessage, unsealItem } from './open-record';
 import { downloadImages, plainByKey } from './sealed-images';
 import type { EntryFilter, JournalEntry, JournalSource, Page, PageRequest } from './source';
-import { summaryOf } from './summary';
+import { summarize } from './summary';
 
 const LARGEST_PAGE = 200;
 
 async function openEntry(access: Access, item: SealedEntry): Promise<JournalEntry> {
-  const kept = ({ hash, receivedAt }: SealedItem) => ({ hash, receivedAt, syncState: 'synced' as const });
   const record = (await openRecord(access, item))?.record;
   if (record?.kind !== 'entry') throw new ExplainedError(unreadableMessage(item));
 
@@ -32,11 +32,10 @@ async function openEntry(access: Access, item: SealedEntry): Promise<JournalEntr
       ) {
         throw new ExplainedError(unreadableMessage(sealed));
       }
-      return { record: correction, ...kept(sealed) };
+      return keptFrom(sealed, correction);
     }),
   );
-  const formerSeqs = record.deviceSeq === item.seq ? [] : [record.deviceSeq];
-  return { record, ...kept(item), seq: item.seq, formerSeqs, corrections };
+  return entryFrom(item, record, corrections);
 }
 
 /** Asks for each set of tokens, and merges the replies as far as all of them are complete. */
@@ -107,11 +106,7 @@ export function remoteSource(access: Access): JournalSource {
 
     async summaries(filter, page) {
       const { items, next } = await entries(filter, page);
-      const summaries = items.map(({ record, corrections, seq, syncState }) => {
-        const notes = corrections.map((correction) => correction.record);
-        return { ...summaryOf(record, notes), seq, syncState };
-      });
-      return { items: summaries, next };
+      return { items: items.map(summarize), next };
     },
 
     async entry(id) {

@@ -1,8 +1,8 @@
 import { fetchImages } from '../api/journal-requests';
 import { unseal } from '../encryption/envelope';
+import { hashOf } from '../encryption/hash';
 import type { ImageRef } from '../entry/record';
 import type { Access } from './context';
-import { hashOf } from './open-record';
 
 export interface SealedImage {
   key: string;

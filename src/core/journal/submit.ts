@@ -1,6 +1,7 @@
 import { toHex } from '../bytes';
 import type { Tables } from '../database/database';
-import { localDateOf } from '../entry/format';
+import { hashOf } from '../encryption/hash';
+import { formatNumber, localDateOf } from '../entry/format';
 import { imagesOf } from '../entry/parts';
 import {
   correctionContent,
@@ -28,7 +29,7 @@ import { faultIn } from './check-entry';
 import type { Store } from './context';
 import { deleteDraft } from './drafts';
 import { lackingImages } from './images';
-import { hashOf, type HashedRecord } from './open-record';
+import type { HashedRecord } from './open-record';
 import { findEntry } from './read-entries';
 import { keysOfImages } from './sealed-images';
 
@@ -101,7 +102,7 @@ export async function submitCorrection(
   const checked = correctionContent.safeParse(content);
   if (!checked.success) {
     throw new ExplainedError(
-      `A correction needs a note of up to ${LIMITS.noteCharacters.toLocaleString('en-US')} characters, and amounts within their limits.`,
+      `A correction needs a note of up to ${formatNumber(LIMITS.noteCharacters)} characters, and amounts within their limits.`,
     );
   }
 

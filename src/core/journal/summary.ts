@@ -1,17 +1,15 @@
-import { actName, fullName, standingOf } from '../entry/parts';
+import { actNamesOf, fullName, standingOf } from '../entry/parts';
 import type { CorrectionRecord, EntryRecord } from '../entry/record';
-import { distinct } from './lists';
-import type { EntrySummary } from './source';
+import type { EntrySummary, JournalEntry } from './source';
 
 /** What a row of the list takes from the records alone. */
 export type StoredSummary = Omit<EntrySummary, 'seq' | 'syncState'>;
 
 export function summaryOf(record: EntryRecord, corrections: CorrectionRecord[]): StoredSummary {
-  const acts = record.documents.length > 0 ? record.documents : [record];
   return {
     id: record.id,
     localDate: record.localDate,
-    actNames: distinct(acts.map(({ actType }) => actName(actType, record))),
+    actNames: actNamesOf(record),
     signerNames: record.signers.map(fullName),
     firstTitle: record.documents[0]?.title,
     documentCount: record.documents.length,
@@ -20,3 +18,12 @@ export function summaryOf(record: EntryRecord, corrections: CorrectionRecord[]):
     corrected: corrections.length > 0,
   };
 }
+
+export const summarize = ({ record, corrections, seq, syncState }: JournalEntry): EntrySummary => ({
+  ...summaryOf(
+    record,
+    corrections.map((correction) => correction.record),
+  ),
+  seq,
+  syncState,
+});

@@ -1,5 +1,6 @@
 import type { DocumentPackage } from '../entry/settings';
-import { keysOf, type ActType } from '../entry/vocabulary';
+import type { ActType } from '../entry/vocabulary';
+import { keysOf } from '../lists';
 import { plainWords, startsWordsOf } from '../typing/plain-words';
 import { COMMON_TITLES, commonDocument } from './common-titles';
 

@@ -1,9 +1,9 @@
 import { formatLocation } from '../entry/facts';
 import { formatDate } from '../entry/format';
 import { actsOf, fullName } from '../entry/parts';
-import { FINGERS, keysOf } from '../entry/vocabulary';
-import { distinct } from '../journal/lists';
+import { FINGERS } from '../entry/vocabulary';
 import type { JournalEntry } from '../journal/source';
+import { distinct, keysOf } from '../lists';
 
 /** What a copy leaves out unless the notary adds it: private details, and typed text that could be about others. */
 const ADDITIONS = {

@@ -1,8 +1,8 @@
 import { toDataUrl } from '../bytes';
 import { formatMoment, today } from '../entry/format';
 import { ExplainedError } from '../errors';
-import { chunksOf, distinct } from '../journal/lists';
 import type { EntryFilter, JournalEntry, JournalSource } from '../journal/source';
+import { chunksOf, distinct } from '../lists';
 import type { Clock } from '../ports/clock';
 import type { Printout } from '../ports/output';
 import type { ReportProgress } from '../progress';

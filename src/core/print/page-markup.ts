@@ -1,5 +1,5 @@
 import type { ImageRef } from '../entry/record';
-import { distinct } from '../journal/lists';
+import { distinct } from '../lists';
 import { html, type Html } from './html';
 import type { JournalPage } from './paginate';
 import { COLUMNS, type Cell, type Picture, type Row } from './table';

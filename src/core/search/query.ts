@@ -1,5 +1,5 @@
-import { distinct } from '../journal/lists';
 import { LIMITS } from '../limits';
+import { distinct } from '../lists';
 import { TOKEN_LENGTHS } from './tokens';
 import { fold, piecesOf, shortened } from './words';
 

@@ -3,7 +3,7 @@ import { sha256 } from '@noble/hashes/sha2';
 
 import { toHex, toUtf8 } from '../bytes';
 import type { SearchKey } from '../encryption/keys';
-import { distinct } from '../journal/lists';
+import { distinct } from '../lists';
 import { QUERY_TOKENS } from '../wire/journal';
 import { startOf, startsWithIdeograph } from './words';
 

@@ -2,8 +2,8 @@ import { between, gte, sql, type SQL } from 'drizzle-orm';
 
 import { type Database, type Tables } from '../database/database';
 import { blocks, entries, terms } from '../database/schema';
-import { distinct } from '../journal/lists';
 import type { DateRange } from '../journal/source';
+import { distinct } from '../lists';
 import type { Reading } from './query';
 import { startOf } from './words';
 

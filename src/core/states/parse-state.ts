@@ -1,4 +1,4 @@
-import { keysOf } from '../entry/vocabulary';
+import { keysOf } from '../lists';
 import { tidy, type Parsed } from '../typing/parsed';
 import { STATES, type StateCode } from './table';
 import { listInWords } from './wording';

@@ -3,10 +3,10 @@ import { eq } from 'drizzle-orm';
 import { among, type Tables } from '../database/database';
 import { corrections, entries, ledger, outbox, records } from '../database/schema';
 import { addCorrections, addEntries, applyCorrections, type RecordRows } from '../journal/add-records';
-import { distinct } from '../journal/lists';
 import { findEntries } from '../journal/read-entries';
 import { lastSettledSeq } from '../journal/read-ledger';
 import type { LedgerItem } from '../ledger/chain';
+import { distinct } from '../lists';
 import { NUMBERED, renumber } from './numbering';
 import { BadProofError } from './receipts';
 

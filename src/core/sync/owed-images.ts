@@ -5,7 +5,7 @@ import { among } from '../database/database';
 import { images, imagesOwed } from '../database/schema';
 import type { Store } from '../journal/context';
 import { heldImages } from '../journal/images';
-import { chunksOf } from '../journal/lists';
+import { chunksOf } from '../lists';
 
 const IMAGES_PER_STEP = 50;
 

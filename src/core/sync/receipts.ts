@@ -1,8 +1,8 @@
 import { fetchServerKeys } from '../api/journal-requests';
 import { fromHex } from '../bytes';
+import { hashOf } from '../encryption/hash';
 import { ExplainedError } from '../errors';
 import type { Store } from '../journal/context';
-import { hashOf } from '../journal/open-record';
 import { linkInput, type LedgerHead, type LedgerItem, type Receipt, type ServerKeys } from '../ledger/chain';
 import { isSignedBy } from '../ledger/check-receipt';
 import { readServerState, saveServerState } from './server-state';

@@ -1,8 +1,8 @@
 import type { ImageRef, JournalRecord } from '../entry/record';
 import { decodeRecord } from '../entry/record-bytes';
-import { chunksOf } from '../journal/lists';
 import type { JournalSource, LedgerRecord } from '../journal/source';
 import type { LedgerHead } from '../ledger/chain';
+import { chunksOf } from '../lists';
 
 // Small batches keep memory the same for any size of journal.
 const RECORDS_AT_A_TIME = 200;

@@ -1,4 +1,4 @@
-import { toHex } from '../bytes';
+import { hashOf } from '../encryption/hash';
 import { imagesOf } from '../entry/parts';
 import type { ImageRef, JournalRecord } from '../entry/record';
 import { ExplainedError } from '../errors';
@@ -26,16 +26,13 @@ interface Evidence extends Pick<JournalSource, 'images'> {
 export const nameOf = ({ kind, seq }: Pick<StoredRecord, 'kind' | 'seq'>): string =>
   kind === 'entry' ? `Entry ${seq}` : `A correction to entry ${seq}`;
 
-export const digestOf = async ({ cryptography }: Checking, bytes: Uint8Array) =>
-  toHex(await cryptography.sha256(bytes));
-
 async function verifyRecord(
   checking: Checking,
   notaryId: string,
   stored: StoredRecord,
 ): Promise<JournalRecord> {
   const name = nameOf(stored);
-  if ((await digestOf(checking, stored.bytes)) !== stored.hash) {
+  if ((await hashOf(checking, stored.bytes)) !== stored.hash) {
     throw new Fault(`${name} is missing, or was changed after it was recorded.`);
   }
   const record = decodeStored(stored);
@@ -66,7 +63,7 @@ export async function verifyRecords<Item extends StoredRecord>(
   } finally {
     // These belong to earlier entries, so a fault among them comes before one that was just thrown.
     for await (const [image, bytes] of readImages(journal, images)) {
-      if (!bytes || (await digestOf(checking, bytes)) !== image.sha256) {
+      if (!bytes || (await hashOf(checking, bytes)) !== image.sha256) {
         throw new Fault(
           `Entry ${image.seq} has a signature, thumbprint or ID photo that is missing or changed.`,
         );
@@ -92,7 +89,7 @@ export async function verifyLedger(
       throw new Fault(`Something was removed, added or moved ${here()}.`);
     }
     if (item.position > receipt.position) throw new Fault(`${nameOf(item)} was added after the receipt.`);
-    if ((await digestOf(checking, linkInput(head.link, item))) !== item.link) {
+    if ((await hashOf(checking, linkInput(head.link, item))) !== item.link) {
       throw new Fault(`${nameOf(item)} is not the record that Sealbook received at this place and time.`);
     }
     head = item;

@@ -1,8 +1,8 @@
 import { allowedText } from '@/core/draft/apply-template';
 import type { IdDetails } from '@/core/draft/person-edits';
 import type { Template } from '@/core/entry/template';
-import { keysOf } from '@/core/entry/vocabulary';
 import type { License } from '@/core/license';
+import { keysOf } from '@/core/lists';
 
 export type ScannedId = IdDetails & Pick<License, 'neverExpires'>;
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { keysOf } from '@/core/entry/vocabulary';
+import { keysOf } from '@/core/lists';
 import { parseState, STATES, type StateCode } from '@/core/states';
 import { IconButton, ListGroup, ListRow, Sheet, Text } from '@/design';
 import { ParsedField, type TypedFieldProps } from '@/features/fields/ParsedField';

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import { keysOf } from '@/core/entry/vocabulary';
+import { keysOf } from '@/core/lists';
 import { rulesOf } from '@/core/states';
 import { paperBookNotice, rulesInWords } from '@/core/states/summary';
 import { Banner, Column, Icon, ListGroup, ListRow, Text } from '@/design';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 
-import { keysOf } from '@/core/entry/vocabulary';
 import { LIMITS } from '@/core/limits';
+import { keysOf } from '@/core/lists';
 import { rulesOf } from '@/core/states';
 import { hasRoomForField } from '@/core/template/editing';
 import { Button, EmptyState, Screen, Section, Text, useToast } from '@/design';

@@ -1,6 +1,6 @@
 import canonicalize from 'canonicalize';
 
-import { distinct } from '../../journal/lists';
+import { distinct } from '../../lists';
 import type { Parts, Shape } from './parts';
 
 /** Who saved, and their count of saves so far. */

@@ -1,8 +1,8 @@
 import type { EntryRecord } from '../entry/record';
-import type { JournalEntry, Kept } from '../journal/source';
-import type { StoredRecord } from '../verify/read-stored';
+import type { JournalEntry, Kept } from './source';
 
-type Listing = Pick<StoredRecord, 'seq' | 'hash' | 'receivedAt'>;
+/** What the server's ledger, or an archive's, says of a record. */
+type Listing = Pick<JournalEntry, 'seq' | 'hash' | 'receivedAt'>;
 
 export const keptFrom = <Record>({ hash, receivedAt }: Listing, record: Record): Kept<Record> => ({
   record,
