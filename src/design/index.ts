@@ -9,6 +9,7 @@ export { Icon, IconTile, type IconName } from './components/Icon';
 export { Column, Row } from './components/Layout';
 export { CheckRow, ListGroup, ListRow, SwitchRow } from './components/List';
 export { MessageScreen } from './components/MessageScreen';
+export { Panes, useTwoPanes } from './components/Panes';
 export { Pill } from './components/Pill';
 export { Pinned } from './components/Pinned';
 export { ProgressBar } from './components/ProgressBar';

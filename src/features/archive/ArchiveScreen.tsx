@@ -3,8 +3,8 @@ import { formatCount, today } from '@/core/entry/format';
 import { explain, ExplainedError } from '@/core/errors';
 import { uncoveredNote } from '@/core/verify/wording';
 import { Banner, Button, ListGroup, ListRow, Screen, Section } from '@/design';
-import { TaskProgress } from '@/features/print/TaskProgress';
-import { useLongTask } from '@/features/print/useLongTask';
+import { TaskProgress } from '@/features/tasks/TaskProgress';
+import { useLongTask } from '@/features/tasks/useLongTask';
 import { useSource } from '@/providers/journal';
 import { useServices } from '@/providers/services';
 

@@ -3,8 +3,8 @@ import { checkJournal, type JournalCheck } from '@/core/verify/check-journal';
 import { Fault } from '@/core/verify/verify-ledger';
 import { uncoveredNote, WHAT_IT_PROVES } from '@/core/verify/wording';
 import { Banner, Button, Column, EmptyState, ListGroup, ListRow, Screen, Text } from '@/design';
-import { TaskProgress } from '@/features/print/TaskProgress';
-import { useLongTask } from '@/features/print/useLongTask';
+import { TaskProgress } from '@/features/tasks/TaskProgress';
+import { useLongTask } from '@/features/tasks/useLongTask';
 import { useSource } from '@/providers/journal';
 import { useServices } from '@/providers/services';
 

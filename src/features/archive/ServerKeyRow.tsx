@@ -1,16 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { toUtf8 } from '@/core/bytes';
-import { explain } from '@/core/errors';
 import { SERVER_KEY_FILE } from '@/core/verify/trusted-input';
-import { Icon, ListRow, useToast } from '@/design';
+import { Icon, ListRow } from '@/design';
 import { useSource } from '@/providers/journal';
 import { useServices } from '@/providers/services';
+import { useShowFailure } from '@/providers/useShowFailure';
 
 export function ServerKeyRow() {
   const source = useSource();
   const { files } = useServices();
-  const toast = useToast();
+  const showFailure = useShowFailure();
   const save = useMutation({
     mutationFn: () =>
       files.share({
@@ -18,7 +18,7 @@ export function ServerKeyRow() {
         mimeType: 'application/json',
         produce: async (write) => write(toUtf8(JSON.stringify(await source.serverKeys(), null, 2))),
       }),
-    onError: (error) => toast(explain(error), { failed: true }),
+    onError: showFailure,
   });
   return (
     <ListRow

@@ -2,13 +2,11 @@ import { useState } from 'react';
 
 import type { VerifiedArchive } from '@/core/archive/open-verified';
 import { archiveCautions, verdictOn } from '@/core/verify/wording';
-import { Banner, Button, Column, IconButton, LayerHost, Screen } from '@/design';
+import { Banner, Button, Column, IconButton, LayerHost, Panes, Screen, useTwoPanes } from '@/design';
 import { EntryView } from '@/features/entry/EntryView';
 import { JournalList } from '@/features/journal/JournalList';
 import { ALL_DATES } from '@/features/journal/JournalSearch';
 import { JournalPrintSheet } from '@/features/print/JournalPrintSheet';
-import { Panes } from '@/features/viewer/Panes';
-import { useTwoPanes } from '@/features/viewer/useTwoPanes';
 import { SourceProvider } from '@/providers/journal';
 
 import { FindingsReport } from './FindingsReport';

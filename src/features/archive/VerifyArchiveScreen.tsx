@@ -19,8 +19,8 @@ import {
   Section,
   TextField,
 } from '@/design';
-import { TaskProgress } from '@/features/print/TaskProgress';
-import { useLongTask } from '@/features/print/useLongTask';
+import { TaskProgress } from '@/features/tasks/TaskProgress';
+import { useLongTask } from '@/features/tasks/useLongTask';
 import { useServices } from '@/providers/services';
 
 import { chooseFile } from './choose-file';

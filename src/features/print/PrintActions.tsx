@@ -2,20 +2,18 @@ import { explain } from '@/core/errors';
 import type { Printer } from '@/core/ports/output';
 import { preparePrintout, type PrintRequest } from '@/core/print';
 import { Banner, Button, Row } from '@/design';
+import { TaskProgress } from '@/features/tasks/TaskProgress';
+import { useLongTask } from '@/features/tasks/useLongTask';
 import { useSource } from '@/providers/journal';
 import { useServices } from '@/providers/services';
 
-import { TaskProgress } from './TaskProgress';
-import { useLongTask } from './useLongTask';
-
 interface PrintActionsProps {
   request: PrintRequest;
-  disabled?: boolean;
   onDone(): void;
 }
 
 /** The foot of a print sheet. */
-export function PrintActions({ request, disabled, onDone }: PrintActionsProps) {
+export function PrintActions({ request, onDone }: PrintActionsProps) {
   const source = useSource();
   const { clock, printer } = useServices();
   const { print, sharePdf } = printer;
@@ -34,7 +32,6 @@ export function PrintActions({ request, disabled, onDone }: PrintActionsProps) {
             label="Share PDF"
             icon="share-outline"
             variant="outlined"
-            disabled={disabled}
             onPress={() => task.start(sharePdf, onDone)}
           />
         )}
@@ -42,7 +39,6 @@ export function PrintActions({ request, disabled, onDone }: PrintActionsProps) {
           fill
           label={sharePdf ? 'Print' : 'Print or save as PDF'}
           icon="print-outline"
-          disabled={disabled}
           onPress={() => task.start(print, onDone)}
         />
       </Row>

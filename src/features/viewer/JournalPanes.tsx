@@ -2,13 +2,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import { Slot, useGlobalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { EmptyState, IconButton, Screen } from '@/design';
+import { EmptyState, IconButton, Panes, Screen } from '@/design';
 import { JournalList } from '@/features/journal/JournalList';
 import { ALL_DATES } from '@/features/journal/JournalSearch';
 import { JournalPrintSheet } from '@/features/print/JournalPrintSheet';
 import { openEntry } from '@/navigation/open-entry';
-
-import { Panes } from './Panes';
 
 /** The list beside the open entry, or one of them at a time in a narrow window. */
 export function JournalPanes() {

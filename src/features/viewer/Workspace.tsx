@@ -1,11 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
 import { router, Slot } from 'expo-router';
 
-import { Button, Column, IconButton, LayerHost, Row, SealMark, SPACE, Text, themedStyles } from '@/design';
+import {
+  Button,
+  Column,
+  IconButton,
+  LayerHost,
+  Row,
+  SealMark,
+  SPACE,
+  Text,
+  themedStyles,
+  useTwoPanes,
+} from '@/design';
 import { SourceProvider, useSource } from '@/providers/journal';
 
 import { signOut, useViewerSession } from './session-store';
-import { useTwoPanes } from './useTwoPanes';
 
 const LINKS = [
   { label: 'Check journal', icon: 'shield-checkmark-outline', onPress: () => router.navigate('/check') },

@@ -1,12 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { Column, EmptyState } from '@/design';
+import { Column, EmptyState, useTwoPanes } from '@/design';
 import { CheckJournalScreen } from '@/features/archive/CheckJournalScreen';
 import { VerifyArchiveScreen } from '@/features/archive/VerifyArchiveScreen';
 import { EntryView } from '@/features/entry/EntryView';
 import { goBack } from '@/navigation/go-back';
-
-import { useTwoPanes } from './useTwoPanes';
 
 export { ArchivePage } from './ArchivePage';
 export { JournalPanes } from './JournalPanes';

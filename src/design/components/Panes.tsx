@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Hideable, themedStyles } from '@/design';
-
-import { useTwoPanes } from './useTwoPanes';
+import { Hideable } from '../layers/Hideable';
+import { themedStyles } from '../theme';
 
 const LIST_WIDTH = 420;
+const TWO_PANES_FROM = 860;
+
+export const useTwoPanes = (): boolean => useWindowDimensions().width >= TWO_PANES_FROM;
 
 interface PanesProps {
   /** The one that a narrow window shows. */
