@@ -8,7 +8,7 @@ import { hashOf } from '../../src/core/encryption/hash';
 import { imagesOf } from '../../src/core/entry/parts';
 import { RECORD_FORMAT, type EntryRecord, type ImageRef } from '../../src/core/entry/record';
 import { encodeRecord } from '../../src/core/entry/record-bytes';
-import type { Access } from '../../src/core/journal/context';
+import type { JournalAccess } from '../../src/core/journal/context';
 import type { SealedImage } from '../../src/core/journal/sealed-images';
 import { LIMITS } from '../../src/core/limits';
 import { chunksOf } from '../../src/core/lists';
@@ -34,7 +34,7 @@ export interface Samples {
  * are added to `drawn`. Without it there are no thumbprints, which are slow to draw.
  */
 export function sampleUploads(
-  access: Access,
+  access: JournalAccess,
   { count, seed = 1, withImages }: Samples,
   drawn?: SealedImage[],
 ) {

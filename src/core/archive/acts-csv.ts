@@ -7,7 +7,7 @@ import { isBuiltIn } from '../entry/template';
 import { ID_METHODS, ID_TYPES } from '../entry/vocabulary';
 import type { JournalEntry } from '../journal/source';
 import { marksOf } from '../print/entry-rows';
-import { labelled } from '../print/line-rows';
+import { labeled } from '../print/line-rows';
 import { toTypedMoney } from '../typing/amounts';
 
 interface CsvLine extends JournalEntry {
@@ -22,7 +22,7 @@ const dollars = (cents?: number) => (cents === undefined ? undefined : toTypedMo
 const ownFields = (facts: ReturnType<typeof entryFacts>) =>
   facts
     .filter(({ key }) => !isBuiltIn(key))
-    .map(labelled)
+    .map(labeled)
     .join('; ');
 
 const COLUMNS: Record<string, (line: CsvLine) => CsvRow[number]> = {

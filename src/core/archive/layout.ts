@@ -1,6 +1,6 @@
 import type { ImageRef } from '../entry/record';
 
-// docs/archive-format.md describes these. Archives that were saved must verify for ever.
+// docs/archive-format.md describes these. Archives that were saved must verify forever.
 
 export const ARCHIVE_FORMAT = 1;
 

@@ -86,7 +86,7 @@ test('a damaged record or a lost image does not keep the rest from being exporte
   await expect(verify(zip, server)).rejects.toThrow('Entry 1 is missing');
 });
 
-test('a long journal streams in volumes, holds still while entries arrive, and can be cancelled', async () => {
+test('a long journal streams in volumes, holds still while entries arrive, and can be canceled', async () => {
   const record = () => notary.record({ signers: [{}], documents: ['Deed'] });
   for (let count = 0; count < 205; count++) await record();
   await notary.sync();
@@ -94,14 +94,14 @@ test('a long journal streams in volumes, holds still while entries arrive, and c
   let [written, writtenAtCancel] = [0, 0];
   const cancelInSecondVolume = ({ done }) => {
     writtenAtCancel = written;
-    if (done > 0) throw new Error('Cancelled');
+    if (done > 0) throw new Error('Canceled');
   };
   const writing = writeArchive(
     journal,
     async (chunk) => void (written += chunk.length),
     cancelInSecondVolume,
   );
-  await expect(writing).rejects.toThrow('Cancelled');
+  await expect(writing).rejects.toThrow('Canceled');
   expect(writtenAtCancel).toBeGreaterThan(0);
   expect(written).toBe(writtenAtCancel);
 

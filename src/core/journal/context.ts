@@ -7,7 +7,7 @@ import type { Tokenizer } from '../search/tokens';
 import type { JournalTopic } from './journal';
 
 /** What it takes to read a notary's journal from the server. */
-export interface Access {
+export interface JournalAccess {
   api: Api;
   keys: JournalKeys;
   cryptography: Cryptography;
@@ -15,7 +15,7 @@ export interface Access {
 }
 
 /** What the parts of a journal on a phone share. */
-export interface Store extends Access {
+export interface Store extends JournalAccess {
   database: Database;
   clock: Clock;
   tokens: Tokenizer;

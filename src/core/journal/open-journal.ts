@@ -10,7 +10,7 @@ import { readServerState } from '../sync/server-state';
 import { openSettings } from '../sync/settings/settings';
 import { openStatus, waitingProgress } from '../sync/status';
 import { createSync } from '../sync/sync';
-import type { Access, Store } from './context';
+import type { JournalAccess, Store } from './context';
 import { readDayTotals } from './day-totals';
 import { openDeviceValues } from './device-values';
 import { deleteOrphanImages, draftsOf } from './drafts';
@@ -22,7 +22,7 @@ import { readLedger, readUnsynced } from './read-ledger';
 import type { JournalEntry } from './source';
 import { submitCorrection, submitEntry } from './submit';
 
-export interface JournalParts extends Access {
+interface JournalParts extends JournalAccess {
   connection: SqliteConnection;
   clock: Clock;
   network: NetworkState;

@@ -3,7 +3,7 @@ import { unseal } from '../encryption/envelope';
 import { hashOf } from '../encryption/hash';
 import { RECORD_FORMAT, type JournalRecord } from '../entry/record';
 import type { SealedItem } from '../wire/journal';
-import type { Access } from './context';
+import type { JournalAccess } from './context';
 
 export interface HashedRecord<Record extends JournalRecord = JournalRecord> {
   record: Record;
@@ -13,7 +13,7 @@ export interface HashedRecord<Record extends JournalRecord = JournalRecord> {
 
 /** Undefined when it does not decrypt. */
 export async function unsealItem(
-  { keys, cryptography }: Access,
+  { keys, cryptography }: JournalAccess,
   item: SealedItem,
 ): Promise<Uint8Array | undefined> {
   try {
@@ -27,7 +27,7 @@ export async function unsealItem(
  * Undefined unless it is the very record that the ledger's item names. What decrypts was written by one of the
  * notary's own phones, which checked it against the schema then, so a restore need not do that again.
  */
-export async function openRecord(access: Access, item: SealedItem): Promise<HashedRecord | undefined> {
+export async function openRecord(access: JournalAccess, item: SealedItem): Promise<HashedRecord | undefined> {
   const bytes = await unsealItem(access, item);
   if (!bytes || (await hashOf(access, bytes)) !== item.hash) return undefined;
 

@@ -15,13 +15,13 @@ interface OutboxState {
   refusal: string | null;
 }
 
-export interface Progress {
+export interface SyncProgress {
   syncState: SyncState;
   syncError?: string;
 }
 
 /** `waiting` is how sync is going for the outbox as a whole. */
-export function progressOf({ turn, refusal }: OutboxState, waiting: Progress): Progress {
+export function progressOf({ turn, refusal }: OutboxState, waiting: SyncProgress): SyncProgress {
   if (turn === null) return { syncState: 'synced' };
   return refusal === null ? waiting : { syncState: 'error', syncError: refusal };
 }
@@ -39,7 +39,7 @@ export const findEntry = async (tables: Tables, id: string) => (await findEntrie
 export async function readEntries(
   tables: Tables,
   refs: number[],
-  waiting: Progress = { syncState: 'local' },
+  waiting: SyncProgress = { syncState: 'local' },
 ): Promise<JournalEntry[]> {
   const kept = <Record>(
     row: OutboxState & { hash: string; bytes: Uint8Array; receivedAt: string | null },

@@ -9,7 +9,7 @@ import { tokenizer } from '../search/tokens';
 import { wordsOf } from '../search/words';
 import { fetchSettings, openSetting } from '../sync/settings/sealed-setting';
 import { entryPage, sealedEntry, type SealedEntry } from '../wire/journal';
-import type { Access } from './context';
+import type { JournalAccess } from './context';
 import { entryFrom, keptFrom } from './listed-entry';
 import { openRecord, unreadableMessage, unsealItem } from './open-record';
 import { downloadImages, plainByKey } from './sealed-images';
@@ -18,7 +18,7 @@ import { summarize } from './summary';
 
 const LARGEST_PAGE = 200;
 
-async function openEntry(access: Access, item: SealedEntry): Promise<JournalEntry> {
+async function openEntry(access: JournalAccess, item: SealedEntry): Promise<JournalEntry> {
   const record = (await openRecord(access, item))?.record;
   if (record?.kind !== 'entry') throw new ExplainedError(unreadableMessage(item));
 
@@ -40,7 +40,7 @@ async function openEntry(access: Access, item: SealedEntry): Promise<JournalEntr
 
 /** Asks for each set of tokens, and merges the replies as far as all of them are complete. */
 async function fetchCandidates(
-  { api }: Access,
+  { api }: JournalAccess,
   tokenSets: string[],
   { from, to }: EntryFilter,
   page: PageRequest,
@@ -70,7 +70,7 @@ async function fetchCandidates(
 }
 
 /** The journal as the viewer reads it: straight from the server, keeping nothing. */
-export function remoteSource(access: Access): JournalSource {
+export function remoteSource(access: JournalAccess): JournalSource {
   const { api, notaryId } = access;
   const tokens = tokenizer(access.keys.search);
 

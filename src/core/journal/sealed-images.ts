@@ -2,18 +2,18 @@ import { fetchImages } from '../api/journal-requests';
 import { unseal } from '../encryption/envelope';
 import { hashOf } from '../encryption/hash';
 import type { ImageRef } from '../entry/record';
-import type { Access } from './context';
+import type { JournalAccess } from './context';
 
 export interface SealedImage {
   key: string;
   sealed: Uint8Array;
 }
 
-export type OpenedImage = SealedImage & { plain: Uint8Array };
+type OpenedImage = SealedImage & { plain: Uint8Array };
 
 /** Leaves out any that does not decrypt to the image its record names. */
 export async function openImages(
-  access: Access,
+  access: JournalAccess,
   refs: ImageRef[],
   found: SealedImage[],
 ): Promise<OpenedImage[]> {
@@ -34,7 +34,7 @@ export function apartFrom(refs: ImageRef[], found: { key: string }[]): ImageRef[
   return refs.filter(({ key }) => !keys.has(key));
 }
 
-export const downloadImages = async (access: Access, refs: ImageRef[]): Promise<OpenedImage[]> =>
+export const downloadImages = async (access: JournalAccess, refs: ImageRef[]): Promise<OpenedImage[]> =>
   openImages(access, refs, await fetchImages(access.api, keysOfImages(refs)));
 
 export const plainByKey = (images: OpenedImage[]): Map<string, Uint8Array> =>

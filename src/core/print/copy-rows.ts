@@ -5,7 +5,7 @@ import type { JournalEntry } from '../journal/source';
 import { COMMON_TITLES } from '../packages/common-titles';
 import type { Addition } from './copy-additions';
 import { correctionRow, marksOf, remarkRow } from './entry-rows';
-import { labelled, lineRows, type LineContext } from './line-rows';
+import { labeled, lineRows, type LineContext } from './line-rows';
 import type { EntryRows } from './paginate';
 import { cell } from './table';
 import { withholding } from './withhold';
@@ -105,7 +105,7 @@ export function copyRows(entry: JournalEntry, { lines, additions }: CopyChoice):
   const remarks = {
     'Reason for declining': typed('declinedReason', record.declinedReason),
     GPS: added('location', formatLocation(record.location)),
-    Details: typed('ownFields', ownFields.map(labelled).join(' · ')),
+    Details: typed('ownFields', ownFields.map(labeled).join(' · ')),
     Notes: typed('notes', record.notes),
   };
   for (const [heading, text] of Object.entries(remarks))

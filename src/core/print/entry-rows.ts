@@ -3,7 +3,7 @@ import { formatMoment } from '../entry/format';
 import { actsOf, currentStanding, fullName, peopleOf } from '../entry/parts';
 import type { CorrectionRecord } from '../entry/record';
 import type { JournalEntry } from '../journal/source';
-import { labelled, lineRows, type LineContext } from './line-rows';
+import { labeled, lineRows, type LineContext } from './line-rows';
 import type { EntryRows } from './paginate';
 import { cell, COLUMNS, quiet, strong, type Cell, type Row } from './table';
 
@@ -41,7 +41,7 @@ function detailsRow({ seq, record, hash, receivedAt }: JournalEntry): Row {
   const moment = (at: string) => formatMoment(at, record.utcOffsetMinutes);
   const ownFields = entryFacts(record).filter(({ key }) => key in record.customValues);
   const details = [
-    ...[...amountFacts(record.amounts), ...ownFields].map(labelled),
+    ...[...amountFacts(record.amounts), ...ownFields].map(labeled),
     record.label && `Label: ${record.label}`,
     record.appointmentAt && `Appointment: ${moment(record.appointmentAt)}`,
     `GPS: ${formatLocation(record.location)}`,

@@ -13,7 +13,7 @@ import type { Html } from './html';
 import { JOURNAL_CSS } from './journal-css';
 import { footerMarkup, imagesOn, pageMarkup, type ImageAddress } from './page-markup';
 import { addToPages, blankPage, type JournalPage } from './paginate';
-import { readEntries } from './read-entries';
+import { entriesInBatches } from './read-entries';
 import { titlePage, withEntry, type Contents } from './title-page';
 
 export type PrintRequest =
@@ -43,7 +43,7 @@ const PART_CHARACTERS = 4_000_000;
 async function journalLayout({ source, clock, report }: Printing, filter: EntryFilter): Promise<Layout> {
   const pages: JournalPage[] = [];
   let contents: Contents | undefined;
-  for await (const entries of readEntries(source, filter, 'Reading the entries', report)) {
+  for await (const entries of entriesInBatches(source, filter, 'Reading the entries', report)) {
     for (const entry of entries) {
       addToPages(pages, entryRows(entry));
       contents = withEntry(contents, entry);

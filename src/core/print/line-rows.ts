@@ -33,7 +33,7 @@ const ID_FACTS = new Map([
   ['idExpires', 'Expires '],
 ]);
 
-export const labelled = ({ label, value }: Omit<Fact, 'key'>): string => `${label}: ${value}`;
+export const labeled = ({ label, value }: Omit<Fact, 'key'>): string => `${label}: ${value}`;
 
 function subjectCell(context: LineContext, { subject }: Line): Cell {
   if (subject === 'witness') return cell(strong('Credible witness'));
@@ -96,7 +96,7 @@ function personCells(context: LineContext, person: Person) {
   const facts = personFacts(person, context);
   const details = facts.filter(({ key }) => key !== 'address' && !ID_FACTS.has(key));
   return {
-    who: cell(strong(fullName(person)), formatAddress(person), ...details.map(labelled)),
+    who: cell(strong(fullName(person)), formatAddress(person), ...details.map(labeled)),
     identification: identificationCell(context, person, facts),
     signature: signatureCell(context, person),
     thumbprint: thumbprintCell(person),

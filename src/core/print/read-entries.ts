@@ -4,7 +4,7 @@ import type { ReportProgress } from '../progress';
 const ENTRIES_AT_A_TIME = 100;
 
 /** Every matching entry, oldest first, a batch at a time. */
-export async function* readEntries(
+export async function* entriesInBatches(
   source: JournalSource,
   filter: EntryFilter,
   step: string,

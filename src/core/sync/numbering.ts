@@ -13,7 +13,7 @@ const RUNS_NAMED = 5;
 const IS_PENDING = and(eq(entries.ref, outbox.ref), IS_PENDING_ENTRY);
 export const NUMBERED = { ref: entries.ref, seq: entries.seq, formerSeqs: entries.formerSeqs };
 
-export interface Renumbering extends Pick<typeof entries.$inferSelect, keyof typeof NUMBERED> {
+interface Renumbering extends Pick<typeof entries.$inferSelect, keyof typeof NUMBERED> {
   to: number;
 }
 

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Database, Tables } from '../database/database';
 import { imagesOwed, ledger, notices, outbox, server, settings } from '../database/schema';
 import type { Notice, SyncStatus } from '../journal/journal';
-import type { Progress } from '../journal/read-entries';
+import type { SyncProgress } from '../journal/read-entries';
 
 export interface Status extends StoreApi<SyncStatus> {
   /** Reads the counts and notices again. If the database can't be read, they stay as they were. */
@@ -46,7 +46,7 @@ export async function openStatus(database: Database): Promise<Status> {
 }
 
 /** How a record in the outbox is shown. Being offline is no error. */
-export function waitingProgress({ online, running, error }: SyncStatus): Progress {
+export function waitingProgress({ online, running, error }: SyncStatus): SyncProgress {
   if (online && running) return { syncState: 'syncing' };
   return online && error ? { syncState: 'error', syncError: error } : { syncState: 'local' };
 }

@@ -20,7 +20,7 @@ interface SyncParts {
   lifecycle: Lifecycle;
 }
 
-export interface SyncControl extends Sync {
+interface SyncControl extends Sync {
   /** A round, if syncing has been started. */
   soon(): void;
   stop(): Promise<void>;

@@ -109,7 +109,7 @@ test('a server that swaps its signing key and disowns the old one is pointed out
   expect(phone.notices()).toEqual(['The server has a new signing key']);
 });
 
-test('a server that answers 409 for ever ends the round, not the entry', async () => {
+test('a server that answers 409 forever ends the round, not the entry', async () => {
   const phone = await newPhone();
   await phone.notarize('Adams');
   phone.line.meddle = on('POST /entries/sync', async () =>

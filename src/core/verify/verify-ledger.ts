@@ -23,7 +23,7 @@ interface Evidence extends Pick<JournalSource, 'images'> {
   pages: AsyncIterable<LedgerRecord[]>;
 }
 
-export const nameOf = ({ kind, seq }: Pick<StoredRecord, 'kind' | 'seq'>): string =>
+export const nameOfRecord = ({ kind, seq }: Pick<StoredRecord, 'kind' | 'seq'>): string =>
   kind === 'entry' ? `Entry ${seq}` : `A correction to entry ${seq}`;
 
 async function verifyRecord(
@@ -31,7 +31,7 @@ async function verifyRecord(
   notaryId: string,
   stored: StoredRecord,
 ): Promise<JournalRecord> {
-  const name = nameOf(stored);
+  const name = nameOfRecord(stored);
   if ((await hashOf(checking, stored.bytes)) !== stored.hash) {
     throw new Fault(`${name} is missing, or was changed after it was recorded.`);
   }
@@ -88,9 +88,12 @@ export async function verifyLedger(
     if (item.position !== head.position + 1 || misnumbered) {
       throw new Fault(`Something was removed, added or moved ${here()}.`);
     }
-    if (item.position > receipt.position) throw new Fault(`${nameOf(item)} was added after the receipt.`);
+    if (item.position > receipt.position)
+      throw new Fault(`${nameOfRecord(item)} was added after the receipt.`);
     if ((await hashOf(checking, linkInput(head.link, item))) !== item.link) {
-      throw new Fault(`${nameOf(item)} is not the record that Sealbook received at this place and time.`);
+      throw new Fault(
+        `${nameOfRecord(item)} is not the record that Sealbook received at this place and time.`,
+      );
     }
     head = item;
   }
@@ -98,7 +101,7 @@ export async function verifyLedger(
   function accept(item: LedgerRecord, record: JournalRecord) {
     if (record.kind === 'entry') entryHashes.push(item.hash);
     else if (record.entryHash !== entryHashes[item.seq - 1]) {
-      throw new Fault(`${nameOf(item)} was written for a different entry.`);
+      throw new Fault(`${nameOfRecord(item)} was written for a different entry.`);
     }
     onRecord(item, record);
   }

@@ -4,7 +4,7 @@ import { formatCount, formatHex, formatMoment } from '../entry/format';
 import { commissionLine } from '../print/commission';
 import { formatDateRange } from '../typing/date-range';
 import type { ClockGap, Findings } from './findings';
-import { nameOf } from './verify-ledger';
+import { nameOfRecord } from './verify-ledger';
 
 // The same words on the phone, on the viewer's page and in the terminal.
 
@@ -53,5 +53,5 @@ export function receiptFacts({ receipt, lastReceivedAt }: Findings): { label: st
 
 export function describeGap(gap: ClockGap): string {
   const span = formatDistanceStrict(0, gap.delayMs);
-  return `${nameOf(gap)} reached the server ${span} ${gap.delayMs > 0 ? 'after' : 'before'} the time on it.`;
+  return `${nameOfRecord(gap)} reached the server ${span} ${gap.delayMs > 0 ? 'after' : 'before'} the time on it.`;
 }

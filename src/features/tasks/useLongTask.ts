@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { Progress, ReportProgress } from '@/core/progress';
 
-class Cancelled extends Error {}
+class Canceled extends Error {}
 
 /** Work that reports progress. One runs at a time, and it stops on `cancel` or when its screen closes. */
 export function useLongTask<Result, Input = void>(
@@ -16,7 +16,7 @@ export function useLongTask<Result, Input = void>(
   const task = useMutation({
     mutationFn: ({ run, input }: { run: symbol; input: Input }) =>
       work((reported) => {
-        if (current.current !== run) throw new Cancelled();
+        if (current.current !== run) throw new Canceled();
         setProgress(reported);
       }, input),
     onSettled(_result, _error, { run }) {

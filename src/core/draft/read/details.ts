@@ -4,12 +4,12 @@ import { parseLine, parseNote } from '../../typing/text';
 import { parseNotarialFee } from '../fees';
 import { fieldsIn } from '../fields';
 import { checkerFor, ENTRY } from '../problems';
-import type { Reading } from './reading';
+import type { DraftReading } from './reading';
 
 type Details = Pick<EntryContent, 'place' | 'notes' | 'amounts' | 'customValues'>;
 
 /** The template's fields for the entry as a whole. A declined act earns no notarial fee and uses no stamp. */
-export function readDetails({ draft, template, declined, problems }: Reading): Details {
+export function readDetails({ draft, template, declined, problems }: DraftReading): Details {
   const { typed } = draft;
   const { read } = checkerFor(ENTRY, problems);
   const amounts: Amounts = {};

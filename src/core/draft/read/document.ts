@@ -7,11 +7,11 @@ import type { DraftDocument } from '../draft';
 import { fieldsIn } from '../fields';
 import { actTypeOf, kindOf, peopleIn, signersOf } from '../parts';
 import { checkerFor } from '../problems';
-import type { Reading } from './reading';
+import type { DraftReading } from './reading';
 
 export function readDocument(
   document: DraftDocument,
-  { draft, template, declined, problems }: Reading,
+  { draft, template, declined, problems }: DraftReading,
 ): EntryDocument {
   const { id, typed } = document;
   const { read, flag } = checkerFor(id, problems);

@@ -8,7 +8,7 @@ import { checkerFor, ENTRY, type Problem } from '../problems';
 import { readDetails } from './details';
 import { readDocument } from './document';
 import { readPerson } from './person';
-import type { Reading } from './reading';
+import type { DraftReading } from './reading';
 
 interface Circumstances {
   template: Template;
@@ -34,7 +34,7 @@ export function readDraft(
   const problems: Problem[] = [];
   // What is missing is often the very reason for declining.
   const asked = declined ? template.map((field) => ({ ...field, required: false })) : template;
-  const reading: Reading = { draft, template: asked, today, declined, problems };
+  const reading: DraftReading = { draft, template: asked, today, declined, problems };
   const { read, flag } = checkerFor(ENTRY, problems);
 
   const actTypeOther = hasOtherAct(draft)

@@ -8,7 +8,7 @@ import type { DraftPerson, IdDateKey, PersonTextKey } from '../draft';
 import { fieldsFor } from '../fields';
 import { documentsOf } from '../parts';
 import { checkerFor } from '../problems';
-import type { Reading } from './reading';
+import type { DraftReading } from './reading';
 
 /** Anything that is not a state stays as typed: the address or the ID may be foreign. */
 const asStateCode = (text: string | undefined) => text && (stateNamed(text) ?? text);
@@ -26,7 +26,7 @@ function parseExpiry({ idIssued, idExpires }: DraftPerson['typed']): Parsed<stri
 
 export function readPerson(
   person: DraftPerson,
-  { draft, template, today, declined, problems }: Reading,
+  { draft, template, today, declined, problems }: DraftReading,
 ): Person {
   const { id, role, idMethod, typed, signing } = person;
   const { read, flag } = checkerFor(id, problems);

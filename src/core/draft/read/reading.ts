@@ -3,7 +3,7 @@ import type { Draft } from '../draft';
 import type { Problem } from '../problems';
 
 /** What the steps of reading a draft share. */
-export interface Reading {
+export interface DraftReading {
   draft: Draft;
   template: Template;
   today: string;
