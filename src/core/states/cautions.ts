@@ -8,7 +8,7 @@ import { rulesOf } from './table';
 import { stateWantsThumbprint } from './thumbprint';
 import { listInWords } from './wording';
 
-export interface Caution {
+interface Caution {
   key: 'fee' | 'thumbprint' | 'personal_knowledge' | 'expired_id';
   title: string;
   message: string;

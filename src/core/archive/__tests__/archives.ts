@@ -16,7 +16,7 @@ export async function archiveOf(source) {
 
 export const zipOf = (files) => zipSync(files, { level: 0 });
 
-export const readerOf = (bytes) => ({
+const readerOf = (bytes) => ({
   getLength: async () => bytes.length,
   read: async (offset, length) => bytes.slice(offset, offset + length),
 });
