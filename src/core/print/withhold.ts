@@ -4,8 +4,8 @@ import { plainWords } from '../typing/plain-words';
 const WITHHELD = '[withheld]';
 /** Chinese and Japanese are written without spaces, so each ideograph counts as one. */
 const WORD = /[\u3400-\u9fff]|((?![\u3400-\u9fff])[\p{L}\p{M}\p{N}])+/gu;
-/** An initial identifies nobody, and would take every "a" with it. */
-const SHORTEST_MENTION = 2;
+/** An initial identifies nobody, and would take every "a" with it. One ideograph can be a surname. */
+const TOO_SHORT = /^[\p{Ll}\p{N}]?$/u;
 
 const fold = (text: string) => plainWords(text).replaceAll(' ', '');
 
@@ -23,7 +23,7 @@ export function withholding(hidden: Person[], shown: Person[]): (text: string) =
   const shared = new Set(shown.flatMap(mentionsOf));
   const mentions = hidden
     .flatMap(mentionsOf)
-    .filter((mention) => mention.length >= SHORTEST_MENTION && !shared.has(mention));
+    .filter((mention) => !TOO_SHORT.test(mention) && !shared.has(mention));
 
   /** Where the longest mention that begins at that word ends. */
   function endOfMention(words: RegExpExecArray[], first: number): number | undefined {
