@@ -228,3 +228,19 @@ test('a returning signer is found from a few letters, and their ID is checked ag
   await tap(phone, 'Hand to signer');
   await expect(phone.getByRole('dialog', { name: 'ID expired' })).toBeVisible();
 });
+
+test('a double tap on a question’s answer does not reach Submit beneath it', async ({ phone }) => {
+  await startEntry(phone);
+  await scanId(phone, 'borrower');
+  await scanId(phone, 'coBorrower');
+  await tap(phone, 'Add Affidavit');
+  await tap(phone, 'No charge');
+  await handOverAndSign(phone);
+  await toggle(part(phone, 'signer', 'Robert'));
+  await tap(part(phone, 'signer', 'Robert'), /^Remove/);
+  await button(phone.getByRole('dialog'), 'Remove').dblclick({ delay: 20 });
+
+  await fill(phone, { Notes: 'The co-borrower stayed away.' });
+  await submit(phone, 1);
+  await expect(phone.getByText('The co-borrower stayed away.')).toBeVisible();
+});
