@@ -23,7 +23,8 @@ test('a long journal scrolls to its first entry, keeps its place under an entry,
 
   await expect(number(ENTRIES)).toBeInViewport();
   await scrollToFirstEntry();
-  await number(1).click();
+  // In a browser, a scroll's end is reported 100 ms late, and a list that is hidden by then reports its top.
+  await number(1).click({ delay: 250 });
   await arriveAt(phone, 'Entry 1');
   await tap(phone, 'Back');
   await expect(number(1)).toBeInViewport();
