@@ -9,7 +9,7 @@ const KEEP_ALIVE_MS = 75_000;
 const REQUEST_MS = 600_000;
 const IDLE_SWEEP_MS = 50;
 
-export interface Listener {
+interface Listener {
   port: number;
   /** Takes no more connections, and gives the requests under way this long to finish. */
   close(graceMs: number): Promise<void>;

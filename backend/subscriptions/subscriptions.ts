@@ -5,7 +5,7 @@ import type { PlanName, Subscription } from '../../src/core/wire/subscription';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 
-export interface VerifiedPurchase {
+interface VerifiedPurchase {
   /** The same through every renewal. */
   purchaseId: string;
   plan: PlanName;
