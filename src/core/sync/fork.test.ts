@@ -116,3 +116,14 @@ test('a server that forgot the account gets it back for the password, and record
   expect(other.journal.settings.getState()).toEqual(phone.journal.settings.getState());
   expect(await verify(other.journal)).toMatchObject({ uncovered: 0 });
 });
+
+test('an entry keeps its turn when the server loses its images again and again', async () => {
+  const phone = await newPhone();
+  const restore = await backUp(phone);
+  await phone.notarize('Adams');
+  await phone.notarize('Baker');
+  phone.line.meddle = on('POST /entries/sync', (_request, pass) => restore().then(() => pass()), 3);
+
+  await phone.sync();
+  expect(await phone.rows()).toEqual(['1 Adams synced', '2 Baker synced']);
+});

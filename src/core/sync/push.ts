@@ -13,13 +13,9 @@ import { packEntries, sendCorrection, sendEntries } from './send';
 import { saveServerState } from './server-state';
 
 /** Refusals of what was sent, which sending it again would not cure. */
-const CONTENT_REFUSALS: string[] = [
-  'invalid',
-  'immutable',
-  'not_found',
-  'too_large',
-  'media_missing',
-] satisfies RefusalCode[];
+const CONTENT_REFUSALS: string[] = ['invalid', 'immutable', 'not_found', 'too_large'] satisfies RefusalCode[];
+/** The server has moved on, or gone back. An upload names only images that were just sent to it. */
+const OUT_OF_STEP: RefusalCode[] = ['seq_taken', 'forked', 'media_missing'];
 /** Tries of one record in one round, while other devices keep taking its number. */
 const TRIES = 5;
 
@@ -81,7 +77,7 @@ export function pusher(store: Store): Pusher {
       await settle(store, await sending);
       batchSize = Math.min(2 * batchSize, LIMITS.entriesPerRequest);
     } catch (error) {
-      if (isRefusal(error, 'seq_taken') || isRefusal(error, 'forked')) return void (await pull(store));
+      if (OUT_OF_STEP.some((code) => isRefusal(error, code))) return void (await pull(store));
       if (batch.length > 1) batchSize = Math.ceil(batch.length / 2);
       if (refusesContent(error)) return error;
       throw error;
