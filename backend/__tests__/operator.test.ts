@@ -1,4 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { quickCryptography as cryptography } from '../../dev/node/cryptography';
 import { nodeDevice } from '../../dev/node/devices';
@@ -6,7 +7,6 @@ import { signUpNotary } from '../../dev/node/notary';
 import { startScratchServer } from '../../dev/server/start';
 import { createAccount, sessionOf } from '../../src/core/account/account';
 import { COMMANDS } from '../operator/commands';
-import { DAY_MS } from '../time';
 import { establishedNotary, newSignUp, refused, requestCode, signIn, signUp } from './client';
 
 let server;
@@ -38,7 +38,9 @@ it('starts a lapsed account’s grant today', async () => {
     `Notary: ${notary.notaryId}\nEntries: 1\nSubscription: expired`,
   );
   await run('grant', notary.email, 'monthly');
-  expect(Date.parse((await subscriptionOf(notary)).paidThrough)).toBeGreaterThan(Date.now() + 27 * DAY_MS);
+  expect(Date.parse((await subscriptionOf(notary)).paidThrough)).toBeGreaterThan(
+    Date.now() + 27 * millisecondsInDay,
+  );
 });
 
 it('moves a locked account aside with its journal, and frees the address', async () => {

@@ -1,10 +1,11 @@
 import { v5 as uuidFromName } from 'uuid';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Grant, LoginRequest, PasswordChange, SignupRequest } from '../../src/core/wire/accounts';
 import { TRIAL_DAYS } from '../../src/core/wire/subscription';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
-import { DAY_MS, later } from '../time';
 import { quickHash } from './hashes';
 import { passwordChangedMail, recoveryKeyChangedMail } from './mails';
 import type { PasswordCheck } from './password-check';
@@ -29,7 +30,7 @@ export function createAccounts(services: Services, sessions: Sessions, passwords
       const fresh = { id, email, proofHash, keys, loginHash: await hasher.hash(loginSecret) };
 
       // A sign-up repeated after a lost reply finds its own account, and signs in to it.
-      const added = await store.accounts.add(fresh, later(now(), TRIAL_DAYS * DAY_MS));
+      const added = await store.accounts.add(fresh, addMilliseconds(now(), TRIAL_DAYS * millisecondsInDay));
       const account = added ? fresh : await passwords.accountFor(email, [loginSecret], caller);
       if (account?.proofHash !== proofHash) {
         throw new Refusal('email_taken', 'This email already has an account. Sign in instead.');

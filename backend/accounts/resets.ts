@@ -1,9 +1,10 @@
 import { randomInt } from 'node:crypto';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import { RESET_CODE_DIGITS, type Grant, type ResetConfirmation } from '../../src/core/wire/accounts';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
-import { later, MINUTE_MS } from '../time';
 import { passwordChangedMail, resetCodeMail } from './mails';
 import type { PasswordCheck } from './password-check';
 import type { Sessions } from './sessions';
@@ -31,7 +32,11 @@ export function createResets(services: Services, sessions: Sessions, passwords: 
       const code = String(randomInt(10 ** RESET_CODE_DIGITS)).padStart(RESET_CODE_DIGITS, '0');
       const [account, codeHash] = await Promise.all([store.accounts.byEmail(email), hasher.hash(code)]);
       if (!account) return;
-      await store.resetCodes.put(account.id, codeHash, later(now(), CODE_MINUTES * MINUTE_MS));
+      await store.resetCodes.put(
+        account.id,
+        codeHash,
+        addMilliseconds(now(), CODE_MINUTES * millisecondsInMinute),
+      );
       mailer(resetCodeMail(email, code, CODE_MINUTES));
     },
 

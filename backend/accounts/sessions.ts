@@ -1,24 +1,25 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import type { Grant, SignedInDevice } from '../../src/core/wire/accounts';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
-import { DAY_MS, HOUR_MS, later, MINUTE_MS } from '../time';
 import { quickHash } from './hashes';
 import type { Account, Session } from './store';
 
 const LIFETIMES = {
-  phone: { idleMs: 180 * DAY_MS, totalMs: Infinity },
-  viewer: { idleMs: HOUR_MS, totalMs: 12 * HOUR_MS },
+  phone: { idleMs: 180 * millisecondsInDay, totalMs: Infinity },
+  viewer: { idleMs: millisecondsInHour, totalMs: 12 * millisecondsInHour },
 };
 
 /** Spares nearly every request a write. */
-const RENEW_AFTER_MS = 5 * MINUTE_MS;
+const RENEW_AFTER_MS = 5 * millisecondsInMinute;
 
 function expiryOf(client: Session['client'], createdAt: Date, seenAt: Date): Date {
   const { idleMs, totalMs } = LIFETIMES[client];
   const age = seenAt.getTime() - createdAt.getTime();
-  return later(seenAt, Math.min(idleMs, totalMs - age));
+  return addMilliseconds(seenAt, Math.min(idleMs, totalMs - age));
 }
 
 const sessionEnded = () => new Refusal('session_ended', 'You’ve been signed out. Sign in again to continue.');
@@ -48,7 +49,7 @@ export function createSessions({ store, now }: Services) {
       const session = token && (await store.sessions.byToken(quickHash(token)));
       const at = now();
       if (!session || session.expiresAt <= at) throw sessionEnded();
-      if (later(session.lastSeenAt, RENEW_AFTER_MS) <= at) {
+      if (addMilliseconds(session.lastSeenAt, RENEW_AFTER_MS) <= at) {
         await store.sessions.renew(session, at, expiryOf(session.client, session.createdAt, at));
       }
       return session;

@@ -1,4 +1,5 @@
-import { MINUTE_MS } from '../../time';
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { clientOf, mailsTo, newSignUp, randomHex, refused, requestCode, signUp, tryLogin } from '../client';
 
 const WRONG_CODE = refused(400, 'wrong_code');
@@ -48,7 +49,7 @@ export function resetContract(server) {
     const notary = await signUp(server);
     const [replaced, expired] = [await requestCode(server, notary), await requestCode(server, notary)];
     expect(await confirm(notary, replaced)).toMatchObject(WRONG_CODE);
-    server.passTime(30 * MINUTE_MS);
+    server.passTime(30 * millisecondsInMinute);
     expect(await confirm(notary, expired)).toMatchObject(WRONG_CODE);
   });
 

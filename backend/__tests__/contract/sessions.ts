@@ -1,5 +1,6 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
 import { sessionList } from '../../../src/core/wire/accounts';
-import { DAY_MS, MINUTE_MS } from '../../time';
 import { refused, signIn, signUp } from '../client';
 
 export function sessionContract(server) {
@@ -10,7 +11,7 @@ export function sessionContract(server) {
 
   it('lists the signed-in devices, and signs one out', async () => {
     const notary = await signUp(server);
-    server.passTime(MINUTE_MS);
+    server.passTime(millisecondsInMinute);
     const viewer = await signIn(server, notary, { client: 'viewer' });
     const { sessions } = sessionList.parse((await notary.get('/sessions')).body);
     expect(sessions).toMatchObject([
@@ -32,21 +33,22 @@ export function sessionContract(server) {
 
   it('keeps a phone signed in for as long as it is used', async () => {
     const phone = await signUp(server);
-    expect(await statusAfter(179 * DAY_MS, phone)).toBe(200);
-    expect(await statusAfter(179 * DAY_MS, phone)).toBe(200);
-    expect(await statusAfter(180 * DAY_MS, phone)).toBe(401);
+    expect(await statusAfter(179 * millisecondsInDay, phone)).toBe(200);
+    expect(await statusAfter(179 * millisecondsInDay, phone)).toBe(200);
+    expect(await statusAfter(180 * millisecondsInDay, phone)).toBe(401);
   });
 
   it('ends a viewer’s session after an idle hour, and stops listing it', async () => {
     const notary = await signUp(server);
     const viewer = await signIn(server, notary, { client: 'viewer' });
-    expect(await statusAfter(60 * MINUTE_MS, viewer)).toBe(401);
+    expect(await statusAfter(60 * millisecondsInMinute, viewer)).toBe(401);
     expect((await notary.get('/sessions')).body.sessions).toMatchObject([{ current: true }]);
   });
 
   it('ends a busy viewer’s session after twelve hours', async () => {
     const viewer = await signIn(server, await signUp(server), { client: 'viewer' });
-    for (let step = 1; step < 16; step++) expect(await statusAfter(45 * MINUTE_MS, viewer)).toBe(200);
-    expect(await statusAfter(45 * MINUTE_MS, viewer)).toBe(401);
+    for (let step = 1; step < 16; step++)
+      expect(await statusAfter(45 * millisecondsInMinute, viewer)).toBe(200);
+    expect(await statusAfter(45 * millisecondsInMinute, viewer)).toBe(401);
   });
 }

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { millisecondsInDay } from 'date-fns/constants';
 
-import { DAY_MS, later } from '../../time';
 import { newEntry, refused, signUp } from '../client';
 
 const sold = new Map();
 export const verifyPurchase = (proof) => sold.get(proof);
 
 export function subscriptionContract(server) {
-  const inDays = (days) => later(server.now(), days * DAY_MS).toISOString();
+  const inDays = (days) => addMilliseconds(server.now(), days * millisecondsInDay).toISOString();
   const statusOf = async (notary) => (await notary.get('/subscription')).body;
   const claim = (notary, proof) => notary.post('/subscription/purchase', { proof });
 
@@ -25,7 +26,7 @@ export function subscriptionContract(server) {
       plan: null,
       paidThrough: null,
     });
-    server.passTime(30 * DAY_MS - 1);
+    server.passTime(30 * millisecondsInDay - 1);
     expect((await statusOf(notary)).status).toBe('trial');
     server.passTime(1);
     expect((await statusOf(notary)).status).toBe('expired');
@@ -36,7 +37,7 @@ export function subscriptionContract(server) {
     const [notary, purchaseId] = [await signUp(server), randomUUID()];
     const first = buy('monthly', 31, purchaseId);
     expect((await claim(notary, first)).body).toMatchObject({ status: 'active', plan: 'monthly' });
-    server.passTime(31 * DAY_MS);
+    server.passTime(31 * millisecondsInDay);
     expect((await statusOf(notary)).status).toBe('expired');
 
     await claim(notary, buy('yearly', 365, purchaseId));
