@@ -2,14 +2,13 @@ import { toUtf8 } from '../bytes';
 import { csvHeader, csvLines, type CsvRow } from '../csv';
 import { actNamesOf, actsOf, currentStanding } from '../entry/parts';
 import type { Amounts } from '../entry/record';
+import { everyEntry } from '../journal/every-entry';
 import type { DateRange, JournalEntry, JournalSource } from '../journal/source';
 import type { OutgoingFile } from '../ports/output';
 import { toTypedMiles, toTypedMoney } from '../typing/amounts';
 import { deductionTally } from './deduction';
 import { toTypedRate, type OwnRates } from './mileage-rates';
 import { allFeesCents } from './totals';
-
-const PAGE_SIZE = 100;
 
 interface Row extends JournalEntry {
   voided: boolean;
@@ -72,12 +71,9 @@ export function businessCsv(
       };
 
       await write(toUtf8(csvHeader(Object.keys(COLUMNS))));
-      let after: string | undefined;
-      do {
-        const page = await source.entries(range, { order: 'oldest', limit: PAGE_SIZE, after });
-        await write(toUtf8(csvLines(page.items.map(cellsOf))));
-        after = page.next;
-      } while (after);
+      for await (const entries of everyEntry(source, range)) {
+        await write(toUtf8(csvLines(entries.map(cellsOf))));
+      }
     },
   };
 }

@@ -2,6 +2,7 @@ import { actsOf, currentStanding, peopleOf } from '../entry/parts';
 import type { EntryContent } from '../entry/record';
 import type { JournalEntry } from '../journal/source';
 import { LIMITS } from '../limits';
+import { distinct } from '../lists';
 import type { PackageDocument } from '../packages';
 import { startsWithIdeograph } from '../search/words';
 import { plainWords } from '../typing/plain-words';
@@ -35,7 +36,7 @@ function namesAClient(text: string, entry: EntryContent): boolean {
 
 function titlesOf(entries: EntryContent[]): PackageDocument[] {
   const short = entries.filter(({ documents }) => documents.length <= FEW_DOCUMENTS);
-  return [...new Set([...short, ...entries])].flatMap((entry) =>
+  return distinct([...short, ...entries]).flatMap((entry) =>
     entry.documents
       .filter(({ title }) => !namesAClient(title, entry) && !HOUSE_NUMBER.test(title))
       .map(({ title, actType }) => ({ title, actType: actType === 'other' ? undefined : actType })),

@@ -28,6 +28,10 @@ export const formatNumber = (count: number): string => count.toLocaleString('en-
 export const formatCount = (count: number, one: string, many = `${one}s`): string =>
   `${formatNumber(count)} ${count === 1 ? one : many}`;
 
+/** "Deed of Trust and 11 more" */
+export const formatFirstOf = (first: string, count: number): string =>
+  count > 1 ? `${first} and ${count - 1} more` : first;
+
 /** In groups, so that it can be read aloud and compared. */
 export const formatHex = (hex: string): string => hex.replace(/.{8}(?!$)/g, '$& ');
 

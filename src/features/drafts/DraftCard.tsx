@@ -5,6 +5,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { formatAppointment } from '@/core/draft/appointment';
 import type { Draft } from '@/core/draft/draft';
 import { nameOf, peopleIn, titleOf } from '@/core/draft/parts';
+import { formatFirstOf } from '@/core/entry/format';
 import { cleanLine } from '@/core/typing/text';
 import {
   Icon,
@@ -31,8 +32,8 @@ interface DraftCardProps {
 /** What the draft has to be known by, the most telling first. */
 function describe(draft: Draft): string[] {
   const names = peopleIn(draft, 'signer').map(nameOf).filter(Boolean).join(', ');
-  const [first = '', ...others] = draft.documents.map(titleOf).filter(Boolean);
-  const documents = others.length > 0 ? `${first} and ${others.length} more` : first;
+  const titles = draft.documents.map(titleOf).filter(Boolean);
+  const documents = formatFirstOf(titles[0] ?? '', titles.length);
   return [cleanLine(draft.typed.label), names, documents].filter(Boolean);
 }
 

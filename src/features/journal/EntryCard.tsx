@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { formatDate } from '@/core/entry/format';
+import { formatDate, formatFirstOf } from '@/core/entry/format';
 import type { EntrySummary } from '@/core/journal/source';
 import { ListCard, Pill, RADIUS, SIZE, SPACE, Text, themedStyles } from '@/design';
 
@@ -15,14 +15,13 @@ interface EntryCardProps {
 
 export const EntryCard = memo(function EntryCard({ entry, selected, onOpen }: EntryCardProps) {
   const styles = useStyles();
-  const { firstTitle, documentCount, syncState } = entry;
-  const documents = documentCount > 1 ? `${firstTitle} and ${documentCount - 1} more` : firstTitle;
+  const { firstTitle = '', documentCount, syncState } = entry;
   return (
     <ListCard
       testID="entry-card"
       title={entry.signerNames.join(', ')}
       subtitle={`${formatDate(entry.localDate)} · ${entry.actNames.join(', ')}`}
-      detail={documents}
+      detail={formatFirstOf(firstTitle, documentCount)}
       tone={SYNC_LOOKS[syncState].tone}
       selected={selected}
       onPress={() => onOpen(entry.id)}

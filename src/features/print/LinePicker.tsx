@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { actName, actsOf, fullName } from '@/core/entry/parts';
 import type { JournalEntry } from '@/core/journal/source';
+import { distinct } from '@/core/lists';
 import { CheckRow, ChoiceChips, ListGroup } from '@/design';
 
 interface LinePickerProps {
@@ -17,7 +18,7 @@ export function LinePicker({ entry: { seq, record }, lines, onChange }: LinePick
   const shown = acts.filter(({ signer }) => signer.id === signerId);
   const chosen = new Set(lines);
 
-  const signers = [...new Set(acts.map(({ signer }) => signer))].map((person) => {
+  const signers = distinct(acts.map(({ signer }) => signer)).map((person) => {
     const count = acts.filter(({ signer, line }) => signer === person && chosen.has(line)).length;
     return [person.id, count > 0 ? `${fullName(person)} (${count})` : fullName(person)] as const;
   });
