@@ -8,20 +8,42 @@ const SHIPPED = ['index.tsx', 'app/**', 'src/**', 'viewer/**', 'backend/**', 'to
 const zone = (target, from, except) => ({ target, from, except });
 const inSrc = (...folders) => folders.map((folder) => `./src/${folder}`);
 
-// Imports run one way: routes → features → navigation, providers → design, core.
+// Each folder imports only from those after it.
+const CORE = ['account', 'output', 'sync', 'store', 'capture', 'rules', 'model', 'formats', 'ports'];
+const FEATURES = ['shell', 'viewer', 'settings', 'business', 'recording', 'journal', 'account'];
+
+const oneWay = (folders) => folders.slice(1).map((folder, at) => zone(folder, folders.slice(0, at + 1)));
+
+// Imports run one way: routes → features → components, navigation, providers → design, core.
 const LAYERS = [
   zone(['./index.tsx', './app', './src', './viewer', './backend', './tools'], ['./dev', './e2e', './bench']),
   zone(
-    ['./app', './viewer/app', ...inSrc('core', 'design', 'features', 'navigation', 'providers')],
+    [
+      './app',
+      './viewer/app',
+      ...inSrc('components', 'core', 'design', 'features', 'navigation', 'providers'),
+    ],
     './src/platform',
   ),
   zone(['./app', './src', './viewer'], './backend'),
   zone('./src', ['./app', './viewer']),
   zone('./src/core', './src', ['./core']),
   zone('./src/design', './src', ['./design']),
-  zone(inSrc('providers', 'navigation', 'platform'), './src/features'),
-  zone('./backend', './src', ['./core/wire', './core/ledger', './core/limits.ts']),
+  zone('./src/platform', './src/features'),
+  ...oneWay(inSrc('features', 'components', 'navigation', 'providers')),
+  ...oneWay(FEATURES.map((folder) => `./src/features/${folder}`)),
+  ...oneWay(CORE.map((folder) => `./src/core/${folder}`)),
+  // Printing and verifying read a JournalSource, whatever stands behind it.
+  zone('./src/core/output', inSrc('core/sync', 'core/store')),
+  zone(inSrc('features', 'components', 'navigation', 'providers'), './src/core/store'),
+  zone('./backend', './src', ['./core/formats/wire', './core/formats/ledger', './core/limits.ts']),
 ];
+
+const PLATFORM_IMPORTS = {
+  regex: '^(react|expo|@expo|@/|node:)',
+  message: 'The core runs as it is on phones, in browsers and in Node.',
+};
+const TABLE_IMPORTS = { regex: '^drizzle-orm|/database/schema$', message: 'Only the store touches a table.' };
 
 const RAW_CONTROLS = [
   'Alert',
@@ -38,7 +60,7 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'test-results', 'playwright-report']),
   expo,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
     // TypeScript checks these, and far faster.
     rules: {
       'import/namespace': 'off',
@@ -53,6 +75,14 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'max-lines': ['error', 320],
     },
   },
@@ -73,21 +103,23 @@ module.exports = defineConfig([
     files: ['src/core/**/*.ts'],
     ignores: TESTS,
     rules: {
-      'no-restricted-imports': [
+      'no-restricted-imports': ['error', { patterns: [PLATFORM_IMPORTS, TABLE_IMPORTS] }],
+      'no-restricted-syntax': [
         'error',
-        {
-          patterns: [
-            {
-              regex: '^(react|expo|@expo|@/|node:)',
-              message: 'The core runs as it is on phones, in browsers and in Node.',
-            },
-          ],
-        },
+        { selector: 'MemberExpression[object.name="tables"]', message: TABLE_IMPORTS.message },
       ],
     },
   },
   {
-    files: ['{app,viewer,src/features,src/navigation}/**/*.{ts,tsx}'],
+    files: ['src/core/store/**/*.ts'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [PLATFORM_IMPORTS] }],
+      'no-restricted-syntax': 'off',
+    },
+  },
+  {
+    files: ['{app,viewer,src/components,src/features,src/navigation}/**/*.{ts,tsx}'],
     ignores: TESTS,
     rules: {
       'no-restricted-imports': [

@@ -1,4 +1,5 @@
 import path from 'node:path';
+
 import pino from 'pino';
 
 import { createSlowHasher } from './accounts/hashes';

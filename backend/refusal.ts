@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 
-import type { RefusalCode } from '../src/core/wire/common';
+import type { RefusalCode } from '../src/core/formats/wire/common';
 
 /** Becomes the reply. Its message is shown to the notary, and never quotes the request. */
 export class Refusal extends Error {

@@ -1,10 +1,10 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 
-import { instant } from '../src/core/entry/values';
+import { instant } from '../src/core/formats/values';
+import { planName, TRIAL_DAYS, type PlanName } from '../src/core/formats/wire/subscription';
 import type { Billing } from '../src/core/ports/billing';
 import type { Clock } from '../src/core/ports/clock';
-import { planName, TRIAL_DAYS, type PlanName } from '../src/core/wire/subscription';
 
 const PROOF_MARK = 'fake-store';
 const MONTHS: Record<PlanName, number> = { monthly: 1, yearly: 12 };

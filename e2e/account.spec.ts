@@ -1,5 +1,3 @@
-import { SAMPLE_PASSWORD } from '../dev/node/notary';
-import { forgetNotary } from '../dev/server/rollback';
 import { resetByMail, shownRecoveryKey, signIn } from './support/account';
 import {
   alertSays,
@@ -15,6 +13,8 @@ import {
 import { lockedEntry, recordEntry, startEntry } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 import { printedBy } from './support/print';
+import { SAMPLE_PASSWORD } from '../dev/node/notary';
+import { forgetNotary } from '../dev/server/rollback';
 
 const ADA = { signers: [{ firstName: 'Ada', middleName: undefined, lastName: 'Specimen' }] };
 

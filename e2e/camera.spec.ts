@@ -2,12 +2,12 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { SAMPLE_LICENSES } from '../dev/samples/licenses';
 import { writeBarcodeVideo } from './support/barcode-video';
 import { fill, tap } from './support/controls';
 import { addDocuments, handOverAndSign, startEntry, submit } from './support/editor';
 import { checkScreen, expect, test } from './support/fixtures';
 import { syncedRecord } from './support/other-phone';
+import { SAMPLE_LICENSES } from '../dev/samples/licenses';
 
 test.use({
   permissions: ['camera'],

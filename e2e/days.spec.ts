@@ -1,11 +1,11 @@
-import { actsOf } from '../src/core/entry/parts';
-import { STARTERS } from '../src/core/packages/starters';
 import { button, fill, tap } from './support/controls';
 import { handOverAndSign, lockedEntry, scanId, startEntry, submit, typeSigner } from './support/editor';
 import { watchEffort } from './support/effort';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 import { recordShown } from './support/other-phone';
 import { printFromSheet } from './support/print';
+import { actsOf } from '../src/core/model/parts';
+import { STARTERS } from '../src/core/rules/packages/starters';
 
 test('day: walk-in', async ({ phone, notary }) => {
   const effort = await watchEffort(phone);

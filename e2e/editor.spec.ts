@@ -1,4 +1,3 @@
-import { saveCommission } from '../src/core/account/setup';
 import { button, choose, field, fill, openTab, tap } from './support/controls';
 import {
   addDocuments,
@@ -14,6 +13,7 @@ import {
 import { checkScreen, expect, test } from './support/fixtures';
 import { changeTemplate, recordShown } from './support/other-phone';
 import { handedBack, sign } from './support/signing';
+import { saveCommission } from '../src/core/account/setup';
 
 test('acceptance 4: a required phone left empty blocks Submit and is highlighted', async ({
   openPhone,
@@ -158,7 +158,7 @@ test('a list that changes after signing asks first, and only its signer signs ag
   ]);
 });
 
-test('each doubt is raised once, at the moment it matters', async ({ openPhone, notary }) => {
+test('each warning is raised once, at the moment it matters', async ({ openPhone, notary }) => {
   const { commission } = notary.journal.settings.getState().profile;
   await saveCommission(notary.journal, { ...commission, commissionExpiry: '2024-12-31' });
   const phone = await openPhone();

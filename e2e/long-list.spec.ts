@@ -1,7 +1,7 @@
-import { uploadSamples } from '../dev/node/upload-samples';
 import { arriveAt, tap } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { entryCards, searchFor } from './support/journal';
+import { uploadSamples } from '../dev/node/upload-samples';
 
 const ENTRIES = 150;
 

@@ -1,8 +1,8 @@
-import { STORAGE_KEYS } from '../dev/browser/storage-keys';
 import { signIn } from './support/account';
 import { arriveAt, openTab, tap } from './support/controls';
 import { startEntry, typeSigner } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
+import { STORAGE_KEYS } from '../dev/browser/storage-keys';
 
 const ACCOUNT_SECRET = STORAGE_KEYS.secret('account');
 

@@ -1,9 +1,9 @@
 import { PDFDocument } from 'pdf-lib';
 
-import { REFINANCE_DOCUMENTS } from '../dev/samples/vocabulary';
 import { tap } from './support/controls';
 import { checkScreen, expect, test } from './support/fixtures';
 import { printFromSheet } from './support/print';
+import { REFINANCE_DOCUMENTS } from '../dev/samples/vocabulary';
 
 const AWKWARD_NAME = `<b>Zoë</b> "O'Núñez" & <img src=x onerror=alert(1)> </td>`.padEnd(200, 'Wé');
 /** A PDF's text has a space wherever a line wrapped. */

@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { cp } from 'node:fs/promises';
 
+import { exportFolder } from './support/exports';
+import { test as onDevServer, expect } from './support/fixtures';
 import { startMailCatcher } from '../dev/runner/mail-catcher';
 import { scratchDatabase } from '../dev/server/database';
 import { productionBuild } from '../dev/server/production';
-import { exportFolder } from './support/exports';
-import { test as onDevServer, expect } from './support/fixtures';
 
 const test = onDevServer.extend({
   server: [

@@ -1,7 +1,7 @@
-import { SAMPLE_LICENSES } from '../dev/samples/licenses';
 import { button, field, tap } from './support/controls';
 import { part, startEntry } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
+import { SAMPLE_LICENSES } from '../dev/samples/licenses';
 
 test('acceptance 3: a denied camera is explained, and manual entry opens', async ({ phone }) => {
   await panel(phone).set({ camera: 'denied' });

@@ -2,9 +2,9 @@ import { addDays, format } from 'date-fns';
 
 import { SAMPLE_COMMISSION } from '../dev/samples/entries';
 import { SUPPORT_CONTACTS } from '../dev/support-contacts';
-import { saveCommission } from '../src/core/account/setup';
 import { openTab, tap } from './support/controls';
 import { checkScreen, expect, panel, test } from './support/fixtures';
+import { saveCommission } from '../src/core/account/setup';
 
 test('Settings shows what is running out, and reaches support on any device', async ({
   notary,

@@ -1,12 +1,12 @@
 import { decode } from 'fast-png';
 
-import { SIMULATED_READER } from '../dev/reader/simulator';
-import { drawThumbprint } from '../dev/reader/thumbprint';
 import { button, choose, fill, openTab, tap } from './support/controls';
 import { addDocuments, part, scanId, startEntry, submit, toggle } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 import { syncedRecord } from './support/other-phone';
 import { draw, handedBack, thumbprintPreview } from './support/signing';
+import { SIMULATED_READER } from '../dev/reader/simulator';
+import { drawThumbprint } from '../dev/reader/thumbprint';
 
 async function prepareDeed(phone, ...licenses) {
   await startEntry(phone);

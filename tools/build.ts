@@ -1,8 +1,8 @@
 import { rm } from 'node:fs/promises';
 
-import { runCommand } from '../backend/run-command';
 import { buildServer } from './build-server';
 import { fromRoot, runExpo } from './expo';
+import { runCommand } from '../backend/run-command';
 
 runCommand(async () => {
   await rm(fromRoot('dist'), { recursive: true, force: true });

@@ -2,9 +2,9 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { runCommand } from '../backend/run-command';
 import { EXAMPLE_BUILD_SETTINGS } from './example-build-settings';
 import { fromRoot, runExpo } from './expo';
+import { runCommand } from '../backend/run-command';
 
 // Exports what ships, and reads its source maps to see that nothing of dev/ went in.
 

@@ -1,9 +1,9 @@
 import { chromium } from '@playwright/test';
 
-import { SEAL_PATH, SEAL_VIEW_BOX } from '../src/design/seal';
-import { DARK, LIGHT } from '../src/design/tokens';
 import { chromiumPath } from './chromium';
 import { fromRoot } from './expo';
+import { SEAL_PATH, SEAL_VIEW_BOX } from '../src/design/seal';
+import { DARK, LIGHT } from '../src/design/tokens';
 
 interface Picture {
   pixels: number;

@@ -7,7 +7,7 @@ import { createReceiptSigner } from '../backend/signing/receipt-signer';
 import { quickCryptography } from '../dev/node/cryptography';
 import { signUpNotary } from '../dev/node/notary';
 import { startMemoryServer } from '../dev/server/memory/start';
-import { archiveOf } from '../src/core/archive/__tests__/archives';
+import { archiveOf } from '../src/core/output/archive/__tests__/archives';
 
 const folder = mkdtempSync(join(tmpdir(), 'sealbook-verify-'));
 

@@ -3,13 +3,17 @@ import { fstatSync, openSync, readSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { openArchive } from '../src/core/archive/open-archive';
-import { verifyArchive } from '../src/core/archive/verify-archive';
 import { fromUtf8 } from '../src/core/bytes';
 import { ExplainedError } from '../src/core/errors';
-import { parseReceiptCode, parseServerKeys, SERVER_KEY_FILE_BYTES } from '../src/core/verify/trusted-input';
-import { Fault } from '../src/core/verify/verify-ledger';
-import * as wording from '../src/core/verify/wording';
+import { openArchive } from '../src/core/output/archive/open-archive';
+import { verifyArchive } from '../src/core/output/archive/verify-archive';
+import {
+  parseReceiptCode,
+  parseServerKeys,
+  SERVER_KEY_FILE_BYTES,
+} from '../src/core/output/verify/trusted-input';
+import { Fault } from '../src/core/output/verify/verify-ledger';
+import * as wording from '../src/core/output/verify/wording';
 
 const USAGE = `Usage: npm run verify -- ARCHIVE.zip --key server-key.json [--receipt CODE]
 

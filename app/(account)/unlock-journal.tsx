@@ -1,1 +1,1 @@
-export { UnlockJournalScreen as default } from '@/features/auth/UnlockJournalScreen';
+export { UnlockJournalScreen as default } from '@/features/account/auth/UnlockJournalScreen';

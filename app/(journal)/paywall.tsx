@@ -1,1 +1,1 @@
-export { PaywallScreen as default } from '@/features/subscription/PaywallScreen';
+export { PaywallScreen as default } from '@/features/account/subscription/PaywallScreen';

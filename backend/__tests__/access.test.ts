@@ -1,7 +1,7 @@
-import { rowsOfNotary } from '../../dev/server/rollback';
-import { startScratchServer } from '../../dev/server/start';
 import { clientOf, establishedNotary, randomHex, signIn } from './client';
 import { requestsAbout } from './every-route';
+import { rowsOfNotary } from '../../dev/server/rollback';
+import { startScratchServer } from '../../dev/server/start';
 
 const PUBLIC = [
   'GET /health',

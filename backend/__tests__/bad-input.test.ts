@@ -1,9 +1,10 @@
-import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 
-import { startScratchServer } from '../../dev/server/start';
-import { clientOf, establishedNotary, newEntry, randomSealed, refused } from './client';
+import fc from 'fast-check';
+
+import { clientOf, establishedNotary, newEntry, randomCiphertext, refused } from './client';
 import { requestsAbout } from './every-route';
+import { startScratchServer } from '../../dev/server/start';
 
 const AWKWARD = ['', ' ', '\ud800', "'; --", '0000-01-01', '2031-02-30', 2 ** 31 - 1, 2 ** 31, -1, 0.5, 1e21];
 const NEVER_ALLOWED = /^(PUT \/entries|(PATCH|DELETE) \/(entries|media))/;
@@ -83,7 +84,7 @@ it('names the entry of a batch that is past a limit', async () => {
   const { signers, documents } = newEntry(2);
   const many = (length, [one]) => Array.from({ length }, () => ({ ...one, id: randomUUID() }));
   for (const excess of [
-    { sealed: randomSealed(1_000_100) },
+    { sealed: randomCiphertext(1_000_100) },
     { signers: many(23, signers) },
     { signers, documents: many(201, documents) },
   ]) {

@@ -1,10 +1,10 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { EMPTY_LEDGER } from '../../src/core/ledger/chain';
+import { EMPTY_LEDGER } from '../../src/core/formats/ledger/chain';
 
 // The server opens nothing, so random bytes serve as secrets, hashes and ciphertexts.
 export const randomHex = (bytes = 32) => randomBytes(bytes).toString('hex');
-export const randomSealed = (bytes = 61) => randomBytes(bytes).toString('base64');
+export const randomCiphertext = (bytes = 61) => randomBytes(bytes).toString('base64');
 
 export const FROM_THE_START = `/ledger?position=0&link=${EMPTY_LEDGER.link}`;
 
@@ -39,7 +39,7 @@ export const newSignUp = () => ({
   email: `notary-${randomHex(6)}@example.com`,
   loginSecret: randomHex(),
   ownerProof: randomHex(),
-  keys: { byPassword: randomSealed(), byRecoveryKey: randomSealed() },
+  keys: { byPassword: randomCiphertext(), byRecoveryKey: randomCiphertext() },
   deviceName: 'First phone',
 });
 
@@ -74,7 +74,7 @@ export function newEntry(seq, { images = {}, ...changes } = {}) {
     seq,
     hash: randomHex(),
     localDate: '2031-03-07',
-    sealed: randomSealed(200),
+    sealed: randomCiphertext(200),
     signers: [signer],
     documents: [{ id: randomUUID(), signerIds: [signer.id] }],
     searchTokens: [randomHex(6)],
@@ -82,15 +82,15 @@ export function newEntry(seq, { images = {}, ...changes } = {}) {
   };
 }
 
-export const newCorrection = () => ({ id: randomUUID(), hash: randomHex(), sealed: randomSealed() });
+export const newCorrection = () => ({ id: randomUUID(), hash: randomHex(), sealed: randomCiphertext() });
 
 /** A notary with one of everything. */
 export async function establishedNotary(server) {
   const notary = await signUp(server);
-  const image = { key: randomUUID(), sealed: randomSealed() };
+  const image = { key: randomUUID(), sealed: randomCiphertext() };
   const entry = newEntry(1, { images: { signatureKey: image.key } });
   const correction = newCorrection();
-  const template = { baseRevision: 0, sealed: randomSealed() };
+  const template = { baseRevision: 0, sealed: randomCiphertext() };
   await notary.post('/media', { images: [image] });
   await notary.post('/entries/sync', entry);
   await notary.put('/settings/template', template);

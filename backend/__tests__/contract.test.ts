@@ -1,5 +1,3 @@
-import { startMemoryServer } from '../../dev/server/memory/start';
-import { startScratchServer } from '../../dev/server/start';
 import { accountContract } from './contract/accounts';
 import { ledgerContract } from './contract/ledger';
 import { mediaContract } from './contract/media';
@@ -8,6 +6,8 @@ import { searchContract } from './contract/search';
 import { sessionContract } from './contract/sessions';
 import { settingContract } from './contract/settings';
 import { subscriptionContract, verifyPurchase } from './contract/subscriptions';
+import { startMemoryServer } from '../../dev/server/memory/start';
+import { startScratchServer } from '../../dev/server/start';
 
 describe.each([
   ['PostgreSQL', startScratchServer],

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
+
 import { pino } from 'pino';
 
-import { scratchDatabase } from '../../dev/server/database';
-import { startServer } from '../../dev/server/start';
-import { migrate } from '../postgres/migrate';
 import { clientOf, establishedNotary, newEntry, refused, tryLogin } from './client';
 import { relayTo } from './relay';
 import { endWaitingConnections, inMidWrite } from './waiting';
+import { scratchDatabase } from '../../dev/server/database';
+import { startServer } from '../../dev/server/start';
+import { migrate } from '../postgres/migrate';
 
 const UNAVAILABLE = refused(503, 'unavailable');
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { FROM_THE_START, newCorrection, newEntry, newSignUp, randomCiphertext, requestCode } from './client';
 import { createFakeBilling } from '../../dev/billing.fake';
-import { FROM_THE_START, newCorrection, newEntry, newSignUp, randomSealed, requestCode } from './client';
 
 /** As “GET /entries/:id”, read from Express itself. */
 const routesOf = ({ app }) =>
@@ -35,12 +35,15 @@ export async function requestsAbout(server, notary) {
     'GET /account/keys': {},
     'POST /entries/sync': { body: newEntry(2, { images: { signatureKey: image.key } }) },
     'POST /entries/:id/corrections': { path: `${entryPath}/corrections`, body: newCorrection() },
-    'POST /media': { body: { images: [{ key: randomUUID(), sealed: randomSealed() }] } },
-    'PUT /settings/:name': { path: '/settings/template', body: { baseRevision: 1, sealed: randomSealed() } },
+    'POST /media': { body: { images: [{ key: randomUUID(), sealed: randomCiphertext() }] } },
+    'PUT /settings/:name': {
+      path: '/settings/template',
+      body: { baseRevision: 1, sealed: randomCiphertext() },
+    },
     'POST /subscription/purchase': { body: { proof } },
-    'PUT /account/recovery-key': { body: { byRecoveryKey: randomSealed() } },
+    'PUT /account/recovery-key': { body: { byRecoveryKey: randomCiphertext() } },
     'PUT /account/password': {
-      body: { currentLoginSecret: loginSecret, loginSecret, byPassword: randomSealed() },
+      body: { currentLoginSecret: loginSecret, loginSecret, byPassword: randomCiphertext() },
     },
     ...Object.fromEntries(
       ['PUT', 'PATCH', 'DELETE'].flatMap((method) => [

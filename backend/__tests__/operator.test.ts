@@ -1,13 +1,13 @@
 import { addMonths } from 'date-fns/addMonths';
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { establishedNotary, newSignUp, refused, requestCode, signIn, signUp } from './client';
 import { quickCryptography as cryptography } from '../../dev/node/cryptography';
 import { nodeDevice } from '../../dev/node/devices';
 import { signUpNotary } from '../../dev/node/notary';
 import { startScratchServer } from '../../dev/server/start';
 import { createAccount, sessionOf } from '../../src/core/account/account';
 import { COMMANDS } from '../operator/commands';
-import { establishedNotary, newSignUp, refused, requestCode, signIn, signUp } from './client';
 
 let server;
 beforeAll(async () => (server = await startScratchServer()));

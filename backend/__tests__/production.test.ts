@@ -1,6 +1,8 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { clientOf, newEntry, newSignUp, randomHex, refused, signUp } from './client';
+import { inMidWrite, until } from './waiting';
 import { createFakeBilling } from '../../dev/billing.fake';
 import { quickCryptography as cryptography } from '../../dev/node/cryptography';
 import { signInNotary, signUpNotary } from '../../dev/node/notary';
@@ -9,11 +11,9 @@ import { dumpObstacle, runClientProgram } from '../../dev/server/client-programs
 import { databaseUrl, scratchDatabase } from '../../dev/server/database';
 import { productionBuild } from '../../dev/server/production';
 import { startServer } from '../../dev/server/start';
-import { isSignedBy } from '../../src/core/ledger/check-receipt';
-import { checkJournal } from '../../src/core/verify/check-journal';
+import { isSignedBy } from '../../src/core/formats/ledger/check-receipt';
+import { checkJournal } from '../../src/core/output/verify/check-journal';
 import { RATE_LIMITS } from '../accounts/throttle';
-import { clientOf, newEntry, newSignUp, randomHex, refused, signUp } from './client';
-import { inMidWrite, until } from './waiting';
 
 const SCRIPT = '_expo/static/js/viewer-1a2b.js';
 

@@ -1,6 +1,6 @@
+import { clientOf, newSignUp, randomHex, refused, signUp } from './client';
 import { startScratchServer, startServer } from '../../dev/server/start';
 import { RATE_LIMITS } from '../accounts/throttle';
-import { clientOf, newSignUp, randomHex, refused, signUp } from './client';
 
 const LIMITED = refused(429, 'rate_limited', { retryAfterSeconds: expect.any(Number) });
 

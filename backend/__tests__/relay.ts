@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
+
 import { Client } from 'pg';
 
 /** Stands between the server and a database, so that a test can take PostgreSQL away without stopping it. */

@@ -1,10 +1,10 @@
 import { pino } from 'pino';
 
+import { clientOf, establishedNotary, newSignUp, requestCode, signIn, signUp } from './client';
+import { requestsAbout } from './every-route';
 import { quickCryptography } from '../../dev/node/cryptography';
 import { signUpNotary } from '../../dev/node/notary';
 import { startScratchServer } from '../../dev/server/start';
-import { clientOf, establishedNotary, newSignUp, requestCode, signIn, signUp } from './client';
-import { requestsAbout } from './every-route';
 
 const SIGNER = {
   firstName: 'Wilhelmina',

@@ -1,9 +1,14 @@
-import { v5 as uuidFromName } from 'uuid';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { millisecondsInDay } from 'date-fns/constants';
+import { v5 as uuidFromName } from 'uuid';
 
-import type { Grant, LoginRequest, PasswordChange, SignupRequest } from '../../src/core/wire/accounts';
-import { TRIAL_DAYS } from '../../src/core/wire/subscription';
+import type {
+  Grant,
+  LoginRequest,
+  PasswordChange,
+  SignupRequest,
+} from '../../src/core/formats/wire/accounts';
+import { TRIAL_DAYS } from '../../src/core/formats/wire/subscription';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { quickHash } from './hashes';

@@ -1,8 +1,9 @@
 import { randomInt } from 'node:crypto';
+
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { RESET_CODE_DIGITS, type Grant, type ResetConfirmation } from '../../src/core/wire/accounts';
+import { RESET_CODE_DIGITS, type Grant, type ResetConfirmation } from '../../src/core/formats/wire/accounts';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { passwordChangedMail, resetCodeMail } from './mails';

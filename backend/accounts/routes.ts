@@ -6,8 +6,8 @@ import {
   resetConfirmation,
   resetRequest,
   signupRequest,
-} from '../../src/core/wire/accounts';
-import { identified } from '../../src/core/wire/common';
+} from '../../src/core/formats/wire/accounts';
+import { identified } from '../../src/core/formats/wire/common';
 import { callerOf } from '../http/caller';
 import type { Routes } from '../http/routes';
 import { parse } from '../refusal';

@@ -1,8 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-import type { Grant, SignedInDevice } from '../../src/core/wire/accounts';
+import type { Grant, SignedInDevice } from '../../src/core/formats/wire/accounts';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { quickHash } from './hashes';

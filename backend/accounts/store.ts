@@ -1,4 +1,4 @@
-import type { SignedInDevice, WrappedKeys } from '../../src/core/wire/accounts';
+import type { SignedInDevice, WrappedKeys } from '../../src/core/formats/wire/accounts';
 
 export interface Account {
   id: string;

@@ -1,5 +1,6 @@
-import express, { type Request, type Response } from 'express';
 import { promisify } from 'node:util';
+
+import express, { type Request, type Response } from 'express';
 
 /** Fills in `request.body`. */
 export type BodyReader = (request: Request, response: Response) => Promise<void>;

@@ -1,7 +1,7 @@
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'pino';
 
-import { REFUSAL_STATUS } from '../../src/core/wire/common';
+import { REFUSAL_STATUS } from '../../src/core/formats/wire/common';
 import { loggable } from '../loggable';
 import { Refusal } from '../refusal';
 

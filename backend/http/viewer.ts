@@ -1,6 +1,7 @@
+import path from 'node:path';
+
 import compression from 'compression';
 import express, { type Router } from 'express';
-import path from 'node:path';
 
 /** Expo names the files in these after their content. */
 const HASHED_FOLDERS = ['/_expo/static', '/assets'];

@@ -1,5 +1,5 @@
-import type { LedgerHead } from '../../src/core/ledger/chain';
-import type { CorrectionUpload, EntryUpload, SyncReply } from '../../src/core/wire/journal';
+import type { LedgerHead } from '../../src/core/formats/ledger/chain';
+import type { CorrectionUpload, EntryUpload, SyncReply } from '../../src/core/formats/wire/journal';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { extendLedger, type Submission } from './extend-ledger';

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 
-import { linkInput, type LedgerItem } from '../../src/core/ledger/chain';
-import type { CorrectionUpload, EntryUpload } from '../../src/core/wire/journal';
+import { linkInput, type LedgerItem } from '../../src/core/formats/ledger/chain';
+import type { CorrectionUpload, EntryUpload } from '../../src/core/formats/wire/journal';
 import { Refusal } from '../refusal';
 import type { JournalHead, NewItem } from './store';
 

@@ -1,7 +1,7 @@
+import { ENVELOPE_OVERHEAD } from '../../src/core/formats/wire/common';
 import { LIMITS } from '../../src/core/limits';
-import { SEAL_OVERHEAD } from '../../src/core/wire/common';
 import { Refusal } from '../refusal';
-import type { MediaStore, SealedImage } from './store';
+import type { MediaStore, EncryptedImage } from './store';
 import { areDistinct } from './uploads';
 
 /** What fills a reply once it is in base64. */
@@ -13,14 +13,14 @@ interface EncodedImage {
 }
 
 export function createImages(media: MediaStore) {
-  async function add(notaryId: string, images: SealedImage[]): Promise<void> {
+  async function add(notaryId: string, images: EncryptedImage[]): Promise<void> {
     const [key] = await media.add(notaryId, images);
     if (key) throw new Refusal('immutable', 'A stored image can’t be changed.', { key });
   }
 
   return {
     async put(notaryId: string, key: string, sealed: unknown): Promise<void> {
-      if (!Buffer.isBuffer(sealed) || sealed.length < SEAL_OVERHEAD) {
+      if (!Buffer.isBuffer(sealed) || sealed.length < ENVELOPE_OVERHEAD) {
         throw new Refusal('invalid', 'Send the encrypted image as application/octet-stream.');
       }
       await add(notaryId, [{ key, sealed }]);

@@ -1,16 +1,16 @@
-import { EMPTY_LEDGER, type LedgerHead, type LedgerItem } from '../../src/core/ledger/chain';
-import { LIMITS } from '../../src/core/limits';
+import type { LedgerStore } from './store';
+import { EMPTY_LEDGER, type LedgerHead, type LedgerItem } from '../../src/core/formats/ledger/chain';
 import {
   MEDIA_BATCH_ITEMS,
   type EntryPage,
   type EntryQuery,
   type FeedPage,
   type FeedQuery,
-  type SealedEntry,
-} from '../../src/core/wire/journal';
+  type EncryptedEntry,
+} from '../../src/core/formats/wire/journal';
+import { LIMITS } from '../../src/core/limits';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
-import type { LedgerStore } from './store';
 
 export async function findEntry(ledger: LedgerStore, notaryId: string, id: string): Promise<LedgerItem> {
   const [item] = (await ledger.lookUp(notaryId, [id])).known;
@@ -31,7 +31,7 @@ export async function refuseFork(
 }
 
 export function createReading({ store: { ledger, media }, signer }: Services) {
-  async function entriesAt(notaryId: string, positions: number[]): Promise<SealedEntry[]> {
+  async function entriesAt(notaryId: string, positions: number[]): Promise<EncryptedEntry[]> {
     const entries = await ledger.read(notaryId, positions, LIMITS.requestBytes);
     const seqs = entries.map(({ seq }) => seq);
     const corrections = await ledger.correctionsOf(notaryId, seqs);
@@ -63,7 +63,7 @@ export function createReading({ store: { ledger, media }, signer }: Services) {
       return { entries, more: positions.length > entries.length };
     },
 
-    async entry(notaryId: string, id: string): Promise<SealedEntry | undefined> {
+    async entry(notaryId: string, id: string): Promise<EncryptedEntry | undefined> {
       const { position } = await findEntry(ledger, notaryId, id);
       const [entry] = await entriesAt(notaryId, [position]);
       return entry;

@@ -1,5 +1,9 @@
-import { LIMITS } from '../../src/core/limits';
-import { identified, SEAL_OVERHEAD } from '../../src/core/wire/common';
+import { createAccepting } from './accepting';
+import { locked } from './extend-ledger';
+import { createImages } from './images';
+import { createReading } from './reading';
+import { parseUploads } from './uploads';
+import { identified, ENVELOPE_OVERHEAD } from '../../src/core/formats/wire/common';
 import {
   correctionUpload,
   entryQuery,
@@ -8,19 +12,15 @@ import {
   mediaPath,
   mediaQuery,
   uploadQuery,
-} from '../../src/core/wire/journal';
+} from '../../src/core/formats/wire/journal';
+import { LIMITS } from '../../src/core/limits';
 import { bytesBody, jsonBody } from '../http/bodies';
 import type { Routes } from '../http/routes';
 import { parse } from '../refusal';
 import type { Services } from '../services';
-import { createAccepting } from './accepting';
-import { locked } from './extend-ledger';
-import { createImages } from './images';
-import { createReading } from './reading';
-import { parseUploads } from './uploads';
 
 const RECORDS = { readBody: jsonBody(LIMITS.requestBytes) };
-const ONE_IMAGE = { readBody: bytesBody(LIMITS.imageBytes + SEAL_OVERHEAD) };
+const ONE_IMAGE = { readBody: bytesBody(LIMITS.imageBytes + ENVELOPE_OVERHEAD) };
 /** Room for the largest image in base64. */
 const IMAGE_BATCH = { readBody: jsonBody(LIMITS.imageBytes * 1.4) };
 

@@ -1,12 +1,12 @@
-import type { LedgerHead, LedgerItem } from '../../src/core/ledger/chain';
-import type { EntryQuery, EntryUpload, SealedItem } from '../../src/core/wire/journal';
+import type { LedgerHead, LedgerItem } from '../../src/core/formats/ledger/chain';
+import type { EntryQuery, EntryUpload, EncryptedRecord } from '../../src/core/formats/wire/journal';
 
 export interface JournalHead extends LedgerHead {
   nextSeq: number;
 }
 
-export type NewEntry = SealedItem & EntryUpload & { kind: 'entry' };
-export type NewItem = NewEntry | (SealedItem & { kind: 'correction' });
+export type NewEntry = EncryptedRecord & EntryUpload & { kind: 'entry' };
+export type NewItem = NewEntry | (EncryptedRecord & { kind: 'correction' });
 
 export interface LedgerStore {
   /** The head, and the items that have these ids, as of one moment. */
@@ -18,23 +18,23 @@ export interface LedgerStore {
   ): Promise<'appended' | 'head_moved' | 'id_taken' | 'media_missing'>;
   linkAt(notaryId: string, position: number): Promise<string | undefined>;
   /** In the order asked. Stops with the item that reaches `maxBytes`. */
-  read(notaryId: string, positions: number[], maxBytes: number): Promise<SealedItem[]>;
+  read(notaryId: string, positions: number[], maxBytes: number): Promise<EncryptedRecord[]>;
   /** The positions of the entries that match. */
   search(notaryId: string, query: EntryQuery): Promise<number[]>;
   /** In ledger order. */
-  correctionsOf(notaryId: string, seqs: number[]): Promise<SealedItem[]>;
+  correctionsOf(notaryId: string, seqs: number[]): Promise<EncryptedRecord[]>;
 }
 
-export interface SealedImage {
+export interface EncryptedImage {
   key: string;
   sealed: Buffer;
 }
 
 export interface MediaStore {
   /** Stores those that are new. Resolves to the keys that hold other bytes already. */
-  add(notaryId: string, images: SealedImage[]): Promise<string[]>;
+  add(notaryId: string, images: EncryptedImage[]): Promise<string[]>;
   /** Those it has, in the order asked. Stops with the image that reaches `maxBytes`. */
-  read(notaryId: string, keys: string[], maxBytes: number): Promise<SealedImage[]>;
+  read(notaryId: string, keys: string[], maxBytes: number): Promise<EncryptedImage[]>;
   missing(notaryId: string, keys: string[]): Promise<string[]>;
   /** Keys that entries await and that are not stored. Picked at random, so that those lost for good hide no others. */
   awaited(notaryId: string, limit: number): Promise<string[]>;

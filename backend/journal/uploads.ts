@@ -1,6 +1,6 @@
+import { identified } from '../../src/core/formats/wire/common';
+import { entryUpload, type EntryUpload } from '../../src/core/formats/wire/journal';
 import { LIMITS } from '../../src/core/limits';
-import { identified } from '../../src/core/wire/common';
-import { entryUpload, type EntryUpload } from '../../src/core/wire/journal';
 import { parse, Refusal } from '../refusal';
 
 const batch = identified.loose().array().min(1).max(LIMITS.entriesPerRequest);

@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
+
 import * as z from 'zod';
 
-import { email } from '../../src/core/wire/accounts';
-import { planName, type Subscription } from '../../src/core/wire/subscription';
+import { email } from '../../src/core/formats/wire/accounts';
+import { planName, type Subscription } from '../../src/core/formats/wire/subscription';
 import type { Account } from '../accounts/store';
 import type { Store } from '../store';
 import { createSubscriptions } from '../subscriptions/subscriptions';

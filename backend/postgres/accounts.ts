@@ -1,5 +1,5 @@
-import type { Account, AccountStore } from '../accounts/store';
 import { brokenConstraint, type Database } from './database';
+import type { Account, AccountStore } from '../accounts/store';
 
 const ACCOUNTS = `
   SELECT id, email, login_hash AS "loginHash", proof_hash AS "proofHash",

@@ -1,4 +1,5 @@
 import { userInfo } from 'node:os';
+
 import { DatabaseError, Pool, type PoolClient, type QueryResultRow } from 'pg';
 
 import { Refusal } from '../refusal';

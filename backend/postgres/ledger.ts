@@ -1,9 +1,9 @@
-import type { LedgerItem } from '../../src/core/ledger/chain';
-import type { SealedItem } from '../../src/core/wire/journal';
-import type { JournalHead, LedgerStore } from '../journal/store';
 import { APPEND } from './append';
 import { brokenConstraint, onlyRow, type Database } from './database';
 import { searchEntries } from './search';
+import type { LedgerItem } from '../../src/core/formats/ledger/chain';
+import type { EncryptedRecord } from '../../src/core/formats/wire/journal';
+import type { JournalHead, LedgerStore } from '../journal/store';
 
 const ITEM = `position, kind, id, seq, hash, link,
   to_char(received_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "receivedAt"`;
@@ -61,7 +61,7 @@ export const postgresLedger = ({ query }: Database): LedgerStore => ({
     return item?.link;
   },
 
-  read: (notaryId, positions, maxBytes) => query<SealedItem>(READ, [notaryId, positions, maxBytes]),
+  read: (notaryId, positions, maxBytes) => query<EncryptedRecord>(READ, [notaryId, positions, maxBytes]),
   search: (notaryId, asked) => searchEntries(query, notaryId, asked),
-  correctionsOf: (notaryId, seqs) => query<SealedItem>(CORRECTIONS, [notaryId, seqs]),
+  correctionsOf: (notaryId, seqs) => query<EncryptedRecord>(CORRECTIONS, [notaryId, seqs]),
 });

@@ -1,7 +1,7 @@
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
-import type { LimiterFactory } from '../accounts/throttle';
 import { rethrow, type Database } from './database';
+import type { LimiterFactory } from '../accounts/throttle';
 
 export const postgresLimiter =
   ({ pool }: Database): LimiterFactory =>

@@ -1,5 +1,5 @@
-import type { MediaStore, SealedImage } from '../journal/store';
 import type { Database } from './database';
+import type { MediaStore, EncryptedImage } from '../journal/store';
 
 // The driver sends one buffer as it is, but an array of them as hex. So the images go joined, and are cut here.
 const SENT = `
@@ -12,7 +12,7 @@ export function postgresMedia({ query }: Database): MediaStore {
   const keysFrom = async (text: string, values: unknown[]) =>
     (await query<{ key: string }>(text, values)).map(({ key }) => key);
 
-  const sending = (notaryId: string, images: SealedImage[]) => [
+  const sending = (notaryId: string, images: EncryptedImage[]) => [
     notaryId,
     images.map(({ key }) => key),
     images.map(({ sealed }) => sealed.length),
@@ -38,7 +38,7 @@ export function postgresMedia({ query }: Database): MediaStore {
     },
 
     read: (notaryId, keys, maxBytes) =>
-      query<SealedImage>(
+      query<EncryptedImage>(
         `SELECT key, sealed FROM (
            SELECT *, sum(octet_length(sealed)) OVER (ORDER BY turn) - octet_length(sealed) AS bytes_before
            FROM unnest($2::uuid[]) WITH ORDINALITY AS asked (key, turn), LATERAL (${STORED}) AS stored

@@ -1,5 +1,6 @@
-import { runner } from 'node-pg-migrate';
 import path from 'node:path';
+
+import { runner } from 'node-pg-migrate';
 import { Client } from 'pg';
 
 import { withDefaultUser } from './database';

@@ -1,5 +1,5 @@
-import type { ResetCode, ResetCodeStore } from '../accounts/store';
 import type { Database } from './database';
+import type { ResetCode, ResetCodeStore } from '../accounts/store';
 
 export const postgresResetCodes = ({ query, transaction }: Database): ResetCodeStore => ({
   async put(notaryId, codeHash, expiresAt) {

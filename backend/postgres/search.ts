@@ -1,5 +1,5 @@
-import type { EntryQuery } from '../../src/core/wire/journal';
 import type { Query } from './database';
+import type { EntryQuery } from '../../src/core/formats/wire/journal';
 
 /** As in the schema's `search_index` and `entry_dates`. */
 export const BLOCK_ENTRIES = 1024;

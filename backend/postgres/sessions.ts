@@ -1,5 +1,5 @@
-import type { Session, SessionStore } from '../accounts/store';
 import type { Database } from './database';
+import type { Session, SessionStore } from '../accounts/store';
 
 const SESSIONS = `
   SELECT notary_id AS "notaryId", id, client, device_name AS "deviceName", proven,

@@ -1,6 +1,6 @@
-import type { StoredSetting } from '../../src/core/wire/settings';
-import type { SettingStore } from '../settings/store';
 import type { Database } from './database';
+import type { StoredSetting } from '../../src/core/formats/wire/settings';
+import type { SettingStore } from '../settings/store';
 
 const SAVE_FIRST = `
   INSERT INTO settings (notary_id, name, revision, sealed) VALUES ($1, $2, $3, $4)

@@ -1,5 +1,5 @@
-import type { PublicKey, SigningKeyStore } from '../signing/store';
 import type { Database } from './database';
+import type { PublicKey, SigningKeyStore } from '../signing/store';
 
 export const postgresSigningKeys = ({ query }: Database): SigningKeyStore => ({
   async add({ keyId, publicKey }) {

@@ -1,5 +1,5 @@
-import type { StoredSubscription, SubscriptionStore } from '../subscriptions/store';
 import { onlyRow, type Database } from './database';
+import type { StoredSubscription, SubscriptionStore } from '../subscriptions/store';
 
 export const postgresSubscriptions = ({ query }: Database): SubscriptionStore => ({
   of: (notaryId) =>

@@ -1,5 +1,5 @@
+import { settingChange, settingName } from '../../src/core/formats/wire/settings';
 import { LIMITS } from '../../src/core/limits';
-import { settingChange, settingName } from '../../src/core/wire/settings';
 import { jsonBody } from '../http/bodies';
 import type { Routes } from '../http/routes';
 import { parse, Refusal } from '../refusal';

@@ -1,4 +1,4 @@
-import type { StoredSetting, StoredSettings } from '../../src/core/wire/settings';
+import type { StoredSetting, StoredSettings } from '../../src/core/formats/wire/settings';
 
 export interface SettingStore {
   all(notaryId: string): Promise<StoredSettings>;

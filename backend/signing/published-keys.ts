@@ -1,4 +1,4 @@
-import type { ServerKeys } from '../../src/core/ledger/chain';
+import type { ServerKeys } from '../../src/core/formats/ledger/chain';
 import type { Services } from '../services';
 
 /** This instance's key first, even when a restored database has not heard of it. */

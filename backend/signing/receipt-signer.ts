@@ -1,8 +1,8 @@
 import { createHash, createPrivateKey, createPublicKey, sign } from 'node:crypto';
 import { promisify } from 'node:util';
 
-import { receiptInput, type LedgerHead, type Receipt } from '../../src/core/ledger/chain';
 import type { PublicKey } from './store';
+import { receiptInput, type LedgerHead, type Receipt } from '../../src/core/formats/ledger/chain';
 
 /** What precedes an Ed25519 private key's 32 bytes in PKCS #8 (RFC 8410). */
 const PKCS8_PREFIX = '302e020100300506032b657004220420';

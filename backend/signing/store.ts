@@ -1,4 +1,4 @@
-import type { ServerKeys } from '../../src/core/ledger/chain';
+import type { ServerKeys } from '../../src/core/formats/ledger/chain';
 
 export type PublicKey = ServerKeys['keys'][number];
 

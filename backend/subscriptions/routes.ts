@@ -1,4 +1,4 @@
-import { purchaseClaim } from '../../src/core/wire/subscription';
+import { purchaseClaim } from '../../src/core/formats/wire/subscription';
 import type { Routes } from '../http/routes';
 import { parse } from '../refusal';
 import type { Services } from '../services';

@@ -1,4 +1,4 @@
-import type { PlanName } from '../../src/core/wire/subscription';
+import type { PlanName } from '../../src/core/formats/wire/subscription';
 
 export interface StoredSubscription {
   trialEndsAt: Date;

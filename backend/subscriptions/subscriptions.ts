@@ -1,7 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { max } from 'date-fns/max';
 
-import type { PlanName, Subscription } from '../../src/core/wire/subscription';
+import type { PlanName, Subscription } from '../../src/core/formats/wire/subscription';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 

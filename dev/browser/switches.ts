@@ -5,8 +5,8 @@ import type { AppPhase } from '@/core/ports/lifecycle';
 import type { UnlockOutcome } from '@/core/ports/unlock';
 
 import type { StoreAnswer } from '../billing.fake';
-import { SIMULATED_FAULTS } from '../reader/simulator';
 import { STORAGE_KEYS } from './storage-keys';
+import { SIMULATED_FAULTS } from '../reader/simulator';
 
 export const CHOICES = {
   camera: { allowed: 'Allowed', denied: 'Denied', broken: 'Fails to start' },

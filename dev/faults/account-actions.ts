@@ -1,10 +1,10 @@
-import type { Account } from '../../src/core/account/account';
-import { FieldError } from '../../src/core/account/field-error';
-import { isRefusal } from '../../src/core/api/api';
-import type { Journal } from '../../src/core/journal/journal';
-import { SAMPLE_PASSWORD } from '../node/notary';
 import type { Phone } from './phone';
 import type { World } from './world';
+import type { Account } from '../../src/core/account/account';
+import { FieldError } from '../../src/core/account/field-error';
+import type { Journal } from '../../src/core/model/journal';
+import { isRefusal } from '../../src/core/sync/api/api';
+import { SAMPLE_PASSWORD } from '../node/notary';
 
 export async function resetPassword({ email, passwords, servers, count }: World, account: Account) {
   await account.requestReset(email);

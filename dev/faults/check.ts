@@ -1,14 +1,14 @@
 import canonicalize from 'canonicalize';
 
-import { currentStanding } from '../../src/core/entry/parts';
-import type { Journal } from '../../src/core/journal/journal';
-import type { JournalEntry, JournalSource } from '../../src/core/journal/source';
-import { remoteSource } from '../../src/core/journal/remote-source';
-import { checkJournal } from '../../src/core/verify/check-journal';
-import { nodeCryptography } from '../node/cryptography';
-import { accessOf } from '../node/access';
 import { Failure } from './tally';
 import type { World } from './world';
+import type { Journal } from '../../src/core/model/journal';
+import { currentStanding } from '../../src/core/model/parts';
+import type { JournalEntry, JournalSource } from '../../src/core/model/source';
+import { checkJournal } from '../../src/core/output/verify/check-journal';
+import { remoteSource } from '../../src/core/sync/remote-source';
+import { accessOf } from '../node/access';
+import { nodeCryptography } from '../node/cryptography';
 
 const everyEntry = async (source: JournalSource) =>
   (await source.entries({}, { order: 'oldest', limit: 200 })).items;

@@ -1,12 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { StorageError } from '../../src/core/database/database';
-import { ExplainedError } from '../../src/core/errors';
-import type { Journal } from '../../src/core/journal/journal';
-import { quickCryptography } from '../node/cryptography';
-import { signUpNotary } from '../node/notary';
-import { seededRandom } from '../samples/random';
-import { forgetNotary, snapshotNotary } from '../server/rollback';
 import { getBackIn, resetPassword, signOut } from './account-actions';
 import { check } from './check';
 import { addPackage, correct, record } from './journal-actions';
@@ -15,6 +8,13 @@ import { createPhone, type Phone } from './phone';
 import type { Servers } from './servers';
 import { counterOf, Failure, type Count, type Tally } from './tally';
 import type { World } from './world';
+import { ExplainedError } from '../../src/core/errors';
+import type { Journal } from '../../src/core/model/journal';
+import { StorageError } from '../../src/core/store/database/database';
+import { quickCryptography } from '../node/cryptography';
+import { signUpNotary } from '../node/notary';
+import { seededRandom } from '../samples/random';
+import { forgetNotary, snapshotNotary } from '../server/rollback';
 
 const EVENTS_PER_HISTORY = 25;
 const CALM_PASSES = 8;

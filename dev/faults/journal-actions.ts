@@ -1,9 +1,9 @@
-import { newDraft } from '../../src/core/draft/draft';
-import type { Journal } from '../../src/core/journal/journal';
-import { sampleEntry } from '../samples/entries';
 import type { Phone } from './phone';
 import { Failure } from './tally';
 import type { World } from './world';
+import { newDraft } from '../../src/core/model/draft';
+import type { Journal } from '../../src/core/model/journal';
+import { sampleEntry } from '../samples/entries';
 
 /** Finishes the entry that a kill interrupted, if there is one. */
 export async function record(world: World, phone: Phone, journal: Journal): Promise<void> {

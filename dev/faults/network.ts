@@ -1,9 +1,9 @@
 import { setImmediate as turn } from 'node:timers/promises';
 
+import type { Count } from './tally';
 import { toUtf8 } from '../../src/core/bytes';
 import type { HttpReply, HttpRequest, Transport } from '../../src/core/ports/network';
 import type { Random } from '../samples/random';
-import type { Count } from './tally';
 
 const FAULTS = ['dropped requests', 'late requests', 'lost replies', 'lost replies', '5xx'] as const;
 

@@ -1,11 +1,11 @@
+import type { Network } from './network';
+import type { Count } from './tally';
 import { createAccount, sessionIn, type Account } from '../../src/core/account/account';
 import { keepInSync } from '../../src/core/account/keep-in-sync';
 import type { AccountPorts } from '../../src/core/account/ports';
 import type { Session } from '../../src/core/account/session';
 import { quickCryptography } from '../node/cryptography';
 import { nodeDevice, type NodeDevice } from '../node/devices';
-import type { Network } from './network';
-import type { Count } from './tally';
 
 export interface Phone {
   device: NodeDevice;

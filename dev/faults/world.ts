@@ -1,10 +1,10 @@
-import type { EntryContent } from '../../src/core/entry/record';
-import type { JournalEntry } from '../../src/core/journal/source';
-import type { Random } from '../samples/random';
 import type { Network } from './network';
 import type { Phone } from './phone';
 import type { Servers } from './servers';
 import type { Count } from './tally';
+import type { EntryContent } from '../../src/core/model/entry';
+import type { JournalEntry } from '../../src/core/model/source';
+import type { Random } from '../samples/random';
 
 /** One notary with three phones, and all that they have been told is saved. */
 export interface World {

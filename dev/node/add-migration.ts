@@ -3,12 +3,12 @@ import { join } from 'node:path';
 
 import { generateSQLiteDrizzleJson, generateSQLiteMigration } from 'drizzle-kit/api';
 
-import * as schema from '../../src/core/database/schema';
+import * as schema from '../../src/core/store/database/schema';
 
 // Adds a step to the phone's migrations for whatever has changed in its schema since the last one.
 // Steps are kept as JSON, which every bundler reads as it is.
 
-const MIGRATIONS = join(__dirname, '../../src/core/database/migrations.json');
+const MIGRATIONS = join(__dirname, '../../src/core/store/database/migrations.json');
 const SNAPSHOT = join(__dirname, 'migrated-schema.json');
 
 const read = <Content>(file: string, otherwise: Content): Content =>

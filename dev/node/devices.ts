@@ -4,15 +4,15 @@ import { join } from 'node:path';
 
 import { createStore } from 'zustand/vanilla';
 
+import { settableClock, type SettableClock } from './clock';
+import { nodeCryptography } from './cryptography';
+import { sqlcipherFile } from './sqlite';
 import type { Cryptography } from '../../src/core/ports/cryptography';
 import type { AppPhase, Lifecycle } from '../../src/core/ports/lifecycle';
 import type { NetworkState, Transport } from '../../src/core/ports/network';
 import type { Secrets } from '../../src/core/ports/secrets';
 import type { Sqlite } from '../../src/core/ports/sqlite';
 import { fetchTransport } from '../../src/platform/transport';
-import { settableClock, type SettableClock } from './clock';
-import { nodeCryptography } from './cryptography';
-import { sqlcipherFile } from './sqlite';
 
 /** All of a phone that the core needs, in Node. It outlives the app: open it again to relaunch. */
 export interface NodeDevice {

@@ -1,8 +1,8 @@
-import { createApi } from '../../src/core/api/api';
-import { journalKeysOf, type AccountKey } from '../../src/core/encryption/keys';
-import type { Journal } from '../../src/core/journal/journal';
-import { openJournal } from '../../src/core/journal/open-journal';
 import type { NodeDevice } from './devices';
+import { openJournal } from '../../src/core/account/open-journal';
+import { journalKeysOf, type AccountKey } from '../../src/core/formats/encryption/keys';
+import type { Journal } from '../../src/core/model/journal';
+import { createApi } from '../../src/core/sync/api/api';
 
 /** The real journal on a device, with no account around it. */
 export const journalOn = async (device: NodeDevice): Promise<Journal> =>

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { nodeDevice, type DeviceOptions, type NodeDevice } from './devices';
 import { createAccount, sessionOf, type Account } from '../../src/core/account/account';
 import type { Session } from '../../src/core/account/session';
 import { saveCommission } from '../../src/core/account/setup';
-import { formatRecoveryKey } from '../../src/core/encryption/recovery-key';
-import type { Commission } from '../../src/core/entry/record';
-import type { Journal } from '../../src/core/journal/journal';
-import type { JournalEntry } from '../../src/core/journal/source';
+import { formatRecoveryKey } from '../../src/core/formats/encryption/recovery-key';
+import type { Commission } from '../../src/core/model/entry';
+import type { Journal } from '../../src/core/model/journal';
+import type { JournalEntry } from '../../src/core/model/source';
 import {
   recordSamples,
   SAMPLE_COMMISSION,
@@ -14,7 +15,6 @@ import {
   type SampleJournal,
   type SampleOptions,
 } from '../samples/entries';
-import { nodeDevice, type DeviceOptions, type NodeDevice } from './devices';
 
 export const SAMPLE_PASSWORD = 'copper lantern orchard mule';
 

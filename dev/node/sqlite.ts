@@ -2,6 +2,7 @@ import { existsSync, renameSync, rmSync } from 'node:fs';
 
 import Database from 'better-sqlite3-multiple-ciphers';
 
+import { plainBytes } from './cryptography';
 import { toHex } from '../../src/core/bytes';
 import {
   WrongDatabaseKeyError,
@@ -9,7 +10,6 @@ import {
   type SqliteConnection,
   type SqlValue,
 } from '../../src/core/ports/sqlite';
-import { plainBytes } from './cryptography';
 
 const KEPT_STATEMENTS = 200;
 

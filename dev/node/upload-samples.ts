@@ -2,23 +2,23 @@ import { setTimeout } from 'node:timers/promises';
 
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { sendImages } from '../../src/core/api/journal-requests';
-import { seal } from '../../src/core/encryption/envelope';
-import { hashOf } from '../../src/core/encryption/hash';
-import { imagesOf } from '../../src/core/entry/parts';
-import { RECORD_FORMAT, type EntryRecord, type ImageRef } from '../../src/core/entry/record';
-import { encodeRecord } from '../../src/core/entry/record-bytes';
-import type { JournalAccess } from '../../src/core/journal/context';
-import type { SealedImage } from '../../src/core/journal/sealed-images';
-import { LIMITS } from '../../src/core/limits';
-import { chunksOf } from '../../src/core/lists';
-import { tokenizer } from '../../src/core/search/tokens';
-import { entryUploadOf } from '../../src/core/sync/uploads';
-import type { EntryUpload } from '../../src/core/wire/journal';
-import { sampleEntry } from '../samples/entries';
-import { seededRandom } from '../samples/random';
 import { accessOf } from './access';
 import type { NodeDevice } from './devices';
+import { encrypt } from '../../src/core/formats/encryption/envelope';
+import { hashOf } from '../../src/core/formats/encryption/hash';
+import type { EncryptedImage } from '../../src/core/formats/encryption/images';
+import { tokenizer } from '../../src/core/formats/search/tokens';
+import type { EntryUpload } from '../../src/core/formats/wire/journal';
+import { LIMITS } from '../../src/core/limits';
+import { chunksOf } from '../../src/core/lists';
+import { RECORD_FORMAT, type EntryRecord, type ImageRef } from '../../src/core/model/entry';
+import { imagesOf } from '../../src/core/model/parts';
+import { encodeRecord } from '../../src/core/model/record-bytes';
+import { entryUploadOf } from '../../src/core/model/uploads';
+import { sendImages } from '../../src/core/sync/api/journal-requests';
+import type { JournalAccess } from '../../src/core/sync/context';
+import { sampleEntry } from '../samples/entries';
+import { seededRandom } from '../samples/random';
 
 const ENTRIES_PER_DAY = 14;
 
@@ -36,14 +36,14 @@ export interface Samples {
 export function sampleUploads(
   access: JournalAccess,
   { count, seed = 1, withImages }: Samples,
-  drawn?: SealedImage[],
+  drawn?: EncryptedImage[],
 ) {
-  const sealing = { keys: access.keys, tokens: tokenizer(access.keys.search) };
+  const encrypting = { keys: access.keys, tokens: tokenizer(access.keys.search) };
   const random = seededRandom(seed);
   const thumbprints = drawn ? undefined : false;
   async function addImage(_draftId: string, bytes: Uint8Array, type: ImageRef['type']) {
     const key = random.id();
-    drawn?.push({ key, sealed: await seal(access.keys.content, { kind: 'image', id: key }, bytes) });
+    drawn?.push({ key, sealed: await encrypt(access.keys.content, { kind: 'image', id: key }, bytes) });
     return { key, sha256: await hashOf(access, bytes), type };
   }
   const images = { commission: async () => undefined, drafts: { addImage } };
@@ -59,7 +59,7 @@ export function sampleUploads(
     };
     const bytes = encodeRecord(record);
     const upload = await entryUploadOf(
-      sealing,
+      encrypting,
       { record, bytes, hash: await hashOf(access, bytes) },
       seq,
       withImages ? imagesOf(record).map(({ key }) => key) : [],
@@ -71,7 +71,7 @@ export function sampleUploads(
 /** Fills an empty journal on the server, far faster than a phone could. Images go only `withImages`. */
 export async function uploadSamples(device: NodeDevice, samples: Samples) {
   const access = await accessOf(device);
-  const unsent: SealedImage[] = [];
+  const unsent: EncryptedImage[] = [];
   const uploadNumbered = sampleUploads(access, samples, samples.withImages ? unsent : undefined);
 
   async function send(body: EntryUpload[]) {

@@ -1,4 +1,4 @@
-import { BluetoothError, type BluetoothConnection, type BluetoothLink } from '../../src/core/ports/bluetooth';
+import { drawThumbprint } from './thumbprint';
 import {
   COMMANDS,
   decodeHeader,
@@ -8,8 +8,8 @@ import {
   FULL_IMAGE,
   READY_MARKS,
   TO_READER,
-} from '../../src/core/reader/protocol';
-import { drawThumbprint } from './thumbprint';
+} from '../../src/core/capture/reader/protocol';
+import { BluetoothError, type BluetoothConnection, type BluetoothLink } from '../../src/core/ports/bluetooth';
 
 export const SIMULATED_FAULTS = {
   none: 'Works',

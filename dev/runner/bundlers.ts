@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 
-import { spawnExpo } from '../../tools/expo';
 import { localUrl, PORTS } from './ports';
+import { spawnExpo } from '../../tools/expo';
 
 const ADDRESSES = {
   EXPO_PUBLIC_API_PORT: String(PORTS.api),

@@ -1,5 +1,5 @@
 import { openDatabase } from '../../backend/postgres/database';
-import { STARTERS } from '../../src/core/packages';
+import { STARTERS } from '../../src/core/rules/packages';
 import { SAMPLE_PASSWORD, signUpNotary } from '../node/notary';
 import { databaseUrl } from '../server/database';
 

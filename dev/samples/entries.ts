@@ -1,10 +1,5 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-import type { Commission, EntryContent, Person } from '../../src/core/entry/record';
-import { DEFAULT_TEMPLATE, snapshotOf } from '../../src/core/entry/template';
-import type { Journal } from '../../src/core/journal/journal';
-import type { JournalEntry } from '../../src/core/journal/source';
-import type { SettableClock } from '../node/clock';
 import { signatureSvg, thumbprintPng } from './images';
 import { seededRandom, type Random } from './random';
 import {
@@ -19,6 +14,11 @@ import {
   TOWNS,
   type SampleDocument,
 } from './vocabulary';
+import type { Commission, EntryContent, Person } from '../../src/core/model/entry';
+import type { Journal } from '../../src/core/model/journal';
+import type { JournalEntry } from '../../src/core/model/source';
+import { DEFAULT_TEMPLATE, snapshotOf } from '../../src/core/model/template';
+import type { SettableClock } from '../node/clock';
 
 const FEE_PER_ACT_CENTS = 1_500;
 

@@ -1,7 +1,7 @@
 import { encode } from 'fast-png';
 
-import { toUtf8 } from '../../src/core/bytes';
 import type { Random } from './random';
+import { toUtf8 } from '../../src/core/bytes';
 
 type Point = [x: number, y: number];
 

@@ -1,4 +1,4 @@
-import type { EntryDocument } from '../../src/core/entry/record';
+import type { EntryDocument } from '../../src/core/model/entry';
 
 const list = (text: string) => text.split(/,\s*/);
 

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+
 import { DatabaseError, escapeIdentifier } from 'pg';
 
 import { openDatabase, type Database } from '../../backend/postgres/database';

@@ -1,6 +1,7 @@
+import { hash } from 'node:crypto';
+
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
-import { hash } from 'node:crypto';
 import { pino } from 'pino';
 
 import { createSlowHasher } from '../../backend/accounts/hashes';
@@ -12,7 +13,7 @@ import type { Services } from '../../backend/services';
 import { publishedKeys } from '../../backend/signing/published-keys';
 import { createReceiptSigner } from '../../backend/signing/receipt-signer';
 import type { Store } from '../../backend/store';
-import type { ServerKeys } from '../../src/core/ledger/chain';
+import type { ServerKeys } from '../../src/core/formats/ledger/chain';
 import { verifyFakePurchase } from '../billing.fake';
 
 /** Anyone can sign with it, so it is never recorded in a database, where a real server would publish it. */

@@ -1,7 +1,7 @@
-import { openStore } from '../../backend/postgres/open-store';
 import { scratchDatabase, type ScratchDatabase } from './database';
 import { serve, type RunningServer, type ServeOptions } from './serve';
 import { setTrialEnd, trialRoute } from './trial';
+import { openStore } from '../../backend/postgres/open-store';
 
 interface DevServer extends RunningServer {
   setTrialEnd(email: string, trialEndsAt: Date): Promise<void>;

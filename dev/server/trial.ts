@@ -2,7 +2,7 @@ import express, { type Router } from 'express';
 import * as z from 'zod';
 
 import type { Database } from '../../backend/postgres/database';
-import { email } from '../../src/core/wire/accounts';
+import { email } from '../../src/core/formats/wire/accounts';
 
 const trialChange = z.object({ email, trialEndsAt: z.coerce.date() });
 

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { RunningServer } from '../../dev/server/serve';
 import { send, tap } from './controls';
+import type { RunningServer } from '../../dev/server/serve';
 
 export const NEW_PASSWORD = 'velvet harbor quince drum';
 

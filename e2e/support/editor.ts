@@ -1,9 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { SAMPLE_LICENSES } from '../../dev/samples/licenses';
 import { choose, fill, openTab, tap } from './controls';
 import { panel } from './panel';
 import { sign } from './signing';
+import { SAMPLE_LICENSES } from '../../dev/samples/licenses';
 
 /** A person's card or a document's row. */
 export const part = (page: Page, kind: 'signer' | 'witness' | 'document', text: string) =>

@@ -1,11 +1,11 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 
-import { signUpNotary } from '../../dev/node/notary';
-import { startScratchServer, type ScratchServer } from '../../dev/server/start';
 import { arriveAt } from './controls';
 import { exportFolder } from './exports';
 import { emptyPhone, rememberingCryptography, signedInPhone, type PhoneOptions } from './phone-storage';
 import { serveApp } from './serve-app';
+import { signUpNotary } from '../../dev/node/notary';
+import { startScratchServer, type ScratchServer } from '../../dev/server/start';
 
 export { expect };
 export { checkScreen } from './check-screen';

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { NotaryPhone } from '../../dev/node/notary';
-import type { TemplateField } from '../../src/core/entry/template';
+import type { TemplateField } from '../../src/core/model/template';
 
 /** The record of the entry on the screen, as another phone gets it from the server. */
 export async function recordShown(page: Page, notary: NotaryPhone) {

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { SIMULATED_READER } from '../../dev/reader/simulator';
 import { tap } from './controls';
+import { SIMULATED_READER } from '../../dev/reader/simulator';
 
 /** As fractions of the pad's width and height. */
 type Point = [across: number, down: number];

@@ -2,9 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import type { SettingName, Settings } from '@/core/entry/settings';
-import type { DeviceValue, Journal, SyncStatus } from '@/core/journal/journal';
-import type { JournalSource } from '@/core/journal/source';
+import type { DeviceValue, Journal, SyncStatus } from '@/core/model/journal';
+import type { SettingName, Settings } from '@/core/model/settings';
+import type { JournalSource } from '@/core/model/source';
 
 import { useProvided } from './useProvided';
 

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
-import type { SettingName, Settings } from '@/core/entry/settings';
 import { explain } from '@/core/errors';
+import type { SettingName, Settings } from '@/core/model/settings';
 import { useToast } from '@/design';
 
 import { useJournal } from './journal';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { localDateOf } from '@/core/entry/format';
+import { localDateOf } from '@/core/model/display';
 
 import { usePhone } from './services';
 

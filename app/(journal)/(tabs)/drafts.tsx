@@ -1,1 +1,1 @@
-export { DraftsScreen as default } from '@/features/drafts/DraftsScreen';
+export { DraftsScreen as default } from '@/features/recording/drafts/DraftsScreen';

@@ -1,1 +1,1 @@
-export { JournalScreen as default } from '@/features/journal/JournalScreen';
+export { JournalScreen as default } from '@/features/journal/list/JournalScreen';

@@ -1,1 +1,1 @@
-export { EditorScreen as default } from '@/features/editor/EditorScreen';
+export { EditorScreen as default } from '@/features/recording/editor/EditorScreen';

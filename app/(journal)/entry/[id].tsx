@@ -1,1 +1,1 @@
-export { EntryScreen as default } from '@/features/entry/EntryScreen';
+export { EntryScreen as default } from '@/features/journal/entry/EntryScreen';

@@ -1,1 +1,1 @@
-export { PhoneArchiveScreen as default } from '@/features/archive/phone-screens';
+export { PhoneArchiveScreen as default } from '@/features/journal/archive/phone-screens';

@@ -1,1 +1,1 @@
-export { PhoneCheckScreen as default } from '@/features/archive/phone-screens';
+export { PhoneCheckScreen as default } from '@/features/journal/archive/phone-screens';

@@ -1,1 +1,1 @@
-export { PasswordScreen as default } from '@/features/security/PasswordScreen';
+export { PasswordScreen as default } from '@/features/account/security/PasswordScreen';

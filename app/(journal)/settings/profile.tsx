@@ -1,1 +1,1 @@
-export { ProfileScreen as default } from '@/features/setup/ProfileScreen';
+export { ProfileScreen as default } from '@/features/settings/setup/ProfileScreen';

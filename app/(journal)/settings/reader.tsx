@@ -1,1 +1,1 @@
-export { ReaderScreen as default } from '@/features/thumbprint/ReaderScreen';
+export { ReaderScreen as default } from '@/features/recording/thumbprint/ReaderScreen';

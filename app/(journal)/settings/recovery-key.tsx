@@ -1,1 +1,1 @@
-export { RecoveryKeyScreen as default } from '@/features/security/RecoveryKeyScreen';
+export { RecoveryKeyScreen as default } from '@/features/account/security/RecoveryKeyScreen';

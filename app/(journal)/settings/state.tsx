@@ -1,1 +1,1 @@
-export { StateRulesScreen as default } from '@/features/states/StateRulesScreen';
+export { StateRulesScreen as default } from '@/features/settings/states/StateRulesScreen';

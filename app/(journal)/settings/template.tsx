@@ -1,1 +1,1 @@
-export { TemplateScreen as default } from '@/features/template/TemplateScreen';
+export { TemplateScreen as default } from '@/features/settings/template/TemplateScreen';

@@ -1,10 +1,10 @@
-import { grant } from '../../../src/core/wire/accounts';
+import { grant } from '../../../src/core/formats/wire/accounts';
 import {
   clientOf,
   mailsTo,
   newSignUp,
   randomHex,
-  randomSealed,
+  randomCiphertext,
   refused,
   signIn,
   signUp,
@@ -15,7 +15,7 @@ export function accountContract(server) {
   const passwordChangeOf = ({ loginSecret }) => ({
     currentLoginSecret: loginSecret,
     loginSecret: randomHex(),
-    byPassword: randomSealed(),
+    byPassword: randomCiphertext(),
   });
 
   it('signs in with the address in any case and spacing, and returns the wrapped keys', async () => {
@@ -103,10 +103,10 @@ export function accountContract(server) {
   it('announces a replaced recovery key once, and the first not at all', async () => {
     const notary = await signUp(server, {
       ...newSignUp(),
-      keys: { byPassword: randomSealed(), byRecoveryKey: null },
+      keys: { byPassword: randomCiphertext(), byRecoveryKey: null },
     });
-    const second = randomSealed();
-    for (const byRecoveryKey of [randomSealed(), second, second]) {
+    const second = randomCiphertext();
+    for (const byRecoveryKey of [randomCiphertext(), second, second]) {
       expect((await notary.put('/account/recovery-key', { byRecoveryKey })).status).toBe(204);
     }
     expect((await notary.get('/account/keys')).body).toEqual({ ...notary.keys, byRecoveryKey: second });

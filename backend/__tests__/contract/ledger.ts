@@ -1,8 +1,8 @@
 import { hash, randomUUID } from 'node:crypto';
 
-import { EMPTY_LEDGER, linkInput } from '../../../src/core/ledger/chain';
-import { isSignedBy } from '../../../src/core/ledger/check-receipt';
-import { feedPage, sealedEntry, syncReply } from '../../../src/core/wire/journal';
+import { EMPTY_LEDGER, linkInput } from '../../../src/core/formats/ledger/chain';
+import { isSignedBy } from '../../../src/core/formats/ledger/check-receipt';
+import { feedPage, encryptedEntry, syncReply } from '../../../src/core/formats/wire/journal';
 import {
   clientOf,
   establishedNotary,
@@ -10,7 +10,7 @@ import {
   newCorrection,
   newEntry,
   randomHex,
-  randomSealed,
+  randomCiphertext,
   refused,
   signUp,
 } from '../client';
@@ -163,7 +163,7 @@ export function ledgerContract(server) {
     const { get, post, entry, correction } = await establishedNotary(server);
     const second = newCorrection();
     await post(`/entries/${entry.id}/corrections`, second);
-    const found = sealedEntry.parse((await get(`/entries/${entry.id}`)).body);
+    const found = encryptedEntry.parse((await get(`/entries/${entry.id}`)).body);
     expect(found).toMatchObject({ sealed: entry.sealed, corrections: [correction, second] });
     expect((await get('/entries')).body).toEqual({ entries: [found], more: false });
 
@@ -196,7 +196,7 @@ export function ledgerContract(server) {
 
   it('stops a page of large records near 5 MB', async () => {
     const notary = await signUp(server);
-    const sealed = randomSealed(1_000_029);
+    const sealed = randomCiphertext(1_000_029);
     for (const seq of [1, 2, 3, 4, 5]) await sync(notary, newEntry(seq, { sealed }));
     const { items, receipt } = await ledgerOf(notary);
     const { entries, more } = (await notary.get('/entries')).body;

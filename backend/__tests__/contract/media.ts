@@ -1,9 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { randomSealed, refused, signUp } from '../client';
+import { randomCiphertext, refused, signUp } from '../client';
 
 export function mediaContract(server) {
-  const newImage = (bytes) => ({ key: randomUUID(), sealed: randomSealed(bytes) });
+  const newImage = (bytes) => ({ key: randomUUID(), sealed: randomCiphertext(bytes) });
   const fetchBatch = async (images) =>
     (await notary.get(`/media?keys=${images.map(({ key }) => key)}`)).body.images;
 
@@ -30,7 +30,9 @@ export function mediaContract(server) {
   it('names the changed image of a batch, and keeps the rest', async () => {
     const [stored, fresh] = [100, 200].map(newImage);
     await notary.post('/media', { images: [stored] });
-    const reply = await notary.post('/media', { images: [{ ...stored, sealed: randomSealed(100) }, fresh] });
+    const reply = await notary.post('/media', {
+      images: [{ ...stored, sealed: randomCiphertext(100) }, fresh],
+    });
     expect(reply).toMatchObject(refused(403, 'immutable', { key: stored.key }));
     expect(await fetchBatch([stored, fresh])).toEqual([stored, fresh]);
   });

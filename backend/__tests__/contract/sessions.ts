@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-import { sessionList } from '../../../src/core/wire/accounts';
+import { sessionList } from '../../../src/core/formats/wire/accounts';
 import { refused, signIn, signUp } from '../client';
 
 export function sessionContract(server) {

@@ -1,4 +1,4 @@
-import { randomSealed, refused, signUp } from '../client';
+import { randomCiphertext, refused, signUp } from '../client';
 
 export function settingContract(server) {
   it.each(['profile', 'template', 'packages'])(
@@ -6,7 +6,7 @@ export function settingContract(server) {
     async (name) => {
       const notary = await signUp(server);
       for (const baseRevision of [0, 1]) {
-        const [revision, sealed] = [baseRevision + 1, randomSealed()];
+        const [revision, sealed] = [baseRevision + 1, randomCiphertext()];
         const save = async () => (await notary.put(`/settings/${name}`, { baseRevision, sealed })).body;
         expect([await save(), await save()]).toEqual([{ revision }, { revision }]);
         expect((await notary.get('/settings')).body).toEqual({ [name]: { revision, sealed } });
@@ -16,7 +16,8 @@ export function settingContract(server) {
 
   it('refuses a device that is behind or ahead', async () => {
     const notary = await signUp(server);
-    const save = (baseRevision) => notary.put('/settings/template', { baseRevision, sealed: randomSealed() });
+    const save = (baseRevision) =>
+      notary.put('/settings/template', { baseRevision, sealed: randomCiphertext() });
     expect(await save(3)).toMatchObject(refused(409, 'stale_revision', { revision: 0 }));
 
     const race = await Promise.all([save(0), save(0)]);

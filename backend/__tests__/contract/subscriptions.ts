@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { millisecondsInDay } from 'date-fns/constants';
 

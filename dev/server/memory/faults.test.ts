@@ -1,5 +1,5 @@
-import { newEntry, refused, signUp } from '../../../backend/__tests__/client';
 import { startMemoryServer } from './start';
+import { newEntry, refused, signUp } from '../../../backend/__tests__/client';
 
 let server, notary;
 beforeAll(async () => (server = await startMemoryServer()));

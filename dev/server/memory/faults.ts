@@ -1,6 +1,7 @@
-import express, { type Router } from 'express';
 import { json } from 'node:stream/consumers';
 import { setTimeout as wait } from 'node:timers/promises';
+
+import express, { type Router } from 'express';
 
 import { numberTaken } from '../../../backend/journal/extend-ledger';
 import { parseUploads } from '../../../backend/journal/uploads';

@@ -1,12 +1,12 @@
+import { perNotary } from './per-notary';
 import type { JournalHead, NewEntry, NewItem } from '../../../backend/journal/store';
 import { imageKeysOf } from '../../../backend/journal/uploads';
 import type { Store } from '../../../backend/store';
-import { EMPTY_LEDGER, ledgerItem } from '../../../src/core/ledger/chain';
-import { sealedItem, type EntryQuery } from '../../../src/core/wire/journal';
-import { perNotary } from './per-notary';
+import { EMPTY_LEDGER, ledgerItem } from '../../../src/core/formats/ledger/chain';
+import { encryptedRecord, type EntryQuery } from '../../../src/core/formats/wire/journal';
 
 const isEntry = (item: NewItem) => item.kind === 'entry';
-const asSealed = (item?: NewItem) => sealedItem.parse(item);
+const asEncrypted = (item?: NewItem) => encryptedRecord.parse(item);
 
 function upTo<Item extends { sealed: { length: number } }>(maxBytes: number, items: Item[]): Item[] {
   let bytes = 0;
@@ -53,7 +53,7 @@ export function memoryJournal(): Pick<Store, 'ledger' | 'media'> {
       linkAt: async (notaryId, position) => ledgerOf(notaryId).items[position - 1]?.link,
       async read(notaryId, positions, maxBytes) {
         const items = positions.map((position) => ledgerOf(notaryId).items[position - 1]);
-        return upTo(maxBytes, items.map(asSealed));
+        return upTo(maxBytes, items.map(asEncrypted));
       },
       async search(notaryId, query) {
         const found = ledgerOf(notaryId).items.filter((item) => isEntry(item) && matches(item, query));
@@ -63,7 +63,7 @@ export function memoryJournal(): Pick<Store, 'ledger' | 'media'> {
       correctionsOf: async (notaryId, seqs) =>
         ledgerOf(notaryId)
           .items.filter((item) => !isEntry(item) && seqs.includes(item.seq))
-          .map(asSealed),
+          .map(asEncrypted),
     },
 
     media: {

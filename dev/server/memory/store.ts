@@ -1,12 +1,12 @@
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 
-import type { PublicKey } from '../../../backend/signing/store';
-import type { Store } from '../../../backend/store';
-import type { StoredSubscription } from '../../../backend/subscriptions/store';
-import type { StoredSettings } from '../../../src/core/wire/settings';
 import { memoryAccounts } from './accounts';
 import { memoryJournal } from './journal';
 import { perNotary } from './per-notary';
+import type { PublicKey } from '../../../backend/signing/store';
+import type { Store } from '../../../backend/store';
+import type { StoredSubscription } from '../../../backend/subscriptions/store';
+import type { StoredSettings } from '../../../src/core/formats/wire/settings';
 
 export function memoryStore(): Store {
   const settingsOf = perNotary<StoredSettings>(() => ({}));

@@ -1,10 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import { createApi } from '../api/api';
-import type { AccountKey } from '../encryption/keys';
 import { ExplainedError } from '../errors';
-import type { Watchable } from '../journal/journal';
 import { credentialsOf, newCredentialsOf, readEmail, readResetCode } from './credentials';
 import { launch, launchFaultOf, type LaunchFault } from './launch';
 import { logIn, logInByResetCode, logOut, type Login } from './login';
@@ -15,6 +12,9 @@ import { openSession, type Session } from './session';
 import { signIn, signInWithKey } from './sign-in';
 import { checkBackup, signOutObstacle, wipePhone } from './sign-out';
 import { signUp } from './sign-up';
+import type { AccountKey } from '../formats/encryption/keys';
+import type { Watchable } from '../model/journal';
+import { createApi } from '../sync/api/api';
 
 export type AccountState =
   | { status: 'starting' }

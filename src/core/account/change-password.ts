@@ -1,10 +1,10 @@
-import { isRefusal } from '../api/api';
-import { wrapKey } from '../encryption/wrapped-key';
-import { wrappedKeys } from '../wire/accounts';
 import { credentialsOf, newCredentialsOf } from './credentials';
 import { FieldError } from './field-error';
 import type { Keyring } from './keyring';
 import { sendPassword } from './send-password';
+import { wrapKey } from '../formats/encryption/wrapped-key';
+import { wrappedKeys } from '../formats/wire/accounts';
+import { isRefusal } from '../sync/api/api';
 
 export async function changePassword(keyring: Keyring, password: string, newPassword: string): Promise<void> {
   const { ports, api } = keyring;

@@ -1,11 +1,11 @@
+import type { Keyring } from './keyring';
 import {
   newRecoveryKey,
   readRecoveryKey,
   recoveryWrappingKeyOf,
   type RecoveryKey,
-} from '../encryption/recovery-key';
-import { wrapKey } from '../encryption/wrapped-key';
-import type { Keyring } from './keyring';
+} from '../formats/encryption/recovery-key';
+import { wrapKey } from '../formats/encryption/wrapped-key';
 
 /** Changes nothing yet. The first key is remembered, so that a Setup that is cut off shows the same one again. */
 export async function proposeRecoveryKey({ ports, saved, update }: Keyring): Promise<RecoveryKey> {

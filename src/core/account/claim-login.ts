@@ -1,10 +1,10 @@
-import type { AccountKey } from '../encryption/keys';
-import { isNewer, isWrappingOf, wrapKey } from '../encryption/wrapped-key';
-import type { WrappedKeys } from '../wire/accounts';
 import type { Login } from './login';
 import type { SignInPorts } from './ports';
 import { proveOwnership } from './prove-ownership';
 import { sendPassword } from './send-password';
+import type { AccountKey } from '../formats/encryption/keys';
+import { isNewer, isWrappingOf, wrapKey } from '../formats/encryption/wrapped-key';
+import type { WrappedKeys } from '../formats/wire/accounts';
 
 /**
  * Proves a new session and leaves the account key wrapped under the password it signed in with.

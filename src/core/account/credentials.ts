@@ -1,9 +1,9 @@
-import { passwordKeysOf, type PasswordKeys } from '../encryption/password-keys';
-import type { Cryptography } from '../ports/cryptography';
-import { tidy } from '../typing/parsed';
-import { email as emailAddress, RESET_CODE_DIGITS } from '../wire/accounts';
 import { FieldError } from './field-error';
 import { passwordWeakness } from './weak-password';
+import { passwordKeysOf, type PasswordKeys } from '../formats/encryption/password-keys';
+import { email as emailAddress, RESET_CODE_DIGITS } from '../formats/wire/accounts';
+import type { Cryptography } from '../ports/cryptography';
+import { tidy } from '../rules/typing/parsed';
 
 export interface Credentials extends PasswordKeys {
   email: string;

@@ -1,7 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2';
 
 import { fromHex, toHex, toUtf8 } from '../bytes';
-import type { AccountKey } from '../encryption/keys';
+import type { AccountKey } from '../formats/encryption/keys';
 import type { Secrets } from '../ports/secrets';
 
 // An account key kept apart from any session: from before a sign-up is sent, or after the database is gone.

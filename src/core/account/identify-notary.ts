@@ -1,5 +1,3 @@
-import { isRefusal, UnreachableError } from '../api/api';
-import { readRecoveryKey, recoveryWrappingKeyOf } from '../encryption/recovery-key';
 import { ExplainedError } from '../errors';
 import { type Credentials } from './credentials';
 import { wrongPassword } from './field-error';
@@ -7,6 +5,8 @@ import type { Keyring } from './keyring';
 import { logIn, logOut } from './login';
 import { OUTDATED_RECOVERY_KEY } from './recovery';
 import { adoptLogin } from './resume-session';
+import { readRecoveryKey, recoveryWrappingKeyOf } from '../formats/encryption/recovery-key';
+import { isRefusal, UnreachableError } from '../sync/api/api';
 
 // What unlocks a phone that has no passcode. Its holder may have the mailbox too, so a reset is not enough.
 

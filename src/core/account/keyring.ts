@@ -1,11 +1,11 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createApi, type Api } from '../api/api';
-import { isWrappingOf, type WrappingKey } from '../encryption/wrapped-key';
 import { ExplainedError } from '../errors';
 import type { AccountPorts } from './ports';
 import { saveAccount, type SignedInAccount } from './saved-account';
+import { isWrappingOf, type WrappingKey } from '../formats/encryption/wrapped-key';
+import { createApi, type Api } from '../sync/api/api';
 
 export interface SessionStatus {
   /** The server wants the password again. Recording goes on meanwhile. */

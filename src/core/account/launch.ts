@@ -1,12 +1,12 @@
-import { createApi } from '../api/api';
 import { toHex } from '../bytes';
-import { NotEncryptedError, WrongDatabaseKeyError } from '../ports/sqlite';
 import { holdKey } from './held-key';
 import { logOut } from './login';
 import type { AccountPorts } from './ports';
 import { forgetAccount, readSavedAccount, type SignedInAccount } from './saved-account';
 import { openSession, type Session } from './session';
 import { wipePhone } from './sign-out';
+import { NotEncryptedError, WrongDatabaseKeyError } from '../ports/sqlite';
+import { createApi } from '../sync/api/api';
 
 export type LaunchFault = 'keys-unreadable' | 'not-encrypted' | 'journal-unreadable';
 

@@ -1,10 +1,10 @@
-import { createApi, isRefusal, type Api } from '../api/api';
 import { toHex } from '../bytes';
-import { ownerProofOf, type AccountKey } from '../encryption/keys';
-import { grant, type Grant, type SignedInDevice, type WrappedKeys } from '../wire/accounts';
 import { type Credentials } from './credentials';
 import { FieldError } from './field-error';
 import type { SignInPorts } from './ports';
+import { ownerProofOf, type AccountKey } from '../formats/encryption/keys';
+import { grant, type Grant, type SignedInDevice, type WrappedKeys } from '../formats/wire/accounts';
+import { createApi, isRefusal, type Api } from '../sync/api/api';
 
 /** A session that the server has just granted. It opens nothing without the account key. */
 export interface Login extends Grant {

@@ -1,7 +1,7 @@
-import { formatRecoveryKey, type RecoveryKey } from '../encryption/recovery-key';
-import { formatDate } from '../entry/format';
-import { html } from '../print/html';
-import { singlePage } from '../print/letter';
+import { formatRecoveryKey, type RecoveryKey } from '../formats/encryption/recovery-key';
+import { formatDate } from '../model/display';
+import { html } from '../output/print/html';
+import { singlePage } from '../output/print/letter';
 
 /** What the notary keeps, on paper or in a file. */
 interface RecoverySheet {

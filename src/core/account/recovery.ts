@@ -1,11 +1,11 @@
-import type { AccountKey } from '../encryption/keys';
-import { readRecoveryKey, recoveryWrappingKeyOf } from '../encryption/recovery-key';
-import { unwrapKey, type WrappingKey } from '../encryption/wrapped-key';
 import { ExplainedError } from '../errors';
-import type { Cryptography } from '../ports/cryptography';
-import { wrappedKeys, type WrappedKeys } from '../wire/accounts';
 import { credentialsOf } from './credentials';
 import type { Login } from './login';
+import type { AccountKey } from '../formats/encryption/keys';
+import { readRecoveryKey, recoveryWrappingKeyOf } from '../formats/encryption/recovery-key';
+import { unwrapKey, type WrappingKey } from '../formats/encryption/wrapped-key';
+import { wrappedKeys, type WrappedKeys } from '../formats/wire/accounts';
+import type { Cryptography } from '../ports/cryptography';
 
 export const OUTDATED_RECOVERY_KEY =
   'This key is typed correctly, but it doesn’t open this journal. Look for a newer one.';

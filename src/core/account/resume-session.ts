@@ -1,10 +1,10 @@
-import { isRefusal } from '../api/api';
 import { ExplainedError } from '../errors';
 import { claimLogin } from './claim-login';
 import { type Credentials } from './credentials';
 import { FieldError, wrongPassword } from './field-error';
 import type { Keyring } from './keyring';
 import { logIn, logOut, register, type Login } from './login';
+import { isRefusal } from '../sync/api/api';
 
 /** Moves the open journal over to a new login of the same account. */
 export async function adoptLogin(keyring: Keyring, login: Login): Promise<void> {

@@ -1,10 +1,10 @@
 import * as z from 'zod';
 
 import { fromHex, toHex } from '../bytes';
-import type { AccountKey, DatabaseKey } from '../encryption/keys';
-import { digest, id } from '../entry/values';
+import type { AccountKey, DatabaseKey } from '../formats/encryption/keys';
+import { digest, id } from '../formats/values';
+import { wrappedKeys } from '../formats/wire/accounts';
 import type { Secrets } from '../ports/secrets';
-import { wrappedKeys } from '../wire/accounts';
 
 // One secret holds it all, so that each change is atomic and a database can belong to only one account.
 const SECRET_NAME = 'account';

@@ -1,6 +1,6 @@
-import type { Api } from '../api/api';
 import { toHex } from '../bytes';
-import type { PasswordKeys } from '../encryption/password-keys';
+import type { PasswordKeys } from '../formats/encryption/password-keys';
+import type { Api } from '../sync/api/api';
 
 export async function sendPassword(
   api: Api,

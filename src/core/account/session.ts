@@ -1,21 +1,21 @@
 import { Mutex } from 'async-mutex';
 
-import type { Api } from '../api/api';
-import { journalKeysOf } from '../encryption/keys';
-import type { RecoveryKey } from '../encryption/recovery-key';
-import type { Journal, Watchable } from '../journal/journal';
-import { openJournal } from '../journal/open-journal';
-import { sessionList, type SignedInDevice } from '../wire/accounts';
 import { changePassword } from './change-password';
 import { adoptRecoveryKey, proposeRecoveryKey } from './change-recovery-key';
 import { credentialsOf } from './credentials';
 import { checkPassword, checkRecoveryKey } from './identify-notary';
 import { createKeyring, type SessionStatus } from './keyring';
 import type { Login } from './login';
+import { openJournal } from './open-journal';
 import type { AccountPorts } from './ports';
 import { adoptLogin, resumeSession } from './resume-session';
 import type { SignedInAccount } from './saved-account';
 import { syncKeys } from './sync-keys';
+import { journalKeysOf } from '../formats/encryption/keys';
+import type { RecoveryKey } from '../formats/encryption/recovery-key';
+import { sessionList, type SignedInDevice } from '../formats/wire/accounts';
+import type { Journal, Watchable } from '../model/journal';
+import type { Api } from '../sync/api/api';
 
 /** A notary's open journal and account on this phone. It outlives the server's sessions. */
 export interface Session {

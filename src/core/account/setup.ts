@@ -1,6 +1,6 @@
-import type { Commission } from '../entry/record';
-import type { Journal } from '../journal/journal';
-import { templateFor } from '../states';
+import type { Commission } from '../model/entry';
+import type { Journal } from '../model/journal';
+import { templateFor } from '../rules/states';
 
 /** The first commission brings its state's template, saved first so that no entry can be made without it. */
 export async function saveCommission(journal: Journal, commission: Commission): Promise<void> {

@@ -1,12 +1,12 @@
-import { isRefusal } from '../api/api';
-import { journalKeysOf, randomKey, type AccountKey, type DatabaseKey } from '../encryption/keys';
-import { unwrapKey } from '../encryption/wrapped-key';
-import { fetchSettings, openSetting } from '../sync/settings/sealed-setting';
 import { claimLogin } from './claim-login';
 import { heldKeyFor } from './held-key';
 import type { Login } from './login';
 import type { AccountPorts } from './ports';
 import { saveAccount, type SignedInAccount } from './saved-account';
+import { journalKeysOf, randomKey, type AccountKey, type DatabaseKey } from '../formats/encryption/keys';
+import { unwrapKey } from '../formats/encryption/wrapped-key';
+import { isRefusal } from '../sync/api/api';
+import { fetchSettings, openSetting } from '../sync/settings/encrypted-setting';
 
 /** A damaged profile counts as none, or the app would wait for it forever. */
 async function hasProfile({ cryptography }: AccountPorts, { api }: Login, accountKey: AccountKey) {

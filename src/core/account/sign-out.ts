@@ -1,8 +1,8 @@
-import { formatCount } from '../entry/format';
 import { forgetHeldKey } from './held-key';
 import type { AccountPorts } from './ports';
 import { forgetAccount, saveAccount } from './saved-account';
 import type { Session } from './session';
+import { formatCount } from '../model/display';
 
 /** Sends what is waiting, and notices a server that has lost something. It never waits out a restore. */
 export async function checkBackup({ journal: { sync }, syncKeys }: Session): Promise<void> {

@@ -1,9 +1,9 @@
-import { randomKey, type AccountKey } from '../encryption/keys';
-import { wrapKey } from '../encryption/wrapped-key';
 import { newCredentialsOf } from './credentials';
 import { heldKeyFor, holdKey } from './held-key';
 import { register, type Login } from './login';
 import type { AccountPorts } from './ports';
+import { randomKey, type AccountKey } from '../formats/encryption/keys';
+import { wrapKey } from '../formats/encryption/wrapped-key';
 
 export async function signUp(ports: AccountPorts, typedEmail: string, password: string): Promise<Login> {
   const { cryptography, secrets } = ports;

@@ -1,6 +1,6 @@
-import { isNewer } from '../encryption/wrapped-key';
-import { wrappedKeys } from '../wire/accounts';
 import type { Keyring } from './keyring';
+import { isNewer } from '../formats/encryption/wrapped-key';
+import { wrappedKeys } from '../formats/wire/accounts';
 
 const newerOf = <Wrapped extends string | null>(ours: Wrapped, theirs: Wrapped) =>
   isNewer(ours, theirs) ? ours : theirs;

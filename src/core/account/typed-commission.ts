@@ -1,7 +1,7 @@
-import type { Commission } from '../entry/record';
-import { parseState, rulesOf } from '../states';
-import { parseDate, toTypedDate } from '../typing/date';
-import { parseLine } from '../typing/text';
+import type { Commission } from '../model/entry';
+import { parseState, rulesOf } from '../rules/states';
+import { parseDate, toTypedDate } from '../rules/typing/date';
+import { parseLine } from '../rules/typing/text';
 
 export type TypedCommission = Record<keyof Commission, string>;
 

@@ -1,14 +1,14 @@
-import { createApi } from '../api/api';
-import { journalKeysOf } from '../encryption/keys';
-import { unwrapKey } from '../encryption/wrapped-key';
 import { ExplainedError } from '../errors';
-import { remoteSource } from '../journal/remote-source';
-import type { JournalSource } from '../journal/source';
 import { credentialsOf } from './credentials';
 import { wrongPassword } from './field-error';
 import { logIn, logOut } from './login';
 import type { SignInPorts } from './ports';
 import { proveOwnership } from './prove-ownership';
+import { journalKeysOf } from '../formats/encryption/keys';
+import { unwrapKey } from '../formats/encryption/wrapped-key';
+import type { JournalSource } from '../model/source';
+import { createApi } from '../sync/api/api';
+import { remoteSource } from '../sync/remote-source';
 
 export interface ViewerSession {
   source: JournalSource;

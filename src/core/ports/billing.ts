@@ -1,4 +1,4 @@
-import type { PlanName, Subscription } from '../wire/subscription';
+export type PlanName = 'monthly' | 'yearly';
 
 export interface Plan {
   name: PlanName;
@@ -18,5 +18,5 @@ export interface Billing {
   purchase(plan: PlanName): Promise<PurchaseOutcome>;
   restore(): Promise<PurchaseOutcome>;
   /** What the store believes, asked without a prompt. The server's status is the one that decides. */
-  getStatus(): Promise<{ status: Subscription['status']; proof?: string }>;
+  getStatus(): Promise<{ status: 'trial' | 'active' | 'expired'; proof?: string }>;
 }

@@ -1,14 +1,25 @@
-import { gt } from 'drizzle-orm';
-
-import { records } from '../database/schema';
-import { imagesOf } from '../entry/parts';
-import type { ImageRef } from '../entry/record';
-import { decodeRecord } from '../entry/record-bytes';
-import type { Store } from '../journal/context';
-import { downloadAndKeep, lackingImages } from '../journal/images';
-import { readServerState, saveServerState } from './server-state';
+import type { SyncedStore } from './context';
+import { downloadImages } from './download-images';
+import { apartFrom, openImages, plainByKey } from '../formats/encryption/images';
+import type { ImageRef } from '../model/entry';
+import { imagesOf } from '../model/parts';
+import { decodeRecord } from '../model/record-bytes';
+import { heldImages, keepImages, lackingImages } from '../store/images';
+import { recordsAfter } from '../store/ledger/read-ledger';
+import { readServerState, saveServerState } from '../store/ledger/server-state';
 
 const RECORDS_PER_STEP = 25;
+
+async function downloadAndKeep(store: SyncedStore, refs: ImageRef[]) {
+  const fetched = await downloadImages(store, refs);
+  if (fetched.length > 0) await store.database.write((tables) => keepImages(tables, fetched));
+  return fetched;
+}
+
+export async function readImages(store: SyncedStore, refs: ImageRef[]): Promise<Map<string, Uint8Array>> {
+  const held = await openImages(store, refs, await store.database.read((tables) => heldImages(tables, refs)));
+  return plainByKey([...held, ...(await downloadAndKeep(store, apartFrom(refs, held)))]);
+}
 
 const imagesIn = (rows: { bytes: Uint8Array }[]): ImageRef[] =>
   rows
@@ -16,17 +27,10 @@ const imagesIn = (rows: { bytes: Uint8Array }[]): ImageRef[] =>
     .flatMap((record) => (record.kind === 'entry' ? imagesOf(record) : []));
 
 /** Fetches the images of the next few records that came from the server. Resolves to whether to go on. */
-export async function fetchMoreImages(store: Store): Promise<boolean> {
+export async function fetchMoreImages(store: SyncedStore): Promise<boolean> {
   const { database } = store;
   const { imagesFetchedThrough } = await database.read(readServerState);
-  const next = await database.read((tables) =>
-    tables
-      .select({ ref: records.ref, bytes: records.bytes })
-      .from(records)
-      .where(gt(records.ref, imagesFetchedThrough))
-      .orderBy(records.ref)
-      .limit(RECORDS_PER_STEP),
-  );
+  const next = await database.read((tables) => recordsAfter(tables, imagesFetchedThrough, RECORDS_PER_STEP));
   const last = next.at(-1);
   if (!last) return false;
 

@@ -1,11 +1,11 @@
+import { dropRequest, on, openOffice, rowsOf } from './__tests__/office';
 import { nodeCryptography } from '../../../dev/node/cryptography';
 import type { NotaryPhone } from '../../../dev/node/notary';
 import { forgetNotary, snapshotNotary } from '../../../dev/server/rollback';
 import { startScratchServer } from '../../../dev/server/start';
-import { imagesOf } from '../entry/parts';
-import type { JournalSource } from '../journal/source';
-import { checkJournal } from '../verify/check-journal';
-import { dropRequest, on, openOffice, rowsOf } from './__tests__/office';
+import { imagesOf } from '../model/parts';
+import type { JournalSource } from '../model/source';
+import { checkJournal } from '../output/verify/check-journal';
 
 const { newPhone, server } = openOffice(startScratchServer);
 

@@ -1,31 +1,32 @@
-import { isNull } from 'drizzle-orm';
-
-import { isRefusal } from '../api/api';
-import { fetchFeed } from '../api/journal-requests';
-import { ledger } from '../database/schema';
-import { rowsFor } from '../journal/add-records';
-import type { Store } from '../journal/context';
-import { openRecord, unreadableMessage } from '../journal/open-record';
-import { ledgerHead } from '../journal/read-ledger';
-import type { LedgerHead } from '../ledger/chain';
-import { chunksOf } from '../lists';
-import { dropIndexAfter } from '../search/word-index';
-import { FEED_PAGE_ITEMS, type FeedPage, type SealedItem } from '../wire/journal';
-import { appendToLedger, keepArrivals, type Arrival } from './append';
-import { breather } from './breather';
+import { isRefusal } from './api/api';
+import { fetchFeed } from './api/journal-requests';
+import type { SyncedStore } from './context';
+import { breather } from '../breather';
 import { rewindToSharedHistory } from './fork';
-import { renumberPending } from './numbering';
+import { openRecord, unreadableMessage } from './open-record';
 import { noteOwedImages } from './owed-images';
-import { BadProofError, checkReceipt, follows } from './receipts';
-import { readServerState, saveServerState } from './server-state';
-import { addNotice } from './status';
+import { checkReceipt, follows } from './receipts';
+import type { LedgerHead } from '../formats/ledger/chain';
+import { FEED_PAGE_ITEMS, type FeedPage, type EncryptedRecord } from '../formats/wire/journal';
+import { chunksOf } from '../lists';
+import { rowsFor } from '../store/entries/add-records';
+import { appendToLedger, BadProofError, keepArrivals, type Arrival } from '../store/ledger/append';
+import { renumberPending } from '../store/ledger/numbering';
+import { ledgerHead, unopenedItems } from '../store/ledger/read-ledger';
+import { readServerState, saveServerState } from '../store/ledger/server-state';
+import { addNotice } from '../store/notices';
+import { dropIndexAfter } from '../store/search/word-index';
 
 /** Small, so that a new phone learns the server's last number at once, however weak its signal. */
 const FIRST_PAGE_ITEMS = 50;
 const ITEMS_PER_BREATH = 25;
 const RETRIED_ITEMS = 200;
 
-async function openItems(store: Store, after: LedgerHead, items: SealedItem[]): Promise<Arrival[]> {
+async function openItems(
+  store: SyncedStore,
+  after: LedgerHead,
+  items: EncryptedRecord[],
+): Promise<Arrival[]> {
   const breathe = breather(store.clock);
   const arrivals: Arrival[] = [];
   for (const chunk of chunksOf(items, ITEMS_PER_BREATH)) {
@@ -44,7 +45,7 @@ async function openItems(store: Store, after: LedgerHead, items: SealedItem[]): 
 const hasMore = ({ receipt }: FeedPage, end: LedgerHead) => end.position < (receipt?.position ?? 0);
 
 /** One transaction, so a restore that is cut off resumes at the page it was on. */
-async function storePage(store: Store, after: LedgerHead, page: FeedPage): Promise<void> {
+async function storePage(store: SyncedStore, after: LedgerHead, page: FeedPage): Promise<void> {
   const { items, receipt, lastSeq } = page;
   const end = items.at(-1) ?? after;
   if (receipt ? hasMore(page, end) && items.length === 0 : end.position > 0) throw new BadProofError();
@@ -76,7 +77,7 @@ async function storePage(store: Store, after: LedgerHead, page: FeedPage): Promi
   await store.changed('entries');
 }
 
-async function readFeed(store: Store): Promise<void> {
+async function readFeed(store: SyncedStore): Promise<void> {
   let head = await store.database.read(ledgerHead);
   let coming: Promise<FeedPage> | undefined = fetchFeed(store.api, head, FIRST_PAGE_ITEMS);
   while (coming) {
@@ -92,7 +93,7 @@ async function readFeed(store: Store): Promise<void> {
 }
 
 /** Brings this phone's ledger level with the server's. */
-export async function pull(store: Store): Promise<void> {
+export async function pull(store: SyncedStore): Promise<void> {
   try {
     await readFeed(store);
   } catch (error) {
@@ -103,11 +104,9 @@ export async function pull(store: Store): Promise<void> {
 }
 
 /** An update of the app, or a repair on the server, may have made them readable. */
-export async function retryUnreadItems(store: Store): Promise<void> {
+export async function retryUnreadItems(store: SyncedStore): Promise<void> {
   const { api, database } = store;
-  const unread = await database.read((tables) =>
-    tables.select().from(ledger).where(isNull(ledger.ref)).orderBy(ledger.position).limit(RETRIED_ITEMS),
-  );
+  const unread = await database.read((tables) => unopenedItems(tables, RETRIED_ITEMS));
   for (const { position, link, kind, seq } of unread) {
     const before = await database.read((tables) => ledgerHead(tables, position - 1));
     const { items } = await fetchFeed(api, before, 1);

@@ -1,16 +1,16 @@
-import { isRefusal, RefusedError } from '../api/api';
 import { ExplainedError } from '../errors';
-import type { Store } from '../journal/context';
-import { ledgerHead } from '../journal/read-ledger';
-import { LIMITS } from '../limits';
-import type { RefusalCode } from '../wire/common';
-import type { EntryUpload, SyncReply } from '../wire/journal';
-import { appendToLedger } from './append';
-import { markRefused, nextToSend, type Waiting } from './outbox';
+import { isRefusal, RefusedError } from './api/api';
+import type { SyncedStore } from './context';
 import { pull } from './pull';
 import { checkReceipt, follows } from './receipts';
 import { packEntries, sendCorrection, sendEntries } from './send';
-import { saveServerState } from './server-state';
+import type { RefusalCode } from '../formats/wire/common';
+import type { EntryUpload, SyncReply } from '../formats/wire/journal';
+import { LIMITS } from '../limits';
+import { appendToLedger } from '../store/ledger/append';
+import { markRefused, nextToSend, type Waiting } from '../store/ledger/outbox';
+import { ledgerHead } from '../store/ledger/read-ledger';
+import { saveServerState } from '../store/ledger/server-state';
 
 /** Refusals of what was sent, which sending it again would not cure. */
 const CONTENT_REFUSALS: string[] = ['invalid', 'immutable', 'not_found', 'too_large'] satisfies RefusalCode[];
@@ -23,7 +23,7 @@ const refusesContent = (error: unknown): error is RefusedError =>
   error instanceof RefusedError && CONTENT_REFUSALS.includes(error.body.code);
 
 /** A reply that continues this phone's ledger to the receipt saves asking the feed for the same items. */
-async function settle(store: Store, { items, receipt }: SyncReply): Promise<void> {
+async function settle(store: SyncedStore, { items, receipt }: SyncReply): Promise<void> {
   const head = await store.database.read(ledgerHead);
   const end = items.at(-1) ?? head;
   const linked = await Promise.all(items.map((item, at) => follows(store, items[at - 1] ?? head, item)));
@@ -47,7 +47,7 @@ interface Pusher {
   push(): Promise<void>;
 }
 
-export function pusher(store: Store): Pusher {
+export function pusher(store: SyncedStore): Pusher {
   const { database } = store;
   // Halved by each failure. That finds the one entry at fault, and gets a backlog through a weak signal.
   let batchSize: number = LIMITS.entriesPerRequest;

@@ -1,26 +1,24 @@
-import { fetchServerKeys } from '../api/journal-requests';
 import { fromHex } from '../bytes';
-import { hashOf } from '../encryption/hash';
-import { ExplainedError } from '../errors';
-import type { Store } from '../journal/context';
-import { linkInput, type LedgerHead, type LedgerItem, type Receipt, type ServerKeys } from '../ledger/chain';
-import { isSignedBy } from '../ledger/check-receipt';
-import { readServerState, saveServerState } from './server-state';
-import { addNotice } from './status';
-
-export class BadProofError extends ExplainedError {
-  constructor() {
-    super(
-      'The server’s receipt doesn’t match your journal. Your entries are safe on this phone. Contact support if this continues.',
-    );
-  }
-}
+import { fetchServerKeys } from './api/journal-requests';
+import type { SyncedStore } from './context';
+import { hashOf } from '../formats/encryption/hash';
+import {
+  linkInput,
+  type LedgerHead,
+  type LedgerItem,
+  type Receipt,
+  type ServerKeys,
+} from '../formats/ledger/chain';
+import { isSignedBy } from '../formats/ledger/check-receipt';
+import { BadProofError } from '../store/ledger/append';
+import { readServerState, saveServerState } from '../store/ledger/server-state';
+import { addNotice } from '../store/notices';
 
 /**
  * Keys are trusted because they come from the server's own address. An operator who replaces one goes on
  * publishing the old, so a server that drops the key of the kept receipt is pointed out to the notary.
  */
-export async function refreshServerKeys(store: Store): Promise<ServerKeys> {
+export async function refreshServerKeys(store: SyncedStore): Promise<ServerKeys> {
   const published = await fetchServerKeys(store.api);
   for (const { keyId, publicKey } of published.keys) {
     if (!(await hashOf(store, fromHex(publicKey))).startsWith(keyId)) throw new BadProofError();
@@ -46,7 +44,7 @@ export async function refreshServerKeys(store: Store): Promise<ServerKeys> {
   return keys;
 }
 
-export async function currentServerKeys(store: Store): Promise<ServerKeys> {
+export async function currentServerKeys(store: SyncedStore): Promise<ServerKeys> {
   try {
     return await refreshServerKeys(store);
   } catch (error) {
@@ -56,7 +54,7 @@ export async function currentServerKeys(store: Store): Promise<ServerKeys> {
   }
 }
 
-export async function checkReceipt(store: Store, receipt: Receipt, head: LedgerHead): Promise<void> {
+export async function checkReceipt(store: SyncedStore, receipt: Receipt, head: LedgerHead): Promise<void> {
   const { keys: saved } = await store.database.read(readServerState);
   const keys = saved?.keys.some(({ keyId }) => keyId === receipt.keyId)
     ? saved
@@ -66,6 +64,6 @@ export async function checkReceipt(store: Store, receipt: Receipt, head: LedgerH
     throw new BadProofError();
 }
 
-export const follows = async (store: Store, previous: LedgerHead, item: LedgerItem): Promise<boolean> =>
+export const follows = async (store: SyncedStore, previous: LedgerHead, item: LedgerItem): Promise<boolean> =>
   item.position === previous.position + 1 &&
   (await hashOf(store, linkInput(previous.link, item))) === item.link;

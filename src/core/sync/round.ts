@@ -1,19 +1,19 @@
 import { ExplainedError } from '../errors';
-import type { Store } from '../journal/context';
-import type { SyncStatus } from '../journal/journal';
-import { lastSettledSeq } from '../journal/read-ledger';
-import { indexThrough } from '../search/word-index';
-import { breather } from './breather';
-import { firstRefusal } from './outbox';
+import type { SyncedStore } from './context';
+import { breather } from '../breather';
 import { sendOwedImages } from './owed-images';
 import { pull, retryUnreadItems } from './pull';
 import { pusher } from './push';
 import { refreshServerKeys } from './receipts';
-import { readServerState } from './server-state';
+import type { SyncStatus } from '../model/journal';
 import type { SettingsStore } from './settings/settings';
+import { firstRefusal } from '../store/ledger/outbox';
+import { lastSettledSeq } from '../store/ledger/read-ledger';
+import { readServerState } from '../store/ledger/server-state';
+import { indexThrough } from '../store/search/word-index';
 
 /** Returns one round of sync, which rejects unless all is synced. Rounds must not overlap. */
-export function roundOf(store: Store, settings: SettingsStore): (status: SyncStatus) => Promise<void> {
+export function roundOf(store: SyncedStore, settings: SettingsStore): (status: SyncStatus) => Promise<void> {
   const { database } = store;
   const { packAhead, push } = pusher(store);
   let hasRetriedUnread = false;

@@ -1,27 +1,27 @@
-import { BATCH_BYTES, batchedSize, sendImages } from '../api/journal-requests';
-import { imagesOf } from '../entry/parts';
-import type { CorrectionRecord, EntryRecord } from '../entry/record';
-import { decodeRecord } from '../entry/record-bytes';
-import type { Store } from '../journal/context';
-import { heldImages } from '../journal/images';
-import { lastSettledSeq, ledgerHead } from '../journal/read-ledger';
-import { keysOfImages, type SealedImage } from '../journal/sealed-images';
-import { syncReply, type EntryUpload, type SyncReply } from '../wire/journal';
-import { breather } from './breather';
-import type { Waiting } from './outbox';
-import { entryUploadOf, uploadOf } from './uploads';
+import { BATCH_BYTES, batchedSize, sendImages } from './api/journal-requests';
+import type { SyncedStore } from './context';
+import { breather } from '../breather';
+import { keysOfImages, type EncryptedImage } from '../formats/encryption/images';
+import { syncReply, type EntryUpload, type SyncReply } from '../formats/wire/journal';
+import type { CorrectionRecord, EntryRecord } from '../model/entry';
+import { imagesOf } from '../model/parts';
+import { decodeRecord } from '../model/record-bytes';
+import { entryUploadOf, uploadOf } from '../model/uploads';
+import { heldImages } from '../store/images';
+import type { Waiting } from '../store/ledger/outbox';
+import { lastSettledSeq, ledgerHead } from '../store/ledger/read-ledger';
 
 /** Names this phone's last link, so that nothing lands ahead of records that the server has just lost. */
-async function post({ api, database }: Store, path: string, body: object): Promise<SyncReply> {
+async function post({ api, database }: SyncedStore, path: string, body: object): Promise<SyncReply> {
   return api.json(syncReply, 'POST', path, { query: await database.read(ledgerHead), body });
 }
 
 /** Makes the uploads of as many of them as fit in one request, and sends their images. */
-export async function packEntries(store: Store, waiting: Waiting[]): Promise<EntryUpload[]> {
+export async function packEntries(store: SyncedStore, waiting: Waiting[]): Promise<EntryUpload[]> {
   const { api, database } = store;
   const breathe = breather(store.clock);
   const uploads: EntryUpload[] = [];
-  const images: SealedImage[] = [];
+  const images: EncryptedImage[] = [];
   let [uploadBytes, imageBytes] = [0, 0];
 
   for (const { bytes, hash } of waiting) {
@@ -41,13 +41,13 @@ export async function packEntries(store: Store, waiting: Waiting[]): Promise<Ent
 }
 
 /** Under the next free numbers. */
-export async function sendEntries(store: Store, uploads: EntryUpload[]): Promise<SyncReply> {
+export async function sendEntries(store: SyncedStore, uploads: EntryUpload[]): Promise<SyncReply> {
   const firstSeq = (await store.database.read(lastSettledSeq)) + 1;
   const body = uploads.map((upload, at) => ({ ...upload, seq: firstSeq + at }));
   return post(store, '/entries/sync', body);
 }
 
-export async function sendCorrection(store: Store, { bytes, hash }: Waiting): Promise<SyncReply> {
+export async function sendCorrection(store: SyncedStore, { bytes, hash }: Waiting): Promise<SyncReply> {
   const record = decodeRecord(bytes) as CorrectionRecord;
   const body = await uploadOf(store, { record, bytes, hash });
   return post(store, `/entries/${record.entryId}/corrections`, body);

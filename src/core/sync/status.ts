@@ -1,34 +1,13 @@
-import { eq, sql } from 'drizzle-orm';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Database, Tables } from '../database/database';
-import { imagesOwed, ledger, notices, outbox, server, settings } from '../database/schema';
-import type { Notice, SyncStatus } from '../journal/journal';
-import type { SyncProgress } from '../journal/read-entries';
+import type { SyncStatus } from '../model/journal';
+import { readCounts } from '../store/counts';
+import type { Database } from '../store/database/database';
+import type { SyncProgress } from '../store/entries/read-entries';
 
 export interface Status extends StoreApi<SyncStatus> {
   /** Reads the counts and notices again. If the database can't be read, they stay as they were. */
   recount(): Promise<void>;
-}
-
-async function readCounts(tables: Tables) {
-  const [unsyncedEntries, unsyncedChanges, done, total] = await tables.get<
-    [number, number, number, number]
-  >(sql`
-    select
-      (select count(*) from ${outbox} where kind = 'entry'),
-      (select count(*) from ${outbox} where kind = 'correction')
-        + (select count(*) from ${settings} where unsynced)
-        + (select count(*) from ${imagesOwed}),
-      coalesce((select max(position) from ${ledger}), 0),
-      coalesce((select position from ${server}), 0)`);
-  const unread = await tables.select().from(notices).orderBy(notices.id);
-  return {
-    unsyncedEntries,
-    unsyncedChanges,
-    restoring: done < total ? { done, total } : undefined,
-    notices: unread.map((notice) => ({ ...notice, id: String(notice.id) })),
-  };
 }
 
 export async function openStatus(database: Database): Promise<Status> {
@@ -49,13 +28,4 @@ export async function openStatus(database: Database): Promise<Status> {
 export function waitingProgress({ online, running, error }: SyncStatus): SyncProgress {
   if (online && running) return { syncState: 'syncing' };
   return online && error ? { syncState: 'error', syncError: error } : { syncState: 'local' };
-}
-
-/** Called in the transaction that does what it tells of, so that neither happens without the other. */
-export async function addNotice(tables: Tables, notice: Omit<Notice, 'id'>): Promise<void> {
-  await tables.insert(notices).values(notice);
-}
-
-export async function removeNotice(tables: Tables, id: string): Promise<void> {
-  await tables.delete(notices).where(eq(notices.id, Number(id)));
 }

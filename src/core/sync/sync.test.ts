@@ -1,5 +1,5 @@
 import { startMemoryServer } from '../../../dev/server/memory/start';
-import { imagesOf } from '../entry/parts';
+import { imagesOf } from '../model/parts';
 import { dropRequest, loseReply, on, openOffice, reply, rowsOf, type Meddler } from './__tests__/office';
 
 const { newPhone } = openOffice(startMemoryServer);

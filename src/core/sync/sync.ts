@@ -1,14 +1,15 @@
 import { Mutex } from 'async-mutex';
 
 import { explain } from '../errors';
-import type { Store } from '../journal/context';
-import type { Sync, SyncStatus } from '../journal/journal';
-import type { Lifecycle } from '../ports/lifecycle';
-import type { NetworkState } from '../ports/network';
+import type { SyncedStore } from './context';
 import { fetchMoreImages } from './fetch-images';
 import { roundOf } from './round';
+import type { Sync, SyncStatus } from '../model/journal';
+import type { Lifecycle } from '../ports/lifecycle';
+import type { NetworkState } from '../ports/network';
 import type { SettingsStore } from './settings/settings';
-import { removeNotice, waitingProgress, type Status } from './status';
+import { waitingProgress, type Status } from './status';
+import { removeNotice } from '../store/notices';
 
 const FIRST_RETRIES_MS = [5_000, 30_000, 120_000];
 const LATER_RETRY_MS = 600_000;
@@ -27,7 +28,10 @@ interface SyncControl extends Sync {
 }
 
 /** Decides when rounds run. */
-export function createSync(store: Store, { settings, status, network, lifecycle }: SyncParts): SyncControl {
+export function createSync(
+  store: SyncedStore,
+  { settings, status, network, lifecycle }: SyncParts,
+): SyncControl {
   const round = roundOf(store, settings);
   const rounds = new Mutex();
   const imageFetching = new Mutex();

@@ -1,11 +1,11 @@
 import { hash, randomUUID } from 'node:crypto';
 
+import { on, openOffice, reply, rewrite } from './__tests__/office';
 import { createReceiptSigner } from '../../../backend/signing/receipt-signer';
 import { startMemoryServer } from '../../../dev/server/memory/start';
-import { imagesOf } from '../entry/parts';
-import { EMPTY_LEDGER, linkInput } from '../ledger/chain';
-import type { FeedPage, SyncReply } from '../wire/journal';
-import { on, openOffice, reply, rewrite } from './__tests__/office';
+import { EMPTY_LEDGER, linkInput } from '../formats/ledger/chain';
+import type { FeedPage, SyncReply } from '../formats/wire/journal';
+import { imagesOf } from '../model/parts';
 
 const signer = createReceiptSigner('ef'.repeat(32));
 const { newPhone } = openOffice(() => startMemoryServer({ signer }));

@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../components/Button';
-import { Text } from '../components/Text';
 import { useLayers } from './LayerHost';
 import { SheetPanel } from './Sheet';
 import { useSheetAnswer } from './useSheetAnswer';
+import { Button } from '../components/Button';
+import { Text } from '../components/Text';
 
 export interface Question {
   title: string;

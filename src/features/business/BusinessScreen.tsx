@@ -1,14 +1,14 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { businessCsv } from '@/core/business/business-csv';
-import { nameOfRange, PERIODS, rangeOf, type Period } from '@/core/business/periods';
-import { totalOf } from '@/core/business/totals';
+import { DateRangeSheet } from '@/components/fields/DateRangeSheet';
 import { explain } from '@/core/errors';
-import type { DateRange } from '@/core/journal/source';
+import type { DateRange } from '@/core/model/source';
+import { businessCsv } from '@/core/output/business-csv';
+import { nameOfRange, PERIODS, rangeOf, type Period } from '@/core/rules/business/periods';
+import { totalOf } from '@/core/rules/business/totals';
 import { Button, ChoiceChips, EmptyState, FailedState, Screen, Skeleton, useToast } from '@/design';
-import { DateRangeSheet } from '@/features/fields/DateRangeSheet';
-import { StillRestoring, useRestoring } from '@/features/journal/StillRestoring';
+import { StillRestoring, useRestoring } from '@/features/journal/list/StillRestoring';
 import { useJournal, useSetting } from '@/providers/journal';
 import { useServices } from '@/providers/services';
 import { useToday } from '@/providers/useNow';

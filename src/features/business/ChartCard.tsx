@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { chartOf } from '@/core/business/chart';
-import { allFeesCents, type Totals } from '@/core/business/totals';
-import { formatCount, formatMiles, formatMoney } from '@/core/entry/format';
-import type { DayTotals } from '@/core/journal/journal';
-import type { DateRange } from '@/core/journal/source';
+import { formatCount, formatMiles, formatMoney } from '@/core/model/display';
+import type { DayTotals } from '@/core/model/journal';
+import type { DateRange } from '@/core/model/source';
+import { chartOf } from '@/core/rules/business/chart';
+import { allFeesCents, type Totals } from '@/core/rules/business/totals';
 import { Card, ChoiceChips, Column, Row, Section, SPACE, Text, themedStyles } from '@/design';
 
 const PLOT_HEIGHT = 112;

@@ -1,5 +1,5 @@
-import { allFeesCents, type Totals } from '@/core/business/totals';
-import { formatCount, formatMiles, formatMoney, formatNumber } from '@/core/entry/format';
+import { formatCount, formatMiles, formatMoney, formatNumber } from '@/core/model/display';
+import { allFeesCents, type Totals } from '@/core/rules/business/totals';
 import { Card, Column, Icon, Pill, Row, SPACE, Text, themedStyles, type IconName } from '@/design';
 
 export function Figures({ totals }: { totals: Totals }) {

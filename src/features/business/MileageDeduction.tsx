@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { deductionLines, type DeductionLine } from '@/core/business/deduction';
-import { toTypedRate } from '@/core/business/mileage-rates';
-import { nameOfRange, yearOf } from '@/core/business/periods';
-import { formatMiles, formatMoney } from '@/core/entry/format';
-import type { Profile } from '@/core/entry/settings';
-import type { DayTotals } from '@/core/journal/journal';
+import { formatMiles, formatMoney } from '@/core/model/display';
+import type { DayTotals } from '@/core/model/journal';
+import type { Profile } from '@/core/model/settings';
+import { deductionLines, type DeductionLine } from '@/core/rules/business/deduction';
+import { toTypedRate } from '@/core/rules/business/mileage-rates';
+import { nameOfRange, yearOf } from '@/core/rules/business/periods';
 import { Banner, Icon, ListGroup, ListRow, Row, Section, Text } from '@/design';
 
 import { RateSheet } from './RateSheet';

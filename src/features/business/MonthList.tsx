@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 
-import { daysOfMonth, monthOf, nameOfRange } from '@/core/business/periods';
-import { allFeesCents, totalsBy, type Totals } from '@/core/business/totals';
-import { formatCount, formatMiles, formatMoney } from '@/core/entry/format';
-import type { DayTotals } from '@/core/journal/journal';
-import type { DateRange } from '@/core/journal/source';
+import { formatCount, formatMiles, formatMoney } from '@/core/model/display';
+import type { DayTotals } from '@/core/model/journal';
+import type { DateRange } from '@/core/model/source';
+import { daysOfMonth, monthOf, nameOfRange } from '@/core/rules/business/periods';
+import { allFeesCents, totalsBy, type Totals } from '@/core/rules/business/totals';
 import { Icon, ListGroup, ListRow, Row, Section, Text } from '@/design';
 
 const unbroken = (text: string) => text.replace(' ', '\u00A0');

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { IRS_RATES_PAGE, parseRate, toTypedRate } from '@/core/business/mileage-rates';
-import type { Profile } from '@/core/entry/settings';
+import { useDiscardQuestion } from '@/components/fields/useDiscardQuestion';
+import type { Profile } from '@/core/model/settings';
+import { IRS_RATES_PAGE, parseRate, toTypedRate } from '@/core/rules/business/mileage-rates';
 import { Button, Sheet, TextField } from '@/design';
-import { useDiscardQuestion } from '@/features/fields/useDiscardQuestion';
-import { useBrowse } from '@/features/states/useBrowse';
+import { useBrowse } from '@/providers/useBrowse';
 import { useChangeSetting } from '@/providers/useChangeSetting';
 
 export function RateSheet({ year, profile, onClose }: { year: string; profile: Profile; onClose(): void }) {

@@ -1,20 +1,19 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { formatCount, formatDate } from '@/core/entry/format';
-import { rulesOf } from '@/core/states';
+import { describeAccess } from '@/core/account/subscription/describe-access';
+import { formatCount, formatDate } from '@/core/model/display';
+import { rulesOf } from '@/core/rules/states';
 import { Button, IconTile, ListCard, ListGroup, ListRow, Pill, Screen, Section } from '@/design';
-import { useSignOut } from '@/features/auth/useSignOut';
-import { LockSwitchRow } from '@/features/security/LockSwitchRow';
-import { describeAccess } from '@/features/subscription/describe-access';
-import { useAccess } from '@/features/subscription/useSubscription';
-import { AddressSheet } from '@/features/support/AddressSheet';
-import { SupportRows } from '@/features/support/SupportRows';
+import { useSignOut } from '@/features/account/auth/useSignOut';
+import { CommissionBanner } from '@/features/account/CommissionBanner';
+import { LockSwitchRow } from '@/features/account/security/LockSwitchRow';
+import { useAccess } from '@/features/account/subscription/useSubscription';
+import { AddressSheet } from '@/features/account/support/AddressSheet';
+import { SupportRows } from '@/features/account/support/SupportRows';
 import { useSession } from '@/providers/account';
 import { useSetting } from '@/providers/journal';
 import { usePhone } from '@/providers/services';
-
-import { CommissionBanner } from './CommissionBanner';
 
 const open = (path: string) => () => router.navigate(path);
 

@@ -1,7 +1,7 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 
 import { Button, LayerHost, MessageScreen } from '@/design';
-import { SupportRows } from '@/features/support/SupportRows';
+import { SupportRows } from '@/features/account/support/SupportRows';
 
 import { useHome } from './useHome';
 

@@ -1,9 +1,9 @@
 import { Stack } from 'expo-router';
 
 import { LayerHost } from '@/design';
-import { LockGate } from '@/features/lock/LockGate';
-import { SetupGate } from '@/features/setup/SetupGate';
-import { SignerModeGate } from '@/features/signing/SignerModeGate';
+import { LockGate } from '@/features/account/lock/LockGate';
+import { SignerModeGate } from '@/features/recording/signer-mode/SignerModeGate';
+import { SetupGate } from '@/features/settings/setup/SetupGate';
 import { SessionProvider, useAccountState } from '@/providers/account';
 
 /** Everything that stands between a route and the journal. */

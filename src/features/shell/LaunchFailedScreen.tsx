@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 
 import type { LaunchFault } from '@/core/account/launch';
 import { Button, LayerHost, MessageScreen } from '@/design';
-import { SupportRows } from '@/features/support/SupportRows';
+import { SupportRows } from '@/features/account/support/SupportRows';
 import { useAccount } from '@/providers/account';
 
 const FAULTS: Record<LaunchFault, { title: string; message: string }> = {

@@ -1,6 +1,6 @@
 import { SheetPanel, useSheetAnswer } from '@/design';
-import { ArchiveScreen } from '@/features/archive/ArchiveScreen';
-import { PasswordCheckForm } from '@/features/auth/PasswordCheckForm';
+import { PasswordCheckForm } from '@/features/account/auth/PasswordCheckForm';
+import { ArchiveScreen } from '@/features/journal/archive/ArchiveScreen';
 import { goBack } from '@/navigation/go-back';
 
 import { useViewerSession } from './session-store';

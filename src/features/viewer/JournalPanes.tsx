@@ -3,9 +3,9 @@ import { Slot, useGlobalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { EmptyState, IconButton, Panes, Screen } from '@/design';
-import { JournalList } from '@/features/journal/JournalList';
-import { ALL_DATES } from '@/features/journal/JournalSearch';
-import { JournalPrintSheet } from '@/features/print/JournalPrintSheet';
+import { JournalList } from '@/features/journal/list/JournalList';
+import { ALL_DATES } from '@/features/journal/list/JournalSearch';
+import { JournalPrintSheet } from '@/features/journal/print/JournalPrintSheet';
 import { openEntry } from '@/navigation/open-entry';
 
 /** The list beside the open entry, or one of them at a time in a narrow window. */

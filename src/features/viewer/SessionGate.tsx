@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { Banner, Button, Card, Column, LayerHost, Screen, SealMark, Text } from '@/design';
-import { CredentialsForm } from '@/features/auth/CredentialsForm';
+import { CredentialsForm } from '@/features/account/auth/CredentialsForm';
 import { useServices } from '@/providers/services';
 
 import { signIn, Workspace } from './later';

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { Column, EmptyState, useTwoPanes } from '@/design';
-import { CheckJournalScreen } from '@/features/archive/CheckJournalScreen';
-import { VerifyArchiveScreen } from '@/features/archive/VerifyArchiveScreen';
-import { EntryView } from '@/features/entry/EntryView';
+import { CheckJournalScreen } from '@/features/journal/archive/CheckJournalScreen';
+import { VerifyArchiveScreen } from '@/features/journal/archive/VerifyArchiveScreen';
+import { EntryView } from '@/features/journal/entry/EntryView';
 import { goBack } from '@/navigation/go-back';
 
 export { ArchivePage } from './ArchivePage';

@@ -1,7 +1,7 @@
 import { DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform } from 'react-native';
 
-import { checkReader, findReaders } from '../../core/reader/pairing';
-import { READER_SERVICE } from '../../core/reader/protocol';
+import { checkReader, findReaders } from '../../core/capture/reader/pairing';
+import { READER_SERVICE } from '../../core/capture/reader/protocol';
 import { systemClock as clock } from '../clock';
 
 // ble-plx's own JavaScript runs here, over a stand-in for its native module.

@@ -5,8 +5,8 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 
-import type { Locator } from '../../core/ports/location';
 import { isPermitted } from './permission';
+import type { Locator } from '../../core/ports/location';
 
 export const locator: Locator = {
   async locate() {

@@ -6,8 +6,8 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
-import type { PhotoCamera } from '../../core/ports/photos';
 import { isPermitted } from './permission';
+import type { PhotoCamera } from '../../core/ports/photos';
 
 const JPEG_QUALITY = 0.8;
 /** Where the two libraries write inside the cache, on both platforms. */

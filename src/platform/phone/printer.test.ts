@@ -3,9 +3,9 @@ import { shareAsync } from 'expo-sharing';
 import { PDFDocument } from 'pdf-lib';
 import { AppState, Platform } from 'react-native';
 
-import { concatBytes } from '../../core/bytes';
 import { phonePrinter } from './printer';
 import { sweepTemporaryFiles } from './temporary-files';
+import { concatBytes } from '../../core/bytes';
 
 /** The phone's cache: each file's chunks, by address. */
 const mockCache = new Map();

@@ -1,11 +1,11 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 
-import type { OutgoingFile, Printer, Printout } from '../../core/ports/output';
-import { joinPdfs } from '../../core/print/join-pdfs';
-import { htmlFile, LETTER } from '../../core/print/letter';
 import { phoneFiles } from './files';
 import { withTemporaryFile } from './temporary-files';
+import { joinPdfs } from '../../core/output/print/join-pdfs';
+import { htmlFile, LETTER } from '../../core/output/print/letter';
+import type { OutgoingFile, Printer, Printout } from '../../core/ports/output';
 
 async function* renderParts(printout: Printout): AsyncGenerator<Uint8Array> {
   for await (const part of printout.parts) {

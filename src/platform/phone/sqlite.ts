@@ -1,9 +1,9 @@
 import { File } from 'expo-file-system';
 import { defaultDatabaseDirectory, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
+import { connectionTo } from './sqlite-connection';
 import { toHex } from '../../core/bytes';
 import { NotEncryptedError, WrongDatabaseKeyError, type Sqlite } from '../../core/ports/sqlite';
-import { connectionTo } from './sqlite-connection';
 
 const FILE_NAME = 'journal.db';
 const SIDE_FILES = ['-wal', '-shm', '-journal'];

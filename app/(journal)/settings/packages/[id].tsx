@@ -1,1 +1,1 @@
-export { PackageScreen as default } from '@/features/packages/PackageScreen';
+export { PackageScreen as default } from '@/features/settings/packages/PackageScreen';

@@ -1,1 +1,1 @@
-export { PackagesScreen as default } from '@/features/packages/PackagesScreen';
+export { PackagesScreen as default } from '@/features/settings/packages/PackagesScreen';

@@ -1,9 +1,9 @@
-import { createApi } from '../../api/api';
-import { fromUtf8 } from '../../bytes';
-import { formatRecoveryKey, newRecoveryKey } from '../../encryption/recovery-key';
-import { recoverySheetText } from '../recovery-sheet';
 import { testInterrupted } from './interruptions';
 import { NEW_PASSWORD, newEmail, PASSWORD, phonesAndServer } from './phones';
+import { fromUtf8 } from '../../bytes';
+import { formatRecoveryKey, newRecoveryKey } from '../../formats/encryption/recovery-key';
+import { createApi } from '../../sync/api/api';
+import { recoverySheetText } from '../recovery-sheet';
 
 const world = phonesAndServer();
 const { newPhone, newNotary, signedIn, mailedCode, mailsTo, reset } = world;

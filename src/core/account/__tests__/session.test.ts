@@ -1,5 +1,5 @@
 import { forgetNotary, snapshotNotary } from '../../../../dev/server/rollback';
-import { wrapKey } from '../../encryption/wrapped-key';
+import { wrapKey } from '../../formats/encryption/wrapped-key';
 import { credentialsOf } from '../credentials';
 import { readSavedAccount } from '../saved-account';
 import { testInterrupted } from './interruptions';

@@ -1,6 +1,6 @@
-import { forgetNotary, snapshotNotary } from '../../../../dev/server/rollback';
 import { testInterrupted } from './interruptions';
 import { newEmail, PASSWORD, phonesAndServer } from './phones';
+import { forgetNotary, snapshotNotary } from '../../../../dev/server/rollback';
 
 const world = phonesAndServer();
 const { newPhone, newNotary, signedIn } = world;

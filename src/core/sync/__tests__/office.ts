@@ -4,9 +4,9 @@ import { signInNotary, signUpNotary, type NotaryPhone } from '../../../../dev/no
 import type { RunningServer } from '../../../../dev/server/serve';
 import { fetchTransport } from '../../../platform/transport';
 import { fromUtf8, toUtf8 } from '../../bytes';
-import { remoteSource } from '../../journal/remote-source';
-import type { JournalSource } from '../../journal/source';
+import type { JournalSource } from '../../model/source';
 import type { HttpReply, HttpRequest } from '../../ports/network';
+import { remoteSource } from '../remote-source';
 
 /** Stands between one phone and the server. */
 export type Meddler = (

@@ -1,44 +1,32 @@
-import { eq } from 'drizzle-orm';
 import { createStore } from 'zustand/vanilla';
 
-import { isRefusal } from '../../api/api';
+import { fetchSettings, openSetting, encryptSetting, settingBytes } from './encrypted-setting';
 import { toHex } from '../../bytes';
-import type { Tables } from '../../database/database';
-import { settings } from '../../database/schema';
-import { SETTING_SCHEMAS, type SettingName, type Settings } from '../../entry/settings';
 import { ExplainedError } from '../../errors';
-import type { Store } from '../../journal/context';
-import type { Journal } from '../../journal/journal';
+import { savedSetting } from '../../formats/wire/settings';
 import { LIMITS } from '../../limits';
 import { keysOf } from '../../lists';
-import { savedSetting } from '../../wire/settings';
-import { addNotice } from '../status';
-import { SHAPES } from './parts';
-import { fetchSettings, openSetting, sealSetting, settingBytes } from './sealed-setting';
-import { edited, includes, merged, type Versioned } from './versioned';
+import type { Journal } from '../../model/journal';
+import { SHAPES } from '../../model/setting-parts';
+import { SETTING_SCHEMAS, type SettingName, type Settings } from '../../model/settings';
+import { edited, includes, merged, type Versioned } from '../../model/versioned';
+import type { Tables } from '../../store/database/database';
+import { addNotice } from '../../store/notices';
+import { readRow, readRows, writeRow, type Row } from '../../store/settings';
+import { isRefusal } from '../api/api';
+import type { SyncedStore } from '../context';
 
 /** The profile last: a new phone takes its arrival to mean that Setup is done. */
 const NAMES = keysOf(SETTING_SCHEMAS).reverse();
 const TRIES = 3;
 
 type Copy<Name extends SettingName> = Versioned<Settings[Name]>;
-type Row = typeof settings.$inferSelect;
 
 export interface SettingsStore {
   values: Journal['settings'];
   save: Journal['saveSetting'];
   /** Takes in the server's copies, then sends what it lacks. */
   exchange(): Promise<void>;
-}
-
-async function readRow<Name extends SettingName>(tables: Tables, name: Name) {
-  const row = await tables.select().from(settings).where(eq(settings.name, name)).get();
-  return row as (Row & { content: Copy<Name> }) | undefined;
-}
-
-async function writeRow(tables: Tables, row: Row): Promise<Row> {
-  await tables.insert(settings).values(row).onConflictDoUpdate({ target: settings.name, set: row });
-  return row;
 }
 
 /** Merges the server's copy into this phone's, and marks whether the server now lacks anything. */
@@ -66,7 +54,7 @@ async function takeIn<Name extends SettingName>(
   return writeRow(tables, { name, content: copy, unsynced: !includes(theirs, copy) });
 }
 
-export async function openSettings(store: Store): Promise<SettingsStore> {
+export async function openSettings(store: SyncedStore): Promise<SettingsStore> {
   const { api, database, keys } = store;
   // New each time, so that a phone restored from its own backup never repeats a count.
   const editor = toHex(store.cryptography.randomBytes(6));
@@ -79,7 +67,7 @@ export async function openSettings(store: Store): Promise<SettingsStore> {
     for (const { name, content } of fresh) Object.assign(shown, { [name]: content });
     return Object.fromEntries(fresh.map(({ name, content }) => [name, content.value]));
   }
-  const saved = news(await database.read((tables) => tables.select().from(settings)));
+  const saved = news(await database.read(readRows));
   const values = createStore<Partial<Settings>>(() => saved);
 
   async function change(work: (tables: Tables) => Promise<(Row | undefined)[]>): Promise<Row[]> {
@@ -101,7 +89,7 @@ export async function openSettings(store: Store): Promise<SettingsStore> {
       for (const { name, content } of rows.filter(({ unsynced }) => unsynced)) {
         const body = {
           baseRevision: stored[name]?.revision ?? 0,
-          sealed: await sealSetting(keys, name, content),
+          sealed: await encryptSetting(keys, name, content),
         };
         await api.json(savedSetting, 'PUT', `/settings/${name}`, { body });
         await change(async (tables) => [await takeIn(tables, name, content as Copy<SettingName>)]);

@@ -6,16 +6,16 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
-import { STARTERS } from '@/core/packages';
 import { NotEncryptedError } from '@/core/ports/sqlite';
+import { STARTERS } from '@/core/rules/packages';
 
+import { expectScreen, fill, launch, tap, transportTo } from './native-app';
 import { quickCryptography as cryptography } from '../../../../dev/node/cryptography';
 import { nodeDevice } from '../../../../dev/node/devices';
 import { SAMPLE_PASSWORD, signUpNotary } from '../../../../dev/node/notary';
 import { SIMULATED_READER } from '../../../../dev/reader/simulator';
 import { SAMPLE_LICENSES } from '../../../../dev/samples/licenses';
 import { startMemoryServer } from '../../../../dev/server/memory/start';
-import { expectScreen, fill, launch, tap, transportTo } from './native-app';
 
 let server, device, complaints;
 

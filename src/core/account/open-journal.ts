@@ -1,0 +1,137 @@
+import { tokenizer } from '../formats/search/tokens';
+import type { Journal, JournalTopic } from '../model/journal';
+import type { JournalEntry } from '../model/source';
+import type { Clock } from '../ports/clock';
+import type { Lifecycle } from '../ports/lifecycle';
+import type { NetworkState } from '../ports/network';
+import type { SqliteConnection } from '../ports/sqlite';
+import { openDatabase, type Tables } from '../store/database/database';
+import { openDeviceValues } from '../store/device-values';
+import { deleteOrphanImages, draftsOf } from '../store/drafts';
+import { readDayTotals } from '../store/entries/day-totals';
+import { findEntry, progressOf, readEntries } from '../store/entries/read-entries';
+import { submitCorrection, submitEntry } from '../store/entries/submit';
+import { readLedger, readUnsynced } from '../store/ledger/read-ledger';
+import { readServerState } from '../store/ledger/server-state';
+import { listEntries } from '../store/search/list-entries';
+import { stoppable } from '../sync/api/stoppable';
+import type { JournalAccess, SyncedStore } from '../sync/context';
+import { readImages } from '../sync/fetch-images';
+import { currentServerKeys } from '../sync/receipts';
+import { openSettings } from '../sync/settings/settings';
+import { openStatus, waitingProgress } from '../sync/status';
+import { createSync } from '../sync/sync';
+
+interface JournalParts extends JournalAccess {
+  connection: SqliteConnection;
+  clock: Clock;
+  network: NetworkState;
+  lifecycle: Lifecycle;
+}
+
+/** Asks nothing of the server, and does not start syncing. */
+export async function openJournal({
+  connection,
+  network,
+  lifecycle,
+  ...parts
+}: JournalParts): Promise<Journal> {
+  const database = await openDatabase(connection);
+  await database.write(deleteOrphanImages);
+
+  const listeners = new Set<(topic: JournalTopic) => void>();
+  const announce = (topic: JournalTopic) => listeners.forEach((listener) => listener(topic));
+  const status = await openStatus(database);
+  const api = stoppable(parts.api);
+  const store: SyncedStore = {
+    ...parts,
+    api,
+    database,
+    tokens: tokenizer(parts.keys.search),
+    async changed(...topics) {
+      await status.recount();
+      topics.forEach(announce);
+    },
+  };
+  const settings = await openSettings(store);
+  const sync = createSync(store, { settings, status, network, lifecycle });
+
+  const waiting = () => waitingProgress(status.getState());
+  const whole = (tables: Tables, rows: { ref: number }[]) =>
+    readEntries(
+      tables,
+      rows.map(({ ref }) => ref),
+      waiting(),
+    );
+
+  return {
+    notaryId: parts.notaryId,
+    sync,
+    drafts: draftsOf(store, () => announce('drafts')),
+    device: await openDeviceValues(database),
+    settings: settings.values,
+    commission: async () => settings.values.getState().profile?.commission,
+
+    async saveSetting(name, value) {
+      await settings.save(name, value);
+      sync.soon();
+    },
+
+    async submit(content) {
+      const [entry] = await database.write(async (tables) =>
+        whole(tables, [{ ref: await submitEntry(store, tables, content) }]),
+      );
+      await store.changed('entries', 'drafts');
+      sync.soon();
+      return entry as JournalEntry;
+    },
+
+    async correct(entryId, content) {
+      await database.write((tables) => submitCorrection(store, tables, entryId, content));
+      await store.changed('entries');
+      sync.soon();
+    },
+
+    async summaries(filter, page) {
+      const { items, next } = await database.read((tables) => listEntries(tables, filter, page));
+      const progress = waiting();
+      return {
+        items: items.map((row) =>
+          Object.assign(row.summary, { seq: row.seq, syncState: progressOf(row, progress).syncState }),
+        ),
+        next,
+      };
+    },
+
+    entries: (filter, page) =>
+      database.read(async (tables) => {
+        const { items, next } = await listEntries(tables, filter, page);
+        return { items: await whole(tables, items), next };
+      }),
+
+    entry: (id) =>
+      database.read(async (tables) => {
+        const found = await findEntry(tables, id);
+        return found && (await whole(tables, [found]))[0];
+      }),
+
+    images: (refs) => readImages(store, refs),
+    dayTotals: (range) => database.read((tables) => readDayTotals(tables, range)),
+    ledger: (after, limit) => database.read((tables) => readLedger(tables, after, limit)),
+    unsynced: () => database.read(readUnsynced),
+    receipt: async () => (await database.read(readServerState)).receipt ?? undefined,
+    serverKeys: () => currentServerKeys(store),
+
+    onChange(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+
+    async close() {
+      const stopped = sync.stop();
+      api.stop();
+      await stopped;
+      await database.close();
+    },
+  };
+}

@@ -1,0 +1,82 @@
+import { createDecipheriv, createHash, hkdfSync } from 'node:crypto';
+
+import { argon2id } from '@noble/hashes/argon2';
+
+import { checkArgon2 } from './check-argon2';
+import { passwordKeysOf } from './password-keys';
+import { isNewer, unwrapKey, wrapKey } from './wrapped-key';
+import { webCryptography as cryptography } from '../../../platform/browser/cryptography';
+import { fromBase64, toBase64, toHex } from '../../bytes';
+
+const at = (time) => ({ cryptography, clock: { now: () => new Date(time) } });
+const accountKey = new Uint8Array(32).fill(7);
+const wrapping = new Uint8Array(32).fill(9);
+
+describe('password keys', () => {
+  test('match the example in docs/security.md, however the accent was typed', async () => {
+    const keys = await passwordKeysOf(cryptography, 'ana@example.com', 'cafe\u0301 tulip river stone');
+    expect(toHex(keys.loginSecret)).toBe('999ac8114a3bed4fe7aa128285241bbd497311efee64080ccdd407256f819849');
+    expect(toHex(keys.wrapping)).toBe('69d82b271d2597dcb66d4d21139c1ecfc4ca21aa07a0e051e36996583b33cd79');
+  });
+
+  test('are two separate derivations of one stretched password', async () => {
+    const stretched = new Uint8Array(32).fill(1);
+    const calls = [];
+    const spy = async (...call) => (calls.push(call) === 1 ? cryptography.argon2id(...call) : stretched);
+    const keys = await passwordKeysOf({ ...cryptography, argon2id: spy }, 'ana@example.com', 'secret');
+
+    const [, salt, cost] = calls[1];
+    expect(toHex(salt)).toBe(createHash('sha256').update('sealbook/v1/salt/ana@example.com').digest('hex'));
+    expect(cost).toEqual({ memoryKiB: 65_536, passes: 3, lanes: 1 });
+    const derived = (label) => Buffer.from(hkdfSync('sha256', stretched, '', label, 32)).toString('hex');
+    expect(toHex(keys.loginSecret)).toBe(derived('sealbook/v1/login'));
+    expect(toHex(keys.wrapping)).toBe(derived('sealbook/v1/password-wrapping'));
+  });
+
+  test('a second implementation of Argon2id gives the known answer', async () => {
+    const noble = async (password, salt, cost) =>
+      argon2id(password, salt, { m: cost.memoryKiB, t: cost.passes, p: cost.lanes });
+    await expect(checkArgon2({ argon2id: noble })).resolves.toBeUndefined();
+  });
+
+  test('a faulty Argon2id never sees the password', async () => {
+    const faulty = jest.fn(async () => new Uint8Array(32));
+    await expect(passwordKeysOf({ ...cryptography, argon2id: faulty }, 'a@b.co', 'secret')).rejects.toThrow(
+      'Encryption isn’t working',
+    );
+    expect(faulty).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('a wrapped key', () => {
+  test('opens with plain AES-256-GCM, laid out as documented', async () => {
+    const bytes = Buffer.from(await wrapKey(at(1_800_000_000_000), wrapping, accountKey), 'base64');
+    expect([bytes.length, bytes[0], bytes.readBigUInt64BE(61)]).toEqual([69, 1, 1_800_000_000_000n]);
+    const aes = createDecipheriv('aes-256-gcm', wrapping, bytes.subarray(1, 13))
+      .setAAD(Buffer.from('sealbook/v1/account-key/1800000000000'))
+      .setAuthTag(bytes.subarray(45, 61));
+    expect(Buffer.concat([aes.update(bytes.subarray(13, 45)), aes.final()])).toEqual(Buffer.from(accountKey));
+  });
+
+  test('opens under no other key, nor with any byte changed', async () => {
+    const wrapped = await wrapKey(at(5), wrapping, accountKey);
+    expect(await unwrapKey(cryptography, wrapping, wrapped)).toEqual(accountKey);
+    expect(await unwrapKey(cryptography, accountKey, wrapped)).toBeUndefined();
+    for (const index of fromBase64(wrapped).keys()) {
+      const changed = fromBase64(wrapped);
+      changed[index] ^= 1;
+      expect(await unwrapKey(cryptography, wrapping, toBase64(changed))).toBeUndefined();
+    }
+  });
+
+  test('is newer than the one it replaces, even on a phone whose clock is behind', async () => {
+    const first = await wrapKey(at('2030-01-01'), wrapping, accountKey);
+    const second = await wrapKey(at('2001-01-01'), wrapping, accountKey, [first]);
+    expect([isNewer(second, first), isNewer(first, second), isNewer(first, first)]).toEqual([
+      true,
+      false,
+      false,
+    ]);
+    expect(isNewer(first, null)).toBe(true);
+  });
+});

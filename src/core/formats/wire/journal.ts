@@ -1,0 +1,124 @@
+import * as z from 'zod';
+
+import { LIMITS } from '../../limits';
+import { EMPTY_LEDGER, ledgerItem, receipt } from '../ledger/chain';
+import { digest, entryNumber, id, isoDate } from '../values';
+import { ciphertext } from './common';
+
+export const FEED_PAGE_ITEMS = 1_000;
+export const MEDIA_BATCH_ITEMS = 500;
+export const MEDIA_QUERY_KEYS = 100;
+export const QUERY_TOKENS = 12;
+
+const PEOPLE = LIMITS.signers + LIMITS.witnesses;
+const IMAGES_PER_PERSON = 3;
+/** Leaves room to count on from it in 32 bits. */
+const LAST_POSITION = 2_000_000_000;
+
+const recordCiphertext = ciphertext(LIMITS.recordBytes);
+/** The first 6 bytes of an HMAC of a word's start. */
+const searchToken = z.string().regex(/^[0-9a-f]{12}$/);
+/** ISO 8601 has a year 0, but PostgreSQL does not. */
+const localDate = isoDate.regex(/^(?!0000)/);
+const dateFilter = localDate.or(z.literal('').transform(() => undefined)).optional();
+
+const commaList = (item: z.ZodType<string, string>, most: number) =>
+  z
+    .string()
+    .default('')
+    .transform((list) => list.split(',').filter(Boolean))
+    .pipe(z.array(item).max(most));
+
+/** `POST /entries/sync` takes one or an array → `syncReply`. All of an array is accepted, or none. */
+export const entryUpload = z.object({
+  id,
+  seq: entryNumber,
+  hash: digest,
+  localDate,
+  sealed: recordCiphertext,
+  /** Signers, then witnesses. */
+  signers: z
+    .array(
+      z.object({ id, signatureKey: id.nullable(), thumbprintKey: id.nullable(), idPhotoKey: id.nullable() }),
+    )
+    .min(1)
+    .max(PEOPLE),
+  documents: z
+    .array(z.object({ id, signerIds: z.array(id).min(1).max(LIMITS.signers) }))
+    .max(LIMITS.documents),
+  searchTokens: z.array(searchToken).max(30_000),
+  /** Images that the record names but the sender lacks, as after a restore from backup. Their keys above are null. */
+  awaitedImages: z
+    .array(id)
+    .max(PEOPLE * IMAGES_PER_PERSON)
+    .optional(),
+});
+
+/** The ledger's items for what was sent, in the order sent, and a receipt for the ledger's head. */
+export const syncReply = z.object({ items: z.array(ledgerItem), receipt });
+
+/** `POST /entries/:id/corrections` → `syncReply`. */
+export const correctionUpload = z.object({ id, hash: digest, sealed: recordCiphertext });
+
+/** Decrypting checks `sealed`, so a reply's schema does not read through it. */
+export const encryptedRecord = ledgerItem.extend({ sealed: z.string() });
+
+/** `GET /ledger` → `feedPage`, or `forked` when the server has no such link at that position. */
+export const feedQuery = z.object({
+  position: z.coerce.number().pipe(z.int32().min(0).max(LAST_POSITION)),
+  link: digest,
+  limit: z.coerce.number().int().min(0).max(FEED_PAGE_ITEMS).default(FEED_PAGE_ITEMS),
+});
+
+/** An upload may name the sender's last link. It is then `forked` rather than added to another history. */
+export const uploadQuery = z.object({
+  position: feedQuery.shape.position.default(EMPTY_LEDGER.position),
+  link: digest.default(EMPTY_LEDGER.link),
+});
+
+/** A page stops near 5 MB. `receipt` is for the ledger's head, and null while it is empty. */
+export const feedPage = z.object({
+  items: z.array(encryptedRecord),
+  receipt: receipt.nullable(),
+  /** The highest entry number at the head, or 0. */
+  lastSeq: z.int32().min(0),
+  /** Some of the awaited images that no device has sent yet. One that holds any should send them. */
+  awaitedImages: z.array(id).max(MEDIA_BATCH_ITEMS),
+});
+
+/** `GET /entries` → `entryPage`. `q` is search tokens joined by commas; an entry must have them all. */
+export const entryQuery = z.object({
+  q: commaList(searchToken, QUERY_TOKENS),
+  from: dateFilter,
+  to: dateFilter,
+  order: z.enum(['newest', 'oldest']).default('newest'),
+  /** The last number of the page before. */
+  after: z.coerce.number().pipe(entryNumber).optional(),
+  limit: z.coerce.number().int().min(1).max(200).default(50),
+});
+
+/** `GET /entries/:id`. */
+export const encryptedEntry = encryptedRecord.extend({ corrections: z.array(encryptedRecord) });
+
+/** A page stops near 5 MB, so one with `more` can be shorter than its limit. */
+export const entryPage = z.object({ entries: z.array(encryptedEntry), more: z.boolean() });
+
+/**
+ * `PUT` and `GET /media/:key` carry one sealed image as bytes. To save round trips, `POST /media` takes
+ * this batch (→ 204), and `GET /media?keys=` returns one: those it has, in order, stopping near 5 MB.
+ */
+export const mediaBatch = z.object({
+  images: z.array(z.object({ key: id, sealed: ciphertext(LIMITS.imageBytes) })).max(MEDIA_BATCH_ITEMS),
+});
+export const mediaQuery = z.object({ keys: commaList(id, MEDIA_QUERY_KEYS) });
+export const mediaPath = z.object({ key: id });
+
+export type EntryUpload = z.infer<typeof entryUpload>;
+export type CorrectionUpload = z.infer<typeof correctionUpload>;
+export type SyncReply = z.infer<typeof syncReply>;
+export type EncryptedRecord = z.infer<typeof encryptedRecord>;
+export type EncryptedEntry = z.infer<typeof encryptedEntry>;
+export type EntryQuery = z.infer<typeof entryQuery>;
+export type EntryPage = z.infer<typeof entryPage>;
+export type FeedQuery = z.infer<typeof feedQuery>;
+export type FeedPage = z.infer<typeof feedPage>;

@@ -1,0 +1,89 @@
+import type { ImageRef, Person } from './entry';
+import type { ActType, DocumentKind, IdMethod, IdType } from './vocabulary';
+
+// A draft holds text as it was typed, so that a half-typed date survives a killed app. Submit parses it.
+
+export type PersonTextKey =
+  | 'firstName'
+  | 'middleName'
+  | 'lastName'
+  | 'street'
+  | 'city'
+  | 'region'
+  | 'postal'
+  | 'dob'
+  | 'phone'
+  | 'email'
+  | 'idNumber'
+  | 'idIssuer'
+  | 'idIssued'
+  | 'idExpires';
+
+export type IdDateKey = 'idIssued' | 'idExpires';
+export type Role = 'signer' | 'witness';
+
+/** What a person gives while they hold the phone. */
+export type Signing = Required<Pick<Person, 'signature' | 'signedAt'>> &
+  Pick<Person, 'signedByMark' | 'thumbprint' | 'noThumbprintReason'>;
+
+export interface DraftPerson {
+  id: string;
+  role: Role;
+  source: Person['source'];
+  idMethod: IdMethod;
+  idType?: IdType;
+  idPhoto?: ImageRef;
+  typed: Partial<Record<PersonTextKey, string>>;
+  customValues: Record<string, string>;
+  /** Dates that the ID does not carry, which no template can then require. */
+  undated?: IdDateKey[];
+  /** The past expiration date that the notary confirmed at the scan. */
+  acceptedExpiry?: string;
+  /** The date of the entry that their details were copied from, until a scan replaces them. */
+  copiedFrom?: string;
+  signing?: Signing;
+  /** The names and documents that their signature stands for. */
+  seen?: string[];
+}
+
+export type DocumentTextKey = 'title' | 'docDate' | 'pages' | 'actFee';
+
+export interface DraftDocument {
+  id: string;
+  typed: Partial<Record<DocumentTextKey, string>>;
+  /** Absent: the entry's. */
+  actType?: ActType;
+  /** Absent: suggested from the title. */
+  kind?: DocumentKind;
+  /** It bears no date, which answers a template that requires one. */
+  undated?: boolean;
+  /** Signers added later get every document, so the exceptions are what is kept. */
+  excludedSignerIds: string[];
+}
+
+export type EntryTextKey =
+  'label' | 'actTypeOther' | 'place' | 'fee' | 'travelFee' | 'otherFee' | 'mileage' | 'stamps' | 'notes';
+
+export interface Draft {
+  id: string;
+  appointmentAt?: string;
+  actType: ActType;
+  /** Until the notary picks the act type, it follows the documents' titles. */
+  actTypePicked?: true;
+  typed: Partial<Record<EntryTextKey, string>>;
+  customValues: Record<string, string>;
+  people: DraftPerson[];
+  documents: DraftDocument[];
+}
+
+/** Throws an `ExplainedError` to refuse. */
+export type Edit = (draft: Draft) => Draft;
+
+export const newDraft = (id: string): Draft => ({
+  id,
+  actType: 'acknowledgment',
+  typed: {},
+  customValues: {},
+  people: [],
+  documents: [],
+});

@@ -1,0 +1,87 @@
+import type * as z from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Draft } from './draft';
+import type { Amounts, CorrectionContent, EntryContent, ImageRef } from './entry';
+import type { SettingName, Settings } from './settings';
+import type { DateRange, JournalEntry, JournalSource } from './source';
+
+export type Watchable<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
+
+/** After corrections, and without voided entries. */
+export interface DayTotals extends Required<Amounts> {
+  localDate: string;
+  entries: number;
+}
+
+/** Something the notary must be told. It stays until dismissed. */
+export interface Notice {
+  id: string;
+  title: string;
+  message: string;
+}
+
+export interface SyncStatus {
+  online: boolean;
+  running: boolean;
+  unsyncedEntries: number;
+  /** Corrections, settings and images that are waiting. */
+  unsyncedChanges: number;
+  /** Why the last try failed, fit to show. */
+  error?: string;
+  /** Present until this phone has caught up with a ledger it is far behind. */
+  restoring?: { done: number; total: number };
+  notices: Notice[];
+}
+
+export interface Sync {
+  status: Watchable<SyncStatus>;
+  /** From now on, syncs after each change, on the retry schedule, and when the network or the app returns. */
+  start(): void;
+  /** One whole round, begun after this call. Never rejects: a failure shows in `status`. */
+  now(): Promise<void>;
+  dismiss(noticeId: string): Promise<void>;
+}
+
+/** A small value that stays on this phone, inside the encrypted database. */
+export interface DeviceValue<Value> {
+  name: string;
+  schema: z.ZodType<Value>;
+}
+
+export type JournalTopic = 'entries' | 'drafts';
+
+/** The notary's journal on their phone. */
+export interface Journal extends JournalSource {
+  drafts: {
+    /** Soonest appointment first, then those with none, last changed first. */
+    list(): Promise<Draft[]>;
+    find(id: string): Promise<Draft | undefined>;
+    /** Deletes the images that it no longer names. Does nothing once an entry has that id. */
+    save(draft: Draft): Promise<void>;
+    /** Its images go with it. */
+    remove(id: string): Promise<void>;
+    addImage(draftId: string, bytes: Uint8Array, type: ImageRef['type']): Promise<ImageRef>;
+  };
+  /**
+   * Numbers, stamps, hashes and locks in one transaction, which also removes the draft and its unused images.
+   * Submitting an id again returns the entry it already made.
+   */
+  submit(content: EntryContent): Promise<JournalEntry>;
+  correct(entryId: string, content: CorrectionContent): Promise<void>;
+  /** One row for each day that has entries, oldest first. */
+  dayTotals(range: DateRange): Promise<DayTotals[]>;
+  /** Loaded before the journal opens. One that was never saved is absent. */
+  settings: Watchable<Partial<Settings>>;
+  saveSetting<Name extends SettingName>(name: Name, value: Settings[Name]): Promise<void>;
+  device: {
+    /** Loaded before the journal opens, so a read never waits. The result is stable until the next write. */
+    read<Value>(value: DeviceValue<Value>): Value | undefined;
+    write<Value>(value: DeviceValue<Value>, content: Value | undefined): Promise<void>;
+    subscribe(listener: () => void): () => void;
+  };
+  sync: Sync;
+  onChange(listener: (topic: JournalTopic) => void): () => void;
+  /** Stops syncing, waits for work under way, and closes the database. */
+  close(): Promise<void>;
+}

@@ -1,0 +1,23 @@
+import { fromUtf8 } from '../bytes';
+import { ExplainedError } from '../errors';
+import { canonicalBytes } from '../formats/ledger/canonical';
+import { LIMITS } from '../limits';
+import { journalRecord, type JournalRecord } from './entry';
+
+/** Called once for each record. The bytes are what is hashed and kept. */
+export function encodeRecord(record: JournalRecord): Uint8Array {
+  const bytes = canonicalBytes(journalRecord.parse(record));
+  if (bytes.length > LIMITS.recordBytes) {
+    throw new ExplainedError('This entry is larger than 1 MB. Split it into two entries.');
+  }
+  return bytes;
+}
+
+export const decodeRecord = (bytes: Uint8Array): JournalRecord =>
+  journalRecord.parse(JSON.parse(fromUtf8(bytes)));
+
+export interface HashedRecord<Record extends JournalRecord = JournalRecord> {
+  record: Record;
+  bytes: Uint8Array;
+  hash: string;
+}

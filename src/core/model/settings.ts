@@ -1,0 +1,26 @@
+import * as z from 'zod';
+
+import { LIMITS } from '../limits';
+import { actType, commission } from './entry';
+import { template } from './template';
+import { fieldText, id } from '../formats/values';
+
+const profile = z.object({
+  commission,
+  /** Tenths of a cent a mile, by year, entered where the app knows no IRS rate. */
+  mileageRates: z.record(z.string(), z.int().positive()),
+});
+
+const documentPackage = z.object({
+  id,
+  name: fieldText,
+  documents: z.array(z.object({ title: fieldText, actType: actType.optional() })).max(LIMITS.documents),
+});
+
+/** What follows the notary from device to device, besides the journal itself. */
+export const SETTING_SCHEMAS = { profile, template, packages: z.array(documentPackage) };
+
+export type SettingName = keyof typeof SETTING_SCHEMAS;
+export type Settings = { [Name in SettingName]: z.infer<(typeof SETTING_SCHEMAS)[Name]> };
+export type Profile = z.infer<typeof profile>;
+export type DocumentPackage = z.infer<typeof documentPackage>;

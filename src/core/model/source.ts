@@ -1,0 +1,88 @@
+import type { Commission, CorrectionRecord, EntryRecord, ImageRef } from './entry';
+import type { LedgerHead, LedgerItem, Receipt, ServerKeys } from '../formats/ledger/chain';
+
+export type SyncState = 'local' | 'syncing' | 'synced' | 'error';
+
+/** Local dates of the act, both ends included. */
+export interface DateRange {
+  from?: string;
+  to?: string;
+}
+
+export interface EntryFilter extends DateRange {
+  text?: string;
+}
+
+export interface PageRequest {
+  order: 'newest' | 'oldest';
+  limit: number;
+  /** The `next` of the page before. */
+  after?: string;
+}
+
+export interface Page<Item> {
+  items: Item[];
+  next?: string;
+}
+
+/** A row of the journal's list. */
+export interface EntrySummary {
+  id: string;
+  /** Pending until `syncState` is `synced`. */
+  seq: number;
+  syncState: SyncState;
+  localDate: string;
+  /** Each kind of act in the entry, once. */
+  actNames: string[];
+  signerNames: string[];
+  firstTitle?: string;
+  documentCount: number;
+  declined: boolean;
+  voided: boolean;
+  corrected: boolean;
+}
+
+export interface Kept<Record> {
+  record: Record;
+  hash: string;
+  syncState: SyncState;
+  /** Why it is not synced, fit to show. */
+  syncError?: string;
+  receivedAt?: string;
+}
+
+export interface JournalEntry extends Kept<EntryRecord> {
+  seq: number;
+  /** Numbers it was shown under before, oldest first. */
+  formerSeqs: number[];
+  /** In ledger order, with the unsynced ones last. */
+  corrections: Kept<CorrectionRecord>[];
+}
+
+export interface LedgerRecord extends LedgerItem {
+  /** The record's exact bytes. */
+  bytes: Uint8Array;
+}
+
+/** What the journal's screens, printing and the archive read: the phone's store, or the API in the viewer. */
+export interface JournalSource {
+  notaryId: string;
+  commission(): Promise<Commission | undefined>;
+  /** By number. */
+  summaries(filter: EntryFilter, page: PageRequest): Promise<Page<EntrySummary>>;
+  entries(filter: EntryFilter, page: PageRequest): Promise<Page<JournalEntry>>;
+  entry(id: string): Promise<JournalEntry | undefined>;
+  /**
+   * Plain bytes by key, fetched where the device lacks them. An image that is lost, or does not match its
+   * hash, is left out. Rejects with `UnreachableError` when one is needed from a server that does not answer.
+   */
+  images(refs: ImageRef[]): Promise<Map<string, Uint8Array>>;
+  /** The items that follow `after`, as stored and unchecked; empty at the end. */
+  ledger(after: LedgerHead, limit: number): Promise<LedgerRecord[]>;
+  /** The newest receipt that `ledger` reaches. */
+  receipt(): Promise<Receipt | undefined>;
+  /** The phone answers from its saved copy when offline. */
+  serverKeys(): Promise<ServerKeys>;
+  /** Records that are not in the ledger yet, oldest first. Always empty in the viewer. */
+  unsynced(): Promise<Pick<LedgerRecord, 'kind' | 'id' | 'seq' | 'hash' | 'bytes'>[]>;
+}

@@ -1,0 +1,43 @@
+import { toBase64 } from '../bytes';
+import type { EntryRecord, ImageRef } from './entry';
+import { imagesOf, peopleOf } from './parts';
+import type { HashedRecord } from './record-bytes';
+import { wordsOf } from './search';
+import { encrypt } from '../formats/encryption/envelope';
+import type { JournalKeys } from '../formats/encryption/keys';
+import type { Tokenizer } from '../formats/search/tokens';
+import type { CorrectionUpload, EntryUpload } from '../formats/wire/journal';
+
+export const uploadOf = async (
+  { keys }: { keys: JournalKeys },
+  { record, bytes, hash }: HashedRecord,
+): Promise<CorrectionUpload> => ({
+  id: record.id,
+  hash,
+  sealed: toBase64(await encrypt(keys.content, record, bytes)),
+});
+
+/** A phone may have to send back an entry whose images it never fetched. The server asks the others for them. */
+export async function entryUploadOf(
+  store: { keys: JournalKeys; tokens: Tokenizer },
+  entry: HashedRecord<EntryRecord>,
+  seq: number,
+  imageKeys: string[],
+): Promise<EntryUpload> {
+  const { record } = entry;
+  const keyOf = (image?: ImageRef) => (image && imageKeys.includes(image.key) ? image.key : null);
+  return {
+    ...(await uploadOf(store, entry)),
+    seq,
+    localDate: record.localDate,
+    signers: peopleOf(record).map((person) => ({
+      id: person.id,
+      signatureKey: keyOf(person.signature),
+      thumbprintKey: keyOf(person.thumbprint?.image),
+      idPhotoKey: keyOf(person.idPhoto),
+    })),
+    documents: record.documents.map(({ id, signerIds }) => ({ id, signerIds })),
+    awaitedImages: imagesOf(record).flatMap((image) => (keyOf(image) ? [] : image.key)),
+    searchTokens: store.tokens.ofEntry(wordsOf(record)),
+  };
+}

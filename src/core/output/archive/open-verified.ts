@@ -1,0 +1,124 @@
+import { openArchive, type ArchiveFile } from './open-archive';
+import { verifyArchive, type Trusted } from './verify-archive';
+import { ExplainedError } from '../../errors';
+import { hashOf } from '../../formats/encryption/hash';
+import type { LedgerItem } from '../../formats/ledger/chain';
+import { distinct } from '../../lists';
+import type { CorrectionRecord, EntryRecord } from '../../model/entry';
+import { entryFrom, keptFrom } from '../../model/listed-entry';
+import { imagesOf } from '../../model/parts';
+import { decodeRecord } from '../../model/record-bytes';
+import { matches, readingsOf, wordsOf } from '../../model/search';
+import type { EntryFilter, JournalEntry, JournalSource, Kept, Page, PageRequest } from '../../model/source';
+import { summarize } from '../../model/summary';
+import type { Findings } from '../verify/findings';
+import type { Checking } from '../verify/verify-ledger';
+
+export interface VerifiedArchive {
+  findings: Findings;
+  /** Records under `unsynced/`, which `source` leaves out. */
+  uncovered: number;
+  source: JournalSource;
+}
+
+/** What is remembered of a verified entry, to find it and to read it again. */
+interface Listed extends Pick<LedgerItem, 'id' | 'seq' | 'hash' | 'receivedAt' | 'position'> {
+  localDate: string;
+  words: string;
+  corrections: Kept<CorrectionRecord>[];
+}
+
+function pageOf(
+  listed: Listed[],
+  { text, from, to }: EntryFilter,
+  { order, limit, after }: PageRequest,
+): Page<Listed> {
+  const readings = readingsOf(text);
+  const found = listed.filter(
+    ({ localDate, words }) =>
+      (!from || localDate >= from) &&
+      (!to || localDate <= to) &&
+      (readings.length === 0 || matches(readings, words.split(' '))),
+  );
+  if (order === 'newest') found.reverse();
+  const end = Number(after ?? 0) + limit;
+  return { items: found.slice(end - limit, end), next: end < found.length ? String(end) : undefined };
+}
+
+/** Verifies an archive, and opens what was verified for searching, reading and printing. */
+export async function openVerified(
+  file: ArchiveFile,
+  trusted: Trusted,
+  checking: Checking,
+): Promise<VerifiedArchive> {
+  const archive = await openArchive(file);
+  const listed: Listed[] = [];
+  const volumeAt: number[] = [];
+  const volumeOfImage = new Map<string, number>();
+  const findings = await verifyArchive(archive, trusted, checking, (item, record, volume) => {
+    const { id, seq, hash, receivedAt, position } = item;
+    volumeAt[position] = volume;
+    if (record.kind === 'correction') {
+      listed[seq - 1]?.corrections.push(keptFrom(item, record));
+    } else {
+      for (const { key } of imagesOf(record)) volumeOfImage.set(key, volume);
+      const words = wordsOf(record).join(' ');
+      listed.push({
+        id,
+        seq,
+        hash,
+        receivedAt,
+        position,
+        localDate: record.localDate,
+        words,
+        corrections: [],
+      });
+    }
+  });
+
+  // The file could change on disk, so whatever is read again must match the hash that was verified.
+  async function reread(wanted: Listed[]): Promise<JournalEntry[]> {
+    const entries: JournalEntry[] = [];
+    for (const volume of distinct(wanted.map(({ position }) => volumeAt[position] ?? 0))) {
+      const items = await archive.volume(volume);
+      for (const entry of wanted.filter(({ position }) => volumeAt[position] === volume)) {
+        const bytes = items.find(({ position }) => position === entry.position)?.bytes;
+        if (!bytes || (await hashOf(checking, bytes)) !== entry.hash) {
+          throw new ExplainedError('The file has changed since it was verified. Verify it again.');
+        }
+        entries.push(entryFrom(entry, decodeRecord(bytes) as EntryRecord, entry.corrections));
+      }
+    }
+    return entries;
+  }
+
+  const source: JournalSource = {
+    notaryId: findings.receipt.notaryId,
+    async entries(filter, page) {
+      const { items, next } = pageOf(listed, filter, page);
+      return { items: await reread(items), next };
+    },
+    async summaries(filter, page) {
+      const { items, next } = await source.entries(filter, page);
+      return { items: items.map(summarize), next };
+    },
+    entry: async (id) => (await reread(listed.filter((entry) => entry.id === id)))[0],
+    commission: async () => (await reread(listed.slice(-1)))[0]?.record.commission,
+    async images(refs) {
+      const found = new Map<string, Uint8Array>();
+      for (const image of refs) {
+        const bytes = (await archive.images(volumeOfImage.get(image.key) ?? 0, [image])).get(image.key);
+        if (bytes && (await hashOf(checking, bytes)) === image.sha256) found.set(image.key, bytes);
+      }
+      return found;
+    },
+    async ledger(after, limit) {
+      const items = await archive.volume(volumeAt[after.position + 1] ?? 0);
+      return items.filter(({ position }) => position > after.position).slice(0, limit);
+    },
+    receipt: async () => findings.receipt,
+    serverKeys: async () => trusted.keys,
+    unsynced: async () => [],
+  };
+  return { findings, uncovered: archive.uncovered, source };
+}

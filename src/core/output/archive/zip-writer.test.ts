@@ -1,0 +1,36 @@
+import { unzipSync } from 'fflate';
+import { unzipRaw } from 'unzipit';
+
+import { zipWriter } from './zip-writer';
+import { concatBytes, fromUtf8 } from '../../bytes';
+
+async function zipped(fill) {
+  const chunks = [];
+  const zip = zipWriter(async (chunk) => void chunks.push(chunk));
+  await fill(zip);
+  await zip.end();
+  return concatBytes(...chunks);
+}
+
+test('whole and streamed files come back', async () => {
+  async function* pieces() {
+    yield* ['Zoë, ', '', 'Núñez'];
+  }
+  const bytes = await zipped(async (zip) => {
+    await zip.stream('streamed.csv', pieces());
+    await zip.add('folder/whole.txt', 'Deed');
+  });
+  const files = Object.entries(unzipSync(bytes));
+  expect(files.map(([path, content]) => [path, fromUtf8(content)])).toEqual([
+    ['streamed.csv', 'Zoë, Núñez'],
+    ['folder/whole.txt', 'Deed'],
+  ]);
+});
+
+test('holds more than 65,535 files', async () => {
+  const bytes = await zipped(async (zip) => {
+    for (let file = 1; file <= 65_540; file++) await zip.add(String(file), 'x');
+  });
+  const { entries } = await unzipRaw(bytes);
+  expect([entries.length, await entries.at(-1).text()]).toEqual([65_540, 'x']);
+});

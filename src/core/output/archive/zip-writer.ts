@@ -1,0 +1,50 @@
+import { Zip, ZipPassThrough } from 'fflate';
+
+import { concatBytes, toUtf8 } from '../../bytes';
+import type { WriteChunk } from '../../ports/output';
+
+/** Each write crosses to native code, so small files go out together. */
+const WRITE_BYTES = 256 * 1024;
+
+export type ZipWriter = ReturnType<typeof zipWriter>;
+type Content = string | Uint8Array;
+
+/** Streams a ZIP, one file after another. Nothing is compressed: that takes minutes in a phone's JavaScript. */
+export function zipWriter(write: WriteChunk) {
+  let waiting: Uint8Array[] = [];
+  let waitingBytes = 0;
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    waiting.push(chunk);
+    waitingBytes += chunk.length;
+  });
+
+  async function flush() {
+    const chunk = concatBytes(...waiting);
+    [waiting, waitingBytes] = [[], 0];
+    await write(chunk);
+  }
+
+  /** Returns the function that appends to the file. No other may be opened before its last piece. */
+  function open(path: string) {
+    const file = new ZipPassThrough(path);
+    zip.add(file);
+    return async (piece: Content, last = false) => {
+      file.push(typeof piece === 'string' ? toUtf8(piece) : piece, last);
+      if (waitingBytes >= WRITE_BYTES) await flush();
+    };
+  }
+
+  return {
+    add: (path: string, content: Content) => open(path)(content, true),
+    async stream(path: string, pieces: AsyncIterable<Content>) {
+      const append = open(path);
+      for await (const piece of pieces) await append(piece);
+      await append('', true);
+    },
+    async end() {
+      zip.end();
+      await flush();
+    },
+  };
+}

@@ -1,0 +1,79 @@
+import { toUtf8 } from '../bytes';
+import { csvHeader, csvLines, type CsvRow } from './csv';
+import type { Amounts } from '../model/entry';
+import { everyEntry } from '../model/every-entry';
+import { actNamesOf, actsOf, currentStanding } from '../model/parts';
+import type { DateRange, JournalEntry, JournalSource } from '../model/source';
+import type { OutgoingFile } from '../ports/output';
+import { deductionTally } from '../rules/business/deduction';
+import { toTypedRate, type OwnRates } from '../rules/business/mileage-rates';
+import { allFeesCents } from '../rules/business/totals';
+import { toTypedMiles, toTypedMoney } from '../rules/typing/amounts';
+
+interface Row extends JournalEntry {
+  voided: boolean;
+  /** After corrections. A voided entry has none. */
+  amounts: Amounts;
+  deduction: { rate?: number; cents: number };
+}
+
+function statusOf({ record, voided, corrections, syncState }: Row): string {
+  const outcome = record.declinedReason ? 'Declined' : 'Completed';
+  return [
+    voided ? 'Void' : outcome,
+    !voided && corrections.length > 0 && 'corrected',
+    syncState !== 'synced' && 'number pending',
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+// The file goes to an accountant, so it says nothing of who signed what. The entry number leads there.
+const COLUMNS: Record<string, (row: Row) => CsvRow[number]> = {
+  Entry: ({ seq }) => seq,
+  Date: ({ record }) => record.localDate,
+  Status: statusOf,
+  Label: ({ record }) => record.label,
+  'Act types': ({ record }) => actNamesOf(record).join(', '),
+  Acts: ({ record, voided }) => (voided || record.declinedReason ? 0 : actsOf(record).length),
+  Place: ({ record }) => record.place,
+  'Notarial fees': ({ amounts }) => toTypedMoney(amounts.feeCents ?? 0),
+  'Travel fees': ({ amounts }) => toTypedMoney(amounts.travelFeeCents ?? 0),
+  'Other fees': ({ amounts }) => toTypedMoney(amounts.otherFeeCents ?? 0),
+  'Total fees': ({ amounts }) => toTypedMoney(allFeesCents(amounts)),
+  Miles: ({ amounts }) => toTypedMiles(amounts.mileageTenths ?? 0),
+  'Cents a mile': ({ deduction }) => deduction.rate && toTypedRate(deduction.rate),
+  'Mileage deduction': ({ deduction }) => deduction.rate && toTypedMoney(deduction.cents),
+  Stamps: ({ amounts }) => amounts.stampCount ?? 0,
+};
+
+/** A row for each entry and no row of totals, so that the sum of a column is the figure on the screen. */
+export function businessCsv(
+  source: Pick<JournalSource, 'entries'>,
+  range: DateRange,
+  ownRates: OwnRates,
+): OutgoingFile {
+  const name = ['sealbook-business', range.from && `from-${range.from}`, range.to && `to-${range.to}`];
+  return {
+    name: `${name.filter(Boolean).join('-')}.csv`,
+    mimeType: 'text/csv',
+    async produce(write) {
+      const tally = deductionTally(ownRates);
+      const cellsOf = (entry: JournalEntry) => {
+        const standing = currentStanding(entry);
+        const amounts = standing.voided ? {} : standing.amounts;
+        const deduction = tally.add({
+          localDate: entry.record.localDate,
+          mileageTenths: amounts.mileageTenths ?? 0,
+        });
+        const row = { ...entry, voided: standing.voided, amounts, deduction };
+        return Object.values(COLUMNS).map((cell) => cell(row));
+      };
+
+      await write(toUtf8(csvHeader(Object.keys(COLUMNS))));
+      for await (const entries of everyEntry(source, range)) {
+        await write(toUtf8(csvLines(entries.map(cellsOf))));
+      }
+    },
+  };
+}

@@ -1,0 +1,131 @@
+import { decodeStored, readImages, type StoredRecord } from './read-stored';
+import { ExplainedError } from '../../errors';
+import { hashOf } from '../../formats/encryption/hash';
+import {
+  EMPTY_LEDGER,
+  linkInput,
+  type LedgerHead,
+  type Receipt,
+  type ServerKeys,
+} from '../../formats/ledger/chain';
+import { isSignedBy } from '../../formats/ledger/check-receipt';
+import type { ImageRef, JournalRecord } from '../../model/entry';
+import { imagesOf } from '../../model/parts';
+import type { JournalSource, LedgerRecord } from '../../model/source';
+import type { Cryptography } from '../../ports/cryptography';
+import type { ReportProgress } from '../../progress';
+
+/** The journal is not what its receipt says. Any other error only means that the check could not finish. */
+export class Fault extends ExplainedError {}
+
+export interface Checking {
+  cryptography: Pick<Cryptography, 'sha256'>;
+  report: ReportProgress;
+}
+
+interface Evidence extends Pick<JournalSource, 'images'> {
+  receipt: Receipt;
+  /** The whole ledger, in order. */
+  pages: AsyncIterable<LedgerRecord[]>;
+}
+
+export const nameOfRecord = ({ kind, seq }: Pick<StoredRecord, 'kind' | 'seq'>): string =>
+  kind === 'entry' ? `Entry ${seq}` : `A correction to entry ${seq}`;
+
+async function verifyRecord(
+  checking: Checking,
+  notaryId: string,
+  stored: StoredRecord,
+): Promise<JournalRecord> {
+  const name = nameOfRecord(stored);
+  if ((await hashOf(checking, stored.bytes)) !== stored.hash) {
+    throw new Fault(`${name} is missing, or was changed after it was recorded.`);
+  }
+  const record = decodeStored(stored);
+  if (!record) throw new Fault(`${name} can’t be read. It may come from a newer version of Sealbook.`);
+  if (record.kind !== stored.kind || record.id !== stored.id || record.notaryId !== notaryId) {
+    throw new Fault(`${name} does not belong to this journal.`);
+  }
+  return record;
+}
+
+/** Checks each record, then its images. `checkPlace` and `accept` add a caller's checks before and after. */
+export async function verifyRecords<Item extends StoredRecord>(
+  checking: Checking,
+  journal: Pick<JournalSource, 'notaryId' | 'images'>,
+  items: Item[],
+  checkPlace?: (item: Item) => Promise<void>,
+  accept?: (item: Item, record: JournalRecord) => void,
+): Promise<void> {
+  const images: (ImageRef & { seq: number })[] = [];
+  try {
+    for (const item of items) {
+      await checkPlace?.(item);
+      const record = await verifyRecord(checking, journal.notaryId, item);
+      accept?.(item, record);
+      if (record.kind === 'entry')
+        images.push(...imagesOf(record).map((image) => ({ ...image, seq: item.seq })));
+    }
+  } finally {
+    // These belong to earlier entries, so a fault among them comes before one that was just thrown.
+    for await (const [image, bytes] of readImages(journal, images)) {
+      if (!bytes || (await hashOf(checking, bytes)) !== image.sha256) {
+        throw new Fault(
+          `Entry ${image.seq} has a signature, thumbprint or ID photo that is missing or changed.`,
+        );
+      }
+    }
+  }
+}
+
+/** Throws the first `Fault`. What `onRecord` is given can be trusted only once this has resolved. */
+export async function verifyLedger(
+  checking: Checking,
+  { receipt, pages, images }: Evidence,
+  keys: ServerKeys,
+  onRecord: (item: LedgerRecord, record: JournalRecord) => void,
+): Promise<void> {
+  let head: LedgerHead = EMPTY_LEDGER;
+  const entryHashes: string[] = [];
+  const here = () => (entryHashes.length > 0 ? `after entry ${entryHashes.length}` : 'before entry 1');
+
+  async function checkPlace(item: LedgerRecord) {
+    const misnumbered = item.kind === 'entry' && item.seq !== entryHashes.length + 1;
+    if (item.position !== head.position + 1 || misnumbered) {
+      throw new Fault(`Something was removed, added or moved ${here()}.`);
+    }
+    if (item.position > receipt.position)
+      throw new Fault(`${nameOfRecord(item)} was added after the receipt.`);
+    if ((await hashOf(checking, linkInput(head.link, item))) !== item.link) {
+      throw new Fault(
+        `${nameOfRecord(item)} is not the record that Sealbook received at this place and time.`,
+      );
+    }
+    head = item;
+  }
+
+  function accept(item: LedgerRecord, record: JournalRecord) {
+    if (record.kind === 'entry') entryHashes.push(item.hash);
+    else if (record.entryHash !== entryHashes[item.seq - 1]) {
+      throw new Fault(`${nameOfRecord(item)} was written for a different entry.`);
+    }
+    onRecord(item, record);
+  }
+
+  for await (const page of pages) {
+    checking.report({ step: 'Checking the entries', done: head.position, total: receipt.position });
+    await verifyRecords(checking, { notaryId: receipt.notaryId, images }, page, checkPlace, accept);
+  }
+
+  if (head.position < receipt.position) {
+    throw new Fault(`The journal stops ${here()}, but its receipt covers more.`);
+  }
+  if (head.link !== receipt.link) {
+    throw new Fault('These entries are not the ones that the receipt covers. The journal was rewritten.');
+  }
+  if (!isSignedBy(keys, receipt)) {
+    throw new Fault(
+      'The receipt was not signed by any of the server’s keys, so nothing vouches for these entries.',
+    );
+  }
+}

@@ -1,0 +1,57 @@
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+
+import type { ClockGap, Findings } from './findings';
+import { nameOfRecord } from './verify-ledger';
+import { formatCount, formatHex, formatMoment } from '../../model/display';
+import { formatDateRange } from '../../rules/typing/date-range';
+import { commissionLine } from '../print/commission';
+
+// The same words on the phone, on the viewer's page and in the terminal.
+
+export const WHAT_IT_PROVES =
+  'Every entry, correction and image is as Sealbook received it, in the same order, and none is missing up to the receipt.';
+
+export const verdictOn = (receiptCode?: string): string =>
+  receiptCode ? `${WHAT_IT_PROVES} It reaches the receipt code that you gave.` : WHAT_IT_PROVES;
+
+export const WHAT_IT_CANNOT_PROVE =
+  'A receipt does not prove who the notary is, when an act took place, or that an entry is true. Entries made after it show only against a later receipt.';
+
+export const WHY_CLOCKS_DIFFER =
+  'A late arrival is expected after work without a signal. A device’s clock can also be wrong, or be changed.';
+
+export const uncoveredNote = (count: number): string =>
+  `The receipt does not cover ${formatCount(count, 'entry or correction', 'entries or corrections')} that had not synced.`;
+
+export const archiveCautions = (uncovered: number): string[] => [
+  'The archive’s readable/ folder is an unverified copy.',
+  ...(uncovered > 0 ? [`${uncoveredNote(uncovered)} Nothing in its unsynced/ folder is verified.`] : []),
+];
+
+export function factsOf(findings: Findings): { label: string; value: string }[] {
+  const { entries, corrections, images } = findings;
+  const contents = [
+    formatCount(entries, 'entry', 'entries'),
+    formatCount(corrections, 'correction'),
+    formatCount(images, 'image'),
+  ];
+  return [
+    ...[...findings.notaries.values()].map((notary) => ({ label: 'Notary', value: commissionLine(notary) })),
+    { label: 'Contents', value: contents.join(', ') },
+    { label: 'Dates', value: formatDateRange(findings.dates) },
+  ];
+}
+
+export function receiptFacts({ receipt, lastReceivedAt }: Findings): { label: string; value: string }[] {
+  return [
+    ...(lastReceivedAt ? [{ label: 'Last received', value: formatMoment(lastReceivedAt, 0) }] : []),
+    { label: 'Receipt code', value: formatHex(receipt.link) },
+    { label: 'Server key', value: receipt.keyId },
+    { label: 'Journal ID', value: receipt.notaryId },
+  ];
+}
+
+export function describeGap(gap: ClockGap): string {
+  const span = formatDistanceStrict(0, gap.delayMs);
+  return `${nameOfRecord(gap)} reached the server ${span} ${gap.delayMs > 0 ? 'after' : 'before'} the time on it.`;
+}

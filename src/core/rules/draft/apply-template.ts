@@ -1,0 +1,102 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { fieldOf } from './fields';
+import type { DocumentTextKey, Draft, DraftPerson, EntryTextKey, PersonTextKey } from '../../model/draft';
+import type { BuiltInKey, Template } from '../../model/template';
+
+type TextKey = PersonTextKey | DocumentTextKey | EntryTextKey;
+
+/** The field that each text belongs to. No template can switch off those that have none. */
+const FIELD_OF_TEXT: Record<TextKey, BuiltInKey | null> = {
+  firstName: null,
+  middleName: null,
+  lastName: null,
+  street: 'address',
+  city: 'address',
+  region: 'address',
+  postal: 'address',
+  dob: 'dob',
+  phone: 'phone',
+  email: 'email',
+  idNumber: 'idNumber',
+  idIssuer: 'idIssuer',
+  idIssued: 'idIssued',
+  idExpires: 'idExpires',
+  title: null,
+  docDate: 'documentDate',
+  pages: 'pages',
+  actFee: 'fees',
+  label: null,
+  actTypeOther: null,
+  place: 'place',
+  fee: 'fees',
+  travelFee: 'fees',
+  otherFee: 'fees',
+  mileage: 'mileage',
+  stamps: 'stamps',
+  notes: 'notes',
+};
+
+/** As much of a text as the template records. */
+export function allowedText(template: Template, key: TextKey, text: string): string | undefined {
+  const fieldKey = FIELD_OF_TEXT[key];
+  if (!fieldKey) return text;
+  const field = fieldOf(template, fieldKey);
+  if (!field?.partial) return field && text;
+  if (key === 'idNumber') return text.replace(/[^a-z0-9]/gi, '').slice(-4);
+  return key === 'street' || key === 'postal' ? undefined : text;
+}
+
+/** Leaves out what is undefined, and returns the original where that makes no difference. */
+function revised<Value extends object>(original: Value, changes: Partial<Value>): Value {
+  const kept = Object.entries({ ...original, ...changes }).filter(([, value]) => value !== undefined);
+  const result = Object.fromEntries(kept) as Value;
+  return shallow(original, result) ? original : result;
+}
+
+function sifted<Key extends string, Texts extends Partial<Record<Key, string>>>(
+  texts: Texts,
+  allowed: (key: Key, text: string) => string | undefined,
+): Texts {
+  const entries = Object.entries(texts) as [Key, string | undefined][];
+  const changes = entries.map(([key, text]) => [key, text && allowed(key, text)]);
+  return revised(texts, Object.fromEntries(changes));
+}
+
+function eachRevised<Item>(items: Item[], revise: (item: Item) => Item): Item[] {
+  const result = items.map(revise);
+  return result.every((item, index) => item === items[index]) ? items : result;
+}
+
+/**
+ * Takes out whatever the template does not record. Parts that lose nothing keep their identity, so
+ * their fields do not draw again and an untouched draft is not saved again.
+ */
+export function applyTemplate(draft: Draft, template: Template): Draft {
+  const ifOn = <Value>(key: string, value: Value) => fieldOf(template, key) && value;
+  const allowed = (key: TextKey, text: string) => allowedText(template, key, text);
+
+  const revisePerson = (person: DraftPerson) =>
+    revised(person, {
+      typed: sifted(person.typed, allowed),
+      customValues: sifted(person.customValues, ifOn),
+      idType: ifOn('idType', person.idType),
+      idPhoto: ifOn('idPhoto', person.idPhoto),
+      acceptedExpiry: ifOn('idExpires', person.acceptedExpiry),
+      signing:
+        person.signing &&
+        revised(person.signing, {
+          thumbprint: ifOn('thumbprint', person.signing.thumbprint),
+          noThumbprintReason: ifOn('thumbprint', person.signing.noThumbprintReason),
+        }),
+    });
+
+  return revised(draft, {
+    typed: sifted(draft.typed, allowed),
+    customValues: sifted(draft.customValues, ifOn),
+    people: eachRevised(draft.people, revisePerson),
+    documents: eachRevised(draft.documents, (document) =>
+      revised(document, { typed: sifted(document.typed, allowed) }),
+    ),
+  });
+}

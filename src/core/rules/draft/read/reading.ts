@@ -1,0 +1,13 @@
+import type { Draft } from '../../../model/draft';
+import type { Template } from '../../../model/template';
+import type { Problem } from '../problems';
+
+/** What the steps of reading a draft share. */
+export interface DraftReading {
+  draft: Draft;
+  template: Template;
+  today: string;
+  declined: boolean;
+  /** Each step adds its own, from the top of the editor down. */
+  problems: Problem[];
+}

@@ -1,0 +1,93 @@
+import { completeTitle, STARTERS, startersToOffer, suggestKind, usualActType } from '.';
+import { formOf, readForm } from './package-form';
+import { SETTING_SCHEMAS } from '../../model/settings';
+
+describe('starters', () => {
+  test('there are six, fit to be saved, and the refinance has twelve documents', () => {
+    expect(SETTING_SCHEMAS.packages.parse(STARTERS)).toHaveLength(6);
+    expect(STARTERS.find(({ name }) => name === 'Refinance').documents).toHaveLength(12);
+  });
+
+  test('one is offered until it is added, under any name, or the notary has their own of that name', () => {
+    const own = [
+      { ...STARTERS[0], name: 'Refi for Acme' },
+      { id: 'own', name: 'heloc', documents: [] },
+    ];
+    expect(startersToOffer(own).map(({ name }) => name)).toEqual([
+      'Purchase',
+      'Sale',
+      'Power of attorney',
+      'Vehicle title',
+    ]);
+  });
+});
+
+describe('titles', () => {
+  const complete = (typed, own) => completeTitle(typed, own).map(({ title }) => title);
+
+  test('complete from any of their words, whatever the case and punctuation', () => {
+    expect(complete('BORROWERS')).toEqual(['Borrower’s Affidavit']);
+    expect(complete('aff occ')).toEqual(['Occupancy Affidavit']);
+    expect(complete('zzz')).toEqual([]);
+  });
+
+  test('the notary’s own come first, and stand in for a common one', () => {
+    const own = [{ title: 'Deed in Lieu' }, { title: 'deed of trust', actType: 'jurat' }];
+    expect(completeTitle('deed', own).slice(0, 3)).toEqual([
+      ...own,
+      { title: 'Deed of Reconveyance', actType: 'acknowledgment' },
+    ]);
+  });
+
+  test.each([
+    ['grant deed', 'acknowledgment'],
+    ['Affidavit of Something New', 'jurat'],
+    ['Field Trip Form', undefined],
+  ])('%s usually takes %s', (title, actType) => expect(usualActType(title)).toBe(actType));
+
+  test.each([
+    ['DEED OF TRUST', 'real_property'],
+    ['Quit-Claim', 'real_property'],
+    ['2nd Mortgage', 'real_property'],
+    ['Durable Power-of-Attorney', 'power_of_attorney'],
+    ['P.O.A. for real estate', 'power_of_attorney'],
+    ['Deed of Trust (Car Wash)', 'real_property'],
+    ['Release of Lien', 'real_property'],
+    ['Vehicle Lien Release', 'other'],
+    ['Mortgagor’s Affidavit', 'other'],
+    ['Indeed Offer Letter', 'other'],
+  ])('%s is of the kind %s', (title, kind) => expect(suggestKind(title)).toBe(kind));
+});
+
+describe('a package being typed', () => {
+  const read = (form, others = []) =>
+    readForm({ ...formOf(), name: 'Closing', pending: 'Deed', ...form }, others);
+
+  test('is saved with the text that was never added', () => {
+    const { content, errors } = read({
+      ...formOf(STARTERS[5]),
+      name: ' Car  sale ',
+      pending: '- Gift Affidavit\n- 1099-S',
+    });
+    expect(errors).toEqual({});
+    expect(content).toStrictEqual({
+      name: 'Car sale',
+      documents: [
+        ...STARTERS[5].documents,
+        { title: 'Gift Affidavit', actType: 'jurat' },
+        { title: '1099-S' },
+      ],
+    });
+  });
+
+  test.each([
+    [{ name: ' ' }, { name: 'Give the package a name.' }],
+    [{ name: 'REFINANCE' }, { name: 'You already have a package with this name.' }],
+    [{ name: 'n'.repeat(201) }, { name: 'Use at most 200 characters.' }],
+    [{ pending: '\n-\n' }, { documents: 'Add at least one document.' }],
+    [{ pending: `Deed\n${'t'.repeat(201)}` }, { documents: 'Document 2: Use at most 200 characters.' }],
+    [{ pending: 'Deed\n'.repeat(201) }, { documents: 'A package holds up to 200 documents.' }],
+  ])('is refused with its reason (%#)', (form, errors) =>
+    expect(read(form, STARTERS).errors).toEqual(errors),
+  );
+});

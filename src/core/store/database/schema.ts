@@ -1,0 +1,165 @@
+import { customType, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { LedgerItem, Receipt, ServerKeys } from '../../formats/ledger/chain';
+import type { Draft } from '../../model/draft';
+import type { Standing } from '../../model/parts';
+import type { SettingName } from '../../model/settings';
+import type { StoredSummary } from '../../model/summary';
+import type { Versioned } from '../../model/versioned';
+
+// After a change here, `npx tsx dev/node/add-migration.ts` adds the step that brings a phone's file along.
+
+/** Drizzle's own blob needs `Buffer`, which phones lack. */
+const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'blob' });
+const json = <Value>() => text({ mode: 'json' }).$type<Value>();
+
+/** The exact bytes of each entry and correction. Never changed or deleted. `ref` is local to this file. */
+export const records = sqliteTable('records', {
+  ref: integer().primaryKey(),
+  id: text().notNull().unique(),
+  hash: text().notNull(),
+  bytes: bytes().notNull(),
+});
+
+export const entries = sqliteTable(
+  'entries',
+  {
+    ref: integer().primaryKey(),
+    /** Not unique: a pending number may turn out to be taken. */
+    seq: integer().notNull(),
+    localDate: text().notNull(),
+    words: text().notNull(),
+    summary: json<StoredSummary>().notNull(),
+    formerSeqs: json<number[]>(),
+    /** What `days` counts for it. Null until it is corrected. */
+    standing: json<Standing>(),
+  },
+  (table) => [index('entries_by_seq').on(table.seq)],
+);
+
+export const corrections = sqliteTable(
+  'corrections',
+  { ref: integer().primaryKey(), entryRef: integer().notNull() },
+  (table) => [index('corrections_by_entry').on(table.entryRef)],
+);
+
+const ledgerColumns = () => ({
+  kind: text().$type<LedgerItem['kind']>().notNull(),
+  id: text().notNull(),
+  seq: integer().notNull(),
+  hash: text().notNull(),
+  receivedAt: text().notNull(),
+  link: text().notNull(),
+});
+
+/** The server's ledger, as far as its links have been checked. A record is either here or in the outbox. */
+export const ledger = sqliteTable('ledger', {
+  position: integer().primaryKey(),
+  /** Null when the server's copy could not be opened. */
+  ref: integer().unique(),
+  ...ledgerColumns(),
+});
+
+export const outbox = sqliteTable(
+  'outbox',
+  {
+    /** The order of sending. */
+    turn: integer().primaryKey(),
+    ref: integer().notNull().unique(),
+    kind: text().$type<LedgerItem['kind']>().notNull(),
+    refusal: text(),
+  },
+  (table) => [index('outbox_by_kind').on(table.kind)],
+);
+
+/** Images on this phone that the server has asked for. */
+export const imagesOwed = sqliteTable('images_owed', { key: text().primaryKey() });
+
+/** One row: what this phone last learned from the server. */
+export const server = sqliteTable('server', {
+  one: integer().primaryKey(),
+  position: integer().notNull().default(0),
+  lastSeq: integer().notNull().default(0),
+  /** The last record whose images were asked for. */
+  imagesFetchedThrough: integer().notNull().default(0),
+  receipt: json<Receipt>(),
+  keys: json<ServerKeys>(),
+});
+
+/** What the server had signed, each time before it lost or changed history. */
+export const forks = sqliteTable('forks', {
+  fork: integer().primaryKey(),
+  noticedAt: text().notNull(),
+  receipt: json<Receipt>(),
+  keys: json<ServerKeys>(),
+});
+
+export const supersededLedger = sqliteTable('superseded_ledger', {
+  fork: integer().notNull(),
+  position: integer().notNull(),
+  ...ledgerColumns(),
+});
+
+/** Runs of entry numbers whose words are in `terms`. */
+export const blocks = sqliteTable('blocks', {
+  block: integer().primaryKey(),
+  firstDate: text().notNull(),
+  lastDate: text().notNull(),
+});
+
+export const terms = sqliteTable(
+  'terms',
+  {
+    /** A run of blocks. Coming first, it keeps a search of recent years from reading through the rest. */
+    shelf: integer().notNull(),
+    term: text().notNull(),
+    block: integer().notNull(),
+    /** One character for each entry of the block that has the term. */
+    members: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.shelf, table.term, table.block] })],
+);
+
+export const days = sqliteTable('days', {
+  localDate: text().primaryKey(),
+  entries: integer().notNull(),
+  feeCents: integer().notNull(),
+  travelFeeCents: integer().notNull(),
+  otherFeeCents: integer().notNull(),
+  mileageTenths: integer().notNull(),
+  stampCount: integer().notNull(),
+});
+
+/** Encrypted once, so that sending one again sends the same bytes. */
+export const images = sqliteTable('images', { key: text().primaryKey(), sealed: bytes().notNull() });
+
+export const drafts = sqliteTable('drafts', {
+  id: text().primaryKey(),
+  appointmentAt: text(),
+  /** Counts saves, since a clock can jump. */
+  changed: integer().notNull(),
+  content: json<Draft>().notNull(),
+});
+
+/** Images that belong to no entry yet. */
+export const draftImages = sqliteTable('draft_images', {
+  key: text().primaryKey(),
+  draftId: text().notNull(),
+});
+
+export const settings = sqliteTable('settings', {
+  name: text().$type<SettingName>().primaryKey(),
+  unsynced: integer({ mode: 'boolean' }).notNull(),
+  content: json<Versioned<unknown>>().notNull(),
+});
+
+export const deviceValues = sqliteTable('device_values', {
+  name: text().primaryKey(),
+  json: text().notNull(),
+});
+
+export const notices = sqliteTable('notices', {
+  id: integer().primaryKey({ autoIncrement: true }),
+  title: text().notNull(),
+  message: text().notNull(),
+});

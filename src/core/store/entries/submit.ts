@@ -1,0 +1,124 @@
+import {
+  addCorrections,
+  addEntries,
+  applyCorrections,
+  rowsFor,
+  type NewCorrection,
+  type NewEntry,
+} from './add-records';
+import { findEntry } from './read-entries';
+import { toHex } from '../../bytes';
+import { ExplainedError } from '../../errors';
+import { hashOf } from '../../formats/encryption/hash';
+import { keysOfImages } from '../../formats/encryption/images';
+import { entryUpload } from '../../formats/wire/journal';
+import { LIMITS } from '../../limits';
+import { formatNumber, localDateOf } from '../../model/display';
+import {
+  correctionContent,
+  RECORD_FORMAT,
+  type CorrectionContent,
+  type EntryContent,
+  type JournalRecord,
+} from '../../model/entry';
+import { imagesOf } from '../../model/parts';
+import { encodeRecord } from '../../model/record-bytes';
+import type { HashedRecord } from '../../model/record-bytes';
+import { entryUploadOf } from '../../model/uploads';
+import { faultIn } from '../../rules/check-entry';
+import type { Tables } from '../database/database';
+import { deleteDraft } from '../drafts';
+import { lackingImages } from '../images';
+import { nextSeq } from '../ledger/numbering';
+import { enqueue } from '../ledger/outbox';
+import type { Store } from '../store';
+
+function stamp({ clock, cryptography, notaryId }: Store) {
+  const now = clock.now();
+  const nonce = toHex(cryptography.randomBytes(16));
+  const head = {
+    format: RECORD_FORMAT,
+    notaryId,
+    nonce,
+    utcOffsetMinutes: clock.utcOffsetMinutes(now),
+  } as const;
+  return { head, at: now.toISOString() };
+}
+
+async function hashed<Record extends JournalRecord>(
+  store: Store,
+  record: Record,
+): Promise<HashedRecord<Record>> {
+  const bytes = encodeRecord(record);
+  return { record, bytes, hash: await hashOf(store, bytes) };
+}
+
+/** Resolves to the entry's `ref`. */
+export async function submitEntry(store: Store, tables: Tables, content: EntryContent): Promise<number> {
+  const earlier = await findEntry(tables, content.id);
+  if (earlier) return earlier.ref;
+
+  const fault = faultIn(content);
+  if (fault) throw new ExplainedError(fault);
+  const images = imagesOf(content);
+  if ((await lackingImages(tables, images)).length > 0) {
+    throw new ExplainedError('A signature or photo is missing from this draft. Capture it again.');
+  }
+
+  const seq = await nextSeq(tables);
+  const { head, at } = stamp(store);
+  const localDate = localDateOf(at, head.utcOffsetMinutes);
+  const entry = await hashed(store, {
+    ...content,
+    ...head,
+    kind: 'entry',
+    deviceSeq: seq,
+    submittedAt: at,
+    localDate,
+  });
+
+  // Once locked, an entry that the server would refuse could not be mended.
+  const imageKeys = keysOfImages(images);
+  if (!entryUpload.safeParse(await entryUploadOf(store, entry, seq, imageKeys)).success) {
+    throw new ExplainedError(
+      'This entry can’t be synced as it is. Check the phone’s date, or split the entry in two.',
+    );
+  }
+
+  const ref = await addEntries(tables, [{ ...rowsFor(entry), seq } as NewEntry]);
+  await enqueue(tables, 'entry', ref);
+  await deleteDraft(tables, content.id, imageKeys);
+  return ref;
+}
+
+export async function submitCorrection(
+  store: Store,
+  tables: Tables,
+  entryId: string,
+  content: CorrectionContent,
+): Promise<void> {
+  const entry = await findEntry(tables, entryId);
+  if (!entry) throw new ExplainedError('This entry isn’t on this phone.');
+  const checked = correctionContent.safeParse(content);
+  if (!checked.success) {
+    throw new ExplainedError(
+      `A correction needs a note of up to ${formatNumber(LIMITS.noteCharacters)} characters, and amounts within their limits.`,
+    );
+  }
+
+  const { head, at } = stamp(store);
+  const correction = await hashed(store, {
+    ...checked.data,
+    ...head,
+    kind: 'correction',
+    id: store.cryptography.randomId(),
+    entryId,
+    entryHash: entry.hash,
+    createdAt: at,
+  });
+  const ref = await addCorrections(tables, [
+    { ...rowsFor(correction), entryRef: entry.ref } as NewCorrection,
+  ]);
+  await enqueue(tables, 'correction', ref);
+  await applyCorrections(tables, [entry.ref]);
+}

@@ -1,0 +1,62 @@
+import type { Reading } from '../../model/search';
+import type { DateRange, PageRequest } from '../../model/source';
+import type { StoredSummary } from '../../model/summary';
+import type { SqlValue } from '../../ports/sqlite';
+import type { Tables } from '../database/database';
+
+/** Whatever was typed goes among the parameters, never in the SQL. */
+export type Condition = [sql: string, ...parameters: SqlValue[]];
+
+export const seqFrom = (first: number): Condition => ['seq >= ?', first];
+export const seqBetween = (first: number, last: number): Condition => ['seq between ? and ?', first, last];
+export const seqAmong = (seqs: number[]): Condition => [
+  'seq in (select value from json_each(?))',
+  JSON.stringify(seqs),
+];
+export const dateWithin = ({ from, to }: Required<DateRange>): Condition => [
+  'localDate between ? and ?',
+  from,
+  to,
+];
+
+export const following = (order: PageRequest['order'], seq: number, ref: number): Condition => [
+  `(seq, ref) ${order === 'newest' ? '<' : '>'} (?, ?)`,
+  seq,
+  ref,
+];
+
+/** `matches`, as SQL. */
+export const wordsMatch = (readings: Reading[]): Condition => [
+  `(${readings.map((reading) => reading.map(() => 'instr(words, ?)').join(' and ')).join(' or ')})`,
+  ...readings.flat().map((start) => ` ${start}`),
+];
+
+export interface ListedEntry {
+  ref: number;
+  seq: number;
+  summary: StoredSummary;
+  turn: number | null;
+  refusal: string | null;
+}
+
+export async function selectEntries(
+  tables: Tables,
+  conditions: Condition[],
+  { order, limit }: PageRequest,
+): Promise<ListedEntry[]> {
+  const direction = order === 'newest' ? 'desc' : 'asc';
+  // Without the plus sign, SQLite plans the statement again each time its limit is bound.
+  const rows = await tables.selectRows<[number, number, string, number | null, string | null]>(
+    `select ref, seq, summary, turn, refusal from entries left join outbox using (ref)
+     where ${conditions.map(([sql]) => sql).join(' and ') || 'true'}
+     order by seq ${direction}, ref ${direction} limit +?`,
+    [...conditions.flatMap((condition) => condition.slice(1)), limit],
+  );
+  return rows.map(([ref, seq, summary, turn, refusal]) => ({
+    ref,
+    seq,
+    summary: JSON.parse(summary) as StoredSummary,
+    turn,
+    refusal,
+  }));
+}

@@ -1,0 +1,72 @@
+import { timeoutFor, type Api } from './api';
+import { fromBase64, toBase64 } from '../../bytes';
+import type { EncryptedImage } from '../../formats/encryption/images';
+import { serverKeys, type LedgerHead, type ServerKeys } from '../../formats/ledger/chain';
+import {
+  FEED_PAGE_ITEMS,
+  feedPage,
+  MEDIA_BATCH_ITEMS,
+  MEDIA_QUERY_KEYS,
+  mediaBatch,
+  type FeedPage,
+} from '../../formats/wire/journal';
+import { LIMITS } from '../../limits';
+import { distinct } from '../../lists';
+
+/** Leaves room for the brackets around a list. */
+export const BATCH_BYTES = LIMITS.requestBytes - 100;
+const LARGE_RECORD_BYTES = 10_000;
+const LARGE_IMAGE_BYTES = 500_000;
+
+const replyOf = (bytes: number) => ({ timeoutMs: timeoutFor(Math.min(bytes, LIMITS.requestBytes)) });
+
+export const fetchFeed = (api: Api, { position, link }: LedgerHead, limit: number): Promise<FeedPage> =>
+  api.json(feedPage, 'GET', '/ledger', {
+    query: { position, link, limit: Math.min(limit, FEED_PAGE_ITEMS) },
+    ...replyOf(limit * LARGE_RECORD_BYTES),
+  });
+
+export const fetchServerKeys = (api: Api): Promise<ServerKeys> => api.json(serverKeys, 'GET', '/keys');
+
+/** Those that the server has. */
+export async function fetchImages(api: Api, keys: string[]): Promise<EncryptedImage[]> {
+  const found: EncryptedImage[] = [];
+  const wanted = distinct(keys);
+  while (wanted.length > 0) {
+    const asked = wanted.slice(0, MEDIA_QUERY_KEYS);
+    const { images } = await api.json(mediaBatch, 'GET', '/media', {
+      query: { keys: asked.join() },
+      ...replyOf(asked.length * LARGE_IMAGE_BYTES),
+    });
+    found.push(...images.map(({ key, sealed }) => ({ key, sealed: fromBase64(sealed) })));
+    // A reply may have stopped for size, so whatever follows its last image is asked for again.
+    wanted.splice(0, asked.indexOf(images.at(-1)?.key ?? '') + 1 || asked.length);
+  }
+  return found;
+}
+
+/** What an image adds to a batch: base64, its key and punctuation. */
+export const batchedSize = ({ sealed }: EncryptedImage): number => Math.ceil(sealed.length / 3) * 4 + 64;
+
+async function sendBatch(api: Api, images: EncryptedImage[]): Promise<void> {
+  const [only, ...others] = images;
+  if (!only) return;
+  // As bytes, since the largest image would pass the request limit in base64.
+  if (others.length === 0) return void (await api.send('PUT', `/media/${only.key}`, { body: only.sealed }));
+  const body = { images: images.map(({ key, sealed }) => ({ key, sealed: toBase64(sealed) })) };
+  await api.send('POST', '/media', { body });
+}
+
+export async function sendImages(api: Api, images: EncryptedImage[]): Promise<void> {
+  let batch: EncryptedImage[] = [];
+  let bytes = 0;
+  for (const image of images) {
+    if (bytes + batchedSize(image) > BATCH_BYTES || batch.length === MEDIA_BATCH_ITEMS) {
+      await sendBatch(api, batch);
+      [batch, bytes] = [[], 0];
+    }
+    batch.push(image);
+    bytes += batchedSize(image);
+  }
+  await sendBatch(api, batch);
+}

@@ -1,0 +1,11 @@
+import type { Keyholder } from '../formats/encryption/keys';
+import type { Store } from '../store/store';
+import type { Api } from './api/api';
+
+/** What it takes to read a notary's journal from the server. */
+export interface JournalAccess extends Keyholder {
+  api: Api;
+}
+
+/** A phone's store, and the server that it syncs with. */
+export interface SyncedStore extends Store, JournalAccess {}

@@ -1,0 +1,67 @@
+import { useRef, useState } from 'react';
+
+import { Form } from '@/components/fields/Form';
+import { useSubmission } from '@/components/fields/useSubmission';
+import { Button, Column, Screen, Sheet, Text, useToast, type TextFieldHandle } from '@/design';
+import { goBack } from '@/navigation/go-back';
+import { useSession } from '@/providers/account';
+
+import { EmailField } from '../auth/EmailField';
+import { PasswordField } from '../auth/PasswordField';
+import { ResetOnThisPhone } from '../auth/ResetOnThisPhone';
+import { SessionEndedBanner } from '../auth/SessionEndedBanner';
+
+export function PasswordScreen() {
+  const session = useSession();
+  const toast = useToast();
+  const [password, setPassword] = useState('');
+  const [newPassword, setNewPassword] = useState('');
+  const [forgotten, setForgotten] = useState(false);
+  const newPasswordField = useRef<TextFieldHandle>(null);
+  function finish() {
+    toast('Password changed');
+    goBack();
+  }
+  const change = useSubmission(
+    () => session.changePassword(password, newPassword).then(finish),
+    [password, newPassword],
+  );
+
+  return (
+    <Screen narrow title="Change password" onBack={goBack}>
+      <SessionEndedBanner />
+      <Text ink="secondary">
+        Your other devices will ask for the new password. Your recovery key keeps working.
+      </Text>
+      <Column gap="sm">
+        <Form submitLabel="Save new password" submission={change}>
+          {/* Tells a password manager which login to update. */}
+          <EmailField readOnly value={session.email} />
+          <PasswordField
+            label="Current password"
+            enterKeyHint="next"
+            value={password}
+            error={change.errorAt('password')}
+            onChangeText={setPassword}
+            onSubmitEditing={() => (newPassword ? change.submit() : newPasswordField.current?.focus())}
+          />
+          <PasswordField
+            ref={newPasswordField}
+            isNew
+            label="New password"
+            value={newPassword}
+            error={change.errorAt('newPassword')}
+            onChangeText={setNewPassword}
+            onSubmitEditing={change.submit}
+          />
+        </Form>
+        <Button label="Forgot your password?" variant="text" onPress={() => setForgotten(true)} />
+      </Column>
+      {forgotten && (
+        <Sheet title="Reset your password" onClose={() => setForgotten(false)}>
+          <ResetOnThisPhone onDone={finish} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

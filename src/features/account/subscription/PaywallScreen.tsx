@@ -1,0 +1,155 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { Access } from '@/core/account/subscription/access';
+import { checkOut } from '@/core/account/subscription/checkout';
+import { describeAccess } from '@/core/account/subscription/describe-access';
+import { explain } from '@/core/errors';
+import type { PlanName } from '@/core/formats/wire/subscription';
+import { formatDate } from '@/core/model/display';
+import { toIsoDate } from '@/core/rules/typing/date';
+import {
+  Banner,
+  Button,
+  Column,
+  FailedState,
+  ListGroup,
+  ListRow,
+  Row,
+  Screen,
+  SealMark,
+  Skeleton,
+  Text,
+  useToast,
+} from '@/design';
+import { goBack } from '@/navigation/go-back';
+
+import { PlanCard } from './PlanCard';
+import { useAccess, useSubscriptionPorts, useSubscriptionRefresh } from './useSubscription';
+import { SupportRows } from '../support/SupportRows';
+
+export function PaywallScreen() {
+  const ports = useSubscriptionPorts();
+  const access = useAccess();
+  const toast = useToast();
+  const refresh = useSubscriptionRefresh();
+  const plans = useQuery({ queryKey: ['plans'], queryFn: () => ports.billing.getPlans() });
+  const [picked, setPicked] = useState<PlanName>();
+  const checkout = useMutation({
+    mutationFn: (choice: PlanName | 'restore') => checkOut(ports, choice),
+    onSuccess() {
+      toast('Your subscription is active');
+      goBack();
+    },
+  });
+
+  const selling = access?.status !== 'active' || access.endingSoon;
+  const chosen = picked ?? plans.data?.[0]?.name;
+  const restoring = checkout.variables === 'restore';
+
+  const footer = chosen ? (
+    <>
+      {checkout.isError && <Banner tone="warning" message={explain(checkout.error)} />}
+      <Button
+        label="Subscribe"
+        disabled={checkout.isPending}
+        busy={checkout.isPending && !restoring}
+        onPress={() => checkout.mutate(chosen)}
+      />
+      <Button
+        label="Restore purchase"
+        variant="text"
+        disabled={checkout.isPending}
+        busy={checkout.isPending && restoring}
+        onPress={() => checkout.mutate('restore')}
+      />
+    </>
+  ) : (
+    <>
+      {refresh.isError && <Banner tone="warning" message={explain(refresh.error)} />}
+      <Button
+        label="Check my subscription"
+        variant="outlined"
+        busy={refresh.isFetching}
+        onPress={() => void refresh.refetch()}
+      />
+    </>
+  );
+
+  function offer() {
+    if (plans.isPending) return <Skeleton cards={1} />;
+    if (plans.isError) {
+      return (
+        <FailedState
+          title="The store can’t be reached"
+          message="Check your connection and try again."
+          onRetry={() => void plans.refetch()}
+        />
+      );
+    }
+    if (!chosen) {
+      return (
+        <Column>
+          <Banner
+            title="Subscribe through support"
+            message="No app store is connected yet, so you can’t subscribe in the app. Contact us and we’ll set it up for you."
+          />
+          <SupportRows />
+        </Column>
+      );
+    }
+    return (
+      <Column gap="sm">
+        <Row wrap role="radiogroup" aria-label="Plan" gap="md" align="stretch">
+          {plans.data.map((plan) => (
+            <PlanCard
+              key={plan.name}
+              plan={plan}
+              selected={plan.name === chosen}
+              onSelect={() => setPicked(plan.name)}
+            />
+          ))}
+        </Row>
+        <Text variant="supporting" ink="secondary" centered>
+          Renews until you cancel it in your app store.
+        </Text>
+      </Column>
+    );
+  }
+
+  return (
+    <Screen title="Subscription" onBack={goBack} narrow footer={selling && plans.isSuccess && footer}>
+      <Column align="center" gap="sm">
+        <SealMark />
+        <Text level={2} variant="hero" centered>
+          {access ? describeAccess(access) : 'Keep recording'}
+        </Text>
+        {access && (
+          <Text ink="secondary" centered>
+            {outlook(access)}
+          </Text>
+        )}
+      </Column>
+      {selling && offer()}
+      <ListGroup>
+        <ListRow
+          icon="infinite"
+          label="With a subscription"
+          detail="Unlimited entries, ID scans and thumbprints, with or without a signal."
+        />
+        <ListRow
+          icon="book-outline"
+          tone="success"
+          label="Yours either way"
+          detail="View, search, correct, print and export what you have recorded. Your drafts are kept."
+        />
+      </ListGroup>
+    </Screen>
+  );
+}
+
+function outlook({ status, endsAt }: Access): string {
+  if (status === 'expired') return 'Subscribe to record new entries.';
+  const date = formatDate(toIsoDate(new Date(endsAt)));
+  return status === 'trial' ? `It ends on ${date}.` : `Paid through ${date}.`;
+}

@@ -1,6 +1,0 @@
-import { queryOptions } from '@tanstack/react-query';
-
-import type { JournalSource } from '@/core/journal/source';
-
-export const entryQuery = (source: JournalSource, id: string) =>
-  queryOptions({ queryKey: ['entries', 'one', id], queryFn: async () => (await source.entry(id)) ?? null });

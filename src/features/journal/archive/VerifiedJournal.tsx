@@ -1,0 +1,84 @@
+import { useState } from 'react';
+
+import type { VerifiedArchive } from '@/core/output/archive/open-verified';
+import { archiveCautions, verdictOn } from '@/core/output/verify/wording';
+import { Banner, Button, Column, IconButton, LayerHost, Panes, Screen, useTwoPanes } from '@/design';
+import { SourceProvider } from '@/providers/journal';
+
+import { FindingsReport } from './FindingsReport';
+import { EntryView } from '../entry/EntryView';
+import { JournalList } from '../list/JournalList';
+import { ALL_DATES } from '../list/JournalSearch';
+import { JournalPrintSheet } from '../print/JournalPrintSheet';
+
+interface VerifiedJournalProps extends VerifiedArchive {
+  fileName: string;
+  receiptCode?: string;
+  onBack(): void;
+}
+
+/** The verdict, beside the entries read from the very records that were verified. */
+export function VerifiedJournal(props: VerifiedJournalProps) {
+  const twoPanes = useTwoPanes();
+  const [filter, setFilter] = useState({ text: '', ...ALL_DATES });
+  const [browsing, setBrowsing] = useState(false);
+  const [openId, setOpenId] = useState<string>();
+  const [printing, setPrinting] = useState(false);
+  const { text, ...range } = filter;
+
+  const detail = openId ? (
+    <EntryView key={openId} id={openId} printLabel="Print this entry" onBack={() => setOpenId(undefined)} />
+  ) : (
+    <Verdict {...props} onBrowse={twoPanes ? undefined : () => setBrowsing(true)} />
+  );
+  const print = (
+    <IconButton
+      icon="print-outline"
+      label="Print the journal"
+      ink="accent"
+      onPress={() => setPrinting(true)}
+    />
+  );
+  return (
+    <SourceProvider source={props.source}>
+      <LayerHost>
+        <Panes front={browsing && !openId ? 'list' : 'detail'} detail={detail}>
+          <Screen
+            title="Verified entries"
+            onBack={twoPanes ? undefined : () => setBrowsing(false)}
+            actions={print}
+            scrolls={false}
+          >
+            <JournalList
+              text={text}
+              onText={(typed) => setFilter((before) => ({ ...before, text: typed }))}
+              range={range}
+              onRange={(dates) => setFilter((before) => ({ ...dates, text: before.text }))}
+              selectedId={openId}
+              onOpen={setOpenId}
+              empty={null}
+            />
+          </Screen>
+        </Panes>
+        {printing && <JournalPrintSheet filter={filter} onClose={() => setPrinting(false)} />}
+      </LayerHost>
+    </SourceProvider>
+  );
+}
+
+function Verdict(props: VerifiedJournalProps & { onBrowse?(): void }) {
+  const { fileName, receiptCode, findings, uncovered, onBack, onBrowse } = props;
+  const footer = onBrowse && <Button label="Show the verified entries" onPress={onBrowse} />;
+  return (
+    <Screen title="Verify an archive" subtitle={fileName} onBack={onBack} footer={footer}>
+      <Column gap="sm">
+        <Banner tone="success" title="Verified" message={verdictOn(receiptCode)} />
+        <Banner
+          tone="neutral"
+          message={['Rely on the entries shown here.', ...archiveCautions(uncovered)].join(' ')}
+        />
+      </Column>
+      <FindingsReport findings={findings} />
+    </Screen>
+  );
+}

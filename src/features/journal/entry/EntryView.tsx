@@ -1,0 +1,66 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+
+import { explain } from '@/core/errors';
+import { formatDate } from '@/core/model/display';
+import type { JournalEntry } from '@/core/model/source';
+import { Button, EmptyState, FailedState, Row, Screen, Skeleton } from '@/design';
+import { useSource } from '@/providers/journal';
+
+import { entryQuery } from './entry-query';
+import { EntryBody } from './EntryBody';
+import { EntryPrintSheet } from '../print/EntryPrintSheet';
+
+interface EntryViewProps {
+  id: string;
+  printLabel: string;
+  onBack?(): void;
+  /** Stands beside the print button. */
+  secondAction?(entry: JournalEntry): ReactNode;
+}
+
+/** An entry's screen, on the phone and in the viewer. */
+export function EntryView({ id, printLabel, onBack, secondAction }: EntryViewProps) {
+  const { data: entry, error, isPending, refetch } = useQuery(entryQuery(useSource(), id));
+  const [printing, setPrinting] = useState(false);
+
+  if (!entry) {
+    return (
+      <Screen title="Entry" onBack={onBack}>
+        {isPending && <Skeleton />}
+        {error && (
+          <FailedState
+            title="The entry didn’t load"
+            message={explain(error)}
+            onRetry={() => void refetch()}
+          />
+        )}
+        {entry === null && (
+          <EmptyState
+            icon="search"
+            title="No such entry"
+            message="It is not in this journal. Search for it by name or date."
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <Row wrap>
+      {secondAction?.(entry)}
+      <Button fill label={printLabel} onPress={() => setPrinting(true)} />
+    </Row>
+  );
+  return (
+    <Screen
+      title={`Entry ${entry.seq}`}
+      subtitle={formatDate(entry.record.localDate)}
+      onBack={onBack}
+      footer={footer}
+    >
+      <EntryBody entry={entry} />
+      {printing && <EntryPrintSheet entry={entry} onClose={() => setPrinting(false)} />}
+    </Screen>
+  );
+}

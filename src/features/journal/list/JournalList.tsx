@@ -1,0 +1,127 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { Activity, useCallback, useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { explain } from '@/core/errors';
+import type { EntrySummary } from '@/core/model/source';
+import { EmptyState, FailedState, Skeleton, SPACE, useBottomClearance, useIsHidden } from '@/design';
+
+import { EntryCard } from './EntryCard';
+import { ALL_DATES, JournalSearch, type JournalSearchProps } from './JournalSearch';
+import { useEntrySummaries } from './useEntrySummaries';
+
+/** A new entry belongs in view at the top, not hidden above it. */
+const FOLLOW_THE_TOP = { disabled: true };
+
+/** FlashList throws if rows are taken away while it is still measuring them. */
+const SETTLED_MS = 1_000;
+
+interface JournalListProps extends JournalSearchProps {
+  onOpen(id: string): void;
+  selectedId?: string;
+  /** Scrolls away with the list. */
+  header?: ReactNode;
+  /** Shown while the journal has no entries at all. */
+  empty: ReactNode;
+  refreshing?: boolean;
+  onRefresh?(): void;
+}
+
+/** The searchable list of entries, newest first, on the phone and in the viewer. */
+export function JournalList({
+  onOpen,
+  selectedId,
+  header,
+  empty,
+  refreshing,
+  onRefresh,
+  ...search
+}: JournalListProps) {
+  const filter = { text: useDeferredValue(search.text.trim()), ...search.range };
+  const { entries, loadMore, dropFarPages } = useEntrySummaries(filter);
+  const paddingBottom = useBottomClearance();
+  const hidden = useIsHidden();
+  const list = useRef<FlashListRef<EntrySummary>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter.text, filter.from, filter.to]);
+
+  const renderItem = useCallback<ListRenderItem<EntrySummary>>(
+    ({ item }) => (
+      <View style={styles.row}>
+        <EntryCard entry={item} selected={item.id === selectedId} onOpen={onOpen} />
+      </View>
+    ),
+    [onOpen, selectedId],
+  );
+
+  const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
+  function dropFarPagesOnceSettled() {
+    clearTimeout(settling.current);
+    settling.current = setTimeout(() => {
+      if (list.current?.getFirstVisibleIndex() === 0) dropFarPages();
+    }, SETTLED_MS);
+  }
+
+  function showAll() {
+    search.onText('');
+    search.onRange(ALL_DATES);
+  }
+
+  function ending() {
+    if (entries.isError) {
+      const retry = entries.isFetchNextPageError ? entries.fetchNextPage : entries.refetch;
+      return (
+        <FailedState
+          title="The entries didn’t load"
+          message={explain(entries.error)}
+          onRetry={() => void retry()}
+        />
+      );
+    }
+    if (entries.data?.length)
+      return entries.hasNextPage && <ActivityIndicator aria-label="Loading more entries" />;
+    if (entries.isPending || entries.isPlaceholderData) return <Skeleton />;
+    if (!filter.text && !filter.from && !filter.to) return empty;
+    return (
+      <EmptyState
+        icon="search"
+        title="No entries match"
+        message="Try the start of a name, an ID number or a document title, or other dates."
+        action={{ label: 'Show all entries', onPress: showAll }}
+      />
+    );
+  }
+
+  return (
+    <>
+      <JournalSearch {...search} />
+      {/* Hidden rows measure as nothing, and the list would load the whole journal to fill itself. */}
+      <Activity mode={hidden ? 'hidden' : 'visible'}>
+        <FlashList
+          ref={list}
+          testID="entry-list"
+          data={entries.data}
+          renderItem={renderItem}
+          keyExtractor={idOf}
+          ListHeaderComponent={<View style={styles.gutter}>{header}</View>}
+          ListFooterComponent={<View style={[styles.row, { paddingBottom }]}>{ending()}</View>}
+          maintainVisibleContentPosition={FOLLOW_THE_TOP}
+          keyboardShouldPersistTaps="handled"
+          onStartReached={dropFarPagesOnceSettled}
+          onEndReachedThreshold={2}
+          onEndReached={() => void loadMore()}
+          refreshing={refreshing}
+          onRefresh={onRefresh}
+        />
+      </Activity>
+    </>
+  );
+}
+
+const idOf = ({ id }: EntrySummary) => id;
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: SPACE.lg },
+  row: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
+});

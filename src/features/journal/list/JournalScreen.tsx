@@ -1,0 +1,96 @@
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import { parseDateRange } from '@/core/rules/typing/date-range';
+import { Column, EmptyState, Hideable, IconButton, Screen, Sheet, Skeleton, SPACE } from '@/design';
+import { SessionEndedBanner } from '@/features/account/auth/SessionEndedBanner';
+import { CommissionBanner } from '@/features/account/CommissionBanner';
+import { AccessBanner } from '@/features/account/subscription/AccessBanner';
+import { openEntry } from '@/navigation/open-entry';
+import { useJournal } from '@/providers/journal';
+
+import { JournalList } from './JournalList';
+import { StillRestoring, useRestoring } from './StillRestoring';
+import { SyncBadge } from './SyncBadge';
+import { JournalPrintSheet } from '../print/JournalPrintSheet';
+import { useNewEntry } from '../useNewEntry';
+import { SyncBanners } from './SyncBanners';
+
+export function JournalScreen() {
+  const { sync } = useJournal();
+  const newEntry = useNewEntry();
+  const restoring = useRestoring();
+  const { range = {} } = parseDateRange(useLocalSearchParams<{ from?: string; to?: string }>());
+  // In a browser the navigator hides a screen that another one covers. On a phone it stays laid out.
+  const covered = !useIsFocused() && Platform.OS === 'web';
+  const [text, setText] = useState('');
+  const [printing, setPrinting] = useState(false);
+  const [refreshing, setRefreshing] = useState(false);
+
+  async function refresh() {
+    setRefreshing(true);
+    await sync.now();
+    setRefreshing(false);
+  }
+
+  return (
+    <Screen
+      title="Journal"
+      scrolls={false}
+      actions={
+        <>
+          <SyncBadge />
+          <IconButton
+            label="Print the journal"
+            icon="print-outline"
+            ink="accent"
+            onPress={() => setPrinting(true)}
+          />
+        </>
+      }
+    >
+      <Hideable hidden={covered}>
+        <JournalList
+          text={text}
+          onText={setText}
+          range={range}
+          onRange={({ from, to }) => router.setParams({ from, to })}
+          onOpen={openEntry}
+          refreshing={refreshing}
+          onRefresh={refresh}
+          header={
+            <Column gap="sm" style={styles.banners}>
+              <SessionEndedBanner />
+              <SyncBanners />
+              <AccessBanner />
+              <CommissionBanner />
+            </Column>
+          }
+          empty={
+            restoring ? (
+              <Skeleton />
+            ) : (
+              <EmptyState
+                icon="book-outline"
+                title="No entries yet"
+                message="Your first entry will be number 1."
+                action={{ label: 'New entry', onPress: newEntry }}
+              />
+            )
+          }
+        />
+      </Hideable>
+      {printing && restoring && (
+        <Sheet title="Print the journal" onClose={() => setPrinting(false)}>
+          <StillRestoring />
+        </Sheet>
+      )}
+      {printing && !restoring && (
+        <JournalPrintSheet filter={{ text, ...range }} onClose={() => setPrinting(false)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ banners: { paddingBottom: SPACE.xs } });

@@ -1,0 +1,48 @@
+import { keepPreviousData, useInfiniteQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
+
+import type { EntryFilter, EntrySummary, Page } from '@/core/model/source';
+import { useSource } from '@/providers/journal';
+
+const PAGE_ENTRIES = 30;
+const PAGES_KEPT_AT_THE_TOP = 2;
+
+type Pages = InfiniteData<Page<EntrySummary>>;
+
+const flatten = ({ pages }: Pages) => pages.flatMap(({ items }) => items);
+
+/** Every change to the journal reads the loaded pages again, so none is kept longer than it is of use. */
+export function useEntrySummaries(filter: EntryFilter) {
+  const source = useSource();
+  const queries = useQueryClient();
+  const queryKey = ['entries', 'summaries', filter];
+  const entries = useInfiniteQuery({
+    queryKey,
+    // Unless the signal is read, a refresh that a newer one has replaced goes on through every page.
+    queryFn: ({ pageParam, signal }) =>
+      signal.aborted
+        ? { items: [] }
+        : source.summaries(filter, { order: 'newest', limit: PAGE_ENTRIES, after: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ next }) => next,
+    placeholderData: keepPreviousData,
+    select: flatten,
+    gcTime: 0,
+  });
+
+  async function loadMore() {
+    // The list asks only once, and a request made during a refresh would merely join it.
+    if (entries.isRefetching) await entries.refetch({ cancelRefetch: false });
+    if (entries.hasNextPage) await entries.fetchNextPage({ cancelRefetch: false });
+  }
+
+  function dropFarPages() {
+    const loaded = queries.getQueryData<Pages>(queryKey);
+    if (!loaded || loaded.pages.length <= PAGES_KEPT_AT_THE_TOP) return;
+    queries.setQueryData<Pages>(queryKey, {
+      pages: loaded.pages.slice(0, PAGES_KEPT_AT_THE_TOP),
+      pageParams: loaded.pageParams.slice(0, PAGES_KEPT_AT_THE_TOP),
+    });
+  }
+
+  return { entries, loadMore, dropFarPages };
+}

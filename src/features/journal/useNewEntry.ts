@@ -1,0 +1,13 @@
+import { useRecordingGate } from '@/features/account/subscription/useRecordingGate';
+import { useOpenEditor } from '@/navigation/useOpenEditor';
+import { useServices } from '@/providers/services';
+
+/** Opens the editor on a fresh id. Nothing is stored until something is entered. */
+export function useNewEntry(): () => void {
+  const { cryptography } = useServices();
+  const mayRecord = useRecordingGate();
+  const openEditor = useOpenEditor();
+  return () => {
+    if (mayRecord()) openEditor(cryptography.randomId());
+  };
+}

@@ -1,8 +1,0 @@
-import * as z from 'zod';
-
-import type { DeviceValue } from '@/core/journal/journal';
-import { useDeviceValue } from '@/providers/journal';
-
-export const BIOMETRIC_LOCK: DeviceValue<boolean> = { name: 'biometric-lock', schema: z.boolean() };
-
-export const useIsLockOn = (): boolean => useDeviceValue(BIOMETRIC_LOCK) ?? true;

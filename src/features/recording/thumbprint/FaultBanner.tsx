@@ -1,0 +1,13 @@
+import { ReaderError } from '@/core/capture/reader/faults';
+import { explain } from '@/core/errors';
+import { Banner } from '@/design';
+
+import { CameraDeniedError } from './useThumbprintCapture';
+
+export function FaultBanner({ error, onOpenSettings }: { error: unknown; onOpenSettings(): void }) {
+  const denied =
+    error instanceof CameraDeniedError ||
+    (error instanceof ReaderError && ['denied', 'location_denied'].includes(error.fault));
+  const action = denied ? { label: 'Open settings', onPress: onOpenSettings } : undefined;
+  return <Banner tone="warning" message={explain(error)} action={action} />;
+}

@@ -1,0 +1,82 @@
+import { useRef, useState } from 'react';
+
+import { DateField } from '@/components/fields/DateField';
+import { Form } from '@/components/fields/Form';
+import { useSubmission } from '@/components/fields/useSubmission';
+import { readCommission, type TypedCommission } from '@/core/account/typed-commission';
+import { today } from '@/core/model/display';
+import type { Commission } from '@/core/model/entry';
+import { parseDate } from '@/core/rules/typing/date';
+import { Banner, TextField, type TextFieldHandle } from '@/design';
+import { useServices } from '@/providers/services';
+
+import { StateField } from '../states/StateField';
+
+interface CommissionFormProps {
+  typed: TypedCommission;
+  onChange(typed: TypedCommission): void;
+  submitLabel: string;
+  onSubmit(commission: Commission): Promise<void>;
+}
+
+export function CommissionForm({ typed, onChange, submitLabel, onSubmit }: CommissionFormProps) {
+  const { clock } = useServices();
+  const [errors, setErrors] = useState<Partial<TypedCommission>>({});
+  const stateField = useRef<TextFieldHandle>(null);
+  const numberField = useRef<TextFieldHandle>(null);
+  const expiryField = useRef<TextFieldHandle>(null);
+  const submission = useSubmission(async () => {
+    const read = readCommission(typed);
+    setErrors(read.errors);
+    if (read.commission) await onSubmit(read.commission);
+  });
+
+  const field = (name: keyof TypedCommission) => ({
+    value: typed[name],
+    error: errors[name],
+    enterKeyHint: 'next' as const,
+    onChangeText(text: string) {
+      onChange({ ...typed, [name]: text });
+      setErrors({ ...errors, [name]: undefined });
+    },
+  });
+  const expiry = parseDate(typed.commissionExpiry).value;
+  return (
+    <Form submitLabel={submitLabel} submission={submission}>
+      <TextField
+        {...field('fullName')}
+        required
+        label="Full name"
+        hint="As it appears on your commission"
+        autoComplete="name"
+        autoCapitalize="words"
+        onSubmitEditing={() => stateField.current?.focus()}
+      />
+      <StateField
+        {...field('state')}
+        required
+        ref={stateField}
+        onSubmitEditing={() => numberField.current?.focus()}
+      />
+      <TextField
+        {...field('commissionNo')}
+        ref={numberField}
+        label="Commission number"
+        hint="Leave it empty if your state issues none"
+        autoCapitalize="characters"
+        onSubmitEditing={() => expiryField.current?.focus()}
+      />
+      <DateField
+        {...field('commissionExpiry')}
+        ref={expiryField}
+        label="Commission expiration date"
+        hint="Leave it empty for a lifetime commission"
+        enterKeyHint="go"
+        onSubmitEditing={submission.submit}
+      />
+      {!!expiry && expiry < today(clock) && (
+        <Banner tone="warning" message="This date has passed. Check it against your commission." />
+      )}
+    </Form>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import type { ScrollView } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
+
+import { SortableList } from '@/components/reorder/SortableList';
+import { LIMITS } from '@/core/limits';
+import { keysOf } from '@/core/lists';
+import { rulesOf } from '@/core/rules/states';
+import { hasRoomForField } from '@/core/rules/template/editing';
+import { Button, EmptyState, Screen, Section, Text, useToast } from '@/design';
+import { goBack } from '@/navigation/go-back';
+
+import { FieldRow } from './FieldRow';
+import { FieldSheet } from './FieldSheet';
+import { OwnFieldSheet } from './OwnFieldSheet';
+import { keyOfField, useTemplateEditor } from './useTemplateEditor';
+import { useOfferPreset } from '../states/useOfferPreset';
+
+const SECTIONS = { signer: 'For each signer', document: 'For each document', entry: 'For the entry' };
+
+export function TemplateScreen() {
+  const editor = useTemplateEditor();
+  const { code, template } = editor;
+  const offerPreset = useOfferPreset();
+  const toast = useToast();
+  const scroller = useAnimatedRef<ScrollView>();
+  const [openKey, setOpenKey] = useState<string>();
+  const [adding, setAdding] = useState(false);
+  const openField = template.find(({ key }) => key === openKey);
+
+  function addField() {
+    if (hasRoomForField(template)) setAdding(true);
+    else toast(`You can have up to ${LIMITS.customFields} fields of your own.`, { failed: true });
+  }
+
+  if (template.length === 0) {
+    return (
+      <Screen title="Template" onBack={goBack}>
+        <EmptyState
+          icon="cloud-download-outline"
+          title="Not on this phone yet"
+          message="Your template will appear after the next sync. Check your connection."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title="Template"
+      onBack={goBack}
+      scrollRef={scroller}
+      actions={<Button label="Add field" icon="add" variant="text" onPress={addField} />}
+    >
+      <Text variant="supporting" ink="secondary">
+        Choose what new entries record. Tap a field to require it, or drag it by its handle. Submitted entries
+        don’t change.
+      </Text>
+      {keysOf(SECTIONS).map((scope) => (
+        <Section key={scope} title={SECTIONS[scope]}>
+          <SortableList
+            items={template.filter((field) => field.scope === scope)}
+            keyOf={keyOfField}
+            scroller={scroller}
+            onReorder={editor.reorder}
+          >
+            {(field) => <FieldRow editor={editor} field={field} onOpen={() => setOpenKey(field.key)} />}
+          </SortableList>
+        </Section>
+      ))}
+      <Button
+        label={`Reset to the ${rulesOf(code)?.name ?? 'standard'} preset`}
+        variant="outlined"
+        onPress={() => offerPreset(code)}
+      />
+      {openField && <FieldSheet editor={editor} field={openField} onClose={() => setOpenKey(undefined)} />}
+      {adding && <OwnFieldSheet editor={editor} onClose={() => setAdding(false)} />}
+    </Screen>
+  );
+}
