@@ -12,6 +12,7 @@ import { openStore } from './postgres/open-store';
 import { runCommand } from './run-command';
 import type { Services } from './services';
 import { createReceiptSigner } from './signing/receipt-signer';
+import { startUpkeep } from './upkeep';
 
 /** Under the 30 seconds that most supervisors allow. */
 const SHUTDOWN_GRACE_MS = 25_000;
@@ -43,10 +44,11 @@ runCommand(async () => {
   // The handlers stay on, because npm passes on a Ctrl-C that the terminal has delivered already.
   const toldToStop = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   log.info({ port: listener.port, keyId: services.signer.key.keyId }, 'listening');
+  const stopUpkeep = startUpkeep(services);
 
   await toldToStop;
   log.info('stopping');
-  await listener.close(SHUTDOWN_GRACE_MS);
+  await Promise.all([listener.close(SHUTDOWN_GRACE_MS), stopUpkeep()]);
   // The process then ends by itself, once any mail under way has gone.
   await database.close();
 });

@@ -16,5 +16,7 @@ export interface Store {
   subscriptions: SubscriptionStore;
   signingKeys: SigningKeyStore;
   limiter: LimiterFactory;
+  /** Of the instances that ask at the same time, one does the work and the rest skip it. */
+  unlessBusyElsewhere(work: () => Promise<void>): Promise<void>;
   ping(): Promise<void>;
 }

@@ -20,6 +20,11 @@ export const postgresStore = (database: Database): Store => ({
   subscriptions: postgresSubscriptions(database),
   signingKeys: postgresSigningKeys(database),
   limiter: postgresLimiter(database),
+  unlessBusyElsewhere: (work) =>
+    database.transaction(async (query) => {
+      const won = await query(`SELECT WHERE pg_try_advisory_xact_lock(hashtext('sealbook upkeep'))`);
+      if (won.length > 0) await work();
+    }),
   async ping() {
     await database.query('SELECT 1');
   },

@@ -13,6 +13,7 @@ import type { Services } from '../../backend/services';
 import { publishedKeys } from '../../backend/signing/published-keys';
 import { createReceiptSigner } from '../../backend/signing/receipt-signer';
 import type { Store } from '../../backend/store';
+import { doUpkeep } from '../../backend/upkeep';
 import type { ServerKeys } from '../../src/core/formats/ledger/chain';
 import { verifyFakePurchase } from '../billing.fake';
 
@@ -41,6 +42,8 @@ export interface RunningServer {
   /** What was sent, when there is no `smtpUrl`. */
   mails: Mail[];
   keys: ServerKeys;
+  /** One round of what production does every minute. */
+  upkeep(): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -74,6 +77,7 @@ export async function serve(
     store,
     mails,
     keys: await publishedKeys(services),
+    upkeep: () => doUpkeep(services),
     stop: () => listener.close(1_000),
   };
 }

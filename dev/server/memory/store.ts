@@ -53,6 +53,7 @@ export function memoryStore(): Store {
     },
 
     limiter: (options) => new RateLimiterMemory(options),
+    unlessBusyElsewhere: (work) => work(),
     ping: async () => {},
   };
 }
