@@ -9,7 +9,9 @@ import { sampleEntry } from '../samples/entries';
 export async function record(world: World, phone: Phone, journal: Journal): Promise<void> {
   let content = world.drafts.get(phone);
   if (content) {
-    const [draft, entry] = [await journal.drafts.find(content.id), await journal.entry(content.id)];
+    const { id } = content;
+    const { items } = await journal.entries({}, { order: 'newest', limit: 200 });
+    const [draft, entry] = [await journal.drafts.find(id), items.find(({ record }) => record.draftId === id)];
     if (!draft === !entry) throw new Failure(draft ? 'doubled' : 'lost', 'a draft whose Submit was cut off');
   } else {
     content = await sampleEntry(journal, world.random.int(0, 2 ** 31), { thumbprints: false });

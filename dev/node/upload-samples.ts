@@ -55,6 +55,7 @@ export function sampleUploads(
     const record: EntryRecord = {
       ...(await sampleEntry(images, random.int(0, 2 ** 31), { id: random.id(), thumbprints })),
       ...{ kind: 'entry', format: RECORD_FORMAT, notaryId: access.notaryId, nonce: random.digits(32) },
+      draftId: random.id(),
       ...{ deviceSeq: seq, submittedAt, localDate: submittedAt.slice(0, 10), utcOffsetMinutes: 0 },
     };
     const bytes = encodeRecord(record);

@@ -169,9 +169,13 @@ export async function recordSamples(journal: Journal, { count, seed = 1, clock, 
       ...(place === 0 && { signers: [{ lastName: 'Specimen' }] }),
       ...(place === 10 && { declinedReason: random.pick(DECLINED_REASONS) }),
     });
-    entries.push(await journal.submit(content));
+    const entry = await journal.submit(content);
+    entries.push(entry);
     if (place === 7) {
-      await journal.correct(content.id, { text: 'Parking was left out.', amounts: { otherFeeCents: 600 } });
+      await journal.correct(entry.record.id, {
+        text: 'Parking was left out.',
+        amounts: { otherFeeCents: 600 },
+      });
     }
   }
   clock?.set();

@@ -57,7 +57,7 @@ export interface Journal extends JournalSource {
     /** Soonest appointment first, then those with none, last changed first. */
     list(): Promise<Draft[]>;
     find(id: string): Promise<Draft | undefined>;
-    /** Deletes the images that it no longer names. Does nothing once an entry has that id. */
+    /** Deletes the images that it no longer names. Does nothing once it has become an entry. */
     save(draft: Draft): Promise<void>;
     /** Its images go with it. */
     remove(id: string): Promise<void>;
@@ -65,7 +65,7 @@ export interface Journal extends JournalSource {
   };
   /**
    * Numbers, stamps, hashes and locks in one transaction, which also removes the draft and its unused images.
-   * Submitting an id again returns the entry it already made.
+   * The content's id is the draft's. Submitting it again returns the entry it already made.
    */
   submit(content: EntryContent): Promise<JournalEntry>;
   correct(entryId: string, content: CorrectionContent): Promise<void>;

@@ -1,6 +1,6 @@
-import { fromUtf8 } from '../bytes';
 import { ExplainedError } from '../errors';
 import { canonicalBytes } from '../formats/ledger/canonical';
+import { decodeRecord } from '../formats/records/decode';
 import { LIMITS } from '../limits';
 import { journalRecord, type JournalRecord } from './entry';
 
@@ -13,8 +13,11 @@ export function encodeRecord(record: JournalRecord): Uint8Array {
   return bytes;
 }
 
-export const decodeRecord = (bytes: Uint8Array): JournalRecord =>
-  journalRecord.parse(JSON.parse(fromUtf8(bytes)));
+export function readRecord(bytes: Uint8Array): JournalRecord {
+  const decoded = decodeRecord(bytes);
+  if (decoded.status === 'read') return decoded.record;
+  throw new ExplainedError('This is damaged, or was saved by a newer version of Sealbook.');
+}
 
 export interface HashedRecord<Record extends JournalRecord = JournalRecord> {
   record: Record;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import type { recordedField } from '../formats/records/format-2';
 import { fieldText } from '../formats/values';
 import { LIMITS } from '../limits';
 import { keysOf } from '../lists';
@@ -54,10 +55,6 @@ export const DEFAULT_TEMPLATE: Template = keysOf(BUILT_IN_FIELDS).map((key) => {
 
 export const isBuiltIn = (key: string): key is BuiltInKey => Object.hasOwn(BUILT_IN_FIELDS, key);
 
-/** What a record keeps of the template: the fields that were on, in order. Every record repeats it. */
-export const recordedField = templateField
-  .pick({ key: true, label: true, partial: true })
-  .extend({ required: z.literal(true).optional() });
 export type RecordedField = z.infer<typeof recordedField>;
 
 export const snapshotOf = (fields: Template): RecordedField[] =>

@@ -3,7 +3,7 @@ import { desc, eq, inArray, notInArray, sql, type SQL } from 'drizzle-orm';
 import { ExplainedError } from '../errors';
 import { among, type Tables } from './database/database';
 import { draftImages, drafts, images } from './database/schema';
-import { findEntry } from './entries/read-entries';
+import { findEntriesOfDrafts } from './entries/read-entries';
 import type { Store } from './store';
 import { encrypt } from '../formats/encryption/envelope';
 import { hashOf } from '../formats/encryption/hash';
@@ -61,7 +61,7 @@ export function draftsOf(store: Store, onChange: () => void): Journal['drafts'] 
         content: draft,
       };
       await database.write(async (tables) => {
-        if (await findEntry(tables, draft.id)) return;
+        if ((await findEntriesOfDrafts(tables, [draft.id])).length > 0) return;
         await deleteDroppedImages(tables, draft);
         await tables
           .insert(drafts)

@@ -3,7 +3,7 @@ import { downloadImages } from './download-images';
 import { apartFrom, openImages, plainByKey } from '../formats/encryption/images';
 import type { ImageRef } from '../model/entry';
 import { imagesOf } from '../model/parts';
-import { decodeRecord } from '../model/record-bytes';
+import { readRecord } from '../model/record-bytes';
 import { heldImages, keepImages, lackingImages } from '../store/images';
 import { recordsAfter } from '../store/ledger/read-ledger';
 import { readServerState, saveServerState } from '../store/ledger/server-state';
@@ -23,7 +23,7 @@ export async function readImages(store: SyncedStore, refs: ImageRef[]): Promise<
 
 const imagesIn = (rows: { bytes: Uint8Array }[]): ImageRef[] =>
   rows
-    .map(({ bytes }) => decodeRecord(bytes))
+    .map(({ bytes }) => readRecord(bytes))
     .flatMap((record) => (record.kind === 'entry' ? imagesOf(record) : []));
 
 /** Fetches the images of the next few records that came from the server. Resolves to whether to go on. */

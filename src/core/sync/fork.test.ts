@@ -72,15 +72,14 @@ test('an entry sent back without its images gets them from the phone that has th
   expect(await car.journal.images(images)).toEqual(await office.journal.images(images));
 });
 
-test.each(['POST /entries/sync', 'POST /entries/0'])(
+test.each(['POST /entries/sync', 'POST /entries/:id'])(
   'a rollback just before %s is mended in the same round',
   async (route) => {
     const phone = await newPhone();
     const restore = await backUp(phone);
-    const id = '00000000-0000-4000-8000-000000000001';
-    await phone.notarize('Adams', { id });
+    const { id } = (await phone.notarize('Adams')).record;
     await phone.journal.correct(id, { text: 'Misspelled.' });
-    phone.line.meddle = on(route, (_request, pass) => restore().then(() => pass()), 1);
+    phone.line.meddle = on(route.replace(':id', id), (_request, pass) => restore().then(() => pass()), 1);
     await phone.sync();
     expect(await (await phone.viewer()).receipt()).toMatchObject({ position: 2 });
   },

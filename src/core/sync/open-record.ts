@@ -1,9 +1,8 @@
-import { fromUtf8 } from '../bytes';
 import type { JournalAccess } from './context';
 import { decrypt } from '../formats/encryption/envelope';
 import { hashOf } from '../formats/encryption/hash';
+import { decodeRecord } from '../formats/records/decode';
 import type { EncryptedRecord } from '../formats/wire/journal';
-import { RECORD_FORMAT, type JournalRecord } from '../model/entry';
 import type { HashedRecord } from '../model/record-bytes';
 
 /** Undefined when it does not decrypt. */
@@ -18,10 +17,7 @@ export async function decryptRecord(
   }
 }
 
-/**
- * Undefined unless it is the very record that the ledger's item names. What decrypts was written by one of the
- * notary's own phones, which checked it against the schema then, so a restore need not do that again.
- */
+/** Undefined unless it is the very record that the ledger's item names. */
 export async function openRecord(
   access: JournalAccess,
   item: EncryptedRecord,
@@ -29,9 +25,11 @@ export async function openRecord(
   const bytes = await decryptRecord(access, item);
   if (!bytes || (await hashOf(access, bytes)) !== item.hash) return undefined;
 
-  const record = JSON.parse(fromUtf8(bytes)) as JournalRecord;
+  const decoded = decodeRecord(bytes);
+  if (decoded.status !== 'read') return undefined;
+  const { record } = decoded;
   const isAsNamed = record.kind === item.kind && record.id === item.id && record.notaryId === access.notaryId;
-  return isAsNamed && record.format === RECORD_FORMAT ? { record, bytes, hash: item.hash } : undefined;
+  return isAsNamed ? { record, bytes, hash: item.hash } : undefined;
 }
 
 export const unreadableMessage = ({ kind, seq }: Pick<EncryptedRecord, 'kind' | 'seq'>): string =>

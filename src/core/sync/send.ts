@@ -5,7 +5,7 @@ import { keysOfImages, type EncryptedImage } from '../formats/encryption/images'
 import { syncReply, type EntryUpload, type SyncReply } from '../formats/wire/journal';
 import type { CorrectionRecord, EntryRecord } from '../model/entry';
 import { imagesOf } from '../model/parts';
-import { decodeRecord } from '../model/record-bytes';
+import { readRecord } from '../model/record-bytes';
 import { entryUploadOf, uploadOf } from '../model/uploads';
 import { heldImages } from '../store/images';
 import type { Waiting } from '../store/ledger/outbox';
@@ -25,7 +25,7 @@ export async function packEntries(store: SyncedStore, waiting: Waiting[]): Promi
   let [uploadBytes, imageBytes] = [0, 0];
 
   for (const { bytes, hash } of waiting) {
-    const record = decodeRecord(bytes) as EntryRecord;
+    const record = readRecord(bytes) as EntryRecord;
     const held = await database.read((tables) => heldImages(tables, imagesOf(record)));
     const upload = await entryUploadOf(store, { record, bytes, hash }, record.deviceSeq, keysOfImages(held));
     uploadBytes += JSON.stringify(upload).length + 1;
@@ -48,7 +48,7 @@ export async function sendEntries(store: SyncedStore, uploads: EntryUpload[]): P
 }
 
 export async function sendCorrection(store: SyncedStore, { bytes, hash }: Waiting): Promise<SyncReply> {
-  const record = decodeRecord(bytes) as CorrectionRecord;
+  const record = readRecord(bytes) as CorrectionRecord;
   const body = await uploadOf(store, { record, bytes, hash });
   return post(store, `/entries/${record.entryId}/corrections`, body);
 }

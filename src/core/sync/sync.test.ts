@@ -87,14 +87,13 @@ describe('sending', () => {
     expect(await phone.rows()).toEqual(['1 Adams synced', '2 Baker synced']);
   });
 
-  test.each(['PUT /media', 'POST /entries/sync', 'POST /entries/0'])(
+  test.each(['PUT /media', 'POST /entries/sync', 'POST /entries/:id'])(
     'a lost reply to %s doubles nothing',
     async (route) => {
       const phone = await newPhone();
-      const id = '00000000-0000-4000-8000-000000000001';
-      await phone.notarize('Adams', { id });
+      const { id } = (await phone.notarize('Adams')).record;
       await phone.journal.correct(id, { text: 'Misspelled.' });
-      phone.line.meddle = on(route, loseReply, 1);
+      phone.line.meddle = on(route.replace(':id', id), loseReply, 1);
       await expect(phone.sync()).rejects.toThrow('can’t be reached');
       await phone.sync();
       expect(await phone.journal.receipt()).toMatchObject({ position: 2 });
@@ -121,7 +120,6 @@ describe('sending', () => {
 
   test('images too large for one request go up and come down in several', async () => {
     const phone = await newPhone();
-    const id = '00000000-0000-4000-8000-000000000001';
     const signers = [];
     for (const size of [5_000_000, 100_000])
       signers.push({ idPhoto: await phone.journal.drafts.addImage(id, new Uint8Array(size), 'image/jpeg') });

@@ -7,7 +7,7 @@ import { distinct } from '../../lists';
 import type { CorrectionRecord, EntryRecord } from '../../model/entry';
 import { entryFrom, keptFrom } from '../../model/listed-entry';
 import { imagesOf } from '../../model/parts';
-import { decodeRecord } from '../../model/record-bytes';
+import { readRecord } from '../../model/record-bytes';
 import { matches, readingsOf, wordsOf } from '../../model/search';
 import type { EntryFilter, JournalEntry, JournalSource, Kept, Page, PageRequest } from '../../model/source';
 import { summarize } from '../../model/summary';
@@ -86,7 +86,7 @@ export async function openVerified(
         if (!bytes || (await hashOf(checking, bytes)) !== entry.hash) {
           throw new ExplainedError('The file has changed since it was verified. Verify it again.');
         }
-        entries.push(entryFrom(entry, decodeRecord(bytes) as EntryRecord, entry.corrections));
+        entries.push(entryFrom(entry, readRecord(bytes) as EntryRecord, entry.corrections));
       }
     }
     return entries;

@@ -1,7 +1,7 @@
 import type { LedgerHead } from '../../formats/ledger/chain';
 import { chunksOf } from '../../lists';
 import type { ImageRef, JournalRecord } from '../../model/entry';
-import { decodeRecord } from '../../model/record-bytes';
+import { readRecord } from '../../model/record-bytes';
 import type { JournalSource, LedgerRecord } from '../../model/source';
 
 // Small batches keep memory the same for any size of journal.
@@ -16,7 +16,7 @@ export interface StoredRecord extends Pick<LedgerRecord, 'kind' | 'id' | 'seq' |
 /** Undefined when it is damaged, or in a newer format. */
 export function decodeStored({ bytes }: StoredRecord): JournalRecord | undefined {
   try {
-    return decodeRecord(bytes);
+    return readRecord(bytes);
   } catch {
     return undefined;
   }

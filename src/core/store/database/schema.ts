@@ -33,8 +33,10 @@ export const entries = sqliteTable(
     formerSeqs: json<number[]>(),
     /** What `days` counts for it. Null until it is corrected. */
     standing: json<Standing>(),
+    /** Null when it is the record's own id, as in format 1. */
+    draftId: text(),
   },
-  (table) => [index('entries_by_seq').on(table.seq)],
+  (table) => [index('entries_by_seq').on(table.seq), index('entries_by_draft').on(table.draftId)],
 );
 
 export const corrections = sqliteTable(

@@ -19,7 +19,8 @@ export function rowsFor({ record, bytes, hash }: HashedRecord) {
   }
   const { kind, deviceSeq, localDate, amounts } = record;
   const words = wordsColumn(wordsOf(record));
-  return { kind, row, deviceSeq, localDate, amounts, words, summary: summaryOf(record, []) };
+  const draftId = record.draftId === record.id ? null : record.draftId;
+  return { kind, row, draftId, deviceSeq, localDate, amounts, words, summary: summaryOf(record, []) };
 }
 
 export type RecordRows = ReturnType<typeof rowsFor>;
@@ -39,10 +40,11 @@ async function addRecords(tables: Tables, added: RecordRows[]): Promise<number> 
 
 export async function addEntries(tables: Tables, added: NewEntry[]): Promise<number> {
   const first = await addRecords(tables, added);
-  const rows = added.map(({ seq, deviceSeq, localDate, words, summary }, at) => {
+  const rows = added.map(({ seq, draftId, deviceSeq, localDate, words, summary }, at) => {
     return {
       ref: first + at,
       seq,
+      draftId,
       localDate,
       words,
       summary,

@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import { groupBy } from '../../lists';
 import type { CorrectionRecord, EntryRecord } from '../../model/entry';
-import { decodeRecord } from '../../model/record-bytes';
+import { readRecord } from '../../model/record-bytes';
 import type { JournalEntry, Kept, SyncState } from '../../model/source';
 import { among, type Tables } from '../database/database';
 import { corrections, entries, ledger, outbox, records } from '../database/schema';
@@ -35,6 +35,20 @@ export const findEntries = (tables: Tables, ids: string[]) =>
 
 export const findEntry = async (tables: Tables, id: string) => (await findEntries(tables, [id]))[0];
 
+/** The entries made from these drafts, as this phone came to hold them. Two phones can finish one draft. */
+export async function findEntriesOfDrafts(tables: Tables, draftIds: string[]) {
+  const rows = await tables.selectRows<[number, string, string, number]>(
+    `select ref, id, draftId, seq from entries join records using (ref)
+       where draftId in (select value from json_each(?))
+     union all
+     select ref, id, id, seq from records cross join entries using (ref)
+       where id in (select value from json_each(?)) and +draftId is null
+     order by 1`,
+    Array(2).fill(JSON.stringify(draftIds)),
+  );
+  return rows.map(([ref, id, draftId, seq]) => ({ ref, id, draftId, seq }));
+}
+
 /** In the order of `refs`. */
 export async function readEntries(
   tables: Tables,
@@ -44,7 +58,7 @@ export async function readEntries(
   const kept = <Record>(
     row: OutboxState & { hash: string; bytes: Uint8Array; receivedAt: string | null },
   ): Kept<Record> => ({
-    record: decodeRecord(row.bytes) as Record,
+    record: readRecord(row.bytes) as Record,
     hash: row.hash,
     receivedAt: row.receivedAt ?? undefined,
     ...progressOf(row, waiting),

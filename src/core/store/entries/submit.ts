@@ -6,7 +6,7 @@ import {
   type NewCorrection,
   type NewEntry,
 } from './add-records';
-import { findEntry } from './read-entries';
+import { findEntriesOfDrafts, findEntry } from './read-entries';
 import { toHex } from '../../bytes';
 import { ExplainedError } from '../../errors';
 import { hashOf } from '../../formats/encryption/hash';
@@ -55,7 +55,7 @@ async function hashed<Record extends JournalRecord>(
 
 /** Resolves to the entry's `ref`. */
 export async function submitEntry(store: Store, tables: Tables, content: EntryContent): Promise<number> {
-  const earlier = await findEntry(tables, content.id);
+  const [earlier] = await findEntriesOfDrafts(tables, [content.id]);
   if (earlier) return earlier.ref;
 
   const fault = faultIn(content);
@@ -72,6 +72,8 @@ export async function submitEntry(store: Store, tables: Tables, content: EntryCo
     ...content,
     ...head,
     kind: 'entry',
+    id: store.cryptography.randomId(),
+    draftId: content.id,
     deviceSeq: seq,
     submittedAt: at,
     localDate,

@@ -46,8 +46,8 @@ export function useSubmit(): (declinedReason?: string) => Promise<void> {
       const entry = await journal.submit(located);
       forgetDraft(journal, draft.id);
       haptics.play('success');
-      queries.setQueryData(entryQuery(journal, draft.id).queryKey, entry);
-      if (navigation.isFocused()) router.replace(`/entry/${draft.id}`);
+      queries.setQueryData(entryQuery(journal, entry.record.id).queryKey, entry);
+      if (navigation.isFocused()) router.replace(`/entry/${entry.record.id}`);
       else toast(`Entry ${entry.seq} is locked`);
     } catch (error) {
       view.setState({ submitting: false });
