@@ -6,6 +6,7 @@ import { DatePicker } from '@/platform/browser/DatePicker';
 import { browserFiles } from '@/platform/browser/files';
 import { browserPrinter } from '@/platform/browser/printer';
 import { systemClock } from '@/platform/clock';
+import { keepAwake } from '@/platform/keep-awake';
 import { fetchTransport } from '@/platform/transport';
 import { ServicesContext, type Services } from '@/providers/services';
 
@@ -16,6 +17,7 @@ const services: Services = {
   transport: fetchTransport(process.env.EXPO_PUBLIC_API_URL ?? window.location.origin),
   printer: browserPrinter,
   files: browserFiles,
+  keepAwake,
   DatePicker,
   deviceName: 'Web browser',
 };

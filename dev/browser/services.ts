@@ -2,6 +2,7 @@ import { webCryptography } from '@/platform/browser/cryptography';
 import { DatePicker } from '@/platform/browser/DatePicker';
 import { browserFiles } from '@/platform/browser/files';
 import { browserPrinter } from '@/platform/browser/printer';
+import { keepAwake } from '@/platform/keep-awake';
 import type { PhoneServices } from '@/providers/services';
 
 import { simulatedReader } from '../reader/simulator';
@@ -25,6 +26,7 @@ export const services: PhoneServices = {
   transport,
   printer: { ...browserPrinter, sharePdf: browserPrinter.print },
   files: browserFiles,
+  keepAwake,
   DatePicker,
   deviceName: 'Phone in a browser',
   sqlite,

@@ -1,3 +1,4 @@
+export { announce, useAnnounce } from './announce';
 export { Banner, type Action } from './components/Banner';
 export { Button, IconButton } from './components/Button';
 export { Card, ListCard } from './components/Card';
@@ -22,7 +23,7 @@ export { Text } from './components/Text';
 export { SearchField, TextField, type TextFieldHandle, type TextFieldProps } from './components/TextField';
 export { Touchable } from './components/Touchable';
 export { Curtain } from './layers/Curtain';
-export { Hideable, useIsHidden } from './layers/Hideable';
+export { Hideable, useIsCollapsed, useIsHidden } from './layers/Hideable';
 export { LayerHost, ModalLayer } from './layers/LayerHost';
 export { Sheet, SheetPanel } from './layers/Sheet';
 export { useConfirm, type Question } from './layers/useConfirm';

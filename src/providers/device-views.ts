@@ -9,8 +9,18 @@ export interface BarcodeViewProps {
   onFailure(): void;
 }
 
+/** Opens over the whole app, the lock included. Nothing tells when the notary swipes it away. */
+export interface SystemScanner {
+  /** Rejects on a phone that is too old for it. */
+  open(): Promise<void>;
+  watch(onRead: BarcodeViewProps['onRead']): () => void;
+  close(): void;
+}
+
 export interface BarcodeCamera {
   requestPermission(): Promise<boolean>;
+  /** Used in place of `View` wherever it opens. */
+  systemScanner?: SystemScanner;
   /** Fills its parent. */
   View: ComponentType<BarcodeViewProps>;
 }

@@ -24,6 +24,8 @@ export interface Services {
   transport: Transport;
   printer: Printer;
   files: FileSharer;
+  /** Keeps the screen on until the returned function is called. */
+  keepAwake(): () => void;
   DatePicker: ComponentType<DatePickerProps>;
   /** Shown in the list of signed-in devices. A model, never the owner's own name for it. */
   deviceName: string;

@@ -2,10 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import type { Progress, ReportProgress } from '@/core/progress';
+import { useStayAwake } from '@/providers/useStayAwake';
 
 class Canceled extends Error {}
 
-/** Work that reports progress. One runs at a time, and it stops on `cancel` or when its screen closes. */
+/** Work that reports progress, with the screen kept on. One runs at a time, and it stops on `cancel` or when its screen closes. */
 export function useLongTask<Result, Input = void>(
   work: (report: ReportProgress, input: Input) => Promise<Result>,
 ) {
@@ -23,6 +24,8 @@ export function useLongTask<Result, Input = void>(
       if (current.current === run) current.current = undefined;
     },
   });
+
+  useStayAwake(task.isPending);
 
   return {
     running: task.isPending,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAnnounce } from '../announce';
 import { useCramped } from '../text-size';
 import { useTheme } from '../theme';
 import { RADIUS, SPACE, type Tone } from '../tokens';
@@ -16,6 +17,9 @@ const ICONS: Record<Tone, IconName> = {
   warning: 'alert-circle',
   danger: 'warning',
 };
+
+/** The other tones are advice, which a screen reader comes to in its turn. */
+const NEWS: Tone[] = ['success', 'warning', 'danger'];
 
 /** An action this short leaves room for the message beside it. */
 const SHORT_LABEL = 7;
@@ -43,6 +47,7 @@ export function Banner({
   children,
 }: BannerProps) {
   const { tint, fill } = useTheme().tones[tone];
+  useAnnounce(NEWS.includes(tone) && [title, message].filter(Boolean).join('. '));
   const beneath = useCramped() || !!title || (action?.label.length ?? 0) > SHORT_LABEL;
   const button = action && (
     <Touchable onPress={action.onPress} style={[styles.action, beneath && styles.beneath]}>

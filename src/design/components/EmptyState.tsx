@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useAnnounce } from '../announce';
 import { SIZE, SPACE, type Tone } from '../tokens';
 import type { Action } from './Banner';
 import { Button } from './Button';
@@ -16,6 +17,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps) {
+  useAnnounce(tone === 'warning' && `${title}. ${message}`);
   return (
     <Column align="center" style={styles.state}>
       <IconTile name={icon} tone={tone} size={52} />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Column } from './Layout';
 import { Text } from './Text';
+import { Announcement } from '../announce';
 
 export interface FieldFrameProps {
   label?: string;
@@ -29,9 +30,12 @@ export function FieldFrame({
       )}
       {children}
       {!!error && (
-        <Text role="alert" variant="supporting" ink="danger">
-          {error}
-        </Text>
+        <Column role="alert">
+          <Text variant="supporting" ink="danger">
+            {error}
+          </Text>
+          <Announcement message={label ? `${label}: ${error}` : error} />
+        </Column>
       )}
       {!error && !!hint && (
         <Text variant="supporting" ink="secondary">

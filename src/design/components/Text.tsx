@@ -1,6 +1,7 @@
-import { use } from 'react';
+import { Children, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
+import { Announcement } from '../announce';
 import { TextGrowth } from '../text-size';
 import { useTheme } from '../theme';
 import { TYPE, type Theme, type Tone } from '../tokens';
@@ -25,6 +26,7 @@ interface TextProps extends NativeTextProps {
   level?: 1 | 2 | 3;
 }
 
+/** With the role `alert` or `status`, a screen reader says it whenever it changes. */
 export function Text({
   variant = 'body',
   ink = 'primary',
@@ -36,13 +38,21 @@ export function Text({
 }: TextProps) {
   const color = inkColor(useTheme(), ink);
   const growth = use(TextGrowth);
-  return (
+  const text = (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       maxFontSizeMultiplier={variant === 'hero' ? Math.min(growth, HERO_GROWTH) : growth}
       style={[styles[variant], { color }, centered && styles.centered, tabular && styles.tabular, style]}
       {...rest}
     />
+  );
+  if (rest.role !== 'alert' && rest.role !== 'status') return text;
+  const words = Children.toArray(rest.children).filter((child) => typeof child !== 'object');
+  return (
+    <>
+      {text}
+      <Announcement message={words.join('')} />
+    </>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { MOST_GROWTH } from '../text-size';
 import { themedStyles, useTheme } from '../theme';
@@ -18,6 +18,10 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'>, FieldFram
 }
 
 export type TextFieldHandle = TextInput;
+
+/** Android shows letters for this keyboard of iOS's. Its phone pad has the digits, a dash and a slash. */
+const onThisPlatform = (keyboard: TextInputProps['keyboardType']) =>
+  keyboard === 'numbers-and-punctuation' && Platform.OS === 'android' ? 'phone-pad' : keyboard;
 
 export function TextField(props: TextFieldProps) {
   const { label, hideLabel, required, hint, error, fill, leading, trailing, onFocus, onBlur, ...input } =
@@ -57,6 +61,7 @@ export function TextField(props: TextFieldProps) {
             onBlur?.(event);
           }}
           {...input}
+          keyboardType={onThisPlatform(input.keyboardType)}
         />
         {trailing}
       </View>

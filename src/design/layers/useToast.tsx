@@ -1,7 +1,7 @@
 import { useCallback, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { announce } from '../announce';
 import type { Action } from '../components/Banner';
 import { Icon } from '../components/Icon';
 import { Row } from '../components/Layout';
@@ -9,6 +9,7 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { themedStyles } from '../theme';
 import { RADIUS, SIZE, SPACE } from '../tokens';
+import { useIsHidden } from './Hideable';
 import { useLayers } from './LayerHost';
 
 const GLANCE_MS = 2_600;
@@ -33,11 +34,13 @@ export function useToast(): (message: string, options?: ToastOptions) => void {
 function Toast({ message, failed, action, onDone }: ToastOptions & { message: string; onDone(): void }) {
   const styles = useStyles();
   const marginTop = useSafeAreaInsets().top + SPACE.sm;
+  const hidden = useIsHidden();
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    if (hidden) return;
+    announce(message);
     const timer = setTimeout(onDone, action || failed ? READ_AND_ACT_MS : GLANCE_MS);
     return () => clearTimeout(timer);
-  }, [message, action, failed, onDone]);
+  }, [hidden, message, action, failed, onDone]);
 
   return (
     <Row

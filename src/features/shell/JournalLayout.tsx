@@ -5,6 +5,8 @@ import { LockGate } from '@/features/account/lock/LockGate';
 import { SignerModeGate } from '@/features/recording/signer-mode/SignerModeGate';
 import { SetupGate } from '@/features/settings/setup/SetupGate';
 import { SessionProvider, useAccountState } from '@/providers/account';
+import { useSyncStatus } from '@/providers/journal';
+import { useStayAwake } from '@/providers/useStayAwake';
 
 /** Everything that stands between a route and the journal. */
 export function JournalLayout() {
@@ -12,6 +14,7 @@ export function JournalLayout() {
   if (state.status !== 'open') return null;
   return (
     <SessionProvider session={state.session}>
+      <AwakeWhileRestoring />
       <LockGate justSignedIn={state.justSignedIn}>
         <SignerModeGate>
           <LayerHost>
@@ -23,4 +26,9 @@ export function JournalLayout() {
       </LockGate>
     </SessionProvider>
   );
+}
+
+function AwakeWhileRestoring() {
+  useStayAwake(useSyncStatus(({ restoring, running }) => !!restoring && running));
+  return null;
 }

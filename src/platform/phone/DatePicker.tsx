@@ -5,6 +5,9 @@ import type { DatePickerProps } from '@/providers/device-views';
 
 import { lifecycle } from './lifecycle';
 
+/** Left alone, a modal turns an iPhone upright. */
+const MODAL = { supportedOrientations: ['portrait', 'portrait-upside-down', 'landscape'] };
+
 export function DatePicker({ mode, value, onPick, onCancel }: DatePickerProps) {
   // Android reopens its dialog whenever the date changes, as "now" does on every render.
   const [openedOn] = useState(value);
@@ -12,5 +15,14 @@ export function DatePicker({ mode, value, onPick, onCancel }: DatePickerProps) {
   const cancel = useEffectEvent(onCancel);
   useEffect(() => lifecycle.watch((phase) => phase === 'background' && cancel()), []);
 
-  return <ModalPicker isVisible mode={mode} date={openedOn} onConfirm={onPick} onCancel={onCancel} />;
+  return (
+    <ModalPicker
+      isVisible
+      mode={mode}
+      date={openedOn}
+      modalPropsIOS={MODAL}
+      onConfirm={onPick}
+      onCancel={onCancel}
+    />
+  );
 }

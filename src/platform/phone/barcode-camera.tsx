@@ -1,7 +1,7 @@
 import { Camera, CameraView, type BarcodeScanningResult } from 'expo-camera';
 import { Platform, StyleSheet } from 'react-native';
 
-import type { BarcodeCamera, BarcodeViewProps } from '@/providers/device-views';
+import type { BarcodeCamera, BarcodeViewProps, SystemScanner } from '@/providers/device-views';
 
 import { isPermitted } from './permission';
 
@@ -23,8 +23,20 @@ function BarcodeView({ torch, onRead, onFailure }: BarcodeViewProps) {
   );
 }
 
+const appleScanner: SystemScanner = {
+  open: () => CameraView.launchScanner({ barcodeTypes: ['pdf417'], isHighlightingEnabled: true }),
+  watch(onRead) {
+    // A barcode that was seen but not decoded comes with no text.
+    const scans = CameraView.onModernBarcodeScanned(({ data }) => data && onRead(data));
+    return () => scans.remove();
+  },
+  close: () => void CameraView.dismissScanner(),
+};
+
 export const barcodeCamera: BarcodeCamera = {
   requestPermission: () =>
     isPermitted(Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync),
+  // Android's scanner belongs to Google Play, and the app cannot close it.
+  systemScanner: Platform.select({ ios: appleScanner }),
   View: BarcodeView,
 };

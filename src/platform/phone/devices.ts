@@ -2,6 +2,7 @@ import { modelName } from 'expo-device';
 
 import type { PhoneServices } from '../../providers/services';
 import { systemClock } from '../clock';
+import { keepAwake } from '../keep-awake';
 import { fetchTransport } from '../transport';
 import { barcodeCamera } from './barcode-camera';
 import { bluetooth } from './bluetooth';
@@ -31,6 +32,7 @@ export function startDevices({ apiUrl, ...build }: PhoneBuild): Omit<PhoneServic
     transport: fetchTransport(apiUrl),
     printer: phonePrinter,
     files: phoneFiles,
+    keepAwake,
     DatePicker,
     deviceName: modelName ?? 'Phone',
     sqlite,

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { explain } from '@/core/errors';
 import type { EntrySummary } from '@/core/model/source';
-import { EmptyState, FailedState, Skeleton, SPACE, useBottomClearance, useIsHidden } from '@/design';
+import { EmptyState, FailedState, Skeleton, SPACE, useBottomClearance, useIsCollapsed } from '@/design';
 
 import { EntryCard } from './EntryCard';
 import { ALL_DATES, JournalSearch, type JournalSearchProps } from './JournalSearch';
@@ -40,7 +40,7 @@ export function JournalList({
   const filter = { text: useDeferredValue(search.text.trim()), ...search.range };
   const { entries, loadMore, dropFarPages } = useEntrySummaries(filter);
   const paddingBottom = useBottomClearance();
-  const hidden = useIsHidden();
+  const hidden = useIsCollapsed();
   const list = useRef<FlashListRef<EntrySummary>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });

@@ -15,7 +15,7 @@ import { ENTRY, isAt, type Problem, type Spot } from '@/core/rules/draft/problem
 import { readDraft } from '@/core/rules/draft/read';
 import type { Warning } from '@/core/rules/draft/warnings';
 import { listInWords } from '@/core/rules/states/wording';
-import type { Question, TextFieldHandle } from '@/design';
+import { announce, type Question, type TextFieldHandle } from '@/design';
 import { useProvided } from '@/providers/useProvided';
 
 /** What the editor shows besides the draft. None of it is stored. */
@@ -119,6 +119,8 @@ export function createEditing(parts: EditingParts) {
 
     showProblems(problems: Problem[]): void {
       Keyboard.dismiss();
+      // An error is spoken as it appears, which would leave a second refusal silent.
+      if (problems[0] && view.getState().problems.length > 0) announce(problems[0].message);
       view.setState({ problems });
       if (problems[0]) reveal(problems[0]);
     },

@@ -1,8 +1,11 @@
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
 
 import { FIXED_COLORS, RADIUS, usePulse } from '@/design';
 
 const CARD_ASPECT = 1.586;
+
+/** On an iPhone, a card that fills it is about 22 cm away. The Pro models focus no nearer than 20 cm. */
+const WIDTH = Platform.OS === 'ios' ? '56%' : '72%';
 
 const CORNERS = [
   { top: 0, left: 0 },
@@ -25,7 +28,7 @@ export function ScanGuide() {
 }
 
 const styles = StyleSheet.create({
-  guide: { width: '72%', maxWidth: 420, maxHeight: '86%', aspectRatio: CARD_ASPECT },
+  guide: { width: WIDTH, maxWidth: 420, maxHeight: '86%', aspectRatio: CARD_ASPECT },
   corner: {
     position: 'absolute',
     width: 34,

@@ -35,13 +35,13 @@ export function HandBackStep({ draftId, justFinished }: HandBackStepProps) {
   );
   return (
     <Screen narrow footer={footer}>
-      <Column fill role="status" align="center" justify="center" gap="lg">
+      <Column fill align="center" justify="center" gap="lg">
         <IconTile name="checkmark" tone="success" size={80} />
         <Column gap="xs">
           <Text level={1} variant="hero" centered>
             Thank you
           </Text>
-          <Text variant="title" ink="secondary" centered>
+          <Text role="status" variant="title" ink="secondary" centered>
             Please hand the phone back to the notary.
           </Text>
         </Column>

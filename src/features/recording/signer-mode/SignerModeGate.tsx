@@ -3,8 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { saveThumbprint } from '@/core/capture/save-signing';
 import { createInkStore } from '@/core/capture/signature/ink';
 import { HAND_OVER, type HandOver } from '@/core/rules/draft/signer-mode';
-import { Curtain, IconButton } from '@/design';
+import { Curtain, IconButton, useIsHidden } from '@/design';
 import { useDeviceValue, useJournal } from '@/providers/journal';
+import { useStayAwake } from '@/providers/useStayAwake';
 
 import { HandBackStep } from './HandBackStep';
 import { SignatureStep } from './SignatureStep';
@@ -14,6 +15,8 @@ import { ThumbprintStep } from '../thumbprint/ThumbprintStep';
 /** Signer mode covers the navigator and is no route of it, so no link, gesture or back button leaves it. */
 export function SignerModeGate({ children }: { children: ReactNode }) {
   const handOver = useDeviceValue(HAND_OVER);
+  const locked = useIsHidden();
+  useStayAwake(!!handOver && handOver.step !== 'finished' && !locked);
   return (
     <Curtain cover={handOver && <SignerMode key={handOver.personId} handOver={handOver} />}>
       {children}

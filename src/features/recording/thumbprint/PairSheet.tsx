@@ -82,9 +82,9 @@ function Search({ onPaired, onOpenSettings, onRetry }: PairSheetProps & { onRetr
         </ListGroup>
       )}
       {searching ? (
-        <Row role="status">
+        <Row>
           {spinner}
-          <Text ink="secondary" style={{ flex: 1 }}>
+          <Text role="status" ink="secondary" style={{ flex: 1 }}>
             Looking for readers. Switch yours on and keep it close.
           </Text>
         </Row>

@@ -5,6 +5,7 @@ import { ID_TYPES } from '@/core/model/vocabulary';
 import { isBlankPerson } from '@/core/rules/draft/parts';
 import { changePerson } from '@/core/rules/draft/person-edits';
 import { customPersonSlot, personSlot } from '@/core/rules/draft/slots';
+import { stateNamed } from '@/core/rules/states/parse-state';
 import { Chip, ChoiceChips, Row, type TextFieldProps } from '@/design';
 
 import { useEditing } from '../editing';
@@ -21,6 +22,8 @@ interface PersonFieldProps {
 export function PersonField({ id, field }: PersonFieldProps) {
   const { key, label, required, partial } = field;
   const blank = usePerson(id, (person) => key === 'signerName' && isBlankPerson(person));
+  // Android's keypad cannot be switched to the letters of a foreign postal code.
+  const abroad = usePerson(id, ({ typed: { region } }) => !!region && !stateNamed(region));
   const text = (textKey: PersonTextKey, input: TextFieldProps & { half?: boolean }) => (
     <SlotTextField slot={personSlot(id, textKey)} autoCapitalize="words" {...input} />
   );
@@ -41,7 +44,11 @@ export function PersonField({ id, field }: PersonFieldProps) {
           {text('city', { label: 'City', required, half: partial })}
           {text('region', { label: 'State', half: true })}
           {!partial &&
-            text('postal', { label: 'ZIP code', keyboardType: 'numbers-and-punctuation', half: true })}
+            text('postal', {
+              label: 'ZIP code',
+              keyboardType: abroad ? 'default' : 'numbers-and-punctuation',
+              half: true,
+            })}
         </>
       );
     case 'dob':
