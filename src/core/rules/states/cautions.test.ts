@@ -86,6 +86,7 @@ describe('an expired ID', () => {
     ['NM', { idExpires: '2026-01-07' }, true],
     ['CO', { idExpires: '2026-01-06' }, false],
     ['WA', { idExpires: '2024-01-07' }, true],
+    ['MT', { idExpires: '2024-01-07' }, true],
     ['OR', { idExpires: '2024-01-06' }, false],
     ['CA', { idExpires: '2026-01-01', idIssued: '2022-01-07' }, true],
     ['CA', { idExpires: '2026-01-01', idIssued: '2022-01-06' }, false],

@@ -1,4 +1,7 @@
 export { cautionsFor } from './cautions';
+export { dueDate } from './due-date';
+export { dutiesOf, TITLE_PAGE_ELEMENTS } from './duties';
+export { dutiesInWords } from './duties-in-words';
 export { expiredIdVerdict } from './expired-id';
 export { feeCapCents } from './fee-cap';
 export { parseState, stateNamed } from './parse-state';

@@ -11,10 +11,14 @@ export interface StateRules {
   checked: `${number}-${number}`;
 
   journal?: 'required' | 'remote_only' | 'optional';
+  /** The duty arises only when this is so. */
+  onlyWhen?: string;
   /** The duty reaches only commissions issued from this date. */
   commissionsFrom?: string;
   medium?: 'paper' | 'electronic' | 'unsettled';
   keepYears?: number;
+  /** Those years start when the notary leaves office. */
+  keepsFromLeaving?: true;
 
   /** Beyond the name and the document title, which every entry has. */
   requires?: BuiltInKey[];

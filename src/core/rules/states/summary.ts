@@ -1,7 +1,8 @@
+import { keepingPeriod } from './duties-in-words';
 import { expiredIdRule } from './expired-id';
 import type { StateRules } from './rules';
 import { fieldInWords, listInWords, partInWords, sentences } from './wording';
-import { formatCount, formatDate, formatMoney } from '../../model/display';
+import { formatDate, formatMoney } from '../../model/display';
 
 const DUTIES = {
   required: 'A journal is required.',
@@ -40,10 +41,10 @@ export function rulesInWords(rules: StateRules) {
   const { requires = [], bars = [], partial = [], unconfirmed = [] } = rules;
   return {
     journal: sentences(
-      DUTIES[rules.journal ?? 'unconfirmed'],
+      rules.onlyWhen ? `A journal is required when ${rules.onlyWhen}.` : DUTIES[rules.journal ?? 'unconfirmed'],
       reach(rules),
       rules.medium === 'electronic' && 'It may be electronic.',
-      rules.keepYears && `Keep it for at least ${formatCount(rules.keepYears, 'year')}.`,
+      rules.keepYears && `Keep it for ${keepingPeriod(rules)}.`,
     ),
     recorded: sentences(
       requires.length && `Besides the act itself, the ${listInWords(requires.map(fieldInWords))}.`,

@@ -109,10 +109,10 @@ const TABLE = {
     citation: 'O.C.G.A. § 45-17-8',
     link: 'https://www.gsccca.org/notary-and-apostilles',
     checked: '2027-01',
+    journal: 'required',
+    onlyWhen: 'a customer files their own deed, mortgage, lien or plat',
     medium: 'electronic',
     feeCap: 200,
-    unconfirmedNote:
-      'You may have to keep a journal when a customer files their own deed, mortgage, lien or plat.',
   },
   HI: {
     name: 'Hawaii',
@@ -148,7 +148,7 @@ const TABLE = {
     feeCap: 500,
     unconfirmed: ['dob', 'phone'],
     unconfirmedNote:
-      'Electronic signatures are barred from a journal here, and it is unclear whether signing on a screen counts as one. Sealbook asks every signer to sign.',
+      'A journal may not hold the electronic signature of a witness, or of a signer in an electronic act. Some read that as barring anyone from signing on a screen. Sealbook asks everyone who appears in person to sign.',
   },
   IN: {
     name: 'Indiana',
@@ -215,6 +215,8 @@ const TABLE = {
     checked: '2027-01',
     journal: 'required',
     medium: 'electronic',
+    requires: ['address', 'idType', 'idNumber', 'idIssuer', 'idExpires', 'fees'],
+    proviso: EITHER_ID_DATE,
   },
   MI: {
     name: 'Michigan',
@@ -269,6 +271,7 @@ const TABLE = {
     requires: ['address', 'idType', 'idExpires', 'documentDate', 'fees'],
     proviso: EITHER_ID_DATE,
     bars: ['idNumber', 'dob'],
+    expiredId: { years: 3, from: 'idExpires' },
     feeCap: 1000,
     unconfirmed: ['thumbprint'],
   },
@@ -287,6 +290,7 @@ const TABLE = {
     journal: 'required',
     medium: 'paper',
     keepYears: 7,
+    keepsFromLeaving: true,
     requires: ['fees'],
     feeCap: { acknowledgment: 1500, jurat: 1500, oath: 750 },
   },
@@ -364,7 +368,7 @@ const TABLE = {
     citation: '49 O.S. §§ 5, 206; 26 O.S. § 14-108.1',
     link: 'https://www.sos.ok.gov/notary/default.aspx',
     checked: '2027-01',
-    unconfirmedNote: 'A 2025 bill would make a journal mandatory for every act, and may now be in force.',
+    journal: 'remote_only',
   },
   OR: {
     name: 'Oregon',
@@ -420,8 +424,9 @@ const TABLE = {
     citation: 'Tenn. Code § 8-21-1201',
     link: 'https://sos.tn.gov/notary-commissions',
     checked: '2027-01',
+    journal: 'required',
+    onlyWhen: 'you or your employer charge separately for the act',
     medium: 'electronic',
-    unconfirmedNote: 'You may have to record every act that you or your employer charge for.',
   },
   TX: {
     name: 'Texas',
@@ -446,6 +451,7 @@ const TABLE = {
     journal: 'required',
     commissionsFrom: '2026-05-06',
     medium: 'paper',
+    keepYears: 10,
     requires: ['address', 'idType', 'idNumber', 'idIssuer', 'idIssued', 'idExpires', 'fees'],
     partial: ['idNumber'],
   },
