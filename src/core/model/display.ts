@@ -2,11 +2,13 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
+import { zoneName } from './zones';
 import type { Clock } from '../ports/clock';
+
+export { formatName } from './name-case';
 
 const dollars = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
 const tenths = new Intl.NumberFormat('en-US', { minimumFractionDigits: 1, maximumFractionDigits: 1 });
-const wallTime = new Intl.DateTimeFormat('en-US', { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' });
 
 /** A date whose UTC fields read as the clock on the wall did. */
 const wallClock = (at: Date | string, utcOffsetMinutes: number) =>
@@ -35,14 +37,27 @@ export const formatFirstOf = (first: string, count: number): string =>
 /** In groups, so that it can be read aloud and compared. */
 export const formatHex = (hex: string): string => hex.replace(/.{8}(?!$)/g, '$& ');
 
-export const formatTime = (at: string, utcOffsetMinutes: number): string =>
-  wallTime.format(wallClock(at, utcOffsetMinutes));
+const US_PHONE = /^(?:\+?1)?[ .(-]*([2-9]\d\d)[ .)-]*([2-9]\d\d)[ .-]?(\d{4})(?!\d)/;
+
+/** "(916) 555-0100". What follows the number, and a foreign number, stay as typed. */
+export const formatPhone = (phone: string): string => phone.replace(US_PHONE, '($1) $2-$3');
+
+/** Not by Intl, whose space before "PM" differs from engine to engine. */
+export function formatTime(at: string, utcOffsetMinutes: number): string {
+  const wall = wallClock(at, utcOffsetMinutes);
+  const hour = wall.getUTCHours();
+  return `${hour % 12 || 12}:${String(wall.getUTCMinutes()).padStart(2, '0')} ${hour < 12 ? 'AM' : 'PM'}`;
+}
 
 export function formatOffset(utcOffsetMinutes: number): string {
   const span = new Date(Math.abs(utcOffsetMinutes) * millisecondsInMinute).toISOString().slice(11, 16);
   return `UTC${utcOffsetMinutes < 0 ? '-' : '+'}${span}`;
 }
 
-/** The time where it happened, wherever it is viewed: "Jan 7, 2027, 3:05 PM (UTC-05:00)". */
-export const formatMoment = (at: string, utcOffsetMinutes: number): string =>
-  `${formatDate(localDateOf(at, utcOffsetMinutes))}, ${formatTime(at, utcOffsetMinutes)} (${formatOffset(utcOffsetMinutes)})`;
+/** "PST" where the zone is known, or else "(UTC-08:00)". */
+export const formatZone = (utcOffsetMinutes: number, timeZone?: string): string =>
+  zoneName(utcOffsetMinutes, timeZone) ?? `(${formatOffset(utcOffsetMinutes)})`;
+
+/** The time where it happened, wherever it is viewed: "Jan 7, 2027, 3:05 PM EST". */
+export const formatMoment = (at: string, utcOffsetMinutes: number, timeZone?: string): string =>
+  `${formatDate(localDateOf(at, utcOffsetMinutes))}, ${formatTime(at, utcOffsetMinutes)} ${formatZone(utcOffsetMinutes, timeZone)}`;

@@ -70,7 +70,7 @@ describe('a scan', () => {
       typed: { firstName: 'Jane', lastName: 'Specimen ', phone: '555' },
     };
     expect(drafted(addPerson(prepared), scan(randomUUID(), JANES_ID)).people).toMatchObject([
-      { id: JANE, source: 'scan', typed: { phone: '555', idExpires: '05/17/2032' } },
+      { id: JANE, source: 'scan', typed: { phone: '555', idExpires: 'May 17, 2032' } },
     ]);
   });
 

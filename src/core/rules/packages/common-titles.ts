@@ -1,4 +1,6 @@
+import { keysOf } from '../../lists';
 import type { ActType } from '../../model/vocabulary';
+import { plainWords } from '../typing/plain-words';
 
 /** Each with the act it usually takes. The most frequent come first, and are offered first. */
 export const COMMON_TITLES = {
@@ -64,3 +66,10 @@ export const COMMON_TITLES = {
 export type CommonTitle = keyof typeof COMMON_TITLES;
 
 export const commonDocument = (title: CommonTitle) => ({ title, actType: COMMON_TITLES[title] });
+
+export const COMMON_DOCUMENTS = keysOf(COMMON_TITLES).map(commonDocument);
+
+const BY_WORDS = new Map(COMMON_DOCUMENTS.map((document) => [plainWords(document.title), document]));
+
+/** Takes a title as `plainWords` leaves it. */
+export const commonDocumentCalled = (words: string) => BY_WORDS.get(words);

@@ -1,19 +1,10 @@
-import { COMMON_TITLES, commonDocument } from './common-titles';
-import { keysOf } from '../../lists';
+import { COMMON_DOCUMENTS } from './common-titles';
 import type { DocumentPackage } from '../../model/settings';
-import type { ActType } from '../../model/vocabulary';
 import { plainWords, startsWordsOf } from '../typing/plain-words';
 
 export type PackageDocument = DocumentPackage['documents'][number];
 
 const MOST_OFFERED = 6;
-
-const COMMON = new Map(keysOf(COMMON_TITLES).map((title) => [plainWords(title), commonDocument(title)]));
-
-export function usualActType(title: string): ActType | undefined {
-  const folded = plainWords(title);
-  return COMMON.get(folded)?.actType ?? (/\b(affidavit|sworn)\b/.test(folded) ? 'jurat' : undefined);
-}
 
 /**
  * Titles in which each typed word starts a word. Those that begin as typed come first,
@@ -23,7 +14,7 @@ export function completeTitle(typed: string, own: PackageDocument[] = []): Packa
   const start = plainWords(typed);
   const leading = new Map<string, PackageDocument>();
   const others = new Map<string, PackageDocument>();
-  for (const document of [...own, ...COMMON.values()]) {
+  for (const document of [...own, ...COMMON_DOCUMENTS]) {
     const title = plainWords(document.title);
     const matches = title.startsWith(start) ? leading : others;
     if (!matches.has(title) && startsWordsOf(start, title)) {

@@ -1,5 +1,6 @@
-import { usualActType, type PackageDocument } from './completion';
+import type { PackageDocument } from './completion';
 import { titlesFromText } from './pasted-list';
+import { usualActType } from './usual-act';
 import { LIMITS } from '../../limits';
 import type { DocumentPackage } from '../../model/settings';
 import { plainWords } from '../typing/plain-words';

@@ -16,7 +16,8 @@ const delivery = (recipient?: Recipient) =>
   recipient && `Deliver the journal to ${recipient.to}${howSoon(recipient.within)}.`;
 
 export const keepingPeriod = ({ keepYears, keepsFromLeaving }: Partial<StateRules> = {}) =>
-  keepYears && `at least ${formatCount(keepYears, 'year')}${keepsFromLeaving ? ' after you leave office' : ''}`;
+  keepYears &&
+  `at least ${formatCount(keepYears, 'year')}${keepsFromLeaving ? ' after you leave office' : ''}`;
 
 const onCopies = ({ who, within, fromPayment, fee, note }: Duties['copies'] = {}) =>
   sentences(

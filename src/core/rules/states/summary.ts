@@ -41,7 +41,9 @@ export function rulesInWords(rules: StateRules) {
   const { requires = [], bars = [], partial = [], unconfirmed = [] } = rules;
   return {
     journal: sentences(
-      rules.onlyWhen ? `A journal is required when ${rules.onlyWhen}.` : DUTIES[rules.journal ?? 'unconfirmed'],
+      rules.onlyWhen
+        ? `A journal is required when ${rules.onlyWhen}.`
+        : DUTIES[rules.journal ?? 'unconfirmed'],
       reach(rules),
       rules.medium === 'electronic' && 'It may be electronic.',
       rules.keepYears && `Keep it for ${keepingPeriod(rules)}.`,

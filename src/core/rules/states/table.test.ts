@@ -95,7 +95,10 @@ test.each([
   ['NV', /7 years after you leave office\.$/],
   ['UT', /at least 10 years\.$/],
 ])('%s says how far its duty to keep a journal reaches', (code, words) => {
-  expect(rulesInWords(STATES[code])).toMatchObject({ journal: expect.stringMatching(words), unconfirmed: '' });
+  expect(rulesInWords(STATES[code])).toMatchObject({
+    journal: expect.stringMatching(words),
+    unconfirmed: '',
+  });
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import { tidy, type Parsed } from './parsed';
+import { plainWords } from './plain-words';
 import { LIMITS } from '../../limits';
 import { formatMiles, formatMoney, formatNumber } from '../../model/display';
 import type { Amounts } from '../../model/entry';
@@ -54,8 +55,7 @@ const countParser = (unit: RegExp, most: number) =>
     tooLarge: `The most is ${formatNumber(most)}.`,
   });
 
-/** Dollars, to cents. */
-export const parseMoney = quantityParser({
+const parseDollars = quantityParser({
   unit: /^(usd|us ?\$|\$)|(usd|dollars?|\$)$/gi,
   decimals: 2,
   most: LIMITS.feeCents,
@@ -63,6 +63,13 @@ export const parseMoney = quantityParser({
   tooPrecise: 'Use at most two decimal places.',
   tooLarge: `The most for one entry is ${formatMoney(LIMITS.feeCents)}.`,
 });
+
+const NO_CHARGE =
+  /^(0+ )?(n ?c|no (charge|chg|fee|cost)|(fee )?waived?|none|nil|zero|free( of charge)?|comp(ed|limentary)?|courtesy|pro bono|gratis|sin (cargo|costo))$/;
+
+/** Dollars, to cents. The usual ways of writing that nothing was charged, a ledger's -0- among them, are zero. */
+export const parseMoney = (typed = ''): Parsed<number> =>
+  NO_CHARGE.test(plainWords(typed)) || tidy(typed) === '-0-' ? { value: 0 } : parseDollars(typed);
 
 /** Miles, to tenths. */
 export const parseMiles = quantityParser({

@@ -5,9 +5,9 @@ import type { DateRange } from '../../model/source';
 type RangeReading = { range: DateRange; errors?: undefined } | { range?: undefined; errors: DateRange };
 
 /** Either end may be left blank. */
-export function parseDateRange(typed: DateRange): RangeReading {
-  const from = parseDate(typed.from);
-  const to = parseDate(typed.to);
+export function parseDateRange(typed: DateRange, today?: string): RangeReading {
+  const from = parseDate(typed.from, { today });
+  const to = parseDate(typed.to, { today });
   if (from.error || to.error) return { errors: { from: from.error, to: to.error } };
   if (from.value && to.value && from.value > to.value)
     return { errors: { to: 'This is before the first date.' } };

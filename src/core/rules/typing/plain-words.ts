@@ -10,3 +10,6 @@ export const plainWords = (text: string): string =>
 /** Both are as `plainWords` leaves them. */
 export const startsWordsOf = (typed: string, text: string): boolean =>
   typed.split(' ').every((word) => ` ${text}`.includes(` ${word}`));
+
+/** Finds any of these patterns as whole words, in text as `plainWords` leaves it. */
+export const anyOf = (...patterns: string[]): RegExp => new RegExp(`\\b(${patterns.join('|')})\\b`);

@@ -53,7 +53,7 @@ test('a new notary signs up and finishes Setup', async () => {
   await fill('State', 'ca');
   await tap(/from a calendar/);
   fireEvent(screen.UNSAFE_getByProps({ isVisible: true, mode: 'date' }), 'confirm', new Date(2040, 5, 30));
-  expect(screen.getByDisplayValue('06/30/2040')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Jun 30, 2040')).toBeOnTheScreen();
   await tap('Continue');
   await expectScreen(/California/);
   await tap('Continue');
