@@ -1,4 +1,4 @@
-import { ENVELOPE_OVERHEAD } from '../../src/core/formats/wire/common';
+import { EMPTY_ENVELOPE_BYTES } from '../../src/core/formats/wire/common';
 import { LIMITS } from '../../src/core/limits';
 import { Refusal } from '../refusal';
 import type { MediaStore, EncryptedImage } from './store';
@@ -20,7 +20,7 @@ export function createImages(media: MediaStore) {
 
   return {
     async put(notaryId: string, key: string, sealed: unknown): Promise<void> {
-      if (!Buffer.isBuffer(sealed) || sealed.length < ENVELOPE_OVERHEAD) {
+      if (!Buffer.isBuffer(sealed) || sealed.length < EMPTY_ENVELOPE_BYTES) {
         throw new Refusal('invalid', 'Send the encrypted image as application/octet-stream.');
       }
       await add(notaryId, [{ key, sealed }]);

@@ -47,7 +47,9 @@ export async function openJournal({
     ...parts,
     api,
     database,
-    tokens: tokenizer(parts.keys.search),
+    get tokens() {
+      return tokenizer(parts.keys.search);
+    },
     async changed(...topics) {
       await status.recount();
       topics.forEach(announce);

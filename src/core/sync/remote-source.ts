@@ -72,12 +72,14 @@ async function fetchCandidates(
 /** The journal as the viewer reads it: straight from the server, keeping nothing. */
 export function remoteSource(access: JournalAccess): JournalSource {
   const { api, notaryId } = access;
-  const tokens = tokenizer(access.keys.search);
+  const tokenizers = [access.keys.search, ...access.keys.earlierSearch].map(tokenizer);
 
   async function entries(filter: EntryFilter, page: PageRequest): Promise<Page<JournalEntry>> {
     const readings = readingsOf(filter.text);
     const tokenSets =
-      readings.length > 0 ? readings.map((reading) => tokens.ofReading(reading).join()) : [''];
+      readings.length > 0
+        ? readings.flatMap((reading) => tokenizers.map((tokens) => tokens.ofReading(reading).join()))
+        : [''];
     const isWanted = ({ record }: JournalEntry) =>
       record.localDate >= (filter.from || record.localDate) &&
       record.localDate <= (filter.to || record.localDate) &&

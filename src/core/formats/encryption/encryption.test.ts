@@ -3,6 +3,9 @@ import { createDecipheriv, createHash, hkdfSync } from 'node:crypto';
 import { argon2id } from '@noble/hashes/argon2';
 
 import { checkArgon2 } from './check-argon2';
+import { decryptEarlierKeys, encryptEarlierKeys } from './earlier-keys';
+import { decrypt, encrypt } from './envelope';
+import { journalKeysOf } from './keys';
 import { passwordKeysOf } from './password-keys';
 import { isNewer, unwrapKey, wrapKey } from './wrapped-key';
 import { webCryptography as cryptography } from '../../../platform/browser/cryptography';
@@ -78,5 +81,45 @@ describe('a wrapped key', () => {
       false,
     ]);
     expect(isNewer(first, null)).toBe(true);
+  });
+});
+
+describe('a new account key', () => {
+  const [second, third] = [2, 3].map((byte) => new Uint8Array(32).fill(byte));
+  const [as, plain] = [{ kind: 'entry', id: 'a' }, Uint8Array.of(1, 2, 3)];
+  const contentOf = async (...keys) => (await journalKeysOf(cryptography, keys.pop(), keys)).content;
+  const derived = (key, label) => Buffer.from(hkdfSync('sha256', key, '', `sealbook/v1/${label}`, 32));
+
+  test('opens what each earlier one encrypted, and no earlier one opens what it does', async () => {
+    const ages = await Promise.all([
+      contentOf(accountKey),
+      contentOf(accountKey, second),
+      contentOf(accountKey, second, third),
+    ]);
+    for (const [written, writer] of ages.entries()) {
+      const encrypted = await encrypt(writer, as, plain);
+      const read = await Promise.all(ages.map((reader) => decrypt(reader, as, encrypted).catch(() => null)));
+      expect(read).toEqual(ages.map((_, age) => (age >= written ? plain : null)));
+    }
+  });
+
+  test('is named in its ciphertexts, laid out as documented, while the first key writes version 1', async () => {
+    expect((await encrypt(await contentOf(accountKey), as, plain))[0]).toBe(1);
+
+    const bytes = Buffer.from(await encrypt(await contentOf(accountKey, second), as, plain));
+    const proofHash = createHash('sha256')
+      .update(derived(second, 'owner-proof').toString('hex'))
+      .digest('hex');
+    expect(bytes.subarray(0, 5).toString('hex')).toBe(`02${proofHash.slice(0, 8)}`);
+    const aes = createDecipheriv('aes-256-gcm', derived(second, 'content'), bytes.subarray(5, 17))
+      .setAAD(Buffer.from('sealbook/v2/entry/a'))
+      .setAuthTag(bytes.subarray(-16));
+    expect([...aes.update(bytes.subarray(17, -16)), ...aes.final()]).toEqual([...plain]);
+  });
+
+  test('alone opens the list of earlier keys', async () => {
+    const encrypted = await encryptEarlierKeys(cryptography, third, [accountKey, second]);
+    expect(await decryptEarlierKeys(cryptography, third, encrypted)).toEqual([accountKey, second]);
+    await expect(decryptEarlierKeys(cryptography, second, encrypted)).rejects.toThrow();
   });
 });

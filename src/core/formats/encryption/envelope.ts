@@ -2,24 +2,43 @@ import { concatBytes, toUtf8 } from '../../bytes';
 import { ExplainedError } from '../../errors';
 import type { Cipher } from '../../ports/cryptography';
 
-const ENVELOPE_VERSION = 1;
-
 /** Bound in as additional data, so that one ciphertext cannot stand in for another. */
 export interface EncryptedAs {
-  kind: 'entry' | 'correction' | 'image' | 'setting' | 'account-key';
+  kind: 'entry' | 'correction' | 'image' | 'setting' | 'account-key' | 'earlier-keys';
   id: string;
 }
 
-const additionalData = ({ kind, id }: EncryptedAs) => toUtf8(`sealbook/v${ENVELOPE_VERSION}/${kind}/${id}`);
-
-/** version(1) ‖ IV(12) ‖ data ‖ tag(16) */
-export async function encrypt(cipher: Cipher, as: EncryptedAs, plain: Uint8Array): Promise<Uint8Array> {
-  return concatBytes(Uint8Array.of(ENVELOPE_VERSION), await cipher.encrypt(plain, additionalData(as)));
+/** `header` starts each of its ciphertexts, and so says which key one needs. */
+interface EnvelopeKey {
+  header: Uint8Array;
+  cipher: Cipher;
 }
 
-export async function decrypt(cipher: Cipher, as: EncryptedAs, sealed: Uint8Array): Promise<Uint8Array> {
-  if (sealed[0] !== ENVELOPE_VERSION) {
-    throw new ExplainedError('This is damaged, or was saved by a newer version of Sealbook.');
-  }
-  return cipher.decrypt(sealed.subarray(1), additionalData(as));
+/** The first encrypts, and each decrypts what it once encrypted. */
+export type EnvelopeKeys = [EnvelopeKey, ...EnvelopeKey[]];
+
+/** Version 1 names no key, so it serves only where no other came before. */
+export const unnamedKey = (cipher: Cipher): EnvelopeKey => ({ header: Uint8Array.of(1), cipher });
+
+export const namedKey = (cipher: Cipher, keyId: Uint8Array): EnvelopeKey => ({
+  header: Uint8Array.of(2, ...keyId),
+  cipher,
+});
+
+const additionalData = ([version]: Uint8Array, { kind, id }: EncryptedAs) =>
+  toUtf8(`sealbook/v${version}/${kind}/${id}`);
+
+/** header ‖ IV(12) ‖ data ‖ tag(16) */
+export async function encrypt(
+  [{ header, cipher }]: EnvelopeKeys,
+  as: EncryptedAs,
+  plain: Uint8Array,
+): Promise<Uint8Array> {
+  return concatBytes(header, await cipher.encrypt(plain, additionalData(header, as)));
+}
+
+export async function decrypt(keys: EnvelopeKeys, as: EncryptedAs, sealed: Uint8Array): Promise<Uint8Array> {
+  const key = keys.find(({ header }) => header.every((byte, at) => byte === sealed[at]));
+  if (!key) throw new ExplainedError('This is damaged, or was saved by a newer version of Sealbook.');
+  return key.cipher.decrypt(sealed.subarray(key.header.length), additionalData(key.header, as));
 }

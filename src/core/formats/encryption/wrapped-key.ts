@@ -1,4 +1,4 @@
-import { encrypt, decrypt, type EncryptedAs } from './envelope';
+import { encrypt, decrypt, unnamedKey, type EncryptedAs } from './envelope';
 import type { AccountKey, PasswordWrappingKey, RecoveryWrappingKey } from './keys';
 import { concatBytes, fromBase64, fromHex, toBase64, toHex } from '../../bytes';
 import type { Clock } from '../../ports/clock';
@@ -25,7 +25,11 @@ export async function wrapKey(
   replacing: (string | null)[] = [],
 ): Promise<string> {
   const serial = Math.max(clock.now().getTime(), 1, ...replacing.map((old) => serialOf(old) + 1));
-  const envelope = await encrypt(await cryptography.aesGcm(wrapping), encryptedAs(serial), accountKey);
+  const envelope = await encrypt(
+    [unnamedKey(await cryptography.aesGcm(wrapping))],
+    encryptedAs(serial),
+    accountKey,
+  );
   return toBase64(concatBytes(envelope, fromHex(serial.toString(16).padStart(2 * SERIAL_BYTES, '0'))));
 }
 
@@ -37,7 +41,11 @@ export async function unwrapKey(
 ): Promise<AccountKey | undefined> {
   if (!wrapped) return undefined;
   const envelope = fromBase64(wrapped).subarray(0, -SERIAL_BYTES);
-  return decrypt(await cryptography.aesGcm(wrapping), encryptedAs(serialOf(wrapped)), envelope).then(
+  return decrypt(
+    [unnamedKey(await cryptography.aesGcm(wrapping))],
+    encryptedAs(serialOf(wrapped)),
+    envelope,
+  ).then(
     (key) => key as AccountKey,
     () => undefined,
   );

@@ -25,7 +25,7 @@ export interface Tokenizer {
   ofReading(reading: string[]): string[];
 }
 
-export function tokenizer(key: SearchKey): Tokenizer {
+function newTokenizer(key: SearchKey): Tokenizer {
   const keyed = hmac.create(sha256, key);
   // Titles recur in entry after entry, and a phone computes an HMAC slowly.
   const remembered = new Map<string, string>();
@@ -46,4 +46,13 @@ export function tokenizer(key: SearchKey): Tokenizer {
         .map(tokenOf)
         .sort(),
   };
+}
+
+const tokenizers = new WeakMap<SearchKey, Tokenizer>();
+
+/** The same one each time for a key, so that it keeps what it remembers. */
+export function tokenizer(key: SearchKey): Tokenizer {
+  const kept = tokenizers.get(key) ?? newTokenizer(key);
+  tokenizers.set(key, kept);
+  return kept;
 }

@@ -9,6 +9,8 @@ const deviceName = fieldText.regex(WITHOUT_NUL);
 /** The account key and an 8-byte serial. */
 const wrappedKey = ciphertext(40);
 
+export const KEY_ID_DIGITS = 8;
+
 export const wrappedKeys = z.object({ byPassword: wrappedKey, byRecoveryKey: wrappedKey.nullable() });
 
 /**

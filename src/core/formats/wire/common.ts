@@ -6,14 +6,16 @@ export const identified = z.object({ id });
 
 export const WITHOUT_NUL = /^[^\0]*$/;
 
-/** The version, IV and tag around each ciphertext. */
-export const ENVELOPE_OVERHEAD = 29;
+/** A version, an IV and a tag. */
+export const EMPTY_ENVELOPE_BYTES = 29;
+/** The most that a ciphertext adds to its plaintext: those, and the id of its key. */
+export const ENVELOPE_OVERHEAD = 33;
 
 /** A ciphertext in base64. */
 export const ciphertext = (plainBytes: number) =>
   z
     .base64()
-    .min(4 * Math.ceil(ENVELOPE_OVERHEAD / 3))
+    .min(4 * Math.ceil(EMPTY_ENVELOPE_BYTES / 3))
     .max(4 * Math.ceil((plainBytes + ENVELOPE_OVERHEAD) / 3));
 
 export const REFUSAL_STATUS = {
