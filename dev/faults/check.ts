@@ -72,12 +72,12 @@ function checkCorrections(
 }
 
 async function checkCopy(world: World, source: JournalSource, where: string): Promise<JournalEntry[]> {
-  const held = await everyEntry(source);
+  const failAsChanged = (error: Error) =>
+    Promise.reject(new Failure('changed', `on ${where}: ${error.message}`));
+  const held = await everyEntry(source).catch(failAsChanged);
   checkEntries(world, held, where);
   for (const entry of held) checkCorrections(world, entry, where);
-  await checkJournal(source, { cryptography: nodeCryptography, report() {} }).catch((error: Error) => {
-    throw new Failure('changed', `on ${where}: ${error.message}`);
-  });
+  await checkJournal(source, { cryptography: nodeCryptography, report() {} }).catch(failAsChanged);
   return held;
 }
 

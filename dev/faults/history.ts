@@ -120,16 +120,23 @@ async function play(world: World): Promise<void> {
     return network.settle();
   }
 
-  async function finish(event: Event, phone: Phone) {
-    await start(event, phone);
+  async function deliverAll() {
+    await network.settle();
     while (network.isBusy()) await network.deliver(0).then(network.settle);
     if (crashes.length > 0) throw crashes[0];
   }
+  const finish = (event: Event, phone: Phone) => start(event, phone).then(deliverAll);
 
   for (const phone of phones) await phone.launch().then(() => finish(getBackIn, phone));
   await storm(world, start);
   await calm(world, finish);
-  await finish(check, world.random.pick(phones));
+
+  // Not as an event, whose explained errors are part of the story: here any error is a verdict.
+  let isChecking = true;
+  const checking = check(world).finally(() => (isChecking = false));
+  checking.catch(() => {});
+  while (isChecking) await deliverAll();
+  await checking;
 }
 
 async function createWorld(servers: Servers, seed: number, count: Count): Promise<World> {
@@ -159,9 +166,15 @@ export interface Outcome {
   failure?: string;
 }
 
-export async function runHistory(servers: Servers, seed: number): Promise<Outcome> {
+/** `plant` breaks something on purpose, to show that the check can fail. */
+export async function runHistory(
+  servers: Servers,
+  seed: number,
+  plant?: (phone: Phone) => void,
+): Promise<Outcome> {
   const tally: Tally = { histories: 1 };
   const world = await createWorld(servers, seed, counterOf(tally));
+  if (plant) world.phones.forEach(plant);
   try {
     await play(world);
     return { seed, tally };
