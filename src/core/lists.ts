@@ -1,5 +1,7 @@
 export const distinct = <Item>(items: Item[]): Item[] => [...new Set(items)];
 
+export const sum = (numbers: number[]): number => numbers.reduce((total, number) => total + number, 0);
+
 export const chunksOf = <Item>(items: Item[], size: number): Item[][] =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, at) => items.slice(at * size, (at + 1) * size));
 

@@ -37,6 +37,6 @@ export const stateMaximumCents = (draft: Draft, state: string): number | undefin
     draft.documents.map((document) => ({
       actType: actTypeOf(draft, document),
       kind: kindOf(document),
-      signerIds: signersOf(draft, document).map(({ id }) => id),
+      acts: signersOf(draft, document).map(() => ({})),
     })),
   );

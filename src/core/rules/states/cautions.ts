@@ -1,5 +1,5 @@
 import { expiredIdVerdict } from './expired-id';
-import { actCapCents, feeCapCents } from './fee-cap';
+import { feeCapCents, lineCapsCents } from './fee-cap';
 import type { StateRules } from './rules';
 import { rulesOf } from './table';
 import { stateWantsThumbprint } from './thumbprint';
@@ -46,10 +46,10 @@ const missingThumbprints: Check = ({ commission, signers, documents }, { name })
 const feeAboveCap: Check = (entry, { name }) => {
   const { commission, documents, amounts } = entry;
   const charges = [
-    { fee: amounts.feeCents, cap: feeCapCents(commission.state, documents), acts: actsOf(entry).length },
+    { fee: amounts.feeCents, cap: feeCapCents(commission.state, documents.map((document) => ({ ...document, acts: document.signerIds.map(() => ({})) }))), acts: actsOf(entry).length },
     ...documents.map(({ actFeeCents, actType }) => ({
       fee: actFeeCents,
-      cap: actCapCents(commission.state, actType),
+      cap: lineCapsCents(commission.state, { actType, acts: [{}] })[0],
       acts: 1,
     })),
   ];

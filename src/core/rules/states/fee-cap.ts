@@ -1,26 +1,41 @@
 import { rulesOf } from './table';
-import type { EntryDocument } from '../../model/entry';
-import type { ActType } from '../../model/vocabulary';
+import { sum } from '../../lists';
+import type { ActType, DocumentKind } from '../../model/vocabulary';
 
-export function actCapCents(code: string, actType: ActType): number | undefined {
-  if (actType === 'copy_cert' || actType === 'other') return undefined;
-  const cap = rulesOf(code)?.feeCap;
-  return typeof cap === 'object' ? cap[actType === 'affirmation' ? 'oath' : actType] : cap;
+/** A document, as far as fees go. Each of its acts is a line of the journal. */
+export interface ChargedDocument {
+  actType: ActType;
+  kind: DocumentKind;
+  acts: { feeCents?: number; declinedReason?: string }[];
 }
 
-/** The most that these acts may cost together. Undefined where any of them has no known cap. */
-export function feeCapCents(
-  code: string,
-  documents: Pick<EntryDocument, 'actType' | 'kind' | 'signerIds'>[],
-): number | undefined {
-  let total = 0;
-  for (const { actType, signerIds } of documents) {
-    const cap = actCapCents(code, actType);
-    if (cap === undefined) return undefined;
-    total += cap * signerIds.length;
-  }
-  if (total === 0) return undefined;
+function actCapCents(code: string, actType: ActType): number | undefined {
+  const priced = actType === 'affirmation' ? 'oath' : actType;
+  if (priced !== 'acknowledgment' && priced !== 'jurat' && priced !== 'oath') return undefined;
+  const cap = rulesOf(code)?.feeCap;
+  return typeof cap === 'object' ? cap[priced] : cap;
+}
 
-  const closing = documents.some(({ kind }) => kind === 'real_property');
-  return closing ? Math.max(total, rulesOf(code)?.closingFee ?? 0) : total;
+/** The most that each line of one document may cost: nothing if it was declined, undefined if no cap is known. */
+export function lineCapsCents(code: string, { actType, acts }: Omit<ChargedDocument, 'kind'>): (number | undefined)[] {
+  const cap = actCapCents(code, actType);
+  const further = actType === 'acknowledgment' ? (rulesOf(code)?.furtherSignature ?? cap) : cap;
+  const first = acts.findIndex(({ declinedReason }) => !declinedReason);
+  return acts.map(({ declinedReason }, at) => {
+    if (declinedReason) return 0;
+    return at === first ? cap : further;
+  });
+}
+
+/** The flat fee of a state that has one, where these documents make a real estate transaction. */
+export const closingFeeCents = (code: string, documents: ChargedDocument[]): number | undefined =>
+  documents.some(({ kind, acts }) => kind === 'real_property' && acts.some((act) => !act.declinedReason))
+    ? rulesOf(code)?.closingFee
+    : undefined;
+
+/** The most that these acts may cost together. Undefined where any of them has no known cap. */
+export function feeCapCents(code: string, documents: ChargedDocument[]): number | undefined {
+  const caps = documents.flatMap((document) => lineCapsCents(code, document));
+  if (caps.length === 0 || !caps.every((cap) => cap !== undefined)) return undefined;
+  return Math.max(sum(caps), closingFeeCents(code, documents) ?? 0);
 }

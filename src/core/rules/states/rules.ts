@@ -36,6 +36,8 @@ export interface StateRules {
 
   /** Cents for each act: one figure for all three kinds, or a figure for each kind that has one. */
   feeCap?: number | { acknowledgment?: number; jurat?: number; oath?: number };
+  /** Cents for each signature after the first that one acknowledgment covers. */
+  furtherSignature?: number;
   /** Cents that a real estate transaction may cost, however few its acts. */
   closingFee?: number;
 

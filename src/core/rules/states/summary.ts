@@ -27,11 +27,12 @@ export function paperBookNotice(rules: StateRules): { title: string; message: st
   };
 }
 
-function feeRule({ feeCap, closingFee }: StateRules) {
+function feeRule({ feeCap, furtherSignature, closingFee }: StateRules) {
   if (!feeCap) return '';
   const caps = Object.entries(typeof feeCap === 'number' ? { act: feeCap } : feeCap);
   return sentences(
     `At most ${listInWords(caps.map(([act, cap]) => `${formatMoney(cap)} per ${act}`))}.`,
+    furtherSignature && `Each further signature on one acknowledgment adds ${formatMoney(furtherSignature)}.`,
     closingFee && 'Real estate transactions have caps of their own.',
   );
 }

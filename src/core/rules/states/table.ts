@@ -293,6 +293,7 @@ const TABLE = {
     keepsFromLeaving: true,
     requires: ['fees'],
     feeCap: { acknowledgment: 1500, jurat: 1500, oath: 750 },
+    furtherSignature: 750,
   },
   NH: {
     name: 'New Hampshire',
@@ -394,6 +395,7 @@ const TABLE = {
     partial: ['idNumber'],
     expiredId: 'never',
     feeCap: 500,
+    furtherSignature: 200,
     unconfirmedNote: 'The city and state may be all that you should record of an address.',
   },
   RI: {
@@ -439,6 +441,7 @@ const TABLE = {
     requires: ['address', 'documentDate'],
     bars: ['idNumber', 'thumbprint'],
     feeCap: 1000,
+    furtherSignature: 100,
     unconfirmed: ['dob', 'phone'],
     unconfirmedNote:
       'For a conveyance, check what to note about the grantee and the land. Notes, or a field of your own, can hold it.',
