@@ -1,10 +1,9 @@
-import { startsWithIdeograph } from '../../formats/search/words';
 import { LIMITS } from '../../limits';
-import { distinct } from '../../lists';
-import type { EntryContent } from '../../model/entry';
+import { distinct, groupBy } from '../../lists';
+import type { EntryContent, Person } from '../../model/entry';
 import { actsOf, currentStanding, peopleOf } from '../../model/parts';
 import type { JournalEntry } from '../../model/source';
-import type { PackageDocument } from '../packages';
+import { privateWordsOf, type PackageDocument } from '../packages';
 import { plainWords } from '../typing/plain-words';
 import { sameness } from '../typing/text';
 
@@ -12,8 +11,25 @@ import { sameness } from '../typing/text';
 const FEW_DOCUMENTS = 3;
 /** A place where this many families signed is an office, not somebody's home. */
 const FAMILIES_AT_A_WORKPLACE = 3;
+const FAMILIES_AT_THE_USUAL_PLACE = 2;
 const MOST_PLACES = 6;
-const HOUSE_NUMBER = /\d{2,} +\p{L}/u;
+/** A habit is what most of this many entries did, so a new one soon takes over. */
+const LATEST = 5;
+
+/** The usual place of a notary who goes to each client. */
+export const SIGNERS_ADDRESS = Symbol('the signer’s address');
+
+interface JobSize {
+  acts: number;
+  documents: number;
+}
+
+interface Job extends JobSize {
+  /** Notarial and other fees together. Travel differs from trip to trip. */
+  cents?: number;
+  notarialCents?: number;
+  stamps?: number;
+}
 
 /** What the latest entries suggest for the next one. */
 export interface Habits {
@@ -23,63 +39,131 @@ export interface Habits {
   workplaces: string[];
   /** Any of these may be another client's home. */
   otherPlaces: string[];
-  fees: { acts: number; cents: number }[];
+  /** To fill in. It is never a client's home. */
+  usualPlace?: string | typeof SIGNERS_ADDRESS;
+  /** Documents usually bear the date of their signing. */
+  datedAtSigning: boolean;
+  /** What one act cost when a fee last covered other services too. */
+  ownRateCents?: number;
+  jobs: Job[];
 }
 
-function namesAClient(text: string, entry: EntryContent): boolean {
-  const words = plainWords(text).split(' ');
-  return peopleOf(entry)
-    .flatMap(({ firstName = '', lastName }) => plainWords(`${firstName} ${lastName}`).split(' '))
-    .filter((name) => name.length > 1 || startsWithIdeograph(name))
-    .some((name) => words.includes(name) || words.includes(`${name}s`));
+/** The newest wins a tie. */
+const commonest = <Value>(values: Value[]): Value[] =>
+  [...groupBy(values, (value) => value).values()].reduce(
+    (most, alike) => (alike.length > most.length ? alike : most),
+    [],
+  );
+
+/** Once is no habit, and leaving a field blank can be one. */
+function habitAmong<Value>(values: Value[]): Value | undefined {
+  const latest = values.slice(0, LATEST);
+  const alike = commonest(latest);
+  return alike.length > Math.max(1, latest.length / 2) ? alike[0] : undefined;
 }
+
+function mentions(text: string, detail = ''): boolean {
+  const [words, sought] = [` ${plainWords(text)} `, plainWords(detail)];
+  return sought.length > 1 && (words.includes(` ${sought} `) || words.includes(` ${sought}s `));
+}
+
+/** By its number and first word, since Lane is Ln on a license. */
+const isHomeOf = (place: string, { street = '' }: Person) =>
+  mentions(place, plainWords(street).split(' ').slice(0, 2).join(' '));
+
+const namesAClient = (text: string, entry: EntryContent) =>
+  peopleOf(entry).some(
+    (person) => mentions(text, person.firstName) || mentions(text, person.lastName) || isHomeOf(text, person),
+  );
 
 function titlesOf(entries: EntryContent[]): PackageDocument[] {
   const short = entries.filter(({ documents }) => documents.length <= FEW_DOCUMENTS);
   return distinct([...short, ...entries]).flatMap((entry) =>
     entry.documents
-      .filter(({ title }) => !namesAClient(title, entry) && !HOUSE_NUMBER.test(title))
+      .filter(({ title }) => privateWordsOf(title).length === 0 && !namesAClient(title, entry))
       .map(({ title, actType }) => ({ title, actType: actType === 'other' ? undefined : actType })),
   );
 }
 
-function placesOf(entries: EntryContent[]): Pick<Habits, 'workplaces' | 'otherPlaces'> {
-  const visits = new Map<string, { place: string; families: Set<string> }>();
-  for (const { place, signers } of entries) {
+function placesOf(entries: EntryContent[]): Pick<Habits, 'workplaces' | 'otherPlaces' | 'usualPlace'> {
+  const usual = habitAmong(
+    entries.map(({ place = '', signers }) =>
+      signers.some((signer) => isHomeOf(place, signer)) ? SIGNERS_ADDRESS : sameness(place),
+    ),
+  );
+  const workplaces: string[] = [];
+  const otherPlaces: string[] = [];
+  for (const [key, visits] of groupBy(entries, ({ place }) => sameness(place))) {
+    const place = visits[0]?.place;
     if (!place) continue;
-    const visit = visits.get(sameness(place)) ?? { place, families: new Set() };
-    visit.families.add(sameness(signers[0]?.lastName));
-    visits.set(sameness(place), visit);
+    const families = distinct(visits.map(({ signers }) => sameness(signers[0]?.lastName))).length;
+    const shared = families >= (key === usual ? FAMILIES_AT_THE_USUAL_PLACE : FAMILIES_AT_A_WORKPLACE);
+    // One client in many may share a name with the office, or live above it.
+    const personal =
+      visits.filter((visit) => namesAClient(place, visit)).length * FAMILIES_AT_A_WORKPLACE >= families;
+    (shared && !personal ? workplaces : otherPlaces).push(place);
   }
-  const places = (atWork: boolean) =>
-    [...visits.values()]
-      .filter(({ families }) => families.size >= FAMILIES_AT_A_WORKPLACE === atWork)
-      .map(({ place }) => place)
-      .slice(0, MOST_PLACES);
-  return { workplaces: places(true), otherPlaces: places(false) };
+  return {
+    workplaces: workplaces.slice(0, MOST_PLACES),
+    otherPlaces: otherPlaces.slice(0, MOST_PLACES),
+    usualPlace: usual === SIGNERS_ADDRESS ? usual : workplaces.find((place) => sameness(place) === usual),
+  };
 }
 
-function feeOf(entry: JournalEntry): Habits['fees'] {
-  const { amounts, voided } = currentStanding(entry);
-  return amounts.feeCents && !voided ? [{ acts: actsOf(entry.record).length, cents: amounts.feeCents }] : [];
+function jobOf(entry: JournalEntry): Job {
+  const { feeCents, otherFeeCents, stampCount } = currentStanding(entry).amounts;
+  return {
+    acts: actsOf(entry.record).length,
+    documents: entry.record.documents.length,
+    cents: otherFeeCents ? otherFeeCents + (feeCents ?? 0) : feeCents,
+    notarialCents: feeCents,
+    stamps: stampCount,
+  };
 }
+
+const ratesOf = (jobs: Job[]) =>
+  jobs
+    .flatMap(({ notarialCents, acts }) => (notarialCents ? notarialCents / acts : []))
+    .filter(Number.isInteger);
 
 /** Takes entries newest first. */
 export function habitsOf(entries: JournalEntry[]): Habits {
   const records = entries.map(({ record }) => record);
-  return { titles: titlesOf(records), ...placesOf(records), fees: entries.flatMap(feeOf) };
+  const done = entries.filter((entry) => !entry.record.declinedReason && !currentStanding(entry).voided);
+  const jobs = done.map(jobOf);
+  const dated = done.map(({ record }) =>
+    record.documents.every(({ docDate }) => docDate && docDate === record.localDate),
+  );
+  return {
+    titles: titlesOf(records),
+    ...placesOf(records),
+    datedAtSigning: !!habitAmong(dated),
+    ownRateCents: ratesOf(jobs.filter(({ cents, notarialCents }) => cents !== notarialCents))[0],
+    jobs,
+  };
 }
 
-/** The newest wins a tie. */
-function mostFrequent(values: number[]): number | undefined {
-  const count = (value: number) => values.filter((other) => other === value).length;
-  return [...values].sort((one, other) => count(other) - count(one))[0];
+/** The whole fee and the stamps to fill in for a job of this size, where the notary has a habit. */
+export function usualAmounts({ jobs }: Habits, size: JobSize): { feeCents?: number; stampCount?: number } {
+  if (size.acts === 0) return {};
+  const oneStampFor = (['documents', 'acts'] as const).find((each) =>
+    habitAmong(jobs.map((job) => job.stamps === job[each])),
+  );
+  const sameSize = jobs.filter(({ acts, documents }) => acts === size.acts && documents === size.documents);
+  const stamps = habitAmong(sameSize.map((job) => job.stamps)) ?? (oneStampFor && size[oneStampFor]);
+  // A loan signing is priced by the job, whatever the count of its documents.
+  const alike =
+    size.documents > FEW_DOCUMENTS ? jobs.filter(({ documents }) => documents > FEW_DOCUMENTS) : sameSize;
+  return {
+    feeCents: habitAmong(alike.map(({ cents }) => cents)),
+    stampCount: stamps !== undefined && stamps <= LIMITS.stamps ? stamps : undefined,
+  };
 }
 
-/** What the notary has charged for as many acts, or else their usual fee for one act, that many times. */
-export function usualFeeCents({ fees }: Habits, acts: number): number | undefined {
-  const alike = mostFrequent(fees.filter((fee) => fee.acts === acts).map(({ cents }) => cents));
-  const perAct = mostFrequent(fees.map((fee) => fee.cents / fee.acts).filter(Number.isInteger));
-  const cents = alike ?? (perAct && perAct * acts);
+/** A fee to offer, not to fill in: what as many acts have cost, or else one act's usual fee that many times. */
+export function usualFeeCents({ jobs }: Habits, acts: number): number | undefined {
+  const [alike] = commonest(jobs.flatMap((job) => (job.acts === acts && job.cents) || []));
+  const [rate] = commonest(ratesOf(jobs));
+  const cents = alike ?? (rate && rate * acts);
   return cents && cents <= LIMITS.feeCents ? cents : undefined;
 }

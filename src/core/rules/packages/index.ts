@@ -1,5 +1,6 @@
 export { completeTitle, type PackageDocument } from './completion';
 export { conveysLand, knownKind, suggestKind, type KindAnswers } from './kind';
-export { titlesFromText } from './pasted-list';
+export { needsPreview, offersFromText, offersOf, tickedDocuments, withTick, type Offer } from './offers';
 export { STARTERS, startersToOffer } from './starters';
+export { privateWordsOf } from './title-words';
 export { usualActType } from './usual-act';

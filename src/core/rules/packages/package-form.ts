@@ -1,8 +1,8 @@
 import type { PackageDocument } from './completion';
-import { titlesFromText } from './pasted-list';
-import { usualActType } from './usual-act';
+import { offersFromText, tickedDocuments, type Offer } from './offers';
 import { LIMITS } from '../../limits';
 import type { DocumentPackage } from '../../model/settings';
+import type { Parsed } from '../typing/parsed';
 import { plainWords } from '../typing/plain-words';
 import { cleanLine, parseLine } from '../typing/text';
 
@@ -17,26 +17,34 @@ export interface PackageForm {
   rows: PackageRow[];
   /** Typed or pasted, and not yet turned into rows. */
   pending: string;
+  /** What the pending text offers, with the notary's ticks. */
+  offers?: Parsed<Offer[]>;
+}
+
+export function withPending(form: PackageForm, pending: string): PackageForm {
+  const offers = offersFromText(
+    pending,
+    form.rows.map(({ title }) => title),
+    form.offers?.value,
+  );
+  return { ...form, pending, offers };
 }
 
 export function withDocuments(form: PackageForm, documents: PackageDocument[]): PackageForm {
   const lastKey = Math.max(0, ...form.rows.map(({ key }) => Number(key)));
   const added = documents.map((document, index) => ({ ...document, key: String(lastKey + index + 1) }));
-  return { ...form, rows: [...form.rows, ...added], pending: '' };
+  return { ...form, rows: [...form.rows, ...added], pending: '', offers: undefined };
 }
 
 export const formOf = (saved?: DocumentPackage): PackageForm =>
   withDocuments({ name: saved?.name ?? '', rows: [], pending: '' }, saved?.documents ?? []);
 
-/** The documents in the pending text, or why they cannot be added. */
-export function readPending({ rows, pending }: PackageForm): {
-  documents: PackageDocument[];
-  error?: string;
-} {
-  const full = { documents: [], error: `A package holds up to ${LIMITS.documents} documents.` };
-  if (pending.length > LIMITS.documents * LIMITS.fieldCharacters) return full;
-  const documents = titlesFromText(pending).map((title) => ({ title, actType: usualActType(title) }));
-  return rows.length + documents.length > LIMITS.documents ? full : { documents };
+/** The ticked documents of the pending text, or why they cannot be added. */
+export function readPending({ rows, offers }: PackageForm): { documents: PackageDocument[]; error?: string } {
+  const documents = tickedDocuments(offers?.value ?? []);
+  return rows.length + documents.length > LIMITS.documents
+    ? { documents: [], error: `A package holds up to ${LIMITS.documents} documents.` }
+    : { documents, error: offers?.error };
 }
 
 export function titleError(typed: string): string | undefined {

@@ -1,5 +1,6 @@
-import { completeTitle, STARTERS, startersToOffer } from '.';
-import { formOf, readForm } from './package-form';
+import { completeTitle, privateWordsOf, STARTERS, startersToOffer } from '.';
+import { COMMON_DOCUMENTS } from './common-titles';
+import { formOf, readForm, withPending } from './package-form';
 import { SETTING_SCHEMAS } from '../../model/settings';
 
 describe('starters', () => {
@@ -31,6 +32,16 @@ describe('titles', () => {
     expect(complete('zzz')).toEqual([]);
   });
 
+  test('every common one can be offered', () => {
+    expect(COMMON_DOCUMENTS.flatMap(({ title }) => privateWordsOf(title))).toEqual([]);
+  });
+
+  test('one with a name in it is offered only once the name is typed', () => {
+    const own = [{ title: 'Acme Lien Waiver' }];
+    expect(['', 'lien w', 'acm'].flatMap((typed) => complete(typed, own))).not.toContain(own[0].title);
+    expect(complete('acme', own)).toEqual([own[0].title]);
+  });
+
   test('the notary’s own come first, and stand in for a common one', () => {
     const own = [{ title: 'Deed in Lieu' }, { title: 'deed of trust', actType: 'jurat' }];
     expect(completeTitle('deed', own).slice(0, 3)).toEqual([
@@ -41,8 +52,8 @@ describe('titles', () => {
 });
 
 describe('a package being typed', () => {
-  const read = (form, others = []) =>
-    readForm({ ...formOf(), name: 'Closing', pending: 'Deed', ...form }, others);
+  const read = ({ pending = 'Deed', ...form }, others = []) =>
+    readForm(withPending({ ...formOf(), name: 'Closing', ...form }, pending), others);
 
   test('is saved with the text that was never added', () => {
     const { content, errors } = read({
@@ -65,9 +76,10 @@ describe('a package being typed', () => {
     [{ name: ' ' }, { name: 'Give the package a name.' }],
     [{ name: 'REFINANCE' }, { name: 'You already have a package with this name.' }],
     [{ name: 'n'.repeat(201) }, { name: 'Use at most 200 characters.' }],
-    [{ pending: '\n-\n' }, { documents: 'Add at least one document.' }],
+    [{ pending: '\n-\n-' }, { documents: 'Add at least one document.' }],
     [{ pending: `Deed\n${'t'.repeat(201)}` }, { documents: 'Document 2: Use at most 200 characters.' }],
-    [{ pending: 'Deed\n'.repeat(201) }, { documents: 'A package holds up to 200 documents.' }],
+    [{ pending: 'Deed\n'.repeat(201) }, { documents: 'Add up to 200 lines at a time.' }],
+    [{ rows: Array(200).fill({ title: 'Note' }) }, { documents: 'A package holds up to 200 documents.' }],
   ])('is refused with its reason (%#)', (form, errors) =>
     expect(read(form, STARTERS).errors).toEqual(errors),
   );

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 
-import { titlesFromText } from './pasted-list';
+import { offersFromText, offersOf, STARTERS, tickedDocuments, withTick } from '.';
+
+const titlesOf = (offers) => tickedDocuments(offers).map(({ title }) => title);
+const titlesFromText = (text) => titlesOf(offersFromText(text).value);
 
 const TITLES = [
   'Deed of Trust',
@@ -17,9 +20,14 @@ const TITLES = [
   '"As Is" Addendum',
   'No Lien Affidavit',
   'Declaración Jurada',
+  '2.5 Acre Grant Deed',
+  'As-Is Addendum.',
+  'Deed of Trust; Assignment of Rents',
+  'Exhibit A: Legal Description',
+  'Deed of Trust ($250,000)',
 ];
 
-const ROMAN = 'i ii iii iv v vi vii viii ix x xi xii xiii xiv'.split(' ');
+const ROMAN = 'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix'.split(' ');
 const letter = (number) => String.fromCharCode(96 + number);
 
 test.each([
@@ -62,6 +70,49 @@ test.each([
   );
 });
 
+test.each([...TITLES, 'Re: Estate of A. Specimen', '1. Amendment', '“Rider”', 'Scan.pdf', 'and Sons Lease:'])(
+  'the typed title %j stays as typed',
+  (title) => expect(titlesFromText(` ${title}\n`)).toEqual([title]),
+);
+
+test('an order’s details are not taken for documents, but each is there to tick', () => {
+  const details = [
+    'Re: Estate of A. Specimen',
+    'Order #4471',
+    'Borrower: Ana Ruiz',
+    'Fee: $150.00',
+    'Deed fee: $15',
+    '$25 for scanbacks',
+    'Friday, January 8, 2027',
+    '3:30 PM',
+    '1420 Oak Lane',
+    'Sacramento, CA 95814',
+    '(916) 555-0100',
+    'kim@example.com',
+  ];
+  for (const bullet of ['', '- ']) {
+    const offers = offersFromText([...details, 'Note'].map((line) => bullet + line).join('\n')).value;
+    expect(offers.map(({ document }) => document.title)).toEqual([...details, 'Note']);
+    expect(titlesOf(offers)).toEqual(['Note']);
+    expect(titlesOf(withTick(offers, 0, true))).toEqual([details[0], 'Note']);
+  }
+});
+
+test('the notary’s ticks outlast an edit to the text', () => {
+  const ticked = withTick(withTick(offersFromText('Re: Lot 4\nNote').value, 0, true), 1, false);
+  expect(titlesOf(offersFromText('Deed\nRe: Lot 4\nNote', [], ticked).value)).toEqual(['Deed', 'Re: Lot 4']);
+});
+
+test('a title that is already there is offered with a word, from a package or a list', () => {
+  const [refinance, heloc] = ['Refinance', 'HELOC'].map(
+    (one) => STARTERS.find(({ name }) => name === one).documents,
+  );
+  const present = refinance.map(({ title }) => title);
+  const repeat = { ticked: false, note: expect.stringContaining('Already added') };
+  expect(offersOf(heloc, present)).toEqual(heloc.map((document) => ({ document, ...repeat })));
+  expect(offersFromText('deed of  trust\nNote', present).value).toMatchObject([repeat, { ticked: true }]);
+});
+
 test('an email leaves only its list', () => {
   const email =
     '\uFEFFHi Dana,\n\nPlease notarize:\n\n  1.Deed\u00A0of  Trust;\n2. **Note**, and\n\n3. “Rider”\n4.\n-----\nThanks!';
@@ -94,7 +145,7 @@ test.each(['', '> '])('a whole email loses its talk and its signature, with each
 test.each([
   '1. Deed of Trust 2. Note 3. W-9',
   '1) Deed of Trust, 2) Note, and 3) W-9',
-  'Deed of Trust; Note; and W-9',
+  'Order #4471\nDocuments: Deed of Trust, Note, and W-9',
   '(a) Deed of Trust;\n(b) Note; and\n(c) W-9',
   '01_Deed_of_Trust.pdf\n02_Note.PDF\n03_W-9.docx',
 ])('%j is three titles', (pasted) =>
@@ -113,7 +164,7 @@ test('a list flattened onto one line splits at its bullets', () => {
 });
 
 test('no text yields an empty title, or one of several lines', () => {
-  const characters = fc.constantFrom(...'aA1.)(-[]x•*"#:, \t\n\r\0');
+  const characters = fc.constantFrom(...'aA1.)(-[]x•*"#:,; \t\n\r\0');
   fc.assert(
     fc.property(fc.string({ unit: characters, maxLength: 40 }), (text) => {
       for (const title of titlesFromText(text)) expect(title).toMatch(/^[^\n\r\0]+$/);

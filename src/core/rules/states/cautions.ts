@@ -46,7 +46,14 @@ const missingThumbprints: Check = ({ commission, signers, documents }, { name })
 const feeAboveCap: Check = (entry, { name }) => {
   const { commission, documents, amounts } = entry;
   const charges = [
-    { fee: amounts.feeCents, cap: feeCapCents(commission.state, documents.map((document) => ({ ...document, acts: document.signerIds.map(() => ({})) }))), acts: actsOf(entry).length },
+    {
+      fee: amounts.feeCents,
+      cap: feeCapCents(
+        commission.state,
+        documents.map((document) => ({ ...document, acts: document.signerIds.map(() => ({})) })),
+      ),
+      acts: actsOf(entry).length,
+    },
     ...documents.map(({ actFeeCents, actType }) => ({
       fee: actFeeCents,
       cap: lineCapsCents(commission.state, { actType, acts: [{}] })[0],

@@ -17,7 +17,10 @@ function actCapCents(code: string, actType: ActType): number | undefined {
 }
 
 /** The most that each line of one document may cost: nothing if it was declined, undefined if no cap is known. */
-export function lineCapsCents(code: string, { actType, acts }: Omit<ChargedDocument, 'kind'>): (number | undefined)[] {
+export function lineCapsCents(
+  code: string,
+  { actType, acts }: Omit<ChargedDocument, 'kind'>,
+): (number | undefined)[] {
   const cap = actCapCents(code, actType);
   const further = actType === 'acknowledgment' ? (rulesOf(code)?.furtherSignature ?? cap) : cap;
   const first = acts.findIndex(({ declinedReason }) => !declinedReason);

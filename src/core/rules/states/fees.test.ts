@@ -33,9 +33,20 @@ test.each([
   ['an act with no cap does not swallow the rest', 'CA', 12500, [document('copy_cert', {})], [[1500]], 11000],
   ['with no cap in the state, all is notarial', 'IA', 5000, [couple], [[2500, 2500]], 0],
   ['a closing’s flat fee is notarial', 'NJ', 1500, [couple], [[750, 750]], 0],
-  ['a closing has no more than its flat fee', 'NJ', 15000, Array(10).fill(couple), Array(10).fill([125, 125]), 12500],
+  [
+    'a closing has no more than its flat fee',
+    'NJ',
+    15000,
+    Array(10).fill(couple),
+    Array(10).fill([125, 125]),
+    12500,
+  ],
 ])('%s', (_, state, cents, documents, lines, otherCents) => {
-  expect(splitFee(state, cents, documents).value).toEqual({ lines, notarialCents: cents - otherCents, otherCents });
+  expect(splitFee(state, cents, documents).value).toEqual({
+    lines,
+    notarialCents: cents - otherCents,
+    otherCents,
+  });
 });
 
 test('the notary’s own rate stands in for a cap that is not known, and for no other', () => {
@@ -50,7 +61,9 @@ test('lines that cost more than the job are refused', () => {
 test('any split adds up to the cent, and passes the state’s own check', () => {
   const acts = fc.array(fc.constantFrom({}, {}, DECLINED), { minLength: 1, maxLength: 4 });
   const actType = fc.constantFrom('acknowledgment', 'acknowledgment', 'jurat', ...Object.keys(ACT_TYPES));
-  const entry = fc.array(fc.record({ actType, kind: fc.constantFrom('other', 'real_property'), acts }), { maxLength: 4 });
+  const entry = fc.array(fc.record({ actType, kind: fc.constantFrom('other', 'real_property'), acts }), {
+    maxLength: 4,
+  });
   fc.assert(
     fc.property(fc.constantFrom(...Object.keys(STATES)), fc.nat(20_000), entry, (state, cents, documents) => {
       const { lines, notarialCents, otherCents } = splitFee(state, cents, documents).value;

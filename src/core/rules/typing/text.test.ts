@@ -1,13 +1,12 @@
 import { parseLine } from './text';
 import { readCommission } from '../../account/typed-commission';
-import { readForm } from '../packages/package-form';
+import { formOf, readForm, withPending } from '../packages/package-form';
 import { parseFieldName } from '../template/editing';
 
 const READERS = {
   'an entry’s field': (typed) => parseLine(typed).value,
   'a notary’s name': (fullName) => readCommission({ fullName, state: 'CA' }).commission?.fullName,
-  'a document’s title': (typed) =>
-    readForm({ name: 'Sale', rows: [], pending: typed }, []).content.documents[0].title,
+  'a document’s title': (typed) => readForm(withPending(formOf(), typed), []).content.documents[0].title,
   'a package’s name': (name) => readForm({ name, rows: [], pending: '' }, []).content.name,
   'a field’s name': (typed) => parseFieldName(typed, []).value,
 };

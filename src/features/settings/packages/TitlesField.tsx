@@ -1,8 +1,14 @@
 import type { Ref } from 'react';
 
+import { OfferTicks } from '@/components/fields/OfferTicks';
 import { formatCount } from '@/core/model/display';
-import { completeTitle } from '@/core/rules/packages';
-import { readPending, withDocuments, type PackageForm } from '@/core/rules/packages/package-form';
+import { completeTitle, needsPreview } from '@/core/rules/packages';
+import {
+  readPending,
+  withDocuments,
+  withPending,
+  type PackageForm,
+} from '@/core/rules/packages/package-form';
 import { Button, Chip, Column, Row, TextField, type TextFieldHandle } from '@/design';
 import { useSetting } from '@/providers/journal';
 
@@ -13,11 +19,12 @@ interface TitlesFieldProps {
   onChange(form: PackageForm): void;
 }
 
-/** One box for a typed title or a pasted list. Its last line is completed. */
+/** One box for a typed title or a pasted list. A title is completed, and a list is shown to tick. */
 export function TitlesField({ form, error, ref, onChange }: TitlesFieldProps) {
   const ownTitles = (useSetting('packages') ?? []).flatMap(({ documents }) => documents);
   const { documents, error: refusal } = readPending(form);
-  const last = documents.at(-1);
+  const offers = form.offers?.value ?? [];
+  const typed = needsPreview(offers) ? undefined : documents[0]?.title;
   return (
     <Column gap="sm">
       <TextField
@@ -25,32 +32,35 @@ export function TitlesField({ form, error, ref, onChange }: TitlesFieldProps) {
         ref={ref}
         label="Add documents"
         placeholder="Type a title, or paste a list from an email"
-        hint={last ? undefined : 'One title on each line. Bullets and numbering are dropped.'}
+        hint={form.pending ? undefined : 'One title on each line'}
         autoCapitalize="words"
         value={form.pending}
         error={refusal ?? error}
-        onChangeText={(pending) => onChange({ ...form, pending })}
+        onChangeText={(pending) => onChange(withPending(form, pending))}
       />
-      {last && (
-        <>
-          <Row wrap>
-            {completeTitle(last.title, ownTitles)
-              .filter(({ title }) => title !== last.title)
-              .map((completed) => (
-                <Chip
-                  key={completed.title}
-                  icon="add"
-                  label={completed.title}
-                  onPress={() => onChange(withDocuments(form, [...documents.slice(0, -1), completed]))}
-                />
-              ))}
-          </Row>
-          <Button
-            variant="outlined"
-            label={`Add ${formatCount(documents.length, 'document')}`}
-            onPress={() => onChange(withDocuments(form, documents))}
-          />
-        </>
+      {needsPreview(offers) && (
+        <OfferTicks offers={offers} onChange={(value) => onChange({ ...form, offers: { value } })} />
+      )}
+      {!!typed && (
+        <Row wrap>
+          {completeTitle(typed, ownTitles)
+            .filter(({ title }) => title !== typed)
+            .map((completed) => (
+              <Chip
+                key={completed.title}
+                icon="add"
+                label={completed.title}
+                onPress={() => onChange(withDocuments(form, [completed]))}
+              />
+            ))}
+        </Row>
+      )}
+      {documents.length > 0 && (
+        <Button
+          variant="outlined"
+          label={`Add ${formatCount(documents.length, 'document')}`}
+          onPress={() => onChange(withDocuments(form, documents))}
+        />
       )}
     </Column>
   );

@@ -3,7 +3,13 @@ import { useState } from 'react';
 import { LIMITS } from '@/core/limits';
 import { formatCount } from '@/core/model/display';
 import type { DocumentPackage } from '@/core/model/settings';
-import { completeTitle, startersToOffer, titlesFromText, type PackageDocument } from '@/core/rules/packages';
+import {
+  completeTitle,
+  offersFromText,
+  startersToOffer,
+  tickedDocuments,
+  type PackageDocument,
+} from '@/core/rules/packages';
 import { Button, Chip, Icon, ListGroup, ListRow, Row, Section, Sheet, TextField, useConfirm } from '@/design';
 
 interface AddDocumentsSheetProps {
@@ -30,7 +36,7 @@ export function AddDocumentsSheet({
 }: AddDocumentsSheetProps) {
   const confirm = useConfirm();
   const [text, setText] = useState('');
-  const typed = titlesFromText(text).map((title) => ({ title }));
+  const typed = tickedDocuments(offersFromText(text).value ?? []);
 
   async function close() {
     if (typed.length === 0 || (await confirm(DISCARD_TITLES))) onClose();
