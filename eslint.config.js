@@ -136,6 +136,10 @@ module.exports = defineConfig([
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Take colors from the theme.',
         },
+        {
+          selector: 'CallExpression[callee.name="goBack"]',
+          message: 'Call useWhileHere(goBack), so that a late reply closes no other screen.',
+        },
         { selector: 'Property[key.name="fontSize"]', message: 'Use a variant of Text.' },
         {
           selector:

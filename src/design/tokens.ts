@@ -23,9 +23,9 @@ export const LIGHT = {
   scrim: 'rgba(15, 15, 23, 0.52)',
   tones: {
     neutral: { fill: '#858B96', tint: '#EDECE7', ink: '#4B5361' },
-    accent: { fill: '#4361EE', tint: '#EEF1FD', ink: '#2A45C2' },
+    accent: { fill: '#4361EE', tint: '#E8ECFD', ink: '#2A45C2' },
     success: { fill: '#0F7A58', tint: '#E8F5EF', ink: '#0F5233' },
-    warning: { fill: '#FFB703', tint: '#FFF8E0', ink: '#5C3D00' },
+    warning: { fill: '#FFB703', tint: '#FFF0C2', ink: '#5C3D00' },
     danger: { fill: '#C8372D', tint: '#FEF0EF', ink: '#9B2D24' },
   } satisfies Record<Tone, ToneColors>,
   shadows: {
@@ -84,6 +84,8 @@ export const SIZE = {
   target: 44,
   input: 48,
   button: 50,
+  /** From a group's edge to its rows' content. */
+  rowInset: 14,
   column: 680,
   form: 440,
   /** The least width that a row needs, at the usual text size. */
@@ -97,8 +99,8 @@ export const TYPE = {
   hero: { fontSize: 26, lineHeight: 32, fontWeight: '700', letterSpacing: -0.3 },
   heading: { fontSize: 18, lineHeight: 24, fontWeight: '700', letterSpacing: -0.2 },
   title: { fontSize: 17, lineHeight: 24, fontWeight: '600' },
-  strong: { fontSize: 15, lineHeight: 22, fontWeight: '700' },
-  body: { fontSize: 15, lineHeight: 22, fontWeight: '400' },
+  strong: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
+  body: { fontSize: 15, lineHeight: 21, fontWeight: '400' },
   supporting: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   label: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
   caption: { fontSize: 11, lineHeight: 16, fontWeight: '600' },

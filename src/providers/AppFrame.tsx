@@ -3,7 +3,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 
-import { DARK, LIGHT, ThemeContext } from '@/design';
+import { DARK, LIGHT, TapGuard, ThemeContext } from '@/design';
 
 // Most queries read the phone's own store, so none waits for a network.
 const newQueryClient = () =>
@@ -30,7 +30,9 @@ export function AppFrame({ children }: { children: ReactNode }) {
     <QueryClientProvider client={queries}>
       <ThemeContext value={theme}>
         <ThemeProvider value={navigation}>
-          <View style={{ flex: 1, backgroundColor: theme.page }}>{children}</View>
+          <View style={{ flex: 1, backgroundColor: theme.page }}>
+            <TapGuard>{children}</TapGuard>
+          </View>
         </ThemeProvider>
       </ThemeContext>
     </QueryClientProvider>

@@ -1,24 +1,38 @@
-import { useEffect, useState } from 'react';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { use, useEffect, useState } from 'react';
 
-import { localDateOf } from '@/core/model/display';
+import { today } from '@/core/model/display';
+import type { Clock } from '@/core/ports/clock';
 
-import { usePhone } from './services';
+import { PhoneContext, useServices } from './services';
 
-/** The time as of when the app last came forward: fresh enough for counting days. */
-export function useNow(): Date {
-  const { clock, lifecycle } = usePhone();
-  const [now, setNow] = useState(() => clock.now());
-  useEffect(
-    () =>
-      lifecycle.watch((phase) => {
-        if (phase === 'active') setNow(clock.now());
-      }),
-    [clock, lifecycle],
-  );
-  return now;
+/** Reads the clock again as each minute starts, and when the app comes forward, since timers sleep with it. */
+function useClockReading<Reading>(read: (clock: Clock) => Reading): Reading {
+  const { clock } = useServices();
+  const lifecycle = use(PhoneContext)?.lifecycle;
+  const [reading, setReading] = useState(() => read(clock));
+  useEffect(() => {
+    const waitForMinute = () =>
+      clock.after(millisecondsInMinute - (clock.now().getTime() % millisecondsInMinute), refresh);
+    let cancel = waitForMinute();
+    function refresh() {
+      setReading(read(clock));
+      cancel();
+      cancel = waitForMinute();
+    }
+    const unwatch = lifecycle?.watch((phase) => phase === 'active' && refresh());
+    return () => {
+      cancel();
+      unwatch?.();
+    };
+  }, [clock, lifecycle, read]);
+  return reading;
 }
 
-export function useToday(): string {
-  const now = useNow();
-  return localDateOf(now, usePhone().clock.utcOffsetMinutes(now));
-}
+const now = (clock: Clock) => clock.now();
+
+/** The time, to the minute. */
+export const useNow = (): Date => useClockReading(now);
+
+/** The local date, which changes at midnight. */
+export const useToday = (): string => useClockReading(today);

@@ -3,6 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 
 import { goBack } from '@/navigation/go-back';
+import { useWhileHere } from '@/navigation/useWhileHere';
 
 import { useDiscardQuestion } from './useDiscardQuestion';
 
@@ -10,11 +11,12 @@ import { useDiscardQuestion } from './useDiscardQuestion';
 export function useFormExit({ changed, saved }: { changed: boolean; saved: boolean }): void {
   const navigation = useNavigation();
   const mayDiscard = useDiscardQuestion();
+  const leave = useWhileHere(goBack);
   usePreventRemove(changed && !saved, async ({ data }) => {
     if (await mayDiscard()) navigation.dispatch(data.action);
   });
   // Leaves only after the render that lifts the guard above.
   useEffect(() => {
-    if (saved) goBack();
-  }, [saved]);
+    if (saved) leave();
+  }, [saved, leave]);
 }

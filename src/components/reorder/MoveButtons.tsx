@@ -13,6 +13,7 @@ export function MoveButtons({ keys, moving, onReorder }: MoveButtonsProps) {
   const index = keys.indexOf(moving);
   const others = keys.filter((key) => key !== moving);
   const moveTo = (place: number) => ({
+    repeats: true,
     disabled: place < 0 || place > others.length,
     onPress: () => onReorder([...others.slice(0, place), moving, ...others.slice(place)]),
   });

@@ -7,15 +7,16 @@ import { useTheme } from '../theme';
 import { RADIUS, SPACE, type Tone } from '../tokens';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
+import { useKeptInView } from './ScrollArea';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const ICONS: Record<Tone, IconName> = {
-  neutral: 'information-circle',
-  accent: 'information-circle',
-  success: 'checkmark-circle',
-  warning: 'alert-circle',
-  danger: 'warning',
+  neutral: 'information-circle-outline',
+  accent: 'information-circle-outline',
+  success: 'checkmark-circle-outline',
+  warning: 'alert-circle-outline',
+  danger: 'warning-outline',
 };
 
 /** The other tones are advice, which a screen reader comes to in its turn. */
@@ -46,21 +47,23 @@ export function Banner({
   action,
   children,
 }: BannerProps) {
-  const { tint, fill } = useTheme().tones[tone];
+  const { tint } = useTheme().tones[tone];
   useAnnounce(NEWS.includes(tone) && [title, message].filter(Boolean).join('. '));
+  const inView = useKeptInView(tone === 'danger' && (message || title));
   const beneath = useCramped() || !!title || (action?.label.length ?? 0) > SHORT_LABEL;
   const button = action && (
     <Touchable onPress={action.onPress} style={[styles.action, beneath && styles.beneath]}>
-      <Text variant="supporting" ink={tone} style={styles.actionLabel}>
+      <Text ink={tone} style={styles.actionLabel}>
         {action.label}
       </Text>
     </Touchable>
   );
   return (
     <Row
+      ref={inView}
       role={tone === 'danger' ? 'alert' : 'status'}
       align="flex-start"
-      style={[styles.banner, { backgroundColor: tint, borderColor: `${fill}55` }]}
+      style={[styles.banner, { backgroundColor: tint }]}
     >
       <Icon name={icon} ink={tone} />
       <Column fill gap="xs">
@@ -70,7 +73,7 @@ export function Banner({
           </Text>
         )}
         {!!message && (
-          <Text variant="supporting" ink={tone}>
+          <Text variant="supporting" ink={tone} style={styles.message}>
             {message}
           </Text>
         )}
@@ -83,8 +86,14 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { padding: SPACE.md, borderRadius: RADIUS.input, borderWidth: 1 },
-  action: { alignSelf: 'center', justifyContent: 'center', marginVertical: -SPACE.md },
-  beneath: { alignSelf: 'flex-start', marginTop: -SPACE.sm },
-  actionLabel: { fontWeight: '700', textDecorationLine: 'underline' },
+  banner: { padding: SPACE.md, borderRadius: RADIUS.input },
+  action: {
+    alignSelf: 'center',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    marginVertical: -SPACE.md,
+  },
+  beneath: { alignSelf: 'flex-start', alignItems: 'flex-start', marginTop: -SPACE.sm },
+  message: { marginVertical: 1 },
+  actionLabel: { fontWeight: '700' },
 });

@@ -1,12 +1,21 @@
+import { use, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { themedStyles, useTheme } from '../theme';
 import { RADIUS, SIZE, SPACE } from '../tokens';
 import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { RevealErrors } from './ScrollArea';
 import { inkColor, Text, type Ink } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const INKS = { filled: 'onFill', outlined: 'accent', danger: 'danger', text: 'accent' } as const;
+const INKS = {
+  filled: 'onFill',
+  tinted: 'accent',
+  outlined: 'accent',
+  danger: 'danger',
+  text: 'accent',
+} as const;
 
 interface ButtonProps extends TouchableProps {
   label: string;
@@ -25,10 +34,12 @@ export function Button({
   fill,
   disabled,
   style,
+  onPress,
   ...rest
 }: ButtonProps) {
   const styles = useStyles();
   const theme = useTheme();
+  const revealErrors = use(RevealErrors);
   const ink = INKS[variant];
   return (
     <Touchable
@@ -36,6 +47,10 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       style={[styles.button, styles[variant], fill && styles.fill, style]}
+      onPress={(event) => {
+        onPress?.(event);
+        revealErrors?.();
+      }}
       {...rest}
     >
       {busy ? (
@@ -49,6 +64,9 @@ export function Button({
     </Touchable>
   );
 }
+
+/** A footer's buttons in one row. The next step comes last, with `fill`. */
+export const ButtonRow = ({ children }: { children: ReactNode }) => <Row align="stretch">{children}</Row>;
 
 interface IconButtonProps extends TouchableProps {
   label: string;
@@ -67,17 +85,19 @@ export function IconButton({ label, icon, ink = 'primary', style, ...rest }: Ico
 const useStyles = themedStyles((theme) => ({
   button: {
     minHeight: SIZE.button,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
+    gap: SPACE.sm - 2,
+    paddingHorizontal: SPACE.xl,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.card,
   },
-  filled: { backgroundColor: theme.tones.accent.fill, boxShadow: theme.shadows.action },
-  outlined: { backgroundColor: theme.card, borderWidth: 1, borderColor: theme.controlBorder },
-  danger: { backgroundColor: theme.card, borderWidth: 1, borderColor: theme.tones.danger.fill },
+  filled: { backgroundColor: theme.tones.accent.fill },
+  tinted: { backgroundColor: theme.tones.accent.tint },
+  outlined: { backgroundColor: theme.tones.accent.tint },
+  danger: { backgroundColor: theme.tones.danger.tint, borderWidth: 1, borderColor: theme.tones.danger.fill },
   text: { minHeight: SIZE.target, paddingHorizontal: SPACE.sm },
   fill: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.md },
   label: { flexShrink: 1 },

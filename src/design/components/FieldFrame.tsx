@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { ErrorText } from './ErrorText';
 import { Column } from './Layout';
 import { Text } from './Text';
-import { Announcement } from '../announce';
 
 export interface FieldFrameProps {
   label?: string;
@@ -29,14 +29,7 @@ export function FieldFrame({
         </Text>
       )}
       {children}
-      {!!error && (
-        <Column role="alert">
-          <Text variant="supporting" ink="danger">
-            {error}
-          </Text>
-          <Announcement message={label ? `${label}: ${error}` : error} />
-        </Column>
-      )}
+      {!!error && <ErrorText about={label}>{error}</ErrorText>}
       {!error && !!hint && (
         <Text variant="supporting" ink="secondary">
           {hint}

@@ -1,13 +1,13 @@
 import { createContext, use, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { KEYBOARD_SCROLLABLE } from '../keyboard';
 import { themedStyles } from '../theme';
 import { SIZE, SPACE } from '../tokens';
 import { IconButton } from './Button';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { Pinned, useFooterPadding } from './Pinned';
+import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
 
 /** How much of a screen's bottom edge a floating tab bar covers, above the safe area. */
@@ -39,6 +39,13 @@ export function Screen(props: ScreenProps) {
   const clearance = useBottomClearance();
   const footerPadding = useFooterPadding();
   const column = [styles.column, narrow && styles.narrow];
+  const pinnedFooter = footer && (
+    <Pinned style={[styles.footer, { paddingBottom: footerPadding }]}>
+      <Column gap="sm" style={[column, styles.gutter]}>
+        {footer}
+      </Column>
+    </Pinned>
+  );
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -51,7 +58,7 @@ export function Screen(props: ScreenProps) {
         <Pinned style={[column, styles.header]}>
           {onBack && <IconButton label="Back" icon="chevron-back" onPress={onBack} style={styles.back} />}
           <Column fill gap="none">
-            <Text level={1} variant={onBack ? 'heading' : 'hero'} numberOfLines={2}>
+            <Text level={1} variant={onBack ? 'title' : 'hero'} numberOfLines={2}>
               {title}
             </Text>
             {!!subtitle && (
@@ -60,27 +67,26 @@ export function Screen(props: ScreenProps) {
               </Text>
             )}
           </Column>
-          {actions}
+          {actions && (
+            <Row gap="none" style={styles.actions}>
+              {actions}
+            </Row>
+          )}
         </Pinned>
       )}
       {scrolls ? (
-        <ScrollView
+        <ScrollArea
           ref={scrollRef}
-          {...KEYBOARD_SCROLLABLE}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[column, styles.content, { paddingBottom: footer ? SPACE.xxl : clearance }]}
+          footer={pinnedFooter}
+          contentContainerStyle={[column, styles.content, { paddingBottom: footer ? SPACE.lg : clearance }]}
         >
           {children}
-        </ScrollView>
+        </ScrollArea>
       ) : (
-        <View style={[column, styles.fill]}>{children}</View>
-      )}
-      {footer && (
-        <Pinned style={[styles.footer, { paddingBottom: footerPadding }]}>
-          <Column gap="sm" style={[column, styles.gutter]}>
-            {footer}
-          </Column>
-        </Pinned>
+        <>
+          <View style={[column, styles.fill]}>{children}</View>
+          {pinnedFooter}
+        </>
       )}
     </KeyboardAvoidingView>
   );
@@ -101,7 +107,8 @@ const useStyles = themedStyles((theme) => ({
     paddingTop: SPACE.md,
     paddingBottom: SPACE.sm,
   },
+  actions: { marginRight: -SPACE.sm },
   back: { marginLeft: -SPACE.md },
-  content: { flexGrow: 1, gap: SPACE.xl, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+  content: { flexGrow: 1, gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
   footer: { paddingTop: SPACE.md, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: theme.border },
 }));

@@ -5,20 +5,33 @@ import { SPACE } from '../tokens';
 import { Column, Row, type FlexProps } from './Layout';
 import { Text } from './Text';
 
-export function Section({
-  title,
-  aside,
-  children,
-  ...rest
-}: FlexProps & { title: string; aside?: ReactNode }) {
+interface SectionHeadingProps {
+  title: string;
+  /** A count or a total at the far end: "5 acts". */
+  note?: string;
+  aside?: ReactNode;
+}
+
+export function SectionHeading({ title, note, aside }: SectionHeadingProps) {
+  return (
+    <Row justify="space-between" style={styles.heading}>
+      <Text level={2} variant="capitals" ink="secondary" style={styles.title}>
+        {title}
+      </Text>
+      {!!note && (
+        <Text variant="capitals" ink="secondary" tabular>
+          {note}
+        </Text>
+      )}
+      {aside}
+    </Row>
+  );
+}
+
+export function Section({ title, note, aside, children, ...rest }: FlexProps & SectionHeadingProps) {
   return (
     <Column gap="sm" {...rest}>
-      <Row justify="space-between" style={styles.heading}>
-        <Text level={2} variant="capitals" ink="secondary" style={styles.title}>
-          {title}
-        </Text>
-        {aside}
-      </Row>
+      <SectionHeading title={title} note={note} aside={aside} />
       {children}
     </Column>
   );

@@ -1,20 +1,45 @@
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { pressOnSpace } from '../keyboard';
+import { useTapGuard } from '../layers/TapGuard';
 import { SIZE } from '../tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  pressedStyle?: StyleProp<ViewStyle>;
+  /** For a control that is meant to be tapped several times running, such as Move up. */
+  repeats?: boolean;
 }
 
-/** The base of everything that can be tapped: big enough for a thumb, and visibly pressed. */
-export function Touchable({ style, role = 'button', disabled, ...rest }: TouchableProps) {
+/** The base of everything that can be tapped: big enough for a thumb, visibly pressed, and pressed once. */
+export function Touchable(props: TouchableProps) {
+  const {
+    style,
+    pressedStyle = styles.pressed,
+    role = 'button',
+    disabled,
+    repeats,
+    onPress,
+    ...rest
+  } = props;
+  const admit = useTapGuard();
+  const press = (event: GestureResponderEvent) => {
+    if (repeats || admit(event)) onPress?.(event);
+  };
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
-      {...(role !== 'button' && role !== 'link' && pressOnSpace(rest.onPress))}
+      style={({ pressed }) => [styles.target, style, pressed && pressedStyle, disabled && styles.disabled]}
+      onPress={press}
+      {...(role !== 'button' && role !== 'link' && pressOnSpace(onPress))}
       {...rest}
     />
   );

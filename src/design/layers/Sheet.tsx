@@ -1,15 +1,23 @@
-import { use, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, PanResponder, ScrollView, StyleSheet, View } from 'react-native';
+import { use, useEffect, useMemo, useState, type ReactNode, type Ref } from 'react';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  PanResponder,
+  StyleSheet,
+  View,
+  type ScrollView,
+} from 'react-native';
 
 import { IconButton } from '../components/Button';
 import { Row } from '../components/Layout';
 import { Pinned, useFooterPadding } from '../components/Pinned';
+import { ScrollArea } from '../components/ScrollArea';
 import { Text } from '../components/Text';
-import { KEYBOARD_SCROLLABLE } from '../keyboard';
 import { timing, whenMotionAllowed } from '../motion';
 import { themedStyles } from '../theme';
 import { DURATION, RADIUS, SPACE } from '../tokens';
 import { ModalLayer, WideHost } from './LayerHost';
+import { useTapGuard } from './TapGuard';
 import { useDialogKeys } from './useDialogKeys';
 
 const CLOSING_DRAG = 120;
@@ -18,7 +26,10 @@ const ENTRY_OFFSET = 48;
 interface SheetProps {
   title: string;
   onClose(): void;
+  /** Takes the place of Close, in a sheet whose footer closes it. */
+  action?: ReactNode;
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -31,16 +42,19 @@ export function Sheet(props: SheetProps) {
   );
 }
 
-const settle = (offset: Animated.Value) =>
-  whenMotionAllowed(timing(offset, 0, DURATION.usual), () => offset.setValue(0));
+const settle = (value: Animated.Value, at = 0) =>
+  whenMotionAllowed(timing(value, at, DURATION.usual), () => value.setValue(at));
 
-export function SheetPanel({ title, onClose, footer, children }: SheetProps) {
+export function SheetPanel({ title, onClose, action, footer, scrollRef, children }: SheetProps) {
   const styles = useStyles();
   const paddingBottom = useFooterPadding();
   const centered = use(WideHost);
   const dialogKeys = useDialogKeys(onClose);
+  const admit = useTapGuard();
   const [offset] = useState(() => new Animated.Value(ENTRY_OFFSET));
+  const [shade] = useState(() => new Animated.Value(0));
   useEffect(() => settle(offset), [offset]);
+  useEffect(() => settle(shade, 1), [shade]);
 
   const drag = useMemo(
     () =>
@@ -56,11 +70,11 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps) {
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, centered && styles.centered]}>
-      <View
-        style={StyleSheet.absoluteFill}
+    <KeyboardAvoidingView behavior="padding" style={[styles.host, centered && styles.centered]}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, styles.scrim, { opacity: shade }]}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={(press) => admit(press) && onClose()}
       />
       <Animated.View style={[styles.frame, { transform: [{ translateY: offset }] }]}>
         <View
@@ -76,17 +90,16 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps) {
               <Text level={1} variant="heading" numberOfLines={3} style={styles.title}>
                 {title}
               </Text>
-              <IconButton label="Close" icon="close" ink="secondary" onPress={onClose} />
+              {action || <IconButton label="Close" icon="close" ink="secondary" onPress={onClose} />}
             </Row>
           </Pinned>
-          <ScrollView
-            {...KEYBOARD_SCROLLABLE}
-            keyboardShouldPersistTaps="handled"
+          <ScrollArea
+            ref={scrollRef}
             contentContainerStyle={styles.content}
+            footer={footer && <Pinned style={styles.footer}>{footer}</Pinned>}
           >
             {children}
-          </ScrollView>
-          {footer && <Pinned style={styles.footer}>{footer}</Pinned>}
+          </ScrollArea>
         </View>
       </Animated.View>
     </KeyboardAvoidingView>
@@ -94,7 +107,8 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps) {
 }
 
 const useStyles = themedStyles((theme) => ({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: theme.scrim },
+  host: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  scrim: { backgroundColor: theme.scrim },
   centered: { justifyContent: 'center' },
   frame: { width: '100%', maxWidth: 560, maxHeight: '88%' },
   panel: {

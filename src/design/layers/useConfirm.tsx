@@ -1,7 +1,5 @@
 import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { useLayers } from './LayerHost';
 import { SheetPanel } from './Sheet';
 import { useSheetAnswer } from './useSheetAnswer';
 import { Button } from '../components/Button';
@@ -16,28 +14,12 @@ export interface Question {
   risky?: boolean;
 }
 
-const DOUBLE_TAP_MS = 300;
-
-let guardsRaised = 0;
-
-/** Catches the second half of a double tap, which would answer a question unread, or land on Submit beneath it. */
-function useDoubleTapGuard(): () => void {
-  const layers = useLayers();
-  return useCallback(() => {
-    const id = `guard-${++guardsRaised}`;
-    layers.show(id, { content: <View collapsable={false} style={StyleSheet.absoluteFill} />, modal: false });
-    setTimeout(() => layers.remove(id), DOUBLE_TAP_MS);
-  }, [layers]);
-}
-
 /** Asks in a sheet. Any way of closing it but the confirming button answers no. */
 export function useConfirm(): (question: Question) => Promise<boolean> {
   const ask = useSheetAnswer();
-  const guard = useDoubleTapGuard();
   return useCallback(
-    ({ title, message, confirmLabel, cancelLabel = 'Cancel', risky }) => {
-      guard();
-      return ask((answer) => {
+    ({ title, message, confirmLabel, cancelLabel = 'Cancel', risky }) =>
+      ask((answer) => {
         const decline = () => answer(false);
         const footer = (
           <>
@@ -50,8 +32,7 @@ export function useConfirm(): (question: Question) => Promise<boolean> {
             <Text ink="secondary">{message}</Text>
           </SheetPanel>
         );
-      }).finally(guard);
-    },
-    [ask, guard],
+      }),
+    [ask],
   );
 }

@@ -4,6 +4,7 @@ import { Form } from '@/components/fields/Form';
 import { useSubmission } from '@/components/fields/useSubmission';
 import { Button, Column, Screen, Sheet, Text, useToast, type TextFieldHandle } from '@/design';
 import { goBack } from '@/navigation/go-back';
+import { useWhileHere } from '@/navigation/useWhileHere';
 import { useSession } from '@/providers/account';
 
 import { EmailField } from '../auth/EmailField';
@@ -18,9 +19,10 @@ export function PasswordScreen() {
   const [newPassword, setNewPassword] = useState('');
   const [forgotten, setForgotten] = useState(false);
   const newPasswordField = useRef<TextFieldHandle>(null);
+  const leave = useWhileHere(goBack);
   function finish() {
     toast('Password changed');
-    goBack();
+    leave();
   }
   const change = useSubmission(
     () => session.changePassword(password, newPassword).then(finish),

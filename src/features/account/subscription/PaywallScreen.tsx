@@ -23,6 +23,7 @@ import {
   useToast,
 } from '@/design';
 import { goBack } from '@/navigation/go-back';
+import { useWhileHere } from '@/navigation/useWhileHere';
 
 import { PlanCard } from './PlanCard';
 import { useAccess, useSubscriptionPorts, useSubscriptionRefresh } from './useSubscription';
@@ -35,11 +36,12 @@ export function PaywallScreen() {
   const refresh = useSubscriptionRefresh();
   const plans = useQuery({ queryKey: ['plans'], queryFn: () => ports.billing.getPlans() });
   const [picked, setPicked] = useState<PlanName>();
+  const leave = useWhileHere(goBack);
   const checkout = useMutation({
     mutationFn: (choice: PlanName | 'restore') => checkOut(ports, choice),
     onSuccess() {
       toast('Your subscription is active');
-      goBack();
+      leave();
     },
   });
 

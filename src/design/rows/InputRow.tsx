@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GroupRow } from './ListGroup';
+import { FieldFrame, type FieldFrameProps } from '../components/FieldFrame';
+import { Text } from '../components/Text';
+import { SIZE, SPACE } from '../tokens';
+
+interface InputRowProps extends FieldFrameProps {
+  /** Puts the label above the input. */
+  stacked: boolean;
+  focused: boolean;
+  trailing: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of `<TextField row>`. */
+export function InputRow({
+  label,
+  required,
+  hint,
+  error,
+  stacked,
+  focused,
+  trailing,
+  children,
+}: InputRowProps) {
+  const restingInk = stacked ? 'secondary' : 'primary';
+  return (
+    <GroupRow style={[styles.row, !!(error || hint) && styles.noted]}>
+      <FieldFrame fill hint={hint} error={error}>
+        <View style={[!stacked && styles.line, !!(error || hint) && styles.aboveNote]}>
+          {!!label && (
+            <Text
+              aria-hidden
+              variant={stacked ? 'supporting' : 'body'}
+              ink={error ? 'danger' : focused ? 'accent' : restingInk}
+              style={stacked ? styles.labelAbove : styles.labelBeside}
+            >
+              {required ? `${label} *` : label}
+            </Text>
+          )}
+          <View style={[styles.line, !stacked && styles.fill]}>
+            {children}
+            {trailing && <View style={styles.trailing}>{trailing}</View>}
+          </View>
+        </View>
+      </FieldFrame>
+    </GroupRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 0 },
+  noted: { paddingBottom: SPACE.sm },
+  aboveNote: { marginBottom: -SPACE.xs },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  labelAbove: { paddingTop: SPACE.sm, marginBottom: -SPACE.sm },
+  labelBeside: { maxWidth: '55%', marginRight: SPACE.md },
+  trailing: { marginRight: 2 - SIZE.rowInset },
+});
