@@ -2,6 +2,7 @@ import express, { type Express } from 'express';
 
 import { addAccountRoutes } from './accounts/routes';
 import { createSessions } from './accounts/sessions';
+import { trusting } from './http/caller';
 import { answerErrors, refuseUnknownPath } from './http/errors';
 import { securityHeaders } from './http/headers';
 import { logRequests } from './http/request-log';
@@ -25,7 +26,7 @@ export interface Hosting {
 export function createApp(services: Services, hosting: Hosting): Express {
   const { trustedProxies = PRIVATE_NETWORKS, viewerDirectory } = hosting;
   const app = express();
-  app.set('trust proxy', trustedProxies);
+  app.set('trust proxy', trusting(trustedProxies));
   app.disable('etag');
   app.use(logRequests(services.log), securityHeaders);
 

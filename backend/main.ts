@@ -9,6 +9,7 @@ import { readEnvironment, serverVariables } from './environment';
 import { listen } from './http/listen';
 import { smtpMailer } from './mailer';
 import { openStore } from './postgres/open-store';
+import { QUOTA } from './quota';
 import { runCommand } from './run-command';
 import type { Services } from './services';
 import { createReceiptSigner } from './signing/receipt-signer';
@@ -31,6 +32,7 @@ runCommand(async () => {
     hasher: createSlowHasher(),
     mailer: smtpMailer(variables.SMTP_URL, log, variables.MAIL_FROM),
     rateLimits: RATE_LIMITS,
+    quota: QUOTA,
     now: () => new Date(),
   };
   await store.signingKeys.add(services.signer.key);

@@ -14,6 +14,9 @@ export class Refusal extends Error {
   }
 }
 
+export const busy = () =>
+  new Refusal('busy', 'Sealbook is busy. Please try again in a moment.', { retryAfterSeconds: 5 });
+
 export function parse<Value>(schema: z.ZodType<Value>, input: unknown, details?: object): Value {
   const result = schema.safeParse(input);
   if (result.success) return result.data;

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { SlowHasher } from './accounts/hashes';
 import type { RateLimits } from './accounts/throttle';
 import type { Mailer } from './mailer';
+import type { Quota } from './quota';
 import type { ReceiptSigner } from './signing/receipt-signer';
 import type { Store } from './store';
 import type { PurchaseVerifier } from './subscriptions/subscriptions';
@@ -15,6 +16,7 @@ export interface Services {
   mailer: Mailer;
   log: Logger;
   rateLimits: RateLimits;
+  quota: Quota;
   now(): Date;
   /** Without one, no request can make an account active. */
   verifyPurchase?: PurchaseVerifier;

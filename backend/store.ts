@@ -16,6 +16,8 @@ export interface Store {
   subscriptions: SubscriptionStore;
   signingKeys: SigningKeyStore;
   limiter: LimiterFactory;
+  /** About how much room the notary's records, images and items take. */
+  storedBytes(notaryId: string): Promise<number>;
   /** Of the instances that ask at the same time, one does the work and the rest skip it. */
   unlessBusyElsewhere(work: () => Promise<void>): Promise<void>;
   ping(): Promise<void>;

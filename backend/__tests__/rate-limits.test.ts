@@ -43,6 +43,7 @@ it.each([
     (turn) => `192.0.2.${turn}, 203.0.113.7`,
     register,
   ],
+  ['sign-ups from one address’s many ports', 'signUpsByCaller', (turn) => `203.0.113.7:${turn}`, register],
   ['sign-ins by one caller', 'signInsByCaller', oneCaller, (client) => logIn(client, newSignUp())],
   [
     'one caller’s guesses at an account',
@@ -50,7 +51,6 @@ it.each([
     oneCaller,
     (client) => logIn(client, { email }),
   ],
-  ['everyone’s guesses at an account', 'guessesAtEmail', manyCallers, (client) => logIn(client, { email })],
   ['reset mails to one address', 'resetMailsToEmail', manyCallers, (client) => askForCode(client, { email })],
   ['reset codes tried by one caller', 'resetsByCaller', oneCaller, tryCode],
 ])('limits %s across instances', async (_what, name, addressAt, attempt) => {
@@ -64,6 +64,48 @@ it('does not let a stranger’s guesses lock the notary out', async () => {
   );
   expect(await logIn(from(oneCaller()), notary)).toMatchObject(LIMITED);
   expect((await logIn(from(manyCallers(1)), notary)).status).toBe(200);
+});
+
+it('leaves the notary a few tries after strangers have spent everyone’s, and the strangers none', async () => {
+  const notary = await signUp(first);
+  const guess = (client) => logIn(client, { email: notary.email });
+  const { guessesAtEmail, spareGuessesByCallerAtEmail: spare } = RATE_LIMITS;
+  expect(await admittedOf(guessesAtEmail, (turn) => manyCallers(turn % 11), guess)).toBe(
+    guessesAtEmail.points,
+  );
+  expect(await admittedOf(spare, () => manyCallers(50), guess)).toBe(spare.points);
+
+  expect((await guess(from(oneCaller()))).status).toBe(401);
+  expect((await logIn(from(oneCaller()), notary)).status).toBe(200);
+});
+
+it('limits even those few tries, however many addresses the strangers have', async () => {
+  const five = { points: 5, duration: 3600 };
+  const rateLimits = { ...RATE_LIMITS, guessesAtEmail: five, spareGuessesAtEmail: five };
+  const strict = await startServer({ databaseUrl: first.database.url, rateLimits });
+  const guessing = admittedOf({ points: 20 }, manyCallers, (client) => logIn(client, { email }), [strict]);
+  expect(await guessing.finally(strict.stop)).toBe(10);
+});
+
+it('lets an office of 30 sign up together', async () => {
+  const replies = await Promise.all(Array.from({ length: 30 }, () => register(from(oneCaller()))));
+  expect(replies.filter(({ status }) => status === 201)).toHaveLength(30);
+});
+
+it.each([
+  ['203.0.113.7:51234', '203.0.113.8:51234'],
+  ['[2001:db8:1::7]:51234', '[2001:db8:2::7]:51234'],
+  ['[2001:db8:1::7]', '[2001:db8:2::7]'],
+  ['2001:db8:1::7:51234', '2001:db8:2::7:51234'],
+  ['203.0.113.7:51234, 10.0.0.5:443', '203.0.113.8:51234, 10.0.0.5:443'],
+])('gives %s and %s a limit each', async (one, other) => {
+  await admittedOf(
+    RATE_LIMITS.guessesByCallerAtEmail,
+    () => one,
+    (client) => logIn(client, { email }),
+  );
+  expect(await logIn(from(one), { email })).toMatchObject(LIMITED);
+  expect((await logIn(from(other), { email })).status).toBe(401);
 });
 
 it('ignores X-Forwarded-For from anyone but a trusted proxy', async () => {

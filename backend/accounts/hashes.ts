@@ -1,11 +1,20 @@
 import { hash, randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+import { availableParallelism } from 'node:os';
+
+import { Semaphore } from 'async-mutex';
 
 /** 16 MiB. A login secret has been through Argon2id on the device already. */
 const SCRYPT_COST = 2 ** 14;
 
+/** Receipts are signed on the same four threads, so half of those, and of the processors, are kept free. */
+const threads = new Semaphore(availableParallelism() < 4 ? 1 : 2);
+
 const stretch = (secret: string, salt: string, cost: number) =>
-  new Promise<Buffer>((resolve, reject) =>
-    scrypt(secret, salt, 32, { cost }, (error, key) => (error ? reject(error) : resolve(key))),
+  threads.runExclusive(
+    () =>
+      new Promise<Buffer>((resolve, reject) =>
+        scrypt(secret, salt, 32, { cost }, (error, key) => (error ? reject(error) : resolve(key))),
+      ),
   );
 
 /** For 256 random bits, which cannot be guessed at any speed. */

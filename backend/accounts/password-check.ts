@@ -1,27 +1,49 @@
 import type { Services } from '../services';
-import type { Account } from './store';
-import { createThrottle } from './throttle';
+import type { Account, Session } from './store';
+import { createThrottle, type RateLimits } from './throttle';
+
+/** A network address, or a device that is signed in. */
+type Guesser = string | Session;
 
 /** Every route that would tell a right password from a wrong one asks here, so they share one allowance. */
 export function createPasswordCheck({ store, hasher, rateLimits }: Services) {
-  const byCaller = createThrottle(store.limiter, rateLimits, 'guessesByCallerAtEmail');
-  const byAnyone = createThrottle(store.limiter, rateLimits, 'guessesAtEmail');
+  const throttle = (name: keyof RateLimits) => createThrottle(store.limiter, rateLimits, name);
+  const byCaller = throttle('guessesByCallerAtEmail');
+  const byAnyone = throttle('guessesAtEmail');
+  const spareByCaller = throttle('spareGuessesByCallerAtEmail');
+  const spareByAnyone = throttle('spareGuessesAtEmail');
+  const bySession = throttle('guessesBySession');
 
-  async function forgive(email: string, caller: string): Promise<void> {
-    await Promise.all([byCaller.clear(`${caller} ${email}`), byAnyone.clear(email)]);
+  async function count(email: string, guesser: Guesser): Promise<void> {
+    if (typeof guesser !== 'string') return bySession.count(guesser.id);
+
+    await byCaller.count(`${guesser} ${email}`);
+    const [shared, spare] = await Promise.allSettled([
+      byAnyone.count(email),
+      spareByCaller.count(`${guesser} ${email}`),
+    ]);
+    if (shared.status === 'fulfilled') return;
+    if (spare.status === 'rejected') throw shared.reason;
+    await spareByAnyone.count(email);
+  }
+
+  async function forgive(email: string, guesser: Guesser): Promise<void> {
+    if (typeof guesser !== 'string') return void (await bySession.clear(guesser.id));
+
+    await Promise.all([byCaller, spareByCaller].map((own) => own.clear(`${guesser} ${email}`)));
+    await byAnyone.clear(email);
   }
 
   return {
     forgive,
 
     /** The account, if one of the secrets is its login. Counts first, so that parallel guesses gain nothing. */
-    async accountFor(email: string, secrets: string[], caller: string): Promise<Account | undefined> {
-      await byCaller.count(`${caller} ${email}`);
-      await byAnyone.count(email);
+    async accountFor(email: string, secrets: string[], guesser: Guesser): Promise<Account | undefined> {
+      await count(email, guesser);
       const account = await store.accounts.byEmail(email);
       for (const secret of secrets) {
         if (await hasher.matches(secret, account?.loginHash)) {
-          await forgive(email, caller);
+          await forgive(email, guesser);
           return account;
         }
       }

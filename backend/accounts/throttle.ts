@@ -5,6 +5,7 @@ import { quickHash } from './hashes';
 
 const MINUTE = 60;
 const HOUR = 60 * MINUTE;
+const DAY = 24 * HOUR;
 
 /** So many tries in so many seconds. */
 interface RateLimit {
@@ -14,11 +15,16 @@ interface RateLimit {
 
 /** A caller is a network address. */
 export const RATE_LIMITS = {
-  signUpsByCaller: { points: 20, duration: HOUR },
+  // A whole office can be one caller.
+  signUpsByCaller: { points: 100, duration: HOUR },
   signInsByCaller: { points: 100, duration: 15 * MINUTE },
   // The tight limit is on the pair, so that one stranger cannot lock a notary out.
   guessesByCallerAtEmail: { points: 10, duration: 15 * MINUTE },
   guessesAtEmail: { points: 100, duration: HOUR },
+  // Once that is spent, whoever had no part in spending it still gets a few.
+  spareGuessesByCallerAtEmail: { points: 3, duration: DAY },
+  spareGuessesAtEmail: { points: 1_000, duration: HOUR },
+  guessesBySession: { points: 10, duration: 15 * MINUTE },
   resetsByCaller: { points: 30, duration: HOUR },
   resetMailsToEmail: { points: 5, duration: HOUR },
 } satisfies Record<string, RateLimit>;

@@ -1,37 +1,28 @@
-import type { Express, Request, Response } from 'express';
+import type { Express, Request } from 'express';
 
 import type { Sessions } from '../accounts/sessions';
 import type { Session } from '../accounts/store';
 import { Refusal } from '../refusal';
-import { jsonBody, type BodyReader } from './bodies';
+import { shareLoad, type Exchange, type RouteOptions } from './load';
 
-const smallJson = jsonBody(200_000);
+export type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
-type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
-
-/** Resolves to JSON, to bytes, or to nothing for a 204. */
-type Answer<Caller> = (request: Request, caller: Caller) => Promise<object | void>;
-
-interface RouteOptions {
-  status?: number;
-  readBody?: BodyReader;
-}
-
-function send(response: Response, reply: object | void, status = reply ? 200 : 204) {
-  response.status(status).send(reply);
-}
+export type Answer<Caller> = (request: Request, caller: Caller) => ReturnType<Exchange['answer']>;
 
 /** Each route names who may call it, and no body is read before the caller is admitted. */
 export function createRoutes(app: Express, sessions: Sessions) {
+  const { serveStranger, serveAccount } = shareLoad();
+
   const admitting =
-    <Caller>(admit: (request: Request) => Promise<Caller>) =>
-    (method: Method, path: string, answer: Answer<Caller>, options: RouteOptions = {}) => {
-      const { status, readBody = smallJson } = options;
+    <Caller>(
+      admit: (request: Request) => Promise<Caller>,
+      serve: (exchange: Exchange, caller: Caller) => Promise<void>,
+    ) =>
+    (method: Method, path: string, answer: Answer<Caller>, options?: RouteOptions) => {
       app[method](path, async (request, response) => {
         response.setHeader('Cache-Control', 'no-store');
         const caller = await admit(request);
-        await readBody(request, response);
-        send(response, await answer(request, caller), status);
+        await serve({ ...options, request, response, answer: () => answer(request, caller) }, caller);
       });
     };
 
@@ -48,10 +39,10 @@ export function createRoutes(app: Express, sessions: Sessions) {
   }
 
   return {
-    forAnyone: admitting(async () => undefined),
-    forSession: admitting(sessionOf),
+    forAnyone: admitting(async () => undefined, serveStranger),
+    forSession: admitting(sessionOf, serveAccount),
     /** A session that has shown the owner proof. A viewer's may only read. */
-    forOwner: admitting(ownerOf),
+    forOwner: admitting(ownerOf, serveAccount),
   };
 }
 

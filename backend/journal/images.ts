@@ -1,20 +1,29 @@
+import { subDays } from 'date-fns/subDays';
+
 import { EMPTY_ENVELOPE_BYTES } from '../../src/core/formats/wire/common';
 import { LIMITS } from '../../src/core/limits';
 import { Refusal } from '../refusal';
-import type { MediaStore, EncryptedImage } from './store';
+import type { Services } from '../services';
+import type { EncryptedImage } from './store';
 import { areDistinct } from './uploads';
 
 /** What fills a reply once it is in base64. */
 const BATCH_BYTES = (LIMITS.requestBytes * 3) / 4;
+
+/** A phone sends an entry right after its images, and sends them again if they are gone. */
+const UNNAMED_DAYS = 7;
+
+export const expireImages = ({ store, now }: Services) =>
+  store.media.removeUnnamed(subDays(now(), UNNAMED_DAYS));
 
 interface EncodedImage {
   key: string;
   sealed: string;
 }
 
-export function createImages(media: MediaStore) {
+export function createImages({ store: { media }, now }: Services) {
   async function add(notaryId: string, images: EncryptedImage[]): Promise<void> {
-    const [key] = await media.add(notaryId, images);
+    const [key] = await media.add(notaryId, images, now());
     if (key) throw new Refusal('immutable', 'A stored image can’t be changed.', { key });
   }
 

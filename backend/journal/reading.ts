@@ -1,6 +1,7 @@
 import type { LedgerStore } from './store';
 import { EMPTY_LEDGER, type LedgerHead, type LedgerItem } from '../../src/core/formats/ledger/chain';
 import {
+  FEED_PAGE_ITEMS,
   MEDIA_BATCH_ITEMS,
   type EntryPage,
   type EntryQuery,
@@ -31,14 +32,18 @@ export async function refuseFork(
 }
 
 export function createReading({ store: { ledger, media }, signer }: Services) {
-  async function entriesAt(notaryId: string, positions: number[]): Promise<EncryptedEntry[]> {
-    const entries = await ledger.read(notaryId, positions, LIMITS.requestBytes);
-    const seqs = entries.map(({ seq }) => seq);
-    const corrections = await ledger.correctionsOf(notaryId, seqs);
-    return entries.map((entry) => ({
-      ...entry,
-      corrections: corrections.filter(({ seq }) => seq === entry.seq),
-    }));
+  /** As many as fit in a reply with their corrections. The last may have only its first corrections. */
+  async function entriesAt(notaryId: string, positions: number[], after = 0): Promise<EncryptedEntry[]> {
+    const wanted = await ledger.withCorrections(notaryId, positions, after, FEED_PAGE_ITEMS + 1);
+    const records = await ledger.read(notaryId, wanted.slice(0, FEED_PAGE_ITEMS), LIMITS.requestBytes);
+    const entries: EncryptedEntry[] = [];
+    for (const record of records) {
+      if (record.kind === 'entry') entries.push({ ...record, corrections: [] });
+      else entries.at(-1)?.corrections.push(record);
+    }
+    const [last, leftOut] = [entries.at(-1), wanted[records.length]];
+    if (last && leftOut && !positions.includes(leftOut)) last.moreCorrections = true;
+    return entries;
   }
 
   return {
@@ -59,13 +64,15 @@ export function createReading({ store: { ledger, media }, signer }: Services) {
 
     async search(notaryId: string, query: EntryQuery): Promise<EntryPage> {
       const positions = await ledger.search(notaryId, { ...query, limit: query.limit + 1 });
-      const entries = await entriesAt(notaryId, positions.slice(0, query.limit));
+      const fitting = await entriesAt(notaryId, positions.slice(0, query.limit));
+      // An entry is cut short only when it fills a page by itself.
+      const entries = fitting.filter(({ moreCorrections }, at) => at === 0 || !moreCorrections);
       return { entries, more: positions.length > entries.length };
     },
 
-    async entry(notaryId: string, id: string): Promise<EncryptedEntry | undefined> {
+    async entry(notaryId: string, id: string, after: number): Promise<EncryptedEntry | undefined> {
       const { position } = await findEntry(ledger, notaryId, id);
-      const [entry] = await entriesAt(notaryId, [position]);
+      const [entry] = await entriesAt(notaryId, [position], after);
       return entry;
     },
   };

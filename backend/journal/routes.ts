@@ -5,6 +5,7 @@ import { createReading } from './reading';
 import { parseUploads } from './uploads';
 import { identified, ENVELOPE_OVERHEAD } from '../../src/core/formats/wire/common';
 import {
+  correctionQuery,
   correctionUpload,
   entryQuery,
   feedQuery,
@@ -14,29 +15,41 @@ import {
   uploadQuery,
 } from '../../src/core/formats/wire/journal';
 import { LIMITS } from '../../src/core/limits';
-import { bytesBody, jsonBody } from '../http/bodies';
-import type { Routes } from '../http/routes';
+import type { Session } from '../accounts/store';
+import { bodyBytes, bytesBody, jsonBody, type BodyReader } from '../http/bodies';
+import type { Answer, Method, Routes } from '../http/routes';
+import { journalQuota } from '../quota';
 import { parse } from '../refusal';
 import type { Services } from '../services';
 
-const RECORDS = { readBody: jsonBody(LIMITS.requestBytes) };
-const ONE_IMAGE = { readBody: bytesBody(LIMITS.imageBytes + ENVELOPE_OVERHEAD) };
+const RECORDS = jsonBody(LIMITS.requestBytes);
+const ONE_IMAGE = bytesBody(LIMITS.imageBytes + ENVELOPE_OVERHEAD);
 /** Room for the largest image in base64. */
-const IMAGE_BATCH = { readBody: jsonBody(LIMITS.imageBytes * 1.4) };
+const IMAGE_BATCH = jsonBody(LIMITS.imageBytes * 1.4);
+const BULKY = { bulky: true };
 
 export function addJournalRoutes({ forOwner }: Routes, services: Services): void {
   const accept = createAccepting(services);
   const read = createReading(services);
-  const images = createImages(services.store.media);
+  const images = createImages(services);
+  const refuseOverQuota = journalQuota(services);
 
-  forOwner(
+  function forUpload(method: Method, path: string, answer: Answer<Session>, readBody: BodyReader) {
+    const withinQuota: Answer<Session> = async (request, session) => {
+      await refuseOverQuota(session.notaryId, bodyBytes(request, readBody));
+      return answer(request, session);
+    };
+    forOwner(method, path, withinQuota, { readBody });
+  }
+
+  forUpload(
     'post',
     '/entries/sync',
     ({ query, body }, { notaryId }) =>
       accept.entries(notaryId, parse(uploadQuery, query), parseUploads(body)),
     RECORDS,
   );
-  forOwner(
+  forUpload(
     'post',
     '/entries/:id/corrections',
     ({ params, query, body }, { notaryId }) =>
@@ -48,30 +61,52 @@ export function addJournalRoutes({ forOwner }: Routes, services: Services): void
       ),
     RECORDS,
   );
-  forOwner('get', '/ledger', ({ query }, { notaryId }) => read.feed(notaryId, parse(feedQuery, query)));
-  forOwner('get', '/entries', ({ query }, { notaryId }) => read.search(notaryId, parse(entryQuery, query)));
-  forOwner('get', '/entries/:id', ({ params }, { notaryId }) =>
-    read.entry(notaryId, parse(identified, params).id),
+  forOwner(
+    'get',
+    '/ledger',
+    ({ query }, { notaryId }) => read.feed(notaryId, parse(feedQuery, query)),
+    BULKY,
+  );
+  forOwner(
+    'get',
+    '/entries',
+    ({ query }, { notaryId }) => read.search(notaryId, parse(entryQuery, query)),
+    BULKY,
+  );
+  forOwner(
+    'get',
+    '/entries/:id',
+    ({ params, query }, { notaryId }) =>
+      read.entry(notaryId, parse(identified, params).id, parse(correctionQuery, query).after),
+    BULKY,
   );
 
-  forOwner(
+  forUpload(
     'put',
     '/media/:key',
     ({ params, body }, { notaryId }) => images.put(notaryId, parse(mediaPath, params).key, body),
     ONE_IMAGE,
   );
-  forOwner(
+  forUpload(
     'post',
     '/media',
     ({ body }, { notaryId }) => images.putBatch(notaryId, parse(mediaBatch, body).images),
     IMAGE_BATCH,
   );
-  forOwner('get', '/media/:key', ({ params }, { notaryId }) =>
-    images.get(notaryId, parse(mediaPath, params).key),
+  forOwner(
+    'get',
+    '/media/:key',
+    ({ params }, { notaryId }) => images.get(notaryId, parse(mediaPath, params).key),
+    BULKY,
   );
-  forOwner('get', '/media', async ({ query }, { notaryId }) => ({
-    images: await images.getBatch(notaryId, parse(mediaQuery, query).keys),
-  }));
+  forOwner(
+    'get',
+    '/media',
+    async ({ query }, { notaryId }) => ({
+      images: await images.getBatch(notaryId, parse(mediaQuery, query).keys),
+    }),
+    BULKY,
+  );
 
   const refuseChange = () => Promise.reject(locked());
   for (const method of ['put', 'patch', 'delete'] as const) {

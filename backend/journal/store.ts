@@ -21,8 +21,8 @@ export interface LedgerStore {
   read(notaryId: string, positions: number[], maxBytes: number): Promise<EncryptedRecord[]>;
   /** The positions of the entries that match. */
   search(notaryId: string, query: EntryQuery): Promise<number[]>;
-  /** In ledger order. */
-  correctionsOf(notaryId: string, seqs: number[]): Promise<EncryptedRecord[]>;
+  /** The first `limit` of: each entry's position, followed by those of its corrections that lie past `after`. */
+  withCorrections(notaryId: string, positions: number[], after: number, limit: number): Promise<number[]>;
 }
 
 export interface EncryptedImage {
@@ -32,10 +32,12 @@ export interface EncryptedImage {
 
 export interface MediaStore {
   /** Stores those that are new. Resolves to the keys that hold other bytes already. */
-  add(notaryId: string, images: EncryptedImage[]): Promise<string[]>;
+  add(notaryId: string, images: EncryptedImage[], at: Date): Promise<string[]>;
   /** Those it has, in the order asked. Stops with the image that reaches `maxBytes`. */
   read(notaryId: string, keys: string[], maxBytes: number): Promise<EncryptedImage[]>;
   missing(notaryId: string, keys: string[]): Promise<string[]>;
   /** Keys that entries await and that are not stored. Picked at random, so that those lost for good hide no others. */
   awaited(notaryId: string, limit: number): Promise<string[]>;
+  /** Removes some of the images that were stored before then, and that no entry names or awaits. */
+  removeUnnamed(addedBefore: Date): Promise<void>;
 }

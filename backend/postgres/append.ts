@@ -9,7 +9,8 @@ import { BLOCK_ENTRIES, EVERY_ENTRY } from './search';
  */
 export const APPEND = `
   WITH notary AS (
-    UPDATE notaries SET head_position = $5, head_link = $6, next_seq = $7
+    UPDATE notaries SET head_position = $5, head_link = $6, next_seq = $7,
+      stored_bytes = stored_bytes + pg_column_size($8::jsonb)
     WHERE id = $1 AND head_position = $2 AND head_link = $3 AND next_seq = $4 RETURNING id AS notary_id
   ), item AS (
     SELECT * FROM notary, jsonb_to_recordset($8) AS sent (

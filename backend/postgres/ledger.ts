@@ -28,11 +28,15 @@ const READ = `
     FROM unnest($2::integer[]) WITH ORDINALITY AS asked (place, turn), ${ITEM_ASKED}
   ) AS sized WHERE bytes_before < $3 ORDER BY turn`;
 
-const CORRECTIONS = `
-  SELECT ${ITEM}, sealed FROM unnest($2::integer[]) AS entry (number),
-    LATERAL (SELECT position AS place FROM corrections WHERE notary_id = $1 AND seq = number OFFSET 0) AS asked,
-    ${ITEM_ASKED}
-  ORDER BY position`;
+const WITH_CORRECTIONS = `
+  SELECT part.position FROM unnest($2::integer[]) WITH ORDINALITY AS asked (place, turn), ${ITEM_ASKED},
+    LATERAL (
+      SELECT place AS position UNION ALL (
+        SELECT position FROM corrections WHERE notary_id = $1 AND seq = item.seq AND position > $3
+        ORDER BY position LIMIT $4
+      )
+    ) AS part
+  ORDER BY turn, part.position LIMIT $4`;
 
 export const postgresLedger = ({ query }: Database): LedgerStore => ({
   async lookUp(notaryId, ids) {
@@ -63,5 +67,9 @@ export const postgresLedger = ({ query }: Database): LedgerStore => ({
 
   read: (notaryId, positions, maxBytes) => query<EncryptedRecord>(READ, [notaryId, positions, maxBytes]),
   search: (notaryId, asked) => searchEntries(query, notaryId, asked),
-  correctionsOf: (notaryId, seqs) => query<EncryptedRecord>(CORRECTIONS, [notaryId, seqs]),
+
+  async withCorrections(notaryId, positions, after, limit) {
+    const parts = await query<{ position: number }>(WITH_CORRECTIONS, [notaryId, positions, after, limit]);
+    return parts.map(({ position }) => position);
+  },
 });

@@ -8,7 +8,31 @@ const SENT = `
 
 const STORED = 'SELECT sealed FROM media WHERE notary_id = $1 AND key = asked.key LIMIT 1';
 
-export function postgresMedia({ query }: Database): MediaStore {
+const ADD = `
+  WITH added AS (
+    INSERT INTO media (notary_id, key, sealed) SELECT $1, key, sealed FROM (${SENT}) AS sent
+    ON CONFLICT DO NOTHING RETURNING notary_id, key
+  )
+  INSERT INTO loose_media SELECT notary_id, key, $5 FROM added RETURNING key`;
+
+const NOTARIES_DUE = `
+  SELECT notary_id AS id FROM loose_media WHERE added_at < $1 GROUP BY 1 ORDER BY random() LIMIT 100`;
+
+// It reads a whole journal, and so settles the newer images too: the notary is then not due again for days.
+const KEEP_NAMED = `
+  DELETE FROM loose_media WHERE notary_id = $1 AND key = ANY (ARRAY(
+    SELECT key FROM loose_media WHERE notary_id = $1 INTERSECT (
+      SELECT unnest(ARRAY[signature_key, thumbprint_key, id_photo_key]) FROM signers WHERE notary_id = $1
+      UNION ALL SELECT key FROM awaited_media WHERE notary_id = $1
+    )
+  ))`;
+
+const REMOVE_LOOSE = `
+  DELETE FROM media WHERE notary_id = $1 AND key = ANY (ARRAY(
+    SELECT key FROM loose_media WHERE notary_id = $1 AND added_at < $2 LIMIT 100
+  ))`;
+
+export function postgresMedia({ query, transaction }: Database): MediaStore {
   const keysFrom = async (text: string, values: unknown[]) =>
     (await query<{ key: string }>(text, values)).map(({ key }) => key);
 
@@ -20,14 +44,10 @@ export function postgresMedia({ query }: Database): MediaStore {
   ];
 
   return {
-    async add(notaryId, images) {
+    async add(notaryId, images, at) {
       // In one order, so that two requests with the same images cannot deadlock.
       const ordered = [...images].sort((a, b) => (a.key < b.key ? -1 : 1));
-      const added = await keysFrom(
-        `INSERT INTO media (notary_id, key, sealed) SELECT $1, key, sealed FROM (${SENT}) AS sent
-         ON CONFLICT DO NOTHING RETURNING key`,
-        sending(notaryId, ordered),
-      );
+      const added = await keysFrom(ADD, [...sending(notaryId, ordered), at]);
       if (added.length === images.length) return [];
 
       const repeated = images.filter(({ key }) => !added.includes(key));
@@ -58,5 +78,17 @@ export function postgresMedia({ query }: Database): MediaStore {
          ORDER BY random() LIMIT $2`,
         [notaryId, limit],
       ),
+
+    async removeUnnamed(addedBefore) {
+      for (const { id } of await query<{ id: string }>(NOTARIES_DUE, [addedBefore])) {
+        await transaction(async (run) => {
+          // Adding to the ledger takes the same lock, so no entry comes to name an image meanwhile.
+          await run('SELECT FROM notaries WHERE id = $1 FOR NO KEY UPDATE', [id]);
+          await run(KEEP_NAMED, [id]);
+          await run('SET LOCAL sealbook.expiring = on');
+          await run(REMOVE_LOOSE, [id, addedBefore]);
+        });
+      }
+    },
   };
 }

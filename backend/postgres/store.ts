@@ -1,6 +1,6 @@
 import type { Store } from '../store';
 import { postgresAccounts } from './accounts';
-import type { Database } from './database';
+import { onlyRow, type Database } from './database';
 import { postgresLedger } from './ledger';
 import { postgresLimiter } from './limiter';
 import { postgresMedia } from './media';
@@ -20,6 +20,10 @@ export const postgresStore = (database: Database): Store => ({
   subscriptions: postgresSubscriptions(database),
   signingKeys: postgresSigningKeys(database),
   limiter: postgresLimiter(database),
+  async storedBytes(notaryId) {
+    const text = 'SELECT stored_bytes::float AS bytes FROM notaries WHERE id = $1';
+    return onlyRow(await database.query<{ bytes: number }>(text, [notaryId])).bytes;
+  },
   unlessBusyElsewhere: (work) =>
     database.transaction(async (query) => {
       const won = await query(`SELECT WHERE pg_try_advisory_xact_lock(hashtext('sealbook upkeep'))`);

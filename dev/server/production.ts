@@ -28,6 +28,7 @@ async function startInstance(main: string, variables: Variables) {
   if (!log[0]) throw new Error(await complaint);
   return {
     url: `http://127.0.0.1:${log[0].port}`,
+    pid: instance.pid!,
     log,
     /** Resolves to the exit status. */
     async stop(): Promise<number> {

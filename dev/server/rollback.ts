@@ -12,7 +12,7 @@ const CHANGEABLE = [
 ];
 
 /** Each after those it refers to. */
-const TABLES = ['notaries', ...CHANGEABLE, ...APPEND_ONLY];
+const TABLES = ['notaries', ...CHANGEABLE, ...APPEND_ONLY, 'loose_media'];
 
 type Connection = Pick<Database, 'query' | 'transaction'>;
 

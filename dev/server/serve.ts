@@ -9,6 +9,7 @@ import { RATE_LIMITS, type RateLimits } from '../../backend/accounts/throttle';
 import { createApp, type Hosting } from '../../backend/app';
 import { listen } from '../../backend/http/listen';
 import { smtpMailer, type Mail } from '../../backend/mailer';
+import { QUOTA } from '../../backend/quota';
 import type { Services } from '../../backend/services';
 import { publishedKeys } from '../../backend/signing/published-keys';
 import { createReceiptSigner } from '../../backend/signing/receipt-signer';
@@ -63,6 +64,7 @@ export async function serve(
     signer: createReceiptSigner(DEV_SIGNING_KEY),
     hasher: createSlowHasher(QUICK_HASH_COST),
     rateLimits: GENEROUS_LIMITS,
+    quota: QUOTA,
     verifyPurchase: verifyFakePurchase,
     now: () => new Date(),
     ...chosen,

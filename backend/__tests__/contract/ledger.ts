@@ -202,4 +202,26 @@ export function ledgerContract(server) {
     const { entries, more } = (await notary.get('/entries')).body;
     expect([items.length, receipt.position, entries.length, more]).toEqual([4, 5, 4, true]);
   });
+
+  it('counts corrections toward a page’s size, and gives an entry’s many in parts', async () => {
+    const { get, post } = await signUp(server);
+    const [first, second, third] = [1, 2, 3].map((seq) => newEntry(seq));
+    const sent = Array.from({ length: 6 }, () => ({
+      ...newCorrection(),
+      sealed: randomCiphertext(1_000_000),
+    }));
+    await post('/entries/sync', [first, second, third]);
+    for (const correction of sent) await post(`/entries/${second.id}/corrections`, correction);
+
+    const outline = ({ seq, corrections, moreCorrections }) => [seq, corrections.length, moreCorrections];
+    const pageAfter = async (seq) => {
+      const { entries, more } = (await get(`/entries?after=${seq}`)).body;
+      return [...entries.map(outline), more];
+    };
+    expect(await pageAfter(4)).toEqual([[3, 0, undefined], true]);
+    expect(await pageAfter(3)).toEqual([[2, 4, true], true]);
+    expect(await pageAfter(2)).toEqual([[1, 0, undefined], false]);
+    const { corrections, moreCorrections } = (await get(`/entries/${second.id}?after=7`)).body;
+    expect([corrections.map(({ id }) => id), moreCorrections]).toEqual([[sent[4].id, sent[5].id], undefined]);
+  });
 }

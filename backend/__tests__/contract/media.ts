@@ -1,6 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { randomCiphertext, refused, signUp } from '../client';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { newEntry, randomCiphertext, refused, signUp } from '../client';
 
 export function mediaContract(server) {
   const newImage = (bytes) => ({ key: randomUUID(), sealed: randomCiphertext(bytes) });
@@ -43,13 +45,39 @@ export function mediaContract(server) {
     expect((await notary.post('/media', { images: [image, image] })).status).toBe(400);
   });
 
+  it('removes an image that no entry has named within a week, and no other', async () => {
+    const [signature, thumbprint, photo, awaited, late, unnamed, recent] = Array(7).fill(40).map(newImage);
+    const named = [signature, thumbprint, photo, awaited, late];
+    const afterDays = (days) => (server.passTime(days * millisecondsInDay), server.upkeep());
+    const images = { signatureKey: signature.key, thumbprintKey: thumbprint.key, idPhotoKey: photo.key };
+    await notary.post('/media', { images: [...named, unnamed] });
+    await notary.post('/entries/sync', newEntry(1, { images, awaitedImages: [awaited.key] }));
+    const neighbor = await signUp(server);
+    await neighbor.post('/media', { images: [unnamed] });
+    await neighbor.post('/entries/sync', newEntry(1, { images: { signatureKey: unnamed.key } }));
+
+    await afterDays(6);
+    await notary.post('/entries/sync', newEntry(2, { images: { signatureKey: late.key } }));
+    await notary.post('/media', { images: [recent] });
+    await afterDays(2);
+    expect(await fetchBatch([...named, unnamed, recent])).toEqual([...named, recent]);
+    expect((await neighbor.get(`/media/${unnamed.key}`)).status).toBe(200);
+
+    const entry = newEntry(3, { images: { signatureKey: unnamed.key } });
+    expect(await notary.post('/entries/sync', entry)).toMatchObject(refused(422, 'media_missing'));
+    await notary.post('/media', { images: [unnamed] });
+    await notary.post('/entries/sync', entry);
+    await afterDays(30);
+    expect(await fetchBatch([...named, unnamed, recent])).toEqual([...named, unnamed]);
+  });
+
   it('takes the largest image either way, and no larger', async () => {
-    const [largest, small] = [5_000_029, 40].map(newImage);
+    const [largest, small] = [5_000_033, 40].map(newImage);
     expect((await notary.post('/media', { images: [largest, small] })).status).toBe(204);
     expect((await notary.put(`/media/${largest.key}`, Buffer.from(largest.sealed, 'base64'))).status).toBe(
       204,
     );
-    expect((await notary.put(`/media/${randomUUID()}`, Buffer.alloc(5_000_030))).status).toBe(413);
+    expect((await notary.put(`/media/${randomUUID()}`, Buffer.alloc(5_000_034))).status).toBe(413);
     expect((await fetchBatch([largest, small])).map(({ key }) => key)).toEqual([largest.key]);
   });
 }

@@ -23,12 +23,16 @@ function matches({ seq, localDate, searchTokens }: NewEntry, query: EntryQuery):
   return isAhead && from <= localDate && localDate <= to && q.every((token) => searchTokens.includes(token));
 }
 
-export function memoryJournal(): Pick<Store, 'ledger' | 'media'> {
+export function memoryJournal(): Pick<Store, 'ledger' | 'media' | 'storedBytes'> {
   const imagesOf = perNotary(() => new Map<string, Buffer>());
   const ledgerOf = perNotary<{ head: JournalHead; items: NewItem[] }>(() => ({
     head: { ...EMPTY_LEDGER, nextSeq: 1 },
     items: [],
   }));
+  let loose: { notaryId: string; key: string; at: Date }[] = [];
+  const entriesOf = (notaryId: string) => ledgerOf(notaryId).items.filter(isEntry);
+  const awaitedBy = (notaryId: string) =>
+    entriesOf(notaryId).flatMap(({ awaitedImages = [] }) => awaitedImages);
   const missing = (notaryId: string, keys: string[]) => keys.filter((key) => !imagesOf(notaryId).has(key));
 
   return {
@@ -60,16 +64,22 @@ export function memoryJournal(): Pick<Store, 'ledger' | 'media'> {
         if (query.order === 'newest') found.reverse();
         return found.slice(0, query.limit).map(({ position }) => position);
       },
-      correctionsOf: async (notaryId, seqs) =>
-        ledgerOf(notaryId)
-          .items.filter((item) => !isEntry(item) && seqs.includes(item.seq))
-          .map(asEncrypted),
+      async withCorrections(notaryId, positions, after, limit) {
+        const { items } = ledgerOf(notaryId);
+        const corrections = items.slice(after).filter((item) => !isEntry(item));
+        const correctionsOf = (entry: number) =>
+          corrections.filter(({ seq }) => seq === items[entry - 1]?.seq).map(({ position }) => position);
+        return positions.flatMap((entry) => [entry, ...correctionsOf(entry)]).slice(0, limit);
+      },
     },
 
     media: {
-      async add(notaryId, images) {
+      async add(notaryId, images, at) {
         const stored = imagesOf(notaryId);
-        for (const { key, sealed } of images) if (!stored.has(key)) stored.set(key, sealed);
+        for (const { key, sealed } of images.filter((image) => !stored.has(image.key))) {
+          stored.set(key, sealed);
+          loose.push({ notaryId, key, at });
+        }
         return images.filter(({ key, sealed }) => !stored.get(key)?.equals(sealed)).map(({ key }) => key);
       },
       async read(notaryId, keys, maxBytes) {
@@ -81,13 +91,22 @@ export function memoryJournal(): Pick<Store, 'ledger' | 'media'> {
       },
       missing: async (notaryId, keys) => missing(notaryId, keys),
       async awaited(notaryId, limit) {
-        const named = ledgerOf(notaryId)
-          .items.filter(isEntry)
-          .flatMap(({ awaitedImages = [] }) => awaitedImages);
-        return missing(notaryId, [...new Set(named)])
+        return missing(notaryId, [...new Set(awaitedBy(notaryId))])
           .sort(() => Math.random() - 0.5)
           .slice(0, limit);
       },
+      async removeUnnamed(addedBefore) {
+        for (const { notaryId, key } of loose.filter(({ at }) => at < addedBefore)) {
+          const named = [...entriesOf(notaryId).flatMap(imageKeysOf), ...awaitedBy(notaryId)];
+          if (!named.includes(key)) imagesOf(notaryId).delete(key);
+        }
+        loose = loose.filter(({ at }) => at >= addedBefore);
+      },
+    },
+
+    async storedBytes(notaryId) {
+      const records = ledgerOf(notaryId).items.map(({ sealed }) => sealed);
+      return [...records, ...imagesOf(notaryId).values()].reduce((sum, { length }) => sum + length, 0);
     },
   };
 }

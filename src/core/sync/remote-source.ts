@@ -18,12 +18,23 @@ import { summarize } from '../model/summary';
 
 const LARGEST_PAGE = 200;
 
+const fetchEntry = ({ api }: JournalAccess, id: string, after?: number) =>
+  api.json(encryptedEntry, 'GET', `/entries/${encodeURIComponent(id)}`, { query: { after } });
+
+async function allCorrections(access: JournalAccess, item: EncryptedEntry) {
+  const corrections = [...item.corrections];
+  for (let part = item; part.moreCorrections; corrections.push(...part.corrections)) {
+    part = await fetchEntry(access, item.id, corrections.at(-1)?.position);
+  }
+  return corrections;
+}
+
 async function openEntry(access: JournalAccess, item: EncryptedEntry): Promise<JournalEntry> {
   const record = (await openRecord(access, item))?.record;
   if (record?.kind !== 'entry') throw new ExplainedError(unreadableMessage(item));
 
   const corrections = await Promise.all(
-    item.corrections.map(async (sealed) => {
+    (await allCorrections(access, item)).map(async (sealed) => {
       const correction = (await openRecord(access, sealed))?.record;
       if (
         correction?.kind !== 'correction' ||
@@ -113,7 +124,7 @@ export function remoteSource(access: JournalAccess): JournalSource {
 
     async entry(id) {
       try {
-        const item = await api.json(encryptedEntry, 'GET', `/entries/${encodeURIComponent(id)}`);
+        const item = await fetchEntry(access, id);
         return await openEntry(access, { ...item, id });
       } catch (error) {
         if (isRefusal(error, 'not_found') || isRefusal(error, 'invalid')) return undefined;

@@ -35,9 +35,11 @@ export const REFUSAL_STATUS = {
   too_large: 413,
   media_missing: 422,
   rate_limited: 429,
+  busy: 429,
   server_fault: 500,
   no_store: 501,
   unavailable: 503,
+  over_quota: 507,
 } as const;
 
 export type RefusalCode = keyof typeof REFUSAL_STATUS;

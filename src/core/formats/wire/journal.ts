@@ -97,8 +97,14 @@ export const entryQuery = z.object({
   limit: z.coerce.number().int().min(1).max(200).default(50),
 });
 
-/** `GET /entries/:id`. */
-export const encryptedEntry = encryptedRecord.extend({ corrections: z.array(encryptedRecord) });
+/** `GET /entries/:id` → `encryptedEntry`. `after` is the position of the last correction that the caller has. */
+export const correctionQuery = z.object({ after: feedQuery.shape.position.default(0) });
+
+export const encryptedEntry = encryptedRecord.extend({
+  corrections: z.array(encryptedRecord),
+  /** Its corrections stop near 5 MB, and more follow. */
+  moreCorrections: z.literal(true).optional(),
+});
 
 /** A page stops near 5 MB, so one with `more` can be shorter than its limit. */
 export const entryPage = z.object({ entries: z.array(encryptedEntry), more: z.boolean() });
