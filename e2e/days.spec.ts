@@ -108,7 +108,7 @@ test('day: hospital', async ({ phone, notary }) => {
       { idNumber: 'D1234567', signature },
       { idNumber: 'F9081726', signature },
     ],
-    documents: [{ kind: 'power_of_attorney', signerIds: [record.signers[0].id] }],
+    documents: [{ kind: 'power_of_attorney', acts: [{ signerId: record.signers[0].id }] }],
   });
   await expect(phone.getByTestId('act')).toHaveCount(1);
 });

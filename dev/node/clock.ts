@@ -3,7 +3,7 @@ import { systemClock } from '../../src/platform/clock';
 
 export interface SettableClock extends Clock {
   /** Stops the clock at a moment, and in a time zone. With no arguments it follows the system's again. */
-  set(at?: Date | string, utcOffsetMinutes?: number): void;
+  set(at?: Date | string, utcOffsetMinutes?: number, timeZone?: string): void;
   /** Moves it on and runs the tasks that fall due. A task with a delay runs in no other way. */
   advance(milliseconds: number): void;
   /** How long each waiting task still has to go. */
@@ -14,11 +14,13 @@ export function settableClock(): SettableClock {
   const tasks = new Set<{ remaining: number; task(): void }>();
   let stoppedAt: number | undefined;
   let offsetMinutes: number | undefined;
+  let zone: string | undefined;
   let advanced = 0;
 
   return {
     now: () => new Date((stoppedAt ?? Date.now()) + advanced),
     utcOffsetMinutes: (at) => offsetMinutes ?? systemClock.utcOffsetMinutes(at),
+    timeZone: () => (offsetMinutes === undefined ? systemClock.timeZone() : zone),
     pending: () => Array.from(tasks, ({ remaining }) => remaining),
 
     after(remaining, task) {
@@ -31,7 +33,8 @@ export function settableClock(): SettableClock {
       return () => void tasks.delete(waiting);
     },
 
-    set(at, utcOffsetMinutes) {
+    set(at, utcOffsetMinutes, timeZone) {
+      zone = timeZone;
       stoppedAt = at === undefined ? undefined : new Date(at).getTime();
       offsetMinutes = utcOffsetMinutes;
       advanced = 0;

@@ -120,10 +120,10 @@ export async function sampleEntry(
     customValues: {},
     signers,
     witnesses: [],
-    documents: documents.map((one) => ({
+    documents: documents.map(({ act, ...one }) => ({
       ...one,
       id: random.id(),
-      signerIds: signers.map((signer) => signer.id),
+      acts: signers.map((signer) => ({ signerId: signer.id, ...act })),
     })),
     ...fixed,
   };

@@ -1,4 +1,4 @@
-import type { EntryDocument } from '../../src/core/model/entry';
+import type { ActDetails, EntryDocument } from '../../src/core/model/entry';
 
 const list = (text: string) => text.split(/,\s*/);
 
@@ -45,7 +45,10 @@ export const DECLINED_REASONS = [
   'The signer did not seem to understand the document.',
 ];
 
-export type SampleDocument = Pick<EntryDocument, 'title' | 'actType' | 'kind'>;
+export type SampleDocument = Omit<EntryDocument, 'id' | 'acts'> & {
+  /** What each of its lines says. */
+  act?: Omit<ActDetails, 'signerId'>;
+};
 
 const acknowledged = (title: string, kind: SampleDocument['kind'] = 'other'): SampleDocument => ({
   title,

@@ -2,7 +2,8 @@ const MEGABYTE = 1_000_000;
 
 export const LIMITS = {
   signers: 20,
-  witnesses: 2,
+  /** Everyone in an entry besides its signers. */
+  witnesses: 10,
   documents: 200,
   customFields: 30,
   fieldCharacters: 200,

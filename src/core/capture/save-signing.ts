@@ -1,15 +1,16 @@
 import { toUtf8 } from '../bytes';
 import { ExplainedError } from '../errors';
-import type { Signing } from '../model/draft';
+import type { Edit } from '../model/draft';
 import type { ImageRef } from '../model/entry';
 import type { Journal } from '../model/journal';
 import type { Clock } from '../ports/clock';
 import type { InkStore } from './signature/ink';
 import { signatureSvg } from './signature/svg';
 import type { Finger } from '../model/vocabulary';
-import { addSigning } from '../rules/draft/coverage';
+import { addSigning, signedNow } from '../rules/draft/coverage';
 import { openDraft } from '../rules/draft/open-draft';
 import { findPerson } from '../rules/draft/parts';
+import { changePerson } from '../rules/draft/person-edits';
 import { HAND_OVER, type HandOver } from '../rules/draft/signer-mode';
 
 export interface ThumbprintOutcome {
@@ -18,12 +19,11 @@ export interface ThumbprintOutcome {
 }
 
 /** Each step reaches the draft before the hand-over moves on. A kill in between only repeats the step. */
-async function saveStep(journal: Journal, next: HandOver, amend: (earlier?: Signing) => Signing | undefined) {
+async function saveStep(journal: Journal, next: HandOver, edit: Edit) {
   const open = await openDraft(journal, next.draftId);
   const person = findPerson(open.state.getState().draft, next.personId);
-  const signing = person && amend(person.signing);
-  if (!signing) throw new ExplainedError('The entry has changed. Hand the phone back to the notary.');
-  open.change(addSigning(person.id, signing));
+  if (!person) throw new ExplainedError('The entry has changed. Hand the phone back to the notary.');
+  open.change(edit);
   await open.save();
   await journal.device.write(HAND_OVER, next);
 }
@@ -41,10 +41,10 @@ export async function saveSignature(
       toUtf8(signatureSvg(ink.asDrawn())),
       'image/svg+xml',
     ),
-    signedAt: clock.now().toISOString(),
+    ...signedNow(clock),
     signedByMark: ink.getState().byMark || undefined,
   };
-  await saveStep(journal, next, (earlier) => ({ ...earlier, ...signed }));
+  await saveStep(journal, next, addSigning(next.personId, signed));
 }
 
 export async function saveThumbprint(
@@ -58,5 +58,9 @@ export async function saveThumbprint(
     consentedAt: print.consentedAt,
   };
   const next: HandOver = { ...handOver, step: 'finished' };
-  await saveStep(journal, next, (signed) => signed && { ...signed, thumbprint, noThumbprintReason });
+  await saveStep(
+    journal,
+    next,
+    changePerson(next.personId, () => ({ thumbprint, noThumbprintReason })),
+  );
 }

@@ -1,9 +1,11 @@
 import type { ImageRef, Person } from './entry';
+import type { ValueKey } from './fields/keys';
 import type { ActType, DocumentKind, IdMethod, IdType } from './vocabulary';
 
 // A draft holds text as it was typed, so that a half-typed date survives a killed app. Submit parses it.
 
-export type PersonTextKey =
+export type PersonTextKey = Extract<
+  ValueKey<'signer'>,
   | 'firstName'
   | 'middleName'
   | 'lastName'
@@ -17,16 +19,19 @@ export type PersonTextKey =
   | 'idNumber'
   | 'idIssuer'
   | 'idIssued'
-  | 'idExpires';
+  | 'idExpires'
+>;
 
 export type IdDateKey = 'idIssued' | 'idExpires';
 export type Role = 'signer' | 'witness';
 
-/** What a person gives while they hold the phone. */
 export type Signing = Required<Pick<Person, 'signature' | 'signedAt'>> &
-  Pick<Person, 'signedByMark' | 'thumbprint' | 'noThumbprintReason'>;
+  Pick<Person, 'signedWhere' | 'signedByMark' | 'signedOnPaper' | 'signedAs' | 'language'>;
 
-export interface DraftPerson {
+/** Kept apart from the signature, so that signing again never costs the print. */
+export type Print = Pick<Person, 'thumbprint' | 'noThumbprintReason'>;
+
+export interface DraftPerson extends Print {
   id: string;
   role: Role;
   source: Person['source'];
@@ -87,3 +92,13 @@ export const newDraft = (id: string): Draft => ({
   people: [],
   documents: [],
 });
+
+/** Release 1.0 kept a person's print inside their signing. */
+export function upgradeDraft(draft: Draft): Draft {
+  const people = draft.people.map((person) => {
+    if (!person.signing) return person;
+    const { thumbprint, noThumbprintReason, ...signing } = person.signing as Signing & Print;
+    return thumbprint || noThumbprintReason ? { ...person, signing, thumbprint, noThumbprintReason } : person;
+  });
+  return people.every((person, at) => person === draft.people[at]) ? draft : { ...draft, people };
+}

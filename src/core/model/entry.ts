@@ -22,4 +22,8 @@ export type Commission = z.infer<typeof commission>;
 export type Amounts = z.infer<typeof amounts>;
 export type Person = EntryContent['signers'][number];
 export type EntryDocument = EntryContent['documents'][number];
+export type ActDetails = EntryDocument['acts'][number];
+export type FieldChange = Required<CorrectionContent>['fields'][number];
+/** When and where something took place. */
+export type Occasion = Required<EntryContent>['performed'];
 export type EntryLocation = EntryContent['location'];

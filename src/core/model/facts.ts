@@ -1,8 +1,12 @@
 import { keysOf } from '../lists';
-import { formatDate, formatMiles, formatMoney } from './display';
-import type { Amounts, EntryContent, EntryLocation, Person } from './entry';
-import { isBuiltIn, type BuiltInKey, type RecordedField } from './template';
-import { ID_METHODS, ID_TYPES } from './vocabulary';
+import { formatMiles, formatMoney } from './display';
+import type { ActDetails, Amounts, EntryContent, EntryDocument, EntryLocation, Person } from './entry';
+import type { Scope } from './fields/shape';
+import { describe, fieldKeysIn, formatField, isField } from './fields/values';
+import type { RecordedField } from './template';
+import { ID_METHODS, ID_SOURCES } from './vocabulary';
+
+export { formatAddress } from './fields/of-people';
 
 /** A recorded value in words, the same on screen and on paper. */
 export interface Fact {
@@ -30,54 +34,46 @@ export const amountFacts = (amounts: Amounts): Fact[] =>
     return amount === undefined ? [] : [{ key, label: AMOUNT_LABELS[key], value: formatAmount(key, amount) }];
   });
 
-export const formatAddress = (at: Pick<Person, 'street' | 'city' | 'region' | 'postal'>): string =>
-  [at.street, at.city, [at.region, at.postal].filter(Boolean).join(' ')].filter(Boolean).join(', ');
-
 export function formatLocation(location: EntryLocation): string {
   if (location.status === 'unavailable') return 'Unavailable';
   const accuracy = location.accuracyM === undefined ? '' : ` (±${Math.round(location.accuracyM)} m)`;
   return `${location.lat.toFixed(5)}, ${location.lng.toFixed(5)}${accuracy}`;
 }
 
-function inTemplateOrder(
-  fields: RecordedField[],
-  builtIn: Partial<Record<BuiltInKey, string>>,
-  custom: Record<string, string>,
-): Fact[] {
-  return fields.flatMap(({ key, label, partial }) => {
-    const value = isBuiltIn(key) ? builtIn[key] : custom[key];
-    return value
-      ? [{ key, label: partial && key === 'idNumber' ? `${label} (last four)` : label, value }]
-      : [];
+type Recorded = Pick<EntryContent, 'template'>;
+
+/** The template's fields in the order they had, then those that no template holds. */
+function factsOf(scope: Scope, owner: object, { template }: Recorded): Fact[] {
+  const { customValues } = owner as Partial<Person>;
+  const others = fieldKeysIn(scope)
+    .filter((key) => !describe(key).starts)
+    .map((key): RecordedField => ({ key, label: describe(key).label }));
+  return [...template, ...others].flatMap(({ key, label, partial }) => {
+    if (isField(key) && (describe(key).scope !== scope || describe(key).ownPlace)) return [];
+    const value = isField(key) ? formatField(key, owner) : customValues?.[key];
+    return value ? { key, label: partial && key === 'idNumber' ? `${label} (last four)` : label, value } : [];
   });
 }
 
 function identification({ idMethod, source, idType, idNumber, idIssuer, signature }: Person): string {
   if (idMethod !== 'id') return ID_METHODS[idMethod];
-  if (source === 'scan') return 'ID, scanned';
-  // Someone who was declined may never have shown one.
-  return idType || idNumber || idIssuer || signature ? ID_METHODS.id : 'No ID recorded';
+  // In format 1, someone who was declined may never have shown one.
+  const shown = source !== 'manual' || idType || idNumber || idIssuer || signature;
+  return shown ? ID_METHODS.id + ID_SOURCES[source] : 'No ID recorded';
 }
 
 /** Everything written about a person, their name and images aside. */
-export function personFacts(person: Person, entry: Pick<EntryContent, 'template'>): Fact[] {
-  const builtIn = {
-    address: formatAddress(person),
-    dob: person.dob && formatDate(person.dob),
-    idType: person.idType && ID_TYPES[person.idType],
-    idNumber: person.idNumber,
-    idIssuer: person.idIssuer,
-    idIssued: person.idIssued && formatDate(person.idIssued),
-    idExpires: person.idExpires && formatDate(person.idExpires),
-    phone: person.phone,
-    email: person.email,
-  };
-  return [
-    { key: 'idMethod', label: 'Identified by', value: identification(person) },
-    ...inTemplateOrder(entry.template, builtIn, person.customValues),
-  ];
-}
+export const personFacts = (person: Person, entry: Recorded): Fact[] => [
+  { key: 'idMethod', label: 'Identified by', value: identification(person) },
+  ...factsOf('signer', person, entry),
+];
 
-/** The place, the notes and the notary's own fields. */
-export const entryFacts = (entry: EntryContent): Fact[] =>
-  inTemplateOrder(entry.template, { place: entry.place, notes: entry.notes }, entry.customValues);
+/** What a line says besides its signer, document and fee. */
+export const actFacts = (act: ActDetails): Fact[] => factsOf('act', act, { template: [] });
+
+/** What is written about a document besides its title, date and pages. */
+export const documentFacts = (document: Partial<EntryDocument>, entry: Recorded): Fact[] =>
+  factsOf('document', document, entry);
+
+/** The place, the notes, how it took place and the notary's own fields. */
+export const entryFacts = (entry: Partial<EntryContent> & Recorded): Fact[] => factsOf('entry', entry, entry);

@@ -1,25 +1,56 @@
 import { distinct } from '../lists';
-import type { Amounts, CorrectionContent, EntryContent, EntryDocument, ImageRef, Person } from './entry';
-import { ACT_TYPES, type ActType } from './vocabulary';
+import type {
+  ActDetails,
+  Amounts,
+  CorrectionContent,
+  EntryContent,
+  EntryDocument,
+  ImageRef,
+  Person,
+} from './entry';
+import { ACT_TYPES, type ActType, type Role } from './vocabulary';
 
-/** One signer on one document. Line 2 of entry 41 is written 41.2. */
-export interface Act {
+/** One signer on one document, in one capacity. Line 2 of entry 41 is written 41.2. */
+export interface Act extends ActDetails {
   line: number;
   signer: Person;
   document: EntryDocument;
 }
 
-export function actsOf({ signers, documents }: EntryContent): Act[] {
-  return signers
-    .flatMap((signer) =>
-      documents
-        .filter(({ signerIds }) => signerIds.includes(signer.id))
-        .map((document) => ({ signer, document })),
-    )
-    .map((act, index) => ({ ...act, line: index + 1 }));
+/** Every line, the declined ones too: through the signers in order, and for each through the documents. */
+export function actsOf({ signers, documents }: Pick<EntryContent, 'signers' | 'documents'>): Act[] {
+  const acts: Act[] = [];
+  for (const signer of signers) {
+    for (const document of documents) {
+      for (const act of document.acts) {
+        if (act.signerId === signer.id) acts.push({ ...act, signer, document, line: acts.length + 1 });
+      }
+    }
+  }
+  return acts;
 }
 
+export const performedActsOf = (entry: EntryContent): Act[] =>
+  entry.declinedReason ? [] : actsOf(entry).filter(({ declinedReason }) => !declinedReason);
+
+export const signerIdsOf = ({ acts }: EntryDocument): string[] =>
+  distinct(acts.map(({ signerId }) => signerId));
+
 export const peopleOf = ({ signers, witnesses }: EntryContent): Person[] => [...signers, ...witnesses];
+
+export const roleOf = (person: Person, { signers }: Pick<EntryContent, 'signers'>): Role =>
+  signers.some(({ id }) => id === person.id) ? 'signer' : (person.role ?? 'witness');
+
+/** An interpreter or a requester is named in the journal, but does not sign it. */
+export const signsJournal = (role: Role): boolean => role !== 'interpreter' && role !== 'requester';
+
+/** Their signature stands for that of a signer who cannot write, or is not there. */
+export const standsIn = (role?: Role): boolean => role === 'proxy' || role === 'subscribing_witness';
+
+export const standInFor = (
+  signer: Person,
+  { witnesses }: Pick<EntryContent, 'witnesses'>,
+): Person | undefined => witnesses.find(({ role, forIds }) => standsIn(role) && forIds?.includes(signer.id));
 
 export const imagesOf = (entry: EntryContent): ImageRef[] =>
   peopleOf(entry)

@@ -3,6 +3,8 @@ import { fold, piecesOf, shortened, wordsIn } from '../formats/search/words';
 import { LIMITS } from '../limits';
 import { distinct } from '../lists';
 import type { EntryContent } from './entry';
+import type { Scope } from './fields/shape';
+import { describe, formatValue, heldBy, valuesIn } from './fields/values';
 import { peopleOf } from './parts';
 
 /** One way to divide what was typed into words. An entry matches when each starts one of its own. */
@@ -41,12 +43,29 @@ export function readingsOf(typed = ''): Reading[] {
 export const matches = (readings: Reading[], words: string[]): boolean =>
   readings.some((reading) => reading.every((start) => words.some((word) => word.startsWith(start))));
 
-/** An entry is found by its names, ID numbers and titles. */
+const searchedIn = (scope: Scope) => valuesIn(scope).filter(({ field }) => describe(field).searched);
+const SEARCHED = {
+  signer: searchedIn('signer'),
+  act: searchedIn('act'),
+  document: searchedIn('document'),
+  entry: searchedIn('entry'),
+};
+
+/** An entry is found by the fields that the table marks as searched. */
 export function wordsOf(entry: EntryContent): string[] {
-  const fields: (string | undefined)[] = entry.documents.map(({ title }) => title);
-  for (const { firstName, middleName, lastName, idNumber } of peopleOf(entry)) {
-    // People leave out the letter that starts a license number.
-    fields.push(firstName, middleName, lastName, idNumber, idNumber?.replace(/^\D+/, ''));
+  const texts: (string | undefined)[] = [];
+  const add = (scope: Scope, owner: object) => {
+    for (const value of SEARCHED[scope]) texts.push(formatValue(value, heldBy(owner, value)));
+  };
+  add('entry', entry);
+  for (const document of entry.documents) {
+    add('document', document);
+    for (const act of document.acts) add('act', act);
   }
-  return wordsIn(fields);
+  for (const person of peopleOf(entry)) {
+    add('signer', person);
+    // People leave out the letter that starts a license number.
+    texts.push(person.idNumber?.replace(/^\D+/, ''));
+  }
+  return wordsIn(texts);
 }

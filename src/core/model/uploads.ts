@@ -1,6 +1,6 @@
 import { toBase64 } from '../bytes';
 import type { EntryRecord, ImageRef } from './entry';
-import { imagesOf, peopleOf } from './parts';
+import { imagesOf, peopleOf, signerIdsOf } from './parts';
 import type { HashedRecord } from './record-bytes';
 import { wordsOf } from './search';
 import { encrypt } from '../formats/encryption/envelope';
@@ -36,7 +36,7 @@ export async function entryUploadOf(
       thumbprintKey: keyOf(person.thumbprint?.image),
       idPhotoKey: keyOf(person.idPhoto),
     })),
-    documents: record.documents.map(({ id, signerIds }) => ({ id, signerIds })),
+    documents: record.documents.map((document) => ({ id: document.id, signerIds: signerIdsOf(document) })),
     awaitedImages: imagesOf(record).flatMap((image) => (keyOf(image) ? [] : image.key)),
     searchTokens: store.tokens.ofEntry(wordsOf(record)),
   };

@@ -9,7 +9,7 @@ import { encrypt } from '../formats/encryption/envelope';
 import { hashOf } from '../formats/encryption/hash';
 import { apartFrom, keysOfImages } from '../formats/encryption/images';
 import { LIMITS } from '../limits';
-import type { Draft } from '../model/draft';
+import { upgradeDraft, type Draft } from '../model/draft';
 import type { Journal } from '../model/journal';
 import { imagesOfDraft } from '../rules/draft/parts';
 
@@ -47,7 +47,7 @@ export function draftsOf(store: Store, onChange: () => void): Journal['drafts'] 
         .where(which)
         .orderBy(sql`${drafts.appointmentAt} nulls last`, desc(drafts.changed)),
     );
-    return rows.map(({ content }) => content);
+    return rows.map(({ content }) => upgradeDraft(content));
   };
 
   return {

@@ -1,19 +1,20 @@
+import { keysOf } from '../../lists';
 import { formatOffset, formatTime } from '../../model/display';
-import type { Amounts, EntryDocument, Person } from '../../model/entry';
-import { entryFacts, formatLocation, personFacts } from '../../model/facts';
-import { actName, actsOf, currentStanding, fullName } from '../../model/parts';
+import type { Amounts, Person } from '../../model/entry';
+import { documentFacts, entryFacts, formatLocation, personFacts } from '../../model/facts';
+import type { FieldKey } from '../../model/fields/keys';
+import { FIELDS } from '../../model/fields/table';
+import { describe, formatField, isField } from '../../model/fields/values';
+import { actName, actsOf, currentStanding, fullName, type Act } from '../../model/parts';
 import type { JournalEntry } from '../../model/source';
-import { isBuiltIn } from '../../model/template';
-import { ID_METHODS, ID_TYPES } from '../../model/vocabulary';
+import { ID_METHODS } from '../../model/vocabulary';
 import { toTypedMoney } from '../../rules/typing/amounts';
 import type { CsvRow } from '../csv';
 import { marksOf } from '../print/entry-rows';
 import { labeled } from '../print/line-rows';
 
-interface CsvLine extends JournalEntry {
-  line?: number;
+interface CsvLine extends JournalEntry, Partial<Act> {
   signer: Person;
-  document?: EntryDocument;
   /** Present on an entry's first line alone, so that a column adds up. */
   once?: { amounts: Amounts };
 }
@@ -21,11 +22,46 @@ interface CsvLine extends JournalEntry {
 const dollars = (cents?: number) => (cents === undefined ? undefined : toTypedMoney(cents));
 const ownFields = (facts: ReturnType<typeof entryFacts>) =>
   facts
-    .filter(({ key }) => !isBuiltIn(key))
+    .filter(({ key }) => !isField(key))
     .map(labeled)
     .join('; ');
 
-const COLUMNS: Record<string, (line: CsvLine) => CsvRow[number]> = {
+type Column = (line: CsvLine) => CsvRow[number];
+
+/** The fields that the columns below lay out. Every other gets a column under its label. */
+const LAID_OUT: FieldKey[] = [
+  'signerName',
+  'address',
+  'dob',
+  'phone',
+  'email',
+  'idType',
+  'idNumber',
+  'idIssuer',
+  'idIssued',
+  'idExpires',
+  'idPhoto',
+  'documentTitle',
+  'documentDate',
+  'pages',
+  'actTypeOther',
+  'actFee',
+  'place',
+  'fees',
+  'mileage',
+  'stamps',
+  'declinedReason',
+  'notes',
+];
+
+function columnOf(key: FieldKey): [string, Column] {
+  const { label, scope } = describe(key);
+  const ownerIn = (line: CsvLine) =>
+    ({ entry: line.record, signer: line.signer, document: line.document, act: line })[scope];
+  return [label, (line) => formatField(key, ownerIn(line) ?? {})];
+}
+
+const COLUMNS: Record<string, Column> = {
   Entry: ({ seq }) => seq,
   Line: ({ line }) => line,
   Status: (entry) => marksOf(entry).join('; '),
@@ -39,12 +75,12 @@ const COLUMNS: Record<string, (line: CsvLine) => CsvRow[number]> = {
   Signer: ({ signer }) => fullName(signer),
   Street: ({ signer }) => signer.street,
   City: ({ signer }) => signer.city,
-  'State and ZIP': ({ signer }) => [signer.region, signer.postal].filter(Boolean).join(' '),
+  'State and ZIP': ({ signer }) => [signer.region, signer.postal, signer.country].filter(Boolean).join(' '),
   'Date of birth': ({ signer }) => signer.dob,
   Phone: ({ signer }) => signer.phone,
   Email: ({ signer }) => signer.email,
   'Identified by': ({ signer }) => ID_METHODS[signer.idMethod],
-  'ID type': ({ signer }) => signer.idType && ID_TYPES[signer.idType],
+  'ID type': ({ signer }) => formatField('idType', signer),
   'ID number': ({ signer }) => signer.idNumber,
   'ID issuer': ({ signer }) => signer.idIssuer,
   'ID issue date': ({ signer }) => signer.idIssued,
@@ -52,8 +88,9 @@ const COLUMNS: Record<string, (line: CsvLine) => CsvRow[number]> = {
   'Credible witnesses': ({ record }) => record.witnesses.map(fullName).join('; '),
   Place: ({ record }) => record.place,
   GPS: ({ record }) => formatLocation(record.location),
-  'Other fields': ({ record, signer }) => ownFields([...personFacts(signer, record), ...entryFacts(record)]),
-  'Fee for this act': ({ document }) => dollars(document?.actFeeCents),
+  'Other fields': ({ record, signer, document = {} }) =>
+    ownFields([...personFacts(signer, record), ...documentFacts(document, record), ...entryFacts(record)]),
+  'Fee for this act': ({ feeCents }) => dollars(feeCents),
   'Entry notarial fee': ({ once }) => dollars(once?.amounts.feeCents),
   'Entry travel fee': ({ once }) => dollars(once?.amounts.travelFeeCents),
   'Entry other fees': ({ once }) => dollars(once?.amounts.otherFeeCents),
@@ -63,6 +100,11 @@ const COLUMNS: Record<string, (line: CsvLine) => CsvRow[number]> = {
   Notes: ({ once, record }) => once && record.notes,
   Corrections: ({ once, corrections }) => once && corrections.map(({ record }) => record.text).join('\n'),
   Hash: ({ once, hash }) => once && hash,
+  ...Object.fromEntries(
+    keysOf(FIELDS)
+      .filter((key) => !LAID_OUT.includes(key))
+      .map(columnOf),
+  ),
 };
 
 export const ACT_COLUMNS = Object.keys(COLUMNS);

@@ -4,7 +4,7 @@ test('once witnesses are in a copy, an addition shows their details as well as t
   const record = {
     signers: [{ id: 'a', lastName: 'Ames', idNumber: 'A1', customValues: {} }],
     witnesses: [{ id: 'w', lastName: 'Ward', idNumber: 'W2', customValues: {} }],
-    documents: [{ signerIds: ['a'] }],
+    documents: [{ acts: [{ signerId: 'a' }] }],
     location: { status: 'unavailable' },
     customValues: {},
   };

@@ -6,6 +6,9 @@ import { cell } from './table';
 import { withholding } from './withhold';
 import type { EntryDocument, Person } from '../../model/entry';
 import { entryFacts, formatLocation } from '../../model/facts';
+import type { Owners } from '../../model/fields/keys';
+import type { Scope } from '../../model/fields/shape';
+import { describe, heldBy, valuesIn } from '../../model/fields/values';
 import { actsOf, peopleOf } from '../../model/parts';
 import type { JournalEntry } from '../../model/source';
 import { COMMON_TITLES } from '../../rules/packages/common-titles';
@@ -16,10 +19,7 @@ export interface CopyChoice {
   additions: Addition[];
 }
 
-/**
- * The chosen lines of an entry, for someone who may see nothing else. Every value is named here, so a field
- * that records gain later stays out of copies until it is added.
- */
+/** The chosen lines of an entry, for someone who may see nothing else. The table of fields says what they hold. */
 export function copyRows(entry: JournalEntry, { lines, additions }: CopyChoice): EntryRows {
   const { seq, record } = entry;
   const added = <Value>(addition: Addition, value: Value) =>
@@ -34,65 +34,64 @@ export function copyRows(entry: JournalEntry, { lines, additions }: CopyChoice):
   );
   const typed = (addition: Addition, text?: string) => added(addition, text && withhold(text));
 
+  /** Takes only what is named, so that nothing reaches a copy by default. */
+  function fieldsCopy<In extends Scope>(scope: In, owner: Owners[In]): Partial<Owners[In]> {
+    const { customValues = {}, protectedAddress } = owner as Partial<Person>;
+    const values = valuesIn(scope).flatMap((value) => {
+      const { copy } = describe(value.field);
+      const held = heldBy(owner, value);
+      if (copy === 'never' || (copy !== 'held' && !additions.includes(copy))) return [];
+      if (protectedAddress && value.field === 'address') return [];
+      const isFreeText = typeof held === 'string' && (value.type === 'line' || value.type === 'note');
+      return [[value.key, isFreeText ? withhold(held) : held]];
+    });
+    const own = Object.entries(added('ownFields', customValues) ?? {}).map(([key, text]) => [
+      key,
+      withhold(text),
+    ]);
+    return { ...Object.fromEntries(values), customValues: Object.fromEntries(own) };
+  }
+
   const personCopy = (person: Person): Person => ({
+    ...(fieldsCopy('signer', person) as Person),
     id: person.id,
-    firstName: person.firstName,
-    middleName: person.middleName,
-    lastName: person.lastName,
-    street: person.street,
-    city: person.city,
-    region: person.region,
-    postal: person.postal,
+    role: person.role,
     idMethod: person.idMethod,
     source: person.source,
-    idType: person.idType,
-    idIssuer: person.idIssuer,
-    idIssued: person.idIssued,
-    idExpires: person.idExpires,
     signature: person.signature,
     signedAt: person.signedAt,
     signedByMark: person.signedByMark,
-    idNumber: added('idNumber', person.idNumber),
-    dob: added('dob', person.dob),
-    phone: added('contact', person.phone),
-    email: added('contact', person.email),
-    thumbprint: added('thumbprint', person.thumbprint),
-    noThumbprintReason: typed('thumbprint', person.noThumbprintReason),
-    customValues: Object.fromEntries(
-      Object.entries(added('ownFields', person.customValues) ?? {}).map(([key, value]) => [
-        key,
-        withhold(value),
-      ]),
-    ),
+    signedOnPaper: person.signedOnPaper,
   });
 
-  // A signer named Grant is not mentioned by a Grant Deed.
-  const documentCopy = ({ title, actType, kind, docDate, pages, actFeeCents }: EntryDocument) => ({
-    title: Object.hasOwn(COMMON_TITLES, title) ? title : withhold(title),
-    actType,
-    kind,
-    docDate,
-    pages,
-    actFeeCents,
+  const documentCopy = (document: EntryDocument) => ({
+    ...fieldsCopy('document', document),
+    // A signer named Grant is not mentioned by a Grant Deed.
+    title: Object.hasOwn(COMMON_TITLES, document.title) ? document.title : withhold(document.title),
+    actType: document.actType,
+    kind: document.kind,
+    oral: document.oral,
   });
+  const { place, notes, declinedReason, actTypeOther, ...details } = fieldsCopy('entry', record);
 
   const context: LineContext = {
     submittedAt: record.submittedAt,
     localDate: record.localDate,
     utcOffsetMinutes: record.utcOffsetMinutes,
-    place: typed('place', record.place),
+    place,
     actType: record.actType,
-    actTypeOther: record.actTypeOther && withhold(record.actTypeOther),
+    actTypeOther,
     template: record.template,
     marks: marksOf(entry),
     entryFeeCents: record.amounts.feeCents,
     actCount: allActs.length,
   };
   const rows = lineRows(context, [
-    ...acts.map(({ line, signer, document }) => ({
-      number: `${seq}.${line}`,
-      person: personCopy(signer),
-      subject: documentCopy(document),
+    ...acts.map((act) => ({
+      number: `${seq}.${act.line}`,
+      person: personCopy(act.signer),
+      subject: documentCopy(act.document),
+      act: { ...fieldsCopy('act', act), signerId: act.signerId },
     })),
     ...witnesses.map((person) => ({
       number: String(seq),
@@ -101,12 +100,13 @@ export function copyRows(entry: JournalEntry, { lines, additions }: CopyChoice):
     })),
   ]);
 
-  const ownFields = entryFacts(record).filter(({ key }) => key in record.customValues);
   const remarks = {
-    'Reason for declining': typed('declinedReason', record.declinedReason),
+    'Reason for declining': declinedReason,
     GPS: added('location', formatLocation(record.location)),
-    Details: typed('ownFields', ownFields.map(labeled).join(' · ')),
-    Notes: typed('notes', record.notes),
+    Details: entryFacts({ ...details, template: record.template })
+      .map(labeled)
+      .join(' · '),
+    Notes: notes,
   };
   for (const [heading, text] of Object.entries(remarks))
     if (text) rows.push(remarkRow(seq, heading, cell(text)));

@@ -39,10 +39,9 @@ export function correctionRow(seq: number, correction: PrintedCorrection, synced
 
 function detailsRow({ seq, record, hash, receivedAt }: JournalEntry): Row {
   const moment = (at: string) => formatMoment(at, record.utcOffsetMinutes);
-  const ownFields = entryFacts(record).filter(({ key }) => key in record.customValues);
+  const facts = entryFacts(record).filter(({ key }) => key !== 'place' && key !== 'notes');
   const details = [
-    ...[...amountFacts(record.amounts), ...ownFields].map(labeled),
-    record.label && `Label: ${record.label}`,
+    ...[...amountFacts(record.amounts), ...facts].map(labeled),
     record.appointmentAt && `Appointment: ${moment(record.appointmentAt)}`,
     `GPS: ${formatLocation(record.location)}`,
   ];
@@ -66,11 +65,7 @@ export function entryRows(entry: JournalEntry): EntryRows {
   };
   const signersWithoutActs = record.signers.filter((person) => !acts.some(({ signer }) => signer === person));
   const rows = lineRows(context, [
-    ...acts.map(({ line, signer, document }) => ({
-      number: `${seq}.${line}`,
-      person: signer,
-      subject: document,
-    })),
+    ...acts.map((act) => ({ number: `${seq}.${act.line}`, person: act.signer, subject: act.document, act })),
     ...signersWithoutActs.map((person) => ({ number: String(seq), person })),
     ...record.witnesses.map((person) => ({ number: String(seq), person, subject: 'witness' as const })),
   ]);

@@ -7,10 +7,11 @@ import {
   formatTime,
   localDateOf,
 } from '../../model/display';
-import type { EntryDocument, EntryRecord, Person } from '../../model/entry';
-import { formatAddress, personFacts, type Fact } from '../../model/facts';
+import type { ActDetails, EntryDocument, EntryRecord, Person } from '../../model/entry';
+import { actFacts, documentFacts, formatAddress, personFacts, type Fact } from '../../model/facts';
+import { hadExpiredId } from '../../model/occasion';
 import { actName, fullName } from '../../model/parts';
-import { DOCUMENT_KINDS, FINGERS } from '../../model/vocabulary';
+import { DOCUMENT_KINDS, FINGERS, ID_SOURCES, ROLES } from '../../model/vocabulary';
 
 /** What every line of an entry shares. A copy hands in only what it may show. */
 export interface LineContext extends Pick<
@@ -27,7 +28,8 @@ interface Line {
   number: string;
   person: Person;
   /** A declined entry may name no document. */
-  subject?: Omit<EntryDocument, 'id' | 'signerIds'> | 'witness';
+  subject?: Omit<EntryDocument, 'id' | 'acts'> | 'witness';
+  act?: ActDetails;
 }
 
 /** How each fact opens under the heading "Identification", which makes its full label needless. */
@@ -42,8 +44,8 @@ const ID_FACTS = new Map([
 
 export const labeled = ({ label, value }: Omit<Fact, 'key'>): string => `${label}: ${value}`;
 
-function subjectCell(context: LineContext, { subject }: Line): Cell {
-  if (subject === 'witness') return cell(strong('Credible witness'));
+function subjectCell(context: LineContext, { person, subject, act }: Line): Cell {
+  if (subject === 'witness') return cell(strong(ROLES[person.role ?? 'witness']));
   if (!subject) return cell(actName(context.actType, context), quiet('No document recorded'));
   return cell(
     strong(subject.title),
@@ -51,12 +53,13 @@ function subjectCell(context: LineContext, { subject }: Line): Cell {
     quiet(subject.kind !== 'other' && DOCUMENT_KINDS[subject.kind]),
     quiet(subject.docDate && `Dated ${formatDate(subject.docDate)}`),
     quiet(subject.pages !== undefined && formatCount(subject.pages, 'page')),
+    ...[...(act ? actFacts(act) : []), ...documentFacts(subject, context)].map(labeled),
   );
 }
 
-function feeCell({ entryFeeCents, actCount }: LineContext, { subject }: Line): Cell {
-  if (subject === 'witness') return cell();
-  if (subject?.actFeeCents !== undefined) return cell(formatMoney(subject.actFeeCents));
+function feeCell({ entryFeeCents, actCount }: LineContext, { subject, act }: Line): Cell {
+  if (subject === 'witness' || act?.declinedReason) return cell();
+  if (act?.feeCents !== undefined) return cell(formatMoney(act.feeCents));
   if (entryFeeCents === undefined) return cell(quiet('None recorded'));
   return cell(formatMoney(entryFeeCents), quiet(actCount > 1 && 'for the whole entry'));
 }
@@ -89,14 +92,11 @@ function identificationCell({ template, localDate }: LineContext, person: Person
   const namesTheId = person.idMethod === 'id' && facts.some(({ key }) => key === 'idType');
   const lines = facts.map(({ key, value }) => {
     if (key === 'idMethod' && namesTheId) return undefined;
-    if (key === 'idType' && person.source === 'scan') return `${value}, scanned`;
+    if (key === 'idType') return value + ID_SOURCES[person.source];
     if (key === 'idNumber' && lastFour) return `No. ending in ${value}`;
     return ID_FACTS.get(key)?.concat(value);
   });
-  return cell(
-    ...lines,
-    strong(!!person.idExpires && person.idExpires < localDate && 'ID expired at the time'),
-  );
+  return cell(...lines, strong(hadExpiredId(person, localDate) && 'ID expired at the time'));
 }
 
 function personCells(context: LineContext, person: Person) {

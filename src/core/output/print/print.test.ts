@@ -51,7 +51,7 @@ test('each act is one complete line, and corrections follow their entry', async 
     at: '2026-03-02T15:05:00',
     place: 'Office',
     signers: [JORDAN],
-    documents: [{ title: 'Grant Deed', actType: 'jurat', kind: 'real_property', actFeeCents: 1_500 }],
+    documents: [{ title: 'Grant Deed', actType: 'jurat', kind: 'real_property', act: { feeCents: 1_500 } }],
   });
   await recordOne();
   await journal.correct(record.id, { text: 'No charge.', amounts: { feeCents: 0 } });

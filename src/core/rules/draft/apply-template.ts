@@ -83,12 +83,8 @@ export function applyTemplate(draft: Draft, template: Template): Draft {
       idType: ifOn('idType', person.idType),
       idPhoto: ifOn('idPhoto', person.idPhoto),
       acceptedExpiry: ifOn('idExpires', person.acceptedExpiry),
-      signing:
-        person.signing &&
-        revised(person.signing, {
-          thumbprint: ifOn('thumbprint', person.signing.thumbprint),
-          noThumbprintReason: ifOn('thumbprint', person.signing.noThumbprintReason),
-        }),
+      thumbprint: ifOn('thumbprint', person.thumbprint),
+      noThumbprintReason: ifOn('thumbprint', person.noThumbprintReason),
     });
 
   return revised(draft, {

@@ -1,6 +1,8 @@
 import { actNameOf, documentsOf, nameOf, titleOf, vouchedFor } from './parts';
 import { changePerson } from './person-edits';
 import type { Draft, DraftPerson, Edit, Signing } from '../../model/draft';
+import { zoneAt } from '../../model/occasion';
+import type { Clock } from '../../ports/clock';
 import { sameness } from '../typing/text';
 
 /** The documents as a signer sees them above the signature pad. */
@@ -20,6 +22,15 @@ function coveredBy(draft: Draft, person: DraftPerson): string[] {
     ...namedBy(draft, person).map((someone) => `${someone.id} ${nameOf(someone)}`),
     ...listShownTo(draft, person).map((line) => JSON.stringify(line)),
   ].map(sameness);
+}
+
+/** The editor adds the location once it has one. */
+export function signedNow(clock: Clock): Pick<Signing, 'signedAt' | 'signedWhere'> {
+  const now = clock.now();
+  return {
+    signedAt: now.toISOString(),
+    signedWhere: { ...zoneAt(clock, now), location: { status: 'unavailable' } },
+  };
 }
 
 export const addSigning =

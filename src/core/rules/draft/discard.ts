@@ -6,14 +6,11 @@ import type { Journal } from '../../model/journal';
 
 function withImages(draft: Draft, byOldKey: Map<string, ImageRef>): Draft {
   const moved = (image: ImageRef) => byOldKey.get(image.key) ?? image;
-  const people = draft.people.map(({ idPhoto, signing, ...person }) => ({
+  const people = draft.people.map(({ idPhoto, signing, thumbprint, ...person }) => ({
     ...person,
     idPhoto: idPhoto && moved(idPhoto),
-    signing: signing && {
-      ...signing,
-      signature: moved(signing.signature),
-      thumbprint: signing.thumbprint && { ...signing.thumbprint, image: moved(signing.thumbprint.image) },
-    },
+    signing: signing && { ...signing, signature: moved(signing.signature) },
+    thumbprint: thumbprint && { ...thumbprint, image: moved(thumbprint.image) },
   }));
   return { ...draft, people };
 }

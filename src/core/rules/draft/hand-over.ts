@@ -29,7 +29,7 @@ const thumbprintField = (person: DraftPerson, template: Template) =>
 
 /** A print can follow a signature, which then stands. */
 export const mayAddThumbprint = (person: DraftPerson, template: Template): boolean =>
-  !!person.signing && !person.signing.thumbprint && !!thumbprintField(person, template);
+  !!person.signing && !person.thumbprint && !!thumbprintField(person, template);
 
 export function thumbprintAskedOf(draft: Draft, person: DraftPerson, template: Template, state: string) {
   const field = thumbprintField(person, template);

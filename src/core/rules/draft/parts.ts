@@ -60,14 +60,14 @@ export const nextToSign = (draft: Draft): DraftPerson | undefined =>
 
 export const imagesOfDraft = (draft: Draft): ImageRef[] =>
   draft.people
-    .flatMap(({ idPhoto, signing }) => [idPhoto, signing?.signature, signing?.thumbprint?.image])
+    .flatMap(({ idPhoto, signing, thumbprint }) => [idPhoto, signing?.signature, thumbprint?.image])
     .filter((image) => image !== undefined);
 
 const hasText = ({ typed, customValues }: Draft | DraftPerson) =>
   [...Object.values(typed), ...Object.values(customValues)].some((text) => text?.trim());
 
 export const isBlankPerson = (person: DraftPerson): boolean =>
-  !hasText(person) && !person.idPhoto && !person.signing;
+  !hasText(person) && !person.idPhoto && !person.signing && !person.thumbprint;
 
 /** Nothing in it is worth keeping. */
 export const isBlank = (draft: Draft): boolean =>

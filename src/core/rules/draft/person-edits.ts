@@ -12,7 +12,7 @@ export type IdDetails = Partial<Pick<Person, Exclude<PersonTextKey, 'phone' | 'e
   neverExpires?: boolean;
 };
 
-export const MOST_PEOPLE: Record<Role, number> = { signer: LIMITS.signers, witness: LIMITS.witnesses };
+export const MOST_PEOPLE: Record<Role, number> = { signer: LIMITS.signers, witness: 2 };
 
 export const newPerson = (id: string, role: Role): DraftPerson => ({
   id,
@@ -51,7 +51,7 @@ export const addPerson =
   (draft) => {
     if (peopleIn(draft, person.role).length >= MOST_PEOPLE[person.role]) {
       throw new ExplainedError(
-        `An entry holds up to ${LIMITS.signers} signers and ${LIMITS.witnesses} witnesses.`,
+        `An entry holds up to ${LIMITS.signers} signers and ${MOST_PEOPLE.witness} witnesses.`,
       );
     }
     return { ...draft, people: [...draft.people, person] };

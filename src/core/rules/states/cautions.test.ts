@@ -4,8 +4,13 @@ const TODAY = '2027-01-07';
 
 const ana = { id: 'ana', firstName: 'Ana', lastName: 'Ruiz', idMethod: 'id' };
 const ben = { id: 'ben', firstName: 'Ben', lastName: 'Cole', idMethod: 'id' };
-const letter = { title: 'Letter', actType: 'acknowledgment', kind: 'other', signerIds: ['ana', 'ben'] };
-const deed = { ...letter, title: 'Grant Deed', kind: 'real_property', signerIds: ['ana'] };
+const letter = {
+  title: 'Letter',
+  actType: 'acknowledgment',
+  kind: 'other',
+  acts: [{ signerId: 'ana' }, { signerId: 'ben' }],
+};
+const deed = { ...letter, title: 'Grant Deed', kind: 'real_property', acts: [{ signerId: 'ana' }] };
 
 const asked = (state, entry) =>
   cautionsFor(
@@ -31,7 +36,7 @@ describe('a fee', () => {
   });
 
   test('on a single act is questioned even where the total is within the cap', () => {
-    const documents = [letter, { ...letter, actFeeCents: 2000 }];
+    const documents = [letter, { ...letter, acts: [{ signerId: 'ana', feeCents: 2000 }] }];
     expect(charging('CA', 4000, documents)).toEqual([expect.stringContaining('$15.00 for 1 act')]);
   });
 

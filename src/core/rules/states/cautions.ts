@@ -6,7 +6,7 @@ import { stateWantsThumbprint } from './thumbprint';
 import { listInWords } from './wording';
 import { formatCount, formatMoney } from '../../model/display';
 import type { EntryContent, Person } from '../../model/entry';
-import { actsOf, fullName, peopleOf } from '../../model/parts';
+import { actsOf, fullName, peopleOf, signerIdsOf } from '../../model/parts';
 
 interface Caution {
   key: 'fee' | 'thumbprint' | 'personal_knowledge' | 'expired_id';
@@ -35,7 +35,7 @@ const personalKnowledge: Check = (entry, { name, rejectsPersonalKnowledge }) => 
 
 const missingThumbprints: Check = ({ commission, signers, documents }, { name }) => {
   const missing = signers.filter(({ id, thumbprint, noThumbprintReason }) => {
-    const signed = documents.filter(({ signerIds }) => signerIds.includes(id));
+    const signed = documents.filter((document) => signerIdsOf(document).includes(id));
     return !thumbprint && !noThumbprintReason && stateWantsThumbprint(commission.state, signed);
   });
   if (missing.length === 0) return [];
@@ -48,17 +48,16 @@ const feeAboveCap: Check = (entry, { name }) => {
   const charges = [
     {
       fee: amounts.feeCents,
-      cap: feeCapCents(
-        commission.state,
-        documents.map((document) => ({ ...document, acts: document.signerIds.map(() => ({})) })),
-      ),
+      cap: feeCapCents(commission.state, documents),
       acts: actsOf(entry).length,
     },
-    ...documents.map(({ actFeeCents, actType }) => ({
-      fee: actFeeCents,
-      cap: lineCapsCents(commission.state, { actType, acts: [{}] })[0],
-      acts: 1,
-    })),
+    ...documents.flatMap((document) =>
+      lineCapsCents(commission.state, document).map((cap, at) => ({
+        fee: document.acts[at]?.feeCents,
+        cap,
+        acts: 1,
+      })),
+    ),
   ];
   for (const { fee = 0, cap = Infinity, acts } of charges) {
     if (fee <= cap) continue;

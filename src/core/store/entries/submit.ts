@@ -13,7 +13,7 @@ import { hashOf } from '../../formats/encryption/hash';
 import { keysOfImages } from '../../formats/encryption/images';
 import { entryUpload } from '../../formats/wire/journal';
 import { LIMITS } from '../../limits';
-import { formatNumber, localDateOf } from '../../model/display';
+import { formatNumber } from '../../model/display';
 import {
   correctionContent,
   RECORD_FORMAT,
@@ -21,6 +21,7 @@ import {
   type EntryContent,
   type JournalRecord,
 } from '../../model/entry';
+import { dayOf, occasionOf, zoneAt } from '../../model/occasion';
 import { imagesOf } from '../../model/parts';
 import { encodeRecord } from '../../model/record-bytes';
 import type { HashedRecord } from '../../model/record-bytes';
@@ -40,7 +41,7 @@ function stamp({ clock, cryptography, notaryId }: Store) {
     format: RECORD_FORMAT,
     notaryId,
     nonce,
-    utcOffsetMinutes: clock.utcOffsetMinutes(now),
+    ...zoneAt(clock, now),
   } as const;
   return { head, at: now.toISOString() };
 }
@@ -67,7 +68,7 @@ export async function submitEntry(store: Store, tables: Tables, content: EntryCo
 
   const seq = await nextSeq(tables);
   const { head, at } = stamp(store);
-  const localDate = localDateOf(at, head.utcOffsetMinutes);
+  const localDate = dayOf(occasionOf({ ...content, ...head, submittedAt: at }));
   const entry = await hashed(store, {
     ...content,
     ...head,

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { StoredImage } from '@/components/images/StoredImage';
 import { formatCount, formatDate, formatMoney } from '@/core/model/display';
 import type { EntryRecord } from '@/core/model/entry';
+import { actFacts, documentFacts } from '@/core/model/facts';
 import { actName, actsOf, fullName, type Act } from '@/core/model/parts';
 import { DOCUMENT_KINDS } from '@/core/model/vocabulary';
 import { Button, Column, ListGroup, Row, Section, SIZE, SPACE, Text } from '@/design';
@@ -30,22 +31,16 @@ export const ActList = memo(function ActList({ record, seq }: { record: EntryRec
   );
 });
 
-function ActRow({
-  act: { line, signer, document },
-  record,
-  seq,
-}: {
-  act: Act;
-  record: EntryRecord;
-  seq: number;
-}) {
+function ActRow({ act, record, seq }: { act: Act; record: EntryRecord; seq: number }) {
+  const { line, signer, document, feeCents } = act;
   const details = [
     actName(document.actType, record),
     fullName(signer),
     document.kind !== 'other' && DOCUMENT_KINDS[document.kind],
     document.docDate && `Dated ${formatDate(document.docDate)}`,
     document.pages && formatCount(document.pages, 'page'),
-    document.actFeeCents !== undefined && formatMoney(document.actFeeCents),
+    ...[...actFacts(act), ...documentFacts(document, record)].map(({ label, value }) => `${label}: ${value}`),
+    feeCents !== undefined && formatMoney(feeCents),
   ];
   return (
     <Row testID="act" gap="md" style={styles.act}>

@@ -44,7 +44,6 @@ export function EntryBody({ entry }: { entry: JournalEntry }) {
               { label: 'Date and time', value: moment(record.submittedAt) },
               { label: 'Act type', value: actNamesOf(record).join(', ') },
               { label: 'GPS location', value: formatLocation(record.location) },
-              { label: 'Label', value: record.label },
               { label: 'Appointment', value: moment(record.appointmentAt) },
               ...entryFacts(record),
             ]}

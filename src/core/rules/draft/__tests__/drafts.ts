@@ -4,7 +4,7 @@ import { newDraft } from '../../../model/draft';
 import { DEFAULT_TEMPLATE } from '../../../model/template';
 import { addSigning } from '../coverage';
 import { addTitles } from '../document-edits';
-import { addScanned, newPerson } from '../person-edits';
+import { addScanned, changePerson, newPerson } from '../person-edits';
 import { readDraft } from '../read';
 
 export const TODAY = '2027-01-07';
@@ -38,8 +38,14 @@ export const titled = (...titles) =>
     titles.map((title) => ({ title })),
     randomUUID,
   );
-export const sign = (id, more = {}) =>
-  addSigning(id, { signature: image(), signedAt: `${TODAY}T15:00:00.000Z`, ...more });
+export const sign =
+  (id, print = {}) =>
+  (draft) =>
+    edited(
+      draft,
+      addSigning(id, { signature: image(), signedAt: `${TODAY}T15:00:00.000Z` }),
+      changePerson(id, () => print),
+    );
 
 export const walkIn = (...edits) => drafted(scan(JANE, JANES_ID), titled('Grant Deed'), sign(JANE), ...edits);
 export const closing = (...edits) =>

@@ -31,13 +31,13 @@ export function readDocument(
   if (signerIds.length === 0 && peopleIn(draft, 'signer').length > 0) {
     flag('signers', 'Choose who signs this document.');
   }
+  const feeCents = declined ? undefined : read('actFee', parseMoney(typed.actFee));
   return {
     ...details,
     id,
     title: details.title ?? '',
     actType: actTypeOf(draft, document),
     kind: kindOf(document),
-    actFeeCents: declined ? undefined : read('actFee', parseMoney(typed.actFee)),
-    signerIds,
+    acts: signerIds.map((signerId) => ({ signerId, feeCents })),
   };
 }

@@ -71,10 +71,10 @@ export function readPerson(
       case 'email':
         return { [key]: text(key, requiredAs) };
       case 'thumbprint':
-        if (required && signing && !signing.thumbprint && !signing.noThumbprintReason) {
+        if (required && signing && !person.thumbprint && !person.noThumbprintReason) {
           flag('signature', 'A thumbprint, or the reason for none, is required.');
         }
-        return {};
+        return { thumbprint: person.thumbprint, noThumbprintReason: person.noThumbprintReason };
       default: {
         const value = read(key, parseLine(person.customValues[key]), requiredAs);
         if (value) customValues[key] = value;

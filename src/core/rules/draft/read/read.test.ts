@@ -22,6 +22,7 @@ import { addPerson, changePerson, newPerson } from '../person-edits';
 import { ENTRY } from '../problems';
 import { customEntrySlot, customPersonSlot, documentSlot, entrySlot, personSlot } from '../slots';
 
+const by = (...ids) => ids.map((signerId) => ({ signerId }));
 const keysOf = ({ problems }) => problems.map(({ key }) => key);
 const messagesOf = ({ problems }) => problems.map(({ message }) => message);
 
@@ -35,8 +36,8 @@ test('a complete draft becomes content that the record accepts', () => {
     idExpires: '2032-05-17',
   });
   expect(content.documents).toMatchObject([
-    { title: 'Deed of Trust', actType: 'acknowledgment', kind: 'real_property', signerIds: [JANE, ROBERT] },
-    { title: 'Occupancy Affidavit', actType: 'jurat', signerIds: [JANE, ROBERT] },
+    { title: 'Deed of Trust', actType: 'acknowledgment', kind: 'real_property', acts: by(JANE, ROBERT) },
+    { title: 'Occupancy Affidavit', actType: 'jurat', acts: by(JANE, ROBERT) },
   ]);
   expect(actsOf(content)).toHaveLength(4);
 });
@@ -144,7 +145,7 @@ test('every document needs a signer, and every signer a document', () => {
   const draft = closing();
   const [deed, affidavit] = draft.documents.map(({ id }) => id);
   const without = (...pairs) => read(edited(draft, ...pairs.map((pair) => assignSigner(...pair, false))));
-  expect(without([deed, JANE]).content.documents[0].signerIds).toEqual([ROBERT]);
+  expect(without([deed, JANE]).content.documents[0].acts).toEqual(by(ROBERT));
   expect(without([deed, JANE], [deed, ROBERT]).problems).toMatchObject([{ ownerId: deed, key: 'signers' }]);
   expect(without([deed, JANE], [affidavit, JANE]).problems).toMatchObject([
     { ownerId: JANE, key: 'documents' },
@@ -170,7 +171,7 @@ test('credible witnesses must be there and sign, and are recorded apart from the
 
   const { content, problems } = read(edited(attended, sign(NURSE)));
   expect(problems).toEqual([]);
-  expect(content).toMatchObject({ witnesses: [{ id: NURSE }], documents: [{ signerIds: [JANE] }] });
+  expect(content).toMatchObject({ witnesses: [{ id: NURSE }], documents: [{ acts: by(JANE) }] });
 });
 
 test('a witness who identifies nobody is not recorded as one', () => {

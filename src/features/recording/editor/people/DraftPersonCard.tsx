@@ -97,6 +97,7 @@ function Summary({ id, role }: PersonProps) {
   const name = usePerson(id, nameOf);
   const identified = usePerson(id, identification);
   const signing = usePerson(id, (person) => person.signing);
+  const printed = usePerson(id, (person) => !!person.thumbprint);
   return (
     <>
       <Text variant="strong" numberOfLines={2}>
@@ -108,7 +109,7 @@ function Summary({ id, role }: PersonProps) {
       {signing && (
         <Row wrap gap="xs" style={styles.pills}>
           <Pill label={signing.signedByMark ? 'Signed by mark' : 'Signed'} tone="success" />
-          {signing.thumbprint && <Pill label="Thumbprint" tone="success" />}
+          {printed && <Pill label="Thumbprint" tone="success" />}
         </Row>
       )}
     </>

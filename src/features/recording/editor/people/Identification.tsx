@@ -14,7 +14,11 @@ import { Field } from '../Field';
 import { usePerson } from './usePerson';
 
 const METHODS = {
-  signer: ID_METHODS,
+  signer: {
+    id: ID_METHODS.id,
+    personal_knowledge: ID_METHODS.personal_knowledge,
+    credible_witnesses: ID_METHODS.credible_witnesses,
+  },
   witness: { id: ID_METHODS.id, personal_knowledge: ID_METHODS.personal_knowledge },
 };
 

@@ -11,7 +11,8 @@ export function SignatureField({ id }: { id: string }) {
   const handTo = useHandOver();
   const signing = usePerson(id, (person) => person.signing);
   const lacksPrint = usePerson(id, (person) => mayAddThumbprint(person, template));
-  const hint = signing?.noThumbprintReason && `No thumbprint: ${signing.noThumbprintReason}`;
+  const reason = usePerson(id, (person) => person.noThumbprintReason);
+  const hint = reason && `No thumbprint: ${reason}`;
   return (
     <Field spot={{ ownerId: id, key: 'signature' }}>
       {(error) => (

@@ -11,8 +11,9 @@ const PREVIEW_SIZE = 64;
 export function SigningPreview({ id }: { id: string }) {
   const signing = usePerson(id, (person) => person.signing);
   const name = usePerson(id, nameOf);
+  const thumbprint = usePerson(id, (person) => person.thumbprint);
   if (!signing) return null;
-  const { signature, thumbprint } = signing;
+  const { signature } = signing;
   return (
     <Row>
       <Column fill>
