@@ -3,7 +3,7 @@ import { checkScreen, expect, test } from './support/fixtures';
 import { dragAbove, expectOrder } from './support/sortable';
 
 const EMAIL =
-  'Hi Dana,\n\nPlease notarize:\n 1. Note\n 2. Deed of Trust\n\n 3. Gift Affidavit\n 4. W-9\n\nThanks,\nKim';
+  'Hi Dana,\nRe: Lot 4\nFee: $150.00\n\nPlease notarize:\n 1. Note\n 2. Deed of Trust\n\n 3. Gift Affidavit\n 4. W-9\n\nThanks,\nKim';
 
 test('a package is pasted from an email, put in order, and kept beside a starter', async ({
   notary,
@@ -18,7 +18,10 @@ test('a package is pasted from an email, put in order, and kept beside a starter
 
   await tap(phone, 'New package');
   await titles.fill(EMAIL);
-  await tap(phone, 'Add 4 documents');
+  await expect(phone.getByRole('checkbox', { name: 'Fee: $150.00' })).not.toBeChecked();
+  await phone.getByRole('checkbox', { name: 'Re: Lot 4' }).click();
+  await checkScreen(phone, 'pasted list');
+  await tap(phone, 'Add 5 documents');
   await titles.fill('occ');
   await tap(phone, 'Occupancy Affidavit');
   await tap(phone, 'Remove W-9');
@@ -55,6 +58,7 @@ test('a package is pasted from an email, put in order, and kept beside a starter
     {
       name: 'Acme closing',
       documents: [
+        { title: 'Re: Lot 4' },
         { title: 'Deed of Trust', actType: 'acknowledgment' },
         { title: 'Gift Affidavit', actType: 'jurat' },
         { title: 'Note', actType: 'oath' },

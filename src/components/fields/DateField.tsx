@@ -1,24 +1,30 @@
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 
-import { parseDate, toIsoDate, toTypedDate } from '@/core/rules/typing/date';
+import { today } from '@/core/model/display';
+import { parseDate, toIsoDate, toTypedDate, type DateContext } from '@/core/rules/typing/date';
 import { IconButton } from '@/design';
 import { useServices } from '@/providers/services';
 
 import { ParsedField, type TypedFieldProps } from './ParsedField';
 
-/** A date that can be typed in any usual spelling, or picked. */
-export function DateField(props: TypedFieldProps) {
+interface DateFieldProps extends TypedFieldProps {
+  context?: Omit<DateContext, 'today'>;
+}
+
+/** A date that can be typed in any usual spelling, or picked. One that could be two dates offers both. */
+export function DateField({ context, ...props }: DateFieldProps) {
   const { DatePicker, clock } = useServices();
   const [picking, setPicking] = useState(false);
-  const current = picking && parseDate(props.value).value;
+  const parse = (typed: string) => parseDate(typed, { ...context, today: today(clock) });
+  const current = picking && parse(props.value).value;
   return (
     <>
       <ParsedField
-        parse={parseDate}
+        parse={parse}
         show={toTypedDate}
-        placeholder="MM/DD/YYYY"
-        keyboardType="numbers-and-punctuation"
+        placeholder={context?.foreignId ? 'As on the ID' : 'MM/DD/YYYY'}
+        keyboardType={context?.foreignId ? 'default' : 'numbers-and-punctuation'}
         trailing={
           <IconButton
             label={`Pick ${props.label} from a calendar`}

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 
+import { today } from '@/core/model/display';
 import type { DateRange } from '@/core/model/source';
 import { toTypedDate } from '@/core/rules/typing/date';
 import { parseDateRange } from '@/core/rules/typing/date-range';
 import { Button, Sheet } from '@/design';
+import { useServices } from '@/providers/services';
 
 import { DateField } from './DateField';
 
@@ -15,6 +17,7 @@ interface DateRangeSheetProps {
 }
 
 export function DateRangeSheet({ range, onApply, onClose }: DateRangeSheetProps) {
+  const { clock } = useServices();
   const [typed, setTyped] = useState({
     from: range.from ? toTypedDate(range.from) : '',
     to: range.to ? toTypedDate(range.to) : '',
@@ -22,7 +25,7 @@ export function DateRangeSheet({ range, onApply, onClose }: DateRangeSheetProps)
   const [errors, setErrors] = useState<DateRange>();
 
   function apply() {
-    const reading = parseDateRange(typed);
+    const reading = parseDateRange(typed, today(clock));
     setErrors(reading.errors);
     if (!reading.range) return;
     onApply(reading.range);

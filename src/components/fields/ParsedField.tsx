@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { Parsed } from '@/core/rules/typing/parsed';
-import { TextField, type TextFieldProps } from '@/design';
+import { Chip, Column, Row, TextField, type TextFieldProps } from '@/design';
 
 export interface TypedFieldProps extends Omit<TextFieldProps, 'onFocus' | 'onBlur'> {
   value: string;
@@ -14,7 +14,7 @@ interface ParsedFieldProps<Value> extends TypedFieldProps {
 }
 
 /** Leaves the text alone while it is being typed, then shows how it was read, or why it could not be. */
-export function ParsedField<Value>({ parse, show, error, ...field }: ParsedFieldProps<Value>) {
+export function ParsedField<Value>({ parse, show, error, fill, ...field }: ParsedFieldProps<Value>) {
   const [typing, setTyping] = useState(false);
   const parsed = parse(field.value);
   const finish = () => {
@@ -23,11 +23,20 @@ export function ParsedField<Value>({ parse, show, error, ...field }: ParsedField
       field.onChangeText(show(parsed.value));
   };
   return (
-    <TextField
-      error={error ?? (typing ? undefined : parsed.error)}
-      onFocus={() => setTyping(true)}
-      onBlur={finish}
-      {...field}
-    />
+    <Column gap="sm" fill={fill}>
+      <TextField
+        error={error ?? (typing ? undefined : parsed.error)}
+        onFocus={() => setTyping(true)}
+        onBlur={finish}
+        {...field}
+      />
+      {!typing && parsed.readings && (
+        <Row wrap>
+          {parsed.readings.map(show).map((reading) => (
+            <Chip key={reading} label={reading} onPress={() => field.onChangeText(reading)} />
+          ))}
+        </Row>
+      )}
+    </Column>
   );
 }

@@ -1,4 +1,4 @@
-import type { StateCode } from './table';
+import { forState, type StateCode } from './table';
 
 export type Deadline = 'at once' | 'promptly' | { count: number; unit: 'day' | 'business day' | 'month' };
 
@@ -44,7 +44,6 @@ export const TITLE_PAGE_ELEMENTS = {
 
 const SECRETARY = 'the Secretary of State';
 const COUNTY_CLERK = 'the county clerk';
-const MAY_GO_TO_SECRETARY = `The journal may go to ${SECRETARY}.`;
 
 const days = (count: number): Deadline => ({ count, unit: 'day' });
 const businessDays = (count: number): Deadline => ({ count, unit: 'business day' });
@@ -196,10 +195,9 @@ const DUTIES: Partial<Record<StateCode, Duties>> = {
   },
   WY: {
     copies: { who: `The journal is open to the police, to a subpoena and to ${SECRETARY}.` },
-    death: { note: MAY_GO_TO_SECRETARY },
+    death: { note: `The journal may go to ${SECRETARY}.` },
     loss: { tell: { to: SECRETARY, within: 'promptly' } },
   },
 };
 
-export const dutiesOf = (code: string): Duties =>
-  (Object.hasOwn(DUTIES, code) && DUTIES[code as StateCode]) || {};
+export const dutiesOf = (code: string): Duties => forState(DUTIES, code) ?? {};

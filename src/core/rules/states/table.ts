@@ -515,5 +515,7 @@ export type StateCode = keyof typeof TABLE;
 export const STATES: Record<StateCode, StateRules> = TABLE;
 
 /** A commission holds its state as plain text. */
-export const rulesOf = (code: string): StateRules | undefined =>
-  Object.hasOwn(STATES, code) ? STATES[code as StateCode] : undefined;
+export const forState = <Row>(table: Partial<Record<StateCode, Row>>, code: string): Row | undefined =>
+  Object.hasOwn(table, code) ? table[code as StateCode] : undefined;
+
+export const rulesOf = (code: string): StateRules | undefined => forState(STATES, code);

@@ -28,9 +28,6 @@ export interface DateContext {
   foreignId?: boolean;
 }
 
-/** Beside an error, `readings` are the dates to ask the notary about. */
-export type ParsedDate = Parsed<string> & { readings?: string[] };
-
 const NOT_A_DATE = { error: 'Write the date as month/day/year, such as 03/07/2031.' };
 const SHORT_YEAR = { error: 'Write the year with four digits.' };
 
@@ -87,7 +84,7 @@ export const toIsoDate = (date: Date): string => format(date, 'yyyy-MM-dd');
 export const toTypedDate = formatDate;
 
 /** Reads a typed date as an ISO date. Where it could be more than one, it takes none. */
-export function parseDate(typed = '', context: DateContext = {}): ParsedDate {
+export function parseDate(typed = '', context: DateContext = {}): Parsed<string> {
   if (typed.length > LIMITS.fieldCharacters) return NOT_A_DATE;
   const text = tidy(typed);
   if (!text) return { value: undefined };

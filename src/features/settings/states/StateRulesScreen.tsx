@@ -1,13 +1,27 @@
 import { router } from 'expo-router';
 
-import { rulesOf } from '@/core/rules/states';
+import { dutiesInWords, rulesOf } from '@/core/rules/states';
 import { conflictInWords } from '@/core/rules/states/field-rules';
+import { remoteRuleInWords } from '@/core/rules/states/remote';
 import { Banner, ListGroup, ListRow, Screen } from '@/design';
 import { goBack } from '@/navigation/go-back';
 import { useSetting, useStateCode } from '@/providers/journal';
 
 import { StateSummary } from './StateSummary';
+import { Topics } from './Topics';
 import { useOfferPreset } from './useOfferPreset';
+
+const ACTS = {
+  remote: { label: 'Remote acts', icon: 'videocam-outline' },
+} as const;
+
+const DUTIES = {
+  titlePage: { label: 'Its title page', icon: 'document-text-outline' },
+  copies: { label: 'If someone asks for a copy', icon: 'copy-outline' },
+  loss: { label: 'If it is lost or stolen', icon: 'shield-outline' },
+  leaving: { label: 'When you leave office', icon: 'exit-outline' },
+  death: { label: 'If a notary dies', icon: 'archive-outline' },
+} as const;
 
 export function StateRulesScreen() {
   const code = useStateCode();
@@ -27,7 +41,10 @@ export function StateRulesScreen() {
         )
       }
     >
-      <StateSummary code={code} />
+      <StateSummary code={code}>
+        <Topics title="Notarial acts" topics={ACTS} words={{ remote: remoteRuleInWords(code) }} />
+        <Topics title="Looking after the journal" topics={DUTIES} words={dutiesInWords(code)} />
+      </StateSummary>
       <ListGroup>
         <ListRow
           icon="options-outline"

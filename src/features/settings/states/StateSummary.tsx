@@ -1,11 +1,13 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import type { ReactNode } from 'react';
 
-import { keysOf } from '@/core/lists';
 import { rulesOf } from '@/core/rules/states';
 import { paperBookNotice, rulesInWords } from '@/core/rules/states/summary';
 import { Banner, Column, Icon, ListGroup, ListRow, Text } from '@/design';
 import { useBrowse } from '@/providers/useBrowse';
+
+import { Topics } from './Topics';
 
 const TOPICS = {
   journal: { label: 'Keeping a journal', icon: 'book-outline' },
@@ -17,21 +19,18 @@ const TOPICS = {
   unconfirmed: { label: 'Worth checking', icon: 'help-circle-outline', tone: 'neutral' },
 } as const;
 
-export function StateSummary({ code }: { code: string }) {
+/** What bears on every entry. Children go above the source and the disclaimer. */
+export function StateSummary({ code, children }: { code: string; children?: ReactNode }) {
   const browse = useBrowse();
   const rules = rulesOf(code);
   if (!rules) return null;
 
   const paperBook = paperBookNotice(rules);
-  const summary = rulesInWords(rules);
   return (
     <Column>
       {paperBook && <Banner tone="warning" icon="book" {...paperBook} />}
-      <ListGroup>
-        {keysOf(TOPICS).map(
-          (topic) => !!summary[topic] && <ListRow key={topic} detail={summary[topic]} {...TOPICS[topic]} />,
-        )}
-      </ListGroup>
+      <Topics topics={TOPICS} words={rulesInWords(rules)} />
+      {children}
       <ListGroup>
         <ListRow
           role="link"
