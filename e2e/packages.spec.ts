@@ -1,4 +1,4 @@
-import { button, tap } from './support/controls';
+import { button, pick, tap } from './support/controls';
 import { checkScreen, expect, test } from './support/fixtures';
 import { dragAbove, expectOrder } from './support/sortable';
 
@@ -27,7 +27,7 @@ test('a package is pasted from an email, put in order, and kept beside a starter
   await tap(phone, 'Remove W-9');
   await dragAbove(phone, 'Deed of Trust', 'Note');
   await tap(phone, /^Note/);
-  await phone.getByRole('radio', { name: 'Oath' }).click();
+  await pick(phone, 'Act type', 'Oath');
   await tap(phone, 'Move down');
   await checkScreen(phone, 'package document');
   await tap(phone, 'Done');

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { Parsed } from '@/core/rules/typing/parsed';
-import { Chip, Column, Row, TextField, type TextFieldProps } from '@/design';
+import { ActionRow, Button, Column, Row, TextField, type TextFieldProps } from '@/design';
 
 export interface TypedFieldProps extends Omit<TextFieldProps, 'onFocus' | 'onBlur'> {
   value: string;
@@ -22,21 +22,20 @@ export function ParsedField<Value>({ parse, show, error, fill, ...field }: Parse
     if (parsed.value !== undefined && show(parsed.value) !== field.value)
       field.onChangeText(show(parsed.value));
   };
+  const answers = parsed.readings
+    ?.map(show)
+    .map((reading) => (
+      <Button key={reading} variant="text" label={reading} onPress={() => field.onChangeText(reading)} />
+    ));
   return (
-    <Column gap="sm" fill={fill}>
+    <Column gap={field.row ? 'none' : 'sm'} fill={fill}>
       <TextField
         error={error ?? (typing ? undefined : parsed.error)}
         onFocus={() => setTyping(true)}
         onBlur={finish}
         {...field}
       />
-      {!typing && parsed.readings && (
-        <Row wrap>
-          {parsed.readings.map(show).map((reading) => (
-            <Chip key={reading} label={reading} onPress={() => field.onChangeText(reading)} />
-          ))}
-        </Row>
-      )}
+      {!typing && answers && (field.row ? <ActionRow>{answers}</ActionRow> : <Row wrap>{answers}</Row>)}
     </Column>
   );
 }

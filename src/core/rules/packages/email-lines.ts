@@ -15,11 +15,14 @@ export const isTalk = (line: string): boolean =>
 /** What follows it is the sender's signature. */
 export const isSignOff = (line: string): boolean => SIGN_OFF.test(line);
 
-const LABELLED = /^([^:#]{1,30})[:#] ?\S/;
-const NEVER_A_TITLE = /\b(fees?|total|pay|rate|date|time|no|number|subject|re|fwd?)\b/i;
-const PART_OF_A_TITLE = /\b(exhibit|schedule|addendum|attachment|rider|form|part|note #)/i;
+const LABELLED = /^([^:]{1,30}): ?\S/;
+const NEVER_A_TITLE = /\b(fees?|total|pay|rate|date|time|no\.?|number|subject|re|fwd?)$/i;
+const PART_OF_A_TITLE = /\b(exhibit|schedule|addendum|amendment|attachment|rider|form|part)\b/i;
 
 const DETAILS = [
+  /^(order|loan|file|escrow|ref(erence)?|invoice|confirmation|tracking)( (no\.?|number|id))?[ #]+\S*\d/i,
+  /^(signing|order|appointment) (confirmation|details)$/i,
+  /^\d\d?\/\d\d?(\/\d\d)?$/,
   /\$ ?\d/,
   /\d{3}\W{1,2}\d{3}\W\d{4}/,
   /\S@\S|https?:|www\./i,
@@ -30,7 +33,7 @@ const DETAILS = [
 
 /** Whether a line is a detail of the order, such as its fee, time, address or "Borrower: Ana Ruiz". */
 export function isOrderDetail(line: string): boolean {
-  const [start = '', label] = LABELLED.exec(line) ?? [];
-  if (label) return NEVER_A_TITLE.test(label) || !(usualActType(label) || PART_OF_A_TITLE.test(start));
+  const label = LABELLED.exec(line)?.[1];
+  if (label) return NEVER_A_TITLE.test(label) || !(usualActType(label) || PART_OF_A_TITLE.test(label));
   return !!parseDate(line).value || (DETAILS.some((detail) => detail.test(line)) && !usualActType(line));
 }

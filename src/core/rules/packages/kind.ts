@@ -35,6 +35,7 @@ const LIEN = anyOf('liens?');
 const VEHICLE = anyOf('vehicles?|auto(mobile)?|car|truck|motorcycle|boat|vessel|dmv|vin|odometer');
 
 const HINT_OF_LAND = anyOf('property|land|lease|house|home|condo(minium)?|parcel|lot|acres?|heirship|escrow');
+const CHANGES_HANDS = anyOf('transfer|title|vesting|grant|assignment');
 const NEITHER = anyOf(
   'passport|travel|visa|immigration|citizenship|i 9|school|student|enrollment|diploma|transcript',
   'minor|parental|child|custody|adoption|guardianship|paternity|birth|marriage|name|signature|identity',
@@ -52,11 +53,15 @@ export function knownKind(title: string, answers: KindAnswers = {}): DocumentKin
   if (Object.hasOwn(answers, words)) return answers[words];
   if (has(POWER_OF_ATTORNEY)) return 'power_of_attorney';
   if (has(CONVEYANCE) || has(AFFECTS_LAND)) return 'real_property';
-  if (has(VEHICLE)) return 'other';
+  if (has(VEHICLE) && !has(HINT_OF_LAND)) return 'other';
+  if (has(LIEN)) return 'real_property';
+
+  // Calling a deed "other" would skip its thumbprint unasked, so any doubt leaves a title unknown.
+  const mayBeLand = has(HINT_OF_LAND) || has(CHANGES_HANDS);
+  if (has(NEITHER) || commonDocumentCalled(words)) return mayBeLand ? undefined : 'other';
 
   const standsAlone = !/\p{L}/u.test(words.replace(SHORT_FOR_A_DEED, ''));
-  if (has(LIEN) || (has(SHORT_FOR_A_DEED) && (standsAlone || has(ABOUT_A_LOAN)))) return 'real_property';
-  return !has(HINT_OF_LAND) && (has(NEITHER) || commonDocumentCalled(words)) ? 'other' : undefined;
+  return has(SHORT_FOR_A_DEED) && (standsAlone || has(ABOUT_A_LOAN)) ? 'real_property' : undefined;
 }
 
 /** A guess from the title, which the notary can change. It decides when a thumbprint is asked for. */

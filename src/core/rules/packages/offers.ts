@@ -10,21 +10,23 @@ import { cleanLine, sameness } from '../typing/text';
 export interface Offer {
   document: PackageDocument;
   ticked: boolean;
-  /** Why it starts unticked. */
-  note?: string;
+  /** Why it starts unticked: the title is already there, or the line does not look like one. */
+  skipped?: 'repeat' | 'doubtful';
 }
 
-const REPEAT = 'Already added. Tick it to add another.';
-const NO_DOCUMENT = 'Doesn’t look like a document';
 const TOO_LONG = { error: `Add up to ${LIMITS.documents} lines at a time.` };
 
-const skipped = (document: PackageDocument, note: string): Offer => ({ document, ticked: false, note });
+const unticked = (document: PackageDocument, skipped: Offer['skipped']): Offer => ({
+  document,
+  ticked: false,
+  skipped,
+});
 
 /** A package's documents. Two loans can each have a deed of trust, so only the notary can skip a repeat. */
 export function offersOf(documents: PackageDocument[], presentTitles: string[] = []): Offer[] {
   const present = new Set(presentTitles.map(sameness));
   return documents.map((document) =>
-    present.has(sameness(document.title)) ? skipped(document, REPEAT) : { document, ticked: true },
+    present.has(sameness(document.title)) ? unticked(document, 'repeat') : { document, ticked: true },
   );
 }
 
@@ -35,7 +37,7 @@ function withChoicesOf(earlier: Offer[], offers: Offer[]): Offer[] {
   const byTitle = groupBy(earlier, ({ document }) => document.title);
   return offers.map((offer) => {
     const before = byTitle.get(offer.document.title)?.shift();
-    const chosen = before && before.ticked === !!before.note;
+    const chosen = before && before.ticked === !!before.skipped;
     return chosen ? { ...offer, ticked: before.ticked } : offer;
   });
 }
@@ -54,7 +56,7 @@ export function offersFromText(
   const offers = offersOf(
     items.map(({ title }) => titled(title)),
     presentTitles,
-  ).map((offer, at) => (items[at]?.doubtful ? skipped(offer.document, NO_DOCUMENT) : offer));
+  ).map((offer, at) => (items[at]?.doubtful ? unticked(offer.document, 'doubtful') : offer));
   return { value: withChoicesOf(earlier, offers) };
 }
 
@@ -66,4 +68,4 @@ export const tickedDocuments = (offers: Offer[]): PackageDocument[] =>
 
 /** A lone title that is ticked leaves nothing to choose. */
 export const needsPreview = (offers: Offer[]): boolean =>
-  offers.length > 1 || offers.some(({ note }) => note);
+  offers.length > 1 || offers.some(({ skipped }) => skipped);

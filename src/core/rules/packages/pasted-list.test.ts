@@ -25,9 +25,10 @@ const TITLES = [
   'Deed of Trust; Assignment of Rents',
   'Exhibit A: Legal Description',
   'Deed of Trust ($250,000)',
+  'Amendment #1',
 ];
 
-const ROMAN = 'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix'.split(' ');
+const ROMAN = 'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix xx'.split(' ');
 const letter = (number) => String.fromCharCode(96 + number);
 
 test.each([
@@ -79,6 +80,8 @@ test('an order’s details are not taken for documents, but each is there to tic
   const details = [
     'Re: Estate of A. Specimen',
     'Order #4471',
+    'Loan No. 77-1204',
+    '1/8/27',
     'Borrower: Ana Ruiz',
     'Fee: $150.00',
     'Deed fee: $15',
@@ -108,7 +111,7 @@ test('a title that is already there is offered with a word, from a package or a 
     (one) => STARTERS.find(({ name }) => name === one).documents,
   );
   const present = refinance.map(({ title }) => title);
-  const repeat = { ticked: false, note: expect.stringContaining('Already added') };
+  const repeat = { ticked: false, skipped: 'repeat' };
   expect(offersOf(heloc, present)).toEqual(heloc.map((document) => ({ document, ...repeat })));
   expect(offersFromText('deed of  trust\nNote', present).value).toMatchObject([repeat, { ticked: true }]);
 });

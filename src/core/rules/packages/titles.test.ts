@@ -20,11 +20,14 @@ each([
     'Durable Power-of-Attorney; P.O.A. for real estate; DPOAHC; Pwr of Atty; Vehicle POA',
     'Carta Poder; Poder Notarial; Procuração; Procuration; Procura speciale; Generalvollmacht',
   ],
-  ['other', 'Vehicle Lien Release; DOT Physical Affidavit; Affidavit; School Enrollment Form; E&O Agreement'],
+  [
+    'other',
+    'Vehicle Lien Release; DOT Physical Affidavit; DOT Drug Test Release; Affidavit; School Enrollment Form; E&O Agreement',
+  ],
   [
     undefined,
     'Mortgagor’s Affidavit; Indeed Offer Letter; DOT Form 12; Letter for Todd; Form 593; constructor',
-    'Lease Agreement; Child’s Property Transfer; Affidavit of Heirship',
+    'Lease Agreement; Parent-Child Transfer; Name Change on Title; Sale of Truck and Land; Affidavit of Heirship',
   ],
 ])('%s is known to be of the kind %s', (title, kind) => {
   expect([knownKind(title), suggestKind(title)]).toEqual([kind, kind ?? 'other']);

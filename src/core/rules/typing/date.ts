@@ -47,6 +47,8 @@ const ORDERS: [shape: RegExp, order: 'mdy' | 'dmy' | 'ymd', abroadOnly?: true][]
   [/^(\d{4})(\d\d)(\d\d)$/, 'ymd'],
   [/^(\d\d?) (\d\d?) (\d\d|\d{4})$/, 'dmy', true],
   [/^(\d\d)(\d\d)(\d\d|\d{4})$/, 'dmy', true],
+  [/^(\d\d) (\d\d) (\d\d)$/, 'ymd', true],
+  [/^(\d\d)(\d\d)(\d\d)$/, 'ymd', true],
 ];
 
 function wordsOf(text: string): string {

@@ -7,7 +7,7 @@ import { SortableList, type Scroller } from '@/components/reorder/SortableList';
 import { formatCount } from '@/core/model/display';
 import { ACT_TYPES } from '@/core/model/vocabulary';
 import { titleError, type PackageRow } from '@/core/rules/packages/package-form';
-import { Button, ChoiceChips, IconButton, Section, Sheet, Text, TextField } from '@/design';
+import { Button, ChoiceRow, IconButton, ListGroup, Section, Sheet, Text, TextField } from '@/design';
 
 const ACT_CHOICES = { entry: 'Same as the entry', ...ACT_TYPES };
 
@@ -67,19 +67,22 @@ function DocumentSheet({ row, onDone, children }: DocumentSheetProps) {
   const finish = () => onDone(edited);
   return (
     <Sheet title="Document" onClose={finish} footer={<Button label="Done" onPress={finish} />}>
-      <TextField
-        label="Title"
-        autoCapitalize="words"
-        value={edited.title}
-        error={titleError(edited.title)}
-        onChangeText={(title) => setEdited({ ...edited, title })}
-      />
-      <ChoiceChips
-        label="Act type"
-        options={ACT_CHOICES}
-        value={edited.actType ?? 'entry'}
-        onChange={(choice) => setEdited({ ...edited, actType: choice === 'entry' ? undefined : choice })}
-      />
+      <ListGroup>
+        <TextField
+          row
+          label="Title"
+          autoCapitalize="words"
+          value={edited.title}
+          error={titleError(edited.title)}
+          onChangeText={(title) => setEdited({ ...edited, title })}
+        />
+        <ChoiceRow
+          label="Act type"
+          options={ACT_CHOICES}
+          value={edited.actType ?? 'entry'}
+          onChange={(choice) => setEdited({ ...edited, actType: choice === 'entry' ? undefined : choice })}
+        />
+      </ListGroup>
       {children}
     </Sheet>
   );

@@ -48,7 +48,7 @@ export function PackagesScreen() {
         <EmptyState
           icon="albums-outline"
           title="No packages yet"
-          message="A package adds a whole signing’s documents to an entry in one tap."
+          message="A package adds a whole signing’s documents to an entry at once."
         />
       ) : (
         <Section title="Your packages">

@@ -26,7 +26,7 @@ export function TitlesField({ form, error, ref, onChange }: TitlesFieldProps) {
   const offers = form.offers?.value ?? [];
   const typed = needsPreview(offers) ? undefined : documents[0]?.title;
   return (
-    <Column gap="sm">
+    <Column>
       <TextField
         multiline
         ref={ref}
@@ -57,7 +57,7 @@ export function TitlesField({ form, error, ref, onChange }: TitlesFieldProps) {
       )}
       {documents.length > 0 && (
         <Button
-          variant="outlined"
+          variant="tinted"
           label={`Add ${formatCount(documents.length, 'document')}`}
           onPress={() => onChange(withDocuments(form, documents))}
         />
