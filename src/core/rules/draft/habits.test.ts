@@ -111,6 +111,12 @@ describe('the usual place', () => {
   ])('%s', (_, visits, place) => expect(habitsAfter(...visits).usualPlace).toBe(place));
 });
 
+test('a corrected place is suggested as corrected', () => {
+  const corrections = [{ record: { fields: [{ key: 'place', value: 'My office' }] } }];
+  const visits = ['Ames', 'Brown'].map((name) => ({ ...visit(name, { place: 'My ofice' }), corrections }));
+  expect(habitsOf(visits).usualPlace).toBe('My office');
+});
+
 describe('the amounts to fill in', () => {
   const ONE = { acts: 1, documents: 1 };
   const counter = { amounts: { feeCents: 1000, stampCount: 1 } };

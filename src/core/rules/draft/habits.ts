@@ -1,7 +1,8 @@
 import { LIMITS } from '../../limits';
 import { distinct, groupBy } from '../../lists';
+import { correctedEntry } from '../../model/corrected';
 import type { EntryContent, Person } from '../../model/entry';
-import { actsOf, currentStanding, peopleOf } from '../../model/parts';
+import { currentStanding, peopleOf, performedActsOf } from '../../model/parts';
 import type { JournalEntry } from '../../model/source';
 import { privateWordsOf, type PackageDocument } from '../packages';
 import { plainWords } from '../typing/plain-words';
@@ -80,7 +81,7 @@ function titlesOf(entries: EntryContent[]): PackageDocument[] {
   const short = entries.filter(({ documents }) => documents.length <= FEW_DOCUMENTS);
   return distinct([...short, ...entries]).flatMap((entry) =>
     entry.documents
-      .filter(({ title }) => privateWordsOf(title).length === 0 && !namesAClient(title, entry))
+      .filter(({ title, oral }) => !oral && privateWordsOf(title).length === 0 && !namesAClient(title, entry))
       .map(({ title, actType }) => ({ title, actType: actType === 'other' ? undefined : actType })),
   );
 }
@@ -113,7 +114,7 @@ function placesOf(entries: EntryContent[]): Pick<Habits, 'workplaces' | 'otherPl
 function jobOf(entry: JournalEntry): Job {
   const { feeCents, otherFeeCents, stampCount } = currentStanding(entry).amounts;
   return {
-    acts: actsOf(entry.record).length,
+    acts: performedActsOf(entry.record).length,
     documents: entry.record.documents.length,
     cents: otherFeeCents ? otherFeeCents + (feeCents ?? 0) : feeCents,
     notarialCents: feeCents,
@@ -128,7 +129,12 @@ const ratesOf = (jobs: Job[]) =>
 
 /** Takes entries newest first. */
 export function habitsOf(entries: JournalEntry[]): Habits {
-  const records = entries.map(({ record }) => record);
+  const records = entries.map((entry) =>
+    correctedEntry(
+      entry.record,
+      entry.corrections.map(({ record }) => record),
+    ),
+  );
   const done = entries.filter((entry) => !entry.record.declinedReason && !currentStanding(entry).voided);
   const jobs = done.map(jobOf);
   const dated = done.map(({ record }) =>

@@ -2,9 +2,15 @@ import type { PackageDocument } from './completion';
 import { offersFromText, tickedDocuments, type Offer } from './offers';
 import { LIMITS } from '../../limits';
 import type { DocumentPackage } from '../../model/settings';
+import { ACT_TYPES } from '../../model/vocabulary';
 import type { Parsed } from '../typing/parsed';
 import { plainWords } from '../typing/plain-words';
 import { cleanLine, parseLine } from '../typing/text';
+
+const { acknowledgment, jurat, oath, affirmation, copy_cert, other } = ACT_TYPES;
+
+/** Packages sync to 1.0 phones too, which can read no other act. */
+export const PACKAGE_ACT_TYPES = { acknowledgment, jurat, oath, affirmation, copy_cert, other };
 
 /** Titles can repeat and change, so a row being edited has a key of its own. */
 export interface PackageRow extends PackageDocument {

@@ -107,3 +107,22 @@ describe('an expired ID', () => {
     });
   });
 });
+
+test('a couple on one Texas deed is questioned above $11', () => {
+  const charging = (feeCents) => asked('TX', { amounts: { feeCents } });
+  expect([charging(1100), charging(2000)]).toEqual([[], [expect.stringContaining('$11.00 for 2 acts')]]);
+});
+
+test('nothing is asked about a declined signer, a remote signer’s thumb or an interpreter’s ID', () => {
+  const refused = { ...deed, acts: [{ signerId: 'ana', declinedReason: 'Expired ID' }] };
+  const interpreter = { ...ben, role: 'interpreter', idMethod: 'personal_knowledge' };
+  expect(asked('AZ', { signers: [{ ...ana, idExpires: '2020-01-01' }], documents: [refused] })).toEqual([]);
+  expect(asked('AZ', { mode: 'remote', documents: [deed] })).toEqual([]);
+  expect(asked('CA', { witnesses: [interpreter] })).toEqual([]);
+});
+
+test('an act is questioned where the state’s whole list lacks it', () => {
+  const documents = [{ ...letter, actType: 'copy_cert' }];
+  expect(asked('NY', { documents })).toEqual([expect.stringMatching(/^act: .*copy certification.*New York/)]);
+  expect([...asked('TX', { documents }), ...asked('NJ', { documents })]).toEqual([]);
+});

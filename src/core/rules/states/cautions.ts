@@ -1,15 +1,18 @@
+import { actsAllowed } from './acts';
 import { expiredIdVerdict } from './expired-id';
 import { feeCapCents, lineCapsCents } from './fee-cap';
 import type { StateRules } from './rules';
 import { rulesOf } from './table';
 import { stateWantsThumbprint } from './thumbprint';
-import { listInWords } from './wording';
+import { inSentence, listInWords } from './wording';
+import { distinct, groupBy } from '../../lists';
 import { formatCount, formatMoney } from '../../model/display';
 import type { EntryContent, Person } from '../../model/entry';
-import { actsOf, fullName, peopleOf, signerIdsOf } from '../../model/parts';
+import { actsOf, fullName, peopleOf, performedActsOf } from '../../model/parts';
+import { ACT_TYPES } from '../../model/vocabulary';
 
 interface Caution {
-  key: 'fee' | 'thumbprint' | 'personal_knowledge' | 'expired_id';
+  key: 'act' | 'fee' | 'thumbprint' | 'personal_knowledge' | 'expired_id';
   title: string;
   message: string;
 }
@@ -18,8 +21,28 @@ type Check = (entry: EntryContent, rules: StateRules, today: string) => Caution[
 
 const namesOf = (people: Person[]) => listInWords(people.map(fullName));
 
+/** Those on whose identity an act rests: not a signer who was declined, nor a bystander. */
+function reliedOn(entry: EntryContent): Person[] {
+  const lines = groupBy(actsOf(entry), ({ signer }) => signer.id);
+  return peopleOf(entry).filter(({ id, role }) =>
+    role
+      ? role === 'witness' || role === 'subscribing_witness'
+      : !lines.get(id)?.every((act) => act.declinedReason),
+  );
+}
+
+const unlistedActs: Check = (entry, { name }) => {
+  const allowed = actsAllowed(entry.commission.state);
+  const unlisted = distinct(performedActsOf(entry).map(({ document }) => document.actType))
+    .filter((act) => !allowed.includes(act))
+    .map((act) => inSentence(ACT_TYPES[act]));
+  if (unlisted.length === 0) return [];
+  const message = `We did not find ${listInWords(unlisted, 'or')} among the notarial acts of ${name}.`;
+  return [{ key: 'act', title: 'This act may not be allowed', message }];
+};
+
 const expiredIds: Check = (entry, rules, today) =>
-  peopleOf(entry).flatMap((person) => {
+  reliedOn(entry).flatMap((person) => {
     const verdict = rules.expiredId && expiredIdVerdict(entry.commission.state, person, today);
     if (person.idMethod !== 'id' || !verdict || verdict.accepted) return [];
     const message = `${fullName(person)} showed an expired ID. ${verdict.message}`;
@@ -27,17 +50,20 @@ const expiredIds: Check = (entry, rules, today) =>
   });
 
 const personalKnowledge: Check = (entry, { name, rejectsPersonalKnowledge }) => {
-  const known = peopleOf(entry).filter(({ idMethod }) => idMethod === 'personal_knowledge');
+  const known = reliedOn(entry).filter(({ idMethod }) => idMethod === 'personal_knowledge');
   if (!rejectsPersonalKnowledge || known.length === 0) return [];
   const message = `${name} does not accept personal knowledge as identification, and this entry relies on it for ${namesOf(known)}.`;
   return [{ key: 'personal_knowledge', title: 'Personal knowledge is not enough', message }];
 };
 
-const missingThumbprints: Check = ({ commission, signers, documents }, { name }) => {
-  const missing = signers.filter(({ id, thumbprint, noThumbprintReason }) => {
-    const signed = documents.filter((document) => signerIdsOf(document).includes(id));
-    return !thumbprint && !noThumbprintReason && stateWantsThumbprint(commission.state, signed);
-  });
+const missingThumbprints: Check = (entry, { name }) => {
+  if (entry.mode === 'remote') return [];
+  const wanting = performedActsOf(entry).filter(({ document }) =>
+    stateWantsThumbprint(entry.commission.state, [document]),
+  );
+  const missing = distinct(wanting.map(({ signer }) => signer)).filter(
+    ({ thumbprint, noThumbprintReason }) => !thumbprint && !noThumbprintReason,
+  );
   if (missing.length === 0) return [];
   const message = `${name} requires a thumbprint for a real property document or a power of attorney. There is no print, and no reason why not, for ${namesOf(missing)}.`;
   return [{ key: 'thumbprint', title: 'A thumbprint is missing', message }];
@@ -49,7 +75,7 @@ const feeAboveCap: Check = (entry, { name }) => {
     {
       fee: amounts.feeCents,
       cap: feeCapCents(commission.state, documents),
-      acts: actsOf(entry).length,
+      acts: performedActsOf(entry).length,
     },
     ...documents.flatMap((document) =>
       lineCapsCents(commission.state, document).map((cap, at) => ({
@@ -71,7 +97,7 @@ const feeAboveCap: Check = (entry, { name }) => {
 export function cautionsFor(entry: EntryContent, today: string): Caution[] {
   const rules = rulesOf(entry.commission.state);
   if (!rules || entry.declinedReason) return [];
-  return [expiredIds, personalKnowledge, missingThumbprints, feeAboveCap].flatMap((check) =>
+  return [unlistedActs, expiredIds, personalKnowledge, missingThumbprints, feeAboveCap].flatMap((check) =>
     check(entry, rules, today),
   );
 }

@@ -6,13 +6,21 @@ const PRINTED_ON_AN_ID: BuiltInKey[] = ['address', 'dob', 'idNumber'];
 
 /** What a state says about one field of the template. */
 export function fieldRule(code: string, key: string) {
-  const { requires = [], bars = [], partial = [], unconfirmed = [], needsThumbprint } = rulesOf(code) ?? {};
+  const {
+    requires = [],
+    wantsIfAny = [],
+    bars = [],
+    partial = [],
+    unconfirmed = [],
+    needsThumbprint,
+  } = rulesOf(code) ?? {};
   const among = (keys: BuiltInKey[]) => keys.some((listed) => listed === key);
   const pictures = (keys: BuiltInKey[]) =>
     key === 'idPhoto' && keys.some((listed) => PRINTED_ON_AN_ID.includes(listed));
   const barred = among(bars) || pictures([...bars, ...partial]);
   return {
     required: among(requires),
+    wanted: among([...requires, ...wantsIfAny]),
     requiredForDeeds: key === 'thumbprint' && !!needsThumbprint,
     barred,
     partial: among(partial),
@@ -37,7 +45,7 @@ export function rulesBrokenBy(code: string, { key, enabled, required, partial }:
     rule.barred && enabled && `${state} does not allow ${barredDetail} in a journal.`,
     rule.partial && enabled && !partial && `${state} allows only ${partInWords(key)}.`,
     rule.requiredForDeeds && !enabled && `${state} requires a thumbprint for deeds and powers of attorney.`,
-    rule.required && !enabled && `${state} requires a journal to record the ${field}.`,
+    rule.wanted && !enabled && `${state} requires a journal to record the ${field}.`,
     rule.required && !required && `${state} requires the ${field}, and an optional field can be left blank.`,
     rule.required && !rule.partial && partial && `${state} asks for the ${field}, not just a part of it.`,
   ].filter((broken) => typeof broken === 'string');

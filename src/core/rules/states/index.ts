@@ -1,3 +1,4 @@
+export { actsAllowed } from './acts';
 export { cautionsFor } from './cautions';
 export { dueDate } from './due-date';
 export { dutiesOf, TITLE_PAGE_ELEMENTS } from './duties';
@@ -6,7 +7,6 @@ export { expiredIdVerdict } from './expired-id';
 export { feeCapCents, lineCapsCents, type ChargedDocument } from './fee-cap';
 export { parseState, stateNamed } from './parse-state';
 export { templateFor } from './preset';
-export { remoteNeeds, type RemoteElement } from './remote';
 export { splitFee, type FeeSplit } from './split-fee';
 export { rulesOf, STATES, type StateCode } from './table';
 export { stateWantsThumbprint } from './thumbprint';

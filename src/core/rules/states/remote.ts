@@ -1,14 +1,15 @@
 import { forState, type StateCode } from './table';
 import { listInWords, sentences } from './wording';
 
-const ELEMENTS = {
+/** By their fields' keys. The editor asks for them all, in every state. */
+export const REMOTE_ELEMENTS = {
   platform: 'the platform',
   recording: 'where the recording is kept',
   signerLocation: 'where the signer was',
   identityProof: 'how identity was proved',
 } as const;
 
-export type RemoteElement = keyof typeof ELEMENTS;
+type RemoteElement = keyof typeof REMOTE_ELEMENTS;
 
 const REMOTE: Partial<Record<StateCode, { needs?: RemoteElement[]; note?: string }>> = {
   CO: { needs: ['platform'] },
@@ -33,10 +34,10 @@ const REMOTE: Partial<Record<StateCode, { needs?: RemoteElement[]; note?: string
   WA: { note: 'A note that the act was remote stands in for a signature.' },
 };
 
-/** What the entry of a remote act must hold, beyond the state's usual list. */
-export const remoteNeeds = (code: string): RemoteElement[] => forState(REMOTE, code)?.needs ?? [];
-
 export function remoteRuleInWords(code: string): string {
   const { needs, note } = forState(REMOTE, code) ?? {};
-  return sentences(needs && `Also record ${listInWords(needs.map((element) => ELEMENTS[element]))}.`, note);
+  return sentences(
+    needs && `Also record ${listInWords(needs.map((element) => REMOTE_ELEMENTS[element]))}.`,
+    note,
+  );
 }

@@ -22,6 +22,10 @@ export interface StateRules {
 
   /** Beyond the name and the document title, which every entry has. */
   requires?: BuiltInKey[];
+  /** Recorded where there is one, so they are on but optional. */
+  wantsIfAny?: BuiltInKey[];
+  /** Who is recorded besides the signers. */
+  others?: string;
   /** Where the law asks for less than `requires` says. */
   proviso?: string;
   bars?: BuiltInKey[];

@@ -2,7 +2,10 @@ import { keepingPeriod } from './duties-in-words';
 import { expiredIdRule } from './expired-id';
 import type { StateRules } from './rules';
 import { fieldInWords, listInWords, partInWords, sentences } from './wording';
+import { groupBy } from '../../lists';
 import { formatDate, formatMoney } from '../../model/display';
+import type { Field } from '../../model/fields/shape';
+import { BUILT_IN_FIELDS, type BuiltInKey } from '../../model/template';
 
 const DUTIES = {
   required: 'A journal is required.',
@@ -27,6 +30,19 @@ export function paperBookNotice(rules: StateRules): { title: string; message: st
   };
 }
 
+function recordingRule({ requires = [], wantsIfAny = [], others, proviso }: StateRules) {
+  const named = (keys: BuiltInKey[]) => listInWords(keys.map(fieldInWords));
+  const byOccasion = groupBy(requires, (key) => (BUILT_IN_FIELDS[key] as Field).only);
+  return sentences(
+    ...[...byOccasion].map(
+      ([only, keys]) => `${only ? `For ${only}` : 'Besides the act itself'}, the ${named(keys)}.`,
+    ),
+    others && `Name ${others}.`,
+    wantsIfAny.length && `Note the ${named(wantsIfAny)}, if there is one.`,
+    proviso,
+  );
+}
+
 function feeRule({ feeCap, furtherSignature, closingFee }: StateRules) {
   if (!feeCap) return '';
   const caps = Object.entries(typeof feeCap === 'number' ? { act: feeCap } : feeCap);
@@ -39,7 +55,7 @@ function feeRule({ feeCap, furtherSignature, closingFee }: StateRules) {
 
 /** The state's rules in a few lines. Only the last topic holds anything unconfirmed. */
 export function rulesInWords(rules: StateRules) {
-  const { requires = [], bars = [], partial = [], unconfirmed = [] } = rules;
+  const { bars = [], partial = [], unconfirmed = [] } = rules;
   return {
     journal: sentences(
       rules.onlyWhen
@@ -49,10 +65,7 @@ export function rulesInWords(rules: StateRules) {
       rules.medium === 'electronic' && 'It may be electronic.',
       rules.keepYears && `Keep it for ${keepingPeriod(rules)}.`,
     ),
-    recorded: sentences(
-      requires.length && `Besides the act itself, the ${listInWords(requires.map(fieldInWords))}.`,
-      rules.proviso,
-    ),
+    recorded: recordingRule(rules),
     barred: sentences(
       bars.length && `No ${listInWords(bars.map(fieldInWords), 'or')}.`,
       ...partial.map((key) => `Only ${partInWords(key)}.`),

@@ -62,7 +62,7 @@ test('a new preset keeps the notary’s own fields, and nothing of the old state
 
 test('a template from another state is named as being at odds', () => {
   expect(conflictInWords('TX', templateFor('CA'))).toBe(
-    'Your template records more than Texas allows: the ID number and thumbprint. It asks for less than Texas requires: the address and document date.',
+    'Your template records more than Texas allows: the ID number and thumbprint. It asks for less than Texas requires: the address, document date, grantee, original grantee and county of the land.',
   );
   expect(conflictInWords('CA', templateFor('MT'))).toBe(
     'Your template asks for less than California requires: the ID number, ID issuer and thumbprint.',

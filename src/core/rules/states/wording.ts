@@ -6,9 +6,17 @@ export const sentences = (...parts: (string | false | 0 | undefined)[]): string 
 export const listInWords = (items: string[], conjunction: 'and' | 'or' = 'and'): string =>
   [items.slice(0, -1).join(', '), ...items.slice(-1)].filter(Boolean).join(` ${conjunction} `);
 
-/** A field's label inside a sentence: "date of birth", but "ID number". */
+/** A label inside a sentence: "date of birth", but "ID number". */
+export const inSentence = (label: string): string => label.replace(/^.[a-z]/, (start) => start.toLowerCase());
+
+/** Labels that cannot follow "the". */
+const AS_NOUNS: Partial<Record<BuiltInKey, string>> = {
+  oathGiven: 'giving of an oath',
+  sworn: 'witness’s oath',
+};
+
 export const fieldInWords = (key: BuiltInKey): string =>
-  BUILT_IN_FIELDS[key].label.replace(/^.[a-z]/, (start) => start.toLowerCase());
+  AS_NOUNS[key] ?? inSentence(BUILT_IN_FIELDS[key].label);
 
 /** What is left of a field that is recorded in part. */
 export const partInWords = (key: BuiltInKey): string =>

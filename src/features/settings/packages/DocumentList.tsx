@@ -5,11 +5,14 @@ import { reordered } from '@/components/reorder/reordered';
 import { RowButton } from '@/components/reorder/RowButton';
 import { SortableList, type Scroller } from '@/components/reorder/SortableList';
 import { formatCount } from '@/core/model/display';
-import { ACT_TYPES } from '@/core/model/vocabulary';
-import { titleError, type PackageRow } from '@/core/rules/packages/package-form';
+import type { ActType } from '@/core/model/vocabulary';
+import { PACKAGE_ACT_TYPES, titleError, type PackageRow } from '@/core/rules/packages/package-form';
 import { Button, ChoiceRow, IconButton, ListGroup, Section, Sheet, Text, TextField } from '@/design';
 
-const ACT_CHOICES = { entry: 'Same as the entry', ...ACT_TYPES };
+const ACT_CHOICES: Partial<Record<ActType | 'entry', string>> = {
+  entry: 'Decided in the entry',
+  ...PACKAGE_ACT_TYPES,
+};
 
 const keyOf = ({ key }: PackageRow) => key;
 

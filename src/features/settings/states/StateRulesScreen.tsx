@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { dutiesInWords, rulesOf } from '@/core/rules/states';
+import { actsInWords } from '@/core/rules/states/acts';
 import { conflictInWords } from '@/core/rules/states/field-rules';
 import { remoteRuleInWords } from '@/core/rules/states/remote';
 import { Banner, ListGroup, ListRow, Screen } from '@/design';
@@ -12,6 +13,7 @@ import { Topics } from './Topics';
 import { useOfferPreset } from './useOfferPreset';
 
 const ACTS = {
+  allowed: { label: 'Acts you may perform', icon: 'ribbon-outline' },
   remote: { label: 'Remote acts', icon: 'videocam-outline' },
 } as const;
 
@@ -42,7 +44,11 @@ export function StateRulesScreen() {
       }
     >
       <StateSummary code={code}>
-        <Topics title="Notarial acts" topics={ACTS} words={{ remote: remoteRuleInWords(code) }} />
+        <Topics
+          title="Notarial acts"
+          topics={ACTS}
+          words={{ allowed: actsInWords(code), remote: remoteRuleInWords(code) }}
+        />
         <Topics title="Looking after the journal" topics={DUTIES} words={dutiesInWords(code)} />
       </StateSummary>
       <ListGroup>
