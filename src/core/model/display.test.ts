@@ -1,4 +1,30 @@
-import { formatMoment, formatName, formatPhone, formatTime } from './display';
+import fc from 'fast-check';
+
+import {
+  formatDate,
+  formatMiles,
+  formatMoney,
+  formatNumber,
+  formatMoment,
+  formatName,
+  formatPhone,
+  formatTime,
+} from './display';
+
+test('numbers and dates read as American English has them', () => {
+  const agrees = fc.property(fc.integer(), fc.nat(60_000), (number, days) => {
+    const day = new Date(Date.UTC(1900, 0, 1 + days));
+    expect([formatNumber, formatMoney, formatMiles].map((format) => format(number))).toEqual([
+      number.toLocaleString('en-US'),
+      (number / 100).toLocaleString('en-US', { style: 'currency', currency: 'USD' }),
+      (number / 10).toLocaleString('en-US', { minimumFractionDigits: 1 }),
+    ]);
+    expect(formatDate(day.toISOString().slice(0, 10))).toBe(
+      day.toLocaleDateString('en-US', { dateStyle: 'medium', timeZone: 'UTC' }),
+    );
+  });
+  fc.assert(agrees, { seed: 1 });
+});
 
 test.each([
   'Anne McDonald',

@@ -1,14 +1,16 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 
 import { zoneName } from './zones';
 import type { Clock } from '../ports/clock';
 
 export { formatName } from './name-case';
 
-const dollars = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
-const tenths = new Intl.NumberFormat('en-US', { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+// An archive's pages are made again elsewhere and compared, so nothing here asks Intl or the device's time zone.
+
+const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+
+const grouped = (value: number, decimals: number) =>
+  value.toFixed(decimals).replace(/\B(?=(\d{3})+\b)/g, ',');
 
 /** A date whose UTC fields read as the clock on the wall did. */
 const wallClock = (at: Date | string, utcOffsetMinutes: number) =>
@@ -22,11 +24,13 @@ export function today(clock: Clock): string {
   return localDateOf(now, clock.utcOffsetMinutes(now));
 }
 
-export const formatMoney = (cents: number): string => dollars.format(cents / 100);
-export const formatMiles = (mileageTenths: number): string => tenths.format(mileageTenths / 10);
-export const formatDate = (isoDate: string): string => format(parseISO(isoDate), 'MMM d, yyyy');
+export const formatMoney = (cents: number): string =>
+  `${cents < 0 ? '-' : ''}$${grouped(Math.round(Math.abs(cents)) / 100, 2)}`;
+export const formatMiles = (mileageTenths: number): string => grouped(mileageTenths / 10, 1);
+export const formatDate = (isoDate: string): string =>
+  `${MONTHS[Number(isoDate.slice(5, 7)) - 1]} ${Number(isoDate.slice(8, 10))}, ${isoDate.slice(0, 4)}`;
 
-export const formatNumber = (count: number): string => count.toLocaleString('en-US');
+export const formatNumber = (count: number): string => grouped(count, 0);
 export const formatCount = (count: number, one: string, many = `${one}s`): string =>
   `${formatNumber(count)} ${count === 1 ? one : many}`;
 
@@ -42,7 +46,6 @@ const US_PHONE = /^(?:\+?1)?[ .(-]*([2-9]\d\d)[ .)-]*([2-9]\d\d)[ .-]?(\d{4})(?!
 /** "(916) 555-0100". What follows the number, and a foreign number, stay as typed. */
 export const formatPhone = (phone: string): string => phone.replace(US_PHONE, '($1) $2-$3');
 
-/** Not by Intl, whose space before "PM" differs from engine to engine. */
 export function formatTime(at: string, utcOffsetMinutes: number): string {
   const wall = wallClock(at, utcOffsetMinutes);
   const hour = wall.getUTCHours();
