@@ -1,6 +1,7 @@
 import { tokenizer } from '../formats/search/tokens';
 import type { Journal, JournalTopic } from '../model/journal';
 import type { JournalEntry } from '../model/source';
+import { entryPageOf, mustRead } from '../model/unread';
 import type { Clock } from '../ports/clock';
 import type { Lifecycle } from '../ports/lifecycle';
 import type { NetworkState } from '../ports/network';
@@ -10,6 +11,7 @@ import { openDeviceValues } from '../store/device-values';
 import { deleteOrphanImages, draftsOf } from '../store/drafts';
 import { readDayTotals } from '../store/entries/day-totals';
 import { findEntry, progressOf, readEntries } from '../store/entries/read-entries';
+import { rereadRecords } from '../store/entries/reread';
 import { submitCorrection, submitEntry } from '../store/entries/submit';
 import { readLedger, readUnsynced } from '../store/ledger/read-ledger';
 import { readServerState } from '../store/ledger/server-state';
@@ -27,6 +29,8 @@ interface JournalParts extends JournalAccess {
   clock: Clock;
   network: NetworkState;
   lifecycle: Lifecycle;
+  /** The account was in use before this phone, so an empty file does not mean an empty journal. */
+  expectsJournal?: boolean;
 }
 
 /** Asks nothing of the server, and does not start syncing. */
@@ -34,6 +38,7 @@ export async function openJournal({
   connection,
   network,
   lifecycle,
+  expectsJournal = false,
   ...parts
 }: JournalParts): Promise<Journal> {
   const database = await openDatabase(connection);
@@ -41,7 +46,7 @@ export async function openJournal({
 
   const listeners = new Set<(topic: JournalTopic) => void>();
   const announce = (topic: JournalTopic) => listeners.forEach((listener) => listener(topic));
-  const status = await openStatus(database);
+  const status = await openStatus(database, expectsJournal);
   const api = stoppable(parts.api);
   const store: SyncedStore = {
     ...parts,
@@ -57,6 +62,8 @@ export async function openJournal({
   };
   const settings = await openSettings(store);
   const sync = createSync(store, { settings, status, network, lifecycle });
+  // Closing the journal or a full phone cuts it off, and the next launch goes on.
+  rereadRecords(store).catch(() => {});
 
   const waiting = () => waitingProgress(status.getState());
   const whole = (tables: Tables, rows: { ref: number }[]) =>
@@ -85,7 +92,7 @@ export async function openJournal({
       );
       await store.changed('entries', 'drafts');
       sync.soon();
-      return entry as JournalEntry;
+      return mustRead(entry) as JournalEntry;
     },
 
     async correct(entryId, content) {
@@ -99,7 +106,11 @@ export async function openJournal({
       const progress = waiting();
       return {
         items: items.map((row) =>
-          Object.assign(row.summary, { seq: row.seq, syncState: progressOf(row, progress).syncState }),
+          Object.assign(row.summary, {
+            seq: row.seq,
+            numberPending: row.numberPending,
+            syncState: progressOf(row, progress).syncState,
+          }),
         ),
         next,
       };
@@ -108,13 +119,13 @@ export async function openJournal({
     entries: (filter, page) =>
       database.read(async (tables) => {
         const { items, next } = await listEntries(tables, filter, page);
-        return { items: await whole(tables, items), next };
+        return entryPageOf(await whole(tables, items), next);
       }),
 
     entry: (id) =>
       database.read(async (tables) => {
         const found = await findEntry(tables, id);
-        return found && (await whole(tables, [found]))[0];
+        return found && mustRead((await whole(tables, [found]))[0]);
       }),
 
     images: (refs) => readImages(store, refs),

@@ -50,10 +50,12 @@ export async function openSession(ports: AccountPorts, account: SignedInAccount)
   const keys = await journalKeysOf(cryptography, account.accountKey);
   const connection = await ports.sqlite.open(account.databaseKey);
   const parts = { connection, cryptography, clock, network, lifecycle, api, keys, notaryId };
-  const journal = await openJournal(parts).catch(async (error: unknown) => {
-    await connection.close();
-    throw error;
-  });
+  const journal = await openJournal({ ...parts, expectsJournal: expectsProfile }).catch(
+    async (error: unknown) => {
+      await connection.close();
+      throw error;
+    },
+  );
 
   const syncingKeys = new Mutex();
   const trySyncKeys = () => syncingKeys.runExclusive(() => syncKeys(keyring)).catch(() => undefined);

@@ -1,4 +1,5 @@
-import type { EntryFilter, JournalEntry, JournalSource } from './source';
+import type { EntryFilter, JournalSource } from './source';
+import type { AnyEntry } from './unread';
 
 const ENTRIES_AT_A_TIME = 100;
 
@@ -6,11 +7,11 @@ const ENTRIES_AT_A_TIME = 100;
 export async function* everyEntry(
   source: Pick<JournalSource, 'entries'>,
   filter: EntryFilter,
-): AsyncGenerator<JournalEntry[]> {
+): AsyncGenerator<AnyEntry[]> {
   let after: string | undefined;
   do {
     const page = await source.entries(filter, { order: 'oldest', limit: ENTRIES_AT_A_TIME, after });
-    yield page.items;
+    yield [...page.items, ...page.unread].sort((one, other) => one.seq - other.seq);
     after = page.next;
   } while (after);
 }

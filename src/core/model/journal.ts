@@ -5,6 +5,7 @@ import type { Draft } from './draft';
 import type { Amounts, CorrectionContent, EntryContent, ImageRef } from './entry';
 import type { SettingName, Settings } from './settings';
 import type { DateRange, JournalEntry, JournalSource } from './source';
+import type { Unread } from '../formats/records/decode';
 
 export type Watchable<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
 
@@ -25,12 +26,15 @@ export interface SyncStatus {
   online: boolean;
   running: boolean;
   unsyncedEntries: number;
+  unsyncedCorrections: number;
   /** Corrections, settings and images that are waiting. */
   unsyncedChanges: number;
   /** Why the last try failed, fit to show. */
   error?: string;
-  /** Present until this phone has caught up with a ledger it is far behind. */
+  /** Present until this phone has caught up with a ledger it is far behind. `total` is 0 until it is known. */
   restoring?: { done: number; total: number };
+  /** Records that this app cannot read, and that search and totals therefore lack. */
+  unread: Record<Unread, number>;
   notices: Notice[];
 }
 

@@ -1,23 +1,52 @@
-import type { EntryRecord } from './entry';
 import type { JournalEntry, Kept } from './source';
+import type { AnyEntry } from './unread';
+import type { Decoded, Unread } from '../formats/records/decode';
 
-/** What the server's ledger, or an archive's, says of a record. */
-type Listing = Pick<JournalEntry, 'seq' | 'hash' | 'receivedAt'>;
+/** A record, and what the phone's tables, the server's ledger or an archive's say of it. */
+export interface Listing extends Partial<Omit<Kept<never>, 'record'>> {
+  hash: string;
+  decoded: Decoded;
+}
 
-export const keptFrom = <Record>({ hash, receivedAt }: Listing, record: Record): Kept<Record> => ({
+interface EntryListing extends Listing {
+  id: string;
+  seq: number;
+  formerSeqs?: number[];
+  localDate?: string;
+}
+
+const keptFrom = <Record>(
+  { hash, receivedAt, syncState, syncError }: Listing,
+  record: Record,
+): Kept<Record> => ({
   record,
   hash,
   receivedAt,
-  syncState: receivedAt ? 'synced' : 'local',
+  syncState: syncState ?? (receivedAt ? 'synced' : 'local'),
+  ...(syncError && { syncError }),
 });
 
-export const entryFrom = (
-  listing: Listing,
-  record: EntryRecord,
-  corrections: JournalEntry['corrections'] = [],
-): JournalEntry => ({
-  ...keptFrom(listing, record),
-  seq: listing.seq,
-  formerSeqs: record.deviceSeq === listing.seq ? [] : [record.deviceSeq],
-  corrections,
-});
+/** One that reads well, but is not what it is listed as, counts as damaged. */
+const whyUnread = ({ status }: Decoded): Unread => (status === 'newer' ? status : 'damaged');
+
+export function entryFrom(listing: EntryListing, corrections: Listing[] = []): AnyEntry {
+  const { id, seq, hash, decoded, receivedAt = '' } = listing;
+  const { record } = decoded;
+  if (record?.kind !== 'entry') {
+    const localDate = decoded.outline?.localDate ?? listing.localDate ?? receivedAt.slice(0, 10);
+    return { unread: whyUnread(decoded), id, seq, hash, localDate };
+  }
+
+  const entry: JournalEntry = Object.assign(keptFrom(listing, record), {
+    seq,
+    formerSeqs: listing.formerSeqs ?? (record.deviceSeq === seq ? [] : [record.deviceSeq]),
+    corrections: [],
+  });
+  for (const correction of corrections) {
+    const note = correction.decoded.record;
+    if (note?.kind === 'correction' && note.entryHash === hash)
+      entry.corrections.push(keptFrom(correction, note));
+    else entry.unreadCorrection = whyUnread(correction.decoded);
+  }
+  return entry;
+}

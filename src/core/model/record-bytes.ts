@@ -1,8 +1,9 @@
 import { ExplainedError } from '../errors';
 import { canonicalBytes } from '../formats/ledger/canonical';
-import { decodeRecord } from '../formats/records/decode';
+import type { Decoded } from '../formats/records/decode';
 import { LIMITS } from '../limits';
-import { journalRecord, type JournalRecord } from './entry';
+import { journalRecord, type ImageRef, type JournalRecord } from './entry';
+import { imagesOf } from './parts';
 
 /** Called once for each record. The bytes are what is hashed and kept. */
 export function encodeRecord(record: JournalRecord): Uint8Array {
@@ -13,11 +14,9 @@ export function encodeRecord(record: JournalRecord): Uint8Array {
   return bytes;
 }
 
-export function readRecord(bytes: Uint8Array): JournalRecord {
-  const decoded = decodeRecord(bytes);
-  if (decoded.status === 'read') return decoded.record;
-  throw new ExplainedError('This is damaged, or was saved by a newer version of Sealbook.');
-}
+/** Whether or not this app can read the record. */
+export const imagesNamedBy = ({ record, outline }: Decoded): ImageRef[] =>
+  record?.kind === 'entry' ? imagesOf(record) : (outline?.images ?? []);
 
 export interface HashedRecord<Record extends JournalRecord = JournalRecord> {
   record: Record;

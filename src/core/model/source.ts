@@ -1,5 +1,6 @@
 import type { Commission, CorrectionRecord, EntryRecord, ImageRef } from './entry';
 import type { LedgerHead, LedgerItem, Receipt, ServerKeys } from '../formats/ledger/chain';
+import type { Unread } from '../formats/records/decode';
 
 export type SyncState = 'local' | 'syncing' | 'synced' | 'error';
 
@@ -28,8 +29,9 @@ export interface Page<Item> {
 /** A row of the journal's list. */
 export interface EntrySummary {
   id: string;
-  /** Pending until `syncState` is `synced`. */
   seq: number;
+  numberPending: boolean;
+  /** Of the entry and its corrections together. */
   syncState: SyncState;
   localDate: string;
   /** Each kind of act in the entry, once. */
@@ -40,6 +42,9 @@ export interface EntrySummary {
   declined: boolean;
   voided: boolean;
   corrected: boolean;
+  /** Nothing is known of it but its number and date. */
+  unread?: Unread;
+  unreadCorrection?: Unread;
 }
 
 export interface Kept<Record> {
@@ -57,6 +62,22 @@ export interface JournalEntry extends Kept<EntryRecord> {
   formerSeqs: number[];
   /** In ledger order, with the unsynced ones last. */
   corrections: Kept<CorrectionRecord>[];
+  /** It has a correction besides those, so what it now says is not known. */
+  unreadCorrection?: Unread;
+}
+
+/** An entry that this app cannot read. It keeps its place wherever the journal is listed. */
+export interface UnreadEntry {
+  unread: Unread;
+  id: string;
+  seq: number;
+  hash: string;
+  /** The day that the server received it, where its own cannot be read. */
+  localDate: string;
+}
+
+export interface EntryPage extends Page<JournalEntry> {
+  unread: UnreadEntry[];
 }
 
 export interface LedgerRecord extends LedgerItem {
@@ -70,7 +91,8 @@ export interface JournalSource {
   commission(): Promise<Commission | undefined>;
   /** By number. */
   summaries(filter: EntryFilter, page: PageRequest): Promise<Page<EntrySummary>>;
-  entries(filter: EntryFilter, page: PageRequest): Promise<Page<JournalEntry>>;
+  entries(filter: EntryFilter, page: PageRequest): Promise<EntryPage>;
+  /** Rejects with `UnreadError` for one that this app cannot read. */
   entry(id: string): Promise<JournalEntry | undefined>;
   /**
    * Plain bytes by key, fetched where the device lacks them. An image that is lost, or does not match its

@@ -1,11 +1,12 @@
 import type { CorrectionRecord, EntryRecord } from './entry';
 import { actNamesOf, fullName, standingOf } from './parts';
-import type { EntrySummary, JournalEntry } from './source';
+import type { EntrySummary, JournalEntry, SyncState } from './source';
+import { isUnread, type AnyEntry } from './unread';
 
 /** What a row of the list takes from the records alone. */
-export type StoredSummary = Omit<EntrySummary, 'seq' | 'syncState'>;
+export type StoredSummary = Omit<EntrySummary, 'seq' | 'numberPending' | 'syncState'>;
 
-export function summaryOf(record: EntryRecord, corrections: CorrectionRecord[]): StoredSummary {
+function summaryOf(record: EntryRecord, corrections: CorrectionRecord[]): StoredSummary {
   return {
     id: record.id,
     localDate: record.localDate,
@@ -19,11 +20,28 @@ export function summaryOf(record: EntryRecord, corrections: CorrectionRecord[]):
   };
 }
 
-export const summarize = ({ record, corrections, seq, syncState }: JournalEntry): EntrySummary => ({
-  ...summaryOf(
+export function storedSummaryOf(entry: AnyEntry): StoredSummary {
+  if (isUnread(entry)) {
+    const { id, localDate, unread } = entry;
+    const marks = { declined: false, voided: false, corrected: false };
+    return { id, localDate, unread, actNames: [], signerNames: [], documentCount: 0, ...marks };
+  }
+  const { record, corrections, unreadCorrection } = entry;
+  const summary = summaryOf(
     record,
     corrections.map((correction) => correction.record),
-  ),
-  seq,
-  syncState,
+  );
+  return unreadCorrection ? { ...summary, corrected: true, unreadCorrection } : summary;
+}
+
+/** For an entry that the server or an archive holds. */
+export const summarize = (entry: AnyEntry): EntrySummary => ({
+  ...storedSummaryOf(entry),
+  seq: entry.seq,
+  numberPending: false,
+  syncState: 'synced',
 });
+
+/** An entry is synced only once its corrections are too. */
+export const syncStateOf = (entry: JournalEntry): SyncState =>
+  [entry, ...entry.corrections].find(({ syncState }) => syncState !== 'synced')?.syncState ?? 'synced';

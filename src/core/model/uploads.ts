@@ -3,18 +3,19 @@ import type { EntryRecord, ImageRef } from './entry';
 import { imagesOf, peopleOf, signerIdsOf } from './parts';
 import type { HashedRecord } from './record-bytes';
 import { wordsOf } from './search';
-import { encrypt } from '../formats/encryption/envelope';
+import type { LedgerRecord } from './source';
+import { encrypt, type EncryptedAs } from '../formats/encryption/envelope';
 import type { JournalKeys } from '../formats/encryption/keys';
 import type { Tokenizer } from '../formats/search/tokens';
 import type { CorrectionUpload, EntryUpload } from '../formats/wire/journal';
 
 export const uploadOf = async (
   { keys }: { keys: JournalKeys },
-  { record, bytes, hash }: HashedRecord,
+  { kind, id, bytes, hash }: Pick<LedgerRecord, 'kind' | 'id' | 'bytes' | 'hash'>,
 ): Promise<CorrectionUpload> => ({
-  id: record.id,
+  id,
   hash,
-  sealed: toBase64(await encrypt(keys.content, record, bytes)),
+  sealed: toBase64(await encrypt(keys.content, { kind, id } as EncryptedAs, bytes)),
 });
 
 /** A phone may have to send back an entry whose images it never fetched. The server asks the others for them. */
@@ -27,7 +28,7 @@ export async function entryUploadOf(
   const { record } = entry;
   const keyOf = (image?: ImageRef) => (image && imageKeys.includes(image.key) ? image.key : null);
   return {
-    ...(await uploadOf(store, entry)),
+    ...(await uploadOf(store, { ...entry, kind: record.kind, id: record.id })),
     seq,
     localDate: record.localDate,
     signers: peopleOf(record).map((person) => ({

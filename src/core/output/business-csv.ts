@@ -1,9 +1,11 @@
 import { toUtf8 } from '../bytes';
 import { csvHeader, csvLines, type CsvRow } from './csv';
+import { unreadCsvRow } from './unread-csv';
 import type { Amounts } from '../model/entry';
 import { everyEntry } from '../model/every-entry';
 import { actNamesOf, actsOf, currentStanding } from '../model/parts';
 import type { DateRange, JournalEntry, JournalSource } from '../model/source';
+import { isUnread, UNREAD_WORDS, type AnyEntry } from '../model/unread';
 import type { OutgoingFile } from '../ports/output';
 import { deductionTally } from '../rules/business/deduction';
 import { toTypedRate, type OwnRates } from '../rules/business/mileage-rates';
@@ -17,12 +19,13 @@ interface Row extends JournalEntry {
   deduction: { rate?: number; cents: number };
 }
 
-function statusOf({ record, voided, corrections, syncState }: Row): string {
+function statusOf({ record, voided, corrections, syncState, unreadCorrection }: Row): string {
   const outcome = record.declinedReason ? 'Declined' : 'Completed';
   return [
     voided ? 'Void' : outcome,
     !voided && corrections.length > 0 && 'corrected',
     syncState !== 'synced' && 'number pending',
+    unreadCorrection && `lacks a correction (${UNREAD_WORDS[unreadCorrection].title})`,
   ]
     .filter(Boolean)
     .join(', ');
@@ -59,7 +62,8 @@ export function businessCsv(
     mimeType: 'text/csv',
     async produce(write) {
       const tally = deductionTally(ownRates);
-      const cellsOf = (entry: JournalEntry) => {
+      const cellsOf = (entry: AnyEntry) => {
+        if (isUnread(entry)) return unreadCsvRow(Object.keys(COLUMNS), entry);
         const standing = currentStanding(entry);
         const amounts = standing.voided ? {} : standing.amounts;
         const deduction = tally.add({

@@ -1,25 +1,30 @@
 import { sql } from 'drizzle-orm';
 
 import type { Tables } from './database/database';
-import { imagesOwed, ledger, outbox, server, settings } from './database/schema';
+import { imagesOwed, ledger, outbox, server, settings, unread } from './database/schema';
 import { readNotices } from './notices';
 
-/** What is waiting to be sent, fetched or read. */
-export async function readCounts(tables: Tables) {
-  const [unsyncedEntries, unsyncedChanges, done, total] = await tables.get<
-    [number, number, number, number]
-  >(sql`
+/** What is waiting to be sent, fetched or read. `expectsJournal`: the account was in use before this phone. */
+export async function readCounts(tables: Tables, expectsJournal: boolean) {
+  const [unsyncedEntries, unsyncedCorrections, unsyncedChanges, newer, damaged, heard, done, total] =
+    await tables.get<[number, number, number, number, number, number | null, number, number]>(sql`
     select
       (select count(*) from ${outbox} where kind = 'entry'),
-      (select count(*) from ${outbox} where kind = 'correction')
+      (select count(*) from ${outbox} where kind = 'correction'),
+      (select count(*) from ${outbox} where kind <> 'entry')
         + (select count(*) from ${settings} where unsynced)
         + (select count(*) from ${imagesOwed}),
+      (select count(*) from ${unread} where reason = 'newer'),
+      (select count(*) from ${unread} where reason = 'damaged'),
+      (select heard from ${server}),
       coalesce((select max(position) from ${ledger}), 0),
       coalesce((select position from ${server}), 0)`);
   return {
     unsyncedEntries,
+    unsyncedCorrections,
     unsyncedChanges,
-    restoring: done < total ? { done, total } : undefined,
+    unread: { newer, damaged },
+    restoring: done < total || (expectsJournal && !heard && done === 0) ? { done, total } : undefined,
     notices: await readNotices(tables),
   };
 }

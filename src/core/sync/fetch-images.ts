@@ -1,9 +1,9 @@
 import type { SyncedStore } from './context';
 import { downloadImages } from './download-images';
 import { apartFrom, openImages, plainByKey } from '../formats/encryption/images';
+import { decodeOwnRecord } from '../formats/records/decode';
 import type { ImageRef } from '../model/entry';
-import { imagesOf } from '../model/parts';
-import { readRecord } from '../model/record-bytes';
+import { imagesNamedBy } from '../model/record-bytes';
 import { heldImages, keepImages, lackingImages } from '../store/images';
 import { recordsAfter } from '../store/ledger/read-ledger';
 import { readServerState, saveServerState } from '../store/ledger/server-state';
@@ -22,9 +22,7 @@ export async function readImages(store: SyncedStore, refs: ImageRef[]): Promise<
 }
 
 const imagesIn = (rows: { bytes: Uint8Array }[]): ImageRef[] =>
-  rows
-    .map(({ bytes }) => readRecord(bytes))
-    .flatMap((record) => (record.kind === 'entry' ? imagesOf(record) : []));
+  rows.flatMap(({ bytes }) => imagesNamedBy(decodeOwnRecord(bytes)));
 
 /** Fetches the images of the next few records that came from the server. Resolves to whether to go on. */
 export async function fetchMoreImages(store: SyncedStore): Promise<boolean> {

@@ -3,19 +3,18 @@ import { fetchFeed } from './api/journal-requests';
 import type { SyncedStore } from './context';
 import { breather } from '../breather';
 import { rewindToSharedHistory } from './fork';
-import { openRecord, unreadableMessage } from './open-record';
 import { noteOwedImages } from './owed-images';
 import { checkReceipt, follows } from './receipts';
-import type { LedgerHead } from '../formats/ledger/chain';
+import type { LedgerHead, LedgerItem } from '../formats/ledger/chain';
+import { openRecord } from '../formats/records/open';
 import { FEED_PAGE_ITEMS, type FeedPage, type EncryptedRecord } from '../formats/wire/journal';
 import { chunksOf } from '../lists';
 import { rowsFor } from '../store/entries/add-records';
-import { appendToLedger, BadProofError, keepArrivals, type Arrival } from '../store/ledger/append';
+import { appendToLedger, BadProofError, keepReopened, type Arrival } from '../store/ledger/append';
 import { renumberPending } from '../store/ledger/numbering';
-import { ledgerHead, unopenedItems } from '../store/ledger/read-ledger';
+import { ledgerHead, unopenedPositions } from '../store/ledger/read-ledger';
 import { readServerState, saveServerState } from '../store/ledger/server-state';
 import { addNotice } from '../store/notices';
-import { dropIndexAfter } from '../store/search/word-index';
 
 /** Small, so that a new phone learns the server's last number at once, however weak its signal. */
 const FIRST_PAGE_ITEMS = 50;
@@ -26,15 +25,15 @@ async function openItems(
   store: SyncedStore,
   after: LedgerHead,
   items: EncryptedRecord[],
-): Promise<Arrival[]> {
+): Promise<Required<Arrival>[]> {
   const breathe = breather(store.clock);
-  const arrivals: Arrival[] = [];
+  const arrivals: Required<Arrival>[] = [];
   for (const chunk of chunksOf(items, ITEMS_PER_BREATH)) {
     const before = arrivals.at(-1)?.item ?? after;
     const opening = chunk.map(async (item, at) => {
       if (!(await follows(store, chunk[at - 1] ?? before, item))) throw new BadProofError();
       const opened = await openRecord(store, item);
-      return { item, rows: opened && rowsFor(opened) };
+      return { item, rows: rowsFor(item, opened) };
     });
     arrivals.push(...(await Promise.all(opening)));
     await breathe();
@@ -43,6 +42,11 @@ async function openItems(
 }
 
 const hasMore = ({ receipt }: FeedPage, end: LedgerHead) => end.position < (receipt?.position ?? 0);
+
+const damageNotice = ({ kind, seq }: LedgerItem, more: number) => ({
+  title: 'Part of your journal can’t be opened',
+  message: `The server’s copy of ${kind === 'entry' ? '' : kind === 'correction' ? 'a correction to ' : 'a record after '}entry ${seq} is damaged.${more > 0 ? ` The same goes for ${more} more.` : ''} Keep any device or archive that holds it, and contact support.`,
+});
 
 /** One transaction, so a restore that is cut off resumes at the page it was on. */
 async function storePage(store: SyncedStore, after: LedgerHead, page: FeedPage): Promise<void> {
@@ -53,7 +57,10 @@ async function storePage(store: SyncedStore, after: LedgerHead, page: FeedPage):
   const known = await store.database.read(readServerState);
   const position = receipt?.position ?? 0;
   const isNews =
-    items.length > 0 || position !== known.position || receipt?.signature !== known.receipt?.signature;
+    !known.heard ||
+    items.length > 0 ||
+    position !== known.position ||
+    receipt?.signature !== known.receipt?.signature;
   if (!isNews) return;
 
   const arrivals = await openItems(store, after, items);
@@ -61,18 +68,15 @@ async function storePage(store: SyncedStore, after: LedgerHead, page: FeedPage):
   if (isLast) await checkReceipt(store, receipt, end);
 
   await store.database.write(async (tables) => {
-    const [unread, ...others] = await appendToLedger(tables, arrivals);
+    const [damaged, ...others] = await appendToLedger(tables, arrivals);
     // No receipt covers `lastSeq`, so it counts only until the ledger itself is here.
-    await saveServerState(
-      tables,
-      hasMore(page, end) ? { position, lastSeq } : { position, receipt, lastSeq: 0 },
-    );
-    if (!hasMore(page, end)) await renumberPending(tables);
-    if (!unread) return;
-    await addNotice(tables, {
-      title: 'Part of your journal can’t be opened',
-      message: `${unreadableMessage(unread)}${others.length > 0 ? ` The same goes for ${others.length} more.` : ''} Update the app. If it is still missing, contact support.`,
+    await saveServerState(tables, {
+      heard: true,
+      position,
+      ...(hasMore(page, end) ? { lastSeq } : { receipt, lastSeq: 0 }),
     });
+    if (!hasMore(page, end)) await renumberPending(tables);
+    if (damaged) await addNotice(tables, damageNotice(damaged, others.length));
   });
   await store.changed('entries');
 }
@@ -103,23 +107,23 @@ export async function pull(store: SyncedStore): Promise<void> {
   }
 }
 
-/** An update of the app, or a repair on the server, may have made them readable. */
-export async function retryUnreadItems(store: SyncedStore): Promise<void> {
+/** The server's copy may be whole where this phone's is not, or may have been repaired. */
+export async function refetchUnopened(store: SyncedStore): Promise<void> {
   const { api, database } = store;
-  const unread = await database.read((tables) => unopenedItems(tables, RETRIED_ITEMS));
-  for (const { position, link, kind, seq } of unread) {
-    const before = await database.read((tables) => ledgerHead(tables, position - 1));
-    const { items } = await fetchFeed(api, before, 1);
-    const arrivals = await openItems(
-      store,
-      before,
-      items.filter((item) => item.link === link),
-    );
-    if (!arrivals[0]?.rows) continue;
-    await database.write(async (tables) => {
-      await keepArrivals(tables, arrivals);
-      if (kind === 'entry') await dropIndexAfter(tables, seq - 1);
-    });
+  let wanted = await database.read(unopenedPositions);
+  for (let first; (first = wanted[0]);) {
+    const from = first - 1;
+    const near = wanted.filter((position) => position <= from + RETRIED_ITEMS);
+    const before = await database.read((tables) => ledgerHead(tables, from));
+    const { items } = await fetchFeed(api, before, Math.max(...near) - from);
+    const arrivals = await openItems(store, before, items);
+
+    const end = items.at(-1);
+    const known = await database.read((tables) => ledgerHead(tables, end?.position));
+    if (end?.link !== known.link) throw new BadProofError();
+    const reopened = arrivals.filter(({ item }) => near.includes(item.position));
+    await database.write((tables) => keepReopened(tables, reopened));
     await store.changed('entries');
+    wanted = wanted.filter((position) => position > end.position);
   }
 }

@@ -3,7 +3,7 @@ import { isRefusal, RefusedError } from './api/api';
 import type { SyncedStore } from './context';
 import { pull } from './pull';
 import { checkReceipt, follows } from './receipts';
-import { packEntries, sendCorrection, sendEntries } from './send';
+import { packEntries, sendEntries, sendUnnumbered } from './send';
 import type { RefusalCode } from '../formats/wire/common';
 import type { EntryUpload, SyncReply } from '../formats/wire/journal';
 import { LIMITS } from '../limits';
@@ -73,7 +73,7 @@ export function pusher(store: SyncedStore): Pusher {
   async function send(first: Waiting, batch: Waiting[]): Promise<RefusedError | undefined> {
     try {
       const sending =
-        first.kind === 'entry' ? sendEntries(store, await pack(batch)) : sendCorrection(store, first);
+        first.kind === 'entry' ? sendEntries(store, await pack(batch)) : sendUnnumbered(store, first);
       await settle(store, await sending);
       batchSize = Math.min(2 * batchSize, LIMITS.entriesPerRequest);
     } catch (error) {

@@ -1,20 +1,26 @@
-import { ExplainedError } from '../errors';
 import { isRefusal, timeoutFor } from './api/api';
 import { fetchFeed, fetchServerKeys } from './api/journal-requests';
 import type { JournalAccess } from './context';
 import { downloadImages } from './download-images';
-import { openRecord, unreadableMessage, decryptRecord } from './open-record';
 import { fetchSettings, openSetting } from './settings/encrypted-setting';
 import { plainByKey } from '../formats/encryption/images';
 import { EMPTY_LEDGER } from '../formats/ledger/chain';
+import { decryptRecord, openRecord } from '../formats/records/open';
 import { tokenizer } from '../formats/search/tokens';
-import { entryPage, encryptedEntry, type EncryptedEntry } from '../formats/wire/journal';
+import {
+  entryPage,
+  encryptedEntry,
+  type EncryptedEntry,
+  type EncryptedRecord,
+} from '../formats/wire/journal';
 import { LIMITS } from '../limits';
 import { distinct } from '../lists';
-import { entryFrom, keptFrom } from '../model/listed-entry';
+import type { EntryRecord } from '../model/entry';
+import { entryFrom } from '../model/listed-entry';
 import { matches, readingsOf, wordsOf } from '../model/search';
-import type { EntryFilter, JournalEntry, JournalSource, Page, PageRequest } from '../model/source';
+import type { EntryFilter, JournalSource, Page, PageRequest } from '../model/source';
 import { summarize } from '../model/summary';
+import { entryPageOf, isUnread, mustRead, type AnyEntry } from '../model/unread';
 
 const LARGEST_PAGE = 200;
 
@@ -29,24 +35,9 @@ async function allCorrections(access: JournalAccess, item: EncryptedEntry) {
   return corrections;
 }
 
-async function openEntry(access: JournalAccess, item: EncryptedEntry): Promise<JournalEntry> {
-  const record = (await openRecord(access, item))?.record;
-  if (record?.kind !== 'entry') throw new ExplainedError(unreadableMessage(item));
-
-  const corrections = await Promise.all(
-    (await allCorrections(access, item)).map(async (sealed) => {
-      const correction = (await openRecord(access, sealed))?.record;
-      if (
-        correction?.kind !== 'correction' ||
-        correction.entryId !== item.id ||
-        correction.entryHash !== item.hash
-      ) {
-        throw new ExplainedError(unreadableMessage(sealed));
-      }
-      return keptFrom(sealed, correction);
-    }),
-  );
-  return entryFrom(item, record, corrections);
+async function openEntry(access: JournalAccess, item: EncryptedEntry): Promise<AnyEntry> {
+  const open = async (record: EncryptedRecord) => ({ ...record, ...(await openRecord(access, record)) });
+  return entryFrom(await open(item), await Promise.all((await allCorrections(access, item)).map(open)));
 }
 
 /** Asks for each set of tokens, and merges the replies as far as all of them are complete. */
@@ -85,18 +76,18 @@ export function remoteSource(access: JournalAccess): JournalSource {
   const { api, notaryId } = access;
   const tokenizers = [access.keys.search, ...access.keys.earlierSearch].map(tokenizer);
 
-  async function entries(filter: EntryFilter, page: PageRequest): Promise<Page<JournalEntry>> {
+  async function find(filter: EntryFilter, page: PageRequest): Promise<Page<AnyEntry>> {
     const readings = readingsOf(filter.text);
     const tokenSets =
       readings.length > 0
         ? readings.flatMap((reading) => tokenizers.map((tokens) => tokens.ofReading(reading).join()))
         : [''];
-    const isWanted = ({ record }: JournalEntry) =>
+    const fits = (record: EntryRecord) =>
       record.localDate >= (filter.from || record.localDate) &&
       record.localDate <= (filter.to || record.localDate) &&
       (readings.length === 0 || matches(readings, wordsOf(record)));
 
-    const found: JournalEntry[] = [];
+    const found: AnyEntry[] = [];
     let { after, limit } = page;
     do {
       const candidates = await fetchCandidates(access, distinct(tokenSets), filter, {
@@ -105,7 +96,8 @@ export function remoteSource(access: JournalAccess): JournalSource {
         limit,
       });
       const opened = await Promise.all(candidates.items.map((item) => openEntry(access, item)));
-      found.push(...opened.filter(isWanted));
+      // Of one that cannot be read, the server's word that it may match is all there is.
+      found.push(...opened.filter((entry) => isUnread(entry) || fits(entry.record)));
       [after, limit] = [candidates.next, LARGEST_PAGE];
     } while (after && found.length < page.limit);
 
@@ -115,17 +107,21 @@ export function remoteSource(access: JournalAccess): JournalSource {
 
   return {
     notaryId,
-    entries,
+
+    async entries(filter, page) {
+      const { items, next } = await find(filter, page);
+      return entryPageOf(items, next);
+    },
 
     async summaries(filter, page) {
-      const { items, next } = await entries(filter, page);
+      const { items, next } = await find(filter, page);
       return { items: items.map(summarize), next };
     },
 
     async entry(id) {
       try {
         const item = await fetchEntry(access, id);
-        return await openEntry(access, { ...item, id });
+        return mustRead(await openEntry(access, { ...item, id }));
       } catch (error) {
         if (isRefusal(error, 'not_found') || isRefusal(error, 'invalid')) return undefined;
         throw error;
@@ -142,7 +138,7 @@ export function remoteSource(access: JournalAccess): JournalSource {
       return Promise.all(
         items.map(async ({ sealed, ...item }) => ({
           ...item,
-          bytes: (await decryptRecord(access, { ...item, sealed })) ?? new Uint8Array(),
+          bytes: await decryptRecord(access, { ...item, sealed }),
         })),
       );
     },

@@ -2,7 +2,7 @@ import { ExplainedError } from '../errors';
 import type { SyncedStore } from './context';
 import { breather } from '../breather';
 import { sendOwedImages } from './owed-images';
-import { pull, retryUnreadItems } from './pull';
+import { pull, refetchUnopened } from './pull';
 import { pusher } from './push';
 import { refreshServerKeys } from './receipts';
 import type { SyncStatus } from '../model/journal';
@@ -16,7 +16,8 @@ import { indexThrough } from '../store/search/word-index';
 export function roundOf(store: SyncedStore, settings: SettingsStore): (status: SyncStatus) => Promise<void> {
   const { database } = store;
   const { packAhead, push } = pusher(store);
-  let hasRetriedUnread = false;
+  // Once for each launch, and again when this phone learns another key.
+  let refetchedWith: unknown;
 
   return async ({ online, error }) => {
     // Side by side, to cost one round trip. Trouble with a setting must not hold up the entries.
@@ -37,8 +38,9 @@ export function roundOf(store: SyncedStore, settings: SettingsStore): (status: S
         await pull(store);
         await push();
       }
-      if (!hasRetriedUnread) await retryUnreadItems(store);
-      hasRetriedUnread = true;
+      const { content } = store.keys;
+      if (refetchedWith !== content) await refetchUnopened(store);
+      refetchedWith = content;
     } finally {
       await indexThrough(database, await database.read(lastSettledSeq), breather(store.clock));
     }

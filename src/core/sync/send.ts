@@ -1,14 +1,14 @@
 import { BATCH_BYTES, batchedSize, sendImages } from './api/journal-requests';
 import type { SyncedStore } from './context';
+import { outlinedUploadOf, storedUploadOf } from './stored-uploads';
 import { breather } from '../breather';
 import { keysOfImages, type EncryptedImage } from '../formats/encryption/images';
+import { decodeOwnRecord } from '../formats/records/decode';
 import { syncReply, type EntryUpload, type SyncReply } from '../formats/wire/journal';
-import type { CorrectionRecord, EntryRecord } from '../model/entry';
-import { imagesOf } from '../model/parts';
-import { readRecord } from '../model/record-bytes';
-import { entryUploadOf, uploadOf } from '../model/uploads';
+import { imagesNamedBy } from '../model/record-bytes';
+import { entryUploadOf } from '../model/uploads';
 import { heldImages } from '../store/images';
-import type { Waiting } from '../store/ledger/outbox';
+import { entryOfWaiting, type Waiting } from '../store/ledger/outbox';
 import { lastSettledSeq, ledgerHead } from '../store/ledger/read-ledger';
 
 /** Names this phone's last link, so that nothing lands ahead of records that the server has just lost. */
@@ -24,10 +24,13 @@ export async function packEntries(store: SyncedStore, waiting: Waiting[]): Promi
   const images: EncryptedImage[] = [];
   let [uploadBytes, imageBytes] = [0, 0];
 
-  for (const { bytes, hash } of waiting) {
-    const record = readRecord(bytes) as EntryRecord;
-    const held = await database.read((tables) => heldImages(tables, imagesOf(record)));
-    const upload = await entryUploadOf(store, { record, bytes, hash }, record.deviceSeq, keysOfImages(held));
+  for (const entry of waiting) {
+    const decoded = decodeOwnRecord(entry.bytes);
+    const { record } = decoded;
+    const held = await database.read((tables) => heldImages(tables, imagesNamedBy(decoded)));
+    const upload = await (record?.kind === 'entry'
+      ? entryUploadOf(store, { ...entry, record }, record.deviceSeq, keysOfImages(held))
+      : outlinedUploadOf(store, entry, decoded, keysOfImages(held)));
     uploadBytes += JSON.stringify(upload).length + 1;
     imageBytes += held.reduce((sum, image) => sum + batchedSize(image), 0);
     if (uploads.length > 0 && Math.max(uploadBytes, imageBytes) > BATCH_BYTES) break;
@@ -47,8 +50,14 @@ export async function sendEntries(store: SyncedStore, uploads: EntryUpload[]): P
   return post(store, '/entries/sync', body);
 }
 
-export async function sendCorrection(store: SyncedStore, { bytes, hash }: Waiting): Promise<SyncReply> {
-  const record = readRecord(bytes) as CorrectionRecord;
-  const body = await uploadOf(store, { record, bytes, hash });
-  return post(store, `/entries/${record.entryId}/corrections`, body);
+/** A correction, or a kind of record that a later release adds. */
+export async function sendUnnumbered(store: SyncedStore, waiting: Waiting): Promise<SyncReply> {
+  const { api, database } = store;
+  const decoded = decodeOwnRecord(waiting.bytes);
+  await sendImages(api, await database.read((tables) => heldImages(tables, imagesNamedBy(decoded))));
+  const body = await storedUploadOf(store, waiting, decoded);
+  if (waiting.kind !== 'correction') return post(store, '/ledger', { ...body, kind: waiting.kind });
+
+  const entry = await database.read((tables) => entryOfWaiting(tables, waiting));
+  return post(store, `/entries/${entry.id}/corrections`, body);
 }

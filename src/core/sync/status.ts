@@ -10,13 +10,14 @@ export interface Status extends StoreApi<SyncStatus> {
   recount(): Promise<void>;
 }
 
-export async function openStatus(database: Database): Promise<Status> {
-  let counts = await database.read(readCounts);
+export async function openStatus(database: Database, expectsJournal: boolean): Promise<Status> {
+  const count = () => database.read((tables) => readCounts(tables, expectsJournal));
+  let counts = await count();
   const status = createStore<SyncStatus>(() => ({ online: true, running: false, ...counts }));
   return {
     ...status,
     async recount() {
-      const fresh = await database.read(readCounts).catch(() => counts);
+      const fresh = await count().catch(() => counts);
       if (JSON.stringify(fresh) === JSON.stringify(counts)) return;
       counts = fresh;
       status.setState(fresh);

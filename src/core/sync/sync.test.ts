@@ -120,6 +120,7 @@ describe('sending', () => {
 
   test('images too large for one request go up and come down in several', async () => {
     const phone = await newPhone();
+    const id = '00000000-0000-4000-8000-000000000001';
     const signers = [];
     for (const size of [5_000_000, 100_000])
       signers.push({ idPhoto: await phone.journal.drafts.addImage(id, new Uint8Array(size), 'image/jpeg') });

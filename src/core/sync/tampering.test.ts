@@ -60,7 +60,7 @@ test('a record swapped for another is named, holds up no others, and is fetched 
   };
   phone.line.meddle = on('GET /ledger', rewrite(swap));
   await phone.sync();
-  expect(await phone.rows()).toEqual(['1 Adams synced', '3 Clark synced']);
+  expect(await phone.rows()).toEqual(['1 Adams synced', '2 damaged synced', '3 Clark synced']);
   expect(phone.status().notices).toMatchObject([{ message: expect.stringContaining('entry 2 is damaged') }]);
 
   phone.line.meddle = undefined;

@@ -9,6 +9,7 @@ import { nameOfRange, PERIODS, rangeOf, type Period } from '@/core/rules/busines
 import { totalOf } from '@/core/rules/business/totals';
 import { Button, ChoiceChips, EmptyState, FailedState, Screen, Skeleton, useToast } from '@/design';
 import { StillRestoring, useRestoring } from '@/features/journal/list/StillRestoring';
+import { UnreadBanner } from '@/features/journal/list/UnreadBanner';
 import { useJournal, useSetting } from '@/providers/journal';
 import { useServices } from '@/providers/services';
 import { useToday } from '@/providers/useNow';
@@ -95,6 +96,7 @@ export function BusinessScreen() {
         value={typeof period === 'string' ? period : 'custom'}
         onChange={(choice) => (choice === 'custom' ? setChoosingDates(true) : setPeriod(choice))}
       />
+      <UnreadBanner lacking="These totals" />
       {report()}
       {choosingDates && (
         <DateRangeSheet range={range} onApply={setPeriod} onClose={() => setChoosingDates(false)} />

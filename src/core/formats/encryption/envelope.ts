@@ -25,6 +25,8 @@ export const namedKey = (cipher: Cipher, keyId: Uint8Array): EnvelopeKey => ({
   cipher,
 });
 
+export const isNewerEnvelope = (sealed: Uint8Array): boolean => (sealed[0] ?? 0) > 2;
+
 const additionalData = ([version]: Uint8Array, { kind, id }: EncryptedAs) =>
   toUtf8(`sealbook/v${version}/${kind}/${id}`);
 

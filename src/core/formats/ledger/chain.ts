@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { concatBytes, fromHex } from '../../bytes';
-import { digest, entryNumber, id, instant } from '../values';
+import { digest, id, instant } from '../values';
 import { canonicalBytes } from './canonical';
 
 /** What the link of the first item builds on. */
@@ -9,10 +9,11 @@ export const EMPTY_LEDGER = { position: 0, link: '0'.repeat(64) };
 
 export const ledgerItem = z.object({
   position: z.int32().positive(),
-  kind: z.enum(['entry', 'correction']),
+  /** `entry`, `correction`, or one that a later release adds. */
+  kind: z.string().regex(/^[a-z][\w-]{0,39}$/),
   id,
-  /** A correction carries the number of its entry. */
-  seq: entryNumber,
+  /** Only an entry takes a number. A correction carries its entry's, and any other kind the last one given. */
+  seq: z.int32().min(0),
   hash: digest,
   receivedAt: instant,
   link: digest,

@@ -3,50 +3,59 @@ import * as z from 'zod';
 import * as format1 from './format-1';
 import * as format2 from './format-2';
 import type { JournalRecord } from './format-2';
+import { outlineOf, type Outline } from './outline';
+import { shapeCheck } from './shape';
 import { upgradeFormat1 } from './upgrade-1';
-import { fromUtf8 } from '../../bytes';
+import { fromUtf8, toUtf8 } from '../../bytes';
 
-/** Undefined when the record holds something that its format, as this app knows it, does not. */
-type Operator = (json: unknown) => JournalRecord | undefined;
-
-const operator =
-  <Stored>(schema: z.ZodType<Stored>, upgrade: (stored: Stored) => JournalRecord): Operator =>
-  (json) => {
-    const parsed = schema.safeParse(json);
-    return parsed.success ? upgrade(parsed.data) : undefined;
-  };
-
-const OPERATORS: Partial<Record<number, Operator>> = {
-  1: operator(format1.record, upgradeFormat1),
-  2: operator(format2.record, (record) => record),
-};
-
-/** What every format says, those still to come included. */
-const recordHead = z.object({
-  format: z.int().positive(),
-  kind: z.string(),
-  id: z.string(),
-  notaryId: z.string(),
-});
+/** Why this app cannot say what a record says. */
+export type Unread = 'newer' | 'damaged';
 
 export type Decoded =
-  | { status: 'read'; record: JournalRecord }
-  | { status: 'newer'; head: z.infer<typeof recordHead> }
-  | { status: 'damaged' };
+  | { status: 'read'; record: JournalRecord; outline?: undefined; sealed?: undefined }
+  /** A newer record has its outline or, if its envelope is newer too, its ciphertext. */
+  | { status: Unread; record?: undefined; outline?: Outline; sealed?: string };
 
-function jsonIn(bytes: Uint8Array): unknown {
+/** Undefined when the record holds something that its format, as this app knows it, does not. */
+type Operator = (json: unknown, isOwn: boolean) => JournalRecord | undefined;
+
+function operator<Stored>(schema: z.ZodType<Stored>, upgrade: (stored: Stored) => JournalRecord): Operator {
+  let hasShape: ReturnType<typeof shapeCheck> | undefined;
+  return (json, isOwn) => {
+    const fits = isOwn ? (hasShape ??= shapeCheck(schema))(json) : schema.safeParse(json).success;
+    return fits ? upgrade(json as Stored) : undefined;
+  };
+}
+
+const OPERATORS = new Map<unknown, Operator>([
+  [1, operator(format1.record, upgradeFormat1)],
+  [2, operator(format2.record, (record) => record)],
+]);
+
+const unopened = z.strictObject({ sealed: z.string() });
+
+/** Stands for a record's bytes until an update can open its envelope. */
+export const unopenedBytes = (sealed: string): Uint8Array => toUtf8(JSON.stringify({ sealed }));
+export const UNOPENED_START = toUtf8('{"sealed":');
+
+function jsonIn(bytes: Uint8Array): { format?: unknown } | null {
   try {
     return JSON.parse(fromUtf8(bytes));
   } catch {
-    return undefined;
+    return null;
   }
 }
 
-/** The only way from a record's bytes to what it says. Never throws. */
-export function decodeRecord(bytes: Uint8Array): Decoded {
+function decode(bytes: Uint8Array, isOwn: boolean): Decoded {
   const json = jsonIn(bytes);
-  const head = recordHead.safeParse(json).data;
-  if (!head) return { status: 'damaged' };
-  const record = OPERATORS[head.format]?.(json);
-  return record ? { status: 'read', record } : { status: 'newer', head };
+  const record = OPERATORS.get(json?.format)?.(json, isOwn);
+  if (record) return { status: 'read', record };
+  const [outline, sealed] = [outlineOf(json), unopened.safeParse(json).data?.sealed];
+  return outline || sealed ? { status: 'newer', outline, sealed } : { status: 'damaged' };
 }
+
+/** For bytes from anywhere, such as an archive. Never throws. */
+export const decodeRecord = (bytes: Uint8Array): Decoded => decode(bytes, false);
+
+/** For bytes that the notary's key vouches for: the phone that wrote them checked their limits and patterns. */
+export const decodeOwnRecord = (bytes: Uint8Array): Decoded => decode(bytes, true);

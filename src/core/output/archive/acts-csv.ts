@@ -7,11 +7,13 @@ import { FIELDS } from '../../model/fields/table';
 import { describe, formatField, isField } from '../../model/fields/values';
 import { actName, actsOf, currentStanding, fullName, type Act } from '../../model/parts';
 import type { JournalEntry } from '../../model/source';
+import { isUnread, type AnyEntry } from '../../model/unread';
 import { ID_METHODS } from '../../model/vocabulary';
 import { toTypedMoney } from '../../rules/typing/amounts';
 import type { CsvRow } from '../csv';
 import { marksOf } from '../print/entry-rows';
 import { labeled } from '../print/line-rows';
+import { unreadCsvRow } from '../unread-csv';
 
 interface CsvLine extends JournalEntry, Partial<Act> {
   signer: Person;
@@ -110,7 +112,8 @@ const COLUMNS: Record<string, Column> = {
 export const ACT_COLUMNS = Object.keys(COLUMNS);
 
 /** One row for each act, and for a signer who has none. Amounts are as corrected; a void entry has none. */
-export function actRows(entry: JournalEntry): CsvRow[] {
+export function actRows(entry: AnyEntry): CsvRow[] {
+  if (isUnread(entry)) return [unreadCsvRow(ACT_COLUMNS, entry)];
   const { record } = entry;
   const { amounts, voided } = currentStanding(entry);
   const acts = actsOf(record);

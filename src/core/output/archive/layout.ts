@@ -10,9 +10,10 @@ export const READABLE_FOLDER = 'readable/';
 export const UNSYNCED_FOLDER = 'unsynced/';
 export const UNSYNCED_IMAGES = `${UNSYNCED_FOLDER}images/`;
 
-const EXTENSIONS = { 'image/svg+xml': 'svg', 'image/png': 'png', 'image/jpeg': 'jpg' };
+/** By rule rather than by list, so that an older app names a newer kind of image as a newer one would. */
+const extensionOf = (type: string) => (type === 'image/jpeg' ? 'jpg' : type.split(/[/+]/)[1]);
 
-export const imageName = ({ key, type }: ImageRef): string => `${key}.${EXTENSIONS[type]}`;
+export const imageName = ({ key, type }: ImageRef): string => `${key}.${extensionOf(type)}`;
 
 /** Volumes count from 1. Line n of a volume's ledger file describes line n of its records file. */
 export function volumePaths(volume: number): { ledger: string; records: string; images: string } {

@@ -3,14 +3,15 @@ import { verifyArchive, type Trusted } from './verify-archive';
 import { ExplainedError } from '../../errors';
 import { hashOf } from '../../formats/encryption/hash';
 import type { LedgerItem } from '../../formats/ledger/chain';
+import { decodeRecord } from '../../formats/records/decode';
 import { distinct } from '../../lists';
-import type { CorrectionRecord, EntryRecord } from '../../model/entry';
-import { entryFrom, keptFrom } from '../../model/listed-entry';
-import { imagesOf } from '../../model/parts';
-import { readRecord } from '../../model/record-bytes';
+import type { Commission } from '../../model/entry';
+import { entryFrom, type Listing } from '../../model/listed-entry';
+import { imagesNamedBy } from '../../model/record-bytes';
 import { matches, readingsOf, wordsOf } from '../../model/search';
-import type { EntryFilter, JournalEntry, JournalSource, Kept, Page, PageRequest } from '../../model/source';
+import type { EntryFilter, JournalSource, Page, PageRequest } from '../../model/source';
 import { summarize } from '../../model/summary';
+import { dateOf, entryPageOf, isUnread, mustRead, type AnyEntry } from '../../model/unread';
 import type { Findings } from '../verify/findings';
 import type { Checking } from '../verify/verify-ledger';
 
@@ -25,7 +26,7 @@ export interface VerifiedArchive {
 interface Listed extends Pick<LedgerItem, 'id' | 'seq' | 'hash' | 'receivedAt' | 'position'> {
   localDate: string;
   words: string;
-  corrections: Kept<CorrectionRecord>[];
+  corrections: Listing[];
 }
 
 function pageOf(
@@ -55,30 +56,23 @@ export async function openVerified(
   const listed: Listed[] = [];
   const volumeAt: number[] = [];
   const volumeOfImage = new Map<string, number>();
-  const findings = await verifyArchive(archive, trusted, checking, (item, record, volume) => {
-    const { id, seq, hash, receivedAt, position } = item;
+  let commission: Commission | undefined;
+  const findings = await verifyArchive(archive, trusted, checking, (item, decoded, volume) => {
+    const { kind, id, seq, hash, receivedAt, position } = item;
     volumeAt[position] = volume;
-    if (record.kind === 'correction') {
-      listed[seq - 1]?.corrections.push(keptFrom(item, record));
-    } else {
-      for (const { key } of imagesOf(record)) volumeOfImage.set(key, volume);
-      const words = wordsOf(record).join(' ');
-      listed.push({
-        id,
-        seq,
-        hash,
-        receivedAt,
-        position,
-        localDate: record.localDate,
-        words,
-        corrections: [],
-      });
-    }
+    for (const { key } of imagesNamedBy(decoded)) volumeOfImage.set(key, volume);
+    if (kind === 'correction') listed[seq - 1]?.corrections.push({ hash, receivedAt, decoded });
+    if (kind !== 'entry') return;
+
+    const entry = entryFrom({ ...item, decoded });
+    const words = isUnread(entry) ? '' : wordsOf(entry.record).join(' ');
+    if (!isUnread(entry)) commission = entry.record.commission;
+    listed.push({ id, seq, hash, receivedAt, position, localDate: dateOf(entry), words, corrections: [] });
   });
 
   // The file could change on disk, so whatever is read again must match the hash that was verified.
-  async function reread(wanted: Listed[]): Promise<JournalEntry[]> {
-    const entries: JournalEntry[] = [];
+  async function reread(wanted: Listed[]): Promise<AnyEntry[]> {
+    const entries: AnyEntry[] = [];
     for (const volume of distinct(wanted.map(({ position }) => volumeAt[position] ?? 0))) {
       const items = await archive.volume(volume);
       for (const entry of wanted.filter(({ position }) => volumeAt[position] === volume)) {
@@ -86,7 +80,7 @@ export async function openVerified(
         if (!bytes || (await hashOf(checking, bytes)) !== entry.hash) {
           throw new ExplainedError('The file has changed since it was verified. Verify it again.');
         }
-        entries.push(entryFrom(entry, readRecord(bytes) as EntryRecord, entry.corrections));
+        entries.push(entryFrom({ ...entry, decoded: decodeRecord(bytes) }, entry.corrections));
       }
     }
     return entries;
@@ -96,14 +90,14 @@ export async function openVerified(
     notaryId: findings.receipt.notaryId,
     async entries(filter, page) {
       const { items, next } = pageOf(listed, filter, page);
-      return { items: await reread(items), next };
+      return entryPageOf(await reread(items), next);
     },
     async summaries(filter, page) {
-      const { items, next } = await source.entries(filter, page);
-      return { items: items.map(summarize), next };
+      const { items, next } = pageOf(listed, filter, page);
+      return { items: (await reread(items)).map(summarize), next };
     },
-    entry: async (id) => (await reread(listed.filter((entry) => entry.id === id)))[0],
-    commission: async () => (await reread(listed.slice(-1)))[0]?.record.commission,
+    entry: async (id) => mustRead((await reread(listed.filter((entry) => entry.id === id)))[0]),
+    commission: async () => commission,
     async images(refs) {
       const found = new Map<string, Uint8Array>();
       for (const image of refs) {

@@ -2,7 +2,7 @@ import { ACT_COLUMNS, actRows } from './acts-csv';
 import { READABLE_FOLDER, README } from './layout';
 import type { ZipWriter } from './zip-writer';
 import type { Commission, ImageRef } from '../../model/entry';
-import type { JournalEntry } from '../../model/source';
+import { dateOf, type AnyEntry } from '../../model/unread';
 import { formatDateRange } from '../../rules/typing/date-range';
 import { csvHeader, csvLines } from '../csv';
 import { commissionLine } from '../print/commission';
@@ -28,7 +28,7 @@ const INDEX_CSS = `
   a { color: #2a45c2; font-weight: 600; }`;
 
 export interface ReadablePart {
-  entries: JournalEntry[];
+  entries: AnyEntry[];
   /** Where the archive holds an image, if it does. */
   pathOf(image: ImageRef): string | undefined;
 }
@@ -68,7 +68,7 @@ export async function writeReadable(
     if (!first || !last) continue;
     const title = first === last ? `Entry ${first.seq}` : `Entries ${first.seq} to ${last.seq}`;
     const name = `part-${links.length + 1}.html`;
-    const dates = formatDateRange({ from: first.record.localDate, to: last.record.localDate });
+    const dates = formatDateRange({ from: dateOf(first), to: dateOf(last) });
     links.push(html`<li><a href="${name}">${title}</a> <span>${dates}</span></li>`);
     await zip.add(READABLE_FOLDER + name, pagesOf(part, title));
   }

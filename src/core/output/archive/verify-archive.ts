@@ -1,6 +1,7 @@
 import { strayFile, type OpenArchive } from './open-archive';
 import type { ServerKeys } from '../../formats/ledger/chain';
-import type { ImageRef, JournalRecord } from '../../model/entry';
+import type { Decoded } from '../../formats/records/decode';
+import type { ImageRef } from '../../model/entry';
 import type { LedgerRecord } from '../../model/source';
 import { addToFindings, noFindings, type Findings } from '../verify/findings';
 import { Fault, verifyLedger, type Checking } from '../verify/verify-ledger';
@@ -17,7 +18,7 @@ export async function verifyArchive(
   archive: OpenArchive,
   { keys, receiptCode }: Trusted,
   checking: Checking,
-  onRecord?: (item: LedgerRecord, record: JournalRecord, volume: number) => void,
+  onRecord?: (item: LedgerRecord, decoded: Decoded, volume: number) => void,
 ): Promise<Findings> {
   const { receipt } = archive;
   if (!receipt) throw new Fault('This archive has no receipt, so nothing in it can be verified.');
@@ -30,10 +31,10 @@ export async function verifyArchive(
 
   const findings = noFindings(receipt);
   let reachesCode = !receiptCode;
-  await verifyLedger(checking, { receipt, pages: volumes(), images }, keys, (item, record) => {
+  await verifyLedger(checking, { receipt, pages: volumes(), images }, keys, (item, decoded) => {
     reachesCode ||= item.link === receiptCode;
-    addToFindings(findings, item, record);
-    onRecord?.(item, record, volume);
+    addToFindings(findings, item, decoded);
+    onRecord?.(item, decoded, volume);
   });
 
   const [stray] = archive.unread;

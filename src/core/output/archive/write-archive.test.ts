@@ -28,7 +28,7 @@ test('the phone and the viewer write the same files', async () => {
   const [fromPhone, fromViewer] = [await archiveOf(journal), await archiveOf(viewer.source)];
   const asText = ({ files }) =>
     Object.entries(files).map(([path, bytes]) => [path, Buffer.from(bytes).toString('latin1')]);
-  expect(fromPhone.contents).toEqual({ entries: 11, uncovered: 0, damaged: 0 });
+  expect(fromPhone.contents).toEqual({ entries: 11, uncovered: 0, damaged: 0, newer: 0 });
   expect(asText(fromViewer)).toEqual(asText(fromPhone));
 });
 
@@ -60,7 +60,7 @@ test('with no signal, what has not synced is exported apart, and the rest verifi
   const { record } = await notary.record({ signers: [{}], documents: ['Will'], thumbprints: true });
 
   const { zip, files, contents } = await archiveOf(journal);
-  expect(contents).toEqual({ entries: 2, uncovered: 1, damaged: 0 });
+  expect(contents).toEqual({ entries: 2, uncovered: 1, damaged: 0, newer: 0 });
   expect(JSON.parse(fromUtf8(files[`unsynced/entry-2-${record.id}.json`]))).toEqual(record);
   expect(actsIn(files).map(({ Status }) => Status)).toEqual(['', 'Number pending']);
   const linked = [...fromUtf8(files['readable/part-2.html']).matchAll(/src="\.\.\/(.*?)"/g)];
@@ -81,7 +81,7 @@ test('a damaged record or a lost image does not keep the rest from being exporte
   };
 
   const { zip, files, contents } = await archiveOf(damaged);
-  expect(contents).toEqual({ entries: 1, uncovered: 0, damaged: 2 });
+  expect(contents).toEqual({ entries: 1, uncovered: 0, damaged: 2, newer: 0 });
   expect(fromUtf8(files['readable/part-1.html'])).toMatch(/Will[^]*Signature missing or damaged/);
   await expect(verify(zip, server)).rejects.toThrow('Entry 1 is missing');
 });

@@ -14,19 +14,14 @@ import { zipWriter } from './zip-writer';
 import { concatBytes } from '../../bytes';
 import { canonicalBytes } from '../../formats/ledger/canonical';
 import { EMPTY_LEDGER, ledgerItem } from '../../formats/ledger/chain';
+import { decodeRecord } from '../../formats/records/decode';
 import type { ImageRef } from '../../model/entry';
-import { entryFrom, keptFrom } from '../../model/listed-entry';
-import { imagesOf } from '../../model/parts';
-import type { JournalEntry, JournalSource } from '../../model/source';
+import { entryFrom, type Listing } from '../../model/listed-entry';
+import { imagesNamedBy } from '../../model/record-bytes';
+import type { JournalSource } from '../../model/source';
 import type { WriteChunk } from '../../ports/output';
 import type { ReportProgress } from '../../progress';
-import {
-  decodeStored,
-  readImages,
-  readLedger,
-  readUncovered,
-  type StoredRecord,
-} from '../verify/read-stored';
+import { readImages, readLedger, readUncovered, type StoredRecord } from '../verify/read-stored';
 
 export interface ArchiveContents {
   entries: number;
@@ -34,6 +29,8 @@ export interface ArchiveContents {
   uncovered: number;
   /** Records and images that are lost or unreadable. They never keep the rest from being exported. */
   damaged: number;
+  /** Records that it holds, but that its pages and spreadsheet cannot show. */
+  newer: number;
 }
 
 const asLines = (lines: Uint8Array[]) =>
@@ -51,8 +48,8 @@ export async function writeArchive(
   for await (const page of readUncovered(source, covered)) uncovered.push(page);
 
   const zip = zipWriter(write);
-  const contents = { entries: 0, uncovered: uncovered.flat().length, damaged: 0 };
-  const correctionsOf = new Map<string, JournalEntry['corrections']>();
+  const contents = { entries: 0, uncovered: uncovered.flat().length, damaged: 0, newer: 0 };
+  const correctionsOf = new Map<string, Listing[]>();
   const lostImages = new Set<string>();
 
   async function* volumes(step: string) {
@@ -67,17 +64,16 @@ export async function writeArchive(
   /** Returns the images that the records name. */
   function takeStock(page: StoredRecord[]): ImageRef[] {
     return page.flatMap((stored) => {
-      const record = decodeStored(stored);
-      if (!record) contents.damaged++;
-      if (record?.kind === 'correction') {
-        correctionsOf.set(record.entryId, [
-          ...(correctionsOf.get(record.entryId) ?? []),
-          keptFrom(stored, record),
-        ]);
+      const { kind, seq, hash, receivedAt } = stored;
+      const decoded = decodeRecord(stored.bytes);
+      if (decoded.status !== 'read') contents[decoded.status]++;
+      if (kind === 'entry' && decoded.status !== 'damaged') contents.entries++;
+      if (kind === 'correction') {
+        // Two entries can share a pending number, so it is used only where the correction cannot be read.
+        const key = decoded.record?.kind === 'correction' ? decoded.record.entryId : String(seq);
+        correctionsOf.set(key, [...(correctionsOf.get(key) ?? []), { hash, receivedAt, decoded }]);
       }
-      if (record?.kind !== 'entry') return [];
-      contents.entries++;
-      return imagesOf(record);
+      return imagesNamedBy(decoded);
     });
   }
 
@@ -91,8 +87,9 @@ export async function writeArchive(
 
   const readablePart = (page: StoredRecord[], imageFolder: string): ReadablePart => ({
     entries: page.flatMap((stored) => {
-      const record = decodeStored(stored);
-      return record?.kind === 'entry' ? [entryFrom(stored, record, correctionsOf.get(record.id))] : [];
+      if (stored.kind !== 'entry') return [];
+      const corrections = [stored.id, String(stored.seq)].flatMap((key) => correctionsOf.get(key) ?? []);
+      return entryFrom({ ...stored, decoded: decodeRecord(stored.bytes) }, corrections);
     }),
     pathOf: (image) => (lostImages.has(image.key) ? undefined : imageFolder + imageName(image)),
   });

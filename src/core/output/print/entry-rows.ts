@@ -6,14 +6,22 @@ import type { CorrectionRecord } from '../../model/entry';
 import { amountFacts, entryFacts, formatLocation } from '../../model/facts';
 import { actsOf, currentStanding, fullName, peopleOf } from '../../model/parts';
 import type { JournalEntry } from '../../model/source';
+import { isUnread, unreadSentence, type AnyEntry } from '../../model/unread';
 
-export function marksOf({ record, syncState, formerSeqs, corrections }: JournalEntry): string[] {
+export function marksOf({
+  record,
+  syncState,
+  formerSeqs,
+  corrections,
+  unreadCorrection,
+}: JournalEntry): string[] {
   const { voided } = currentStanding({ record, corrections });
   return [
     syncState !== 'synced' && 'Number pending',
     formerSeqs.length > 0 && `Formerly ${formerSeqs.join(', ')}`,
     !!record.declinedReason && 'Declined',
     corrections.length > 0 && (voided ? 'VOID' : 'Corrected'),
+    !!unreadCorrection && 'Lacks a correction',
   ].filter((mark) => mark !== false);
 }
 
@@ -54,7 +62,9 @@ function detailsRow({ seq, record, hash, receivedAt }: JournalEntry): Row {
 }
 
 /** Everything in an entry: a line for each act and witness, then its remarks. */
-export function entryRows(entry: JournalEntry): EntryRows {
+export function entryRows(entry: AnyEntry): EntryRows {
+  if (isUnread(entry))
+    return { rows: [remarkRow(entry.seq, 'Not shown', cell(unreadSentence(entry.unread, 'entry')))] };
   const { seq, record } = entry;
   const acts = actsOf(record);
   const context: LineContext = {
@@ -80,5 +90,7 @@ export function entryRows(entry: JournalEntry): EntryRows {
   for (const { record: correction, syncState } of entry.corrections) {
     rows.push(correctionRow(seq, correction, syncState === 'synced'));
   }
+  if (entry.unreadCorrection)
+    rows.push(remarkRow(seq, 'Correction', cell(unreadSentence(entry.unreadCorrection, 'correction'))));
   return { commission: record.commission, rows };
 }

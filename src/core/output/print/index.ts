@@ -12,6 +12,7 @@ import { ExplainedError } from '../../errors';
 import { chunksOf, distinct } from '../../lists';
 import { formatMoment, today } from '../../model/display';
 import type { EntryFilter, JournalEntry, JournalSource } from '../../model/source';
+import { unreadSentence } from '../../model/unread';
 import type { Clock } from '../../ports/clock';
 import type { Printout } from '../../ports/output';
 import type { ReportProgress } from '../../progress';
@@ -51,7 +52,8 @@ async function journalLayout({ source, clock, report }: Printing, filter: EntryF
   }
   if (!contents) throw new ExplainedError('There are no entries to print.');
 
-  const notary = (await source.commission()) ?? contents.last.record.commission;
+  const notary = (await source.commission()) ?? contents.commission;
+  if (!notary) throw new ExplainedError('None of these entries can be read. Update Sealbook.');
   const cover = { notary, filter, contents, receipt: await source.receipt() };
   return {
     title: `Notary journal ${today(clock)}`,
@@ -69,6 +71,10 @@ const entryLayout = (entry: JournalEntry): Layout => ({
 
 async function copyLayout({ source }: Printing, entry: JournalEntry, choice: CopyChoice): Promise<Layout> {
   if (choice.lines.length === 0) throw new ExplainedError('Choose at least one line to copy.');
+  if (entry.unreadCorrection)
+    throw new ExplainedError(
+      `No copy can be certified. ${unreadSentence(entry.unreadCorrection, 'correction')}`,
+    );
   const { commission } = entry.record;
   const pages = addToPages([], copyRows(entry, choice));
   if ((pages[pages.length - 1]?.roomLeft ?? 0) < CERTIFICATION_HEIGHT) pages.push(blankPage(commission));
@@ -115,14 +121,21 @@ async function* partsOf({ source, clock, report }: Printing, { heading, pages, c
   report({ step: 'Preparing the pages', done, total });
 }
 
+/** A correction may have come since the entry was opened. */
+async function readAgain({ source }: Printing, { record }: JournalEntry): Promise<JournalEntry> {
+  const entry = await source.entry(record.id);
+  if (!entry) throw new ExplainedError('This entry is no longer in this copy of the journal.');
+  return entry;
+}
+
 /** Lays out the journal, an entry or a copy of some lines. Its images are fetched as its parts are read. */
 export async function preparePrintout(request: PrintRequest, printing: Printing): Promise<Printout> {
   const layout =
     request.kind === 'journal'
       ? await journalLayout(printing, request.filter)
       : request.kind === 'copy'
-        ? await copyLayout(printing, request.entry, request)
-        : entryLayout(request.entry);
+        ? await copyLayout(printing, await readAgain(printing, request.entry), request)
+        : entryLayout(await readAgain(printing, request.entry));
   return {
     title: layout.title,
     orientation: 'landscape',

@@ -16,7 +16,8 @@ const ROOM = pageBoxHeight('landscape') - MARGIN - header - headings - footer;
 const SHORT_RUN = ROOM / 3;
 
 export interface EntryRows {
-  commission: Commission;
+  /** Absent for an entry that cannot be read, which stays on the page of the one before. */
+  commission?: Commission;
   rows: Row[];
 }
 
@@ -27,15 +28,16 @@ export interface JournalPage {
   roomLeft: number;
 }
 
-export function blankPage(commission: Commission): JournalPage {
-  const byline = commissionLine(commission);
+function pageUnder(byline: string): JournalPage {
   const extraLines = lineStarts(byline, BYLINE.width / BYLINE.fontSize, false).length - 1;
   return { byline, rows: [], roomLeft: ROOM - extraLines * BYLINE.lineHeight };
 }
 
+export const blankPage = (commission: Commission): JournalPage => pageUnder(commissionLine(commission));
+
 /** Adds an entry to the end of `pages`. Only a row that no page could hold is split. */
 export function addToPages(pages: JournalPage[], { commission, rows }: EntryRows): JournalPage[] {
-  const blank = blankPage(commission);
+  const blank = commission ? blankPage(commission) : pageUnder(pages.at(-1)?.byline ?? '');
 
   function pageWithRoomFor(height: number): JournalPage {
     const last = pages[pages.length - 1];

@@ -1,5 +1,6 @@
 import { everyEntry } from '../../model/every-entry';
-import type { EntryFilter, JournalEntry, JournalSource } from '../../model/source';
+import type { EntryFilter, JournalSource } from '../../model/source';
+import type { AnyEntry } from '../../model/unread';
 import type { ReportProgress } from '../../progress';
 
 /** `everyEntry`, with progress measured by the entries' numbers. */
@@ -8,7 +9,7 @@ export async function* entriesInBatches(
   filter: EntryFilter,
   step: string,
   report: ReportProgress,
-): AsyncGenerator<JournalEntry[]> {
+): AsyncGenerator<AnyEntry[]> {
   const [newest] = (await source.summaries(filter, { order: 'newest', limit: 1 })).items;
   let firstSeq: number | undefined;
   for await (const entries of everyEntry(source, filter)) {

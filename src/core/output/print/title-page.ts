@@ -4,26 +4,33 @@ import type { Receipt } from '../../formats/ledger/chain';
 import { formatCount, formatDate, formatHex } from '../../model/display';
 import type { Commission } from '../../model/entry';
 import { actsOf } from '../../model/parts';
-import type { EntryFilter, JournalEntry } from '../../model/source';
+import type { EntryFilter } from '../../model/source';
+import { isUnread, type AnyEntry } from '../../model/unread';
 import { formatDateRange } from '../../rules/typing/date-range';
 
 /** What a title page says of the entries behind it. */
 export interface Contents {
-  first: JournalEntry;
-  last: JournalEntry;
+  first: AnyEntry;
+  last: AnyEntry;
+  /** That of the last entry that can be read. */
+  commission?: Commission;
   entries: number;
   acts: number;
   declined: number;
   unsynced: number;
+  /** Entries that are not shown, or lack a correction. */
+  incomplete: number;
 }
 
-export function withEntry(contents: Contents | undefined, entry: JournalEntry): Contents {
-  const { first = entry, entries = 0, acts = 0, declined = 0, unsynced = 0 } = contents ?? {};
+export function withEntry(contents: Contents | undefined, entry: AnyEntry): Contents {
+  const { first = entry, entries = 0, acts = 0, declined = 0, unsynced = 0, incomplete = 0 } = contents ?? {};
+  const listed = { ...contents, first, last: entry, entries: entries + 1 };
+  if (isUnread(entry)) return { ...listed, acts, declined, unsynced, incomplete: incomplete + 1 };
   const wasDeclined = !!entry.record.declinedReason;
   return {
-    first,
-    last: entry,
-    entries: entries + 1,
+    ...listed,
+    commission: entry.record.commission,
+    incomplete: incomplete + Number(!!entry.unreadCorrection),
     acts: acts + (wasDeclined ? 0 : actsOf(entry.record).length),
     declined: declined + Number(wasDeclined),
     unsynced: unsynced + Number(entry.syncState !== 'synced'),
@@ -39,8 +46,9 @@ interface TitlePage {
 }
 
 export function titlePage({ notary, filter, contents, receipt, footer }: TitlePage): Html {
-  const { first, last, entries, acts, declined, unsynced } = contents;
-  const numbered = ({ seq, record }: JournalEntry) => `No. ${seq} of ${formatDate(record.localDate)}`;
+  const { first, last, entries, acts, declined, unsynced, incomplete } = contents;
+  const numbered = (entry: AnyEntry) =>
+    isUnread(entry) ? `No. ${entry.seq}` : `No. ${entry.seq} of ${formatDate(entry.record.localDate)}`;
   const facts = {
     Dates: formatDateRange(filter),
     Search: filter.text && `Only entries that match “${filter.text}”`,
@@ -52,6 +60,9 @@ export function titlePage({ notary, filter, contents, receipt, footer }: TitlePa
     ]
       .filter(Boolean)
       .join(' · '),
+    Incomplete:
+      incomplete > 0 &&
+      `${formatCount(incomplete, 'entry', 'entries')} could not be read in full, as marked. The count of acts lacks what is not shown.`,
     'Newest receipt': receipt
       ? `Covers ${formatCount(receipt.position, 'record')} (entries and corrections), signed with key ${receipt.keyId}`
       : 'None yet. This journal has not been synced.',

@@ -1,6 +1,6 @@
 import { addToFindings, noFindings, type Findings } from './findings';
 import { readLedger, readUncovered } from './read-stored';
-import { verifyLedger, verifyRecords, type Checking } from './verify-ledger';
+import { stillEncrypted, verifyLedger, verifyRecords, type Checking } from './verify-ledger';
 import { EMPTY_LEDGER } from '../../formats/ledger/chain';
 import type { JournalSource } from '../../model/source';
 
@@ -28,7 +28,8 @@ export async function checkJournal(source: JournalSource, checking: Checking): P
   let uncovered = 0;
   for await (const page of readUncovered(source, receipt ?? EMPTY_LEDGER)) {
     checking.report({ step: 'Checking the newest entries', done: 1, total: 1 });
-    await verifyRecords(checking, source, page);
+    const unchecked = await verifyRecords(checking, source, page);
+    if (unchecked) throw stillEncrypted(unchecked);
     uncovered += page.length;
   }
   return { findings, uncovered };

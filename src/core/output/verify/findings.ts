@@ -1,8 +1,9 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import type { LedgerItem, Receipt } from '../../formats/ledger/chain';
-import type { Commission, JournalRecord } from '../../model/entry';
-import { imagesOf } from '../../model/parts';
+import type { Decoded } from '../../formats/records/decode';
+import type { Commission } from '../../model/entry';
+import { imagesNamedBy } from '../../model/record-bytes';
 
 /** A day's work without a signal is ordinary. */
 const LONG_DELAY_MS = millisecondsInDay;
@@ -22,6 +23,8 @@ export interface Findings {
   entries: number;
   corrections: number;
   images: number;
+  /** Records that were verified without being understood. */
+  newer: number;
   dates: { from?: string; to?: string };
   lastReceivedAt?: string;
   clockGaps: ClockGap[];
@@ -33,28 +36,26 @@ export const noFindings = (receipt: Receipt): Findings => ({
   entries: 0,
   corrections: 0,
   images: 0,
+  newer: 0,
   dates: {},
   clockGaps: [],
 });
 
-export function addToFindings(
-  findings: Findings,
-  { kind, seq, receivedAt }: LedgerItem,
-  record: JournalRecord,
-) {
+export function addToFindings(findings: Findings, { kind, seq, receivedAt }: LedgerItem, decoded: Decoded) {
+  const { record } = decoded;
+  if (kind === 'entry') findings.entries++;
+  if (kind === 'correction') findings.corrections++;
+  findings.images += imagesNamedBy(decoded).length;
+  findings.lastReceivedAt = receivedAt;
+  if (!record) return void findings.newer++;
+
   const delayMs =
     Date.parse(receivedAt) - Date.parse(record.kind === 'entry' ? record.submittedAt : record.createdAt);
   if (delayMs > LONG_DELAY_MS || delayMs < -CLOCK_DRIFT_MS) findings.clockGaps.push({ kind, seq, delayMs });
-  findings.lastReceivedAt = receivedAt;
-  if (record.kind === 'correction') {
-    findings.corrections++;
-    return;
-  }
+  if (record.kind === 'correction') return;
 
   const { localDate, commission } = record;
   const { from = localDate, to = localDate } = findings.dates;
   findings.dates = { from: localDate < from ? localDate : from, to: localDate > to ? localDate : to };
   findings.notaries.set(commission.fullName, commission);
-  findings.entries++;
-  findings.images += imagesOf(record).length;
 }

@@ -1,7 +1,6 @@
 import type { LedgerHead } from '../../formats/ledger/chain';
 import { chunksOf } from '../../lists';
-import type { ImageRef, JournalRecord } from '../../model/entry';
-import { readRecord } from '../../model/record-bytes';
+import type { ImageRef } from '../../model/entry';
 import type { JournalSource, LedgerRecord } from '../../model/source';
 
 // Small batches keep memory the same for any size of journal.
@@ -11,15 +10,6 @@ const IMAGES_AT_A_TIME = 50;
 export interface StoredRecord extends Pick<LedgerRecord, 'kind' | 'id' | 'seq' | 'hash' | 'bytes'> {
   /** Absent until it has synced. */
   receivedAt?: string;
-}
-
-/** Undefined when it is damaged, or in a newer format. */
-export function decodeStored({ bytes }: StoredRecord): JournalRecord | undefined {
-  try {
-    return readRecord(bytes);
-  } catch {
-    return undefined;
-  }
 }
 
 /** The ledger's records that follow `after`, up to a position. */

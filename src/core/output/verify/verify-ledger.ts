@@ -1,4 +1,4 @@
-import { decodeStored, readImages, type StoredRecord } from './read-stored';
+import { readImages, type StoredRecord } from './read-stored';
 import { ExplainedError } from '../../errors';
 import { hashOf } from '../../formats/encryption/hash';
 import {
@@ -9,8 +9,9 @@ import {
   type ServerKeys,
 } from '../../formats/ledger/chain';
 import { isSignedBy } from '../../formats/ledger/check-receipt';
-import type { ImageRef, JournalRecord } from '../../model/entry';
-import { imagesOf } from '../../model/parts';
+import { decodeRecord, type Decoded } from '../../formats/records/decode';
+import type { ImageRef } from '../../model/entry';
+import { imagesNamedBy } from '../../model/record-bytes';
 import type { JournalSource, LedgerRecord } from '../../model/source';
 import type { Cryptography } from '../../ports/cryptography';
 import type { ReportProgress } from '../../progress';
@@ -30,41 +31,51 @@ interface Evidence extends Pick<JournalSource, 'images'> {
 }
 
 export const nameOfRecord = ({ kind, seq }: Pick<StoredRecord, 'kind' | 'seq'>): string =>
-  kind === 'entry' ? `Entry ${seq}` : `A correction to entry ${seq}`;
+  kind === 'entry'
+    ? `Entry ${seq}`
+    : `A ${kind === 'correction' ? 'correction to' : 'record after'} entry ${seq}`;
 
-async function verifyRecord(
-  checking: Checking,
-  notaryId: string,
-  stored: StoredRecord,
-): Promise<JournalRecord> {
+async function verifyRecord(checking: Checking, notaryId: string, stored: StoredRecord): Promise<Decoded> {
   const name = nameOfRecord(stored);
+  const decoded = decodeRecord(stored.bytes);
+  if (decoded.sealed) return decoded;
   if ((await hashOf(checking, stored.bytes)) !== stored.hash) {
     throw new Fault(`${name} is missing, or was changed after it was recorded.`);
   }
-  const record = decodeStored(stored);
-  if (!record) throw new Fault(`${name} can’t be read. It may come from a newer version of Sealbook.`);
+  const record = decoded.record ?? decoded.outline;
+  if (!record) throw new Fault(`${name} can’t be read.`);
   if (record.kind !== stored.kind || record.id !== stored.id || record.notaryId !== notaryId) {
     throw new Fault(`${name} does not belong to this journal.`);
   }
-  return record;
+  return decoded;
 }
 
-/** Checks each record, then its images. `checkPlace` and `accept` add a caller's checks before and after. */
+/** No `Fault`, but no pass either: anyone could put such a stand-in in a record's place. */
+export const stillEncrypted = (stored: StoredRecord) =>
+  new ExplainedError(
+    `${nameOfRecord(stored)} can’t be checked, since only a newer version of Sealbook can decrypt it. Update Sealbook, then check or export the journal again.`,
+  );
+
+/**
+ * Checks each record, then its images. `checkPlace` and `accept` add a caller's checks before and after.
+ * Resolves to the first record that is still encrypted, and so unchecked.
+ */
 export async function verifyRecords<Item extends StoredRecord>(
   checking: Checking,
   journal: Pick<JournalSource, 'notaryId' | 'images'>,
   items: Item[],
   checkPlace?: (item: Item) => Promise<void>,
-  accept?: (item: Item, record: JournalRecord) => void,
-): Promise<void> {
+  accept?: (item: Item, decoded: Decoded) => void,
+): Promise<Item | undefined> {
+  let unchecked: Item | undefined;
   const images: (ImageRef & { seq: number })[] = [];
   try {
     for (const item of items) {
       await checkPlace?.(item);
-      const record = await verifyRecord(checking, journal.notaryId, item);
-      accept?.(item, record);
-      if (record.kind === 'entry')
-        images.push(...imagesOf(record).map((image) => ({ ...image, seq: item.seq })));
+      const decoded = await verifyRecord(checking, journal.notaryId, item);
+      if (decoded.sealed) unchecked ??= item;
+      accept?.(item, decoded);
+      images.push(...imagesNamedBy(decoded).map((image) => ({ ...image, seq: item.seq })));
     }
   } finally {
     // These belong to earlier entries, so a fault among them comes before one that was just thrown.
@@ -76,6 +87,7 @@ export async function verifyRecords<Item extends StoredRecord>(
       }
     }
   }
+  return unchecked;
 }
 
 /** Throws the first `Fault`. What `onRecord` is given can be trusted only once this has resolved. */
@@ -83,7 +95,7 @@ export async function verifyLedger(
   checking: Checking,
   { receipt, pages, images }: Evidence,
   keys: ServerKeys,
-  onRecord: (item: LedgerRecord, record: JournalRecord) => void,
+  onRecord: (item: LedgerRecord, decoded: Decoded) => void,
 ): Promise<void> {
   let head: LedgerHead = EMPTY_LEDGER;
   const entryHashes: string[] = [];
@@ -104,17 +116,27 @@ export async function verifyLedger(
     head = item;
   }
 
-  function accept(item: LedgerRecord, record: JournalRecord) {
-    if (record.kind === 'entry') entryHashes.push(item.hash);
-    else if (record.entryHash !== entryHashes[item.seq - 1]) {
+  function accept(item: LedgerRecord, decoded: Decoded) {
+    const { record, outline, sealed } = decoded;
+    const entryHash = record?.kind === 'correction' ? record.entryHash : outline?.entryHash;
+    if (item.kind === 'entry') entryHashes.push(item.hash);
+    if (item.kind === 'correction' && !sealed && entryHash !== entryHashes[item.seq - 1]) {
       throw new Fault(`${nameOfRecord(item)} was written for a different entry.`);
     }
-    onRecord(item, record);
+    onRecord(item, decoded);
   }
 
+  let unchecked: StoredRecord | undefined;
   for await (const page of pages) {
     checking.report({ step: 'Checking the entries', done: head.position, total: receipt.position });
-    await verifyRecords(checking, { notaryId: receipt.notaryId, images }, page, checkPlace, accept);
+    const first = await verifyRecords(
+      checking,
+      { notaryId: receipt.notaryId, images },
+      page,
+      checkPlace,
+      accept,
+    );
+    unchecked ??= first;
   }
 
   if (head.position < receipt.position) {
@@ -128,4 +150,5 @@ export async function verifyLedger(
       'The receipt was not signed by any of the server’s keys, so nothing vouches for these entries.',
     );
   }
+  if (unchecked) throw stillEncrypted(unchecked);
 }

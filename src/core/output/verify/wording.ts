@@ -3,6 +3,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { ClockGap, Findings } from './findings';
 import { nameOfRecord } from './verify-ledger';
 import { formatCount, formatHex, formatMoment } from '../../model/display';
+import { newerRecords } from '../../model/unread';
 import { formatDateRange } from '../../rules/typing/date-range';
 import { commissionLine } from '../print/commission';
 
@@ -29,7 +30,7 @@ export const archiveCautions = (uncovered: number): string[] => [
 ];
 
 export function factsOf(findings: Findings): { label: string; value: string }[] {
-  const { entries, corrections, images } = findings;
+  const { entries, corrections, images, newer } = findings;
   const contents = [
     formatCount(entries, 'entry', 'entries'),
     formatCount(corrections, 'correction'),
@@ -39,6 +40,9 @@ export function factsOf(findings: Findings): { label: string; value: string }[] 
     ...[...findings.notaries.values()].map((notary) => ({ label: 'Notary', value: commissionLine(notary) })),
     { label: 'Contents', value: contents.join(', ') },
     { label: 'Dates', value: formatDateRange(findings.dates) },
+    ...(newer > 0
+      ? [{ label: 'Verified, but not read', value: `${newerRecords(newer)}. Update to read everything.` }]
+      : []),
   ];
 }
 

@@ -1,6 +1,7 @@
 import { customType, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { LedgerItem, Receipt, ServerKeys } from '../../formats/ledger/chain';
+import type { Unread } from '../../formats/records/decode';
 import type { Draft } from '../../model/draft';
 import type { Standing } from '../../model/parts';
 import type { SettingName } from '../../model/settings';
@@ -13,12 +14,26 @@ import type { Versioned } from '../../model/versioned';
 const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'blob' });
 const json = <Value>() => text({ mode: 'json' }).$type<Value>();
 
-/** The exact bytes of each entry and correction. Never changed or deleted. `ref` is local to this file. */
+/** The exact bytes of each record. Only a stand-in for them is ever replaced. `ref` is local to this file. */
 export const records = sqliteTable('records', {
   ref: integer().primaryKey(),
   id: text().notNull().unique(),
   hash: text().notNull(),
   bytes: bytes().notNull(),
+});
+
+/** The records that this app could not read when it last tried. */
+export const unread = sqliteTable('unread', {
+  ref: integer().primaryKey(),
+  kind: text().notNull(),
+  reason: text().$type<Unread>().notNull(),
+});
+
+/** One row: the entries from `fromRef` on have the rows that this `version` of the app's reading gives them. */
+export const reading = sqliteTable('reading', {
+  one: integer().primaryKey(),
+  version: integer().notNull(),
+  fromRef: integer().notNull(),
 });
 
 export const entries = sqliteTable(
@@ -31,7 +46,7 @@ export const entries = sqliteTable(
     words: text().notNull(),
     summary: json<StoredSummary>().notNull(),
     formerSeqs: json<number[]>(),
-    /** What `days` counts for it. Null until it is corrected. */
+    /** What `days` counts for it. Null while that is what its record says. */
     standing: json<Standing>(),
     /** Null when it is the record's own id, as in format 1. */
     draftId: text(),
@@ -70,6 +85,8 @@ export const outbox = sqliteTable(
     ref: integer().notNull().unique(),
     kind: text().$type<LedgerItem['kind']>().notNull(),
     refusal: text(),
+    /** A second copy of a record that nothing else holds, so that one damaged page cannot lose it. */
+    spare: bytes(),
   },
   (table) => [index('outbox_by_kind').on(table.kind)],
 );
@@ -86,6 +103,8 @@ export const server = sqliteTable('server', {
   imagesFetchedThrough: integer().notNull().default(0),
   receipt: json<Receipt>(),
   keys: json<ServerKeys>(),
+  /** The ledger's length has been learned, even if it was 0. */
+  heard: integer({ mode: 'boolean' }).notNull().default(false),
 });
 
 /** What the server had signed, each time before it lost or changed history. */

@@ -1,9 +1,10 @@
 import { eq, sql } from 'drizzle-orm';
 
+import { decodeOwnRecord } from '../../formats/records/decode';
 import { groupBy } from '../../lists';
-import type { CorrectionRecord, EntryRecord } from '../../model/entry';
-import { readRecord } from '../../model/record-bytes';
-import type { JournalEntry, Kept, SyncState } from '../../model/source';
+import { entryFrom, type Listing } from '../../model/listed-entry';
+import type { SyncState } from '../../model/source';
+import type { AnyEntry } from '../../model/unread';
 import { among, type Tables } from '../database/database';
 import { corrections, entries, ledger, outbox, records } from '../database/schema';
 
@@ -26,14 +27,13 @@ export function progressOf({ turn, refusal }: OutboxState, waiting: SyncProgress
   return refusal === null ? waiting : { syncState: 'error', syncError: refusal };
 }
 
-export const findEntries = (tables: Tables, ids: string[]) =>
+export const findEntry = (tables: Tables, id: string) =>
   tables
-    .select({ id: records.id, ref: records.ref, hash: records.hash })
+    .select({ ref: records.ref, hash: records.hash, seq: entries.seq })
     .from(records)
     .innerJoin(entries, eq(entries.ref, records.ref))
-    .where(among(records.id, ids));
-
-export const findEntry = async (tables: Tables, id: string) => (await findEntries(tables, [id]))[0];
+    .where(eq(records.id, id))
+    .get();
 
 /** The entries made from these drafts, as this phone came to hold them. Two phones can finish one draft. */
 export async function findEntriesOfDrafts(tables: Tables, draftIds: string[]) {
@@ -54,18 +54,25 @@ export async function readEntries(
   tables: Tables,
   refs: number[],
   waiting: SyncProgress = { syncState: 'local' },
-): Promise<JournalEntry[]> {
-  const kept = <Record>(
+): Promise<AnyEntry[]> {
+  const listingOf = (
     row: OutboxState & { hash: string; bytes: Uint8Array; receivedAt: string | null },
-  ): Kept<Record> => ({
-    record: readRecord(row.bytes) as Record,
+  ): Listing => ({
+    decoded: decodeOwnRecord(row.bytes),
     hash: row.hash,
     receivedAt: row.receivedAt ?? undefined,
     ...progressOf(row, waiting),
   });
 
   const entryRows = await tables
-    .select({ ref: entries.ref, seq: entries.seq, formerSeqs: entries.formerSeqs, ...KEPT })
+    .select({
+      ref: entries.ref,
+      id: records.id,
+      seq: entries.seq,
+      localDate: entries.localDate,
+      formerSeqs: entries.formerSeqs,
+      ...KEPT,
+    })
     .from(entries)
     .innerJoin(records, eq(records.ref, entries.ref))
     .leftJoin(ledger, eq(ledger.ref, records.ref))
@@ -84,10 +91,10 @@ export async function readEntries(
   const byEntry = groupBy(correctionRows, ({ entryRef }) => entryRef);
   return refs
     .flatMap((ref) => byRef.get(ref) ?? [])
-    .map((row) => ({
-      ...kept<EntryRecord>(row),
-      seq: row.seq,
-      formerSeqs: row.formerSeqs ?? [],
-      corrections: (byEntry.get(row.ref) ?? []).map(kept<CorrectionRecord>),
-    }));
+    .map(({ ref, id, seq, localDate, formerSeqs, ...row }) =>
+      entryFrom(
+        { ...listingOf(row), id, seq, localDate, formerSeqs: formerSeqs ?? [] },
+        byEntry.get(ref)?.map(listingOf),
+      ),
+    );
 }

@@ -1,12 +1,6 @@
-import {
-  addCorrections,
-  addEntries,
-  applyCorrections,
-  rowsFor,
-  type NewCorrection,
-  type NewEntry,
-} from './add-records';
+import { addRecords, rowsFor } from './add-records';
 import { findEntriesOfDrafts, findEntry } from './read-entries';
+import { refreshEntries } from './refresh';
 import { toHex } from '../../bytes';
 import { ExplainedError } from '../../errors';
 import { hashOf } from '../../formats/encryption/hash';
@@ -54,6 +48,14 @@ async function hashed<Record extends JournalRecord>(
   return { record, bytes, hash: await hashOf(store, bytes) };
 }
 
+async function lock(tables: Tables, { record, bytes, hash }: HashedRecord, seq: number, entryRef?: number) {
+  const { kind, id } = record;
+  const rows = rowsFor({ kind, id, seq, hash }, { bytes, decoded: { status: 'read', record } });
+  const ref = await addRecords(tables, [{ ...rows, entryRef }]);
+  await enqueue(tables, kind, ref, bytes);
+  return ref;
+}
+
 /** Resolves to the entry's `ref`. */
 export async function submitEntry(store: Store, tables: Tables, content: EntryContent): Promise<number> {
   const [earlier] = await findEntriesOfDrafts(tables, [content.id]);
@@ -88,8 +90,7 @@ export async function submitEntry(store: Store, tables: Tables, content: EntryCo
     );
   }
 
-  const ref = await addEntries(tables, [{ ...rowsFor(entry), seq } as NewEntry]);
-  await enqueue(tables, 'entry', ref);
+  const ref = await lock(tables, entry, seq);
   await deleteDraft(tables, content.id, imageKeys);
   return ref;
 }
@@ -119,9 +120,6 @@ export async function submitCorrection(
     entryHash: entry.hash,
     createdAt: at,
   });
-  const ref = await addCorrections(tables, [
-    { ...rowsFor(correction), entryRef: entry.ref } as NewCorrection,
-  ]);
-  await enqueue(tables, 'correction', ref);
-  await applyCorrections(tables, [entry.ref]);
+  await lock(tables, correction, entry.seq, entry.ref);
+  await refreshEntries(tables, [entry.ref]);
 }

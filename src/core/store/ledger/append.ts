@@ -7,8 +7,10 @@ import type { LedgerItem } from '../../formats/ledger/chain';
 import { distinct } from '../../lists';
 import { among, type Tables } from '../database/database';
 import { corrections, entries, ledger, outbox, records } from '../database/schema';
-import { addCorrections, addEntries, applyCorrections, type RecordRows } from '../entries/add-records';
-import { findEntries } from '../entries/read-entries';
+import { addRecords, type RecordRows } from '../entries/add-records';
+import { refreshEntries } from '../entries/refresh';
+import { replaceUnread } from '../entries/reread';
+import { dropIndexAfter } from '../search/word-index';
 
 export class BadProofError extends ExplainedError {
   constructor() {
@@ -18,7 +20,7 @@ export class BadProofError extends ExplainedError {
   }
 }
 
-/** A checked item of the ledger, with its record if the server sent one that opens. */
+/** A checked item of the ledger, with its record unless this phone has just sent it. */
 export interface Arrival {
   item: LedgerItem;
   rows?: RecordRows;
@@ -40,11 +42,18 @@ const findHeld = (tables: Tables, ids: string[]) =>
     .leftJoin(ledger, eq(ledger.ref, records.ref))
     .where(among(records.id, ids));
 
+const findSettled = (tables: Tables, seqs: number[]) =>
+  tables
+    .select({ seq: entries.seq, ref: entries.ref, hash: ledger.hash })
+    .from(entries)
+    .innerJoin(ledger, eq(ledger.ref, entries.ref))
+    .where(among(entries.seq, seqs));
+
 /**
  * Puts items in this phone's ledger. Records it holds leave the outbox under the ledger's number, and are
- * never replaced; others are added. Resolves to the items left without a record.
+ * never replaced; others are added. Resolves to the items whose records are damaged.
  */
-export async function keepArrivals(tables: Tables, arrivals: Arrival[]): Promise<LedgerItem[]> {
+async function keepArrivals(tables: Tables, arrivals: Arrival[]): Promise<LedgerItem[]> {
   const ids = arrivals.map(({ item }) => item.id);
   const found = await findHeld(tables, ids);
   const isAnyTwice = distinct(ids).length < ids.length || found.some(({ position }) => position !== null);
@@ -63,36 +72,42 @@ export async function keepArrivals(tables: Tables, arrivals: Arrival[]): Promise
     await renumber(tables, ownEntries);
   }
 
-  const unknown = arrivals.filter(({ item }) => !held.has(item.id));
-  const newEntries = unknown.flatMap(({ item, rows }) =>
-    rows?.kind === 'entry' ? [{ seq: item.seq, ...rows }] : [],
+  async function add(added: Parameters<typeof addRecords>[1], listed: Arrival[]) {
+    const first = added.length > 0 ? await addRecords(tables, added) : 0;
+    added.forEach(({ id }, at) => refs.set(id, first + at));
+    const rows = listed.map(({ item }) => ({ ref: refs.get(item.id), ...item }));
+    await tables.insertRows(ledger, rows, '(position) do update set ref = excluded.ref');
+  }
+
+  // A correction is listed under its entry's number, so the entries take their places first.
+  const notes = arrivals.filter(({ item }) => item.kind === 'correction');
+  const others = arrivals.filter(({ item }) => item.kind !== 'correction');
+  await add(
+    others.flatMap(({ rows }) => (rows && !held.has(rows.id) ? rows : [])),
+    others,
   );
-  if (newEntries.length > 0) {
-    const first = await addEntries(tables, newEntries);
-    newEntries.forEach(({ row }, at) => refs.set(row.id, first + at));
-  }
 
-  const notes = unknown.flatMap(({ rows }) => (rows?.kind === 'correction' ? [rows] : []));
-  const corrected = own.flatMap(({ entryRef }) => entryRef ?? []);
   if (notes.length > 0) {
-    const named = await findEntries(
+    const settled = await findSettled(
       tables,
-      notes.map(({ entryId }) => entryId),
+      notes.map(({ item }) => item.seq),
     );
-    const byId = new Map(named.map((entry) => [entry.id, entry]));
-    const newCorrections = notes.flatMap((note) => {
-      const entry = byId.get(note.entryId);
-      return entry?.hash === note.entryHash ? [{ ...note, entryRef: entry.ref }] : [];
+    const bySeq = new Map(settled.map((entry) => [entry.seq, entry]));
+    const added = notes.flatMap(({ item, rows }) => {
+      const entry = bySeq.get(item.seq);
+      const isNew = rows && entry && !held.has(rows.id) && (rows.entryHash ?? entry.hash) === entry.hash;
+      return isNew ? [{ ...rows, entryRef: entry.ref }] : [];
     });
-    const first = await addCorrections(tables, newCorrections);
-    newCorrections.forEach(({ row }, at) => refs.set(row.id, first + at));
-    corrected.push(...newCorrections.map(({ entryRef }) => entryRef));
+    await add(added, notes);
+    await refreshEntries(
+      tables,
+      [...own, ...added].flatMap(({ entryRef }) => entryRef ?? []),
+    );
   }
 
-  const rows = arrivals.map(({ item }) => ({ ref: refs.get(item.id), ...item }));
-  await tables.insertRows(ledger, rows, '(position) do update set ref = excluded.ref');
-  await applyCorrections(tables, corrected);
-  return rows.filter(({ ref }) => ref === undefined);
+  const isDamaged = ({ item, rows }: Arrival) =>
+    !refs.has(item.id) || (rows?.status === 'damaged' && !held.has(item.id));
+  return arrivals.filter(isDamaged).map(({ item }) => item);
 }
 
 /** Keeps the items that continue this phone's ledger, unless their entries skip or repeat a number. */
@@ -101,4 +116,26 @@ export async function appendToLedger(tables: Tables, arrivals: Arrival[]): Promi
   const numbered = arrivals.filter(({ item }) => item.kind === 'entry');
   if (numbered.some(({ item }, at) => item.seq !== first + at)) throw new BadProofError();
   return keepArrivals(tables, arrivals);
+}
+
+/** Takes the records of items that are in the ledger already, and that would not open before. */
+export async function keepReopened(tables: Tables, arrivals: Required<Arrival>[]): Promise<void> {
+  const found = await findHeld(
+    tables,
+    arrivals.map(({ item }) => item.id),
+  );
+  const refs = new Map(found.map(({ position, ref }) => [position, ref]));
+  await replaceUnread(
+    tables,
+    arrivals.flatMap(({ item, rows }) => {
+      const ref = refs.get(item.position);
+      return ref && rows.status !== 'damaged' ? [{ ...rows, ref }] : [];
+    }),
+  );
+
+  // Release 1.0 kept no stand-in for such a record, and indexed the numbers around it.
+  const absent = arrivals.filter(({ item }) => !refs.has(item.position));
+  await keepArrivals(tables, absent);
+  const entry = absent.find(({ item }) => item.kind === 'entry');
+  if (entry) await dropIndexAfter(tables, entry.item.seq - 1);
 }

@@ -1,6 +1,7 @@
-import { desc, eq, gt, isNull, sql } from 'drizzle-orm';
+import { desc, eq, gt, sql } from 'drizzle-orm';
 
-import { EMPTY_LEDGER, type LedgerHead, type LedgerItem } from '../../formats/ledger/chain';
+import { EMPTY_LEDGER, type LedgerHead } from '../../formats/ledger/chain';
+import { UNOPENED_START } from '../../formats/records/decode';
 import type { JournalSource, LedgerRecord } from '../../model/source';
 import type { Tables } from '../database/database';
 import { corrections, entries, ledger, outbox, records } from '../database/schema';
@@ -41,16 +42,30 @@ export async function readLedger(tables: Tables, after: LedgerHead, limit: numbe
 
 export const readUnsynced = (tables: Tables): ReturnType<JournalSource['unsynced']> =>
   tables
-    .select({ kind: outbox.kind, id: records.id, seq: entries.seq, hash: records.hash, bytes: records.bytes })
+    .select({
+      kind: outbox.kind,
+      id: records.id,
+      seq: sql<number>`coalesce(${entries.seq}, 0)`,
+      hash: records.hash,
+      bytes: records.bytes,
+    })
     .from(outbox)
     .innerJoin(records, eq(records.ref, outbox.ref))
     .leftJoin(corrections, eq(corrections.ref, outbox.ref))
-    .innerJoin(entries, eq(entries.ref, sql`coalesce(${corrections.entryRef}, ${outbox.ref})`))
+    .leftJoin(entries, eq(entries.ref, sql`coalesce(${corrections.entryRef}, ${outbox.ref})`))
     .orderBy(outbox.turn);
 
-/** The first items whose records could not be opened. */
-export const unopenedItems = async (tables: Tables, limit: number): Promise<LedgerItem[]> =>
-  tables.select().from(ledger).where(isNull(ledger.ref)).orderBy(ledger.position).limit(limit);
+/** The positions of the items whose records are damaged, absent or still encrypted. */
+export async function unopenedPositions(tables: Tables): Promise<number[]> {
+  const rows = await tables.selectRows<[number]>(
+    `select position from ledger where ref is null
+     union select position from unread cross join ledger using (ref) cross join records using (ref)
+       where reason = 'damaged' or instr(bytes, ?) = 1
+     order by 1`,
+    [UNOPENED_START],
+  );
+  return rows.flat();
+}
 
 /** In the order that this phone stored them. */
 export const recordsAfter = async (tables: Tables, ref: number, limit: number) =>

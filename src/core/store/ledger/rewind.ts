@@ -1,7 +1,9 @@
 import { gt, min, sql } from 'drizzle-orm';
 
+import { distinct } from '../../lists';
 import type { Tables } from '../database/database';
 import { forks, ledger, outbox, supersededLedger } from '../database/schema';
+import { forgetRecords } from '../entries/forget';
 import { addNotice } from '../notices';
 import { lastSettledSeq, ledgerHead } from './read-ledger';
 import { readServerState, saveServerState } from './server-state';
@@ -14,6 +16,19 @@ async function keepEvidence(tables: Tables, shared: number, noticedAt: string): 
     insert into ${supersededLedger} (fork, position, kind, id, seq, hash, receivedAt, link)
     select (select max(fork) from ${forks}), position, kind, id, seq, hash, receivedAt, link
     from ${ledger} where position > ${shared}`);
+}
+
+/** A stand-in cannot be sent back, and nor can a correction without its entry. Resolves to their numbers. */
+async function dropDamaged(tables: Tables, shared: number): Promise<number[]> {
+  const rows = await tables.selectRows<[number, number]>(
+    `select ref, seq from unread cross join ledger using (ref) where reason = 'damaged' and position > ?`,
+    [shared],
+  );
+  await forgetRecords(
+    tables,
+    rows.map(([ref]) => ref),
+  );
+  return distinct(rows.map(([, seq]) => seq));
 }
 
 /** In their old order, and ahead of whatever was waiting already. */
@@ -30,12 +45,17 @@ async function returnToOutbox(tables: Tables, shared: number, last: number): Pro
 export async function rewindLedger(tables: Tables, shared: number, noticedAt: string): Promise<void> {
   const head = await ledgerHead(tables);
   await keepEvidence(tables, shared, noticedAt);
+  const damaged = await dropDamaged(tables, shared);
   await returnToOutbox(tables, shared, head.position);
   const lastSeq = await lastSettledSeq(tables);
   await dropIndexAfter(tables, lastSeq);
   await saveServerState(tables, { position: shared, lastSeq, receipt: null });
+  const outcome =
+    damaged.length > 0
+      ? `Sealbook sends back what is missing, except what is damaged on this phone too: entry ${damaged.join(', ')}.`
+      : 'Nothing on this phone was lost, and Sealbook sends back what is missing.';
   await addNotice(tables, {
     title: 'The server lost part of your journal',
-    message: `Its copy no longer matches this phone’s${lastSeq ? ` after entry ${lastSeq}` : ''}, perhaps because it was restored from a backup. Nothing on this phone was lost, and Sealbook sends back what is missing. Open Sealbook on your other devices too.`,
+    message: `Its copy no longer matches this phone’s${lastSeq ? ` after entry ${lastSeq}` : ''}, perhaps because it was restored from a backup. ${outcome} Open Sealbook on your other devices too.`,
   });
 }

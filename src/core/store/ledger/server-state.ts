@@ -1,3 +1,5 @@
+import { gte } from 'drizzle-orm';
+
 import type { Tables } from '../database/database';
 import { server } from '../database/schema';
 
@@ -10,6 +12,7 @@ export const readServerState = async (tables: Tables): Promise<ServerState> =>
     imagesFetchedThrough: 0,
     receipt: null,
     keys: null,
+    heard: false,
   };
 
 export async function saveServerState(tables: Tables, change: Partial<ServerState>): Promise<void> {
@@ -17,4 +20,11 @@ export async function saveServerState(tables: Tables, change: Partial<ServerStat
     .insert(server)
     .values({ one: 1, ...change })
     .onConflictDoUpdate({ target: server.one, set: change });
+}
+
+export async function fetchImagesAgainFrom(tables: Tables, ref: number): Promise<void> {
+  await tables
+    .update(server)
+    .set({ imagesFetchedThrough: ref - 1 })
+    .where(gte(server.imagesFetchedThrough, ref));
 }

@@ -35,9 +35,14 @@ export interface ListedEntry {
   ref: number;
   seq: number;
   summary: StoredSummary;
+  numberPending: boolean;
+  /** Of the entry or, once that is synced, of a correction that waits. */
   turn: number | null;
   refusal: string | null;
 }
+
+const CORRECTION_TURN = `iif(standing is null, null, (
+  select min(turn) from corrections cross join outbox using (ref) where entryRef = entries.ref))`;
 
 export async function selectEntries(
   tables: Tables,
@@ -46,17 +51,18 @@ export async function selectEntries(
 ): Promise<ListedEntry[]> {
   const direction = order === 'newest' ? 'desc' : 'asc';
   // Without the plus sign, SQLite plans the statement again each time its limit is bound.
-  const rows = await tables.selectRows<[number, number, string, number | null, string | null]>(
-    `select ref, seq, summary, turn, refusal from entries left join outbox using (ref)
+  const rows = await tables.selectRows<[number, number, string, number | null, string | null, number | null]>(
+    `select ref, seq, summary, turn, refusal, ${CORRECTION_TURN} from entries left join outbox using (ref)
      where ${conditions.map(([sql]) => sql).join(' and ') || 'true'}
      order by seq ${direction}, ref ${direction} limit +?`,
     [...conditions.flatMap((condition) => condition.slice(1)), limit],
   );
-  return rows.map(([ref, seq, summary, turn, refusal]) => ({
+  return rows.map(([ref, seq, summary, turn, refusal, correctionTurn]) => ({
     ref,
     seq,
     summary: JSON.parse(summary) as StoredSummary,
-    turn,
+    numberPending: turn !== null,
+    turn: turn ?? correctionTurn,
     refusal,
   }));
 }

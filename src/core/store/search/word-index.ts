@@ -1,7 +1,7 @@
 import { between, gte, sql, type SQL } from 'drizzle-orm';
 
 import { startOf } from '../../formats/search/words';
-import { distinct } from '../../lists';
+import { distinct, groupBy } from '../../lists';
 import type { Reading } from '../../model/search';
 import type { DateRange } from '../../model/source';
 import { type Database, type Tables } from '../database/database';
@@ -92,13 +92,17 @@ export async function candidatesIn(tables: Tables, within: number[], readings: R
 
 const inBlock = (block: number): SQL => between(entries.seq, firstSeqOf(block), lastSeqOf(block));
 
-async function termsOf(tables: Tables, block: number) {
+const ADD_MEMBERS = 'do update set members = members || excluded.members';
+
+type NumberedWords = [seq: number, words: string];
+
+const wordsIn = (tables: Tables, block: number) =>
+  tables.values<NumberedWords>(sql`select seq, words from ${entries} where ${inBlock(block)}`);
+
+function termsOf(block: number, rows: NumberedWords[]) {
   const members = new Map<string, string>();
   const add = (term: string, more: string) => members.set(term, (members.get(term) ?? '') + more);
 
-  const rows = await tables.values<[number, string]>(
-    sql`select seq, words from ${entries} where ${inBlock(block)}`,
-  );
   for (const [seq, words] of rows) {
     const member = String.fromCharCode(FIRST_MEMBER + seq - firstSeqOf(block));
     for (const word of words.split(' ')) if (word) add(word, member);
@@ -126,11 +130,11 @@ export async function indexThrough(database: Database, lastSeq: number, breathe:
     const first = next;
     const rows: (typeof terms.$inferInsert)[][] = [];
     for (; next < Math.min(complete, (shelfOf(first) + 1) * SHELF_BLOCKS); next++) {
-      rows.push(await database.read((tables) => termsOf(tables, next)));
+      rows.push(termsOf(next, await database.read((tables) => wordsIn(tables, next))));
       await breathe();
     }
     await database.write(async (tables) => {
-      await tables.insertRows(terms, rows.flat());
+      await tables.insertRows(terms, rows.flat(), ADD_MEMBERS);
       for (let block = first; block < next; block++) {
         // A block is empty when none of its entries could be opened.
         await tables.run(sql`
@@ -139,6 +143,33 @@ export async function indexThrough(database: Database, lastSeq: number, breathe:
       }
     });
   }
+}
+
+type Indexed = Pick<typeof entries.$inferSelect, 'seq' | 'words' | 'localDate'>;
+
+/**
+ * Adds the words and dates that entries have gained, even to a block that is only now being indexed. Nothing is
+ * taken out: a search checks each candidate against its row.
+ */
+export async function addToIndex(
+  tables: Tables,
+  changes: { before: Indexed; after: Indexed }[],
+): Promise<void> {
+  const gained: NumberedWords[] = [];
+  for (const { before, after } of changes) {
+    const { seq, words, localDate } = after;
+    if (words !== before.words) {
+      const known = new Set(before.words.split(' '));
+      gained.push([seq, wordsColumn(words.split(' ').filter((word) => !known.has(word)))]);
+    }
+    if (localDate !== before.localDate) {
+      await tables.run(sql`
+        update ${blocks} set firstDate = min(firstDate, ${localDate}), lastDate = max(lastDate, ${localDate})
+        where block = ${blockOf(seq)}`);
+    }
+  }
+  for (const [block, rows] of groupBy(gained, ([seq]) => blockOf(seq)))
+    await tables.insertRows(terms, termsOf(block, rows), ADD_MEMBERS);
 }
 
 /** For when the numbers after `lastSeq` are no longer settled. */

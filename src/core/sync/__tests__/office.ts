@@ -37,7 +37,9 @@ export const dropRequest: Meddler = () => Promise.reject(new Error('Dropped'));
 /** Such as "2 Baker synced", oldest first. */
 export async function rowsOf(source: JournalSource) {
   const { items } = await source.summaries({}, { order: 'oldest', limit: 200 });
-  return items.map(({ seq, signerNames, syncState }) => `${seq} ${signerNames} ${syncState}`);
+  return items.map(
+    ({ seq, unread, signerNames, syncState }) => `${seq} ${unread ?? signerNames} ${syncState}`,
+  );
 }
 
 /** A server for the tests of one file, and phones that are closed after each. */

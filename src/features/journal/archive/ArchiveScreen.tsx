@@ -2,6 +2,7 @@ import { TaskProgress } from '@/components/tasks/TaskProgress';
 import { useLongTask } from '@/components/tasks/useLongTask';
 import { explain, ExplainedError } from '@/core/errors';
 import { formatCount, today } from '@/core/model/display';
+import { newerRecords } from '@/core/model/unread';
 import { writeArchive, type ArchiveContents } from '@/core/output/archive/write-archive';
 import { uncoveredNote } from '@/core/output/verify/wording';
 import { Banner, Button, ListGroup, ListRow, Screen, Section } from '@/design';
@@ -79,10 +80,11 @@ export function ArchiveScreen({ unlock, onBack }: ArchiveScreenProps) {
   );
 }
 
-function Exported({ entries, uncovered, damaged }: ArchiveContents) {
+function Exported({ entries, uncovered, damaged, newer }: ArchiveContents) {
   const cautions = [
     damaged > 0 &&
       `${formatCount(damaged, 'record or image is', 'records or images are')} missing or damaged. Check journal says where.`,
+    newer > 0 && `${newerRecords(newer)}. Update and export again for complete pages.`,
     uncovered > 0 && uncoveredNote(uncovered),
   ].filter(Boolean);
   return (

@@ -3,6 +3,7 @@ import type { Amounts } from '@/core/model/entry';
 import { amountFacts, entryFacts, formatAmount, formatLocation } from '@/core/model/facts';
 import { actNamesOf, currentStanding } from '@/core/model/parts';
 import type { JournalEntry } from '@/core/model/source';
+import { syncStateOf } from '@/core/model/summary';
 import { Card, Column, Facts, Pill, Row, Section } from '@/design';
 
 import { ActList } from './ActList';
@@ -36,7 +37,7 @@ export function EntryBody({ entry }: { entry: JournalEntry }) {
         <Card>
           <Row wrap gap="xs">
             <Pill label="Locked" tone="accent" icon="lock-closed" />
-            <SyncPill state={entry.syncState} />
+            <SyncPill state={syncStateOf(entry)} />
             {entry.syncState !== 'synced' && <Pill label="Number pending" />}
           </Row>
           <Facts

@@ -1,11 +1,14 @@
 import type { JournalEntry } from '@/core/model/source';
+import { UNREAD_WORDS } from '@/core/model/unread';
 import { Banner } from '@/design';
 
 /** Whatever sets this entry apart from an ordinary one. */
 export function EntryNotices({ entry, voided }: { entry: JournalEntry; voided: boolean }) {
-  const { record, seq, formerSeqs, syncError } = entry;
+  const { record, seq, formerSeqs, syncError, unreadCorrection } = entry;
+  const unread = unreadCorrection && UNREAD_WORDS[unreadCorrection];
   return (
     <>
+      {unread && <Banner tone="warning" title={unread.title} message={unread.correction} />}
       {voided && (
         <Banner
           tone="warning"

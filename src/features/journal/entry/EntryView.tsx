@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { explain } from '@/core/errors';
 import { formatDate } from '@/core/model/display';
 import type { JournalEntry } from '@/core/model/source';
+import { UNREAD_WORDS, UnreadError } from '@/core/model/unread';
 import { Button, EmptyState, FailedState, Row, Screen, Skeleton } from '@/design';
 import { useSource } from '@/providers/journal';
 
@@ -23,6 +24,17 @@ interface EntryViewProps {
 export function EntryView({ id, printLabel, onBack, secondAction }: EntryViewProps) {
   const { data: entry, error, isPending, refetch } = useQuery(entryQuery(useSource(), id));
   const [printing, setPrinting] = useState(false);
+
+  if (error instanceof UnreadError) {
+    const { seq, unread } = error.entry;
+    const { title, entry: message } = UNREAD_WORDS[unread];
+    const icon = unread === 'newer' ? 'cloud-download-outline' : 'alert-circle-outline';
+    return (
+      <Screen title={`Entry ${seq}`} onBack={onBack}>
+        <EmptyState icon={icon} title={title} message={message} />
+      </Screen>
+    );
+  }
 
   if (!entry) {
     return (

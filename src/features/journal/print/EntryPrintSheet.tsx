@@ -19,7 +19,7 @@ export function EntryPrintSheet({ entry, onClose }: { entry: JournalEntry; onClo
         The whole entry, with every signer’s ID details, signature and thumbprint. It is meant for your own
         records.
       </Text>
-      {entry.record.documents.length > 0 && (
+      {entry.record.documents.length > 0 && !entry.unreadCorrection && (
         <ListGroup>
           <ListRow
             label="Make a copy for someone else"
