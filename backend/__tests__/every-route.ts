@@ -35,6 +35,7 @@ export async function requestsAbout(server, notary) {
     'GET /account/keys': {},
     'POST /entries/sync': { body: newEntry(2, { images: { signatureKey: image.key } }) },
     'POST /entries/:id/corrections': { path: `${entryPath}/corrections`, body: newCorrection() },
+    'POST /ledger': { body: { ...newCorrection(), kind: 'inspection' } },
     'POST /media': { body: { images: [{ key: randomUUID(), sealed: randomCiphertext() }] } },
     'PUT /settings/:name': {
       path: '/settings/template',

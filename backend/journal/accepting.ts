@@ -1,10 +1,15 @@
 import type { LedgerHead } from '../../src/core/formats/ledger/chain';
-import type { CorrectionUpload, EntryUpload, SyncReply } from '../../src/core/formats/wire/journal';
+import type {
+  CorrectionUpload,
+  EntryUpload,
+  OtherUpload,
+  SyncReply,
+} from '../../src/core/formats/wire/journal';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { extendLedger, type Submission } from './extend-ledger';
 import { findEntry, refuseFork } from './reading';
-import type { JournalHead, NewItem } from './store';
+import { isEntry, type JournalHead, type NewItem } from './store';
 import { imageKeysOf } from './uploads';
 
 /** What the head is, if `base` is the last link and these entries come next. */
@@ -17,7 +22,7 @@ function headImpliedBy(base: LedgerHead, entries: Submission[]): JournalHead | u
 /** Billing has no say here: an entry that was submitted is always taken. */
 export function createAccepting({ store, signer, now }: Services) {
   async function refuseMissingImages(notaryId: string, added: NewItem[]): Promise<void> {
-    const entries = added.filter((item) => item.kind === 'entry');
+    const entries = added.filter(isEntry);
     const missing = new Set(await store.media.missing(notaryId, entries.flatMap(imageKeysOf)));
     for (const entry of entries) {
       const keys = imageKeysOf(entry).filter((key) => missing.has(key));
@@ -69,5 +74,7 @@ export function createAccepting({ store, signer, now }: Services) {
       const { seq } = await findEntry(store.ledger, notaryId, entryId);
       return accept(notaryId, base, [{ ...upload, kind: 'correction', seq }]);
     },
+
+    other: (notaryId: string, base: LedgerHead, upload: OtherUpload) => accept(notaryId, base, [upload]),
   };
 }

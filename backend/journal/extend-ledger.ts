@@ -1,12 +1,12 @@
 import { hash } from 'node:crypto';
 
 import { linkInput, type LedgerItem } from '../../src/core/formats/ledger/chain';
-import type { CorrectionUpload, EntryUpload } from '../../src/core/formats/wire/journal';
+import type { EntryUpload, OtherUpload } from '../../src/core/formats/wire/journal';
 import { Refusal } from '../refusal';
 import type { JournalHead, NewItem } from './store';
 
-export type Submission =
-  (EntryUpload & { kind: 'entry' }) | (CorrectionUpload & { kind: 'correction'; seq: number });
+/** One with no `seq` is listed under the last number given. */
+export type Submission = (EntryUpload & { kind: 'entry' }) | (OtherUpload & { seq?: number });
 
 export const locked = (details?: object) =>
   new Refusal(
@@ -25,10 +25,10 @@ export function extendLedger(from: JournalHead, known: LedgerItem[], submissions
   let head = from;
 
   const items = submissions.map((submission): LedgerItem => {
-    const { kind, id, seq } = submission;
+    const { kind, id, seq = head.nextSeq - 1 } = submission;
     const stored = known.find((item) => item.id === id);
     if (stored) {
-      const sameEntry = kind === 'entry' || stored.seq === seq;
+      const sameEntry = kind !== 'correction' || stored.seq === seq;
       if (stored.kind !== kind || stored.hash !== submission.hash || !sameEntry) throw locked({ id });
       return stored;
     }
@@ -39,7 +39,7 @@ export function extendLedger(from: JournalHead, known: LedgerItem[], submissions
     const item = { position, kind, id, seq, hash: submission.hash, receivedAt };
     const link = hash('sha256', linkInput(head.link, item));
     head = { position, link, nextSeq: kind === 'entry' ? nextSeq + 1 : nextSeq };
-    added.push({ ...submission, position, receivedAt, link });
+    added.push({ ...submission, seq, position, receivedAt, link });
     return { ...item, link };
   });
 

@@ -12,6 +12,7 @@ import {
   mediaBatch,
   mediaPath,
   mediaQuery,
+  otherUpload,
   uploadQuery,
 } from '../../src/core/formats/wire/journal';
 import { LIMITS } from '../../src/core/limits';
@@ -59,6 +60,13 @@ export function addJournalRoutes({ forOwner }: Routes, services: Services): void
         parse(identified, params).id,
         parse(correctionUpload, body),
       ),
+    RECORDS,
+  );
+  forUpload(
+    'post',
+    '/ledger',
+    ({ query, body }, { notaryId }) =>
+      accept.other(notaryId, parse(uploadQuery, query), parse(otherUpload, body)),
     RECORDS,
   );
   forOwner(

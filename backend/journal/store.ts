@@ -6,7 +6,9 @@ export interface JournalHead extends LedgerHead {
 }
 
 export type NewEntry = EncryptedRecord & EntryUpload & { kind: 'entry' };
-export type NewItem = NewEntry | (EncryptedRecord & { kind: 'correction' });
+export type NewItem = NewEntry | EncryptedRecord;
+
+export const isEntry = (item: NewItem): item is NewEntry => item.kind === 'entry';
 
 export interface LedgerStore {
   /** The head, and the items that have these ids, as of one moment. */

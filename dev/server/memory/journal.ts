@@ -1,11 +1,10 @@
 import { perNotary } from './per-notary';
-import type { JournalHead, NewEntry, NewItem } from '../../../backend/journal/store';
+import { isEntry, type JournalHead, type NewEntry, type NewItem } from '../../../backend/journal/store';
 import { imageKeysOf } from '../../../backend/journal/uploads';
 import type { Store } from '../../../backend/store';
 import { EMPTY_LEDGER, ledgerItem } from '../../../src/core/formats/ledger/chain';
 import { encryptedRecord, type EntryQuery } from '../../../src/core/formats/wire/journal';
 
-const isEntry = (item: NewItem) => item.kind === 'entry';
 const asEncrypted = (item?: NewItem) => encryptedRecord.parse(item);
 
 function upTo<Item extends { sealed: { length: number } }>(maxBytes: number, items: Item[]): Item[] {

@@ -60,6 +60,11 @@ export const syncReply = z.object({ items: z.array(ledgerItem), receipt });
 /** `POST /entries/:id/corrections` → `syncReply`. */
 export const correctionUpload = z.object({ id, hash: digest, sealed: recordCiphertext });
 
+/** `POST /ledger` → `syncReply`, for a kind of record that has no route of its own. */
+export const otherUpload = correctionUpload.extend({
+  kind: ledgerItem.shape.kind.refine((kind) => kind !== 'entry' && kind !== 'correction'),
+});
+
 /** Decrypting checks `sealed`, so a reply's schema does not read through it. */
 export const encryptedRecord = ledgerItem.extend({ sealed: z.string() });
 
@@ -121,6 +126,7 @@ export const mediaPath = z.object({ key: id });
 
 export type EntryUpload = z.infer<typeof entryUpload>;
 export type CorrectionUpload = z.infer<typeof correctionUpload>;
+export type OtherUpload = z.infer<typeof otherUpload>;
 export type SyncReply = z.infer<typeof syncReply>;
 export type EncryptedRecord = z.infer<typeof encryptedRecord>;
 export type EncryptedEntry = z.infer<typeof encryptedEntry>;
