@@ -8,9 +8,10 @@ import { securityHeaders } from './http/headers';
 import { logRequests } from './http/request-log';
 import { createRoutes } from './http/routes';
 import { serveViewer } from './http/viewer';
+import { addItemRoutes } from './items/routes';
+import { addSettingRoutes } from './items/setting-routes';
 import { addJournalRoutes } from './journal/routes';
 import type { Services } from './services';
-import { addSettingRoutes } from './settings/routes';
 import { publishedKeys } from './signing/published-keys';
 import { addSubscriptionRoutes } from './subscriptions/routes';
 
@@ -33,6 +34,7 @@ export function createApp(services: Services, hosting: Hosting): Express {
   const sessions = createSessions(services);
   const routes = createRoutes(app, sessions);
   addJournalRoutes(routes, services);
+  addItemRoutes(routes, services);
   addSettingRoutes(routes, services);
   addSubscriptionRoutes(routes, services);
   addAccountRoutes(routes, services, sessions);

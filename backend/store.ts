@@ -1,7 +1,7 @@
 import type { AccountStore, ResetCodeStore, SessionStore } from './accounts/store';
 import type { LimiterFactory } from './accounts/throttle';
+import type { ItemStore } from './items/store';
 import type { LedgerStore, MediaStore } from './journal/store';
-import type { SettingStore } from './settings/store';
 import type { SigningKeyStore } from './signing/store';
 import type { SubscriptionStore } from './subscriptions/store';
 
@@ -12,7 +12,7 @@ export interface Store {
   resetCodes: ResetCodeStore;
   ledger: LedgerStore;
   media: MediaStore;
-  settings: SettingStore;
+  items: ItemStore;
   subscriptions: SubscriptionStore;
   signingKeys: SigningKeyStore;
   limiter: LimiterFactory;

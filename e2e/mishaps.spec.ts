@@ -54,7 +54,7 @@ test('an unreadable key stops the app until it reads again, and a missing one le
 
   // The signal fails between signing in, which asks for the settings once, and the first sync.
   let requests = 0;
-  await phone.route('**/settings', (route) => (++requests > 1 ? route.abort() : route.continue()));
+  await phone.route(/\/items\b/, (route) => (++requests > 1 ? route.abort() : route.continue()));
   await signIn(phone, notary);
   await expect(phone.getByText('Sealbook can’t be reached')).toBeVisible();
   await checkScreen(phone, 'awaiting profile');

@@ -84,6 +84,15 @@ export function newEntry(seq, { images = {}, ...changes } = {}) {
 
 export const newCorrection = () => ({ id: randomUUID(), hash: randomHex(), sealed: randomCiphertext() });
 
+export const newItem = (changes?) => ({
+  kind: 'draft',
+  id: randomUUID(),
+  baseRevision: 0,
+  sealed: randomCiphertext(),
+  attachments: [],
+  ...changes,
+});
+
 /** A notary with one of everything. */
 export async function establishedNotary(server) {
   const notary = await signUp(server);

@@ -1,4 +1,5 @@
 import { accountContract } from './contract/accounts';
+import { itemContract } from './contract/items';
 import { ledgerContract } from './contract/ledger';
 import { mediaContract } from './contract/media';
 import { resetContract } from './contract/resets';
@@ -25,6 +26,7 @@ describe.each([
   describe('the ledger', () => ledgerContract(server));
   describe('images', () => mediaContract(server));
   describe('search', () => searchContract(server));
+  describe('items', () => itemContract(server));
   describe('settings', () => settingContract(server));
   describe('subscriptions', () => subscriptionContract(server));
 });

@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { FROM_THE_START, newCorrection, newEntry, newSignUp, randomCiphertext, requestCode } from './client';
+import {
+  FROM_THE_START,
+  newCorrection,
+  newEntry,
+  newItem,
+  newSignUp,
+  randomCiphertext,
+  requestCode,
+} from './client';
 import { createFakeBilling } from '../../dev/billing.fake';
 
 /** As “GET /entries/:id”, read from Express itself. */
@@ -29,6 +37,7 @@ export async function requestsAbout(server, notary) {
     'GET /entries/:id': { path: entryPath },
     'GET /media': { path: `/media?keys=${image.key}` },
     'GET /media/:key': { path: imagePath },
+    'GET /items': {},
     'GET /settings': {},
     'GET /subscription': {},
     'GET /sessions': {},
@@ -37,6 +46,8 @@ export async function requestsAbout(server, notary) {
     'POST /entries/:id/corrections': { path: `${entryPath}/corrections`, body: newCorrection() },
     'POST /ledger': { body: { ...newCorrection(), kind: 'inspection' } },
     'POST /media': { body: { images: [{ key: randomUUID(), sealed: randomCiphertext() }] } },
+    'POST /items': { body: [newItem({ attachments: [image.key] })] },
+    'PUT /attachments/:key': { path: `/attachments/${image.key}`, body: Buffer.alloc(40) },
     'PUT /settings/:name': {
       path: '/settings/template',
       body: { baseRevision: 1, sealed: randomCiphertext() },

@@ -21,6 +21,11 @@ interface EncodedImage {
   sealed: string;
 }
 
+export function imageIn(body: unknown): Buffer {
+  if (Buffer.isBuffer(body) && body.length >= EMPTY_ENVELOPE_BYTES) return body;
+  throw new Refusal('invalid', 'Send the encrypted image as application/octet-stream.');
+}
+
 export function createImages({ store: { media }, now }: Services) {
   async function add(notaryId: string, images: EncryptedImage[]): Promise<void> {
     const [key] = await media.add(notaryId, images, now());
@@ -28,12 +33,7 @@ export function createImages({ store: { media }, now }: Services) {
   }
 
   return {
-    async put(notaryId: string, key: string, sealed: unknown): Promise<void> {
-      if (!Buffer.isBuffer(sealed) || sealed.length < EMPTY_ENVELOPE_BYTES) {
-        throw new Refusal('invalid', 'Send the encrypted image as application/octet-stream.');
-      }
-      await add(notaryId, [{ key, sealed }]);
-    },
+    put: (notaryId: string, key: string, body: unknown) => add(notaryId, [{ key, sealed: imageIn(body) }]),
 
     async putBatch(notaryId: string, batch: EncodedImage[]): Promise<void> {
       if (!areDistinct(batch.map(({ key }) => key))) {

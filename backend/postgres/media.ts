@@ -8,6 +8,10 @@ const SENT = `
 
 const STORED = 'SELECT sealed FROM media WHERE notary_id = $1 AND key = asked.key LIMIT 1';
 
+const STORED_OR_ATTACHED = `
+  (${STORED}) UNION ALL
+  SELECT sealed FROM attachments WHERE notary_id = $1 AND key = asked.key AND sealed IS NOT NULL LIMIT 1`;
+
 const ADD = `
   WITH added AS (
     INSERT INTO media (notary_id, key, sealed) SELECT $1, key, sealed FROM (${SENT}) AS sent
@@ -61,7 +65,7 @@ export function postgresMedia({ query, transaction }: Database): MediaStore {
       query<EncryptedImage>(
         `SELECT key, sealed FROM (
            SELECT *, sum(octet_length(sealed)) OVER (ORDER BY turn) - octet_length(sealed) AS bytes_before
-           FROM unnest($2::uuid[]) WITH ORDINALITY AS asked (key, turn), LATERAL (${STORED}) AS stored
+           FROM unnest($2::uuid[]) WITH ORDINALITY AS asked (key, turn), LATERAL (${STORED_OR_ATTACHED}) AS stored
          ) AS sized WHERE bytes_before < $3 ORDER BY turn`,
         [notaryId, keys, maxBytes],
       ),

@@ -1,12 +1,12 @@
 import type { Store } from '../store';
 import { postgresAccounts } from './accounts';
 import { onlyRow, type Database } from './database';
+import { postgresItems } from './items';
 import { postgresLedger } from './ledger';
 import { postgresLimiter } from './limiter';
 import { postgresMedia } from './media';
 import { postgresResetCodes } from './reset-codes';
 import { postgresSessions } from './sessions';
-import { postgresSettings } from './settings';
 import { postgresSigningKeys } from './signing-keys';
 import { postgresSubscriptions } from './subscriptions';
 
@@ -16,7 +16,7 @@ export const postgresStore = (database: Database): Store => ({
   resetCodes: postgresResetCodes(database),
   ledger: postgresLedger(database),
   media: postgresMedia(database),
-  settings: postgresSettings(database),
+  items: postgresItems(database),
   subscriptions: postgresSubscriptions(database),
   signingKeys: postgresSigningKeys(database),
   limiter: postgresLimiter(database),

@@ -1,9 +1,19 @@
 import type { Phone } from './phone';
 import { Failure } from './tally';
 import type { World } from './world';
-import { newDraft } from '../../src/core/model/draft';
+import { newDraft, type Draft } from '../../src/core/model/draft';
+import type { EntryContent } from '../../src/core/model/entry';
 import type { Journal } from '../../src/core/model/journal';
+import { addSigning } from '../../src/core/rules/draft/coverage';
+import { newPerson } from '../../src/core/rules/draft/person-edits';
 import { sampleEntry } from '../samples/entries';
+
+const draftOf = ({ id, signers }: EntryContent): Draft =>
+  signers.reduce(
+    (draft, { id: signerId, signature, signedAt }) =>
+      addSigning(signerId, { signature: signature!, signedAt: signedAt! })(draft),
+    { ...newDraft(id), people: signers.map((signer) => newPerson(signer.id, 'signer')) },
+  );
 
 /** Finishes the entry that a kill interrupted, if there is one. */
 export async function record(world: World, phone: Phone, journal: Journal): Promise<void> {
@@ -15,7 +25,7 @@ export async function record(world: World, phone: Phone, journal: Journal): Prom
     if (!draft === !entry) throw new Failure(draft ? 'doubled' : 'lost', 'a draft whose Submit was cut off');
   } else {
     content = await sampleEntry(journal, world.random.int(0, 2 ** 31), { thumbprints: false });
-    await journal.drafts.save(newDraft(content.id));
+    await journal.drafts.save(draftOf(content));
     world.drafts.set(phone, content);
   }
   world.entries.push({ phone, entry: await journal.submit(content) });

@@ -6,7 +6,10 @@ const CHANGEABLE = [
   'reset_codes',
   'subscriptions',
   'purchases',
-  'settings',
+  'items',
+  'item_writes',
+  'attachments',
+  'item_attachments',
   'search_index',
   'awaited_media',
 ];

@@ -13,6 +13,7 @@ export const LIMITS = {
   stamps: 99,
   pages: 9_999,
   recordBytes: MEGABYTE,
+  itemBytes: 3 * MEGABYTE,
   imageBytes: 5 * MEGABYTE,
   entriesPerRequest: 100,
   requestBytes: 5 * MEGABYTE,

@@ -7,7 +7,7 @@ import { encryptedRecord, type EntryQuery } from '../../../src/core/formats/wire
 
 const asEncrypted = (item?: NewItem) => encryptedRecord.parse(item);
 
-function upTo<Item extends { sealed: { length: number } }>(maxBytes: number, items: Item[]): Item[] {
+export function upTo<Item extends { sealed: { length: number } }>(maxBytes: number, items: Item[]): Item[] {
   let bytes = 0;
   return items.filter(({ sealed }) => {
     const fits = bytes < maxBytes;
@@ -22,7 +22,9 @@ function matches({ seq, localDate, searchTokens }: NewEntry, query: EntryQuery):
   return isAhead && from <= localDate && localDate <= to && q.every((token) => searchTokens.includes(token));
 }
 
-export function memoryJournal(): Pick<Store, 'ledger' | 'media' | 'storedBytes'> {
+export function memoryJournal(
+  attachmentsOf: (notaryId: string) => Map<string, Buffer>,
+): Pick<Store, 'ledger' | 'media' | 'storedBytes'> {
   const imagesOf = perNotary(() => new Map<string, Buffer>());
   const ledgerOf = perNotary<{ head: JournalHead; items: NewItem[] }>(() => ({
     head: { ...EMPTY_LEDGER, nextSeq: 1 },
@@ -83,7 +85,7 @@ export function memoryJournal(): Pick<Store, 'ledger' | 'media' | 'storedBytes'>
       },
       async read(notaryId, keys, maxBytes) {
         const images = keys.flatMap((key) => {
-          const sealed = imagesOf(notaryId).get(key);
+          const sealed = imagesOf(notaryId).get(key) ?? attachmentsOf(notaryId).get(key);
           return sealed ? [{ key, sealed }] : [];
         });
         return upTo(maxBytes, images);

@@ -1,15 +1,15 @@
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 
 import { memoryAccounts } from './accounts';
+import { memoryItems } from './items';
 import { memoryJournal } from './journal';
 import { perNotary } from './per-notary';
 import type { PublicKey } from '../../../backend/signing/store';
 import type { Store } from '../../../backend/store';
 import type { StoredSubscription } from '../../../backend/subscriptions/store';
-import type { StoredSettings } from '../../../src/core/formats/wire/settings';
 
 export function memoryStore(): Store {
-  const settingsOf = perNotary<StoredSettings>(() => ({}));
+  const attachmentsOf = perNotary(() => new Map<string, Buffer>());
   const subscriptionOf = perNotary<StoredSubscription>(() => ({
     trialEndsAt: new Date(0),
     plan: null,
@@ -20,17 +20,8 @@ export function memoryStore(): Store {
 
   return {
     ...memoryAccounts((notaryId, trialEndsAt) => Object.assign(subscriptionOf(notaryId), { trialEndsAt })),
-    ...memoryJournal(),
-
-    settings: {
-      all: async (notaryId) => ({ ...settingsOf(notaryId) }),
-      async advance(notaryId, name, setting) {
-        const settings = settingsOf(notaryId);
-        if ((settings[name]?.revision ?? 0) !== setting.revision - 1) return false;
-        settings[name] = setting;
-        return true;
-      },
-    },
+    ...memoryJournal(attachmentsOf),
+    items: memoryItems(attachmentsOf),
 
     subscriptions: {
       of: async (notaryId) => ({ ...subscriptionOf(notaryId) }),

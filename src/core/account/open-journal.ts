@@ -1,4 +1,6 @@
+import { toHex } from '../bytes';
 import { tokenizer } from '../formats/search/tokens';
+import { SETTING } from '../formats/wire/settings';
 import type { Journal, JournalTopic } from '../model/journal';
 import type { JournalEntry } from '../model/source';
 import { entryPageOf, mustRead } from '../model/unread';
@@ -8,19 +10,22 @@ import type { NetworkState } from '../ports/network';
 import type { SqliteConnection } from '../ports/sqlite';
 import { openDatabase, type Tables } from '../store/database/database';
 import { openDeviceValues } from '../store/device-values';
-import { deleteOrphanImages, draftsOf } from '../store/drafts';
+import { draftsOf } from '../store/drafts';
 import { readDayTotals } from '../store/entries/day-totals';
 import { findEntry, progressOf, readEntries } from '../store/entries/read-entries';
 import { rereadRecords } from '../store/entries/reread';
 import { submitCorrection, submitEntry } from '../store/entries/submit';
+import { itemsOf } from '../store/items';
+import { deleteOrphanImages } from '../store/items/attachments';
 import { readLedger, readUnsynced } from '../store/ledger/read-ledger';
 import { readServerState } from '../store/ledger/server-state';
 import { listEntries } from '../store/search/list-entries';
+import { openSettings } from '../store/settings';
 import { stoppable } from '../sync/api/stoppable';
 import type { JournalAccess, SyncedStore } from '../sync/context';
 import { readImages } from '../sync/fetch-images';
+import { itemSync } from '../sync/items/exchange';
 import { currentServerKeys } from '../sync/receipts';
-import { openSettings } from '../sync/settings/settings';
 import { openStatus, waitingProgress } from '../sync/status';
 import { createSync } from '../sync/sync';
 
@@ -48,6 +53,9 @@ export async function openJournal({
   const announce = (topic: JournalTopic) => listeners.forEach((listener) => listener(topic));
   const status = await openStatus(database, expectsJournal);
   const api = stoppable(parts.api);
+  // New each time, so that a phone restored from its own backup never repeats a count.
+  const editor = toHex(parts.cryptography.randomBytes(6));
+  let saves = 0;
   const store: SyncedStore = {
     ...parts,
     api,
@@ -55,13 +63,18 @@ export async function openJournal({
     get tokens() {
       return tokenizer(parts.keys.search);
     },
+    nextEdit: () => [editor, ++saves],
     async changed(...topics) {
       await status.recount();
       topics.forEach(announce);
     },
   };
   const settings = await openSettings(store);
-  const sync = createSync(store, { settings, status, network, lifecycle });
+  const items = itemSync(store, async (kinds) => {
+    if (kinds.includes(SETTING)) await settings.reload();
+    await store.changed('items', 'drafts');
+  });
+  const sync = createSync(store, { items, status, network, lifecycle });
   // Closing the journal or a full phone cuts it off, and the next launch goes on.
   rereadRecords(store).catch(() => {});
 
@@ -76,7 +89,8 @@ export async function openJournal({
   return {
     notaryId: parts.notaryId,
     sync,
-    drafts: draftsOf(store, () => announce('drafts')),
+    items: itemsOf(store, sync.soon),
+    drafts: draftsOf(store, sync),
     device: await openDeviceValues(database),
     settings: settings.values,
     commission: async () => settings.values.getState().profile?.commission,

@@ -6,12 +6,12 @@ import { saveAccount, type SignedInAccount } from './saved-account';
 import { journalKeysOf, randomKey, type AccountKey, type DatabaseKey } from '../formats/encryption/keys';
 import { unwrapKey } from '../formats/encryption/wrapped-key';
 import { isRefusal } from '../sync/api/api';
-import { fetchSettings, openSetting } from '../sync/settings/encrypted-setting';
+import { fetchProfile } from '../sync/items/remote-items';
 
 /** A damaged profile counts as none, or the app would wait for it forever. */
-async function hasProfile({ cryptography }: AccountPorts, { api }: Login, accountKey: AccountKey) {
-  const { profile } = await fetchSettings(api);
-  return !!(await openSetting(await journalKeysOf(cryptography, accountKey), 'profile', profile));
+async function hasProfile({ cryptography }: AccountPorts, { api, notaryId }: Login, accountKey: AccountKey) {
+  const keys = await journalKeysOf(cryptography, accountKey);
+  return !!(await fetchProfile({ api, notaryId, cryptography, keys }));
 }
 
 /** Makes this phone one of the account's own. */

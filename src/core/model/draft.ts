@@ -69,8 +69,13 @@ export interface DraftDocument {
 export type EntryTextKey =
   'label' | 'actTypeOther' | 'place' | 'fee' | 'travelFee' | 'otherFee' | 'mileage' | 'stamps' | 'notes';
 
+/** The kind of item that a draft is. */
+export const DRAFT = 'draft';
+
 export interface Draft {
   id: string;
+  /** The draft that it was set apart from, when two phones' changes could not be combined. */
+  versionOf?: string;
   appointmentAt?: string;
   actType: ActType;
   /** Until the notary picks the act type, it follows the documents' titles. */

@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { Draft } from './draft';
 import type { Amounts, CorrectionContent, EntryContent, ImageRef } from './entry';
+import type { Items } from './items';
 import type { SettingName, Settings } from './settings';
 import type { DateRange, JournalEntry, JournalSource } from './source';
 import type { Unread } from '../formats/records/decode';
@@ -27,7 +28,7 @@ export interface SyncStatus {
   running: boolean;
   unsyncedEntries: number;
   unsyncedCorrections: number;
-  /** Corrections, settings and images that are waiting. */
+  /** Corrections, items and images that are waiting. */
   unsyncedChanges: number;
   /** Why the last try failed, fit to show. */
   error?: string;
@@ -53,16 +54,20 @@ export interface DeviceValue<Value> {
   schema: z.ZodType<Value>;
 }
 
-export type JournalTopic = 'entries' | 'drafts';
+/** A draft that another device changed counts under `items` too. */
+export type JournalTopic = 'entries' | 'drafts' | 'items';
 
 /** The notary's journal on their phone. */
 export interface Journal extends JournalSource {
+  items: Items;
   drafts: {
     /** Soonest appointment first, then those with none, last changed first. */
     list(): Promise<Draft[]>;
     find(id: string): Promise<Draft | undefined>;
-    /** Deletes the images that it no longer names. Does nothing once it has become an entry. */
-    save(draft: Draft): Promise<void>;
+    /** Saves what has changed since `opened`, and deletes the images dropped. Does nothing once it is submitted. */
+    save(draft: Draft, opened?: Draft): Promise<void>;
+    /** The entries that were made from these drafts, on any phone. */
+    entriesOf(ids: string[]): Promise<{ id: string; seq: number }[]>;
     /** Its images go with it. */
     remove(id: string): Promise<void>;
     addImage(draftId: string, bytes: Uint8Array, type: ImageRef['type']): Promise<ImageRef>;

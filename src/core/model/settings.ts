@@ -6,7 +6,8 @@ import { template } from './template';
 import { fieldText, id } from '../formats/values';
 
 const profile = z.object({
-  commission,
+  // Not strict, as a record's is: what a newer app adds is hidden here, and survives a save.
+  commission: z.object(commission.shape),
   /** Tenths of a cent a mile, by year, entered where the app knows no IRS rate. */
   mileageRates: z.record(z.string(), z.int().positive()),
 });
@@ -17,7 +18,7 @@ const documentPackage = z.object({
   documents: z.array(z.object({ title: fieldText, actType: actType.optional() })).max(LIMITS.documents),
 });
 
-/** What follows the notary from device to device, besides the journal itself. */
+/** The items that there is one of, which are read before the journal opens. */
 export const SETTING_SCHEMAS = { profile, template, packages: z.array(documentPackage) };
 
 export type SettingName = keyof typeof SETTING_SCHEMAS;

@@ -1,4 +1,5 @@
 import type { Commission, CorrectionRecord, EntryRecord, ImageRef } from './entry';
+import type { ItemReader } from './items';
 import type { LedgerHead, LedgerItem, Receipt, ServerKeys } from '../formats/ledger/chain';
 import type { Unread } from '../formats/records/decode';
 
@@ -88,6 +89,8 @@ export interface LedgerRecord extends LedgerItem {
 /** What the journal's screens, printing and the archive read: the phone's store, or the API in the viewer. */
 export interface JournalSource {
   notaryId: string;
+  /** An archive holds none. */
+  items?: ItemReader;
   commission(): Promise<Commission | undefined>;
   /** By number. */
   summaries(filter: EntryFilter, page: PageRequest): Promise<Page<EntrySummary>>;

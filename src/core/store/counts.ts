@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm';
 
 import type { Tables } from './database/database';
-import { imagesOwed, ledger, outbox, server, settings, unread } from './database/schema';
+import { imagesOwed, ledger, outbox, server, unread } from './database/schema';
+import { UNSYNCED_ITEMS } from './items/unsynced';
 import { readNotices } from './notices';
 
 /** What is waiting to be sent, fetched or read. `expectsJournal`: the account was in use before this phone. */
@@ -12,7 +13,7 @@ export async function readCounts(tables: Tables, expectsJournal: boolean) {
       (select count(*) from ${outbox} where kind = 'entry'),
       (select count(*) from ${outbox} where kind = 'correction'),
       (select count(*) from ${outbox} where kind <> 'entry')
-        + (select count(*) from ${settings} where unsynced)
+        + ${UNSYNCED_ITEMS}
         + (select count(*) from ${imagesOwed}),
       (select count(*) from ${unread} where reason = 'newer'),
       (select count(*) from ${unread} where reason = 'damaged'),

@@ -1,89 +1,83 @@
-import { desc, eq, inArray, notInArray, sql, type SQL } from 'drizzle-orm';
-
-import { ExplainedError } from '../errors';
-import { among, type Tables } from './database/database';
-import { draftImages, drafts, images } from './database/schema';
+import type { Tables } from './database/database';
 import { findEntriesOfDrafts } from './entries/read-entries';
+import { addImage, keepForEntry } from './items/attachments';
+import { changeItems, type Change } from './items/change';
+import { readValue, readValues } from './items/rows';
 import type { Store } from './store';
-import { encrypt } from '../formats/encryption/envelope';
-import { hashOf } from '../formats/encryption/hash';
-import { apartFrom, keysOfImages } from '../formats/encryption/images';
-import { LIMITS } from '../limits';
-import { upgradeDraft, type Draft } from '../model/draft';
+import { apartFrom } from '../formats/encryption/images';
+import type { ImageRef } from '../formats/values';
+import { DRAFT, upgradeDraft, type Draft } from '../model/draft';
+import { imagesIn, withChanges } from '../model/items/values';
 import type { Journal } from '../model/journal';
-import { imagesOfDraft } from '../rules/draft/parts';
 
-async function deleteDraftImages(tables: Tables, which: SQL): Promise<void> {
-  const keys = tables.select({ key: draftImages.key }).from(draftImages).where(which);
-  await tables.delete(images).where(inArray(images.key, keys));
-  await tables.delete(draftImages).where(which);
+/** Sorts after any moment. */
+const NO_APPOINTMENT = 'none';
+
+const draftOf = (stored: unknown) => upgradeDraft(stored as Draft);
+
+async function findDraft(tables: Tables, id: string): Promise<Draft | undefined> {
+  const stored = await readValue(tables, { kind: DRAFT, id });
+  return stored ? draftOf(stored) : undefined;
 }
 
-/** Its images go too, except those that an entry has taken over. */
-export async function deleteDraft(tables: Tables, id: string, keptImageKeys: string[] = []): Promise<void> {
-  await tables.delete(draftImages).where(among(draftImages.key, keptImageKeys));
-  await deleteDraftImages(tables, eq(draftImages.draftId, id));
-  await tables.delete(drafts).where(eq(drafts.id, id));
+/** None while the draft lives on, as it does when one phone changed it and another submitted it. */
+export async function entryInPlaceOfDraft(tables: Tables, id: string) {
+  const entry = (await findEntriesOfDrafts(tables, [id])).at(-1);
+  return entry && !(await findDraft(tables, id)) ? entry : undefined;
 }
 
-/** A signature that was cleared, or a photo whose field was switched off, leaves the phone at once. */
-async function deleteDroppedImages(tables: Tables, draft: Draft): Promise<void> {
-  const before = await tables.select().from(drafts).where(eq(drafts.id, draft.id)).get();
-  const dropped = before ? apartFrom(imagesOfDraft(before.content), imagesOfDraft(draft)) : [];
-  if (dropped.length > 0) await deleteDraftImages(tables, among(draftImages.key, keysOfImages(dropped)));
+/** Its images go too, except those that the entry takes over. */
+export async function replaceDraft(
+  store: Store,
+  tables: Tables,
+  id: string,
+  entry: { ref: number; images: ImageRef[] },
+): Promise<void> {
+  await keepForEntry(tables, entry.images);
+  await changeItems(store, tables, [{ kind: DRAFT, id, revise: () => null, followsRef: entry.ref }]);
 }
 
-/** An app killed between taking a photo and first saving its draft leaves one behind. */
-export const deleteOrphanImages = (tables: Tables): Promise<void> =>
-  deleteDraftImages(tables, notInArray(draftImages.draftId, tables.select({ id: drafts.id }).from(drafts)));
+interface DraftSync {
+  soon(): void;
+  afterPause(): void;
+}
 
-export function draftsOf(store: Store, onChange: () => void): Journal['drafts'] {
+export function draftsOf(store: Store, sync: DraftSync): Journal['drafts'] {
   const { database } = store;
-  const read = async (which?: SQL) => {
-    const rows = await database.read((tables) =>
-      tables
-        .select({ content: drafts.content })
-        .from(drafts)
-        .where(which)
-        .orderBy(sql`${drafts.appointmentAt} nulls last`, desc(drafts.changed)),
-    );
-    return rows.map(({ content }) => upgradeDraft(content));
-  };
+  const change = (tables: Tables, id: string, revise: Change['revise']) =>
+    changeItems(store, tables, [{ kind: DRAFT, id, revise }]);
 
   return {
-    list: () => read(),
-    find: async (id) => (await read(eq(drafts.id, id)))[0],
+    async list() {
+      const rows = await database.read((tables) => readValues(tables, DRAFT));
+      const when = ({ appointmentAt = NO_APPOINTMENT }: Draft) => appointmentAt;
+      return rows
+        .map(({ value }) => draftOf(value))
+        .sort((one, other) => Number(when(one) > when(other)) - Number(when(one) < when(other)));
+    },
 
-    async save(draft) {
-      const row = {
-        appointmentAt: draft.appointmentAt ?? null,
-        changed: sql`(select coalesce(max(changed), 0) + 1 from ${drafts})`,
-        content: draft,
-      };
+    find: (id) => database.read((tables) => findDraft(tables, id)),
+    entriesOf: (ids) => database.read((tables) => findEntriesOfDrafts(tables, ids)),
+
+    async save(draft, opened) {
       await database.write(async (tables) => {
-        if ((await findEntriesOfDrafts(tables, [draft.id])).length > 0) return;
-        await deleteDroppedImages(tables, draft);
-        await tables
-          .insert(drafts)
-          .values({ id: draft.id, ...row })
-          .onConflictDoUpdate({ target: drafts.id, set: row });
+        if (await entryInPlaceOfDraft(tables, draft.id)) return;
+        await change(tables, draft.id, (stored) =>
+          stored && opened ? withChanges(draftOf(stored), opened, draft) : draft,
+        );
       });
-      onChange();
+      await store.changed('drafts');
+      // A signature cannot be typed again, so it does not wait.
+      if (apartFrom(imagesIn(draft), imagesIn(opened)).length > 0) sync.soon();
+      else sync.afterPause();
     },
 
     async remove(id) {
-      await database.write((tables) => deleteDraft(tables, id));
-      onChange();
+      await database.write((tables) => change(tables, id, () => null));
+      await store.changed('drafts');
+      sync.afterPause();
     },
 
-    addImage: (draftId, bytes, type) =>
-      database.write(async (tables) => {
-        if (bytes.length > LIMITS.imageBytes) throw new ExplainedError('This image is larger than 5 MB.');
-        const key = store.cryptography.randomId();
-        const sealed = await encrypt(store.keys.content, { kind: 'image', id: key }, bytes);
-        await tables.insertRows(images, [{ key, sealed }]);
-        await tables.insertRows(draftImages, [{ key, draftId }]);
-        return { key, sha256: await hashOf(store, bytes), type };
-      }),
+    addImage: (...image) => addImage(store, ...image),
   };
 }

@@ -1,20 +1,52 @@
-import { eq } from 'drizzle-orm';
+import { createStore } from 'zustand/vanilla';
 
-import type { SettingName, Settings } from '../model/settings';
-import type { Tables } from './database/database';
-import { settings } from './database/schema';
-import type { Versioned } from '../model/versioned';
+import { changeItems } from './items/change';
+import { readValues } from './items/rows';
+import type { Store } from './store';
+import { ExplainedError } from '../errors';
+import { SETTING } from '../formats/wire/settings';
+import { keysOf } from '../lists';
+import { isSame, withChanges } from '../model/items/values';
+import type { Journal } from '../model/journal';
+import { SETTING_SCHEMAS, type Settings } from '../model/settings';
 
-export type Row = typeof settings.$inferSelect;
-
-export const readRows = async (tables: Tables): Promise<Row[]> => tables.select().from(settings);
-
-export async function readRow<Name extends SettingName>(tables: Tables, name: Name) {
-  const row = await tables.select().from(settings).where(eq(settings.name, name)).get();
-  return row as (Row & { content: Versioned<Settings[Name]> }) | undefined;
+/** The few items that are kept in memory, since every screen may need them. */
+interface SettingsStore {
+  values: Journal['settings'];
+  save: Journal['saveSetting'];
+  reload(): Promise<void>;
 }
 
-export async function writeRow(tables: Tables, row: Row): Promise<Row> {
-  await tables.insert(settings).values(row).onConflictDoUpdate({ target: settings.name, set: row });
-  return row;
+export async function openSettings(store: Store): Promise<SettingsStore> {
+  const { database } = store;
+
+  /** The values that differ from those shown. */
+  async function news(shown: Partial<Settings>): Promise<Partial<Settings>> {
+    const rows = await database.read((tables) => readValues(tables, SETTING));
+    const fresh = keysOf(SETTING_SCHEMAS).flatMap((name) => {
+      const { data } = SETTING_SCHEMAS[name].safeParse(rows.find(({ id }) => id === name)?.value);
+      return isSame(data, shown[name]) ? [] : [[name, data]];
+    });
+    return Object.fromEntries(fresh);
+  }
+  const saved = await news({});
+  const values = createStore(() => saved);
+  const reload = async () => values.setState(await news(values.getState()));
+
+  return {
+    values,
+    reload,
+    async save(name, value) {
+      // An edit of the copy on screen, which a sync may replace before this is written.
+      const shown = values.getState()[name] ?? (Array.isArray(value) ? [] : {});
+      function revise(stored: unknown) {
+        const next = stored === null ? value : withChanges(stored, shown, value);
+        if (SETTING_SCHEMAS[name].safeParse(next).success) return next;
+        throw new ExplainedError(`Your ${name} can’t be saved: something is empty or too long.`);
+      }
+      await database.write((tables) => changeItems(store, tables, [{ kind: SETTING, id: name, revise }]));
+      await reload();
+      await store.changed();
+    },
+  };
 }

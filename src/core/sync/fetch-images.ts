@@ -5,6 +5,7 @@ import { decodeOwnRecord } from '../formats/records/decode';
 import type { ImageRef } from '../model/entry';
 import { imagesNamedBy } from '../model/record-bytes';
 import { heldImages, keepImages, lackingImages } from '../store/images';
+import { keepForEntry } from '../store/items/attachments';
 import { recordsAfter } from '../store/ledger/read-ledger';
 import { readServerState, saveServerState } from '../store/ledger/server-state';
 
@@ -32,7 +33,9 @@ export async function fetchMoreImages(store: SyncedStore): Promise<boolean> {
   const last = next.at(-1);
   if (!last) return false;
 
-  await downloadAndKeep(store, await database.read((tables) => lackingImages(tables, imagesIn(next))));
+  const images = imagesIn(next);
+  await database.write((tables) => keepForEntry(tables, images));
+  await downloadAndKeep(store, await database.read((tables) => lackingImages(tables, images)));
   await database.write((tables) => saveServerState(tables, { imagesFetchedThrough: last.ref }));
   return true;
 }

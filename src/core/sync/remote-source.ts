@@ -2,7 +2,7 @@ import { isRefusal, timeoutFor } from './api/api';
 import { fetchFeed, fetchServerKeys } from './api/journal-requests';
 import type { JournalAccess } from './context';
 import { downloadImages } from './download-images';
-import { fetchSettings, openSetting } from './settings/encrypted-setting';
+import { fetchProfile, remoteItems } from './items/remote-items';
 import { plainByKey } from '../formats/encryption/images';
 import { EMPTY_LEDGER } from '../formats/ledger/chain';
 import { decryptRecord, openRecord } from '../formats/records/open';
@@ -107,6 +107,7 @@ export function remoteSource(access: JournalAccess): JournalSource {
 
   return {
     notaryId,
+    items: remoteItems(access),
 
     async entries(filter, page) {
       const { items, next } = await find(filter, page);
@@ -128,10 +129,7 @@ export function remoteSource(access: JournalAccess): JournalSource {
       }
     },
 
-    async commission() {
-      const { profile } = await fetchSettings(api);
-      return (await openSetting(access.keys, 'profile', profile))?.value.commission;
-    },
+    commission: async () => (await fetchProfile(access))?.commission,
 
     async ledger(after, limit) {
       const { items } = await fetchFeed(api, after, limit);

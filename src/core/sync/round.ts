@@ -6,24 +6,24 @@ import { pull, refetchUnopened } from './pull';
 import { pusher } from './push';
 import { refreshServerKeys } from './receipts';
 import type { SyncStatus } from '../model/journal';
-import type { SettingsStore } from './settings/settings';
+import type { ItemSync } from './items/exchange';
 import { firstRefusal } from '../store/ledger/outbox';
 import { lastSettledSeq } from '../store/ledger/read-ledger';
 import { readServerState } from '../store/ledger/server-state';
 import { indexThrough } from '../store/search/word-index';
 
-/** Returns one round of sync, which rejects unless all is synced. Rounds must not overlap. */
-export function roundOf(store: SyncedStore, settings: SettingsStore): (status: SyncStatus) => Promise<void> {
+type Round = (status: SyncStatus) => Promise<void>;
+
+function ledgerRound(store: SyncedStore): Round {
   const { database } = store;
   const { packAhead, push } = pusher(store);
   // Once for each launch, and again when this phone learns another key.
   let refetchedWith: unknown;
 
   return async ({ online, error }) => {
-    // Side by side, to cost one round trip. Trouble with a setting must not hold up the entries.
+    // Side by side, to cost one round trip.
     const { keys } = await database.read(readServerState);
-    const [exchanged, pulled] = await Promise.allSettled([
-      settings.exchange(),
+    const [pulled] = await Promise.allSettled([
       pull(store),
       keys ?? refreshServerKeys(store),
       // After a failure the server may have the images already, or the signal may be too weak to share.
@@ -45,8 +45,18 @@ export function roundOf(store: SyncedStore, settings: SettingsStore): (status: S
       await indexThrough(database, await database.read(lastSettledSeq), breather(store.clock));
     }
 
-    if (exchanged.status === 'rejected') throw exchanged.reason;
     const refusal = await database.read(firstRefusal);
     if (refusal) throw new ExplainedError(refusal);
+  };
+}
+
+/** Returns one round of sync, which rejects unless all is synced. Rounds must not overlap. */
+export function roundOf(store: SyncedStore, items: ItemSync): Round {
+  const syncLedger = ledgerRound(store);
+  return async (status) => {
+    // Neither's trouble holds up the other. Entries go first, as a submitted draft waits for its entry.
+    const [ledger, pulling] = [syncLedger(status), items.pull()];
+    await Promise.allSettled([ledger, pulling]);
+    await pulling.then(items.push).finally(() => ledger);
   };
 }

@@ -109,8 +109,8 @@ describe('sending', () => {
     expect(phone.status().unsyncedEntries).toBe(0);
     const { requests } = phone.line;
     expect(requests.map(({ path }) => path.split('?')[0])).toEqual([
-      '/settings',
       '/ledger',
+      '/items',
       '/media',
       '/entries/sync',
     ]);

@@ -7,15 +7,16 @@ import { roundOf } from './round';
 import type { Sync, SyncStatus } from '../model/journal';
 import type { Lifecycle } from '../ports/lifecycle';
 import type { NetworkState } from '../ports/network';
-import type { SettingsStore } from './settings/settings';
+import type { ItemSync } from './items/exchange';
 import { waitingProgress, type Status } from './status';
 import { removeNotice } from '../store/notices';
 
 const FIRST_RETRIES_MS = [5_000, 30_000, 120_000];
 const LATER_RETRY_MS = 600_000;
+const PAUSE_MS = 3_000;
 
 interface SyncParts {
-  settings: SettingsStore;
+  items: ItemSync;
   status: Status;
   network: NetworkState;
   lifecycle: Lifecycle;
@@ -24,15 +25,17 @@ interface SyncParts {
 interface SyncControl extends Sync {
   /** A round, if syncing has been started. */
   soon(): void;
+  /** The same, once calls have stopped for a moment or the app is left. */
+  afterPause(): void;
   stop(): Promise<void>;
 }
 
 /** Decides when rounds run. */
 export function createSync(
   store: SyncedStore,
-  { settings, status, network, lifecycle }: SyncParts,
+  { items, status, network, lifecycle }: SyncParts,
 ): SyncControl {
-  const round = roundOf(store, settings);
+  const round = roundOf(store, items);
   const rounds = new Mutex();
   const imageFetching = new Mutex();
   let phase: 'new' | 'started' | 'stopped' = 'new';
@@ -40,6 +43,7 @@ export function createSync(
   let queued: Promise<void> | undefined;
   let failures = 0;
   let cancelRetry = () => {};
+  let cancelPause: (() => void) | undefined;
 
   async function report(change: Partial<SyncStatus>) {
     const before = status.getState();
@@ -67,6 +71,8 @@ export function createSync(
     queued = undefined;
     if (phase === 'stopped') return;
     cancelRetry();
+    cancelPause?.();
+    cancelPause = undefined;
     await report({ running: true });
     const error = await round(status.getState()).then(() => undefined, explain);
     if (error) retryIn(FIRST_RETRIES_MS[failures++] ?? LATER_RETRY_MS);
@@ -96,16 +102,25 @@ export function createSync(
     now,
     soon,
 
+    afterPause() {
+      cancelPause?.();
+      if (phase === 'started') cancelPause = store.clock.after(PAUSE_MS, soon);
+    },
+
     start() {
       if (phase !== 'new') return;
       phase = 'started';
-      watchers = [network.watch(onNetwork), lifecycle.watch((appPhase) => appPhase === 'active' && soon())];
+      watchers = [
+        network.watch(onNetwork),
+        lifecycle.watch((appPhase) => (appPhase === 'active' || cancelPause) && soon()),
+      ];
       soon();
     },
 
     async stop() {
       phase = 'stopped';
       cancelRetry();
+      cancelPause?.();
       watchers.splice(0).forEach((unwatch) => unwatch());
       await rounds.waitForUnlock();
       await imageFetching.waitForUnlock();

@@ -106,7 +106,7 @@ describe('signing in', () => {
   test('asks for the commission again when the server’s copy is damaged', async () => {
     const { email, notaryId } = await newNotary();
     await world.server.database.query(
-      "UPDATE profiles SET sealed = overlay(sealed PLACING 'AAAAAAAA' FROM 9) WHERE notary_id = $1",
+      "UPDATE items SET sealed = overlay(sealed PLACING 'AAAAAAAA' FROM 9) WHERE id = 'profile' AND notary_id = $1",
       [notaryId],
     );
     expect((await signedIn(email)).session.expectsProfile).toBe(false);

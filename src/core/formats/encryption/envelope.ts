@@ -4,7 +4,7 @@ import type { Cipher } from '../../ports/cryptography';
 
 /** Bound in as additional data, so that one ciphertext cannot stand in for another. */
 export interface EncryptedAs {
-  kind: 'entry' | 'correction' | 'image' | 'setting' | 'account-key' | 'earlier-keys';
+  kind: 'entry' | 'correction' | 'image' | 'setting' | 'item' | 'account-key' | 'earlier-keys';
   id: string;
 }
 

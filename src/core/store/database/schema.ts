@@ -1,12 +1,20 @@
-import { customType, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import {
+  customType,
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/sqlite-core';
 
+import type { Versioned } from '../../formats/item';
 import type { LedgerItem, Receipt, ServerKeys } from '../../formats/ledger/chain';
 import type { Unread } from '../../formats/records/decode';
-import type { Draft } from '../../model/draft';
+import type { ImageRef } from '../../formats/values';
 import type { Standing } from '../../model/parts';
-import type { SettingName } from '../../model/settings';
 import type { StoredSummary } from '../../model/summary';
-import type { Versioned } from '../../model/versioned';
 
 // After a change here, `npx tsx dev/node/add-migration.ts` adds the step that brings a phone's file along.
 
@@ -105,6 +113,9 @@ export const server = sqliteTable('server', {
   keys: json<ServerKeys>(),
   /** The ledger's length has been learned, even if it was 0. */
   heard: integer({ mode: 'boolean' }).notNull().default(false),
+  /** The position that items have been read through, and the mark of the last reply about them. */
+  itemsThrough: integer().notNull().default(0),
+  itemsMark: text(),
 });
 
 /** What the server had signed, each time before it lost or changed history. */
@@ -154,25 +165,75 @@ export const days = sqliteTable('days', {
 /** Encrypted once, so that sending one again sends the same bytes. */
 export const images = sqliteTable('images', { key: text().primaryKey(), sealed: bytes().notNull() });
 
-export const drafts = sqliteTable('drafts', {
-  id: text().primaryKey(),
-  appointmentAt: text(),
-  /** Counts saves, since a clock can jump. */
-  changed: integer().notNull(),
-  content: json<Draft>().notNull(),
-});
+/** Whatever syncs besides the ledger. Each index is partial, so that a quiet round reads no rows. */
+export const items = sqliteTable(
+  'items',
+  {
+    /** Counts changes, since a clock can jump. */
+    turn: integer().primaryKey(),
+    kind: text().notNull(),
+    id: text().notNull(),
+    /** Null once it is deleted. The row stays, so that an older copy cannot bring it back. */
+    value: json<unknown>(),
+    seen: json<Versioned['seen']>().notNull(),
+    edits: json<Versioned['edits']>().notNull(),
+    sortKey: text(),
+    /** The server's, or 0. */
+    revision: integer().notNull(),
+    unsynced: integer({ mode: 'boolean' }).notNull(),
+    /** A record that must reach the server first. */
+    followsRef: integer(),
+    /** The server's ciphertext, while this app cannot read it. */
+    unopened: text(),
+  },
+  (table) => [
+    uniqueIndex('items_by_name').on(table.id, table.kind),
+    index('items_in_order')
+      .on(table.kind, table.sortKey, table.id)
+      .where(sql`value is not null`),
+    index('items_unsynced')
+      .on(table.turn)
+      .where(sql`unsynced`),
+    index('items_unopened')
+      .on(table.turn)
+      .where(sql`unopened is not null`),
+  ],
+);
 
-/** Images that belong to no entry yet. */
-export const draftImages = sqliteTable('draft_images', {
-  key: text().primaryKey(),
-  draftId: text().notNull(),
-});
+/** The images that items name. */
+export const attachments = sqliteTable(
+  'attachments',
+  {
+    key: text().notNull(),
+    kind: text().notNull(),
+    id: text().notNull(),
+    sha256: text().notNull(),
+    type: text().$type<ImageRef['type']>().notNull(),
+    /** This phone or the server may lack it. */
+    due: integer({ mode: 'boolean' }).notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.key, table.kind, table.id] }),
+    index('attachments_due')
+      .on(table.key)
+      .where(sql`due`),
+  ],
+);
 
-export const settings = sqliteTable('settings', {
-  name: text().$type<SettingName>().primaryKey(),
-  unsynced: integer({ mode: 'boolean' }).notNull(),
-  content: json<Versioned<unknown>>().notNull(),
-});
+/** Images that belong to no entry, and so go once no item names them. */
+export const looseImages = sqliteTable(
+  'loose_images',
+  {
+    key: text().primaryKey(),
+    /** The id of the item that has yet to name it. */
+    madeFor: text(),
+  },
+  (table) => [
+    index('loose_images_unnamed')
+      .on(table.madeFor)
+      .where(sql`madeFor is not null`),
+  ],
+);
 
 export const deviceValues = sqliteTable('device_values', {
   name: text().primaryKey(),

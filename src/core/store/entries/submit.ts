@@ -1,5 +1,5 @@
 import { addRecords, rowsFor } from './add-records';
-import { findEntriesOfDrafts, findEntry } from './read-entries';
+import { findEntry } from './read-entries';
 import { refreshEntries } from './refresh';
 import { toHex } from '../../bytes';
 import { ExplainedError } from '../../errors';
@@ -22,7 +22,7 @@ import type { HashedRecord } from '../../model/record-bytes';
 import { entryUploadOf } from '../../model/uploads';
 import { faultIn } from '../../rules/check-entry';
 import type { Tables } from '../database/database';
-import { deleteDraft } from '../drafts';
+import { entryInPlaceOfDraft, replaceDraft } from '../drafts';
 import { lackingImages } from '../images';
 import { nextSeq } from '../ledger/numbering';
 import { enqueue } from '../ledger/outbox';
@@ -58,7 +58,7 @@ async function lock(tables: Tables, { record, bytes, hash }: HashedRecord, seq: 
 
 /** Resolves to the entry's `ref`. */
 export async function submitEntry(store: Store, tables: Tables, content: EntryContent): Promise<number> {
-  const [earlier] = await findEntriesOfDrafts(tables, [content.id]);
+  const earlier = await entryInPlaceOfDraft(tables, content.id);
   if (earlier) return earlier.ref;
 
   const fault = faultIn(content);
@@ -91,7 +91,7 @@ export async function submitEntry(store: Store, tables: Tables, content: EntryCo
   }
 
   const ref = await lock(tables, entry, seq);
-  await deleteDraft(tables, content.id, imageKeys);
+  await replaceDraft(store, tables, content.id, { ref, images });
   return ref;
 }
 

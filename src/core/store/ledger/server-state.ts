@@ -13,6 +13,8 @@ export const readServerState = async (tables: Tables): Promise<ServerState> =>
     receipt: null,
     keys: null,
     heard: false,
+    itemsThrough: 0,
+    itemsMark: null,
   };
 
 export async function saveServerState(tables: Tables, change: Partial<ServerState>): Promise<void> {

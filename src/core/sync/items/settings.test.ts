@@ -65,7 +65,7 @@ test('a change that lands between reading and writing is merged, not overwritten
     );
   await switchOn(office, 'email');
   await switchOn(car, 'pages');
-  car.line.meddle = on('PUT /settings', (_request, pass) => office.sync().then(() => pass()), 1);
+  car.line.meddle = on('POST /items', (_request, pass) => office.sync().then(() => pass()), 1);
   await car.sync();
   await syncBoth();
   const enabled = office.journal.settings.getState().template!.filter((field) => field.enabled);
@@ -75,7 +75,7 @@ test('a change that lands between reading and writing is merged, not overwritten
 test('a phone does not clash with its own change after a lost reply', async () => {
   const { office, car, syncBoth } = await twoPhonesWith({ Sale: 'Deed' });
   await savePackages(car, { Sale: 'Grant Deed' });
-  car.line.meddle = on('PUT /settings', loseReply, 1);
+  car.line.meddle = on('POST /items', loseReply, 1);
   await car.journal.sync.now();
   await savePackages(car, { Sale: 'Warranty Deed' });
   await syncBoth();

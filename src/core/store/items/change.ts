@@ -1,0 +1,46 @@
+import { deleteImagesMadeFor } from './attachments';
+import { replaceCopies, withRows, type Row } from './rows';
+import { ExplainedError } from '../../errors';
+import { encodeItem, type Versioned } from '../../formats/item';
+import { ATTACHMENTS_PER_ITEM, itemName, type ItemName } from '../../formats/wire/items';
+import { SETTING } from '../../formats/wire/settings';
+import { LIMITS } from '../../limits';
+import { imagesIn } from '../../model/items/values';
+import { edited } from '../../model/items/versioned';
+import { shapeOf } from '../../rules/merge-item';
+import type { Tables } from '../database/database';
+import type { Store } from '../store';
+
+export interface Change extends ItemName {
+  /** From the stored value to the next. Null stands for none. */
+  revise(stored: unknown): unknown;
+  /** A deletion that is not to be sent before this record. */
+  followsRef?: number;
+}
+
+/** One that the server would refuse would hold up its whole batch. */
+function checkSendable(name: ItemName, copy: Versioned): void {
+  itemName.parse(name);
+  const limit = name.kind === SETTING ? LIMITS.recordBytes : LIMITS.itemBytes;
+  if (encodeItem(copy).length > limit || imagesIn(copy.value).length > ATTACHMENTS_PER_ITEM) {
+    throw new ExplainedError('This is too large to save.');
+  }
+}
+
+/** Every change that this phone makes to an item goes through here. */
+export async function changeItems(store: Store, tables: Tables, changes: Change[]): Promise<void> {
+  const edit = store.nextEdit();
+  const replaced: [Row, Versioned][] = [];
+  const deleted: string[] = [];
+  for (const [{ revise, followsRef = null }, row] of await withRows(tables, changes)) {
+    const value = revise(row.value);
+    if (value === null) deleted.push(row.id);
+    if (JSON.stringify(value) === JSON.stringify(row.value)) continue;
+
+    const copy = edited(shapeOf(row), row, value, edit);
+    checkSendable(row, copy);
+    replaced.push([{ ...row, unsynced: true, followsRef }, copy]);
+  }
+  await replaceCopies(tables, replaced);
+  if (deleted.length > 0) await deleteImagesMadeFor(tables, deleted);
+}

@@ -1,0 +1,27 @@
+import { toBase64 } from '../../bytes';
+import { ExplainedError } from '../../errors';
+import { decrypt, encrypt, type EncryptedAs } from '../../formats/encryption/envelope';
+import type { Keyholder } from '../../formats/encryption/keys';
+import { decodeItem, encodeItem, type Versioned } from '../../formats/item';
+import { itemPage, pathOf, type ItemName, type ItemPage, type ItemQuery } from '../../formats/wire/items';
+import { SETTING } from '../../formats/wire/settings';
+import { LIMITS } from '../../limits';
+import { timeoutFor, type Api } from '../api/api';
+
+export const fetchItems = (api: Api, query: Partial<ItemQuery>): Promise<ItemPage> =>
+  api.json(itemPage, 'GET', '/items', { query, timeoutMs: timeoutFor(LIMITS.recordBytes) });
+
+const encryptedAs = (name: ItemName): EncryptedAs =>
+  name.kind === SETTING ? { kind: 'setting', id: name.id } : { kind: 'item', id: pathOf(name) };
+
+export const encryptItem = async ({ keys }: Keyholder, name: ItemName, copy: Versioned): Promise<string> =>
+  toBase64(await encrypt(keys.content, encryptedAs(name), encodeItem(copy)));
+
+export const openItem = (
+  { keys, cryptography }: Keyholder,
+  item: ItemName & { sealed: string },
+): Promise<Versioned | 'newer' | 'damaged'> =>
+  decrypt(keys.content, encryptedAs(item), cryptography.fromBase64(item.sealed)).then(
+    decodeItem,
+    (error: unknown) => (error instanceof ExplainedError ? 'newer' : 'damaged'),
+  );

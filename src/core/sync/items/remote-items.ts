@@ -1,0 +1,96 @@
+import { Mutex } from 'async-mutex';
+
+import { fetchItems, openItem } from './encrypted-item';
+import type { ItemName, StoredItem } from '../../formats/wire/items';
+import { SETTING } from '../../formats/wire/settings';
+import {
+  listOf,
+  placeOf,
+  readItem,
+  readOrRefuse,
+  savedByNewerApp,
+  type ItemPlace,
+  type ItemReader,
+} from '../../model/items';
+import { SETTING_SCHEMAS, type Profile } from '../../model/settings';
+import { isRefusal } from '../api/api';
+import type { JournalAccess } from '../context';
+
+interface Fetched {
+  after: number;
+  mark?: string;
+  /** Null for one that is deleted, and undefined for one that did not open. */
+  values: Map<string, unknown>;
+}
+
+async function valueOf(access: JournalAccess, item: StoredItem): Promise<unknown> {
+  const copy = await openItem(access, item);
+  return typeof copy === 'string' ? undefined : copy.value;
+}
+
+/** A damaged one counts as none. */
+async function fetchValue(access: JournalAccess, name: ItemName): Promise<unknown> {
+  const [item] = (await fetchItems(access.api, name)).items;
+  const copy = item && (await openItem(access, { ...item, ...name }));
+  if (copy === 'newer') throw savedByNewerApp();
+  return copy === 'damaged' ? undefined : copy?.value;
+}
+
+export const fetchProfile = async (access: JournalAccess): Promise<Profile | undefined> =>
+  readOrRefuse(SETTING_SCHEMAS.profile, await fetchValue(access, { kind: SETTING, id: 'profile' }));
+
+const compare = (one: string, other: string) => Number(one > other) - Number(one < other);
+const comparePlaces = (one: ItemPlace, other: ItemPlace) =>
+  compare(one[0], other[0]) || compare(one[1], other[1]);
+
+/** The viewer's. The server cannot sort what it cannot read, so a kind is fetched once, and then only its changes. */
+export function remoteItems(access: JournalAccess): ItemReader {
+  const kinds = new Map<string, Fetched>();
+  const fetching = new Mutex();
+
+  async function fetchKind(
+    kind: string,
+    known: Fetched = { after: 0, values: new Map() },
+  ): Promise<unknown[]> {
+    const { after, mark, values } = known;
+    const page = await fetchItems(access.api, { kind, after, mark });
+    await Promise.all(
+      page.items.map(async (item) => values.set(item.id, await valueOf(access, { ...item, kind }))),
+    );
+    const fetched = { after: page.items.at(-1)?.position ?? after, mark: page.mark ?? undefined, values };
+    kinds.set(kind, fetched);
+    return page.more && fetched.after > after
+      ? fetchKind(kind, fetched)
+      : [...values.values()].filter((value) => value !== null);
+  }
+
+  const currentValues = (kind: string) =>
+    fetching.runExclusive(() =>
+      fetchKind(kind, kinds.get(kind)).catch((error: unknown) =>
+        isRefusal(error, 'forked') ? fetchKind(kind) : Promise.reject(error),
+      ),
+    );
+
+  return {
+    find: async (kind, id) => readOrRefuse(kind.schema, await fetchValue(access, { kind: kind.name, id })),
+
+    async list(kind, { from = '', to, descending, limit, after } = {}) {
+      const stored = await currentValues(kind.name);
+      const read = stored.flatMap((value) => readItem(kind, value) ?? []);
+      const inOrder = (one: ItemPlace, other: ItemPlace) => comparePlaces(one, other) * (descending ? -1 : 1);
+      const found = read
+        .map((value) => ({ value, place: placeOf(kind, value) }))
+        .filter(
+          ({ place }) =>
+            place[0] >= from && place[0] <= (to ?? place[0]) && (!after || inOrder(place, after) > 0),
+        )
+        .sort((one, other) => inOrder(one.place, other.place));
+      return listOf(
+        kind,
+        found.map(({ value }) => value),
+        stored.length - read.length,
+        limit,
+      );
+    },
+  };
+}
