@@ -85,7 +85,7 @@ it('names the entry of a batch that is past a limit', async () => {
   const many = (length, [one]) => Array.from({ length }, () => ({ ...one, id: randomUUID() }));
   for (const excess of [
     { sealed: randomCiphertext(1_000_100) },
-    { signers: many(23, signers) },
+    { signers: many(200, signers), documents: [] },
     { signers, documents: many(201, documents) },
   ]) {
     const entry = newEntry(3, excess);

@@ -67,7 +67,7 @@ export function memoryJournal(
       },
       async withCorrections(notaryId, positions, after, limit) {
         const { items } = ledgerOf(notaryId);
-        const corrections = items.slice(after).filter((item) => !isEntry(item));
+        const corrections = items.slice(after).filter(({ kind }) => kind === 'correction');
         const correctionsOf = (entry: number) =>
           corrections.filter(({ seq }) => seq === items[entry - 1]?.seq).map(({ position }) => position);
         return positions.flatMap((entry) => [entry, ...correctionsOf(entry)]).slice(0, limit);

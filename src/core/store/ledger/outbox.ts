@@ -44,7 +44,10 @@ export async function nextToSend(
 
   const batch = await select(IS_PENDING_ENTRY, batchSize);
   if (batch.length > 0) return batch;
-  return select(and(not(among(ref, passedOver)), sql`(${kind} = 'entry' or ${CORRECTS_SYNCED_ENTRY})`), 1);
+  return select(
+    and(not(among(ref, passedOver)), sql`(${kind} <> 'correction' or ${CORRECTS_SYNCED_ENTRY})`),
+    1,
+  );
 }
 
 /** The entry that a waiting record is, or corrects. The tables know it even if this app cannot read the record. */
