@@ -20,7 +20,7 @@ describe('the native projects', () => {
   }, 240_000);
   afterAll(() => rmSync(project, { recursive: true }));
 
-  test('an iOS release asks for four things, each in the app’s own words', () => {
+  test('iOS has the app’s own words for all that it asks for, and all that its libraries link', () => {
     const texts = generated('ios/Sealbook/Info.plist').matchAll(
       /<key>NS(\w+)UsageDescription<\/key>\s*<string>(.*?)</g,
     );
@@ -30,11 +30,34 @@ describe('the native projects', () => {
       Camera: ours,
       FaceID: ours,
       LocationWhenInUse: ours,
+      Motion: ours,
+      PhotoLibrary: ours,
       LocalNetwork: expect.stringMatching(/^Expo Dev Launcher/),
     });
     expect(generated('ios/Sealbook.xcodeproj/project.pbxproj')).toContain(
       'Strip Local Network Keys for Release',
     );
+  });
+
+  test('iOS starts in a scene, as Xcode 27 requires', () => {
+    expect(generated('ios/Sealbook/Info.plist')).toMatch(
+      /UIApplicationSceneManifest[^]*UISceneDelegateClassName/,
+    );
+    expect(generated('ios/Sealbook/AppDelegate.swift')).not.toContain('startReactNative');
+  });
+
+  test('iOS may ask whether the device can call', () => {
+    expect(generated('ios/Sealbook/Info.plist')).toContain('<string>tel</string>');
+  });
+
+  test('only iOS goes without the camera library’s barcode decoder', () => {
+    const decoder = 'expo.camera.barcode-scanner-enabled';
+    const { products } = JSON.parse(generated('node_modules/expo-camera/spm.config.json'));
+    expect(products.find(({ name }) => name === 'ExpoCameraBarcodeScanning').autolinkWhen).toEqual({
+      podfileProperty: decoder,
+      disabledValue: JSON.parse(generated('ios/Podfile.properties.json'))[decoder],
+    });
+    expect(generated('android/gradle.properties')).not.toContain(decoder);
   });
 
   test('Android ends up with only the permissions in use, counting those that libraries bring', () => {

@@ -1,7 +1,7 @@
 import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
+import { withPodfileProperties } from 'expo/config-plugins';
 
 import { version } from './package.json';
 import { DARK, LIGHT } from './src/design/tokens';
@@ -15,6 +15,12 @@ const faceIDPermission = 'Sealbook uses Face ID so that only you can open your j
 const locationWhenInUsePermission = 'Sealbook records where each notarial act took place.';
 const bluetoothAlwaysPermission = 'Sealbook uses Bluetooth to connect to your thumbprint reader.';
 
+// The App Store wants a text for whatever a library links, even if the app never asks for it.
+const photosPermission =
+  'Sealbook takes its photos with the camera. It does not read your photo library, so you can say no.';
+const motionUsagePermission =
+  'Sealbook records only where an act took place. It does not use motion data, so you can say no.';
+
 // Libraries ask for these on behalf of features that the app does not use. DETECT_SCREEN_CAPTURE has to
 // stay: expo-screen-capture needs it at launch on Android 14.
 const UNUSED_ANDROID_PERMISSIONS = [
@@ -26,7 +32,7 @@ const UNUSED_ANDROID_PERMISSIONS = [
 ];
 
 /** Below Android 10, expo-image-picker opens the camera only with access to all shared storage. */
-const OLDEST_ANDROID_API = '29';
+const OLDEST_ANDROID_API = 29;
 
 const config: ExpoConfig = {
   name: 'Sealbook',
@@ -39,7 +45,11 @@ const config: ExpoConfig = {
   primaryColor: LIGHT.tones.accent.fill,
   icon: './assets/icon.png',
   extra: { build: readBuildSettings(process.env) },
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: { LSApplicationQueriesSchemes: ['tel'] },
+  },
   android: {
     package: APP_ID,
     allowBackup: false,
@@ -51,19 +61,24 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    // An app built with Xcode 27 stops at launch unless it has scenes.
+    [
+      'expo-build-properties',
+      { ios: { enableSceneSupport: true }, android: { minSdkVersion: OLDEST_ANDROID_API } },
+    ],
     ['expo-router', { sitemap: false }],
     ['expo-sqlite', { useSQLCipher: true }],
     ['expo-secure-store', { faceIDPermission }],
     ['expo-local-authentication', { faceIDPermission }],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
-    ['expo-image-picker', { cameraPermission, microphonePermission: false, photosPermission: false }],
+    ['expo-image-picker', { cameraPermission, microphonePermission: false, photosPermission }],
     [
       'expo-location',
       {
         locationWhenInUsePermission,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission,
       },
     ],
     ['react-native-ble-plx', { bluetoothAlwaysPermission }],
@@ -80,8 +95,9 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withGradleProperties(config, (gradle) => {
-  const { updateAndroidBuildProperty } = AndroidConfig.BuildProperties;
-  updateAndroidBuildProperty(gradle.modResults, 'android.minSdkVersion', OLDEST_ANDROID_API);
-  return gradle;
+// Leaves out ZXingObjC, which a blurred barcode can crash. iOS then reads PDF417 itself. expo-camera's own
+// option for this would take Android's reader away too.
+export default withPodfileProperties(config, (podfile) => {
+  podfile.modResults['expo.camera.barcode-scanner-enabled'] = 'false';
+  return podfile;
 });

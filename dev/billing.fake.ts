@@ -20,7 +20,18 @@ interface Purchase {
 interface FakeBilling extends Billing {
   answerWith(answer: StoreAnswer): void;
   /** Ends the trial and any purchase, as far as the store is concerned. */
-  expire(): void;
+  expire(): Promise<void>;
+}
+
+/** The buyer's account with the store. It holds the proof of their latest purchase, or an empty text. */
+export interface StoreAccount {
+  read(): Promise<string>;
+  write(proof: string): Promise<void>;
+}
+
+export function newStoreAccount(): StoreAccount {
+  let held = '';
+  return { read: async () => held, write: async (proof) => void (held = proof) };
 }
 
 const proofOf = ({ purchaseId, plan, paidThrough }: Purchase) =>
@@ -35,12 +46,15 @@ export function verifyFakePurchase(proof: string): Purchase | undefined {
   return { purchaseId, plan, paidThrough: new Date(paidThrough) };
 }
 
-export function createFakeBilling(clock: Pick<Clock, 'now'>): FakeBilling {
+/** Phones that are given the same account see each other's purchases. */
+export function createFakeBilling(clock: Pick<Clock, 'now'>, account = newStoreAccount()): FakeBilling {
   let trialEndsAt = addDays(clock.now(), TRIAL_DAYS);
-  let purchase: Purchase | undefined;
   let answer: StoreAnswer = 'accept';
 
-  const currentProof = () => (purchase && purchase.paidThrough > clock.now() ? proofOf(purchase) : undefined);
+  async function currentProof() {
+    const purchase = verifyFakePurchase(await account.read());
+    return purchase && purchase.paidThrough > clock.now() ? proofOf(purchase) : undefined;
+  }
 
   function declined() {
     if (answer === 'refuse')
@@ -48,13 +62,14 @@ export function createFakeBilling(clock: Pick<Clock, 'now'>): FakeBilling {
     return answer === 'cancel' ? ({ status: 'canceled' } as const) : undefined;
   }
 
-  function buy(plan: PlanName) {
-    purchase = {
+  async function buy(plan: PlanName) {
+    const proof = proofOf({
       purchaseId: Math.random().toString(36).slice(2),
       plan,
       paidThrough: addMonths(clock.now(), MONTHS[plan]),
-    };
-    return proofOf(purchase);
+    });
+    await account.write(proof);
+    return proof;
   }
 
   return {
@@ -62,13 +77,13 @@ export function createFakeBilling(clock: Pick<Clock, 'now'>): FakeBilling {
       { name: 'monthly', price: '$9.99' },
       { name: 'yearly', price: '$99.99' },
     ],
-    purchase: async (plan) => declined() ?? { status: 'purchased', proof: buy(plan) },
+    purchase: async (plan) => declined() ?? { status: 'purchased', proof: await buy(plan) },
     async restore() {
-      const proof = currentProof();
+      const proof = await currentProof();
       return declined() ?? (proof ? { status: 'purchased', proof } : { status: 'nothing_to_restore' });
     },
     async getStatus() {
-      const proof = currentProof();
+      const proof = await currentProof();
       return proof
         ? { status: 'active', proof }
         : { status: trialEndsAt > clock.now() ? 'trial' : 'expired' };
@@ -76,9 +91,9 @@ export function createFakeBilling(clock: Pick<Clock, 'now'>): FakeBilling {
     answerWith(next) {
       answer = next;
     },
-    expire() {
+    async expire() {
       trialEndsAt = clock.now();
-      purchase = undefined;
+      await account.write('');
     },
   };
 }

@@ -45,11 +45,18 @@ test('after the trial, the phone checks and exports a journal that anyone can ve
   await tap(phone, /^Export archive/);
   await expect(phone.getByText('The archive is not encrypted')).toBeVisible();
   await panel(phone).set({ unlock: 'refused' });
-  await tap(phone, 'Unlock and export');
-  await expect(phone.getByText('No archive was made')).toBeVisible();
-  await panel(phone).set({ unlock: 'unlocked' });
-  const archive = await downloadedBy(phone, 'Unlock and export');
-  await expect(phone.getByText('Archive made, with 8 entries')).toBeVisible();
+  await tap(phone, 'Save to a folder');
+  await expect(phone.getByText('Only the notary can export')).toBeVisible();
+  await panel(phone).set({ unlock: 'unlocked', sheets: 'canceled' });
+  await tap(phone, 'Save to a folder');
+  await expect(phone.getByText('No folder was chosen')).toBeVisible();
+  await tap(phone, 'Share');
+  await expect(phone.getByText('If you sent it, check that it arrived')).toBeVisible();
+  await panel(phone).set({ sheets: 'completed' });
+  const archive = await downloadedBy(phone, 'Save to a folder');
+  await expect(
+    phone.getByText(`“${archive.name}” is in the folder you chose. The archive holds 8 entries.`),
+  ).toBeVisible();
   await checkScreen(phone, 'Export archive');
 
   const requests = [];
@@ -94,7 +101,9 @@ test('the viewer checks and exports too, and a saved key verifies with no server
   const receiptCode = await viewer.getByText(/^([0-9a-f]{8} ?){8}$/).innerText();
 
   await tap(viewer, 'Export archive');
-  const key = await downloadedBy(viewer, /^Save the server key/);
+  await tap(viewer, /^Save the server key/);
+  const key = await downloadedBy(viewer, 'Download');
+  await tap(viewer, 'Close');
   await tap(viewer, 'Unlock and export');
   await fill(viewer, { Password: notary.password });
   const archive = await downloadedBy(viewer, 'Continue');

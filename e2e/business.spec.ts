@@ -90,7 +90,9 @@ test('at tax time, a mistyped fee is found by its month and corrected, and the C
 
   const downloading = phone.waitForEvent('download');
   await tap(phone, 'Export CSV');
+  await tap(phone, 'Share');
   const download = await downloading;
+  await checkScreen(phone, 'Export CSV');
   const { data: rows } = parse(readFileSync(await download.path(), 'utf8'), {
     header: true,
     skipEmptyLines: true,

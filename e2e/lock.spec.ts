@@ -10,7 +10,7 @@ test('the lock comes down at launch and after two minutes away, and stays down w
   openPhone,
 }) => {
   const entry = await notary.record({ signers: [{ lastName: 'Specimen' }] });
-  const phone = await openPhone();
+  const phone = await openPhone({ switches: { slowUnlock: true } });
   const signer = phone.getByText('Specimen').filter({ visible: true });
   await panel(phone).set({ unlock: 'refused', phase: 'inactive' });
   await expect(phone.getByTestId('switcher-cover')).toBeVisible();

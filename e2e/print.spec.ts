@@ -1,7 +1,7 @@
 import { PDFDocument } from 'pdf-lib';
 
 import { tap } from './support/controls';
-import { checkScreen, expect, test } from './support/fixtures';
+import { checkScreen, expect, panel, test } from './support/fixtures';
 import { printFromSheet } from './support/print';
 import { REFINANCE_DOCUMENTS } from '../dev/samples/vocabulary';
 
@@ -97,4 +97,25 @@ test('a copy of one line of the refinance holds nothing of the other borrower', 
   for (const name of [/^ID number/, /^Notes/]) await phone.getByRole('checkbox', { name }).click();
   const fuller = await printFromSheet(phone);
   expect(fuller.text).toMatch(/J1112223.*\[withheld\] came late/);
+});
+
+test('a long journal is shared a volume at a time, or saved all at once', async ({ notary, openPhone }) => {
+  const documents = Array.from({ length: 50 }, (_, index) => `Deed ${index}`);
+  await notary.record({ signers: Array(10).fill({}), documents, thumbprints: true });
+  await notary.record({ signers: [{ lastName: 'Latecomer' }] });
+  const phone = await openPhone();
+  await expect(phone.getByText('Latecomer')).toBeVisible();
+
+  await tap(phone, 'Print the journal');
+  await panel(phone).set({ sheets: 'canceled' });
+  await tap(phone, 'Share PDF');
+  await expect(phone.getByText('Volume 2 is next')).toBeVisible();
+  await checkScreen(phone, 'Volumes');
+  expect((await printFromSheet(phone)).text).toMatch(/Last volume.*No. 2 of.*Latecomer/);
+
+  await tap(phone, 'Go back to volume 2');
+  await tap(phone, 'Go back to volume 1');
+  await panel(phone).set({ sheets: 'completed' });
+  await tap(phone, 'Save to a folder');
+  await expect(phone.getByText('2 volumes are in the folder you chose')).toBeVisible();
 });

@@ -23,6 +23,8 @@ test('the notary signs out another device, and changes the recovery key and the 
   await tap(phone, 'Make a new key');
   const key = await shownRecoveryKey(phone);
   const [download] = await Promise.all([phone.waitForEvent('download'), tap(phone, 'Save')]);
+  await expect(phone.getByText('is in the folder you chose')).toBeVisible();
+  await checkScreen(phone, 'recovery key saved');
   await tap(phone, 'I’ve saved it');
   await send(phone, { 'Recovery key': notary.recoveryKey }, 'Confirm key');
   await alertSays(phone, 'a different key');

@@ -31,6 +31,9 @@ test('acceptance 11: after the trial, New opens the Paywall and the Journal stil
 
 test('a trial that ends at the table keeps the draft, which is submitted after subscribing', async ({
   phone,
+  notary,
+  server,
+  openPhone,
 }) => {
   await openTab(phone, 'Settings');
   await expect(phone.getByText('30 days left in your free trial')).toBeVisible();
@@ -54,4 +57,10 @@ test('a trial that ends at the table keeps the draft, which is submitted after s
   await choose(phone, 'Yearly, $99.99 a year');
   await tap(phone, 'Subscribe');
   await submit(phone, 1);
+
+  // The server forgets the purchase, and a second phone gets it from the store.
+  await server.setTrialEnd(notary.email, new Date(Date.now() - millisecondsInDay));
+  const second = await openPhone();
+  await openTab(second, 'Settings');
+  await expect(second.getByText('Your subscription is active')).toBeVisible();
 });

@@ -1,7 +1,5 @@
 import { webCryptography } from '@/platform/browser/cryptography';
 import { DatePicker } from '@/platform/browser/DatePicker';
-import { browserFiles } from '@/platform/browser/files';
-import { browserPrinter } from '@/platform/browser/printer';
 import { keepAwake } from '@/platform/keep-awake';
 import type { PhoneServices } from '@/providers/services';
 
@@ -13,6 +11,7 @@ import { handoff } from './devices/handoff';
 import { clock, lifecycle } from './devices/lifecycle';
 import { locator } from './devices/locator';
 import { network, transport } from './devices/network';
+import { files, printer } from './devices/output';
 import { photoCamera } from './devices/photo-camera';
 import { secrets } from './devices/secrets';
 import { sqlite } from './devices/sqlite';
@@ -24,8 +23,8 @@ export const services: PhoneServices = {
   cryptography: webCryptography,
   clock,
   transport,
-  printer: { ...browserPrinter, sharePdf: browserPrinter.print },
-  files: browserFiles,
+  printer,
+  files,
   keepAwake,
   DatePicker,
   deviceName: 'Phone in a browser',

@@ -21,6 +21,7 @@ export const CHOICES = {
     StoreAnswer,
     string
   >,
+  sheets: { completed: 'Go through', canceled: 'Are canceled' },
   phase: {
     active: 'In front',
     inactive: 'In the switcher',
@@ -32,16 +33,19 @@ export type Choice = keyof typeof CHOICES;
 export type Switches = { [Name in Choice]: keyof (typeof CHOICES)[Name] } & {
   airplane: boolean;
   composers: boolean;
+  slowUnlock: boolean;
 };
 
 const ALL_WELL: Switches = {
   airplane: false,
   composers: true,
+  slowUnlock: true,
   camera: 'allowed',
   location: 'found',
   unlock: 'unlocked',
   reader: 'none',
   store: 'accept',
+  sheets: 'completed',
   phase: 'active',
 };
 

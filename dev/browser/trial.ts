@@ -3,6 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { readSavedAccount } from '@/core/account/saved-account';
 
 import { report } from './activity';
+import { billing } from './devices/billing';
 import { secrets } from './devices/secrets';
 import { launch } from './launch';
 import { switches } from './switches';
@@ -12,6 +13,7 @@ export async function endTrialIn(days: number): Promise<void> {
   const account = await readSavedAccount(secrets);
   if (account?.stage !== 'signed-in') return report('Trial', 'sign in first');
 
+  await billing.expire();
   const reply = await fetch(`${launch.apiUrl}/dev/trial`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },

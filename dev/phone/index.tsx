@@ -6,17 +6,21 @@ import { useHiddenFromAppSwitcher } from '@/platform/phone/app-switcher';
 import { startDevices } from '@/platform/phone/devices';
 
 import { createFakeBilling } from '../billing.fake';
+import { sharedStoreAccount } from '../store-account';
 import { SUPPORT_CONTACTS } from '../support-contacts';
 
 // The API runs on the computer that served this bundle.
 const computer = new URL(`http://${Constants.expoConfig?.hostUri}`).hostname;
 
+const apiUrl = `http://${computer}:${process.env.EXPO_PUBLIC_API_PORT}`;
+
 const devices = startDevices({
-  apiUrl: `http://${computer}:${process.env.EXPO_PUBLIC_API_PORT}`,
+  apiUrl,
   viewerUrl: String(process.env.EXPO_PUBLIC_VIEWER_URL),
   support: SUPPORT_CONTACTS,
 });
-const services = { ...devices, billing: createFakeBilling(devices.clock) };
+const billing = createFakeBilling(devices.clock, sharedStoreAccount(apiUrl, devices.secrets));
+const services = { ...devices, billing };
 const routes = require.context('../../app', true, /\.tsx$/);
 
 registerRootComponent(function SealbookInDevelopment() {

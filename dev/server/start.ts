@@ -1,5 +1,8 @@
+import { Router } from 'express';
+
 import { scratchDatabase, type ScratchDatabase } from './database';
 import { serve, type RunningServer, type ServeOptions } from './serve';
+import { storeAccountRoutes } from './store-accounts';
 import { setTrialEnd, trialRoute } from './trial';
 import { openStore } from '../../backend/postgres/open-store';
 
@@ -10,7 +13,7 @@ interface DevServer extends RunningServer {
 /** Migrates the database and runs the real API on it. */
 export async function startServer(options: ServeOptions & { databaseUrl: string }): Promise<DevServer> {
   const { database, store } = await openStore(options.databaseUrl);
-  const server = await serve(store, trialRoute(database), options);
+  const server = await serve(store, Router().use(trialRoute(database), storeAccountRoutes()), options);
   return {
     ...server,
     setTrialEnd: (email, trialEndsAt) => setTrialEnd(database, email, trialEndsAt),

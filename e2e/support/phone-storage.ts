@@ -29,7 +29,8 @@ export function emptyPhone(
   const { switches = {}, showsPanel = false } = options;
   const values = {
     [STORAGE_KEYS.launch]: JSON.stringify({ apiUrl, viewerUrl: apiUrl, showsPanel }),
-    [STORAGE_KEYS.switches]: JSON.stringify({ state: switches }),
+    // A second for every unlock would add minutes, so a test asks for it where it matters.
+    [STORAGE_KEYS.switches]: JSON.stringify({ state: { slowUnlock: false, ...switches } }),
     ...kept,
   };
   const localStorage = Object.entries(values).map(([name, value]) => ({ name, value }));

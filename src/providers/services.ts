@@ -8,7 +8,7 @@ import type { Handoff } from '@/core/ports/handoff';
 import type { Lifecycle } from '@/core/ports/lifecycle';
 import type { Locator } from '@/core/ports/location';
 import type { NetworkState, Transport } from '@/core/ports/network';
-import type { FileSharer, Printer } from '@/core/ports/output';
+import type { Files, Printer } from '@/core/ports/output';
 import type { PhotoCamera } from '@/core/ports/photos';
 import type { Secrets } from '@/core/ports/secrets';
 import type { Sqlite } from '@/core/ports/sqlite';
@@ -23,7 +23,7 @@ export interface Services {
   clock: Clock;
   transport: Transport;
   printer: Printer;
-  files: FileSharer;
+  files: Files;
   /** Keeps the screen on until the returned function is called. */
   keepAwake(): () => void;
   DatePicker: ComponentType<DatePickerProps>;

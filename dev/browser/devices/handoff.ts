@@ -21,4 +21,8 @@ export const handoff: Handoff = {
     report('Copy', text);
     await setStringAsync(text);
   },
+  async clearClipboard() {
+    report('Clipboard', 'cleared');
+    await setStringAsync('');
+  },
 };

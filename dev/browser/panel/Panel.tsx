@@ -83,6 +83,7 @@ export function Panel() {
           <ChoiceRow name="unlock" label="Face or fingerprint" />
           <ChoiceRow name="reader" label="Bluetooth reader" />
           <ChoiceRow name="store" label="App store" />
+          <ChoiceRow name="sheets" label="Share and Save" />
           <ChoiceRow name="phase" label="The app is" />
           <SwitchRow
             label="Can call, text and mail"

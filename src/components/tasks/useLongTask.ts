@@ -25,14 +25,14 @@ export function useLongTask<Result, Input = void>(
     },
   });
 
-  useStayAwake(task.isPending);
+  useStayAwake(task.isPending && !progress?.waiting);
 
   return {
     running: task.isPending,
     progress: task.isPending ? progress : undefined,
     result: task.data,
     error: task.error,
-    start(input: Input, onSuccess?: () => void) {
+    start(input: Input, onSuccess?: (result: Result) => void) {
       if (current.current) return;
       current.current = Symbol();
       setProgress(undefined);

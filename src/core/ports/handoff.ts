@@ -6,4 +6,6 @@ export interface Handoff {
   browse(url: string): Promise<void>;
   openDeviceSettings(): Promise<void>;
   copy(text: string): Promise<void>;
+  /** Never rejects. */
+  clearClipboard(): Promise<void>;
 }

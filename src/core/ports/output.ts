@@ -12,7 +12,7 @@ export interface Printer {
   /** Opens the system's print dialog. Closing it without printing is no failure. */
   print(printout: Printout): Promise<void>;
   /** Absent in a browser, whose print dialog is what saves a PDF. */
-  sharePdf?(printout: Printout): Promise<void>;
+  toPdf?(printout: Printout): OutgoingFile;
 }
 
 export type WriteChunk = (chunk: Uint8Array) => Promise<void>;
@@ -24,7 +24,18 @@ export interface OutgoingFile {
   produce(write: WriteChunk): Promise<void>;
 }
 
-export interface FileSharer {
-  /** The share sheet on a phone, a download in a browser. The app keeps no copy. */
-  share(file: OutgoingFile): Promise<void>;
+export interface Folder {
+  /**
+   * Never replaces a file. Resolves to the name that it got once all of it is there, or to nothing in a browser,
+   * which does not tell what became of a download.
+   */
+  save(file: OutgoingFile): Promise<string | undefined>;
+}
+
+/** The ways out for a file. The app keeps no copy. */
+export interface Files {
+  /** Resolves to nothing if the notary chooses none. A browser has only its downloads, and does not ask. */
+  chooseFolder(): Promise<Folder | undefined>;
+  /** A phone's share sheet. It resolves whether the file was sent or the sheet was just closed. */
+  share?(file: OutgoingFile): Promise<void>;
 }

@@ -1,17 +1,17 @@
-import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { DateRangeSheet } from '@/components/fields/DateRangeSheet';
+import { DeliverSheet } from '@/components/tasks/DeliverSheet';
 import { explain } from '@/core/errors';
 import type { DateRange } from '@/core/model/source';
 import { businessCsv } from '@/core/output/business-csv';
 import { nameOfRange, PERIODS, rangeOf, type Period } from '@/core/rules/business/periods';
 import { totalOf } from '@/core/rules/business/totals';
-import { Button, ChoiceChips, EmptyState, FailedState, Screen, Skeleton, useToast } from '@/design';
+import { Button, ChoiceChips, EmptyState, FailedState, Screen, Skeleton } from '@/design';
 import { StillRestoring, useRestoring } from '@/features/journal/list/StillRestoring';
 import { UnreadBanner } from '@/features/journal/list/UnreadBanner';
 import { useJournal, useSetting } from '@/providers/journal';
-import { useServices } from '@/providers/services';
 import { useToday } from '@/providers/useNow';
 
 import { ChartCard } from './ChartCard';
@@ -25,22 +25,17 @@ const ALL_DATES: DateRange = {};
 export function BusinessScreen() {
   const journal = useJournal();
   const profile = useSetting('profile');
-  const { files } = useServices();
-  const toast = useToast();
   const restoring = useRestoring();
   const today = useToday();
   const [period, setPeriod] = useState<Period | DateRange>('year');
   const [choosingDates, setChoosingDates] = useState(false);
+  const [exporting, setExporting] = useState(false);
   const range = typeof period === 'string' ? rangeOf(period, today) : period;
 
   const { data, error, refetch } = useQuery({
     queryKey: ['entries', 'day-totals', range],
     queryFn: async () => ({ range, days: await journal.dayTotals(range) }),
     placeholderData: keepPreviousData,
-  });
-  const exporting = useMutation({
-    mutationFn: () => files.share(businessCsv(journal, range, profile?.mileageRates ?? {})),
-    onError: (failure) => toast(`Not exported. ${explain(failure)}`, { failed: true }),
   });
 
   function report() {
@@ -79,13 +74,7 @@ export function BusinessScreen() {
       actions={
         !restoring &&
         !!data?.days.length && (
-          <Button
-            label="Export CSV"
-            icon="share-outline"
-            variant="text"
-            busy={exporting.isPending}
-            onPress={() => exporting.mutate()}
-          />
+          <Button label="Export CSV" icon="share-outline" variant="text" onPress={() => setExporting(true)} />
         )
       }
     >
@@ -100,6 +89,14 @@ export function BusinessScreen() {
       {report()}
       {choosingDates && (
         <DateRangeSheet range={range} onApply={setPeriod} onClose={() => setChoosingDates(false)} />
+      )}
+      {exporting && (
+        <DeliverSheet
+          title="Export CSV"
+          message="A spreadsheet for this period, with a row of fees, miles and stamps for each entry."
+          make={() => businessCsv(journal, range, profile?.mileageRates ?? {})}
+          onClose={() => setExporting(false)}
+        />
       )}
     </Screen>
   );

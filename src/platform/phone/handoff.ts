@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { openSettings, openURL } from 'expo-linking';
+import { canOpenURL, openSettings, openURL } from 'expo-linking';
 import * as MailComposer from 'expo-mail-composer';
 import * as Sms from 'expo-sms';
 import { openBrowserAsync } from 'expo-web-browser';
@@ -8,15 +8,22 @@ import type { Handoff } from '../../core/ports/handoff';
 
 const dialable = (number: string) => number.replace(/[^\d+]/g, '');
 
+/** What iOS answers to a second tap, while its composer is opening. */
+const ALREADY_OPEN = /_PENDING$|_IN_PROGRESS$/;
+
 /** Each library rejects where no app can take over. */
 const opens = (opening: Promise<unknown>) =>
   opening.then(
     () => true,
-    () => false,
+    ({ code = '' }: { code?: string }) => ALREADY_OPEN.test(code),
   );
 
 export const handoff: Handoff = {
-  call: (number) => opens(openURL(`tel:${dialable(number)}`)),
+  async call(number) {
+    const link = `tel:${dialable(number)}`;
+    // An iPhone also rejects when its question "Call?" is canceled.
+    return (await opens(openURL(link))) || canOpenURL(link);
+  },
   text: (number) => opens(Sms.sendSMSAsync(dialable(number), '')),
   // The composer on iOS knows only Apple's Mail, and a link reaches the others.
   mail: async (address, subject) =>
@@ -28,4 +35,5 @@ export const handoff: Handoff = {
   browse: async (url) => void (await openBrowserAsync(url)),
   openDeviceSettings: openSettings,
   copy: async (text) => void (await setStringAsync(text)),
+  clearClipboard: async () => void (await setStringAsync('').catch(() => false)),
 };

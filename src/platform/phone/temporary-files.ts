@@ -1,7 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
+import { afterTimeInFront } from './lifecycle';
 import type { OutgoingFile } from '../../core/ports/output';
 
 const OUTGOING_FOLDER = 'Outgoing';
@@ -22,25 +23,14 @@ export function sweepTemporaryFiles(): void {
  * On Android, printing returns as its dialog opens, and sharing can return before the other app has opened
  * the file. Neither reports the end, so the file goes once Sealbook has been back in front for a while.
  */
-function removeOnceRead(folder: Directory) {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const restart = (state: string | null) => {
-    clearTimeout(timer);
-    if (state !== 'active') return;
-    timer = setTimeout(() => {
-      watching.remove();
-      remove(folder);
-    }, READING_TIME_MS);
-  };
-  const watching = AppState.addEventListener('change', restart);
-  restart(AppState.currentState);
-}
+const removeOnceRead = (folder: Directory) => afterTimeInFront(READING_TIME_MS, () => remove(folder));
 
-/** Writes the file to the app's private cache for as long as the system needs it. */
-export async function withTemporaryFile(
+/** Writes the file to the app's private cache, for as long as its reader needs it. */
+export async function withTemporaryFile<Result>(
   outgoing: OutgoingFile,
-  handOver: (uri: string) => Promise<void>,
-): Promise<void> {
+  reader: 'this app' | 'another app',
+  handOver: (file: File) => Promise<Result>,
+): Promise<Result> {
   const folder = new Directory(Paths.cache, OUTGOING_FOLDER, randomUUID());
   let stillNeeded = false;
   try {
@@ -49,8 +39,9 @@ export async function withTemporaryFile(
     file.create();
     const handle = file.open();
     await outgoing.produce(async (chunk) => handle.writeBytes(chunk)).finally(() => handle.close());
-    await handOver(file.uri);
-    stillNeeded = Platform.OS === 'android';
+    const result = await handOver(file);
+    stillNeeded = reader === 'another app' && Platform.OS === 'android';
+    return result;
   } finally {
     if (stillNeeded) removeOnceRead(folder);
     else remove(folder);

@@ -3,7 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { accessOf, KNOWN_SUBSCRIPTION, mayRecord } from './access';
 import { checkOut } from './checkout';
 import { refreshSubscription } from './refresh';
-import { createFakeBilling } from '../../../../dev/billing.fake';
+import { createFakeBilling, newStoreAccount } from '../../../../dev/billing.fake';
 import { quickCryptography } from '../../../../dev/node/cryptography';
 import { signUpNotary } from '../../../../dev/node/notary';
 import { startMemoryServer } from '../../../../dev/server/memory/start';
@@ -92,4 +92,11 @@ test('a purchase that missed the server reaches it with the next refresh', async
 
   phone.device.network.set(true);
   expect(await refreshSubscription(ports)).toMatchObject({ status: 'active', plan: 'yearly' });
+});
+
+test('the store remembers a purchase for its buyer’s second phone, and for nobody else', async () => {
+  const account = newStoreAccount();
+  const [first, second] = [1, 2].map(() => createFakeBilling(phone.device.clock, account));
+  expect(await first.purchase('yearly')).toEqual(await second.restore());
+  expect(await billing.restore()).toEqual({ status: 'nothing_to_restore' });
 });

@@ -5,17 +5,18 @@ import type { Html } from './html';
 import { JOURNAL_CSS } from './journal-css';
 import { footerMarkup, imagesOn, pageMarkup, type ImageAddress } from './page-markup';
 import { addToPages, blankPage, type JournalPage } from './paginate';
-import { entriesInBatches } from './read-entries';
 import { titlePage, withEntry, type Contents } from './title-page';
+import { fullness, pagesForOneJob, pictureBytes, whatFollows, type Bookmark, type Volume } from './volumes';
 import { toDataUrl } from '../../bytes';
 import { ExplainedError } from '../../errors';
 import { chunksOf, distinct } from '../../lists';
 import { formatMoment, today } from '../../model/display';
+import { entriesFrom, type Place } from '../../model/every-entry';
 import type { EntryFilter, JournalEntry, JournalSource } from '../../model/source';
 import { unreadSentence } from '../../model/unread';
 import type { Clock } from '../../ports/clock';
-import type { Printout } from '../../ports/output';
 import type { ReportProgress } from '../../progress';
+import type { NextVolume, PrintedVolume } from '../deliver';
 
 export type PrintRequest =
   | { kind: 'journal'; filter: EntryFilter }
@@ -32,23 +33,40 @@ interface Layout {
   title: string;
   heading: string;
   pages: JournalPage[];
-  cover?(footer: Html): Html;
+  cover?(footer: Html, volume?: Volume): Html;
   /** The last page has room for it. */
   ending?: Html;
+  /** The first entry that was left for a later volume. */
+  rest?: Place;
 }
 
+const ENTRIES_PER_REPORT = 100;
 const PAGES_PER_FETCH = 10;
 /** A phone's WebView renders one part at a time. */
 const PART_CHARACTERS = 4_000_000;
 
-async function journalLayout({ source, clock, report }: Printing, filter: EntryFilter): Promise<Layout> {
+/** Lays out one volume's worth of entries, so that a long journal is never in memory at once. */
+async function journalLayout(
+  { source, clock, report }: Printing,
+  filter: EntryFilter,
+  from?: Place,
+): Promise<Layout> {
   const pages: JournalPage[] = [];
   let contents: Contents | undefined;
-  for await (const entries of entriesInBatches(source, filter, 'Reading the entries', report)) {
-    for (const entry of entries) {
-      addToPages(pages, entryRows(entry));
-      contents = withEntry(contents, entry);
+  let pictures = 0;
+  let rest: Place | undefined;
+  for await (const { entry, place } of entriesFrom(source, filter, from)) {
+    const filled = fullness(pages.length, pictures);
+    if (filled >= 1) {
+      rest = place;
+      break;
     }
+    if ((contents?.entries ?? 0) % ENTRIES_PER_REPORT === 0)
+      report({ step: 'Reading the entries', done: filled, total: 1 });
+    const laidOut = entryRows(entry);
+    addToPages(pages, laidOut);
+    pictures += pictureBytes(laidOut.rows);
+    contents = withEntry(contents, entry);
   }
   if (!contents) throw new ExplainedError('There are no entries to print.');
 
@@ -59,7 +77,8 @@ async function journalLayout({ source, clock, report }: Printing, filter: EntryF
     title: `Notary journal ${today(clock)}`,
     heading: 'Journal of Notarial Acts',
     pages,
-    cover: (footer) => titlePage({ ...cover, footer }),
+    cover: (footer, volume) => titlePage({ ...cover, footer, volume }),
+    rest,
   };
 }
 
@@ -97,14 +116,26 @@ async function embedImages(source: JournalSource, pages: JournalPage[]): Promise
   return ({ key }) => addresses.get(key);
 }
 
-async function* partsOf({ source, clock, report }: Printing, { heading, pages, cover, ending }: Layout) {
+async function* partsOf(
+  { source, clock, report }: Printing,
+  { heading, pages, cover, ending }: Layout,
+  volume?: Volume,
+) {
   const now = clock.now();
   const footnote = `Printed from Sealbook on ${formatMoment(now.toISOString(), clock.utcOffsetMinutes(now))}`;
   const total = pages.length + (cover ? 1 : 0);
   let done = 0;
-  const nextFoot = () => ({ footnote, pageLabel: `Page ${++done} of ${total}` });
+  const labelOf = (page: number) =>
+    [
+      volume && `Volume ${volume.number}`,
+      `Page ${page} of ${total}`,
+      page === total && volume && whatFollows(volume),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  const nextFoot = () => ({ footnote, pageLabel: labelOf(++done) });
 
-  let part = cover?.(footerMarkup(nextFoot())).markup ?? '';
+  let part = cover?.(footerMarkup(nextFoot()), volume).markup ?? '';
   for (const batch of chunksOf(pages, PAGES_PER_FETCH)) {
     const imageAddress = await embedImages(source, batch);
     report({ step: 'Preparing the pages', done, total });
@@ -128,18 +159,39 @@ async function readAgain({ source }: Printing, { record }: JournalEntry): Promis
   return entry;
 }
 
-/** Lays out the journal, an entry or a copy of some lines. Its images are fetched as its parts are read. */
-export async function preparePrintout(request: PrintRequest, printing: Printing): Promise<Printout> {
+const nextVolume = (request: PrintRequest, { source, clock }: Printing, from: Bookmark): NextVolume => ({
+  number: from.volume,
+  make: (report) => preparePrintout(request, { source, clock, report }, from),
+});
+
+/**
+ * Lays out the journal, an entry or a copy of some lines. Its images are fetched as its parts are read. What does
+ * not fit one print job follows in `next`.
+ */
+export async function preparePrintout(
+  request: PrintRequest,
+  printing: Printing,
+  from: Bookmark = { volume: 1, page: 0 },
+): Promise<PrintedVolume> {
   const layout =
     request.kind === 'journal'
-      ? await journalLayout(printing, request.filter)
+      ? await journalLayout(printing, request.filter, from.place)
       : request.kind === 'copy'
         ? await copyLayout(printing, await readAgain(printing, request.entry), request)
         : entryLayout(await readAgain(printing, request.entry));
+
+  const pages = pagesForOneJob(layout.pages.slice(from.page));
+  const page = from.page + pages.length;
+  const cutShort = page < layout.pages.length;
+  const rest = cutShort ? { place: from.place, page } : layout.rest && { place: layout.rest, page: 0 };
+  const volume = rest || from.volume > 1 ? { number: from.volume, last: !rest } : undefined;
+  const cover = from.page === 0 ? layout.cover : undefined;
+  const ending = cutShort ? undefined : layout.ending;
   return {
-    title: layout.title,
+    title: volume ? `${layout.title} volume ${volume.number}` : layout.title,
     orientation: 'landscape',
     css: JOURNAL_CSS,
-    parts: partsOf(printing, layout),
+    parts: partsOf(printing, { ...layout, pages, cover, ending }, volume),
+    next: rest && nextVolume(request, printing, { ...rest, volume: from.volume + 1 }),
   };
 }

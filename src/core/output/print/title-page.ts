@@ -1,5 +1,6 @@
 import { commissionDetails, stateName } from './commission';
 import { html, type Html } from './html';
+import { whatFollows, type Volume } from './volumes';
 import type { Receipt } from '../../formats/ledger/chain';
 import { formatCount, formatDate, formatHex } from '../../model/display';
 import type { Commission } from '../../model/entry';
@@ -43,13 +44,15 @@ interface TitlePage {
   contents: Contents;
   receipt?: Receipt;
   footer: Html;
+  volume?: Volume;
 }
 
-export function titlePage({ notary, filter, contents, receipt, footer }: TitlePage): Html {
+export function titlePage({ notary, filter, contents, receipt, footer, volume }: TitlePage): Html {
   const { first, last, entries, acts, declined, unsynced, incomplete } = contents;
   const numbered = (entry: AnyEntry) =>
     isUnread(entry) ? `No. ${entry.seq}` : `No. ${entry.seq} of ${formatDate(entry.record.localDate)}`;
   const facts = {
+    Volume: volume && `${volume.number} · ${whatFollows(volume)}`,
     Dates: formatDateRange(filter),
     Search: filter.text && `Only entries that match “${filter.text}”`,
     Entries: entries === 1 ? numbered(first) : `${numbered(first)} to ${numbered(last)}`,

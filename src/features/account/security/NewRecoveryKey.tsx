@@ -5,6 +5,7 @@ import { explain, ExplainedError } from '@/core/errors';
 import { readRecoveryKey } from '@/core/formats/encryption/recovery-key';
 import { Button, FailedState, ListGroup, ListRow, Screen, Skeleton, Text } from '@/design';
 import { useSession } from '@/providers/account';
+import { usePhone } from '@/providers/services';
 
 import { RecoveryKeyCard } from './RecoveryKeyCard';
 import { RecoveryKeyForm } from '../auth/RecoveryKeyForm';
@@ -18,6 +19,7 @@ interface NewRecoveryKeyProps {
 /** Shows a new key, and puts it into effect once the notary has entered it from their copy. */
 export function NewRecoveryKey({ subtitle, onBack, onConfirmed }: NewRecoveryKeyProps) {
   const session = useSession();
+  const { handoff } = usePhone();
   const [confirming, setConfirming] = useState(false);
   const proposal = useQuery({
     queryKey: ['recovery-key'],
@@ -31,6 +33,8 @@ export function NewRecoveryKey({ subtitle, onBack, onConfirmed }: NewRecoveryKey
     if (key !== proposal.data)
       throw new ExplainedError('That is a different key. Go back to see the new one.');
     await session.confirmRecoveryKey(key);
+    // It may have been copied here, or from a password manager to be pasted.
+    void handoff.clearClipboard();
     onConfirmed?.();
   }
 

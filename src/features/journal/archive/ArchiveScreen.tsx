@@ -1,11 +1,11 @@
-import { TaskProgress } from '@/components/tasks/TaskProgress';
-import { useLongTask } from '@/components/tasks/useLongTask';
-import { explain, ExplainedError } from '@/core/errors';
+import { DeliverActions } from '@/components/tasks/DeliverActions';
+import { ExplainedError } from '@/core/errors';
 import { formatCount, today } from '@/core/model/display';
 import { newerRecords } from '@/core/model/unread';
 import { writeArchive, type ArchiveContents } from '@/core/output/archive/write-archive';
+import type { Make, Remark } from '@/core/output/deliver';
 import { uncoveredNote } from '@/core/output/verify/wording';
-import { Banner, Button, ListGroup, ListRow, Screen, Section } from '@/design';
+import { Banner, ListGroup, ListRow, Screen, Section } from '@/design';
 import { useSource } from '@/providers/journal';
 import { useServices } from '@/providers/services';
 
@@ -19,32 +19,23 @@ interface ArchiveScreenProps {
 
 export function ArchiveScreen({ unlock, onBack }: ArchiveScreenProps) {
   const source = useSource();
-  const { clock, files } = useServices();
-  const archive = useLongTask(async (report) => {
+  const { clock } = useServices();
+
+  const make: Make = async (report) => {
     if (!(await unlock()))
       throw new ExplainedError('Only the notary can export the journal. Unlock to go on.');
-    let contents: ArchiveContents | undefined;
-    await files.share({
+    let contents: ArchiveContents;
+    return {
       name: `Notary-journal-${today(clock)}.zip`,
       mimeType: 'application/zip',
       async produce(write) {
         contents = await writeArchive(source, write, report);
       },
-    });
-    return contents;
-  });
+      remark: () => remarkOn(contents),
+    };
+  };
 
-  const footer = archive.running ? (
-    <TaskProgress progress={archive.progress} onCancel={archive.cancel} />
-  ) : (
-    <>
-      {archive.error && (
-        <Banner tone="warning" title="No archive was made" message={explain(archive.error)} />
-      )}
-      {archive.result && <Exported {...archive.result} />}
-      <Button label="Unlock and export" icon="lock-open-outline" onPress={() => archive.start()} />
-    </>
-  );
+  const footer = <DeliverActions make={make} downloadLabel="Unlock and export" />;
   return (
     <Screen title="Export archive" onBack={onBack} footer={footer}>
       <Banner
@@ -80,18 +71,15 @@ export function ArchiveScreen({ unlock, onBack }: ArchiveScreenProps) {
   );
 }
 
-function Exported({ entries, uncovered, damaged, newer }: ArchiveContents) {
+function remarkOn({ entries, uncovered, damaged, newer }: ArchiveContents): Remark {
   const cautions = [
     damaged > 0 &&
       `${formatCount(damaged, 'record or image is', 'records or images are')} missing or damaged. Check journal says where.`,
     newer > 0 && `${newerRecords(newer)}. Update and export again for complete pages.`,
     uncovered > 0 && uncoveredNote(uncovered),
   ].filter(Boolean);
-  return (
-    <Banner
-      tone={cautions.length > 0 ? 'warning' : 'success'}
-      title={`Archive made, with ${formatCount(entries, 'entry', 'entries')}`}
-      message={cautions.join(' ')}
-    />
-  );
+  return {
+    message: [`The archive holds ${formatCount(entries, 'entry', 'entries')}.`, ...cautions].join(' '),
+    warns: cautions.length > 0,
+  };
 }

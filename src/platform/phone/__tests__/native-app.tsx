@@ -4,6 +4,7 @@ import { buffer } from 'node:stream/consumers';
 
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 
 import { PhoneApp } from '@/features/shell/PhoneApp';
 
@@ -25,12 +26,13 @@ export const transportTo =
   };
 
 /** The app on the phone's own adapters, but for those whose native side must really answer. */
-export function launch({ cryptography, sqlite, secrets, transport, network }) {
+export function launch({ cryptography, sqlite, secrets, transport, network }, others = {}) {
   const services = {
     ...startDevices(readBuildSettings(EXAMPLE_BUILD_SETTINGS)),
     ...{ cryptography, sqlite, secrets, transport, network },
     bluetooth: simulatedReader(),
     billing: createFakeBilling(systemClock),
+    ...others,
   };
   render(<PhoneApp services={services} routes={routes} />);
 }
@@ -40,6 +42,10 @@ export async function tap(name, role = 'button') {
 }
 
 export const fill = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** What a screen reader was told since this was last asked. */
+export const spoken = () =>
+  AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.splice(0).map(([message]) => message);
 
 /** A browser draws text that is outside `Text`. A phone does not. */
 const strayText = (nodes) =>

@@ -1,3 +1,4 @@
+import './native-sides';
 import 'expo-router/testing-library';
 
 import { configure } from '@testing-library/react-native';
@@ -10,10 +11,6 @@ jest.mock('expo-sqlite', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-local-authentication', () => ({
   authenticateAsync: jest.fn(async () => ({ success: true })),
-}));
-jest.mock('expo-camera', () => ({
-  ...jest.requireActual('expo-camera'),
-  Camera: { getCameraPermissionsAsync: async () => ({ granted: true }) },
 }));
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),

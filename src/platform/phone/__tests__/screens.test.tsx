@@ -2,20 +2,24 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { authenticateAsync } from 'expo-local-authentication';
 import { router } from 'expo-router';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Modal, Platform, StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
 import { NotEncryptedError } from '@/core/ports/sqlite';
 import { STARTERS } from '@/core/rules/packages';
 
-import { expectScreen, fill, launch, tap, transportTo } from './native-app';
+import { expectScreen, fill, launch, spoken, tap, transportTo } from './native-app';
+import { coded, isKeptAwake, native } from './native-sides';
 import { quickCryptography as cryptography } from '../../../../dev/node/cryptography';
 import { nodeDevice } from '../../../../dev/node/devices';
-import { SAMPLE_PASSWORD, signUpNotary } from '../../../../dev/node/notary';
+import { SAMPLE_PASSWORD, signInNotary, signUpNotary } from '../../../../dev/node/notary';
 import { SIMULATED_READER } from '../../../../dev/reader/simulator';
 import { SAMPLE_LICENSES } from '../../../../dev/samples/licenses';
 import { startMemoryServer } from '../../../../dev/server/memory/start';
+
+const ON_IOS = Platform.OS === 'ios';
+const { ExpoCamera } = native;
 
 let server, device, complaints;
 
@@ -40,6 +44,12 @@ async function phoneAfterSetup(prepare = async (notary) => undefined) {
   return prepared;
 }
 
+/** With the system's scanner on an iPhone, and with the app's own view on Android. */
+const isScanning = () =>
+  ON_IOS
+    ? ExpoCamera.launchScanner.mock.calls.length > ExpoCamera.dismissScanner.mock.calls.length
+    : !!screen.UNSAFE_queryByType(CameraView);
+
 test('a new notary signs up and finishes Setup', async () => {
   launch((device = nodeDevice({ server: transportTo(server.url), cryptography })));
   await tap(/Create/);
@@ -52,18 +62,26 @@ test('a new notary signs up and finishes Setup', async () => {
   await fill('Full name', 'Dana Whitlock');
   await fill('State', 'ca');
   await tap(/from a calendar/);
+  if (ON_IOS) expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toContain('landscape');
   fireEvent(screen.UNSAFE_getByProps({ isVisible: true, mode: 'date' }), 'confirm', new Date(2040, 5, 30));
-  expect(screen.getByDisplayValue('Jun 30, 2040')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Jun 30, 2040')).toHaveProp(
+    'keyboardType',
+    ON_IOS ? 'numbers-and-punctuation' : 'phone-pad',
+  );
   await tap('Continue');
   await expectScreen(/California/);
   await tap('Continue');
 
   await expectScreen('Save your recovery key');
   const spokenKey = (await screen.findByTestId('recovery-key')).props['aria-label'];
+  await tap('Copy');
   await tap('I’ve saved it');
   await fill('Recovery key', spokenKey.replace(/\W/g, ''));
+  const clipboard = () => native.ExpoClipboard.setStringAsync.mock.lastCall[0];
+  expect(clipboard().replace(/\W/g, '')).toBe(spokenKey.replace(/\W/g, ''));
   await tap('Confirm key');
   await expectScreen('No entries yet');
+  await waitFor(() => expect(clipboard()).toBe(''));
 });
 
 test('a notary who reset the password opens the journal with the recovery key', async () => {
@@ -92,9 +110,11 @@ test('an entry goes from a scan, a signature and a thumbprint to locked', async 
 
   await tap('Scan ID');
   const { payload } = SAMPLE_LICENSES.borrower;
-  const scanned = Platform.select({ ios: { data: payload }, android: { data: 'DL', raw: payload } });
-  fireEvent(await waitFor(() => screen.UNSAFE_getByType(CameraView)), 'barcodeScanned', scanned);
+  await waitFor(() => expect(isScanning()).toBe(true));
+  if (ON_IOS) act(() => [{}, { data: payload }].forEach(ExpoCamera.addListener.mock.lastCall[1]));
+  else fireEvent(screen.UNSAFE_getByType(CameraView), 'barcodeScanned', { data: 'DL', raw: payload });
   await expectScreen('Confirm the details');
+  expect(isScanning()).toBe(false);
   await tap('Use these details');
 
   await tap('Add documents');
@@ -115,6 +135,7 @@ test('an entry goes from a scan, a signature and a thumbprint to locked', async 
   // Android's back button must not take a signer to the editor.
   act(() => void DeviceEventEmitter.emit('hardwareBackPress'));
   await expectScreen(/Specimen/i);
+  expect(isKeptAwake()).toBe(true);
   const stroke = Array.from({ length: 12 }, (_, step) => ({ x: 30 + 25 * step, y: step % 2 ? 40 : 160 }));
   act(() => fireGestureHandler(screen.UNSAFE_getByType(GestureDetector).props.gesture, stroke));
   await tap(/thumbprint/);
@@ -123,6 +144,68 @@ test('an entry goes from a scan, a signature and a thumbprint to locked', async 
     await tap(button);
   await expectScreen('Entry 1');
   expect(screen.getByText(/38\.5766/)).toBeOnTheScreen();
+  expect(isKeptAwake()).toBe(false);
+  expect(spoken()).toContainEqual(expect.stringMatching(/right thumb/));
+});
+
+test('the lock stops the camera, and keeps the screens out of reach but mounted', async () => {
+  await phoneAfterSetup((notary) => notary.record());
+  const { lifecycle, clock } = device;
+  launch(device, { lifecycle, clock });
+  await tap('New', 'tab');
+  await tap('Scan ID');
+  await waitFor(() => expect(isScanning()).toBe(true));
+
+  authenticateAsync.mockResolvedValueOnce({ success: false, error: 'user_cancel' });
+  act(() => lifecycle.set('background'));
+  clock.set(new Date(Date.now() + 180_000));
+  act(() => lifecycle.set('active'));
+  await expectScreen('Sealbook is locked');
+  expect(isScanning()).toBe(false);
+  expect(screen.getAllByRole('button')).toHaveLength(1);
+  if (ON_IOS) {
+    const styles = [];
+    for (let view = screen.getByTestId('entry-list', { hidden: true }); view; view = view.parent)
+      if (typeof view.type === 'string') styles.push(StyleSheet.flatten(view.props.style) ?? {});
+    expect(styles).toContainEqual(expect.objectContaining({ opacity: 0, pointerEvents: 'none' }));
+    expect(styles).not.toContainEqual(expect.objectContaining({ display: 'none' }));
+  }
+
+  // An older iPhone has no system scanner.
+  ExpoCamera.launchScanner.mockRejectedValueOnce(coded('ERR_CAMERA_SCANNER_UNAVAILABLE'));
+  await tap('Unlock');
+  await waitFor(() => screen.UNSAFE_getByType(CameraView));
+});
+
+test('a screen reader hears why Submit is refused, each time', async () => {
+  await phoneAfterSetup();
+  launch(device);
+  await tap('New', 'tab');
+  await expectScreen('New entry');
+  for (let time = 0; time < 2; time++) {
+    spoken();
+    await tap('Submit');
+    expect(spoken()).toContainEqual(expect.stringMatching(/signer/));
+  }
+});
+
+test('the screen stays on while the journal is restored, and no longer', async () => {
+  const notary = await phoneAfterSetup(async (first) => {
+    await first.record();
+    await first.sync();
+    return first;
+  });
+  device.discard();
+  const second = await signInNotary(transportTo(server.url), notary, { cryptography });
+  await second.account.close();
+  device = second.device;
+
+  let answer;
+  const slowLink = new Promise((resolve) => (answer = resolve));
+  launch({ ...device, transport: (request) => slowLink.then(() => device.transport(request)) });
+  await waitFor(() => expect(isKeptAwake()).toBe(true));
+  answer();
+  await waitFor(() => expect(isKeptAwake()).toBe(false));
 });
 
 test('every other screen opens', async () => {
