@@ -1,6 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import { choose, field, fill, openTab, tap } from './support/controls';
+import { choose, field, fill, heading, openTab, swipeAway, tap } from './support/controls';
 import { handOverAndSign, scanId, startEntry, submit, typeSigner } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 
@@ -13,16 +13,6 @@ async function prepare(page: Page, label: string, appointment: string) {
   await tap(page, 'Save draft');
 }
 
-async function swipeLeft(card: Locator, distance: number) {
-  const { mouse } = card.page();
-  const { x, y, width, height } = await card.boundingBox();
-  const start = x + width * 0.75;
-  await mouse.move(start, y + height / 2);
-  await mouse.down();
-  await mouse.move(start - distance, y + height / 2, { steps: 10 });
-  await mouse.up();
-}
-
 test('drafts are listed soonest first, never empty, and a swipe deletes one with undo', async ({ phone }) => {
   const cards = phone.getByTestId('draft-card');
   await openTab(phone, 'Drafts');
@@ -33,10 +23,11 @@ test('drafts are listed soonest first, never empty, and a swipe deletes one with
 
   await prepare(phone, 'Nguyen refinance', '2061-03-08T15:00');
   await prepare(phone, 'Hospital visit', '2061-03-07T09:30');
-  await expect(cards).toHaveText([/Hospital visit.*Mar 7, 2061, 9:30/, /Nguyen refinance/]);
+  await expect(cards).toHaveText([/Hospital visit.*9:30/, /Nguyen refinance/]);
+  await expect(heading(phone, 'Mar 7, 2061')).toBeVisible();
   await checkScreen(phone, 'drafts');
 
-  await swipeLeft(cards.first(), 220);
+  await swipeAway(cards.first());
   await expect(cards).toHaveText([/Nguyen refinance/]);
   await tap(phone, 'Undo');
   await expect(cards).toHaveText([/Hospital visit/, /Nguyen refinance/]);
@@ -64,8 +55,14 @@ test('a draft outlives a killed app, a delete that is undone and the end of the 
   await tap(phone, 'Submit');
   await expect(phone).toHaveURL('/paywall');
 
-  await phone.goto('/drafts');
+  await phone.goto('/');
+  await expect(phone.getByText('1 signed entry is not submitted')).toBeVisible();
+  await openTab(phone, 'Drafts');
+  await expect(heading(phone, 'Signed, not submitted')).toBeVisible();
+  await swipeAway(phone.getByTestId('draft-card'));
+  await tap(phone, 'Keep it');
   await phone.getByRole('button', { name: 'Delete Jane' }).click();
+  await tap(phone, 'Delete draft');
   await expect(phone.getByText('No drafts')).toBeVisible();
   await tap(phone, 'Undo');
   await phone.getByTestId('draft-card').click();

@@ -17,11 +17,11 @@ test('acceptance 8: two entries submitted in airplane mode are counted, and sync
 
   await phone.reload();
   await expect(phone.getByTestId('sync-badge')).toHaveText(/2 to sync/);
-  await expect(entryCards(phone)).toHaveText([/Number pending/, /Number pending/]);
+  await expect(button(phone, /Number pending.*Waiting to sync$/)).toHaveText([/Waiting/, /Waiting/]);
   await checkScreen(phone, 'journal offline');
 
   await panel(phone).set({ airplane: false });
-  await expect(entryCards(phone)).toHaveText([/Synced$/, /Synced$/]);
+  await expect(button(phone, /, Synced$/)).toHaveCount(2);
   await expect(phone.getByTestId('sync-badge')).toBeHidden();
   await notary.sync();
   expect((await notary.journal.receipt()).position).toBe(2);

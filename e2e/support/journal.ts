@@ -12,7 +12,7 @@ export const expectListed = (page: Page, numbers: number[]) =>
       entryCards(page).evaluateAll((cards) =>
         cards
           .sort((one, other) => one.getBoundingClientRect().top - other.getBoundingClientRect().top)
-          .map((card) => Number(/No\.(\d+)/.exec(card.textContent)?.[1])),
+          .map((card) => Number(/^Entry (\d+)/.exec(card.ariaLabel!)?.[1])),
       ),
     )
     .toEqual(numbers);

@@ -19,7 +19,6 @@ export const LIGHT = {
   text: '#111827',
   secondaryText: '#5D6572',
   onFill: '#FFFFFF',
-  frost: 'rgba(255, 255, 255, 0.88)',
   scrim: 'rgba(15, 15, 23, 0.52)',
   tones: {
     neutral: { fill: '#858B96', tint: '#EDECE7', ink: '#4B5361' },
@@ -47,7 +46,6 @@ export const DARK: Theme = {
   text: '#F0F0F8',
   secondaryText: '#A3A3BA',
   onFill: '#0F0F17',
-  frost: 'rgba(26, 26, 38, 0.9)',
   scrim: 'rgba(0, 0, 0, 0.62)',
   tones: {
     neutral: { fill: '#74748C', tint: '#2A2A3C', ink: '#C4C4D6' },
@@ -91,7 +89,7 @@ export const SIZE = {
   /** The least width that a row needs, at the usual text size. */
   narrowest: 280,
   tabBar: 68,
-  raised: 64,
+  raised: 60,
 } as const;
 export const DURATION = { quick: 160, usual: 240, pulse: 2_200 } as const;
 

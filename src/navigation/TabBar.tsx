@@ -1,8 +1,7 @@
-import { BlurView } from 'expo-blur';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Icon, RADIUS, SIZE, SPACE, Text, themedStyles, Touchable, useTheme } from '@/design';
+import { Icon, RADIUS, SIZE, SPACE, Text, themedStyles, Touchable } from '@/design';
 import { usePhone } from '@/providers/services';
 
 const TABS = {
@@ -20,22 +19,18 @@ export const TAB_BAR_COVER = SPACE.md + SIZE.tabBar + RAISE;
 
 export function TabBar({ state, navigation, insets, onNew }: BottomTabBarProps & { onNew(): void }) {
   const styles = useStyles();
-  const { dark } = useTheme();
   const { haptics } = usePhone();
 
   const caption = (label: string, active: boolean) => (
-    <>
-      <Text
-        variant="caption"
-        ink={active ? 'accent' : 'secondary'}
-        maxFontSizeMultiplier={LABEL_GROWTH}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {label}
-      </Text>
-      <View style={[styles.dash, active && styles.activeDash]} />
-    </>
+    <Text
+      variant="caption"
+      ink={active ? 'accent' : 'secondary'}
+      maxFontSizeMultiplier={LABEL_GROWTH}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
+      {label}
+    </Text>
   );
 
   const tab = (name: keyof typeof TABS) => {
@@ -47,9 +42,7 @@ export function TabBar({ state, navigation, insets, onNew }: BottomTabBarProps &
     };
     return (
       <Touchable role="tab" aria-label={label} aria-selected={active} onPress={open} style={styles.tab}>
-        <View style={[styles.pill, active && styles.activePill]}>
-          <Icon name={active ? icon : `${icon}-outline`} ink={active ? 'accent' : 'secondary'} size={21} />
-        </View>
+        <Icon name={active ? icon : `${icon}-outline`} ink={active ? 'accent' : 'secondary'} size={23} />
         {caption(label, active)}
       </Touchable>
     );
@@ -61,17 +54,21 @@ export function TabBar({ state, navigation, insets, onNew }: BottomTabBarProps &
   };
 
   return (
-    <View style={[styles.dock, { bottom: insets.bottom + SPACE.md }]}>
+    <View style={[styles.dock, { paddingBottom: insets.bottom + SPACE.md }]}>
+      <View style={styles.ground} />
       <View role="tablist" style={styles.bar}>
-        <View style={styles.plate}>
-          <BlurView intensity={40} tint={dark ? 'dark' : 'light'} style={StyleSheet.absoluteFill} />
-          <View style={[StyleSheet.absoluteFill, styles.frost]} />
-        </View>
+        <View style={styles.plate} />
         {tab('index')}
         {tab('drafts')}
-        <Touchable role="tab" aria-label="New" aria-selected={false} onPress={startEntry} style={styles.tab}>
+        <Touchable
+          role="tab"
+          aria-label="New"
+          aria-selected={false}
+          onPress={startEntry}
+          style={[styles.tab, styles.new]}
+        >
           <View style={styles.raised}>
-            <Icon name="add" ink="accent" size={32} />
+            <Icon name="add" ink="accent" size={28} />
           </View>
           {caption('New', false)}
         </Touchable>
@@ -85,10 +82,22 @@ export function TabBar({ state, navigation, insets, onNew }: BottomTabBarProps &
 const useStyles = themedStyles((theme) => ({
   dock: {
     position: 'absolute',
-    left: SPACE.lg,
-    right: SPACE.lg,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: SPACE.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',
+  },
+  // A list fades into the page above the bar, so that none of it shows beside or beneath.
+  ground: {
+    position: 'absolute',
+    top: RAISE,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: theme.page,
+    boxShadow: `0 0 10px 10px ${theme.page}`,
   },
   // The bar's bounds take in the raised circle, since Android ignores touches outside a parent.
   bar: {
@@ -105,18 +114,20 @@ const useStyles = themedStyles((theme) => ({
     right: 0,
     bottom: 0,
     height: SIZE.tabBar,
-    overflow: 'hidden',
+    backgroundColor: theme.card,
     borderRadius: RADIUS.tabBar,
     borderWidth: 1,
     borderColor: theme.border,
     boxShadow: theme.shadows.floating,
   },
-  frost: { backgroundColor: theme.frost },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingBottom: SPACE.xs, borderRadius: RADIUS.card },
-  pill: { width: 44, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.card },
-  activePill: { backgroundColor: theme.tones.accent.tint },
-  dash: { width: 14, height: 3, borderRadius: RADIUS.round },
-  activeDash: { backgroundColor: theme.tones.accent.fill },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingVertical: SPACE.md - 1,
+    borderRadius: RADIUS.card,
+  },
+  new: { paddingTop: 0 },
   raised: {
     width: SIZE.raised,
     height: SIZE.raised,

@@ -35,6 +35,11 @@ export interface EntrySummary {
   /** Of the entry and its corrections together. */
   syncState: SyncState;
   localDate: string;
+  /** These four are absent from a summary that release 1.0 stored. */
+  at?: string;
+  utcOffsetMinutes?: number;
+  actCount?: number;
+  late?: boolean;
   /** Each kind of act in the entry, once. */
   actNames: string[];
   signerNames: string[];

@@ -1,5 +1,6 @@
 import type { CorrectionRecord, EntryRecord } from './entry';
-import { actNamesOf, fullName, standingOf } from './parts';
+import { occasionOf } from './occasion';
+import { actNamesOf, actsOf, fullName, standingOf } from './parts';
 import type { EntrySummary, JournalEntry, SyncState } from './source';
 import { isUnread, type AnyEntry } from './unread';
 
@@ -7,13 +8,18 @@ import { isUnread, type AnyEntry } from './unread';
 export type StoredSummary = Omit<EntrySummary, 'seq' | 'numberPending' | 'syncState'>;
 
 function summaryOf(record: EntryRecord, corrections: CorrectionRecord[]): StoredSummary {
+  const { at, utcOffsetMinutes } = occasionOf(record);
   return {
     id: record.id,
     localDate: record.localDate,
+    at,
+    utcOffsetMinutes,
+    actCount: actsOf(record).length,
     actNames: actNamesOf(record),
     signerNames: record.signers.map(fullName),
     firstTitle: record.documents[0]?.title,
     documentCount: record.documents.length,
+    late: record.lateReason !== undefined,
     declined: record.declinedReason !== undefined,
     voided: standingOf(record, corrections).voided,
     corrected: corrections.length > 0,

@@ -62,7 +62,7 @@ export function Banner({
     <Row
       ref={inView}
       role={tone === 'danger' ? 'alert' : 'status'}
-      align="flex-start"
+      align={beneath || children ? 'flex-start' : 'center'}
       style={[styles.banner, { backgroundColor: tint }]}
     >
       <Icon name={icon} ink={tone} />

@@ -86,7 +86,14 @@ export function TextField(props: TextFieldProps) {
       error={error}
       fill={fill}
     >
-      <View style={[styles.box, focused && styles.focused, !!error && styles.invalid]}>
+      <View
+        style={[
+          styles.box,
+          input.role === 'searchbox' && styles.search,
+          focused && styles.focused,
+          !!error && styles.invalid,
+        ]}
+      >
         {leading && <View style={styles.leading}>{leading}</View>}
         {control}
         {trailing}
@@ -95,7 +102,10 @@ export function TextField(props: TextFieldProps) {
   );
 }
 
-export function SearchField(props: TextFieldProps & { value: string; onChangeText(text: string): void }) {
+export function SearchField({
+  trailing,
+  ...props
+}: TextFieldProps & { value: string; onChangeText(text: string): void }) {
   return (
     <TextField
       hideLabel
@@ -104,14 +114,17 @@ export function SearchField(props: TextFieldProps & { value: string; onChangeTex
       enterKeyHint="search"
       leading={<Icon name="search" size={18} />}
       trailing={
-        !!props.value && (
-          <IconButton
-            label="Clear search"
-            icon="close-circle"
-            ink="secondary"
-            onPress={() => props.onChangeText('')}
-          />
-        )
+        <>
+          {!!props.value && (
+            <IconButton
+              label="Clear search"
+              icon="close-circle"
+              ink="secondary"
+              onPress={() => props.onChangeText('')}
+            />
+          )}
+          {trailing}
+        </>
       }
       {...props}
     />
@@ -127,6 +140,7 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.controlBorder,
     backgroundColor: theme.dark ? theme.input : theme.card,
   },
+  search: { borderColor: theme.border, boxShadow: theme.shadows.card },
   focused: { borderColor: theme.tones.accent.fill, boxShadow: `0 0 0 1px ${theme.tones.accent.fill}` },
   invalid: { borderColor: theme.tones.danger.fill, backgroundColor: theme.tones.danger.tint },
   leading: { marginLeft: SPACE.md, marginRight: -SPACE.xs },

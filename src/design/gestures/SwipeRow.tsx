@@ -1,9 +1,10 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
+import { Admit, useTapGuard } from '../layers/TapGuard';
 import { themedStyles } from '../theme';
 import { SPACE } from '../tokens';
 
@@ -23,32 +24,27 @@ interface SwipeRowProps {
 export function SwipeRow({ label = 'Remove', onRemove, children }: SwipeRowProps) {
   const styles = useStyles();
   const row = useRef<SwipeableMethods>(null);
-  const [swiping, setSwiping] = useState(false);
+  const swiping = useRef(false);
+  const admit = useTapGuard();
   return (
     <Swipeable
       ref={row}
       rightThreshold={ACTION_WIDTH}
-      onSwipeableOpenStartDrag={() => setSwiping(true)}
-      onSwipeableClose={() => setSwiping(false)}
+      onSwipeableOpenStartDrag={() => (swiping.current = true)}
+      onSwipeableClose={() => (swiping.current = false)}
       onSwipeableWillOpen={() => void Promise.resolve(onRemove()).finally(() => row.current?.close())}
-      containerStyle={swiping && styles.uncovered}
       renderRightActions={() => (
         <View aria-hidden style={styles.action}>
-          {swiping && (
-            <>
-              <Icon name="trash" ink="onFill" size={18} />
-              <Text variant="label" ink="onFill" maxFontSizeMultiplier={1.3}>
-                {label}
-              </Text>
-            </>
-          )}
+          <Icon name="trash" ink="onFill" size={18} />
+          <Text variant="label" ink="onFill" maxFontSizeMultiplier={1.3}>
+            {label}
+          </Text>
         </View>
       )}
     >
       <View style={styles.row}>
-        {children}
         {/* A browser follows a drag with a click, which must not open the row. */}
-        {swiping && <View style={styles.cover} />}
+        <Admit value={(press) => !swiping.current && admit(press)}>{children}</Admit>
       </View>
     </Swipeable>
   );
@@ -56,9 +52,8 @@ export function SwipeRow({ label = 'Remove', onRemove, children }: SwipeRowProps
 
 const useStyles = themedStyles((theme) => ({
   row: { backgroundColor: theme.card },
-  cover: { position: 'absolute', inset: 0 },
-  uncovered: { backgroundColor: theme.tones.danger.fill },
   action: {
+    backgroundColor: theme.tones.danger.fill,
     width: ACTION_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',

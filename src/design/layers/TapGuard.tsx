@@ -10,7 +10,7 @@ interface Spot {
   y: number;
 }
 
-const Admit = createContext<(press: GestureResponderEvent) => boolean>(() => true);
+export const Admit = createContext<(press: GestureResponderEvent) => boolean>(() => true);
 
 /** Says whether a press counts, which the second half of a double tap does not. */
 export const useTapGuard = () => use(Admit);

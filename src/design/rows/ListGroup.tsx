@@ -2,6 +2,7 @@ import { createContext, use, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { Card } from '../components/Card';
+import { SectionHeading } from '../components/Section';
 import { Touchable, type TouchableProps } from '../components/Touchable';
 import { themedStyles } from '../theme';
 import { RADIUS, SIZE, SPACE } from '../tokens';
@@ -21,17 +22,22 @@ export function ListGroup({ children, ...rest }: ViewProps) {
 }
 
 interface GroupSliceProps {
-  first: boolean;
+  /** Given with a group's first row. */
+  title?: string;
+  note?: string;
   last: boolean;
   children: ReactNode;
 }
 
-/** One row's share of a group's card, for a list too long to draw whole. */
-export function GroupSlice({ first, last, children }: GroupSliceProps) {
+/** One row's share of a section, for a list too long to draw whole. It sets its own gutter. */
+export function GroupSlice({ title, note, last, children }: GroupSliceProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.slice, first && styles.first, last && styles.last]}>
-      <Divided value={!first}>{children}</Divided>
+    <View style={[styles.gutter, !!title && styles.headed]}>
+      {!!title && <SectionHeading title={title} note={note} />}
+      <View style={[styles.slice, !!title && styles.first, last && styles.last]}>
+        <Divided value={!title}>{children}</Divided>
+      </View>
     </View>
   );
 }
@@ -63,6 +69,8 @@ export function GroupRow({ style, children, ...touchable }: GroupRowProps) {
 const useStyles = themedStyles((theme) => ({
   group: { padding: 0, overflow: 'hidden' },
   rows: { marginTop: -1 },
+  gutter: { paddingHorizontal: SPACE.lg },
+  headed: { paddingTop: SPACE.lg, gap: SPACE.sm },
   slice: {
     overflow: 'hidden',
     borderLeftWidth: 1,
@@ -78,7 +86,7 @@ const useStyles = themedStyles((theme) => ({
     alignItems: 'center',
     gap: SPACE.md,
     paddingHorizontal: SIZE.rowInset,
-    paddingVertical: SPACE.sm - 2,
+    paddingVertical: SPACE.sm - 1,
     // The card would crop a focus ring drawn outside the row.
     outlineOffset: -3,
   },

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import type { Draft } from '../../model/draft';
 import type { DeviceValue, Journal } from '../../model/journal';
 
 const handOverSchema = z.object({
@@ -17,6 +18,9 @@ export type HandOver = z.infer<typeof handOverSchema>;
 
 /** Signer mode shows for as long as this is stored, so closing the app is no way out of it. */
 export const HAND_OVER: DeviceValue<HandOver> = { name: 'hand-over', schema: handOverSchema };
+
+/** Someone has signed, so that an act may have taken place. */
+export const isSigned = (draft: Draft): boolean => draft.people.some(({ signing }) => signing);
 
 /** Starts signer mode. Someone who has already signed can start at their thumbprint. */
 export const handOver = (

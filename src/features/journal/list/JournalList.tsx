@@ -1,12 +1,23 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { Activity, useCallback, useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
+import { Activity, useCallback, useDeferredValue, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { explain } from '@/core/errors';
+import { formatCount } from '@/core/model/display';
 import type { EntrySummary } from '@/core/model/source';
-import { EmptyState, FailedState, Skeleton, SPACE, useBottomClearance, useIsCollapsed } from '@/design';
+import { formatDay, inGroups, type Grouped } from '@/core/rules/listing';
+import {
+  EmptyState,
+  FailedState,
+  GroupSlice,
+  Skeleton,
+  SPACE,
+  useBottomClearance,
+  useIsCollapsed,
+} from '@/design';
+import { useToday } from '@/providers/useNow';
 
-import { EntryCard } from './EntryCard';
+import { EntryRow } from './EntryRow';
 import { ALL_DATES, JournalSearch, type JournalSearchProps } from './JournalSearch';
 import { useEntrySummaries } from './useEntrySummaries';
 
@@ -15,6 +26,8 @@ const FOLLOW_THE_TOP = { disabled: true };
 
 /** FlashList throws if rows are taken away while it is still measuring them. */
 const SETTLED_MS = 1_000;
+
+type Listed = Grouped<EntrySummary>;
 
 interface JournalListProps extends JournalSearchProps {
   onOpen(id: string): void;
@@ -41,18 +54,27 @@ export function JournalList({
   const { entries, loadMore, dropFarPages } = useEntrySummaries(filter);
   const paddingBottom = useBottomClearance();
   const hidden = useIsCollapsed();
-  const list = useRef<FlashListRef<EntrySummary>>(null);
+  const today = useToday();
+  const rows = useMemo(
+    () => inGroups(entries.data ?? [], ({ localDate }) => localDate, entries.hasNextPage),
+    [entries.data, entries.hasNextPage],
+  );
+  const list = useRef<FlashListRef<Listed>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filter.text, filter.from, filter.to]);
 
-  const renderItem = useCallback<ListRenderItem<EntrySummary>>(
-    ({ item }) => (
-      <View style={styles.row}>
-        <EntryCard entry={item} selected={item.id === selectedId} onOpen={onOpen} />
-      </View>
+  const renderItem = useCallback<ListRenderItem<Listed>>(
+    ({ item: { item, group, first, last, size } }) => (
+      <GroupSlice
+        title={first ? formatDay(group, today) : undefined}
+        note={first && size ? formatCount(size, 'entry', 'entries') : undefined}
+        last={last}
+      >
+        <EntryRow entry={item} selected={item.id === selectedId} onOpen={onOpen} />
+      </GroupSlice>
     ),
-    [onOpen, selectedId],
+    [onOpen, selectedId, today],
   );
 
   const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -101,11 +123,12 @@ export function JournalList({
         <FlashList
           ref={list}
           testID="entry-list"
-          data={entries.data}
+          data={rows}
           renderItem={renderItem}
           keyExtractor={idOf}
+          getItemType={shapeOf}
           ListHeaderComponent={<View style={styles.gutter}>{header}</View>}
-          ListFooterComponent={<View style={[styles.row, { paddingBottom }]}>{ending()}</View>}
+          ListFooterComponent={<View style={[styles.ending, { paddingBottom }]}>{ending()}</View>}
           maintainVisibleContentPosition={FOLLOW_THE_TOP}
           keyboardShouldPersistTaps="handled"
           onStartReached={dropFarPagesOnceSettled}
@@ -119,9 +142,10 @@ export function JournalList({
   );
 }
 
-const idOf = ({ id }: EntrySummary) => id;
+const idOf = ({ item }: Listed) => item.id;
+const shapeOf = ({ first }: Listed) => (first ? 'headed' : 'plain');
 
 const styles = StyleSheet.create({
   gutter: { paddingHorizontal: SPACE.lg },
-  row: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
+  ending: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
 });

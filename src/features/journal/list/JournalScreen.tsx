@@ -1,9 +1,9 @@
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 
 import { parseDateRange } from '@/core/rules/typing/date-range';
-import { Column, EmptyState, Hideable, IconButton, Screen, Sheet, Skeleton, SPACE } from '@/design';
+import { Column, EmptyState, Hideable, IconButton, Screen, Sheet, Skeleton } from '@/design';
 import { SessionEndedBanner } from '@/features/account/auth/SessionEndedBanner';
 import { CommissionBanner } from '@/features/account/CommissionBanner';
 import { AccessBanner } from '@/features/account/subscription/AccessBanner';
@@ -11,6 +11,7 @@ import { openEntry } from '@/navigation/open-entry';
 import { useJournal } from '@/providers/journal';
 
 import { JournalList } from './JournalList';
+import { SignedDraftsBanner } from './SignedDraftsBanner';
 import { StillRestoring, useRestoring } from './StillRestoring';
 import { SyncBadge } from './SyncBadge';
 import { JournalPrintSheet } from '../print/JournalPrintSheet';
@@ -60,7 +61,8 @@ export function JournalScreen() {
           refreshing={refreshing}
           onRefresh={refresh}
           header={
-            <Column gap="sm" style={styles.banners}>
+            <Column gap="sm">
+              <SignedDraftsBanner />
               <SessionEndedBanner />
               <SyncBanners />
               <AccessBanner />
@@ -92,5 +94,3 @@ export function JournalScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ banners: { paddingBottom: SPACE.xs } });

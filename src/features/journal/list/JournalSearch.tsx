@@ -21,22 +21,21 @@ export function JournalSearch({ text, onText, range, onRange }: JournalSearchPro
   const dates = (range.from || range.to) && formatDateRange(range);
   return (
     <Column gap="sm" style={styles.search}>
-      <Row gap="xs">
-        <SearchField
-          fill
-          label="Search the journal"
-          placeholder="Name, ID or document"
-          maxLength={LIMITS.fieldCharacters}
-          value={text}
-          onChangeText={onText}
-        />
-        <IconButton
-          label="Date range"
-          icon={dates ? 'calendar' : 'calendar-outline'}
-          ink="accent"
-          onPress={() => setChoosingDates(true)}
-        />
-      </Row>
+      <SearchField
+        label="Search the journal"
+        placeholder="Search the journal"
+        maxLength={LIMITS.fieldCharacters}
+        value={text}
+        onChangeText={onText}
+        trailing={
+          <IconButton
+            label="Date range"
+            icon={dates ? 'options' : 'options-outline'}
+            ink="accent"
+            onPress={() => setChoosingDates(true)}
+          />
+        }
+      />
       {!!dates && (
         <Row>
           <Chip
@@ -55,5 +54,5 @@ export function JournalSearch({ text, onText, range, onRange }: JournalSearchPro
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
+  search: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
 });

@@ -16,7 +16,7 @@ export function SyncBadge() {
       onPress={() => void sync.now()}
       style={styles.badge}
     >
-      <Pill tone="warning" icon="cloud-upload-outline" label={`${waiting} to sync`} />
+      <Pill tone="warning" label={`${waiting} to sync`} />
     </Touchable>
   );
 }

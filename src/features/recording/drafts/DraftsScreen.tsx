@@ -3,16 +3,25 @@ import { useIsFocused } from 'expo-router';
 import { FlatList } from 'react-native';
 
 import { explain } from '@/core/errors';
-import { EmptyState, FailedState, Screen, Skeleton, useBottomClearance } from '@/design';
+import { formatTime, localDateOf } from '@/core/model/display';
+import type { Draft } from '@/core/model/draft';
+import { formatAppointment } from '@/core/rules/draft/appointment';
+import { isSigned } from '@/core/rules/draft/signer-mode';
+import { formatDay, inGroups } from '@/core/rules/listing';
+import { EmptyState, FailedState, GroupSlice, Screen, Skeleton, useBottomClearance } from '@/design';
 import { useNewEntry } from '@/features/journal/useNewEntry';
 import { useOpenEditor } from '@/navigation/useOpenEditor';
 import { useJournal } from '@/providers/journal';
+import { useServices } from '@/providers/services';
+import { useToday } from '@/providers/useNow';
 
-import { DraftCard } from './DraftCard';
+import { DraftRow } from './DraftRow';
 import { useDeleteDraft } from './useDeleteDraft';
 
 export function DraftsScreen() {
   const journal = useJournal();
+  const { clock } = useServices();
+  const today = useToday();
   const newEntry = useNewEntry();
   const openEditor = useOpenEditor();
   const deleteDraft = useDeleteDraft();
@@ -24,18 +33,33 @@ export function DraftsScreen() {
     subscribed: useIsFocused(),
   });
 
+  const offsetAt = (at: string) => clock.utcOffsetMinutes(new Date(at));
+  function headingOf(draft: Draft) {
+    const at = draft.appointmentAt;
+    if (isSigned(draft)) return 'Signed, not submitted';
+    return at ? formatDay(localDateOf(at, offsetAt(at)), today) : 'No appointment';
+  }
+  function timeOf(draft: Draft) {
+    const at = draft.appointmentAt;
+    return at && (isSigned(draft) ? formatAppointment(at, clock) : formatTime(at, offsetAt(at)));
+  }
+
   if (drafts.isSuccess && drafts.data.length > 0) {
+    const signedFirst = [...drafts.data.filter(isSigned), ...drafts.data.filter((draft) => !isSigned(draft))];
     return (
       <Screen title="Drafts" scrolls={false}>
         <FlatList
-          data={drafts.data}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <DraftCard
-              draft={item}
-              onOpen={() => openEditor(item.id)}
-              onDelete={() => deleteDraft(item.id)}
-            />
+          data={inGroups(signedFirst, headingOf)}
+          keyExtractor={({ item }) => item.id}
+          renderItem={({ item: { item, group, first, last } }) => (
+            <GroupSlice title={first ? group : undefined} last={last}>
+              <DraftRow
+                draft={item}
+                when={timeOf(item)}
+                onOpen={() => openEditor(item.id)}
+                onDelete={() => deleteDraft(item)}
+              />
+            </GroupSlice>
           )}
           contentContainerStyle={{ paddingBottom }}
         />
