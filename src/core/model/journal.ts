@@ -23,6 +23,12 @@ export interface Notice {
   message: string;
 }
 
+/** Entries that were made from one draft, by number. */
+export interface Twins {
+  draftId: string;
+  entries: { id: string; seq: number }[];
+}
+
 export interface SyncStatus {
   online: boolean;
   running: boolean;
@@ -67,7 +73,10 @@ export interface Journal extends JournalSource {
     /** Saves what has changed since `opened`, and deletes the images dropped. Does nothing once it is submitted. */
     save(draft: Draft, opened?: Draft): Promise<void>;
     /** The entries that were made from these drafts, on any phone. */
-    entriesOf(ids: string[]): Promise<{ id: string; seq: number }[]>;
+    entriesOf(ids: string[]): Promise<Twins['entries']>;
+    /** Those that the notary has neither voided nor chosen to keep. */
+    twins(): Promise<Twins[]>;
+    keepTwins(draftId: string): Promise<void>;
     /** Its images go with it. */
     remove(id: string): Promise<void>;
     addImage(draftId: string, bytes: Uint8Array, type: ImageRef['type']): Promise<ImageRef>;

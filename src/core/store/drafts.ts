@@ -1,5 +1,6 @@
 import type { Tables } from './database/database';
 import { findEntriesOfDrafts } from './entries/read-entries';
+import { forgetTwins, readTwins } from './entries/twins';
 import { addImage, keepForEntry } from './items/attachments';
 import { changeItems, type Change } from './items/change';
 import { readValue, readValues } from './items/rows';
@@ -58,6 +59,12 @@ export function draftsOf(store: Store, sync: DraftSync): Journal['drafts'] {
 
     find: (id) => database.read((tables) => findDraft(tables, id)),
     entriesOf: (ids) => database.read((tables) => findEntriesOfDrafts(tables, ids)),
+    twins: () => database.read(readTwins),
+
+    async keepTwins(id) {
+      await database.write((tables) => forgetTwins(tables, id));
+      await store.changed('entries');
+    },
 
     async save(draft, opened) {
       await database.write(async (tables) => {

@@ -12,14 +12,15 @@ export function RateSheet({ year, profile, onClose }: { year: string; profile: P
   const mayDiscard = useDiscardQuestion();
   const browse = useBrowse();
   const savedRate = profile.mileageRates[year];
-  const savedText = savedRate ? toTypedRate(savedRate) : '';
-  const [typed, setTyped] = useState(savedText);
+  const [opened] = useState(savedRate ? toTypedRate(savedRate) : '');
+  const [typed, setTyped] = useState(opened);
   const [tried, setTried] = useState(false);
   const { value: rate, error } = parseRate(typed);
 
   async function save() {
     setTried(true);
     if (error) return;
+    if (typed === opened) return onClose();
     const saved = await changeProfile((current = profile) => {
       const { [year]: _replaced, ...others } = current.mileageRates;
       return { ...current, mileageRates: rate ? { ...others, [year]: rate } : others };
@@ -28,7 +29,7 @@ export function RateSheet({ year, profile, onClose }: { year: string; profile: P
   }
 
   async function leave() {
-    if (typed === savedText || (await mayDiscard())) onClose();
+    if (typed === opened || (await mayDiscard())) onClose();
   }
 
   return (

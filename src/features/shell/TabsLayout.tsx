@@ -3,13 +3,11 @@ import { Tabs } from 'expo-router/js-tabs';
 import { TabBarCover } from '@/design';
 import { useSubscriptionRefresh } from '@/features/account/subscription/useSubscription';
 import { useNewEntry } from '@/features/journal/useNewEntry';
-import { useTemplateOnDrafts } from '@/features/recording/drafts/useTemplateOnDrafts';
 import { TAB_BAR_COVER, TabBar } from '@/navigation/TabBar';
 
 export function TabsLayout() {
   const newEntry = useNewEntry();
   useSubscriptionRefresh();
-  useTemplateOnDrafts();
   return (
     <TabBarCover value={TAB_BAR_COVER}>
       <Tabs

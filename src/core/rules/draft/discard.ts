@@ -1,19 +1,11 @@
 import { forgetDraft, openDraft } from './open-draft';
-import { imagesOfDraft } from './parts';
 import type { Draft } from '../../model/draft';
 import type { ImageRef } from '../../model/entry';
+import { imagesIn, isImage } from '../../model/items/values';
 import type { Journal } from '../../model/journal';
 
-function withImages(draft: Draft, byOldKey: Map<string, ImageRef>): Draft {
-  const moved = (image: ImageRef) => byOldKey.get(image.key) ?? image;
-  const people = draft.people.map(({ idPhoto, signing, thumbprint, ...person }) => ({
-    ...person,
-    idPhoto: idPhoto && moved(idPhoto),
-    signing: signing && { ...signing, signature: moved(signing.signature) },
-    thumbprint: thumbprint && { ...thumbprint, image: moved(thumbprint.image) },
-  }));
-  return { ...draft, people };
-}
+const withImages = (draft: Draft, byOldKey: Map<string, ImageRef>): Draft =>
+  JSON.parse(JSON.stringify(draft), (_name, value) => (isImage(value) && byOldKey.get(value.key)) || value);
 
 /** Deletes a draft at once. Resolves to a function that puts it back from memory, images and all. */
 export async function discardDraft(journal: Journal, id: string): Promise<() => Promise<void>> {
@@ -21,8 +13,10 @@ export async function discardDraft(journal: Journal, id: string): Promise<() => 
   // A save still under way would bring the draft back. One that fails must not stop a delete that frees space.
   await open.save().catch(() => undefined);
   const { draft } = open.state.getState();
-  const images = imagesOfDraft(draft);
-  const bytesByKey = await journal.images(images);
+  const images = imagesIn(draft);
+  // One that has yet to arrive from another device must not stop it either.
+  const held = await Promise.all(images.map((image) => journal.images([image]).catch(() => [])));
+  const bytesByKey = new Map(held.flatMap((found) => [...found]));
   await journal.drafts.remove(id);
   forgetDraft(journal, id);
 

@@ -5,8 +5,9 @@ import { journalOn } from '../../../../dev/node/journal';
 import { DEFAULT_TEMPLATE } from '../../model/template';
 import { templateFor } from '../states';
 import { JANE, JANES_ID, scan } from './__tests__/drafts';
-import { applyTemplateToDrafts, openDraft } from './open-draft';
+import { openDraft } from './open-draft';
 import { entrySlot } from './slots';
+import { followTemplate } from './unrecorded';
 
 let device, journal, open;
 beforeEach(async () => {
@@ -43,14 +44,15 @@ test('a save that fails says so, keeps what was typed and can be tried again', a
   expect(await journal.drafts.list()).toMatchObject([{ typed: { notes: 'Ring' } }]);
 });
 
-test('a field that is switched off leaves the drafts already stored', async () => {
+test('a field that is switched off leaves a stored draft once the notary agrees', async () => {
   const stored = async () => JSON.stringify(await journal.drafts.list());
   open.change(scan(JANE, JANES_ID));
   await open.save();
   expect(await stored()).toContain(JANES_ID.idNumber);
 
   await journal.saveSetting('template', templateFor('TX'));
-  await applyTemplateToDrafts(journal);
+  open.change(followTemplate(DEFAULT_TEMPLATE, templateFor('TX')));
+  await open.save();
   expect(await stored()).toContain(JANES_ID.lastName);
   expect(await stored()).not.toContain(JANES_ID.idNumber);
 });

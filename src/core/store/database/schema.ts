@@ -62,6 +62,9 @@ export const entries = sqliteTable(
   (table) => [index('entries_by_seq').on(table.seq), index('entries_by_draft').on(table.draftId)],
 );
 
+/** Drafts that became more than one entry, until the notary chooses to keep them all. */
+export const twinDrafts = sqliteTable('twin_drafts', { draftId: text().primaryKey() });
+
 export const corrections = sqliteTable(
   'corrections',
   { ref: integer().primaryKey(), entryRef: integer().notNull() },

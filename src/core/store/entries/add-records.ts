@@ -2,6 +2,7 @@ import { max } from 'drizzle-orm';
 
 import { addToDays } from './day-totals';
 import { derivedFrom } from './derived';
+import { noteTwins } from './twins';
 import type { LedgerItem } from '../../formats/ledger/chain';
 import type { OpenedRecord } from '../../formats/records/open';
 import { entryFrom } from '../../model/listed-entry';
@@ -64,5 +65,6 @@ export async function addRecords(
     tables,
     rowsOf(({ entry }) => entry && { localDate: entry.localDate, ...entry.standing, times: 1 as const }),
   );
+  await noteTwins(tables, first);
   return first;
 }

@@ -3,6 +3,8 @@ import { Banner, ProgressBar } from '@/design';
 import { useSessionStatus } from '@/providers/account';
 import { useJournal, useSyncStatus } from '@/providers/journal';
 
+import { TwinEntriesBanners } from './TwinEntriesBanners';
+
 export function SyncBanners() {
   const { sync } = useJournal();
   const { online, error, restoring, notices } = useSyncStatus((status) => status);
@@ -10,6 +12,7 @@ export function SyncBanners() {
   const retry = { label: 'Retry', onPress: () => void sync.now() };
   return (
     <>
+      <TwinEntriesBanners />
       {notices.map(({ id, title, message }) => (
         <Banner
           key={id}

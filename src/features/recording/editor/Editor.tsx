@@ -18,6 +18,7 @@ import { DocumentsSection } from './documents/DocumentsSection';
 import { createEditing, EditingContext, newEditorView } from './editing';
 import { EditorFooter } from './finish/EditorFooter';
 import { Lapses } from './Lapses';
+import { DraftBanners } from '../drafts/DraftBanners';
 import { PeopleSection } from './people/PeopleSection';
 
 /** Leaves the heading above a field in view. */
@@ -68,6 +69,7 @@ export function Editor({ open, template, commission }: EditorProps) {
       >
         <Column ref={content} collapsable={false} gap="xxl">
           <Lapses />
+          <DraftBanners open={open} />
           <ActSection />
           <PeopleSection role="signer" />
           <PeopleSection role="witness" />

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
 import { explain, ExplainedError } from '@/core/errors';
 import { id as idFormat } from '@/core/formats/values';
@@ -10,11 +10,11 @@ import { goBack } from '@/navigation/go-back';
 import { useJournal, useSetting } from '@/providers/journal';
 
 import { Editor } from './Editor';
+import { UnlessGone } from '../drafts/UnlessGone';
 
-/** Null for a draft that has become an entry. */
 async function load(journal: Journal, id: string) {
   if (!idFormat.safeParse(id).success) throw new ExplainedError('This link does not lead to a draft.');
-  return (await journal.entry(id)) ? null : openDraft(journal, id);
+  return openDraft(journal, id);
 }
 
 export function EditorScreen() {
@@ -31,9 +31,12 @@ export function EditorScreen() {
     gcTime: 0,
   });
 
-  if (opened.data === null) return <Redirect href={`/entry/${id}`} />;
   if (opened.data && template && commission) {
-    return <Editor key={id} open={opened.data} template={template} commission={commission} />;
+    return (
+      <UnlessGone key={id} open={opened.data}>
+        <Editor open={opened.data} template={template} commission={commission} />
+      </UnlessGone>
+    );
   }
   return (
     <Screen title="Draft" onBack={goBack}>

@@ -17,7 +17,7 @@ export function usePackageForm(openedId: string) {
 
   const [start] = useState(() => {
     const saved = packages.find(({ id }) => id === openedId);
-    return { isNew: !saved, id: saved?.id ?? cryptography.randomId(), form: formOf(saved) };
+    return { saved, id: saved?.id ?? cryptography.randomId(), form: formOf(saved) };
   });
   const [form, setForm] = useState(start.form);
   const [stage, setStage] = useState<'editing' | 'refused' | 'saving' | 'saved'>('editing');
@@ -32,11 +32,11 @@ export function usePackageForm(openedId: string) {
     const atFault = (errors.name && nameField) || (errors.documents && documentsField);
     setStage(atFault ? 'refused' : 'saving');
     if (atFault) atFault.current?.focus();
-    else setStage((await save({ id: start.id, ...content })) ? 'saved' : 'editing');
+    else setStage((await save({ id: start.id, ...content }, start.saved)) ? 'saved' : 'editing');
   }
 
   return {
-    isNew: start.isNew,
+    isNew: !start.saved,
     form,
     setForm,
     nameField,

@@ -1,4 +1,5 @@
 import { reordered } from '@/components/reorder/reordered';
+import { withChanges } from '@/core/model/items/values';
 import type { DocumentPackage } from '@/core/model/settings';
 import { useToast } from '@/design';
 import { useSetting } from '@/providers/journal';
@@ -6,9 +7,9 @@ import { useChangeSetting } from '@/providers/useChangeSetting';
 
 export const idOfPackage = ({ id }: DocumentPackage): string => id;
 
-const withPackage = (packages: DocumentPackage[], saved: DocumentPackage) =>
+const withPackage = (packages: DocumentPackage[], saved: DocumentPackage, opened?: DocumentPackage) =>
   packages.some(({ id }) => id === saved.id)
-    ? packages.map((other) => (other.id === saved.id ? saved : other))
+    ? packages.map((other) => (other.id === saved.id ? withChanges(other, opened, saved) : other))
     : [...packages, saved];
 
 export function usePackages() {
@@ -27,7 +28,8 @@ export function usePackages() {
   return {
     packages,
     remove,
-    save: (saved: DocumentPackage) => change((current = []) => withPackage(current, saved)),
+    save: (saved: DocumentPackage, opened?: DocumentPackage) =>
+      change((current = []) => withPackage(current, saved, opened)),
     reorder: (ids: string[]) => change((current = []) => reordered(current, ids, idOfPackage)),
   };
 }

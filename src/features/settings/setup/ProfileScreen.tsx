@@ -16,16 +16,16 @@ import { useOfferPreset } from '../states/useOfferPreset';
 export function ProfileScreen() {
   const { journal, email } = useSession();
   const current = useSetting('profile')?.commission;
-  const [opened] = useState(() => toTypedCommission(current));
-  const [typed, setTyped] = useState(opened);
+  const [opened] = useState(current);
+  const [typed, setTyped] = useState(() => toTypedCommission(opened));
   const [saved, setSaved] = useState(false);
-  useFormExit({ changed: !shallow(typed, opened), saved });
+  useFormExit({ changed: !shallow(typed, toTypedCommission(opened)), saved });
   const offerPreset = useOfferPreset();
   const toast = useToast();
 
   async function save(commission: Commission) {
-    const moved = commission.state !== current?.state;
-    await saveCommission(journal, commission);
+    const moved = commission.state !== opened?.state;
+    await saveCommission(journal, commission, opened);
     toast('Commission saved');
     if (moved) await offerPreset(commission.state);
     setSaved(true);

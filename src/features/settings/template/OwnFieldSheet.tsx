@@ -22,7 +22,8 @@ export function OwnFieldSheet({ editor, field, onClose }: OwnFieldSheetProps) {
   const mayDiscard = useDiscardQuestion();
   const toast = useToast();
   const [key] = useState(() => field?.key ?? cryptography.randomId());
-  const [name, setName] = useState(field?.label ?? '');
+  const [opened] = useState(field?.label ?? '');
+  const [name, setName] = useState(opened);
   const [scope, setScope] = useState<FieldScope>('entry');
   const [required, setRequired] = useState(false);
   const [tried, setTried] = useState(false);
@@ -34,6 +35,7 @@ export function OwnFieldSheet({ editor, field, onClose }: OwnFieldSheetProps) {
   async function save() {
     setTried(true);
     if (!label) return;
+    if (label === opened) return onClose();
     const saved = field
       ? editor.change(key, { label })
       : editor.add({ key, label, scope, enabled: true, required });
@@ -44,7 +46,7 @@ export function OwnFieldSheet({ editor, field, onClose }: OwnFieldSheetProps) {
   }
 
   async function leave() {
-    if (name.trim() === (field?.label ?? '') || (await mayDiscard())) onClose();
+    if (name.trim() === opened || (await mayDiscard())) onClose();
   }
 
   return (

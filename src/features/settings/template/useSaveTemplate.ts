@@ -1,6 +1,7 @@
 import { formatCount } from '@/core/model/display';
 import type { Template } from '@/core/model/template';
-import { applyTemplate } from '@/core/rules/draft/apply-template';
+import { openDraft } from '@/core/rules/draft/open-draft';
+import { followTemplate } from '@/core/rules/draft/unrecorded';
 import { useConfirm } from '@/design';
 import { useJournal } from '@/providers/journal';
 import { useChangeSetting } from '@/providers/useChangeSetting';
@@ -15,24 +16,24 @@ export function useSaveTemplate(): (edit: TemplateEdit) => Promise<boolean> {
   const showFailure = useShowFailure();
   const changeTemplate = useChangeSetting('template');
 
-  async function draftsMayFollow(template: Template) {
-    const drafts = await journal.drafts.list();
-    const affected = drafts.filter((draft) => applyTemplate(draft, template) !== draft).length;
-    return (
-      affected === 0 ||
-      confirm({
-        title: `Erase details from ${formatCount(affected, 'draft')}?`,
-        message: 'What you stop recording is also erased from your drafts, and can’t be brought back.',
-        confirmLabel: 'Erase and continue',
-        risky: true,
-      })
-    );
-  }
+  const mayErase = (drafts: number) =>
+    confirm({
+      title: `Erase details from ${formatCount(drafts, 'draft')}?`,
+      message:
+        'What you stop recording is also erased from your drafts, on all your devices, and can’t be brought back.',
+      confirmLabel: 'Erase and continue',
+      risky: true,
+    });
 
   return async (edit) => {
     try {
-      const agreed = await draftsMayFollow(edit(journal.settings.getState().template ?? []));
-      return agreed && (await changeTemplate((current = []) => edit(current)));
+      const { template = [] } = journal.settings.getState();
+      const erase = followTemplate(template, edit(template));
+      const affected = (await journal.drafts.list()).filter((draft) => erase(draft) !== draft);
+      if (affected.length > 0 && !(await mayErase(affected.length))) return false;
+      if (!(await changeTemplate((current = []) => edit(current)))) return false;
+      for (const { id } of affected) (await openDraft(journal, id)).change(erase);
+      return true;
     } catch (error) {
       showFailure(error);
       return false;

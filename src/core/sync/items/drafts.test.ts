@@ -1,0 +1,254 @@
+import { randomUUID } from 'node:crypto';
+
+import { snapshotNotary } from '../../../../dev/server/rollback';
+import { startScratchServer } from '../../../../dev/server/start';
+import { toUtf8 } from '../../bytes';
+import { imagesIn } from '../../model/items/values';
+import { JANE, JANES_ID, read, scan, titled, TODAY } from '../../rules/draft/__tests__/drafts';
+import { addSigning } from '../../rules/draft/coverage';
+import { discardDraft } from '../../rules/draft/discard';
+import { openDraft } from '../../rules/draft/open-draft';
+import { changePerson } from '../../rules/draft/person-edits';
+import { entrySlot } from '../../rules/draft/slots';
+import { unrecordedFields } from '../../rules/draft/unrecorded';
+import { dropRequest, loseReply, on, openOffice } from '../__tests__/office';
+
+const { newPhone, server } = openOffice(startScratchServer);
+const [note, place] = [entrySlot('notes').write, entrySlot('place').write];
+const NOW = `${TODAY}T15:00:00.000Z`;
+
+let id, tablet, phone;
+beforeEach(async () => {
+  id = randomUUID();
+  tablet = await newPhone();
+  phone = await newPhone(tablet);
+  await edit(tablet, scan(JANE, JANES_ID), titled('Grant Deed'), note('Side door'));
+  await syncBoth();
+});
+
+const syncBoth = () =>
+  [tablet, phone, tablet].reduce((done, each) => done.then(each.sync), Promise.resolve());
+const stateOn = async ({ journal }) => {
+  const open = await openDraft(journal, id);
+  await open.save();
+  return open.state.getState();
+};
+
+async function edit({ journal }, ...edits) {
+  const open = await openDraft(journal, id);
+  edits.forEach(open.change);
+  await open.save();
+}
+
+async function sign(device) {
+  const add = (text, type) => device.journal.drafts.addImage(id, toUtf8(text), type);
+  const [signature, image] = [await add('<svg/>', 'image/svg+xml'), await add('print', 'image/png')];
+  const thumbprint = { image, finger: 'right_thumb', consentedAt: NOW };
+  await edit(
+    device,
+    addSigning(JANE, { signature, signedAt: NOW }),
+    changePerson(JANE, () => ({ thumbprint })),
+  );
+  return [signature, image];
+}
+
+const submit = async ({ journal }) => journal.submit(read(await journal.drafts.find(id)).content);
+const onServer = async (images) => (await (await tablet.viewer()).images(images)).size;
+
+async function heldBy({ journal, line }, images) {
+  line.meddle = dropRequest;
+  const held = await journal.images(images).catch(() => new Map());
+  line.meddle = undefined;
+  return held.size;
+}
+
+/** Such as "Grant Deed, signed, Side door". */
+const draftsOn = async ({ journal }) =>
+  (await journal.drafts.list())
+    .map(({ documents, people, typed }) =>
+      [
+        ...documents.map((each) => each.typed.title),
+        people[0].signing ? 'signed' : 'unsigned',
+        typed.notes,
+      ].join(', '),
+    )
+    .sort();
+
+test('a draft prepared on a tablet is finished on the phone, and only its entry’s images stay', async () => {
+  const images = await sign(phone);
+  await syncBoth();
+  expect(await heldBy(tablet, images)).toBe(2);
+
+  await submit(phone);
+  await syncBoth();
+  expect([await draftsOn(tablet), (await stateOn(tablet)).gone]).toEqual([[], true]);
+  await edit(tablet, note('Too late'));
+  expect(await draftsOn(tablet)).toEqual([]);
+  expect(await onServer(images)).toBe(2);
+  const attached = 'SELECT key FROM attachments WHERE notary_id = $1';
+  expect(await server().database.query(attached, [phone.journal.notaryId])).toEqual([]);
+});
+
+test('a signed draft outlives a phone that is lost before its entry is sent', async () => {
+  const images = await sign(phone);
+  await phone.sync();
+  await submit(phone);
+  phone.line.meddle = on('POST /entries', dropRequest);
+  await phone.journal.sync.now();
+
+  const replacement = await newPhone(tablet);
+  await replacement.sync();
+  expect(imagesIn((await submit(replacement)).record)).toEqual(expect.arrayContaining(images));
+});
+
+test('an attachment that was cut off counts as unsent, and is sent again after a restore from backup', async () => {
+  const restore = await snapshotNotary(server().database, phone.journal.notaryId);
+  const images = await sign(phone);
+  phone.line.meddle = on('PUT /attachments', dropRequest);
+  await phone.journal.sync.now();
+  await tablet.sync();
+  await phone.relaunch();
+  expect([phone.status().unsyncedChanges, await heldBy(tablet, images)]).toEqual([2, 0]);
+
+  phone.line.meddle = undefined;
+  await syncBoth();
+  await restore();
+  await tablet.sync();
+  expect([phone.status().unsyncedChanges, await onServer(images)]).toEqual([0, 2]);
+});
+
+test('typing sends nothing until a pause, a signature goes at once, and neither waits for the network', async () => {
+  phone.journal.sync.start();
+  await phone.roundEnds();
+  const writes = () =>
+    phone.line.requests.filter(({ method, path }) => method === 'POST' && path.startsWith('/items'));
+  for (const text of ['R', 'Ri', 'Rin', 'Ring']) {
+    await edit(phone, note(text));
+    phone.device.clock.advance(2_000);
+  }
+  expect(writes()).toHaveLength(0);
+  phone.device.clock.advance(1_000);
+  await phone.roundEnds();
+  expect(writes()).toHaveLength(1);
+
+  const asked = new Promise((resolve) => (phone.line.meddle = () => new Promise(resolve)));
+  await sign(phone);
+  await asked;
+  await edit(phone, note('Ring twice'));
+  expect(await draftsOn(phone)).toEqual(['Grant Deed, signed, Ring twice']);
+});
+
+test('an open editor takes in the other device’s changes, and keeps its own', async () => {
+  await edit(tablet, place('Hospital'), titled('Affidavit'));
+  await edit(phone, note('Front door'), titled('Will'));
+  phone.line.meddle = on('POST /items', loseReply, 1);
+  await phone.journal.sync.now();
+  await edit(phone, note('Back door'));
+  await syncBoth();
+  for (const device of [tablet, phone]) {
+    const { draft } = await stateOn(device);
+    expect(draft.typed).toEqual({ place: 'Hospital', notes: 'Back door' });
+    expect(draft.documents.map(({ typed }) => typed.title).sort()).toEqual([
+      'Affidavit',
+      'Grant Deed',
+      'Will',
+    ]);
+    expect([await device.journal.drafts.list(), device.notices()]).toEqual([[draft], []]);
+  }
+});
+
+test('where both changed the same field, each version is kept whole, with its images', async () => {
+  const images = await sign(phone);
+  await syncBoth();
+  await edit(tablet, note('Upstairs'));
+  await edit(phone, note('Downstairs'));
+  await syncBoth();
+  expect(await draftsOn(tablet)).toEqual(['Grant Deed, signed, Downstairs', 'Grant Deed, signed, Upstairs']);
+  expect(phone.notices()).toEqual(['A draft has two versions']);
+
+  await submit(phone);
+  const [other] = await phone.journal.drafts.list();
+  expect(other.versionOf).toBe(id);
+  await discardDraft(phone.journal, other.id);
+  expect(await heldBy(phone, images)).toBe(2);
+});
+
+test('a document added elsewhere never comes under a signature, and does not cost it', async () => {
+  await edit(tablet, titled('Power of Attorney'));
+  await sign(phone);
+  await syncBoth();
+  expect(await draftsOn(tablet)).toEqual([
+    'Grant Deed, Power of Attorney, unsigned, Side door',
+    'Grant Deed, signed, Side door',
+  ]);
+  expect((await stateOn(phone)).draft.people[0].signing).toBeDefined();
+});
+
+test('a deleted draft’s images leave the server and the other device, and Undo brings them back', async () => {
+  const images = await sign(phone);
+  await syncBoth();
+  const undo = await discardDraft(tablet.journal, id);
+  await syncBoth();
+  expect([await onServer(images), await heldBy(phone, images), await draftsOn(phone)]).toEqual([0, 0, []]);
+
+  await undo();
+  await syncBoth();
+  const { draft, gone } = await stateOn(phone);
+  expect([gone, await heldBy(phone, imagesIn(draft))]).toEqual([false, 2]);
+});
+
+test('a draft that was signed here outlives its deletion elsewhere, whole', async () => {
+  await discardDraft(tablet.journal, id);
+  const images = await sign(phone);
+  await syncBoth();
+  expect([await draftsOn(tablet), await heldBy(tablet, images)]).toEqual([
+    ['Grant Deed, signed, Side door'],
+    2,
+  ]);
+});
+
+test('two phones that finish one draft keep both entries, and say so until one is voided', async () => {
+  await sign(phone);
+  await syncBoth();
+  const made = [await submit(tablet), await submit(phone)];
+  await syncBoth();
+  const entries = made.map(({ record }, at) => ({ id: record.id, seq: at + 1 }));
+  for (const { journal } of [tablet, phone])
+    expect(await journal.drafts.twins()).toEqual([{ draftId: id, entries }]);
+
+  await phone.journal.correct(entries[1].id, { text: 'Recorded twice.', void: true });
+  await syncBoth();
+  expect([await tablet.journal.drafts.twins(), await draftsOn(tablet)]).toEqual([[], []]);
+});
+
+test('a draft that was changed here after another phone submitted it can still be finished', async () => {
+  await sign(tablet);
+  await syncBoth();
+  await submit(tablet);
+  await edit(phone, note('Second copy'));
+  await syncBoth();
+  expect(await submit(phone)).toMatchObject({ seq: 2, record: { notes: 'Second copy' } });
+  expect(await phone.journal.drafts.twins()).toHaveLength(1);
+  await phone.journal.drafts.keepTwins(id);
+  expect(await phone.journal.drafts.twins()).toEqual([]);
+});
+
+test('switching Notes off and on elsewhere leaves them in the draft, and admits no new ones meanwhile', async () => {
+  const { template } = tablet.journal.settings.getState();
+  const without = template.map((field) => ({
+    ...field,
+    enabled: field.enabled && !['notes', 'place'].includes(field.key),
+  }));
+  await stateOn(phone);
+  await tablet.journal.saveSetting('template', without);
+  await syncBoth();
+  await edit(phone, place('Hospital'), titled('Will'));
+  const { draft } = await stateOn(phone);
+  expect([draft.typed, unrecordedFields(draft, without)]).toEqual([{ notes: 'Side door' }, ['Notes']]);
+  expect(read(draft, { template: without }).content.notes).toBeUndefined();
+
+  await tablet.journal.saveSetting('template', template);
+  await syncBoth();
+  expect(await draftsOn(tablet)).toEqual(['Grant Deed, Will, unsigned, Side door']);
+  expect(unrecordedFields(draft, template)).toBeUndefined();
+});

@@ -1,0 +1,79 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
+
+import type { Journal } from '@/core/model/journal';
+import { applyTemplate } from '@/core/rules/draft/apply-template';
+import type { OpenDraft } from '@/core/rules/draft/open-draft';
+import { unrecordedFields } from '@/core/rules/draft/unrecorded';
+import { listInWords } from '@/core/rules/states/wording';
+import { Banner } from '@/design';
+import { useJournal, useSetting } from '@/providers/journal';
+
+/** What other devices have done that bears on this draft. Usually nothing. */
+export function DraftBanners({ open }: { open: OpenDraft }) {
+  return (
+    <>
+      <OtherVersion open={open} />
+      <Unrecorded open={open} />
+    </>
+  );
+}
+
+async function findVersions({ drafts }: Journal, id: string, firstId: string) {
+  const versions = (await drafts.list()).filter((draft) => (draft.versionOf ?? draft.id) === firstId);
+  const [entry] = await drafts.entriesOf([id, firstId]);
+  return { entry, otherId: versions.find((draft) => draft.id !== id)?.id };
+}
+
+function OtherVersion({ open }: { open: OpenDraft }) {
+  const journal = useJournal();
+  const { id, versionOf = id } = open.state.getState().draft;
+  const { data: { entry, otherId } = {} } = useQuery({
+    // Under 'drafts', it would run again at each keystroke.
+    queryKey: ['items', 'versions', id, versionOf],
+    queryFn: () => findVersions(journal, id, versionOf),
+    gcTime: 0,
+  });
+
+  if (entry) {
+    return (
+      <Banner
+        tone="warning"
+        title={`Another version is already entry ${entry.seq}`}
+        message="This one was kept because it differs. If it is the same act, delete this draft, and correct the entry if it lacks anything."
+        action={{ label: 'See the entry', onPress: () => router.push(`/entry/${entry.id}`) }}
+      />
+    );
+  }
+  if (!otherId) return null;
+  return (
+    <Banner
+      tone="warning"
+      title="This draft has another version"
+      message="Two devices changed it in ways that can’t be combined. Finish one and delete the other."
+      action={{ label: 'Open the other', onPress: () => router.replace(`/draft/${otherId}`) }}
+    />
+  );
+}
+
+function Unrecorded({ open }: { open: OpenDraft }) {
+  const template = useSetting('template');
+  const labels = useStore(
+    open.state,
+    useShallow(({ draft }) => template && unrecordedFields(draft, template)),
+  );
+  if (!template || !labels) return null;
+  return (
+    <Banner
+      tone="warning"
+      title="Your template has changed"
+      message={`This draft holds more than it now records${labels.length > 0 ? `, under ${listInWords(labels)}` : ''}. That is left out of the entry, unless you change the template back.`}
+      action={{
+        label: 'Erase it from this draft',
+        onPress: () => open.change((draft) => applyTemplate(draft, template)),
+      }}
+    />
+  );
+}
