@@ -11,8 +11,8 @@ const DERIVED = ['summary', 'localDate', 'words', 'draftId', 'standing'];
 const REPLACE_DERIVED = `do update set ${DERIVED.map((column) => `${column} = excluded.${column}`).join()}`;
 
 /** Brings the list, search and totals in line with what these entries and their corrections now say. */
-export async function refreshEntries(tables: Tables, entryRefs: number[]): Promise<void> {
-  if (entryRefs.length === 0) return;
+export async function refreshEntries(tables: Tables, entryRefs: number[]): Promise<AnyEntry[]> {
+  if (entryRefs.length === 0) return [];
   const rows = await tables.select().from(entries).where(among(entries.ref, entryRefs));
   const whole = await readEntries(
     tables,
@@ -42,4 +42,5 @@ export async function refreshEntries(tables: Tables, entryRefs: number[]): Promi
   );
   await addToDays(tables, counted);
   await addToIndex(tables, changes);
+  return whole;
 }

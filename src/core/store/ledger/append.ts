@@ -8,6 +8,7 @@ import { distinct } from '../../lists';
 import { among, type Tables } from '../database/database';
 import { corrections, entries, ledger, outbox, records } from '../database/schema';
 import { addRecords, type RecordRows } from '../entries/add-records';
+import { noteClashes } from '../entries/clashes';
 import { refreshEntries } from '../entries/refresh';
 import { replaceUnread } from '../entries/reread';
 import { dropIndexAfter } from '../search/word-index';
@@ -99,10 +100,14 @@ async function keepArrivals(tables: Tables, arrivals: Arrival[]): Promise<Ledger
       return isNew ? [{ ...rows, entryRef: entry.ref }] : [];
     });
     await add(added, notes);
-    await refreshEntries(
+    const corrected = await refreshEntries(
       tables,
       [...own, ...added].flatMap(({ entryRef }) => entryRef ?? []),
     );
+    await noteClashes(tables, corrected, {
+      theirs: added.map(({ id }) => id),
+      ours: own.map(({ id }) => id),
+    });
   }
 
   const isDamaged = ({ item, rows }: Arrival) =>
