@@ -5,7 +5,6 @@ const node = {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/**/*.test.ts'],
   transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-  transformIgnorePatterns: ['/node_modules/(?!unzipit/)'],
   // Hashing reads it constantly, and a global is slow to reach through Jest's sandbox.
   sandboxInjectedGlobals: ['Math'],
 };
@@ -17,7 +16,7 @@ const phone = (platform) => ({
   testMatch: ['<rootDir>/**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver',
   transformIgnorePatterns: [
-    '/node_modules/(?!@?react-native|@?expo|standard-navigation|@shopify/flash-list|uuid/|unzipit/)',
+    '/node_modules/(?!@?react-native|@?expo|standard-navigation|@shopify/flash-list|uuid/)',
   ],
   setupFilesAfterEnv: ['<rootDir>/src/platform/phone/__tests__/native-modules.ts'],
 });

@@ -77,7 +77,7 @@ test('after the trial, the phone checks and exports a journal that anyone can ve
     /^Dana Whitlock/,
     /^8 entries, 1 correction/,
     /^Entry 1 reached/,
-    /unverified copy/,
+    /pages, spreadsheet and README match/,
   ]) {
     await expect(viewer.getByText(fact)).toBeVisible();
   }

@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -47,11 +47,21 @@ test('reports on a genuine archive, and exits with 0', () => {
     '1 entry',
     'Mar 2, 2026',
     'Entry 1 reached the server',
-    'readable/ folder is an unverified copy',
+    'pages, spreadsheet and README match',
+    'https://sealbook.example/verify',
   ]) {
     expect(output).toContain(fact);
   }
   expect(status).toBe(0);
+});
+
+test('says first that only the records of a 1.0 archive were checked, and exits with 0', () => {
+  for (const name of ['archive.zip', 'server-key.json'])
+    copyFileSync(`dev/fixtures/1.0/${name}`, join(folder, name));
+  expect(verify('archive.zip --key server-key.json')).toEqual({
+    status: 0,
+    output: expect.stringMatching(/^ONLY THE RECORDS WERE CHECKED\./),
+  });
 });
 
 test.each([

@@ -6,6 +6,7 @@ import { parseArgs } from 'node:util';
 import { fromUtf8 } from '../src/core/bytes';
 import { ExplainedError } from '../src/core/errors';
 import { openArchive } from '../src/core/output/archive/open-archive';
+import { verdictOn } from '../src/core/output/archive/verdict';
 import { verifyArchive } from '../src/core/output/archive/verify-archive';
 import {
   parseReceiptCode,
@@ -49,7 +50,7 @@ function openFile(path: string) {
     // A folder opens, and fails only when read.
     read(0, 1);
     return {
-      getLength: async () => size,
+      size,
       read: async (offset: number, length: number) => read(offset, length),
     };
   } catch {
@@ -63,17 +64,19 @@ async function verify(options: { archive: string; key: string; receipt?: string 
   if (error) throw new ExplainedError(error);
   const archive = await openArchive(openFile(options.archive));
   const cryptography = { sha256: async (data: Uint8Array) => createHash('sha256').update(data).digest() };
-  const findings = await verifyArchive(archive, { keys, receiptCode }, { cryptography, report() {} });
+  const check = await verifyArchive(archive, { keys, receiptCode }, { cryptography, report() {} });
+  const { findings } = check;
+  const { title, message, notes } = verdictOn(check);
 
   const facts = [...wording.factsOf(findings), ...wording.receiptFacts(findings)];
   const gaps = findings.clockGaps.map((gap) => `  ${wording.describeGap(gap)}`);
   say([
-    `VERIFIED. ${wording.verdictOn(receiptCode)}`,
+    `${title.toUpperCase()}. ${message}`,
     '',
     ...facts.map(({ label, value }) => `  ${`${label}:`.padEnd(16)}${value}`),
     '',
     ...(gaps.length > 0 ? [`Large gaps in time. ${wording.WHY_CLOCKS_DIFFER}`, ...gaps, ''] : []),
-    ...wording.archiveCautions(archive.uncovered),
+    ...notes.flatMap((note) => [note.title, `  ${note.message}`, '']),
     wording.WHAT_IT_CANNOT_PROVE,
   ]);
 }

@@ -20,6 +20,7 @@ const services: Services = {
   keepAwake,
   DatePicker,
   deviceName: 'Web browser',
+  build: { viewerUrl: window.location.origin },
 };
 
 const routes = require.context('./app');

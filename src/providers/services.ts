@@ -29,6 +29,7 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   /** Shown in the list of signed-in devices. A model, never the owner's own name for it. */
   deviceName: string;
+  build: Pick<BuildSettings, 'viewerUrl'>;
 }
 
 export interface BuildSettings {

@@ -19,6 +19,7 @@ import { itemsOf } from '../store/items';
 import { deleteOrphanImages } from '../store/items/attachments';
 import { readLedger, readUnsynced } from '../store/ledger/read-ledger';
 import { readServerState } from '../store/ledger/server-state';
+import { readSuperseded } from '../store/ledger/superseded';
 import { listEntries } from '../store/search/list-entries';
 import { openSettings } from '../store/settings';
 import { stoppable } from '../sync/api/stoppable';
@@ -147,6 +148,7 @@ export async function openJournal({
     ledger: (after, limit) => database.read((tables) => readLedger(tables, after, limit)),
     unsynced: () => database.read(readUnsynced),
     receipt: async () => (await database.read(readServerState)).receipt ?? undefined,
+    superseded: () => database.read(readSuperseded),
     serverKeys: () => currentServerKeys(store),
 
     onChange(listener) {

@@ -91,6 +91,12 @@ export interface LedgerRecord extends LedgerItem {
   bytes: Uint8Array;
 }
 
+/** What the server signed for and then lost, from where it parts from today's ledger up to its receipt. */
+export interface SupersededLedger {
+  receipt: Receipt;
+  items: LedgerItem[];
+}
+
 /** What the journal's screens, printing and the archive read: the phone's store, or the API in the viewer. */
 export interface JournalSource {
   notaryId: string;
@@ -111,6 +117,8 @@ export interface JournalSource {
   ledger(after: LedgerHead, limit: number): Promise<LedgerRecord[]>;
   /** The newest receipt that `ledger` reaches. */
   receipt(): Promise<Receipt | undefined>;
+  /** Oldest first. Only a phone that saw them has any. */
+  superseded(): Promise<SupersededLedger[]>;
   /** The phone answers from its saved copy when offline. */
   serverKeys(): Promise<ServerKeys>;
   /** Records that are not in the ledger yet, oldest first. Always empty in the viewer. */

@@ -144,6 +144,7 @@ export function remoteSource(access: JournalAccess): JournalSource {
     images: async (refs) => plainByKey(await downloadImages(access, refs)),
     receipt: async () => (await fetchFeed(api, EMPTY_LEDGER, 0)).receipt ?? undefined,
     serverKeys: () => fetchServerKeys(api),
+    superseded: async () => [],
     unsynced: async () => [],
   };
 }

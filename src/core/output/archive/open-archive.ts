@@ -1,37 +1,33 @@
-import { unzipRaw, type Reader, type ZipEntry } from 'unzipit';
 import * as z from 'zod';
 
+import { archiveFiles } from './archive-files';
 import {
   ARCHIVE_FORMAT,
   imageName,
   MANIFEST,
   NEWLINE,
-  READABLE_FOLDER,
-  README,
-  UNSYNCED_FOLDER,
+  supersededPath,
+  unsyncedListPath,
+  unsyncedPath,
   volumePaths,
 } from './layout';
+import { manifest, unsyncedItem } from './manifest';
+import { damaged, type RandomAccess } from './zip-reader';
 import { fromUtf8 } from '../../bytes';
-import { ledgerItem, receipt } from '../../formats/ledger/chain';
+import { ledgerItem } from '../../formats/ledger/chain';
 import { LIMITS } from '../../limits';
 import type { ImageRef } from '../../model/entry';
 import type { LedgerRecord } from '../../model/source';
+import type { StoredRecord } from '../verify/read-stored';
 import { Fault } from '../verify/verify-ledger';
 
-export type ArchiveFile = Blob | Reader;
 export type OpenArchive = Awaited<ReturnType<typeof openArchive>>;
 
 const VOLUME_BYTES = 256 * LIMITS.recordBytes;
-/** What macOS and Windows add when someone unzips an archive and zips it again. */
-const CLUTTER = /^__MACOSX\/|(^|\/)(\.DS_Store|Thumbs\.db)$/;
-/** Unzipped, such a file could land on top of a verified one. */
-const ESCAPING = /\\|^\/|(^|\/)\.\.(\/|$)/;
 
 const versioned = z.object({ format: z.int() });
-const manifest = z.strictObject({ format: z.literal(ARCHIVE_FORMAT), receipt: receipt.strict().nullable() });
 const ledgerLine = ledgerItem.strict();
-
-const damaged = (what: string) => new Fault(`The archive is damaged: ${what}.`);
+const unsyncedLine = unsyncedItem.strict();
 
 function parse<Value>(schema: z.ZodType<Value>, bytes: Uint8Array, where: string): Value {
   try {
@@ -51,50 +47,15 @@ function linesOf(bytes: Uint8Array): Uint8Array[] {
   return lines;
 }
 
-/** By path from the archive's root, which is one folder down if it was zipped again. */
-async function filesOf(file: ArchiveFile): Promise<Map<string, ZipEntry>> {
-  const zip = await unzipRaw(file).catch(() => {
-    throw new Fault('This is not a ZIP file, or it is cut off.');
-  });
-  const entries = zip.entries.filter(({ isDirectory, name }) => !isDirectory && !CLUTTER.test(name));
-  const root = entries
-    .find(({ name }) => `/${name}`.endsWith(`/${MANIFEST}`))
-    ?.name.slice(0, -MANIFEST.length);
-  if (root === undefined) throw new Fault('This ZIP file is not a Sealbook archive.');
-
-  const files = new Map<string, ZipEntry>();
-  for (const entry of entries) {
-    const path = entry.name.slice(root.length);
-    if (!entry.name.startsWith(root) || ESCAPING.test(entry.name)) throw strayFile(entry.name);
-    if (files.has(path)) throw new Fault(`The archive holds two files named ${path}.`);
-    files.set(path, entry);
-  }
-  return files;
-}
-
-export const strayFile = (path: string) =>
-  new Fault(
-    `The archive holds a file that is no part of the journal: ${path.slice(0, LIMITS.fieldCharacters)}`,
-  );
-
 /** Reads an archive's parts, a few at a time, and checks only their form. */
-export async function openArchive(file: ArchiveFile) {
-  const files = await filesOf(file);
-  const unverifiable = (path: string) =>
-    path === README || path.startsWith(READABLE_FOLDER) || path.startsWith(UNSYNCED_FOLDER);
-  const unread = new Set([...files.keys()].filter((path) => !unverifiable(path)));
+export async function openArchive(zip: RandomAccess) {
+  const files = await archiveFiles(zip);
+  const { read } = files;
 
-  /** A missing file reads as empty. */
-  async function read(path: string, limit: number): Promise<Uint8Array> {
-    const entry = files.get(path);
-    if (!entry) return new Uint8Array();
-    if (entry.size > limit) throw damaged(`${path} is too large`);
-    unread.delete(path);
-    const content = await entry.arrayBuffer().catch(() => {
-      throw damaged(`${path} can’t be read`);
-    });
-    return new Uint8Array(content);
-  }
+  const readList = async <Item>(schema: z.ZodType<Item>, path: string) =>
+    linesOf(await read(path, VOLUME_BYTES)).map((line, at) =>
+      parse(schema, line, `line ${at + 1} of ${path}`),
+    );
 
   const manifestBytes = await read(MANIFEST, LIMITS.recordBytes);
   if (parse(versioned, manifestBytes, MANIFEST).format > ARCHIVE_FORMAT) {
@@ -102,24 +63,28 @@ export async function openArchive(file: ArchiveFile) {
   }
 
   return {
-    receipt: parse(manifest, manifestBytes, MANIFEST).receipt,
-    uncovered: [...files.keys()].filter((path) => path.startsWith(UNSYNCED_FOLDER) && path.endsWith('.json'))
-      .length,
-    /** Files that claim to be part of the journal, and that nothing has asked for yet. */
-    unread: unread as ReadonlySet<string>,
+    files,
+    manifest: parse(manifest, manifestBytes, MANIFEST),
+    superseded: (number: number) => readList(ledgerLine, supersededPath(number)),
 
     /** Empty past the last volume. */
     async volume(volume: number): Promise<LedgerRecord[]> {
       const paths = volumePaths(volume);
-      const items = linesOf(await read(paths.ledger, VOLUME_BYTES));
+      const items = await readList(ledgerLine, paths.ledger);
       const records = linesOf(await read(paths.records, VOLUME_BYTES));
       if (records.length > items.length) {
         throw new Fault(`${paths.records} holds a record that the ledger does not list.`);
       }
-      return items.map((line, index) => ({
-        ...parse(ledgerLine, line, `line ${index + 1} of ${paths.ledger}`),
-        bytes: records[index] ?? new Uint8Array(),
-      }));
+      return items.map((item, at) => ({ ...item, bytes: records[at] ?? new Uint8Array() }));
+    },
+
+    /** Empty past the last list. */
+    async unsynced(list: number): Promise<StoredRecord[]> {
+      const records = [];
+      for (const item of await readList(unsyncedLine, unsyncedListPath(list))) {
+        records.push({ ...item, bytes: await read(unsyncedPath(item), 2 * LIMITS.recordBytes) });
+      }
+      return records;
     },
 
     async images(volume: number, images: ImageRef[]): Promise<Map<string, Uint8Array>> {

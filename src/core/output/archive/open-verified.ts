@@ -1,5 +1,6 @@
-import { openArchive, type ArchiveFile } from './open-archive';
-import { verifyArchive, type Trusted } from './verify-archive';
+import { openArchive } from './open-archive';
+import { verifyArchive, type ArchiveCheck, type Trusted } from './verify-archive';
+import type { RandomAccess } from './zip-reader';
 import { ExplainedError } from '../../errors';
 import { hashOf } from '../../formats/encryption/hash';
 import type { LedgerItem } from '../../formats/ledger/chain';
@@ -12,13 +13,10 @@ import { matches, readingsOf, wordsOf } from '../../model/search';
 import type { EntryFilter, JournalSource, Page, PageRequest } from '../../model/source';
 import { summarize } from '../../model/summary';
 import { dateOf, entryPageOf, isUnread, mustRead, type AnyEntry } from '../../model/unread';
-import type { Findings } from '../verify/findings';
 import type { Checking } from '../verify/verify-ledger';
 
-export interface VerifiedArchive {
-  findings: Findings;
-  /** Records under `unsynced/`, which `source` leaves out. */
-  uncovered: number;
+export interface VerifiedArchive extends ArchiveCheck {
+  /** Leaves out what the receipt does not cover. */
   source: JournalSource;
 }
 
@@ -48,7 +46,7 @@ function pageOf(
 
 /** Verifies an archive, and opens what was verified for searching, reading and printing. */
 export async function openVerified(
-  file: ArchiveFile,
+  file: RandomAccess,
   trusted: Trusted,
   checking: Checking,
 ): Promise<VerifiedArchive> {
@@ -57,7 +55,7 @@ export async function openVerified(
   const volumeAt: number[] = [];
   const volumeOfImage = new Map<string, number>();
   let commission: Commission | undefined;
-  const findings = await verifyArchive(archive, trusted, checking, (item, decoded, volume) => {
+  const check = await verifyArchive(archive, trusted, checking, (item, decoded, volume) => {
     const { kind, id, seq, hash, receivedAt, position } = item;
     volumeAt[position] = volume;
     for (const { key } of imagesNamedBy(decoded)) volumeOfImage.set(key, volume);
@@ -87,7 +85,7 @@ export async function openVerified(
   }
 
   const source: JournalSource = {
-    notaryId: findings.receipt.notaryId,
+    notaryId: check.findings.receipt.notaryId,
     async entries(filter, page) {
       const { items, next } = pageOf(listed, filter, page);
       return entryPageOf(await reread(items), next);
@@ -110,9 +108,10 @@ export async function openVerified(
       const items = await archive.volume(volumeAt[after.position + 1] ?? 0);
       return items.filter(({ position }) => position > after.position).slice(0, limit);
     },
-    receipt: async () => findings.receipt,
+    receipt: async () => check.findings.receipt,
     serverKeys: async () => trusted.keys,
+    superseded: async () => [],
     unsynced: async () => [],
   };
-  return { findings, uncovered: archive.uncovered, source };
+  return { ...check, source };
 }

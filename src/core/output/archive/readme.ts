@@ -1,5 +1,5 @@
 /** An archive may be opened when nothing else of Sealbook is left, so it explains itself. */
-export const README_TEXT = `A NOTARY'S JOURNAL, EXPORTED FROM SEALBOOK
+export const readmeText = (verifyAt: string): string => `A NOTARY'S JOURNAL, EXPORTED FROM SEALBOOK
 
 This archive is not encrypted. It holds signers' personal details, so keep it
 as you would a paper journal.
@@ -7,12 +7,17 @@ as you would a paper journal.
 TO READ IT
 
 Unzip it and open readable/index.html in any browser, or readable/acts.csv in a
-spreadsheet. The readable/ folder is an unverified copy.
+spreadsheet. Anyone can edit those, so verify the archive before relying on them.
 
 TO VERIFY IT
 
-Open "Verify an archive" in Sealbook's web viewer, which needs no sign-in and
-uploads nothing. Or, in Sealbook's source code, run
+Open this address and choose the ZIP file. It needs no sign-in, and uploads
+nothing. It checks the records, images, pages, spreadsheet and this file.
+
+  ${verifyAt}
+
+Make sure that the address is really Sealbook's, as a forger could give another.
+Or, in Sealbook's source code, run
 
   npm run verify -- ARCHIVE.zip --key server-key.json
 
@@ -25,6 +30,9 @@ WHAT IS IN IT
   records/      Each entry and correction, one to a line, exactly as recorded.
   ledger/       On the same line of the same file name: its place in the order.
   images/       In the folder of the same name: signatures, prints and ID photos.
+  superseded/   Only if the server once lost records, as when it is restored
+                from a backup, and they were sent again: their ledger lines from
+                before. A receipt code on an earlier printout is found here.
   unsynced/     Records that the receipt does not cover, if there were any:
                 the server had not received them, or had refused them.
   readable/     The copy for reading.

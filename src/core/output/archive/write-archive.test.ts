@@ -5,7 +5,7 @@ import { signUpNotary } from '../../../../dev/node/notary';
 import { startScratchServer } from '../../../../dev/server/start';
 import { openViewerSession } from '../../account/viewer-session';
 import { fromUtf8 } from '../../bytes';
-import { archiveOf, verify, zipOf } from './__tests__/archives';
+import { archiveOf, exporting, verify, zipOf } from './__tests__/archives';
 import { writeArchive } from './write-archive';
 
 let server, notary, journal;
@@ -96,16 +96,21 @@ test('a long journal streams in volumes, holds still while entries arrive, and c
     writtenAtCancel = written;
     if (done > 0) throw new Error('Canceled');
   };
-  const writing = writeArchive(
-    journal,
-    async (chunk) => void (written += chunk.length),
-    cancelInSecondVolume,
-  );
+  const writing = writeArchive(journal, async (chunk) => void (written += chunk.length), {
+    ...exporting,
+    report: cancelInSecondVolume,
+  });
   await expect(writing).rejects.toThrow('Canceled');
   expect(writtenAtCancel).toBeGreaterThan(0);
   expect(written).toBe(writtenAtCancel);
 
-  const busy = { ...journal, commission: () => record().then(notary.sync).then(journal.commission) };
+  const busy = {
+    ...journal,
+    images: (refs) =>
+      record()
+        .then(notary.sync)
+        .then(() => journal.images(refs)),
+  };
   const { zip, files } = await archiveOf(busy);
   expect(actsIn(files)).toHaveLength(205);
   expect((await verify(zip, server)).findings).toMatchObject({ entries: 205, images: 205 });

@@ -3,25 +3,27 @@ import {
   imageName,
   MANIFEST,
   NEWLINE,
-  README,
-  UNSYNCED_FOLDER,
+  supersededPath,
   UNSYNCED_IMAGES,
+  unsyncedListPath,
+  unsyncedPath,
   volumePaths,
 } from './layout';
-import { writeReadable, type ReadablePart } from './readable';
-import { README_TEXT } from './readme';
+import { unsyncedItem, type Manifest } from './manifest';
+import { PAGE_LAYOUT } from './page-layout';
+import { readableCopy, type StoredPart } from './readable';
 import { zipWriter } from './zip-writer';
 import { concatBytes } from '../../bytes';
 import { canonicalBytes } from '../../formats/ledger/canonical';
-import { EMPTY_LEDGER, ledgerItem } from '../../formats/ledger/chain';
+import { EMPTY_LEDGER, ledgerItem, type LedgerItem } from '../../formats/ledger/chain';
 import { decodeRecord } from '../../formats/records/decode';
 import type { ImageRef } from '../../model/entry';
-import { entryFrom, type Listing } from '../../model/listed-entry';
 import { imagesNamedBy } from '../../model/record-bytes';
 import type { JournalSource } from '../../model/source';
 import type { WriteChunk } from '../../ports/output';
 import type { ReportProgress } from '../../progress';
 import { readImages, readLedger, readUncovered, type StoredRecord } from '../verify/read-stored';
+import { verifyAddress } from '../verify/wording';
 
 export interface ArchiveContents {
   entries: number;
@@ -36,20 +38,37 @@ export interface ArchiveContents {
 const asLines = (lines: Uint8Array[]) =>
   concatBytes(...lines.flatMap((line) => [line, Uint8Array.of(NEWLINE)]));
 
+const ledgerLines = (items: LedgerItem[]) =>
+  asLines(items.map((item) => canonicalBytes(ledgerItem.parse(item))));
+
+const READABLE_STEPS = {
+  pages: 'Step 2 of 3: writing the pages',
+  spreadsheet: 'Step 3 of 3: writing the spreadsheet',
+};
+
+interface Exporting {
+  viewerUrl: string;
+  report: ReportProgress;
+}
+
 /** Streams the whole journal, as it stands when this is called, as one ZIP. */
 export async function writeArchive(
   source: JournalSource,
   write: WriteChunk,
-  report: ReportProgress,
+  { viewerUrl, report }: Exporting,
 ): Promise<ArchiveContents> {
+  const superseded = await source.superseded();
   const receipt = await source.receipt();
   const covered = receipt ?? EMPTY_LEDGER;
   const uncovered: StoredRecord[][] = [];
-  for await (const page of readUncovered(source, covered)) uncovered.push(page);
+  for await (const page of readUncovered(source, covered)) {
+    // Without a receipt, a time of arrival would be only a claim.
+    if (page.length > 0) uncovered.push(page.map((stored) => ({ ...stored, receivedAt: undefined })));
+  }
 
   const zip = zipWriter(write);
+  const copy = readableCopy();
   const contents = { entries: 0, uncovered: uncovered.flat().length, damaged: 0, newer: 0 };
-  const correctionsOf = new Map<string, Listing[]>();
   const lostImages = new Set<string>();
 
   async function* volumes(step: string) {
@@ -64,15 +83,10 @@ export async function writeArchive(
   /** Returns the images that the records name. */
   function takeStock(page: StoredRecord[]): ImageRef[] {
     return page.flatMap((stored) => {
-      const { kind, seq, hash, receivedAt } = stored;
       const decoded = decodeRecord(stored.bytes);
       if (decoded.status !== 'read') contents[decoded.status]++;
-      if (kind === 'entry' && decoded.status !== 'damaged') contents.entries++;
-      if (kind === 'correction') {
-        // Two entries can share a pending number, so it is used only where the correction cannot be read.
-        const key = decoded.record?.kind === 'correction' ? decoded.record.entryId : String(seq);
-        correctionsOf.set(key, [...(correctionsOf.get(key) ?? []), { hash, receivedAt, decoded }]);
-      }
+      if (stored.kind === 'entry' && decoded.status !== 'damaged') contents.entries++;
+      copy.note(stored, decoded);
       return imagesNamedBy(decoded);
     });
   }
@@ -80,40 +94,46 @@ export async function writeArchive(
   async function addImages(folder: string, images: ImageRef[]) {
     const byName = new Map(images.map((image) => [imageName(image), image]));
     for await (const [image, bytes] of readImages(source, [...byName.values()])) {
-      if (bytes) await zip.add(folder + imageName(image), bytes);
-      else lostImages.add(image.key);
+      const path = folder + imageName(image);
+      if (bytes) await zip.add(path, bytes);
+      else lostImages.add(path);
     }
   }
 
-  const readablePart = (page: StoredRecord[], imageFolder: string): ReadablePart => ({
-    entries: page.flatMap((stored) => {
-      if (stored.kind !== 'entry') return [];
-      const corrections = [stored.id, String(stored.seq)].flatMap((key) => correctionsOf.get(key) ?? []);
-      return entryFrom({ ...stored, decoded: decodeRecord(stored.bytes) }, corrections);
-    }),
-    pathOf: (image) => (lostImages.has(image.key) ? undefined : imageFolder + imageName(image)),
-  });
-
-  // A correction comes later than its entry, so the readable copy needs passes of its own.
-  async function* readableParts(step: string) {
-    for await (const { page, paths } of volumes(step)) yield readablePart(page, paths.images);
-    for (const page of uncovered) yield readablePart(page, UNSYNCED_IMAGES);
+  async function* readParts(purpose: keyof typeof READABLE_STEPS): AsyncGenerator<StoredPart> {
+    for await (const { page, paths } of volumes(READABLE_STEPS[purpose]))
+      yield { records: page, images: paths.images };
+    for (const records of uncovered) yield { records, images: UNSYNCED_IMAGES };
   }
 
-  await zip.add(README, README_TEXT);
-  await zip.add(MANIFEST, JSON.stringify({ format: ARCHIVE_FORMAT, receipt: receipt ?? null }, null, 2));
+  const verifyAt = verifyAddress(viewerUrl);
+  const manifest: Manifest = {
+    format: ARCHIVE_FORMAT,
+    layout: PAGE_LAYOUT,
+    verifyAt,
+    receipt: receipt ?? null,
+    supersededReceipts: superseded.map((earlier) => earlier.receipt),
+  };
+  await zip.add(MANIFEST, JSON.stringify(manifest, null, 2));
   for await (const { page, paths } of volumes('Step 1 of 3: copying entries and images')) {
-    await zip.add(paths.ledger, asLines(page.map((item) => canonicalBytes(ledgerItem.parse(item)))));
+    await zip.add(paths.ledger, ledgerLines(page));
     await zip.add(paths.records, asLines(page.map(({ bytes }) => bytes)));
     await addImages(paths.images, takeStock(page));
   }
+  for (const [at, { items }] of superseded.entries())
+    await zip.add(supersededPath(at + 1), ledgerLines(items));
   for (const [done, page] of uncovered.entries()) {
     report({ step: 'Step 1 of 3: copying what has not synced', done, total: uncovered.length });
-    for (const { kind, seq, id, bytes } of page)
-      await zip.add(`${UNSYNCED_FOLDER}${kind}-${seq}-${id}.json`, bytes);
+    await zip.add(
+      unsyncedListPath(done + 1),
+      asLines(page.map((item) => canonicalBytes(unsyncedItem.parse(item)))),
+    );
+    for (const stored of page) await zip.add(unsyncedPath(stored), stored.bytes);
     await addImages(UNSYNCED_IMAGES, takeStock(page));
   }
-  await writeReadable(zip, await source.commission(), readableParts);
+  const has = (path: string) => !lostImages.has(path);
+  for await (const { path, pieces } of copy.files({ verifyAt, readParts, has }))
+    await zip.stream(path, pieces);
   await zip.end();
   report({ step: 'Handing over the file', done: 1, total: 1 });
   return { ...contents, damaged: contents.damaged + lostImages.size };

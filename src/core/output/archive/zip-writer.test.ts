@@ -1,6 +1,7 @@
 import { unzipSync } from 'fflate';
-import { unzipRaw } from 'unzipit';
 
+import { readerOf } from './__tests__/archives';
+import { readZip } from './zip-reader';
 import { zipWriter } from './zip-writer';
 import { concatBytes, fromUtf8 } from '../../bytes';
 
@@ -31,6 +32,6 @@ test('holds more than 65,535 files', async () => {
   const bytes = await zipped(async (zip) => {
     for (let file = 1; file <= 65_540; file++) await zip.add(String(file), 'x');
   });
-  const { entries } = await unzipRaw(bytes);
-  expect([entries.length, await entries.at(-1).text()]).toEqual([65_540, 'x']);
+  const entries = await readZip(readerOf(bytes));
+  expect([entries.length, fromUtf8(await entries.at(-1).read(1))]).toEqual([65_540, 'x']);
 });

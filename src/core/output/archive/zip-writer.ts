@@ -37,7 +37,7 @@ export function zipWriter(write: WriteChunk) {
 
   return {
     add: (path: string, content: Content) => open(path)(content, true),
-    async stream(path: string, pieces: AsyncIterable<Content>) {
+    async stream(path: string, pieces: Iterable<Content> | AsyncIterable<Content>) {
       const append = open(path);
       for await (const piece of pieces) await append(piece);
       await append('', true);

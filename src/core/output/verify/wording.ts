@@ -12,8 +12,8 @@ import { commissionLine } from '../print/commission';
 export const WHAT_IT_PROVES =
   'Every entry, correction and image is as Sealbook received it, in the same order, and none is missing up to the receipt.';
 
-export const verdictOn = (receiptCode?: string): string =>
-  receiptCode ? `${WHAT_IT_PROVES} It reaches the receipt code that you gave.` : WHAT_IT_PROVES;
+/** The viewer's page for anyone who is handed an archive. */
+export const verifyAddress = (viewerUrl: string): string => `${new URL(viewerUrl).origin}/verify`;
 
 export const WHAT_IT_CANNOT_PROVE =
   'A receipt does not prove who the notary is, when an act took place, or that an entry is true. Entries made after it show only against a later receipt.';
@@ -23,11 +23,6 @@ export const WHY_CLOCKS_DIFFER =
 
 export const uncoveredNote = (count: number): string =>
   `The receipt does not cover ${formatCount(count, 'entry or correction', 'entries or corrections')} that had not synced.`;
-
-export const archiveCautions = (uncovered: number): string[] => [
-  'The archive’s readable/ folder is an unverified copy.',
-  ...(uncovered > 0 ? [`${uncoveredNote(uncovered)} Nothing in its unsynced/ folder is verified.`] : []),
-];
 
 export function factsOf(findings: Findings): { label: string; value: string }[] {
   const { entries, corrections, images, newer } = findings;

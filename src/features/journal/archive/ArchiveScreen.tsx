@@ -4,7 +4,7 @@ import { formatCount, today } from '@/core/model/display';
 import { newerRecords } from '@/core/model/unread';
 import { writeArchive, type ArchiveContents } from '@/core/output/archive/write-archive';
 import type { Make, Remark } from '@/core/output/deliver';
-import { uncoveredNote } from '@/core/output/verify/wording';
+import { uncoveredNote, verifyAddress } from '@/core/output/verify/wording';
 import { Banner, ListGroup, ListRow, Screen, Section } from '@/design';
 import { useSource } from '@/providers/journal';
 import { useServices } from '@/providers/services';
@@ -19,7 +19,7 @@ interface ArchiveScreenProps {
 
 export function ArchiveScreen({ unlock, onBack }: ArchiveScreenProps) {
   const source = useSource();
-  const { clock } = useServices();
+  const { build, clock } = useServices();
 
   const make: Make = async (report) => {
     if (!(await unlock()))
@@ -29,7 +29,7 @@ export function ArchiveScreen({ unlock, onBack }: ArchiveScreenProps) {
       name: `Notary-journal-${today(clock)}.zip`,
       mimeType: 'application/zip',
       async produce(write) {
-        contents = await writeArchive(source, write, report);
+        contents = await writeArchive(source, write, { viewerUrl: build.viewerUrl, report });
       },
       remark: () => remarkOn(contents),
     };
@@ -58,7 +58,7 @@ export function ArchiveScreen({ unlock, onBack }: ArchiveScreenProps) {
           <ListRow
             icon="ribbon-outline"
             label="Sealbook’s signed receipt"
-            detail="With it, anyone can verify that nothing was changed."
+            detail={`With it, anyone can check that nothing was changed, at ${verifyAddress(build.viewerUrl)}`}
           />
         </ListGroup>
       </Section>

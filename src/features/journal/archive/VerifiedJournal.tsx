@@ -1,9 +1,11 @@
 import { useState } from 'react';
 
 import type { VerifiedArchive } from '@/core/output/archive/open-verified';
-import { archiveCautions, verdictOn } from '@/core/output/verify/wording';
+import { verdictOn } from '@/core/output/archive/verdict';
+import { verifyAddress } from '@/core/output/verify/wording';
 import { Banner, Button, Column, IconButton, LayerHost, Panes, Screen, useTwoPanes } from '@/design';
 import { SourceProvider } from '@/providers/journal';
+import { useServices } from '@/providers/services';
 
 import { FindingsReport } from './FindingsReport';
 import { EntryView } from '../entry/EntryView';
@@ -13,7 +15,6 @@ import { JournalPrintSheet } from '../print/JournalPrintSheet';
 
 interface VerifiedJournalProps extends VerifiedArchive {
   fileName: string;
-  receiptCode?: string;
   onBack(): void;
 }
 
@@ -67,16 +68,19 @@ export function VerifiedJournal(props: VerifiedJournalProps) {
 }
 
 function Verdict(props: VerifiedJournalProps & { onBrowse?(): void }) {
-  const { fileName, receiptCode, findings, uncovered, onBack, onBrowse } = props;
+  const { fileName, findings, onBack, onBrowse } = props;
+  const { whole, title, message, notes } = verdictOn(props, verifyAddress(useServices().build.viewerUrl));
   const footer = onBrowse && <Button label="Show the verified entries" onPress={onBrowse} />;
   return (
     <Screen title="Verify an archive" subtitle={fileName} onBack={onBack} footer={footer}>
       <Column gap="sm">
-        <Banner tone="success" title="Verified" message={verdictOn(receiptCode)} />
-        <Banner
-          tone="neutral"
-          message={['Rely on the entries shown here.', ...archiveCautions(uncovered)].join(' ')}
-        />
+        <Banner tone={whole ? 'success' : 'warning'} title={title} message={message} />
+        {notes.map((note, at) => (
+          <Banner key={at} tone="neutral" {...note} />
+        ))}
+        {!whole && (
+          <Banner tone="neutral" message="Rely on the entries shown here. All of them are verified." />
+        )}
       </Column>
       <FindingsReport findings={findings} />
     </Screen>

@@ -40,12 +40,16 @@ export function VerifyArchiveScreen({ onBack }: { onBack(): void }) {
     const keys = keyFile
       ? parseServerKeys(await keyFile.slice(0, SERVER_KEY_FILE_BYTES).text())
       : await fetchServerKeys(createApi(transport));
-    return openVerified(file, { keys, receiptCode: code.value }, { cryptography, report });
+    const read = async (offset: number, length: number) =>
+      new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
+    return openVerified(
+      { size: file.size, read },
+      { keys, receiptCode: code.value },
+      { cryptography, report },
+    );
   });
   if (check.result) {
-    return (
-      <VerifiedJournal fileName={fileName} receiptCode={code.value} {...check.result} onBack={check.cancel} />
-    );
+    return <VerifiedJournal fileName={fileName} {...check.result} onBack={check.cancel} />;
   }
 
   function chooseArchive() {

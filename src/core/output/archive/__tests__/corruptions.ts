@@ -15,11 +15,11 @@ const linesOf = (bytes) =>
     .map((line) => JSON.parse(line));
 const asLines = (values) => toUtf8(values.map((value) => `${fromUtf8(canonicalBytes(value))}\n`).join(''));
 
-/** An archive of one volume, as a forger would hold it. */
+/** An archive of one volume, as a forger would hold it: in format 1, so that no page can give them away. */
 export function takeApart(files) {
   const records = linesOf(files[PATHS.records]);
   return {
-    manifest: JSON.parse(fromUtf8(files[MANIFEST])),
+    manifest: { format: 1, receipt: JSON.parse(fromUtf8(files[MANIFEST])).receipt },
     rows: linesOf(files[PATHS.ledger]).map((item, index) => ({ item, record: records[index] })),
     images: Object.fromEntries(Object.entries(files).filter(([path]) => path.startsWith(PATHS.images))),
   };

@@ -1,0 +1,5 @@
+/**
+ * Names exactly what this version writes as an archive's pages, spreadsheet and README. It is a hash of what it
+ * writes for a sample, and page-layout.test.ts gives the new one after any change.
+ */
+export const PAGE_LAYOUT = 'e038542e228a62ec';
