@@ -7,7 +7,8 @@ import { RATE_LIMITS } from './accounts/throttle';
 import { createApp } from './app';
 import { readEnvironment, serverVariables } from './environment';
 import { listen } from './http/listen';
-import { smtpMailer } from './mailer';
+import { createMailer } from './mail/mailer';
+import { smtpDelivery } from './mail/smtp';
 import { openStore } from './postgres/open-store';
 import { QUOTA } from './quota';
 import { runCommand } from './run-command';
@@ -25,15 +26,16 @@ runCommand(async () => {
   const variables = readEnvironment(serverVariables);
   const { database, store } = await openStore(variables.DATABASE_URL);
   const log = pino(pino.destination(BUFFERED_LOG));
+  const now = () => new Date();
   const services: Services = {
     store,
     log,
     signer: createReceiptSigner(variables.SIGNING_KEY),
     hasher: createSlowHasher(),
-    mailer: smtpMailer(variables.SMTP_URL, log, variables.MAIL_FROM),
+    mailer: createMailer(smtpDelivery(variables.SMTP_URL, variables.MAIL_FROM), { store, log, now }),
     rateLimits: RATE_LIMITS,
     quota: QUOTA,
-    now: () => new Date(),
+    now,
   };
   await store.signingKeys.add(services.signer.key);
 
@@ -51,6 +53,6 @@ runCommand(async () => {
   await toldToStop;
   log.info('stopping');
   await Promise.all([listener.close(SHUTDOWN_GRACE_MS), stopUpkeep()]);
-  // The process then ends by itself, once any mail under way has gone.
+  await services.mailer.finish();
   await database.close();
 });

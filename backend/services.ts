@@ -2,7 +2,7 @@ import type { Logger } from 'pino';
 
 import type { SlowHasher } from './accounts/hashes';
 import type { RateLimits } from './accounts/throttle';
-import type { Mailer } from './mailer';
+import type { Mailer } from './mail/mailer';
 import type { Quota } from './quota';
 import type { ReceiptSigner } from './signing/receipt-signer';
 import type { Store } from './store';

@@ -1,7 +1,8 @@
-import type { AccountStore, ResetCodeStore, SessionStore } from './accounts/store';
+import type { AccountStore, CodeStore, SessionStore } from './accounts/store';
 import type { LimiterFactory } from './accounts/throttle';
 import type { ItemStore } from './items/store';
 import type { LedgerStore, MediaStore } from './journal/store';
+import type { UnsentMailStore } from './mail/store';
 import type { SigningKeyStore } from './signing/store';
 import type { SubscriptionStore } from './subscriptions/store';
 
@@ -9,7 +10,8 @@ import type { SubscriptionStore } from './subscriptions/store';
 export interface Store {
   accounts: AccountStore;
   sessions: SessionStore;
-  resetCodes: ResetCodeStore;
+  codes: CodeStore;
+  unsentMails: UnsentMailStore;
   ledger: LedgerStore;
   media: MediaStore;
   items: ItemStore;

@@ -2,6 +2,7 @@ import { setTimeout as wait } from 'node:timers/promises';
 
 import { millisecondsInMinute } from 'date-fns/constants';
 
+import { deleteDueAccounts } from './accounts/deletion';
 import { expireImages } from './journal/images';
 import { loggable } from './loggable';
 import type { Services } from './services';
@@ -9,6 +10,8 @@ import type { Services } from './services';
 /** Each finds what is due by `now()`, does a bounded amount of it, and is safe to cut short or repeat. */
 const CHORES: Record<string, (services: Services) => Promise<unknown>> = {
   expireImages,
+  mail: ({ mailer }) => mailer.retry(),
+  deletions: deleteDueAccounts,
 };
 
 /** Does every chore once, unless another instance is at it. One that fails holds up no other. */

@@ -8,6 +8,7 @@ const PUBLIC = [
   'GET /keys',
   'POST /auth/signup',
   'POST /auth/login',
+  'POST /auth/check-in',
   'POST /auth/reset/confirm',
   'POST /auth/reset',
 ];
@@ -39,7 +40,7 @@ it('has no route that the walk cannot see', () => {
 it('gives the owner everything but a change to what was submitted', async () => {
   const refusals = (await walk(await signIn(server, owner), requests)).filter(({ status }) => status >= 300);
   expect(routesIn(refusals)).toEqual(
-    routesIn(requests).filter((route) => /^(PUT|PATCH|DELETE) \/(entries|media)/.test(route)),
+    routesIn(requests).filter((route) => /^(PUT|PATCH|DELETE) \/(entries|media|account$)/.test(route)),
   );
   expect(admitted(refusals, 'immutable')).toEqual([]);
 });
@@ -55,7 +56,12 @@ it('gives a session without the owner proof nothing but the wrapped keys', async
   const unproven = await signIn(server, owner, { prove: false });
   const others = requests.filter(({ route }) => ![...PUBLIC, 'POST /auth/prove'].includes(route));
   const replies = await walk(unproven, others);
-  expect(admitted(replies, 'proof_needed')).toEqual(['GET /account/keys', 'POST /auth/logout']);
+  expect(admitted(replies, 'proof_needed')).toEqual([
+    'GET /account/keys',
+    'DELETE /account',
+    'POST /auth/logout',
+  ]);
+  expect((await owner.get('/entries')).body.entries).toHaveLength(1);
 });
 
 it('lets a viewer read everything, and write only to its own session', async () => {
@@ -64,6 +70,7 @@ it('lets a viewer read everything, and write only to its own session', async () 
   const reads = replies.filter(({ method, status }) => method === 'GET' && status === 200);
   expect(admitted(replies, 'read_only')).toEqual([
     ...routesIn(reads),
+    'DELETE /account',
     'POST /auth/prove',
     'POST /auth/logout',
   ]);

@@ -62,9 +62,26 @@ export async function signIn(server, notary, { client = 'phone', prove = true } 
 
 export const mailsTo = (server, { email }) => server.mails.filter(({ to }) => to === email);
 
+const lastCodeTo = (server, notary) => mailsTo(server, notary).at(-1).text.match(/\d{8}/)[0];
+
 export async function requestCode(server, notary) {
   await clientOf(server).post('/auth/reset', { email: notary.email });
-  return mailsTo(server, notary).at(-1).text.match(/\d{8}/)[0];
+  return lastCodeTo(server, notary);
+}
+
+export async function requestAddressCode(server, notary, email = notary.email) {
+  await notary.post('/account/email/code', { email });
+  return lastCodeTo(server, { email });
+}
+
+/** Resolves to the notary with their new proof and session. */
+export async function replaceKeys(server, notary, device = notary) {
+  const { loginSecret } = notary;
+  const keys = { byPassword: randomCiphertext(), byRecoveryKey: null, earlier: randomCiphertext() };
+  const change = { currentLoginSecret: loginSecret, loginSecret, ownerProof: randomHex(), keys };
+  const { status, body } = await device.put('/account/keys', change);
+  expect(status).toBe(200);
+  return { ...notary, ...change, ...body, ...clientOf(server, body.token) };
 }
 
 export function newEntry(seq, { images = {}, ...changes } = {}) {

@@ -1,4 +1,5 @@
 import { accountContract } from './contract/accounts';
+import { deletionContract } from './contract/deletion';
 import { itemContract } from './contract/items';
 import { ledgerContract } from './contract/ledger';
 import { mediaContract } from './contract/media';
@@ -23,6 +24,7 @@ describe.each([
   describe('accounts', () => accountContract(server));
   describe('sessions', () => sessionContract(server));
   describe('password reset', () => resetContract(server));
+  describe('deleting an account', () => deletionContract(server));
   describe('the ledger', () => ledgerContract(server));
   describe('images', () => mediaContract(server));
   describe('search', () => searchContract(server));

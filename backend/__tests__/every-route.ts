@@ -7,6 +7,7 @@ import {
   newItem,
   newSignUp,
   randomCiphertext,
+  requestAddressCode,
   requestCode,
 } from './client';
 import { createFakeBilling } from '../../dev/billing.fake';
@@ -22,7 +23,10 @@ export async function requestsAbout(server, notary) {
   const { email, loginSecret, ownerProof, entry, correction, image } = notary;
   const [session] = (await notary.get('/sessions')).body.sessions.filter(({ current }) => current);
   const { proof } = await createFakeBilling({ now: () => new Date() }).purchase('monthly');
+  const { snapshot } = (await notary.get('/account')).body;
   const code = await requestCode(server, notary);
+  const addressCode = await requestAddressCode(server, notary);
+  const sameLogin = { currentLoginSecret: loginSecret, loginSecret };
   const login = { email, loginSecret, deviceName: 'Phone' };
   const entryPath = `/entries/${entry.id}`;
   const imagePath = `/media/${image.key}`;
@@ -41,6 +45,7 @@ export async function requestsAbout(server, notary) {
     'GET /settings': {},
     'GET /subscription': {},
     'GET /sessions': {},
+    'GET /account': {},
     'GET /account/keys': {},
     'POST /entries/sync': { body: newEntry(2, { images: { signatureKey: image.key } }) },
     'POST /entries/:id/corrections': { path: `${entryPath}/corrections`, body: newCorrection() },
@@ -54,9 +59,18 @@ export async function requestsAbout(server, notary) {
     },
     'POST /subscription/purchase': { body: { proof } },
     'PUT /account/recovery-key': { body: { byRecoveryKey: randomCiphertext() } },
-    'PUT /account/password': {
-      body: { currentLoginSecret: loginSecret, loginSecret, byPassword: randomCiphertext() },
+    'PUT /account/password': { body: { ...sameLogin, byPassword: randomCiphertext() } },
+    'PUT /account/keys': {
+      body: { ...sameLogin, ownerProof, keys: { ...notary.keys, earlier: randomCiphertext() } },
     },
+    'POST /account/email/code': { body: { email } },
+    'POST /account/email/confirm': { body: { code: addressCode } },
+    'PUT /account/email': {
+      body: { ...sameLogin, email, code: addressCode, byPassword: randomCiphertext() },
+    },
+    'PUT /account/deletion': { body: { loginSecret } },
+    'DELETE /account/deletion': {},
+    'DELETE /account': {},
     ...Object.fromEntries(
       ['PUT', 'PATCH', 'DELETE'].flatMap((method) => [
         [`${method} /entries/:id`, { path: entryPath }],
@@ -69,6 +83,7 @@ export async function requestsAbout(server, notary) {
     ),
     'POST /auth/signup': { body: newSignUp() },
     'POST /auth/login': { body: { ...login, client: 'phone' } },
+    'POST /auth/check-in': { body: { notaryId: notary.notaryId, snapshot } },
     'POST /auth/prove': { body: { ownerProof } },
     'DELETE /sessions/:id': { path: `/sessions/${session.id}` },
     'POST /auth/logout': {},

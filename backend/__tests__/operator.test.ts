@@ -35,7 +35,7 @@ it('starts a lapsed account’s grant today', async () => {
   const notary = await establishedNotary(server);
   await server.setTrialEnd(notary.email, new Date('2020-01-01'));
   expect(await run('show', notary.email)).toBe(
-    `Notary: ${notary.notaryId}\nEntries: 1\nSubscription: expired`,
+    `Notary: ${notary.notaryId}\nEntries: 1\nSubscription: expired\nAddress: ${notary.email}, not confirmed`,
   );
   await run('grant', notary.email, 'monthly');
   expect(Date.parse((await subscriptionOf(notary)).paidThrough)).toBeGreaterThan(

@@ -1,5 +1,6 @@
-import { clientOf, newSignUp, randomHex, refused, signUp } from './client';
+import { clientOf, mailsTo, newSignUp, randomHex, refused, signUp } from './client';
 import { startScratchServer, startServer } from '../../dev/server/start';
+import { readCode } from '../../src/core/account/credentials';
 import { RATE_LIMITS } from '../accounts/throttle';
 
 const LIMITED = refused(429, 'rate_limited', { retryAfterSeconds: expect.any(Number) });
@@ -106,6 +107,24 @@ it.each([
   );
   expect(await logIn(from(one), { email })).toMatchObject(LIMITED);
   expect((await logIn(from(other), { email })).status).toBe(401);
+});
+
+it('leaves the notary a code that works, whatever strangers ask for and guess', async () => {
+  const notary = await signUp(first);
+  const enter = (client, code) => client.post('/auth/reset/confirm', { ...notary, code });
+  const guess = (client) => enter(client, '00000000');
+  const home = from('192.0.2.1');
+  await admittedOf(RATE_LIMITS.resetMailsToEmail, oneCaller, (client) => askForCode(client, notary), [first]);
+  expect((await askForCode(home, notary)).body.message).toContain('any of them will do');
+  const [one, another, third] = mailsTo(first, notary).map(({ text }) => text);
+
+  const { shortCodesByCallerAtEmail: each, shortCodesAtEmail: all } = RATE_LIMITS;
+  expect(await admittedOf(each, oneCaller, guess)).toBe(each.points);
+  expect((await enter(home, /\d{8}/.exec(one)[0])).status).toBe(200);
+
+  expect(await admittedOf(all, manyCallers, guess)).toBe(all.points - each.points - 1);
+  expect((await enter(home, /\d{8}/.exec(another)[0])).body.message).toContain('long code');
+  expect((await enter(home, readCode(third))).status).toBe(200);
 });
 
 it('ignores X-Forwarded-For from anyone but a trusted proxy', async () => {

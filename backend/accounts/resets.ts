@@ -1,67 +1,65 @@
-import { randomInt } from 'node:crypto';
-
-import { addMilliseconds } from 'date-fns/addMilliseconds';
-import { millisecondsInMinute } from 'date-fns/constants';
-
-import { RESET_CODE_DIGITS, type Grant, type ResetConfirmation } from '../../src/core/formats/wire/accounts';
-import { Refusal } from '../refusal';
+import type { Grant, LoginRequest, ResetConfirmation } from '../../src/core/formats/wire/accounts';
 import type { Services } from '../services';
-import { passwordChangedMail, resetCodeMail } from './mails';
+import { sayingInstead, wrongCode, type Codes } from './codes';
+import { resetCodeMail } from './mails';
 import type { PasswordCheck } from './password-check';
 import type { Sessions } from './sessions';
 import { createThrottle } from './throttle';
 
-const CODE_MINUTES = 30;
-const CODE_TRIES = 5;
-
-const wrongCode = () =>
-  new Refusal(
-    'wrong_code',
-    'That code is wrong or has expired. Check the newest email, or ask for a new code.',
-  );
-
-/** A reset changes the login alone. The wrapped keys stay, so a mailbox can neither read nor destroy a journal. */
-export function createResets(services: Services, sessions: Sessions, passwords: PasswordCheck) {
-  const { store, hasher, mailer, rateLimits, now } = services;
+/**
+ * A mailed code earns a session that has yet to be proven. Until it is, the password and every other
+ * session stand, so a mailbox can neither read a journal nor shut its notary out.
+ */
+export function createResets(services: Services, sessions: Sessions, passwords: PasswordCheck, codes: Codes) {
+  const { store, hasher, mailer, rateLimits } = services;
   const resets = createThrottle(store.limiter, rateLimits, 'resetsByCaller');
   const mails = createThrottle(store.limiter, rateLimits, 'resetMailsToEmail');
 
+  /** Signs in with a password that was set by mail and is not yet in effect. */
+  async function carryOn({ email, loginSecret, ...device }: LoginRequest): Promise<Grant | undefined> {
+    const account = await store.accounts.byEmail(email);
+    if (!account?.resetLoginHash || !(await hasher.matches(loginSecret, account.resetLoginHash)))
+      return undefined;
+    return sessions.open(account, { ...device, proven: false, resetLoginHash: account.resetLoginHash });
+  }
+
   return {
+    carryOn,
+
     async request(email: string, caller: string): Promise<void> {
       await resets.count(caller);
-      await mails.count(email);
-      const code = String(randomInt(10 ** RESET_CODE_DIGITS)).padStart(RESET_CODE_DIGITS, '0');
-      const [account, codeHash] = await Promise.all([store.accounts.byEmail(email), hasher.hash(code)]);
-      if (!account) return;
-      await store.resetCodes.put(
-        account.id,
-        codeHash,
-        addMilliseconds(now(), CODE_MINUTES * millisecondsInMinute),
-      );
-      mailer(resetCodeMail(email, code, CODE_MINUTES));
+      await mails
+        .count(email)
+        .catch(
+          sayingInstead('Several codes were just asked for. Look in your mailbox: any of them will do.'),
+        );
+      const account = await store.accounts.byEmail(email);
+      if (account)
+        mailer.send(resetCodeMail(email, await codes.issue(account.id, { purpose: 'reset', email })));
     },
 
-    async confirm(
-      { email, code, loginSecret, deviceName }: ResetConfirmation,
-      caller: string,
-    ): Promise<Grant> {
+    async confirm({ code, ...login }: ResetConfirmation, caller: string): Promise<Grant> {
+      const { email, loginSecret, deviceName } = login;
       await resets.count(caller);
       const account = await store.accounts.byEmail(email);
-      const sent = account && (await store.resetCodes.countTry(account.id));
-      const matches = await hasher.matches(code, sent?.codeHash);
-      if (!sent || !matches || sent.tries > CODE_TRIES || sent.expiresAt <= now()) throw wrongCode();
+      const sent = await codes.check(account?.id, { purpose: 'reset', email }, code, caller);
+      if (!account) throw wrongCode();
 
       const device = { client: 'phone', deviceName, proven: false } as const;
-      const loginHash = await hasher.hash(loginSecret);
-      if (await store.resetCodes.redeem(account.id, sent.codeHash, loginHash)) {
-        mailer(passwordChangedMail(email));
+      const resetLoginHash = await hasher.hash(loginSecret);
+      if (await store.codes.redeem(sent, resetLoginHash)) {
         await passwords.forgive(email, caller);
-        return sessions.open({ ...account, loginHash }, device);
+        return sessions.open(account, { ...device, resetLoginHash });
       }
 
       // A used code changes nothing. Repeated after a lost reply, the request is a plain sign-in.
-      if (!(await hasher.matches(loginSecret, account.loginHash))) throw wrongCode();
-      return sessions.open(account, device);
+      const granted = await ((await hasher.matches(loginSecret, account.loginHash))
+        ? sessions.open(account, device)
+        : carryOn({ ...login, client: 'phone' }));
+      if (!granted) throw wrongCode();
+      return granted;
     },
   };
 }
+
+export type Resets = ReturnType<typeof createResets>;

@@ -26,7 +26,11 @@ export const RATE_LIMITS = {
   spareGuessesAtEmail: { points: 1_000, duration: HOUR },
   guessesBySession: { points: 10, duration: 15 * MINUTE },
   resetsByCaller: { points: 30, duration: HOUR },
-  resetMailsToEmail: { points: 5, duration: HOUR },
+  // Shorter than a code lasts, so that whoever spends this has put working codes in the notary's mailbox.
+  resetMailsToEmail: { points: 5, duration: 20 * MINUTE },
+  addressMailsByAccount: { points: 5, duration: 20 * MINUTE },
+  shortCodesByCallerAtEmail: { points: 10, duration: 15 * MINUTE },
+  shortCodesAtEmail: { points: 30, duration: HOUR },
 } satisfies Record<string, RateLimit>;
 
 export type RateLimits = typeof RATE_LIMITS;

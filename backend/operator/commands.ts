@@ -4,7 +4,11 @@ import * as z from 'zod';
 
 import { email } from '../../src/core/formats/wire/accounts';
 import { planName, type Subscription } from '../../src/core/formats/wire/subscription';
+import { changeAccount } from '../accounts/change-account';
+import { deletionDateFrom } from '../accounts/deletion';
+import { deletionMail } from '../accounts/mails';
 import type { Account } from '../accounts/store';
+import { unsentMail } from '../mail/mailer';
 import type { Store } from '../store';
 import { createSubscriptions } from '../subscriptions/subscriptions';
 
@@ -26,13 +30,16 @@ function read<Value>(schema: z.ZodType<Value>, typed: string, what: string): Val
 
 const readEmail = (typed: string) => read(email, typed, 'an email address');
 
+/** Takes the notary's id too, for an account whose address nobody knows. */
 async function accountAt(store: Store, typed: string): Promise<Account> {
-  const account = await store.accounts.byEmail(readEmail(typed));
-  if (!account) throw new Error(`No account has the address ${typed}.`);
+  const { data: id } = z.uuid().safeParse(typed);
+  const account = await (id ? store.accounts.byId(id) : store.accounts.byEmail(readEmail(typed)));
+  if (!account) throw new Error(`No account has the ${id ? 'id' : 'address'} ${typed}.`);
   return account;
 }
 
-const subscriptionsIn = (store: Store) => createSubscriptions({ store, now: () => new Date() });
+const now = () => new Date();
+const subscriptionsIn = (store: Store) => createSubscriptions({ store, now });
 
 function describe({ status, plan, paidThrough, trialEndsAt }: Subscription): string {
   if (status === 'active') return `${plan} plan, paid through ${paidThrough}`;
@@ -42,13 +49,19 @@ function describe({ status, plan, paidThrough, trialEndsAt }: Subscription): str
 export const COMMANDS: Record<string, Command> = {
   show: {
     operands: ['EMAIL'],
-    summary: 'Show an account’s id, number of entries and subscription.',
+    summary: 'Show an account’s id, number of entries, subscription and address.',
     async run(connect, address) {
       const store = await connect();
-      const { id } = await accountAt(store, address);
+      const { id, email, emailConfirmed, deleteAt } = await accountAt(store, address);
       const { head } = await store.ledger.lookUp(id, []);
       const subscription = await subscriptionsIn(store).statusOf(id);
-      return `Notary: ${id}\nEntries: ${head.nextSeq - 1}\nSubscription: ${describe(subscription)}`;
+      return [
+        `Notary: ${id}`,
+        `Entries: ${head.nextSeq - 1}`,
+        `Subscription: ${describe(subscription)}`,
+        `Address: ${email}, ${emailConfirmed ? 'confirmed' : 'not confirmed'}`,
+        ...(deleteAt ? [`To be deleted: ${deleteAt}`] : []),
+      ].join('\n');
     },
   },
 
@@ -67,15 +80,43 @@ export const COMMANDS: Record<string, Command> = {
 
   move: {
     operands: ['EMAIL', 'NEW_EMAIL'],
-    summary: 'Move a locked account to another address, so that EMAIL can start a fresh journal.',
+    summary: 'Move an account to another address, and sign its devices out.',
     async run(connect, address, newAddress) {
       const destination = readEmail(newAddress);
       const store = await connect();
       const account = await accountAt(store, address);
-      if (destination === account.email || !(await store.accounts.changeEmail(account.id, destination))) {
+      if (await store.accounts.byEmail(destination))
         throw new Error(`${destination} already has an account.`);
-      }
+      const moved = { email: destination, emailConfirmed: false, signOut: {} };
+      await changeAccount(
+        { store, now },
+        () => store.accounts.byId(account.id),
+        () => moved,
+      );
       return `The journal is kept under ${destination}. ${account.email} is free to sign up again.`;
+    },
+  },
+
+  'after-restore': {
+    operands: [],
+    summary:
+      'Run on a restored database, before any server starts: ends every session, and restarts each deletion’s wait.',
+    async run(connect) {
+      const { accounts, unsentMails } = await connect();
+      await accounts.signEveryoneOut();
+
+      // `changedAt` stays, so that a phone that knows of a deletion called off can still say so.
+      const deleteAt = deletionDateFrom(now());
+      const waiting = await accounts.awaitingDeletion();
+      for (const account of waiting) {
+        await accounts.replace(account, { ...account, deleteAt });
+        await unsentMails.put(unsentMail(deletionMail(account.email, deleteAt), now()));
+      }
+      return [
+        'Every session and mailed code has ended. Each phone will ask for its password once.',
+        `Deletions that wait again, until ${deleteAt}: ${waiting.length}`,
+        'Repeat any grant, move or withdraw-key that came after the backup.',
+      ].join('\n');
     },
   },
 

@@ -1,19 +1,21 @@
 import type { Store } from '../store';
 import { postgresAccounts } from './accounts';
+import { postgresCodes } from './codes';
 import { onlyRow, type Database } from './database';
 import { postgresItems } from './items';
 import { postgresLedger } from './ledger';
 import { postgresLimiter } from './limiter';
 import { postgresMedia } from './media';
-import { postgresResetCodes } from './reset-codes';
 import { postgresSessions } from './sessions';
 import { postgresSigningKeys } from './signing-keys';
 import { postgresSubscriptions } from './subscriptions';
+import { postgresUnsentMails } from './unsent-mails';
 
 export const postgresStore = (database: Database): Store => ({
   accounts: postgresAccounts(database),
   sessions: postgresSessions(database),
-  resetCodes: postgresResetCodes(database),
+  codes: postgresCodes(database),
+  unsentMails: postgresUnsentMails(database),
   ledger: postgresLedger(database),
   media: postgresMedia(database),
   items: postgresItems(database),

@@ -14,6 +14,8 @@ export interface ReceiptSigner {
   sign(notaryId: string, head: LedgerHead): Receipt;
   /** Leaves the main thread free for other requests. */
   signInThreadPool(notaryId: string, head: LedgerHead): Promise<Receipt>;
+  /** For what is not a receipt, and must begin unlike one. */
+  signBytes(input: Uint8Array): Buffer;
 }
 
 /** Keys are 32 bytes in hex. */
@@ -32,6 +34,7 @@ export function createReceiptSigner(signingKey: string): ReceiptSigner {
 
   return {
     key: { keyId, publicKey },
+    signBytes: (input) => sign(null, input, privateKey),
     sign(notaryId, head) {
       const { input, signedWith } = receiptFor(notaryId, head);
       return signedWith(sign(null, input, privateKey));

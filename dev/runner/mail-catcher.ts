@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-import type { Mail } from '../../backend/mailer';
+import type { Mail } from '../../backend/mail/store';
 
 const print = ({ to, subject, text }: Mail) =>
   console.log(`\nMail to ${to}: ${subject}\n${text.trim().replace(/^/gm, '  ')}\n`);

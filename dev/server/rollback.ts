@@ -3,7 +3,7 @@ import type { Database } from '../../backend/postgres/database';
 const APPEND_ONLY = ['media', 'ledger', 'entries', 'corrections', 'signers', 'documents', 'signer_documents'];
 const CHANGEABLE = [
   'sessions',
-  'reset_codes',
+  'mailed_codes',
   'subscriptions',
   'purchases',
   'items',

@@ -8,7 +8,9 @@ import { createSlowHasher } from '../../backend/accounts/hashes';
 import { RATE_LIMITS, type RateLimits } from '../../backend/accounts/throttle';
 import { createApp, type Hosting } from '../../backend/app';
 import { listen } from '../../backend/http/listen';
-import { smtpMailer, type Mail } from '../../backend/mailer';
+import { createMailer } from '../../backend/mail/mailer';
+import { smtpDelivery } from '../../backend/mail/smtp';
+import type { Mail } from '../../backend/mail/store';
 import { QUOTA } from '../../backend/quota';
 import type { Services } from '../../backend/services';
 import { publishedKeys } from '../../backend/signing/published-keys';
@@ -57,16 +59,20 @@ export async function serve(
   const { port = 0, host = '127.0.0.1', smtpUrl, trustedProxies, viewerDirectory, ...chosen } = options;
   const log = chosen.log ?? pino({ level: 'error' }, process.stderr);
   const mails: Mail[] = [];
+  const deliver = smtpUrl
+    ? smtpDelivery(smtpUrl, 'Sealbook <mail@sealbook.test>')
+    : async (mail: Mail) => mails.push(mail);
+  const now = chosen.now ?? (() => new Date());
   const services: Services = {
     store,
     log,
-    mailer: smtpUrl ? smtpMailer(smtpUrl, log, 'Sealbook <mail@sealbook.test>') : (mail) => mails.push(mail),
+    mailer: createMailer(deliver, { store, log, now }),
     signer: createReceiptSigner(DEV_SIGNING_KEY),
     hasher: createSlowHasher(QUICK_HASH_COST),
     rateLimits: GENEROUS_LIMITS,
     quota: QUOTA,
     verifyPurchase: verifyFakePurchase,
-    now: () => new Date(),
+    now,
     ...chosen,
   };
   const app = createApp(services, { trustedProxies, viewerDirectory });

@@ -6,6 +6,9 @@ import {
   randomHex,
   randomCiphertext,
   refused,
+  replaceKeys,
+  requestAddressCode,
+  requestCode,
   signIn,
   signUp,
   tryLogin,
@@ -89,6 +92,56 @@ export function accountContract(server) {
     const reply = await notary.put('/account/password', passwordChangeOf(newSignUp()));
     expect(reply).toMatchObject(refused(401, 'wrong_credentials'));
     expect((await notary.get('/account/keys')).body).toEqual(notary.keys);
+  });
+
+  it('refuses a change whose two passwords are swapped', async () => {
+    const notary = await signUp(server);
+    const swapped = { ...passwordChangeOf(newSignUp()), loginSecret: notary.loginSecret };
+    expect(await notary.put('/account/password', swapped)).toMatchObject(refused(401, 'wrong_credentials'));
+  });
+
+  it('replaces a recovery key only while it is the one that the caller knew', async () => {
+    const notary = await signUp(server);
+    const replace = () =>
+      notary.put('/account/recovery-key', {
+        byRecoveryKey: randomCiphertext(),
+        replaces: notary.keys.byRecoveryKey,
+      });
+    const replies = await Promise.all([replace(), replace()]);
+    expect(replies.map(({ status }) => status).sort()).toEqual([204, 409]);
+  });
+
+  it('takes new keys under the same id, after which no earlier session, code or proof works', async () => {
+    const before = await signUp(server);
+    const code = await requestCode(server, before);
+    const after = await replaceKeys(server, before);
+    expect(after.notaryId).toBe(before.notaryId);
+    expect((await after.get('/account/keys')).body).toEqual(after.keys);
+
+    expect(await before.get('/entries')).toMatchObject(refused(401, 'session_ended'));
+    expect(await before.post('/auth/reset/confirm', { ...before, code })).toMatchObject(
+      refused(400, 'wrong_code'),
+    );
+    const device = await signIn(server, before, { prove: false });
+    expect((await device.post('/auth/prove', before)).status).toBe(401);
+    expect((await device.post('/auth/prove', after)).status).toBe(204);
+  });
+
+  it('moves to an address only with the code that went there, and tells the old one once', async () => {
+    const [notary, { email }] = [await signUp(server), newSignUp()];
+    const change = { ...passwordChangeOf(notary), email, code: await requestAddressCode(server, notary) };
+    expect(await notary.put('/account/email', change)).toMatchObject(refused(400, 'wrong_code'));
+
+    change.code = await requestAddressCode(server, notary, email);
+    expect((await notary.put('/account/email', change)).status).toBe(204);
+    expect((await notary.put('/account/email', change)).status).toBe(204);
+    expect([await tryLogin(server, notary), await tryLogin(server, change)]).toMatchObject([
+      { status: 401 },
+      { status: 200 },
+    ]);
+    expect(mailsTo(server, notary).slice(1)).toMatchObject([
+      { subject: 'Your Sealbook email address was changed' },
+    ]);
   });
 
   it('only rewraps the key when the password stays the same', async () => {

@@ -1,6 +1,17 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { clientOf, mailsTo, newSignUp, randomHex, refused, requestCode, signUp, tryLogin } from '../client';
+import {
+  clientOf,
+  mailsTo,
+  newSignUp,
+  randomHex,
+  refused,
+  requestAddressCode,
+  requestCode,
+  signIn,
+  signUp,
+  tryLogin,
+} from '../client';
 
 const WRONG_CODE = refused(400, 'wrong_code');
 
@@ -8,16 +19,29 @@ export function resetContract(server) {
   const confirm = ({ email }, code, loginSecret = randomHex()) =>
     clientOf(server).post('/auth/reset/confirm', { email, code, loginSecret, deviceName: 'New phone' });
 
-  it('changes the login and ends all sessions, but opens and destroys nothing', async () => {
+  it('changes nothing for the notary until the owner proof is shown', async () => {
     const notary = await signUp(server);
-    const loginSecret = randomHex();
-    const { body } = await confirm(notary, await requestCode(server, notary), loginSecret);
+    const { body } = await confirm(notary, await requestCode(server, notary));
+    const mailbox = clientOf(server, body.token);
 
     expect(body.keys).toEqual(notary.keys);
-    expect(await clientOf(server, body.token).get('/entries')).toMatchObject(refused(403, 'proof_needed'));
+    expect((await mailbox.post('/auth/prove', { ownerProof: randomHex() })).status).toBe(401);
+    expect(await mailbox.get('/entries')).toMatchObject(refused(403, 'proof_needed'));
+    expect((await notary.get('/sessions')).body.sessions).toHaveLength(1);
+    expect((await tryLogin(server, notary)).status).toBe(200);
+    expect(mailsTo(server, notary)).toHaveLength(1);
+  });
+
+  it('then changes the login and ends the other sessions, on any device given the new password', async () => {
+    const notary = await signUp(server);
+    const renewed = { ...notary, loginSecret: randomHex() };
+    await confirm(notary, await requestCode(server, notary), renewed.loginSecret);
+    const device = await signIn(server, renewed);
+
+    expect((await device.get('/account')).body).toMatchObject({ keys: notary.keys, emailConfirmed: true });
     expect(await notary.get('/entries')).toMatchObject(refused(401, 'session_ended'));
     expect((await tryLogin(server, notary)).status).toBe(401);
-    expect((await tryLogin(server, { ...notary, loginSecret })).status).toBe(200);
+    expect((await tryLogin(server, renewed)).status).toBe(200);
     expect(mailsTo(server, notary).at(-1).subject).toBe('Your Sealbook password was changed');
   });
 
@@ -42,24 +66,21 @@ export function resetContract(server) {
     const [code, loginSecret] = [await requestCode(server, notary), randomHex()];
     await confirm(notary, code, loginSecret);
     expect((await confirm(notary, code, loginSecret)).status).toBe(200);
-    expect(mailsTo(server, notary)).toHaveLength(2);
+    expect(mailsTo(server, notary)).toHaveLength(1);
   });
 
-  it('refuses a code that has expired or was replaced', async () => {
+  it('keeps a code good when another is asked for, and for 30 minutes', async () => {
     const notary = await signUp(server);
-    const [replaced, expired] = [await requestCode(server, notary), await requestCode(server, notary)];
-    expect(await confirm(notary, replaced)).toMatchObject(WRONG_CODE);
-    server.passTime(30 * millisecondsInMinute);
-    expect(await confirm(notary, expired)).toMatchObject(WRONG_CODE);
+    const [earlier, later] = [await requestCode(server, notary), await requestCode(server, notary)];
+    server.passTime(29 * millisecondsInMinute);
+    expect((await confirm(notary, earlier)).status).toBe(200);
+    server.passTime(millisecondsInMinute);
+    expect(await confirm(notary, later)).toMatchObject(WRONG_CODE);
   });
 
-  it.each([
-    [4, 200],
-    [5, 400],
-  ])('answers the right code after %i wrong tries with %i', async (tries, status) => {
-    const notary = await signUp(server);
-    const code = await requestCode(server, notary);
-    await Promise.all(Array.from({ length: tries }, () => confirm(notary, '00000000')));
-    expect((await confirm(notary, code)).status).toBe(status);
+  it('takes no code that was sent to confirm an address, or to another notary', async () => {
+    const [notary, other] = [await signUp(server), await signUp(server)];
+    expect(await confirm(notary, await requestAddressCode(server, notary))).toMatchObject(WRONG_CODE);
+    expect(await confirm(notary, await requestCode(server, other))).toMatchObject(WRONG_CODE);
   });
 }

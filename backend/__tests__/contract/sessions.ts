@@ -1,7 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import { sessionList } from '../../../src/core/formats/wire/accounts';
-import { refused, signIn, signUp } from '../client';
+import { newSignUp, refused, signIn, signUp } from '../client';
 
 export function sessionContract(server) {
   async function statusAfter(milliseconds, device) {
@@ -11,6 +11,7 @@ export function sessionContract(server) {
 
   it('lists the signed-in devices, and signs one out', async () => {
     const notary = await signUp(server);
+    await notary.get('/account');
     server.passTime(millisecondsInMinute);
     const viewer = await signIn(server, notary, { client: 'viewer' });
     const { sessions } = sessionList.parse((await notary.get('/sessions')).body);
@@ -22,6 +23,14 @@ export function sessionContract(server) {
     const signOut = () => notary.send('DELETE', `/sessions/${sessions[0].id}`);
     expect([await signOut(), await signOut()]).toMatchObject([{ status: 204 }, { status: 204 }]);
     expect(await viewer.get('/entries')).toMatchObject(refused(401, 'session_ended'));
+  });
+
+  it('lists no session whose reply was lost, or that was never proven', async () => {
+    const request = newSignUp();
+    await signUp(server, request);
+    const notary = await signUp(server, request);
+    await (await signIn(server, notary, { prove: false })).get('/account/keys');
+    expect((await notary.get('/sessions')).body.sessions).toMatchObject([{ current: true }]);
   });
 
   it.each(['phone', 'viewer'])('lets a %s end its own session, and no other', async (client) => {

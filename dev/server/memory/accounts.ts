@@ -1,20 +1,26 @@
-import type { Account, ResetCode, Session, SessionKey } from '../../../backend/accounts/store';
+import { forgetEverywhere } from './per-notary';
+import type { Account, MailedCode, Session, SessionKey, SignOut } from '../../../backend/accounts/store';
+import type { UnsentMail } from '../../../backend/mail/store';
 import type { Store } from '../../../backend/store';
 
-type AccountStores = Pick<Store, 'accounts' | 'sessions' | 'resetCodes'>;
+type AccountStores = Pick<Store, 'accounts' | 'sessions' | 'codes' | 'unsentMails'>;
 
 export function memoryAccounts(startTrial: (notaryId: string, endsAt: Date) => void): AccountStores {
   const accounts = new Map<string, Account>();
   const sessions = new Map<string, Session>();
-  const codes = new Map<string, ResetCode & { used: boolean }>();
+  const codes = new Map<string, MailedCode & { used?: boolean }>();
+  const closed = new Map<string, Date>();
+  const unsent = new Map<string, UnsentMail>();
 
   const withEmail = (email: string) => [...accounts.values()].find((account) => account.email === email);
   const isSession = (key: SessionKey) => (session: Session) =>
     session.notaryId === key.notaryId && session.id === key.id;
 
-  function updateAccount(id: string, change: (account: Account) => Partial<Account>) {
+  const isStale = ({ id, changedAt }: Account) => accounts.get(id)?.changedAt !== changedAt;
+
+  function setResetLogin(id: string, resetLoginHash: string | null) {
     const account = accounts.get(id);
-    if (account) accounts.set(id, { ...account, ...change(account) });
+    if (account) accounts.set(id, { ...account, resetLoginHash });
   }
 
   function updateSession(key: SessionKey, change: Partial<Session>) {
@@ -29,6 +35,12 @@ export function memoryAccounts(startTrial: (notaryId: string, endsAt: Date) => v
     }
   }
 
+  function signOutOf(id: string, { except }: SignOut) {
+    setResetLogin(id, null);
+    for (const [hash, code] of codes) if (code.notaryId === id && !code.used) codes.delete(hash);
+    endSessions(id, (session) => session.id !== except);
+  }
+
   return {
     accounts: {
       async add(account, trialEndsAt) {
@@ -39,53 +51,65 @@ export function memoryAccounts(startTrial: (notaryId: string, endsAt: Date) => v
       },
       byId: async (id) => accounts.get(id),
       byEmail: async (email) => withEmail(email),
-      async changeLogin(account, { loginHash, byPassword, keepSessionId }) {
-        if (accounts.get(account.id)?.loginHash !== account.loginHash) return false;
-        updateAccount(account.id, ({ keys }) => ({ loginHash, keys: { ...keys, byPassword } }));
-        if (loginHash !== account.loginHash) endSessions(account.id, ({ id }) => id !== keepSessionId);
-        return true;
+      async replace(before, after, signOut) {
+        if (isStale(before)) return 'stale';
+        if ((withEmail(after.email)?.id ?? after.id) !== after.id) return 'email_taken';
+        accounts.set(after.id, { ...after, resetLoginHash: accounts.get(after.id)?.resetLoginHash ?? null });
+        if (signOut) signOutOf(after.id, signOut);
+        return 'replaced';
       },
-      changeRecoveryKey: async (id, byRecoveryKey) =>
-        updateAccount(id, ({ keys }) => ({ keys: { ...keys, byRecoveryKey } })),
-      async changeEmail(id, email) {
-        if ((withEmail(email)?.id ?? id) !== id) return false;
-        updateAccount(id, () => ({ email }));
-        endSessions(id);
-        codes.delete(id);
-        return true;
+      awaitingDeletion: async (dueBy) =>
+        [...accounts.values()].filter(({ deleteAt }) => deleteAt && (!dueBy || new Date(deleteAt) <= dueBy)),
+      async close(account, at) {
+        if (isStale(account)) return false;
+        signOutOf(account.id, {});
+        closed.set(account.id, at);
+        forgetEverywhere(account.id);
+        return accounts.delete(account.id);
       },
+      closedAt: async (id) => closed.get(id),
+      eraseClosed: async () => {},
+      signEveryoneOut: async () => accounts.forEach(({ id }) => signOutOf(id, {})),
     },
 
     sessions: {
-      async add(session, tokenHash, loginHash) {
+      async add(session, tokenHash, { loginHash, proofHash }) {
         endSessions(session.notaryId, ({ expiresAt }) => expiresAt <= session.createdAt);
-        if (accounts.get(session.notaryId)?.loginHash !== loginHash) return false;
+        const account = accounts.get(session.notaryId);
+        if (account?.loginHash !== loginHash || account.proofHash !== proofHash) return false;
         sessions.set(tokenHash, session);
         return true;
       },
       byToken: async (tokenHash) => sessions.get(tokenHash),
       ofNotary: async (id) => [...sessions.values()].filter(({ notaryId }) => notaryId === id),
-      renew: async (key, lastSeenAt, expiresAt) => updateSession(key, { lastSeenAt, expiresAt }),
-      markProven: async (key) => updateSession(key, { proven: true }),
+      renew: async (key, lastSeenAt, expiresAt) => updateSession(key, { used: true, lastSeenAt, expiresAt }),
+      markProven: async (key) => updateSession(key, { proven: true, resetLoginHash: null }),
       remove: async (key) => endSessions(key.notaryId, isSession(key)),
     },
 
-    resetCodes: {
-      async put(notaryId, codeHash, expiresAt) {
-        codes.set(notaryId, { codeHash, expiresAt, tries: 0, used: false });
-      },
-      async countTry(notaryId) {
-        const code = codes.get(notaryId);
-        return code && { ...code, tries: ++code.tries };
-      },
-      async redeem(notaryId, codeHash, loginHash) {
-        const code = codes.get(notaryId);
-        if (code?.codeHash !== codeHash || code.used) return false;
+    codes: {
+      add: async (code) => void codes.set(code.longHash, code),
+      find: async (notaryId, hash) =>
+        [...codes.values()].find(
+          (code) => code.notaryId === notaryId && [code.shortHash, code.longHash].includes(hash),
+        ),
+      async redeem({ notaryId, longHash }, resetLoginHash) {
+        const code = codes.get(longHash);
+        if (!code || code.used) return false;
         code.used = true;
-        updateAccount(notaryId, () => ({ loginHash }));
-        endSessions(notaryId);
+        setResetLogin(notaryId, resetLoginHash);
         return true;
       },
+    },
+
+    unsentMails: {
+      put: async (mail) => void unsent.set(mail.id, mail),
+      due: async (now, limit) =>
+        [...unsent.values()]
+          .filter(({ dueAt }) => dueAt <= now)
+          .sort((a, b) => +a.dueAt - +b.dueAt)
+          .slice(0, limit),
+      remove: async (id) => void unsent.delete(id),
     },
   };
 }

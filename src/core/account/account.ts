@@ -2,26 +2,29 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import { ExplainedError } from '../errors';
-import { credentialsOf, newCredentialsOf, readEmail, readResetCode } from './credentials';
+import { credentialsOf, readCode } from './credentials';
+import type { KeyChain } from './key-chain';
 import { launch, launchFaultOf, type LaunchFault } from './launch';
+import { endLeftoverSession } from './leftover-session';
 import { logIn, logInByResetCode, logOut, type Login } from './login';
+import { newCredentialsOf } from './new-password';
 import type { AccountPorts } from './ports';
 import { recoveryOf, type Recovery } from './recovery';
+import { forgetReset, requestReset, resetAwaited } from './reset-request';
 import type { SignedInAccount } from './saved-account';
 import { openSession, type Session } from './session';
-import { signIn, signInWithKey } from './sign-in';
-import { checkBackup, signOutObstacle, wipePhone } from './sign-out';
-import { signUp } from './sign-up';
-import type { AccountKey } from '../formats/encryption/keys';
+import { signIn, signInWithKeys } from './sign-in';
+import { checkBackup, wipePhone } from './sign-out';
+import { signUp, startAgain } from './sign-up';
+import type { RecoveryKey } from '../formats/encryption/recovery-key';
 import type { Watchable } from '../model/journal';
-import { createApi } from '../sync/api/api';
 
 export type AccountState =
   | { status: 'starting' }
   | { status: 'failed'; fault: LaunchFault }
   /** `setAside`: a journal was found that this phone has no key for. */
   | { status: 'signed-out'; setAside?: boolean }
-  /** The password was reset, and the account key is not yet wrapped under the new one. */
+  /** A password was set by mail. It takes effect once the account key is found. */
   | { status: 'needs-key'; recovery: Recovery; cancel(): void }
   /** `justSignedIn`: opened with a password rather than at launch. */
   | { status: 'open'; session: Session; justSignedIn: boolean };
@@ -34,10 +37,12 @@ export interface Account {
   signUp(email: string, password: string): Promise<void>;
   signIn(email: string, password: string): Promise<void>;
   requestReset(email: string): Promise<void>;
-  /** Also works while the journal is open, which then stays open. */
-  resetPassword(email: string, code: string, newPassword: string): Promise<void>;
-  /** Wipes the phone, drafts included. Rejects while anything is unsynced. */
-  signOut(): Promise<void>;
+  /** The address for which this phone asked for a code that is still good. */
+  resetAwaited(): Promise<string | null>;
+  /** Also works while the journal is open, which then stays open. A locked phone needs the recovery key too. */
+  resetPassword(email: string, code: string, newPassword: string, recoveryKey?: RecoveryKey): Promise<void>;
+  /** Wipes the phone once the server has confirmed that it holds everything, unless cancelled by then. */
+  signOut(cancelled?: AbortSignal): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -76,17 +81,23 @@ export function createAccount(ports: AccountPorts): Account {
       fail,
     );
 
-  const recover = inTurn(async (login: Login, accountKey: AccountKey) => {
+  const recover = inTurn(async (login: Login, chain: KeyChain) => {
     requireSignedOut();
-    await open(await signInWithKey(ports, login, accountKey));
+    await open(await signInWithKeys(ports, login, chain));
   });
 
-  async function enter(login: Login) {
+  const restart = inTurn(async (login: Login) => {
+    requireSignedOut();
+    await enter(await startAgain(ports, login));
+  });
+
+  async function enter(login: Login): Promise<void> {
+    await endLeftoverSession(ports);
     const account = await signIn(ports, login);
     if (account) return open(account);
     become({
       status: 'needs-key',
-      recovery: recoveryOf(cryptography, login, recover),
+      recovery: recoveryOf(ports, login, recover, restart),
       cancel: inTurn(async () => {
         if (state.getState().status !== 'needs-key') return;
         become({ status: 'signed-out' });
@@ -106,6 +117,7 @@ export function createAccount(ports: AccountPorts): Account {
     start: inTurn(async () => {
       if (sessionIn(state.getState())) return;
       await launch(ports).then(({ session, setAside }) => {
+        if (!session) void endLeftoverSession(ports);
         become(
           session ? { status: 'open', session, justSignedIn: false } : { status: 'signed-out', setAside },
         );
@@ -113,36 +125,37 @@ export function createAccount(ports: AccountPorts): Account {
     }),
     signUp: inTurn(async (email, password) => {
       requireSignedOut();
-      await enter(await signUp(ports, email, password));
+      await enter(await signUp(ports, await newCredentialsOf(cryptography, email, password)));
     }),
     signIn: inTurn(async (email, password) => {
       requireSignedOut();
       await enter(await logIn(ports, await credentialsOf(cryptography, email, password)));
     }),
-    async requestReset(email) {
-      await createApi(ports.transport).send('POST', '/auth/reset', { body: { email: readEmail(email) } });
-    },
-    resetPassword: inTurn(async (email, typedCode, newPassword) => {
+    requestReset: (email) => requestReset(ports, email),
+    resetAwaited: () => resetAwaited(ports),
+    resetPassword: inTurn(async (email, typedCode, newPassword, recoveryKey) => {
       const session = sessionIn(state.getState());
-      if (session?.email !== email) requireSignedOut();
-      const code = readResetCode(typedCode);
-      const login = await logInByResetCode(
-        ports,
-        await newCredentialsOf(cryptography, email, newPassword),
-        code,
-      );
-      await (session ? session.adopt(login) : enter(login));
+      if (!session) requireSignedOut();
+      const code = readCode(typedCode);
+      const credentials = await newCredentialsOf(cryptography, email, newPassword);
+      const login = await logInByResetCode(ports, credentials, code);
+      await (session ? session.adopt(login, recoveryKey) : enter(login));
+      await forgetReset(ports);
     }),
-    signOut: inTurn(async () => {
+    signOut: inTurn(async (cancelled) => {
       const session = sessionIn(state.getState());
       if (!session) return;
-      await checkBackup(session);
-      const obstacle = signOutObstacle(session);
+      const obstacle = await checkBackup(session);
+      if (cancelled?.aborted) return;
       if (obstacle) throw new ExplainedError(obstacle);
-      await close()
-        .then(() => wipePhone(ports, session.email))
-        .then(() => become({ status: 'signed-out' }), fail);
-      void logOut(session.api);
+      try {
+        await close();
+        await wipePhone(ports, session.email);
+      } catch (error) {
+        return fail(error);
+      }
+      become({ status: 'signed-out' });
+      await endLeftoverSession(ports);
     }),
     close: inTurn(close),
   };

@@ -1,23 +1,31 @@
-import { credentialsOf, newCredentialsOf } from './credentials';
-import { FieldError } from './field-error';
+import { credentialsOf } from './credentials';
+import { blameField, FieldError } from './field-error';
 import type { Keyring } from './keyring';
+import { replacementFor } from './new-password';
 import { sendPassword } from './send-password';
 import { wrapKey } from '../formats/encryption/wrapped-key';
 import { wrappedKeys } from '../formats/wire/accounts';
 import { isRefusal } from '../sync/api/api';
 
 export async function changePassword(keyring: Keyring, password: string, newPassword: string): Promise<void> {
-  const { ports, api } = keyring;
+  const { ports, api, opens } = keyring;
   const { email, accountKey, keys: ours } = keyring.saved();
-  if (password && password === newPassword)
-    throw new FieldError('newPassword', 'Choose a password that differs from your current one.');
   const current = await credentialsOf(ports.cryptography, email, password);
-  const next = await newCredentialsOf(ports.cryptography, email, newPassword);
+  const next = await replacementFor(ports.cryptography, email, password, newPassword);
 
   const theirs = await api.json(wrappedKeys, 'GET', '/account/keys');
-  const byPassword = await wrapKey(ports, next.wrapping, accountKey, [ours.byPassword, theirs.byPassword]);
-  await sendPassword(api, current, next, byPassword).catch((error: unknown) => {
-    throw isRefusal(error, 'wrong_credentials') ? new FieldError('password', error.message) : error;
-  });
+  let byPassword = await wrapKey(ports, next.wrapping, accountKey, [ours.byPassword, theirs.byPassword]);
+  try {
+    await sendPassword(api, current, next, { byPassword });
+  } catch (error) {
+    const isSetAlready =
+      isRefusal(error, 'wrong_credentials') && (await opens(next.wrapping, theirs.byPassword));
+    if (!isSetAlready) blameField(error);
+
+    const wasReplyLost = await opens(current.wrapping, ours.byPassword);
+    if (!wasReplyLost)
+      throw new FieldError('newPassword', 'This is your password already. Are the two swapped?');
+    byPassword = theirs.byPassword;
+  }
   await keyring.update(({ keys }) => ({ keys: { ...keys, byPassword }, passwordRolledBack: false }));
 }

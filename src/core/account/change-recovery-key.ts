@@ -21,9 +21,11 @@ export async function adoptRecoveryKey({ ports, saved, update }: Keyring, key: R
   const byRecoveryKey = await wrapKey(ports, recoveryWrappingKeyOf(key), accountKey, [
     replaced.byRecoveryKey,
   ]);
-  await update(({ keys }) => ({
+  await update(({ keys, recoveryKeyUnsent, recoveryKeyReplaces }) => ({
     keys: { ...keys, byRecoveryKey },
     proposedRecoveryKey: undefined,
     recoveryKeyUnsent: true,
+    recoveryKeyReplaces: recoveryKeyUnsent ? recoveryKeyReplaces : keys.byRecoveryKey,
+    recoveryKeyOvertaken: false,
   }));
 }

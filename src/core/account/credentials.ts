@@ -1,9 +1,10 @@
 import { FieldError } from './field-error';
-import { passwordWeakness } from './weak-password';
 import { passwordKeysOf, type PasswordKeys } from '../formats/encryption/password-keys';
-import { email as emailAddress, RESET_CODE_DIGITS } from '../formats/wire/accounts';
+import { CODE_DIGITS, email as emailAddress, LONG_CODE_DIGITS } from '../formats/wire/accounts';
 import type { Cryptography } from '../ports/cryptography';
 import { tidy } from '../rules/typing/parsed';
+
+export const SHORTEST_PASSWORD = 12;
 
 export interface Credentials extends PasswordKeys {
   email: string;
@@ -20,11 +21,13 @@ export function readEmail(typed: string): string {
 }
 
 /** Takes the digits with any separators, or the whole email pasted around them. */
-export function readResetCode(typed: string): string {
-  const runs = tidy(typed).split(/\D+/);
-  const code = [runs.join(''), ...runs].find(({ length }) => length === RESET_CODE_DIGITS);
+export function readCode(typed: string): string {
+  const text = tidy(typed);
+  const code = [text, ...(/\d{4}(-\d{4}){4}/.exec(text) ?? []), ...text.split(/\D+/)]
+    .map((part) => part.replace(/\D/g, ''))
+    .find(({ length }) => length === CODE_DIGITS || length === LONG_CODE_DIGITS);
   if (code) return code;
-  throw new FieldError('code', `Enter the ${RESET_CODE_DIGITS} digits from the email.`);
+  throw new FieldError('code', `Enter the ${CODE_DIGITS} digits from the email.`);
 }
 
 export async function credentialsOf(
@@ -35,15 +38,4 @@ export async function credentialsOf(
   const email = readEmail(typedEmail);
   if (!password) throw new FieldError('password', 'Enter your password.');
   return { email, ...(await passwordKeysOf(cryptography, email, password)) };
-}
-
-/** For a password that is being chosen. It will guard the account key, so a weak one is refused. */
-export async function newCredentialsOf(
-  cryptography: Cryptography,
-  typedEmail: string,
-  password: string,
-): Promise<Credentials> {
-  const weakness = passwordWeakness(password, readEmail(typedEmail));
-  if (weakness) throw new FieldError('newPassword', weakness);
-  return credentialsOf(cryptography, typedEmail, password);
 }

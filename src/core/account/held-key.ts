@@ -4,8 +4,7 @@ import { fromHex, toHex, toUtf8 } from '../bytes';
 import type { AccountKey } from '../formats/encryption/keys';
 import type { Secrets } from '../ports/secrets';
 
-// An account key kept apart from any session: from before a sign-up is sent, or after the database is gone.
-// Alone it signs nobody in, but it may be the last way back after a reset, so each address has its own.
+// A sign-up's key, kept from before it is sent so that it can be sent again. It signs nobody in.
 
 const nameFor = (email: string) => `held-key-${toHex(sha256(toUtf8(email)))}`;
 

@@ -3,7 +3,7 @@ import type { Session } from './session';
 
 function startSyncing({ journal: { sync }, status, syncKeys }: Session) {
   sync.status.subscribe((now, before) => {
-    if (before.running && !now.running && now.online && !status.getState().ended) void syncKeys();
+    if (before.running && !now.running && now.online) void syncKeys();
   });
   status.subscribe((now, before) => {
     if (before.ended && !now.ended) void sync.now();

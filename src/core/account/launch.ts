@@ -1,12 +1,9 @@
 import { toHex } from '../bytes';
-import { holdKey } from './held-key';
-import { logOut } from './login';
 import type { AccountPorts } from './ports';
-import { forgetAccount, readSavedAccount, type SignedInAccount } from './saved-account';
+import { readSavedAccount, type SignedInAccount } from './saved-account';
 import { openSession, type Session } from './session';
 import { wipePhone } from './sign-out';
 import { NotEncryptedError, WrongDatabaseKeyError } from '../ports/sqlite';
-import { createApi } from '../sync/api/api';
 
 export type LaunchFault = 'keys-unreadable' | 'not-encrypted' | 'journal-unreadable';
 
@@ -22,15 +19,6 @@ async function setDatabaseAside(ports: AccountPorts, account?: SignedInAccount) 
   // A damaged file is refused like a wrong key, and could only ever be repaired with the key it had.
   if (account) await ports.secrets.write(`set-aside-${suffix}`, toHex(account.databaseKey));
   await ports.sqlite.setAside(suffix);
-}
-
-async function dropSession(
-  { secrets, transport }: AccountPorts,
-  { email, accountKey, token }: SignedInAccount,
-) {
-  await holdKey(secrets, email, accountKey);
-  await forgetAccount(secrets);
-  void logOut(createApi(transport, { token: () => token }));
 }
 
 /** Opens what the last run left, without the network. With no session, it leaves no database in the way. */
@@ -52,6 +40,6 @@ export async function launch(ports: AccountPorts): Promise<{ session?: Session; 
 
   if (hasDatabase) await setDatabaseAside(ports, account);
   // An iPhone keeps secrets when the app is deleted. Whoever installs it next must sign in.
-  if (account) await dropSession(ports, account);
+  if (account) await wipePhone(ports, account.email);
   return { setAside: hasDatabase };
 }

@@ -1,14 +1,17 @@
 import { toHex } from '../bytes';
 import { type Credentials } from './credentials';
-import { FieldError } from './field-error';
+import { blameField } from './field-error';
 import type { SignInPorts } from './ports';
 import { ownerProofOf, type AccountKey } from '../formats/encryption/keys';
+import type { PasswordKeys } from '../formats/encryption/password-keys';
 import { grant, type Grant, type SignedInDevice, type WrappedKeys } from '../formats/wire/accounts';
-import { createApi, isRefusal, type Api } from '../sync/api/api';
+import { createApi, type Api } from '../sync/api/api';
 
 /** A session that the server has just granted. It opens nothing without the account key. */
 export interface Login extends Grant {
   credentials: Credentials;
+  /** What the server takes until then, when `credentials` are to replace it. */
+  outgoing?: PasswordKeys;
   api: Api;
 }
 
@@ -46,10 +49,7 @@ export const logInByResetCode = (
   ports: SignInPorts,
   credentials: Credentials,
   code: string,
-): Promise<Login> =>
-  requestLogin(ports, '/auth/reset/confirm', credentials, { code }).catch((error: unknown) => {
-    throw isRefusal(error, 'wrong_code') ? new FieldError('code', error.message) : error;
-  });
+): Promise<Login> => requestLogin(ports, '/auth/reset/confirm', credentials, { code }).catch(blameField);
 
 /** Never rejects: the device forgets its token whether or not the server hears of it. */
 export async function logOut(api: Api): Promise<void> {

@@ -16,7 +16,7 @@ const ADVICE = [
   'This key opens your notary journal if you forget your password. Sealbook has no copy of it.',
   'To use it, choose “Forgot your password?” in the app, enter the code you get by email, and then enter this key.',
   'Keep it locked away with your seal, apart from your phone. Support will never ask for it.',
-  'It works from when you confirm it in the app until you make a new one.',
+  'It works once you have confirmed it and the app has synced, until you make a new one or report a phone lost.',
 ];
 
 const CSS = `

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { fromHex, toHex } from '../bytes';
 import type { AccountKey, DatabaseKey } from '../formats/encryption/keys';
 import { digest, id } from '../formats/values';
-import { wrappedKeys } from '../formats/wire/accounts';
+import { accountDetails, wrappedKeys } from '../formats/wire/accounts';
 import type { Secrets } from '../ports/secrets';
 
 // One secret holds it all, so that each change is atomic and a database can belong to only one account.
@@ -17,16 +17,27 @@ const signedIn = z.object({
   stage: z.literal('signed-in'),
   email: z.string(),
   accountKey: hexKey<AccountKey>(),
+  earlierKeys: z.array(hexKey<AccountKey>()).default([]),
   databaseKey: hexKey<DatabaseKey>(),
   notaryId: id,
   token: z.string(),
   keys: wrappedKeys,
+  /** As the server last gave them. */
+  details: accountDetails
+    .pick({ emailConfirmed: true, deleteAt: true, changedAt: true, snapshot: true })
+    .optional(),
   /** The server had a profile at sign-in, so Setup must wait for it rather than ask again. */
   expectsProfile: z.boolean(),
   /** Setup showed this key, and it may already be on paper. */
   proposedRecoveryKey: z.string().optional(),
   recoveryKeyUnsent: z.boolean(),
+  /** What the server had when the unsent key was made. */
+  recoveryKeyReplaces: z.string().nullish(),
+  recoveryKeyOvertaken: z.boolean().optional(),
   ended: z.boolean(),
+  /** The account has a key that this phone lacks. */
+  reported: z.enum(['locked', 'disputed']).optional(),
+  deleted: z.boolean().optional(),
   passwordRolledBack: z.boolean(),
 });
 

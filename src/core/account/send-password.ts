@@ -6,13 +6,13 @@ export async function sendPassword(
   api: Api,
   current: PasswordKeys,
   next: PasswordKeys,
-  byPassword: string,
+  wrapped: { byPassword: string; earlier?: string },
 ): Promise<void> {
   await api.send('PUT', '/account/password', {
     body: {
       currentLoginSecret: toHex(current.loginSecret),
       loginSecret: toHex(next.loginSecret),
-      byPassword,
+      ...wrapped,
     },
   });
 }

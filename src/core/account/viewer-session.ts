@@ -1,6 +1,7 @@
 import { ExplainedError } from '../errors';
 import { credentialsOf } from './credentials';
 import { wrongPassword } from './field-error';
+import { unwrapChain } from './key-chain';
 import { logIn, logOut } from './login';
 import type { SignInPorts } from './ports';
 import { proveOwnership } from './prove-ownership';
@@ -29,17 +30,17 @@ export async function openViewerSession(
   const credentials = await credentialsOf(cryptography, email, password);
   const login = await logIn(ports, credentials, 'viewer');
 
-  const accountKey = await unwrapKey(cryptography, credentials.wrapping, login.keys.byPassword);
-  if (!accountKey) {
+  const chain = await unwrapChain(cryptography, credentials.wrapping, login.keys, 'byPassword');
+  if (!chain) {
     await logOut(login.api);
     throw new ExplainedError(
       'Your password was reset. Unlock your journal in the Sealbook app first, then sign in here.',
     );
   }
-  await proveOwnership(login.api, accountKey);
+  await proveOwnership(login.api, chain.accountKey);
 
   const api = createApi(transport, { token: () => login.token, onEnded });
-  const keys = await journalKeysOf(cryptography, accountKey);
+  const keys = await journalKeysOf(cryptography, chain.accountKey, chain.earlierKeys);
   return {
     source: remoteSource({ api, keys, cryptography, notaryId: login.notaryId }),
     async checkPassword(typed) {

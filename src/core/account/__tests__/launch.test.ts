@@ -5,7 +5,7 @@ import { toHex } from '../../bytes';
 import { NotEncryptedError } from '../../ports/sqlite';
 import { readSavedAccount } from '../saved-account';
 import { testInterrupted } from './interruptions';
-import { newEmail, PASSWORD, phonesAndServer } from './phones';
+import { PASSWORD, phonesAndServer } from './phones';
 
 const { newNotary, signedIn, reset } = phonesAndServer();
 
@@ -94,17 +94,18 @@ testInterrupted('a damaged database is set aside with its key', async (cut) => {
   expect([...secrets.stored.values()]).toContain(toHex(databaseKey));
 });
 
-test('an app installed again must sign in, but its old key still serves after a reset', async () => {
-  const { phone, email } = await newNotary();
+test('an app installed again must sign in, and the mailbox alone will not do', async () => {
+  const { phone, email, recoveryKey } = await newNotary();
+  const { accountKey } = await readSavedAccount(phone.device.secrets);
   await phone.account.close();
   await phone.device.sqlite.erase();
   expect((await phone.launch()).state).toEqual({ status: 'signed-out', setAside: false });
+  expect([...phone.device.secrets.stored.values()].join()).not.toContain(toHex(accountKey));
 
-  // Someone who has forgotten their password may well try a new account first.
-  await phone.account.signUp(newEmail(), PASSWORD);
-  await phone.account.signOut();
-
-  expect(await (await reset(phone, email)).names()).toEqual(['First']);
+  expect((await reset(phone, email)).state.status).toBe('needs-key');
+  await phone.state.recovery.withRecoveryKey(recoveryKey);
+  expect(await phone.names()).toEqual(['First']);
+  expect(await phone.session.devices()).toHaveLength(1);
   await phone.account.signOut();
   expect(phone.device.secrets.stored.size).toBe(0);
 });

@@ -5,6 +5,7 @@ import { nodeDevice } from '../../../../dev/node/devices';
 import { SAMPLE_COMMISSION, sampleEntry } from '../../../../dev/samples/entries';
 import { startScratchServer } from '../../../../dev/server/start';
 import { createAccount, sessionOf } from '../account';
+import { readSavedAccount, saveAccount } from '../saved-account';
 import { saveCommission } from '../setup';
 import { interruptible } from './interruptions';
 
@@ -57,6 +58,14 @@ class Phone {
     return items.map(({ signerNames }) => signerNames[0].split(' ').at(-1));
   }
 
+  /** As when the key that signed it has been withdrawn. */
+  async spoilSnapshot() {
+    const saved = await readSavedAccount(this.device.secrets);
+    saved.details.snapshot.text += ' ';
+    await saveAccount(this.device.secrets, saved);
+    await this.launch();
+  }
+
   async newRecoveryKey() {
     const key = await this.session.proposeRecoveryKey();
     await this.session.confirmRecoveryKey(key);
@@ -65,7 +74,7 @@ class Phone {
 }
 
 /** The real server for one test file, and phones that talk to it. */
-export function phonesAndServer() {
+export function phonesAndServer(options) {
   const phones = [];
   const world = {
     server: undefined,
@@ -94,9 +103,11 @@ export function phonesAndServer() {
 
     mailsTo: (email) => world.server.mails.filter(({ to }) => to === email),
 
+    lastCodeTo: (email) => /\d{8}/.exec(world.mailsTo(email).at(-1).text)[0],
+
     async mailedCode(phone, email) {
       await phone.account.requestReset(email);
-      return /\d{8}/.exec(world.mailsTo(email).at(-1).text)[0];
+      return world.lastCodeTo(email);
     },
 
     async reset(phone, email, password = NEW_PASSWORD) {
@@ -105,7 +116,7 @@ export function phonesAndServer() {
     },
   };
 
-  beforeAll(async () => void (world.server = await startScratchServer()));
+  beforeAll(async () => void (world.server = await startScratchServer(options)));
   afterAll(() => world.server.stop());
   afterEach(() =>
     Promise.all(phones.splice(0).map(({ account, device }) => account.close().then(device.discard))),

@@ -1,9 +1,11 @@
 import { testInterrupted } from './interruptions';
 import { NEW_PASSWORD, newEmail, PASSWORD, phonesAndServer } from './phones';
+import { SAMPLE_COMMISSION } from '../../../../dev/samples/entries';
 import { fromUtf8 } from '../../bytes';
 import { formatRecoveryKey, newRecoveryKey } from '../../formats/encryption/recovery-key';
 import { createApi } from '../../sync/api/api';
 import { recoverySheetText } from '../recovery-sheet';
+import { saveCommission } from '../setup';
 
 const world = phonesAndServer();
 const { newPhone, newNotary, signedIn, mailedCode, mailsTo, reset } = world;
@@ -77,6 +79,46 @@ test('a wrong code changes nothing, and a used one cannot set another password',
   );
 });
 
+test('a phone remembers over a restart that it awaits a code, while the code lasts', async () => {
+  const [{ email }, phone] = [await newNotary(), await newPhone()];
+  const code = await mailedCode(phone, email);
+  expect(await (await phone.launch()).account.resetAwaited()).toBe(email);
+  phone.device.clock.set(new Date(Date.now() + 31 * 60_000));
+  expect(await phone.account.resetAwaited()).toBeNull();
+
+  await mailedCode(phone, email);
+  await phone.account.resetPassword(email, code, NEW_PASSWORD);
+  expect([phone.state.status, await phone.account.resetAwaited()]).toEqual(['needs-key', null]);
+});
+
+describe('a reset before Setup has made a recovery key', () => {
+  async function halfSetUp() {
+    const [first, email] = [await newPhone(), newEmail()];
+    await first.account.signUp(email, PASSWORD);
+    await saveCommission(first.journal, SAMPLE_COMMISSION);
+    await first.sync();
+    return { first, email, phone: await reset(await newPhone(), email) };
+  }
+
+  testInterrupted('can start again at the same address', async (cut) => {
+    const { first, email, phone } = await halfSetUp();
+    await cut(phone, phone.state.recovery.startAgain);
+    if (phone.state.status === 'signed-out')
+      await phone.account.signIn(email, NEW_PASSWORD).catch(() => phone.account.signUp(email, NEW_PASSWORD));
+    await phone.state.recovery?.startAgain();
+    expect(phone.journal.notaryId).not.toBe(first.journal.notaryId);
+    expect((await signedIn(email, NEW_PASSWORD)).session.expectsProfile).toBe(false);
+  });
+
+  test('cannot once an entry is stored', async () => {
+    const { first, email, phone } = await halfSetUp();
+    await first.record('First');
+    await first.sync();
+    await expect(phone.state.recovery.startAgain()).rejects.toThrow('holds a journal');
+    expect(await (await signedIn(email)).names()).toEqual(['First']);
+  });
+});
+
 test('the mailbox alone neither reads nor destroys', async () => {
   const { email, recoveryKey } = await newNotary();
   const other = await newPhone();
@@ -84,6 +126,7 @@ test('the mailbox alone neither reads nor destroys', async () => {
   const requests = jest.spyOn(other.device, 'transport');
   const { recovery, cancel } = (await reset(other, email)).state;
 
+  expect(recovery.startAgain).toBeUndefined();
   await expect(recovery.fromOtherPhone()).rejects.toThrow('Not unlocked yet');
   await expect(recovery.withPreviousPassword(email, NEW_PASSWORD)).rejects.toThrow('doesn’t open');
   await expect(recovery.withRecoveryKey(newRecoveryKey(other.device.cryptography))).rejects.toThrow(

@@ -53,7 +53,11 @@ describe('signing up', () => {
     const [phone, email] = [await newPhone(), newEmail()];
     const signUp = () => phone.account.signUp(email, PASSWORD);
     await cut(phone, signUp);
-    if (phone.state.status !== 'open') await signUp();
+    if (phone.state.status !== 'open')
+      await signUp().catch(({ message }) => {
+        expect(message).toContain('Sign in instead');
+        return phone.account.signIn(email, PASSWORD);
+      });
     expect((await signedIn(email)).journal.notaryId).toBe(phone.journal.notaryId);
   });
 });
@@ -126,33 +130,36 @@ describe('signing in', () => {
     await phone.record('Unsynced');
     await expect(phone.account.signIn(other.email, PASSWORD)).rejects.toThrow('already holds a journal');
     await expect(phone.account.signUp(newEmail(), PASSWORD)).rejects.toThrow('already holds a journal');
-    await expect(reset(phone, other.email)).rejects.toThrow('already holds a journal');
+    await expect(reset(phone, other.email)).rejects.toThrow('different journal');
 
     expect(await (await phone.launch()).names()).toEqual(['Unsynced', 'First']);
     expect(await (await signedIn(other.email)).names()).toEqual(['First']);
   });
 
   let notary;
-  testInterrupted('restores the journal', async (cut) => {
+  testInterrupted('restores the journal, and is listed once', async (cut) => {
     notary ??= await newNotary();
-    const phone = await newPhone();
+    const name = newEmail();
+    const phone = await newPhone(name);
     const signIn = () => phone.account.signIn(notary.email, PASSWORD);
     await cut(phone, signIn);
     if (phone.state.status !== 'open') await signIn();
     expect(await phone.names()).toEqual(['First']);
+    expect((await phone.session.devices()).filter(({ deviceName }) => deviceName === name)).toHaveLength(1);
   });
 });
 
-test('the viewer reads with the password, and is shut out by a reset', async () => {
-  const { phone, email } = await newNotary();
+test('the viewer reads with the password, not with one set by mail, and is shut out by a reset', async () => {
+  const { phone, email, recoveryKey } = await newNotary();
   const onEnded = jest.fn();
   const { source } = await openViewerSession(phone.device, email, PASSWORD, onEnded);
   expect((await source.summaries({}, { limit: 5 })).items).toHaveLength(1);
 
-  await reset(await newPhone(), email);
-  await expect(source.summaries({}, { limit: 5 })).rejects.toThrow('signed out');
-  expect(onEnded).toHaveBeenCalled();
+  const { recovery } = (await reset(await newPhone(), email)).state;
   await expect(openViewerSession(phone.device, email, NEW_PASSWORD, onEnded)).rejects.toThrow(
     'Unlock your journal',
   );
+  await recovery.withRecoveryKey(recoveryKey);
+  await expect(source.summaries({}, { limit: 5 })).rejects.toThrow('signed out');
+  expect(onEnded).toHaveBeenCalled();
 });

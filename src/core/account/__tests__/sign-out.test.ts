@@ -1,9 +1,10 @@
 import { testInterrupted } from './interruptions';
 import { newEmail, PASSWORD, phonesAndServer } from './phones';
 import { forgetNotary, snapshotNotary } from '../../../../dev/server/rollback';
+import { endLeftoverSession } from '../leftover-session';
 
 const world = phonesAndServer();
-const { newPhone, newNotary, signedIn } = world;
+const { newPhone, newNotary, signedIn, reset } = world;
 
 const isWiped = async ({ state, device }) =>
   state.status === 'signed-out' && device.secrets.stored.size === 0 && !(await device.sqlite.exists());
@@ -28,13 +29,33 @@ test.each([
   expect(await isWiped(phone)).toBe(true);
 });
 
-test('a synced phone signs out offline, and the next notary finds nothing', async () => {
-  const { phone } = await newNotary();
+test('a phone that looks synced is not wiped offline, since the server may have lost its entries', async () => {
+  const { phone, notaryId } = await newNotary();
+  const restoreBackup = await snapshotNotary(world.server.database, notaryId);
+  await phone.record('Second');
+  await phone.sync();
+  await restoreBackup();
   goOffline(phone);
+  await expect(phone.account.signOut()).rejects.toThrow('Connect to the internet');
+  expect(await phone.names()).toEqual(['Second', 'First']);
+});
+
+test('cancelling while the server is slow to answer wipes nothing', async () => {
+  const { phone } = await newNotary();
+  const { transport } = phone.device;
+  const cancel = new AbortController();
+  phone.device.transport = (request) => transport(request).finally(() => cancel.abort());
+  await phone.account.signOut(cancel.signal);
+  expect([await phone.names(), phone.status.ended]).toEqual([['First'], false]);
+});
+
+test('a phone that signed out is no longer listed, and the next notary finds nothing on it', async () => {
+  const { phone, email } = await newNotary();
+  await reset(phone, email, PASSWORD);
   await phone.account.signOut();
   expect(await isWiped(phone)).toBe(true);
+  expect(await (await signedIn(email)).session.devices()).toHaveLength(1);
 
-  phone.device.network.set(true);
   await phone.account.signUp(newEmail(), PASSWORD);
   expect([await phone.names(), phone.journal.settings.getState()]).toEqual([[], {}]);
 });
@@ -83,12 +104,20 @@ test('a reply that comes after signing out puts no key back', async () => {
 });
 
 let notary;
-testInterrupted('signing out leaves the whole journal or none of it', async (cut) => {
+testInterrupted('signing out leaves the whole journal, or none of it and no session', async (cut) => {
   notary ??= await newNotary();
   const phone = await signedIn(notary.email);
+  const { id } = (await phone.session.devices()).find(({ current }) => current);
   await phone.sync();
   await cut(phone, () => phone.account.signOut());
-  phone.device.network.set(false);
-  if (phone.state.status === 'open') expect(await phone.names()).toEqual(['First']);
-  else expect(await isWiped(phone)).toBe(true);
+  if (phone.state.status === 'open') {
+    phone.device.network.set(false);
+    expect(await phone.names()).toEqual(['First']);
+  } else {
+    await endLeftoverSession(phone.device);
+    expect(await isWiped(phone)).toBe(true);
+    expect(await world.server.store.sessions.ofNotary(notary.notaryId)).not.toContainEqual(
+      expect.objectContaining({ id }),
+    );
+  }
 });

@@ -1,6 +1,6 @@
-import { readEmail, readResetCode } from '../credentials';
+import { readEmail, readCode } from '../credentials';
+import { passwordWeakness } from '../new-password';
 import { readCommission, toTypedCommission } from '../typed-commission';
-import { passwordWeakness } from '../weak-password';
 
 describe('a new password', () => {
   const weakness = (password) => passwordWeakness(password, 'rosalind.ferreira@example.com');
@@ -13,13 +13,15 @@ describe('a new password', () => {
     'my notary bag is green plaid',
     'ñandú come pan los martes',
     '琥珀色的郁金香在河边的石头旁',
-  ])('may be %s', (password) => expect(weakness(password)).toBeUndefined());
+  ])('may be %s', (password) => expect(weakness(password)).resolves.toBeUndefined());
 
   test.each([
     ['', 'at least 12'],
     ['Tr0ub4dor&3', 'at least 12'],
     ['🔑🔒📕🖋🏠📜', 'at least 12'],
     ['x'.repeat(100_000), 'at most 256'],
+    ['chocolate123', 'too easy'],
+    ['harrypotter1', 'too easy'],
     ['Password1234!', 'too easy'],
     ['P@ssw0rd2027!!', 'too easy'],
     ['NotaryPublic2027', 'too easy'],
@@ -31,7 +33,7 @@ describe('a new password', () => {
     ['tulip tulip tulip ', 'too easy'],
     ['RosalindFerreira1!', 'email address'],
     ['rosalind.ferreira@example.com', 'email address'],
-  ])('is refused, case %#', (password, reason) => expect(weakness(password)).toContain(reason));
+  ])('is refused, case %#', (password, reason) => expect(weakness(password)).resolves.toContain(reason));
 });
 
 test('an address is read in any case, and without what a paste brings along', () => {
@@ -41,10 +43,9 @@ test('an address is read in any case, and without what a paste brings along', ()
 });
 
 test('a reset code is read with any separators', () => {
-  expect([' 1234 5678 ', '1234-5678.', '１２３４５６７８'].map(readResetCode)).toEqual(
-    Array(3).fill('12345678'),
-  );
-  expect(() => readResetCode('1234567')).toThrow('8 digits');
+  expect([' 1234 5678 ', '1234-5678.', '１２３４５６７８'].map(readCode)).toEqual(Array(3).fill('12345678'));
+  expect(readCode('1234 5678 9012 3456 7890')).toBe('12345678901234567890');
+  expect(() => readCode('1234567')).toThrow('8 digits');
 });
 
 describe('a commission', () => {

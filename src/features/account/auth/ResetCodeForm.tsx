@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { Form } from '@/components/fields/Form';
 import { useSubmission } from '@/components/fields/useSubmission';
-import { RESET_CODE_DIGITS } from '@/core/formats/wire/accounts';
+import { CODE_DIGITS } from '@/core/formats/wire/accounts';
 import { Banner, Button, Column, TextField, type TextFieldHandle } from '@/design';
 import { useAccount } from '@/providers/account';
 
@@ -23,7 +23,7 @@ export function ResetCodeForm({ email, onDone }: { email: string; onDone?(): voi
       <Form submitLabel="Set new password" submission={reset}>
         <TextField
           label="Code"
-          hint={`The ${RESET_CODE_DIGITS} digits in our email. Check your spam folder too.`}
+          hint={`The ${CODE_DIGITS} digits in our email. Check your spam folder too.`}
           inputMode="numeric"
           autoComplete="one-time-code"
           enterKeyHint="next"

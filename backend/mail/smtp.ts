@@ -1,19 +1,9 @@
 import { createTransport } from 'nodemailer';
-import type { Logger } from 'pino';
 
-import { loggable } from './loggable';
+import type { Delivery } from './mailer';
 
 const SMTP_TIMEOUT_MS = 15_000;
 const THIS_MACHINE = ['localhost', '127.0.0.1', '[::1]'];
-
-export interface Mail {
-  to: string;
-  subject: string;
-  text: string;
-}
-
-/** Sends in the background, so that a reply's timing and status say nothing of whether a mail went out. */
-export type Mailer = (mail: Mail) => void;
 
 /** Most mail services sign in with the address that they let send. */
 function senderAt(url: string): string {
@@ -29,7 +19,7 @@ export function needsTls(url: string): boolean {
   return chosen ? chosen !== 'false' : !THIS_MACHINE.includes(hostname);
 }
 
-export function smtpMailer(url: string, log: Logger, from = senderAt(url)): Mailer {
+export function smtpDelivery(url: string, from = senderAt(url)): Delivery {
   const transport = createTransport({
     url,
     requireTLS: needsTls(url),
@@ -37,7 +27,5 @@ export function smtpMailer(url: string, log: Logger, from = senderAt(url)): Mail
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   });
-  return (mail) => {
-    transport.sendMail({ from, ...mail }).catch((error) => log.error(loggable(error), 'mail not sent'));
-  };
+  return ({ to, subject, text }) => transport.sendMail({ from, to, subject, text });
 }
