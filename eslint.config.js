@@ -21,7 +21,7 @@ const LAYERS = [
     [
       './app',
       './viewer/app',
-      ...inSrc('components', 'core', 'design', 'features', 'navigation', 'providers'),
+      ...inSrc('components', 'core', 'design', 'features', 'i18n', 'navigation', 'providers'),
     ],
     './src/platform',
   ),
@@ -30,7 +30,7 @@ const LAYERS = [
   zone('./src/core', './src', ['./core']),
   zone('./src/design', './src', ['./design']),
   zone('./src/platform', './src/features'),
-  ...oneWay(inSrc('features', 'components', 'navigation', 'providers')),
+  ...oneWay(inSrc('features', 'components', 'navigation', 'providers', 'i18n')),
   ...oneWay(FEATURES.map((folder) => `./src/features/${folder}`)),
   ...oneWay(CORE.map((folder) => `./src/core/${folder}`)),
   // Printing and verifying read a JournalSource, whatever stands behind it.

@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 export async function watchEffort(page: Page) {
   const effort = await page.evaluateHandle(() => {
     const counted = { taps: 0, typed: 0 };
-    const onPad = ({ target }) => target.closest('[aria-label="Signature pad"]');
+    const onPad = ({ target }) => target.closest('[data-testid=signature-pad]');
     addEventListener('pointerdown', (touch) => onPad(touch) || counted.taps++, true);
     addEventListener('input', () => counted.typed++, true);
     return counted;

@@ -1,7 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
-import { tap } from './controls';
+import { button, pick, tap } from './controls';
 import { SIMULATED_READER } from '../../dev/reader/simulator';
+import { en } from '../../src/i18n/translations/en';
+import { es } from '../../src/i18n/translations/es';
 
 /** As fractions of the pad's width and height. */
 type Point = [across: number, down: number];
@@ -14,7 +16,7 @@ export const DRAWINGS: Record<'signature' | 'mark' | 'dot', Stroke[]> = {
   dot: [[[0.5, 0.5]]],
 };
 
-export const signaturePad = (page: Page) => page.getByRole('img', { name: 'Signature pad' });
+export const signaturePad = (page: Page) => page.getByTestId('signature-pad');
 export const thumbprintPreview = (page: Page) => page.getByRole('img', { name: 'Thumbprint preview' });
 
 export async function draw(page: Page, strokes = DRAWINGS.signature) {
@@ -35,27 +37,32 @@ export const handedBack = (page: Page) =>
 
 interface Turn {
   byMark?: boolean;
+  spanish?: boolean;
   /** 'pair' pairs the reader first, and 'none' gives the reason "Physically unable". */
   thumbprint?: 'reader' | 'pair' | 'photo' | 'none';
 }
 
 /** One person's whole turn, from just after "Hand to signer" until the editor is back. */
-export async function sign(page: Page, { byMark, thumbprint }: Turn = {}) {
-  if (byMark) await page.getByRole('checkbox', { name: 'Sign by mark' }).click();
+export async function sign(page: Page, { byMark, spanish, thumbprint }: Turn = {}) {
+  const words = spanish ? es : en;
+  if (spanish) await tap(page, 'Español');
+  if (byMark) await page.getByRole('checkbox', { name: words.signature.byMark }).click();
+  await expect(page.getByText(byMark ? words.signature.markHint : words.signature.hint)).toBeVisible();
   await draw(page, byMark ? DRAWINGS.mark : DRAWINGS.signature);
-  if (thumbprint) await tap(page, /^(Add|Next:) thumbprint$/);
 
+  const optional = button(page, words.signature.addThumbprint);
+  if (thumbprint && (await optional.isVisible())) await optional.click();
   if (thumbprint === 'none') {
-    await tap(page, 'No thumbprint');
-    await tap(page, 'Physically unable');
+    await tap(page, words.noThumbprint.button);
+    await tap(page, words.noThumbprint.reasons.unable);
   } else {
-    if (thumbprint) await tap(page, 'I agree');
-    if (thumbprint === 'photo') await tap(page, 'Photograph an inked print');
+    if (thumbprint) await tap(page, words.consent.agree);
+    if (thumbprint === 'photo') await tap(page, words.thumbprint.photograph);
     if (thumbprint === 'pair') {
-      await tap(page, 'Use the reader');
+      await pick(page, words.thumbprint.takenWith, words.thumbprint.methods.reader);
       await tap(page, SIMULATED_READER.name);
     }
-    await tap(page, 'Done');
+    await tap(page, words.done);
   }
   await handedBack(page);
 }

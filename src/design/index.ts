@@ -23,6 +23,7 @@ export { Switch } from './components/Switch';
 export { Text } from './components/Text';
 export { SearchField, TextField, type TextFieldHandle, type TextFieldProps } from './components/TextField';
 export { Touchable } from './components/Touchable';
+export { TextLanguage } from './language';
 export { Curtain } from './layers/Curtain';
 export { Hideable, useIsCollapsed, useIsHidden } from './layers/Hideable';
 export { LayerHost, ModalLayer } from './layers/LayerHost';

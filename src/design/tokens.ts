@@ -97,6 +97,7 @@ export const TYPE = {
   hero: { fontSize: 26, lineHeight: 32, fontWeight: '700', letterSpacing: -0.3 },
   heading: { fontSize: 18, lineHeight: 24, fontWeight: '700', letterSpacing: -0.2 },
   title: { fontSize: 17, lineHeight: 24, fontWeight: '600' },
+  lead: { fontSize: 17, lineHeight: 24, fontWeight: '400' },
   strong: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
   body: { fontSize: 15, lineHeight: 21, fontWeight: '400' },
   supporting: { fontSize: 13, lineHeight: 18, fontWeight: '400' },

@@ -1,7 +1,7 @@
 import { toUtf8 } from '../bytes';
 import { ExplainedError } from '../errors';
 import type { Edit } from '../model/draft';
-import type { ImageRef } from '../model/entry';
+import type { ImageRef, Person } from '../model/entry';
 import type { Journal } from '../model/journal';
 import type { Clock } from '../ports/clock';
 import type { InkStore } from './signature/ink';
@@ -11,56 +11,80 @@ import { addSigning, signedNow } from '../rules/draft/coverage';
 import { openDraft } from '../rules/draft/open-draft';
 import { findPerson } from '../rules/draft/parts';
 import { changePerson } from '../rules/draft/person-edits';
-import { HAND_OVER, type HandOver } from '../rules/draft/signer-mode';
+import { continueTurn, type HandOver } from '../rules/draft/signer-mode';
 
-export interface ThumbprintOutcome {
-  print?: { bytes: Uint8Array; type: ImageRef['type']; finger: Finger; consentedAt: string };
-  noThumbprintReason?: string;
-}
+// Each step reaches the draft before the turn moves on. A kill in between only repeats the step.
 
-/** Each step reaches the draft before the hand-over moves on. A kill in between only repeats the step. */
-async function saveStep(journal: Journal, next: HandOver, edit: Edit) {
-  const open = await openDraft(journal, next.draftId);
-  const person = findPerson(open.state.getState().draft, next.personId);
-  if (!person) throw new ExplainedError('The entry has changed. Hand the phone back to the notary.');
+async function save(journal: Journal, { draftId, personId }: HandOver, edit: Edit): Promise<void> {
+  const open = await openDraft(journal, draftId);
+  if (!findPerson(open.state.getState().draft, personId))
+    throw new ExplainedError('The entry has changed. Hand the phone back to the notary.');
   open.change(edit);
   await open.save();
-  await journal.device.write(HAND_OVER, next);
 }
 
-/** Someone who signs again keeps the thumbprint they gave. */
 export async function saveSignature(
   journal: Journal,
   clock: Clock,
-  next: HandOver,
+  turn: HandOver,
   ink: InkStore,
 ): Promise<void> {
-  const signed = {
+  const signing = {
     signature: await journal.drafts.addImage(
-      next.draftId,
+      turn.draftId,
       toUtf8(signatureSvg(ink.asDrawn())),
       'image/svg+xml',
     ),
     ...signedNow(clock),
     signedByMark: ink.getState().byMark || undefined,
+    language: turn.language ?? 'en',
   };
-  await saveStep(journal, next, addSigning(next.personId, signed));
+  await save(journal, turn, addSigning(turn.personId, signing));
+}
+
+export async function printGiven(
+  journal: Journal,
+  { draftId, personId }: HandOver,
+): Promise<Person['thumbprint']> {
+  const draft = await journal.drafts.find(draftId);
+  return draft && findPerson(draft, personId)?.thumbprint;
+}
+
+interface TakenPrint {
+  bytes: Uint8Array;
+  type: ImageRef['type'];
+  finger: Finger;
+  consentedAt: string;
 }
 
 export async function saveThumbprint(
   journal: Journal,
-  handOver: HandOver,
-  { print, noThumbprintReason }: ThumbprintOutcome,
+  turn: HandOver,
+  { bytes, type, ...taken }: TakenPrint,
 ): Promise<void> {
-  const thumbprint = print && {
-    image: await journal.drafts.addImage(handOver.draftId, print.bytes, print.type),
-    finger: print.finger,
-    consentedAt: print.consentedAt,
-  };
-  const next: HandOver = { ...handOver, step: 'finished' };
-  await saveStep(
+  const thumbprint = { image: await journal.drafts.addImage(turn.draftId, bytes, type), ...taken };
+  await save(
     journal,
-    next,
-    changePerson(next.personId, () => ({ thumbprint, noThumbprintReason })),
+    turn,
+    changePerson(turn.personId, () => ({ thumbprint, noThumbprintReason: undefined })),
   );
+}
+
+export const saveFinger = (journal: Journal, turn: HandOver, finger: Finger): Promise<void> =>
+  save(
+    journal,
+    turn,
+    changePerson(turn.personId, ({ thumbprint }) => ({
+      thumbprint: thumbprint && { ...thumbprint, finger },
+    })),
+  );
+
+/** Ends the turn. */
+export async function saveNoThumbprint(journal: Journal, turn: HandOver, reason: string): Promise<void> {
+  await save(
+    journal,
+    turn,
+    changePerson(turn.personId, () => ({ thumbprint: undefined, noThumbprintReason: reason })),
+  );
+  await continueTurn(journal, turn, { step: 'finished' });
 }

@@ -2,6 +2,7 @@ import { Children, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { Announcement } from '../announce';
+import { useSpokenLanguage } from '../language';
 import { TextGrowth } from '../text-size';
 import { useTheme } from '../theme';
 import { TYPE, type Theme, type Tone } from '../tokens';
@@ -40,6 +41,7 @@ export function Text({
   const growth = use(TextGrowth);
   const text = (
     <NativeText
+      {...useSpokenLanguage()}
       {...(level && { role: 'heading', 'aria-level': level })}
       maxFontSizeMultiplier={variant === 'hero' ? Math.min(growth, HERO_GROWTH) : growth}
       style={[styles[variant], { color }, centered && styles.centered, tabular && styles.tabular, style]}

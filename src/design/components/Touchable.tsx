@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 
 import { pressOnSpace } from '../keyboard';
+import { useSpokenLanguage } from '../language';
 import { useTapGuard } from '../layers/TapGuard';
 import { SIZE } from '../tokens';
 
@@ -39,6 +40,7 @@ export function Touchable(props: TouchableProps) {
       disabled={disabled}
       style={({ pressed }) => [styles.target, style, pressed && pressedStyle, disabled && styles.disabled]}
       onPress={press}
+      {...useSpokenLanguage()}
       {...(role !== 'button' && role !== 'link' && pressOnSpace(onPress))}
       {...rest}
     />

@@ -13,6 +13,7 @@ import { Row } from '../components/Layout';
 import { Pinned, useFooterPadding } from '../components/Pinned';
 import { ScrollArea } from '../components/ScrollArea';
 import { Text } from '../components/Text';
+import { TextLanguage } from '../language';
 import { timing, whenMotionAllowed } from '../motion';
 import { themedStyles } from '../theme';
 import { DURATION, RADIUS, SPACE } from '../tokens';
@@ -22,6 +23,7 @@ import { useDialogKeys } from './useDialogKeys';
 
 const CLOSING_DRAG = 120;
 const ENTRY_OFFSET = 48;
+const CLOSE = { en: 'Close', es: 'Cerrar' };
 
 interface SheetProps {
   title: string;
@@ -50,6 +52,7 @@ export function SheetPanel({ title, onClose, action, footer, scrollRef, children
   const paddingBottom = useFooterPadding();
   const centered = use(WideHost);
   const dialogKeys = useDialogKeys(onClose);
+  const closeLabel = CLOSE[use(TextLanguage)];
   const admit = useTapGuard();
   const [offset] = useState(() => new Animated.Value(ENTRY_OFFSET));
   const [shade] = useState(() => new Animated.Value(0));
@@ -90,7 +93,7 @@ export function SheetPanel({ title, onClose, action, footer, scrollRef, children
               <Text level={1} variant="heading" numberOfLines={3} style={styles.title}>
                 {title}
               </Text>
-              {action || <IconButton label="Close" icon="close" ink="secondary" onPress={onClose} />}
+              {action || <IconButton label={closeLabel} icon="close" ink="secondary" onPress={onClose} />}
             </Row>
           </Pinned>
           <ScrollArea

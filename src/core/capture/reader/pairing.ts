@@ -11,6 +11,12 @@ export type Reader = z.infer<typeof reader>;
 
 export const PAIRED_READER: DeviceValue<Reader> = { name: 'reader', schema: reader };
 
+const printMethod = z.enum(['reader', 'camera']);
+export type PrintMethod = z.infer<typeof printMethod>;
+
+/** The notary's last choice. Without one, a paired reader is used. */
+export const PRINT_METHOD: DeviceValue<PrintMethod> = { name: 'print-method', schema: printMethod };
+
 /** Reports each reader nearby once, until `signal` stops it. Rejects with a `ReaderError`. */
 export async function findReaders(
   bluetooth: BluetoothLink,

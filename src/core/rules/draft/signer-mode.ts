@@ -2,15 +2,29 @@ import * as z from 'zod';
 
 import type { Draft } from '../../model/draft';
 import type { DeviceValue, Journal } from '../../model/journal';
+import { ACT_TYPES, LANGUAGES, ROLES } from '../../model/vocabulary';
+
+const keyOf = <Key extends string>(names: Record<Key, string>) => z.literal(Object.keys(names) as Key[]);
 
 const handOverSchema = z.object({
   draftId: z.string(),
   personId: z.string(),
   name: z.string(),
-  role: z.enum(['signer', 'witness']),
-  documents: z.array(z.object({ title: z.string(), actName: z.string() })),
+  role: keyOf(ROLES),
+  documents: z.array(
+    z.object({
+      title: z.string(),
+      actName: z.string(),
+      actType: keyOf(ACT_TYPES).optional(),
+      capacities: z.array(z.string()).optional(),
+    }),
+  ),
   thumbprint: z.enum(['off', 'optional', 'required']),
   step: z.enum(['signature', 'thumbprint', 'finished']),
+  /** Absent: English. */
+  language: keyOf(LANGUAGES).optional(),
+  /** When they agreed to give a print. */
+  consentedAt: z.string().optional(),
 });
 
 /** All that signer mode knows of the journal. */
@@ -28,3 +42,15 @@ export const handOver = (
   to: Omit<HandOver, 'step'>,
   step: 'signature' | 'thumbprint' = 'signature',
 ): Promise<void> => journal.device.write(HAND_OVER, handOverSchema.parse({ ...to, step }));
+
+export type Progress = Partial<Pick<HandOver, 'step' | 'language' | 'consentedAt'>>;
+
+/** Does nothing once the notary has the phone back, so that a slow save cannot start signer mode again. */
+export async function continueTurn(
+  journal: Journal,
+  { personId }: HandOver,
+  progress: Progress,
+): Promise<void> {
+  const turn = journal.device.read(HAND_OVER);
+  if (turn?.personId === personId) await journal.device.write(HAND_OVER, { ...turn, ...progress });
+}

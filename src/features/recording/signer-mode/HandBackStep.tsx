@@ -1,8 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { Button, Column, IconTile, Screen, Text } from '@/design';
+import { Button, Screen, TextLanguage } from '@/design';
+import { useStrings } from '@/i18n';
 import { usePhone } from '@/providers/services';
 
+import { Instruction } from './Instruction';
 import { useTakeBack } from './useTakeBack';
 
 /** Time to read the thanks and pass the phone, so that the face unlock is not spent on the signer. */
@@ -16,6 +18,7 @@ interface HandBackStepProps {
 
 export function HandBackStep({ draftId, justFinished }: HandBackStepProps) {
   const { clock, haptics } = usePhone();
+  const { thanks, instruction } = useStrings().handBack;
   const takeBack = useTakeBack(draftId);
   const askUnlessAsked = useEffectEvent(() => takeBack.isIdle && takeBack.mutate());
   useEffect(() => {
@@ -25,27 +28,19 @@ export function HandBackStep({ draftId, justFinished }: HandBackStepProps) {
   }, [clock, haptics, justFinished]);
 
   const footer = (
-    <Button
-      label="Notary unlock"
-      variant="outlined"
-      icon="lock-closed-outline"
-      busy={takeBack.isPending}
-      onPress={() => takeBack.mutate()}
-    />
+    <TextLanguage value="en">
+      <Button
+        label="Notary unlock"
+        variant="outlined"
+        icon="lock-closed-outline"
+        busy={takeBack.isPending}
+        onPress={() => takeBack.mutate()}
+      />
+    </TextLanguage>
   );
   return (
     <Screen narrow footer={footer}>
-      <Column fill align="center" justify="center" gap="lg">
-        <IconTile name="checkmark" tone="success" size={80} />
-        <Column gap="xs">
-          <Text level={1} variant="hero" centered>
-            Thank you
-          </Text>
-          <Text role="status" variant="title" ink="secondary" centered>
-            Please hand the phone back to the notary.
-          </Text>
-        </Column>
-      </Column>
+      <Instruction level={1} picture="handBack" title={thanks} message={instruction} />
     </Screen>
   );
 }

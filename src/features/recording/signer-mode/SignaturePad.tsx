@@ -9,13 +9,14 @@ import { InkLines } from './InkLines';
 
 interface SignaturePadProps {
   ink: InkStore;
+  label: string;
   hint: string;
   /** Takes the hint's place, so that the pad does not move. */
   error?: string;
   style: StyleProp<ViewStyle>;
 }
 
-export function SignaturePad({ ink, hint, error, style }: SignaturePadProps) {
+export function SignaturePad({ ink, label, hint, error, style }: SignaturePadProps) {
   const pen = useMemo(
     () =>
       Gesture.Pan()
@@ -45,8 +46,9 @@ export function SignaturePad({ ink, hint, error, style }: SignaturePadProps) {
         <GestureDetector gesture={pen}>
           <View
             accessible
+            testID="signature-pad"
             role="img"
-            aria-label="Signature pad"
+            aria-label={label}
             collapsable={false}
             style={StyleSheet.absoluteFill}
             onLayout={({ nativeEvent }) => ink.resize(nativeEvent.layout)}

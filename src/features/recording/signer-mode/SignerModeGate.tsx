@@ -1,16 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 
-import { saveThumbprint } from '@/core/capture/save-signing';
 import { createInkStore } from '@/core/capture/signature/ink';
 import { HAND_OVER, type HandOver } from '@/core/rules/draft/signer-mode';
-import { Curtain, IconButton, useIsHidden } from '@/design';
+import { Curtain, TextLanguage, useIsHidden } from '@/design';
 import { useDeviceValue, useJournal } from '@/providers/journal';
 import { useStayAwake } from '@/providers/useStayAwake';
 
 import { HandBackStep } from './HandBackStep';
 import { SignatureStep } from './SignatureStep';
-import { useTakeBack } from './useTakeBack';
-import { ThumbprintStep } from '../thumbprint/ThumbprintStep';
+import { printQuery, ThumbprintStep } from '../thumbprint/ThumbprintStep';
 
 /** Signer mode covers the navigator and is no route of it, so no link, gesture or back button leaves it. */
 export function SignerModeGate({ children }: { children: ReactNode }) {
@@ -18,41 +17,25 @@ export function SignerModeGate({ children }: { children: ReactNode }) {
   const locked = useIsHidden();
   useStayAwake(!!handOver && handOver.step !== 'finished' && !locked);
   return (
-    <Curtain cover={handOver && <SignerMode key={handOver.personId} handOver={handOver} />}>
-      {children}
-    </Curtain>
+    // Above the curtain, so that the signer's sheets have it too.
+    <TextLanguage value={handOver?.language ?? 'en'}>
+      <Curtain cover={handOver && <SignerMode key={handOver.personId} handOver={handOver} />}>
+        <TextLanguage value="en">{children}</TextLanguage>
+      </Curtain>
+    </TextLanguage>
   );
 }
 
 function SignerMode({ handOver }: { handOver: HandOver }) {
-  const journal = useJournal();
   const [ink] = useState(createInkStore);
-  const { draftId, step, name } = handOver;
+  const { draftId, step } = handOver;
   const [firstStep] = useState(step);
-  const exit = <Exit draftId={draftId} />;
+  const { data, isPending } = useQuery(printQuery(useJournal(), handOver));
+  const print = data ?? undefined;
 
-  if (step === 'signature') return <SignatureStep handOver={handOver} ink={ink} exit={exit} />;
   if (step === 'finished') return <HandBackStep draftId={draftId} justFinished={step !== firstStep} />;
-  const backToSignature = () => void journal.device.write(HAND_OVER, { ...handOver, step: 'signature' });
-  return (
-    <ThumbprintStep
-      name={name}
-      exit={exit}
-      onBack={ink.getState().strokes.length > 0 ? backToSignature : undefined}
-      onDone={(outcome) => saveThumbprint(journal, handOver, outcome)}
-    />
-  );
-}
-
-function Exit({ draftId }: { draftId: string }) {
-  const takeBack = useTakeBack(draftId);
-  return (
-    <IconButton
-      label="Notary unlock"
-      icon="lock-closed-outline"
-      ink="secondary"
-      disabled={takeBack.isPending}
-      onPress={() => takeBack.mutate()}
-    />
-  );
+  if (isPending) return null;
+  if (step === 'signature')
+    return <SignatureStep handOver={handOver} ink={ink} asksPrint={print ? 'off' : handOver.thumbprint} />;
+  return <ThumbprintStep handOver={handOver} print={print} canGoBack={ink.getState().strokes.length > 0} />;
 }

@@ -1,46 +1,66 @@
 import { StyleSheet } from 'react-native';
 
 import type { HandOver } from '@/core/rules/draft/signer-mode';
-import { Card, Row, SPACE, Text } from '@/design';
+import { Card, Column, Row, SPACE, Text } from '@/design';
+import { useStrings } from '@/i18n';
 
-/** What the signature is for. */
-export function Statement({ role, documents }: HandOver) {
-  if (role === 'witness') {
-    return (
-      <Text ink="secondary">
-        Your signature in the notary’s journal records that you vouched for the signer’s identity. It does not
-        make you a party to their documents.
-      </Text>
-    );
-  }
-  if (documents.length === 0) return <Text ink="secondary">You are signing the notary’s journal.</Text>;
+import { Picture } from './Picture';
 
-  const covered = documents.length === 1 ? 'this document' : `these ${documents.length} documents`;
+/** With more, the instruction makes room for them. */
+const FEW_DOCUMENTS = 3;
+
+/** What to do, and what the signature is for. */
+export function Statement({
+  handOver,
+  byMark,
+  tight,
+}: {
+  handOver: HandOver;
+  byMark: boolean;
+  tight: boolean;
+}) {
+  const { signature, acts } = useStrings();
+  const { role, documents } = handOver;
+  const centered = !tight && documents.length <= FEW_DOCUMENTS;
+  const Heading = centered ? Column : Row;
   return (
-    <>
-      <Text ink="secondary">Sign the notary’s journal once for {covered}.</Text>
-      <Card role="list" gap="sm" style={styles.documents}>
-        {documents.map(({ title, actName }, index) => (
-          <Row key={index} role="listitem" align="baseline">
-            <Text variant="label" ink="secondary" tabular style={styles.number}>
-              {index + 1}
-            </Text>
-            <Row fill wrap gap="none" align="baseline" justify="space-between">
-              <Text style={styles.title}>{title}</Text>
-              <Text variant="supporting" ink="secondary" style={styles.act}>
-                {actName}
+    <Column gap="sm" justify={centered ? 'center' : undefined} style={styles.statement}>
+      <Heading gap="md" align="center">
+        <Picture of="signature" size={centered ? 96 : 44} />
+        <Text level={2} variant={centered ? 'hero' : 'heading'} centered={centered} style={styles.shrinks}>
+          {byMark ? signature.markInstruction : signature.instruction}
+        </Text>
+      </Heading>
+      <Text ink="secondary" centered={centered}>
+        {role === 'signer' ? signature.covers(documents.length) : signature.records[role]}
+      </Text>
+      {documents.length > 0 && (
+        <Card role="list" gap="sm" style={styles.documents}>
+          {documents.map(({ title, actName, actType, capacities = [] }, index) => (
+            <Row key={index} role="listitem" align="baseline">
+              <Text variant="label" ink="secondary" tabular style={styles.number}>
+                {index + 1}
               </Text>
+              <Row fill wrap gap="none" align="baseline" justify="space-between">
+                <Text variant="strong" style={styles.title}>
+                  {title}
+                </Text>
+                <Text variant="supporting" ink="secondary" style={styles.shrinks}>
+                  {[(actType && acts[actType]) ?? actName, ...capacities].join(' · ')}
+                </Text>
+              </Row>
             </Row>
-          </Row>
-        ))}
-      </Card>
-    </>
+          ))}
+        </Card>
+      )}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  documents: { padding: SPACE.md },
+  statement: { flexGrow: 1 },
+  documents: { marginTop: SPACE.xs, padding: SPACE.md },
   number: { minWidth: SPACE.lg, textAlign: 'right' },
-  title: { flexShrink: 1, minWidth: 0, marginRight: SPACE.sm, fontWeight: '600' },
-  act: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0, marginRight: SPACE.sm },
+  shrinks: { flexShrink: 1 },
 });

@@ -1,27 +1,33 @@
 import { useState } from 'react';
 
 import { parseLine } from '@/core/rules/typing/text';
-import { Button, ListGroup, ListRow, Sheet, TextField } from '@/design';
+import { Banner, Button, ListGroup, ListRow, Sheet, TextField } from '@/design';
+import { STRINGS, useStrings } from '@/i18n';
 
-const USUAL_REASONS = ['Signer declined', 'Physically unable', 'No reader or ink pad'];
+/** The record has them in English, whatever the signer read. */
+const RECORDED = STRINGS.en.noThumbprint.reasons;
+const USUAL_REASONS = Object.keys(RECORDED) as (keyof typeof RECORDED)[];
 
 interface NoThumbprintSheetProps {
+  deletesPrint?: boolean;
   onReason(reason: string): void;
   onClose(): void;
 }
 
-export function NoThumbprintSheet({ onReason, onClose }: NoThumbprintSheetProps) {
+export function NoThumbprintSheet({ deletesPrint, onReason, onClose }: NoThumbprintSheetProps) {
+  const words = useStrings().noThumbprint;
   const [typing, setTyping] = useState(false);
   return (
-    <Sheet title="Why no thumbprint?" onClose={onClose}>
+    <Sheet title={words.question} onClose={onClose}>
+      {deletesPrint && <Banner tone="warning" message={words.deletes} />}
       {typing ? (
         <OwnReason onReason={onReason} />
       ) : (
         <ListGroup>
           {USUAL_REASONS.map((reason) => (
-            <ListRow key={reason} label={reason} onPress={() => onReason(reason)} />
+            <ListRow key={reason} label={words.reasons[reason]} onPress={() => onReason(RECORDED[reason])} />
           ))}
-          <ListRow label="Another reason" onPress={() => setTyping(true)} />
+          <ListRow label={words.another} onPress={() => setTyping(true)} />
         </ListGroup>
       )}
     </Sheet>
@@ -29,6 +35,7 @@ export function NoThumbprintSheet({ onReason, onClose }: NoThumbprintSheetProps)
 }
 
 function OwnReason({ onReason }: Pick<NoThumbprintSheetProps, 'onReason'>) {
+  const words = useStrings().noThumbprint;
   const [typed, setTyped] = useState('');
   const [tried, setTried] = useState(false);
   const { value: reason, error } = parseLine(typed);
@@ -37,13 +44,13 @@ function OwnReason({ onReason }: Pick<NoThumbprintSheetProps, 'onReason'>) {
     <>
       <TextField
         autoFocus
-        label="Reason"
+        label={words.reason}
         value={typed}
-        error={error ?? (tried && !reason ? 'Write the reason.' : undefined)}
+        error={error ?? (tried && !reason ? words.missing : undefined)}
         onChangeText={setTyped}
         onSubmitEditing={record}
       />
-      <Button label="Record reason" onPress={record} />
+      <Button label={words.record} onPress={record} />
     </>
   );
 }

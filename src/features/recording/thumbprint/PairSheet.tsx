@@ -2,7 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { checkReader, findReaders, PAIRED_READER, type Reader } from '@/core/capture/reader/pairing';
+import {
+  checkReader,
+  findReaders,
+  PAIRED_READER,
+  PRINT_METHOD,
+  type Reader,
+} from '@/core/capture/reader/pairing';
 import { Banner, Button, Column, ListGroup, ListRow, Row, Sheet, Text, useTheme } from '@/design';
 import { useJournal } from '@/providers/journal';
 import { usePhone } from '@/providers/services';
@@ -56,6 +62,7 @@ function Search({ onPaired, onOpenSettings, onRetry }: PairSheetProps & { onRetr
     async mutationFn(reader: Reader) {
       await checkReader(phone, reader.id);
       await device.write(PAIRED_READER, reader);
+      await device.write(PRINT_METHOD, 'reader');
     },
   });
 

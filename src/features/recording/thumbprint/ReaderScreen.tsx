@@ -8,11 +8,11 @@ import { useDeviceValue, useJournal } from '@/providers/journal';
 import { usePhone } from '@/providers/services';
 import { useShowFailure } from '@/providers/useShowFailure';
 
-import { CaptureStatus } from './CaptureStatus';
 import { FaultBanner } from './FaultBanner';
 import { PairSheet } from './PairSheet';
+import { ReaderProgress } from './ReaderProgress';
 import { ThumbprintPreview } from './ThumbprintPreview';
-import { useThumbprintCapture } from './useThumbprintCapture';
+import { useThumbprintCapture, type ThumbprintImage } from './useThumbprintCapture';
 
 export function ReaderScreen() {
   const { handoff } = usePhone();
@@ -64,12 +64,19 @@ export function ReaderScreen() {
 }
 
 function ReaderTest({ reader, onOpenSettings }: { reader: Reader; onOpenSettings(): void }) {
-  const { image, progress, error, takeWith, cancel } = useThumbprintCapture();
+  const [image, setImage] = useState<ThumbprintImage>();
+  const { progress, error, takeWith, cancel } = useThumbprintCapture(setImage);
   return (
     <Section title="Before a signing">
       <Card>
         {progress ? (
-          <CaptureStatus progress={progress} finger="thumb" onCancel={cancel} />
+          <>
+            <Text variant="strong" centered>
+              Press your thumb on the reader
+            </Text>
+            <ReaderProgress progress={progress} />
+            <Button label="Cancel" variant="text" onPress={cancel} />
+          </>
         ) : (
           <>
             {error ? (

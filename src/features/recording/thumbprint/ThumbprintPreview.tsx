@@ -6,6 +6,8 @@ import { FIXED_COLORS, RADIUS } from '@/design';
 
 import type { ThumbprintImage } from './useThumbprintCapture';
 
+export const PREVIEW_SIZE = { width: 150, height: 200 };
+
 export function ThumbprintPreview({ image }: { image: ThumbprintImage }) {
   const source = useMemo(() => ({ uri: toDataUrl(image.type, image.bytes) }), [image]);
   return (
@@ -18,8 +20,7 @@ export function ThumbprintPreview({ image }: { image: ThumbprintImage }) {
 const styles = StyleSheet.create({
   paper: {
     alignSelf: 'center',
-    width: 150,
-    height: 200,
+    ...PREVIEW_SIZE,
     overflow: 'hidden',
     borderRadius: RADIUS.input,
     backgroundColor: FIXED_COLORS.paper,

@@ -20,10 +20,9 @@ export class CameraDeniedError extends ExplainedError {
   }
 }
 
-/** A retake that fails or is canceled leaves the earlier `image` in place. */
-export function useThumbprintCapture() {
+/** It is `busy` until `onTaken` has settled, whose failure is its `error`. */
+export function useThumbprintCapture(onTaken: (image: ThumbprintImage) => unknown) {
   const phone = usePhone();
-  const [image, setImage] = useState<ThumbprintImage>();
   const [progress, setProgress] = useState<CaptureProgress>({ stage: 'connecting' });
   const running = useRef<AbortController>(undefined);
   useEffect(() => () => running.current?.abort(), []);
@@ -46,24 +45,20 @@ export function useThumbprintCapture() {
 
   const capture = useMutation({
     mutationFn: (source: Reader | 'camera') => (source === 'camera' ? fromCamera() : fromReader(source)),
+    async onSuccess(taken) {
+      if (!taken) return;
+      await onTaken(taken);
+      phone.haptics.play('success');
+    },
   });
 
   return {
-    image,
     busy: capture.isPending,
     /** Present while a reader is at work. */
     progress: capture.isPending && capture.variables !== 'camera' ? progress : undefined,
     error: capture.error,
-    takeWith(source: Reader | 'camera') {
-      capture.mutate(source, {
-        onError: () => phone.haptics.play('error'),
-        onSuccess(taken) {
-          if (!taken) return;
-          phone.haptics.play('success');
-          setImage(taken);
-        },
-      });
-    },
+    takeWith: (source: Reader | 'camera') =>
+      capture.mutate(source, { onError: () => phone.haptics.play('error') }),
     cancel() {
       capture.reset();
       running.current?.abort();

@@ -138,10 +138,13 @@ test('an entry goes from a scan, a signature and a thumbprint to locked', async 
   expect(isKeptAwake()).toBe(true);
   const stroke = Array.from({ length: 12 }, (_, step) => ({ x: 30 + 25 * step, y: step % 2 ? 40 : 160 }));
   act(() => fireGestureHandler(screen.UNSAFE_getByType(GestureDetector).props.gesture, stroke));
-  await tap(/thumbprint/);
-  await expectScreen('Thumbprint');
-  for (const button of ['I agree', 'Use the reader', SIMULATED_READER.name, 'Done', 'Submit'])
-    await tap(button);
+  await tap('I agree');
+  await expectScreen(/on the ink/);
+  await tap(/^Taken with/);
+  await tap('Bluetooth reader', 'radio');
+  await tap(SIMULATED_READER.name);
+  await expectScreen('Your print is saved');
+  for (const button of ['Done', 'Submit']) await tap(button);
   await expectScreen('Entry 1');
   expect(screen.getByText(/38\.5766/)).toBeOnTheScreen();
   expect(isKeptAwake()).toBe(false);
