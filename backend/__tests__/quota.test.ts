@@ -6,7 +6,7 @@ import { FROM_THE_START, newCorrection, newEntry, randomCiphertext, refused, sig
 import { startMemoryServer } from '../../dev/server/memory/start';
 import { startScratchServer } from '../../dev/server/start';
 
-const quota = { trialBytes: 100_000, subscriberBytes: 300_000, dailyJournalBytes: 20_000 };
+const quota = { trialBytes: 100_000, subscriberBytes: 300_000, dailyBytes: 20_000 };
 const FULL = refused(507, 'over_quota', { message: expect.stringContaining('GB') });
 const BYTES = 60_000;
 
@@ -24,7 +24,10 @@ describe.each([
   });
 
   const sealed = randomCiphertext(BYTES);
+  const saveDraft = (change) =>
+    notary.post('/items', [{ kind: 'draft', id: randomUUID(), baseRevision: 0, sealed: randomCiphertext(), attachments: [], ...change }]);
   const send = {
+    items: () => saveDraft({ sealed }),
     images: () => notary.put(`/media/${randomUUID()}`, Buffer.alloc(BYTES)),
     batches: () => notary.post('/media', { images: [{ key: randomUUID(), sealed }] }),
     entries: () => notary.post('/entries/sync', newEntry(++seq, { sealed })),
@@ -42,11 +45,23 @@ describe.each([
   });
 
   it('takes a day’s entries from an account that is full', async () => {
-    await server.store.media.add(notary.notaryId, [{ key: randomUUID(), sealed: Buffer.alloc(1e6) }], today);
+    await fillWith('items');
     const signatureKey = randomUUID();
     expect((await notary.put(`/media/${signatureKey}`, Buffer.alloc(5_000))).status).toBe(204);
     expect((await notary.post('/entries/sync', newEntry(2, { images: { signatureKey } }))).status).toBe(200);
     expect(await send.images()).toMatchObject(FULL);
+  });
+
+  it('counts an item’s attachments until the item drops them', async () => {
+    const [id, key] = [randomUUID(), randomUUID()];
+    await saveDraft({ id });
+    const stored = () => server.store.storedBytes(notary.notaryId);
+    const before = await stored();
+    await saveDraft({ id, baseRevision: 1, attachments: [key] });
+    await notary.put(`/attachments/${key}`, Buffer.alloc(BYTES));
+    expect(await stored()).toBeGreaterThanOrEqual(before + BYTES);
+    await saveDraft({ id, baseRevision: 2 });
+    expect(await stored()).toBe(before);
   });
 
   it('keeps a subscriber’s room after the subscription ends', async () => {

@@ -5,6 +5,7 @@ import { LIMITS } from '../../src/core/limits';
 import { bytesBody, jsonBody } from '../http/bodies';
 import type { Routes } from '../http/routes';
 import { imageIn } from '../journal/images';
+import { uploadRoutes } from '../quota';
 import { parse, Refusal } from '../refusal';
 import type { Services } from '../services';
 
@@ -17,25 +18,28 @@ export function unlessRefused<Reply extends object>(outcome: Reply | 'forked' | 
   return outcome;
 }
 
-export function addItemRoutes({ forOwner }: Routes, { store: { items } }: Services): void {
-  forOwner(
+export function addItemRoutes(routes: Routes, services: Services): void {
+  const { items } = services.store;
+  const forUpload = uploadRoutes(routes, services);
+
+  routes.forOwner(
     'get',
     '/items',
     async ({ query }, { notaryId }) =>
       unlessRefused(await items.read(notaryId, parse(itemQuery, query), LIMITS.requestBytes)),
     { bulky: true },
   );
-  forOwner(
+  forUpload(
     'post',
     '/items',
     async ({ query, body }, { notaryId }) =>
       unlessRefused(await items.write(notaryId, parse(itemChanges, body), parse(itemWriteQuery, query).mark)),
-    { readBody: jsonBody(LIMITS.requestBytes) },
+    jsonBody(LIMITS.requestBytes),
   );
-  forOwner(
+  forUpload(
     'put',
     '/attachments/:key',
     ({ params, body }, { notaryId }) => items.attach(notaryId, parse(mediaPath, params).key, imageIn(body)),
-    { readBody: bytesBody(LIMITS.imageBytes + ENVELOPE_OVERHEAD) },
+    bytesBody(LIMITS.imageBytes + ENVELOPE_OVERHEAD),
   );
 }

@@ -18,6 +18,7 @@ export function addSettingRoutes({ forOwner }: Routes, { store: { items } }: Ser
     Object.fromEntries(
       await Promise.all(settingName.options.map(async (name) => [name, await find(notaryId, name)])),
     ),
+    { bulky: true },
   );
 
   forOwner(

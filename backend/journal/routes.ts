@@ -16,10 +16,9 @@ import {
   uploadQuery,
 } from '../../src/core/formats/wire/journal';
 import { LIMITS } from '../../src/core/limits';
-import type { Session } from '../accounts/store';
-import { bodyBytes, bytesBody, jsonBody, type BodyReader } from '../http/bodies';
-import type { Answer, Method, Routes } from '../http/routes';
-import { journalQuota } from '../quota';
+import { bytesBody, jsonBody } from '../http/bodies';
+import type { Routes } from '../http/routes';
+import { uploadRoutes } from '../quota';
 import { parse } from '../refusal';
 import type { Services } from '../services';
 
@@ -29,19 +28,12 @@ const ONE_IMAGE = bytesBody(LIMITS.imageBytes + ENVELOPE_OVERHEAD);
 const IMAGE_BATCH = jsonBody(LIMITS.imageBytes * 1.4);
 const BULKY = { bulky: true };
 
-export function addJournalRoutes({ forOwner }: Routes, services: Services): void {
+export function addJournalRoutes(routes: Routes, services: Services): void {
+  const { forOwner } = routes;
   const accept = createAccepting(services);
   const read = createReading(services);
   const images = createImages(services);
-  const refuseOverQuota = journalQuota(services);
-
-  function forUpload(method: Method, path: string, answer: Answer<Session>, readBody: BodyReader) {
-    const withinQuota: Answer<Session> = async (request, session) => {
-      await refuseOverQuota(session.notaryId, bodyBytes(request, readBody));
-      return answer(request, session);
-    };
-    forOwner(method, path, withinQuota, { readBody });
-  }
+  const forUpload = uploadRoutes(routes, services);
 
   forUpload(
     'post',

@@ -112,8 +112,10 @@ export const postgresItems = (database: Database): ItemStore => ({
     }),
 
   async attach(notaryId, key, sealed) {
+    // Counting its bytes locks the notary. Taken first, as `write` takes it, that lock cannot deadlock.
     await database.query(
-      'UPDATE attachments SET sealed = $3 WHERE notary_id = $1 AND key = $2 AND sealed IS NULL',
+      `UPDATE attachments SET sealed = $3
+       WHERE notary_id = (SELECT id FROM notaries WHERE id = $1 FOR NO KEY UPDATE) AND key = $2 AND sealed IS NULL`,
       [notaryId, key, sealed],
     );
   },

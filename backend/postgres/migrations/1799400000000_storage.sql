@@ -14,10 +14,21 @@ $$;
 CREATE TRIGGER count_added AFTER INSERT ON media REFERENCING NEW TABLE changed EXECUTE FUNCTION count_bytes('1');
 CREATE TRIGGER count_removed AFTER DELETE ON media REFERENCING OLD TABLE changed EXECUTE FUNCTION count_bytes('-1');
 
+CREATE TRIGGER count_added AFTER INSERT ON items REFERENCING NEW TABLE changed EXECUTE FUNCTION count_bytes('1');
+CREATE TRIGGER count_removed AFTER DELETE ON items REFERENCING OLD TABLE changed EXECUTE FUNCTION count_bytes('-1');
+CREATE TRIGGER count_new AFTER UPDATE ON items REFERENCING NEW TABLE changed EXECUTE FUNCTION count_bytes('1');
+CREATE TRIGGER count_old AFTER UPDATE ON items REFERENCING OLD TABLE changed EXECUTE FUNCTION count_bytes('-1');
+
+CREATE TRIGGER count_added AFTER INSERT ON attachments REFERENCING NEW TABLE changed EXECUTE FUNCTION count_bytes('1');
+CREATE TRIGGER count_removed AFTER DELETE ON attachments REFERENCING OLD TABLE changed EXECUTE FUNCTION count_bytes('-1');
+CREATE TRIGGER count_new AFTER UPDATE ON attachments REFERENCING NEW TABLE changed EXECUTE FUNCTION count_bytes('1');
+CREATE TRIGGER count_old AFTER UPDATE ON attachments REFERENCING OLD TABLE changed EXECUTE FUNCTION count_bytes('-1');
+
 UPDATE notaries SET stored_bytes = bytes FROM (
   SELECT notary_id, sum(200 + coalesce(size, 0)) AS bytes FROM (
     SELECT notary_id, octet_length(sealed) AS size FROM media
     UNION ALL SELECT notary_id, octet_length(sealed) FROM ledger
+    UNION ALL SELECT notary_id, octet_length(sealed) FROM items
   ) AS stored GROUP BY 1
 ) AS sizes WHERE id = notary_id;
 

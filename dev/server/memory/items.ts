@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { upTo } from './journal';
+import { bytesOf, upTo } from './journal';
 import { perNotary } from './per-notary';
 import { MARKS_KEPT, type ItemStore } from '../../../backend/items/store';
 import {
@@ -11,7 +11,7 @@ import {
 } from '../../../src/core/formats/wire/items';
 import { distinct } from '../../../src/core/lists';
 
-export function memoryItems(attachmentsOf: (notaryId: string) => Map<string, Buffer>): ItemStore {
+export function memoryItems(attachmentsOf: (notaryId: string) => Map<string, Buffer>): ItemStore & { storedBytes(notaryId: string): number } {
   const stateOf = perNotary(() => ({
     /** In the order of their positions. */
     items: new Map<string, StoredItem>(),
@@ -56,6 +56,8 @@ export function memoryItems(attachmentsOf: (notaryId: string) => Map<string, Buf
       for (const key of held.keys()) if (!kept.includes(key)) held.delete(key);
       return headOf(notaryId);
     },
+
+    storedBytes: (notaryId) => bytesOf([...stateOf(notaryId).items.values()], attachmentsOf(notaryId)),
 
     async attach(notaryId, key, sealed) {
       const held = attachmentsOf(notaryId);

@@ -16,6 +16,9 @@ export function upTo<Item extends { sealed: { length: number } }>(maxBytes: numb
   });
 }
 
+export const bytesOf = (rows: { sealed: string }[], images: Map<string, Buffer>): number =>
+  [...rows.map(({ sealed }) => sealed), ...images.values()].reduce((sum, { length }) => sum + length, 0);
+
 function matches({ seq, localDate, searchTokens }: NewEntry, query: EntryQuery): boolean {
   const { q, from = localDate, to = localDate, order, after } = query;
   const isAhead = after === undefined || (order === 'oldest' ? seq > after : seq < after);
@@ -105,9 +108,6 @@ export function memoryJournal(
       },
     },
 
-    async storedBytes(notaryId) {
-      const records = ledgerOf(notaryId).items.map(({ sealed }) => sealed);
-      return [...records, ...imagesOf(notaryId).values()].reduce((sum, { length }) => sum + length, 0);
-    },
+    storedBytes: async (notaryId) => bytesOf(ledgerOf(notaryId).items, imagesOf(notaryId)),
   };
 }

@@ -15,13 +15,16 @@ export function memoryStore(): Store {
     plan: null,
     paidThrough: null,
   }));
+  const journal = memoryJournal(attachmentsOf);
+  const items = memoryItems(attachmentsOf);
   const buyers = new Map<string, string>();
   const signingKeys = new Map<string, PublicKey>();
 
   return {
     ...memoryAccounts((notaryId, trialEndsAt) => Object.assign(subscriptionOf(notaryId), { trialEndsAt })),
-    ...memoryJournal(attachmentsOf),
-    items: memoryItems(attachmentsOf),
+    ...journal,
+    items,
+    storedBytes: async (notaryId) => (await journal.storedBytes(notaryId)) + items.storedBytes(notaryId),
 
     subscriptions: {
       of: async (notaryId) => ({ ...subscriptionOf(notaryId) }),

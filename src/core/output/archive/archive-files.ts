@@ -7,7 +7,7 @@ const LARGEST_FILE_BYTES = 1_000_000_000;
 /** What macOS and Windows add when someone unzips an archive and zips it again. */
 const CLUTTER = /(^|\/)(\.DS_Store|Thumbs\.db|desktop\.ini|\._[^/]+)$/i;
 /** Unzipped, such a file could land on top of a verified one. */
-const ESCAPING = /[\\\0-\x1f]|^\w:|^\/|\/\.?\/|(^|\/)[. ]{2,}(\/|$)/;
+const ESCAPING = /[\\\0-\x1f\x7f]|^\w:|^\/|\/\.?\/|(^|\/)[. ]{2,}(\/|$)/;
 
 const strayFile = (path: string) =>
   new Fault(`The archive holds a file that is no part of the journal: ${shortened(path)}`);
