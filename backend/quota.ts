@@ -40,7 +40,9 @@ export function uploadRoutes({ forOwner }: Routes, services: Services) {
   return (method: Method, path: string, answer: Answer<Session>, readBody: BodyReader): void => {
     const withinQuota: Answer<Session> = async (request, session) => {
       const { notaryId } = session;
-      await today.consume(notaryId, bodyBytes(request, readBody)).catch(() => refuseOverQuota(services, notaryId));
+      await today
+        .consume(notaryId, bodyBytes(request, readBody))
+        .catch(() => refuseOverQuota(services, notaryId));
       return answer(request, session);
     };
     forOwner(method, path, withinQuota, { readBody });

@@ -118,4 +118,12 @@ test('the viewer checks and exports too, and a saved key verifies with no server
   await fill(viewer, { 'Receipt code': receiptCode.toUpperCase() });
   await chooseFile(viewer, 'Choose an archive', archive);
   await expect(viewer.getByText('It reaches the receipt code that you gave.')).toBeVisible();
+
+  await tap(viewer, 'Back');
+  await fill(viewer, { 'Receipt code': '' });
+  await tap(viewer, 'Remove the key file');
+  await chooseFile(viewer, /^Use a saved server key/, 'dev/fixtures/1.0/server-key.json');
+  await chooseFile(viewer, 'Choose an archive', 'dev/fixtures/1.0/archive.zip');
+  await expect(viewer.getByText('Only the records were checked')).toBeVisible();
+  await checkScreen(viewer, 'Only the records checked');
 });

@@ -25,7 +25,16 @@ describe.each([
 
   const sealed = randomCiphertext(BYTES);
   const saveDraft = (change) =>
-    notary.post('/items', [{ kind: 'draft', id: randomUUID(), baseRevision: 0, sealed: randomCiphertext(), attachments: [], ...change }]);
+    notary.post('/items', [
+      {
+        kind: 'draft',
+        id: randomUUID(),
+        baseRevision: 0,
+        sealed: randomCiphertext(),
+        attachments: [],
+        ...change,
+      },
+    ]);
   const send = {
     items: () => saveDraft({ sealed }),
     images: () => notary.put(`/media/${randomUUID()}`, Buffer.alloc(BYTES)),

@@ -14,10 +14,13 @@ export function addSettingRoutes({ forOwner }: Routes, { store: { items } }: Ser
     return stored && { revision: stored.revision, sealed: stored.sealed };
   }
 
-  forOwner('get', '/settings', async (_request, { notaryId }) =>
-    Object.fromEntries(
-      await Promise.all(settingName.options.map(async (name) => [name, await find(notaryId, name)])),
-    ),
+  forOwner(
+    'get',
+    '/settings',
+    async (_request, { notaryId }) =>
+      Object.fromEntries(
+        await Promise.all(settingName.options.map(async (name) => [name, await find(notaryId, name)])),
+      ),
     { bulky: true },
   );
 

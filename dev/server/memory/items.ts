@@ -11,7 +11,9 @@ import {
 } from '../../../src/core/formats/wire/items';
 import { distinct } from '../../../src/core/lists';
 
-export function memoryItems(attachmentsOf: (notaryId: string) => Map<string, Buffer>): ItemStore & { storedBytes(notaryId: string): number } {
+export function memoryItems(
+  attachmentsOf: (notaryId: string) => Map<string, Buffer>,
+): ItemStore & { storedBytes(notaryId: string): number } {
   const stateOf = perNotary(() => ({
     /** In the order of their positions. */
     items: new Map<string, StoredItem>(),

@@ -1,6 +1,15 @@
 import { startMemoryServer } from '../../../dev/server/memory/start';
 import { imagesOf } from '../model/parts';
-import { dropRequest, loseReply, on, openOffice, reply, rewrite, rowsOf, type Meddler } from './__tests__/office';
+import {
+  dropRequest,
+  loseReply,
+  on,
+  openOffice,
+  reply,
+  rewrite,
+  rowsOf,
+  type Meddler,
+} from './__tests__/office';
 
 const { newPhone } = openOffice(startMemoryServer);
 
@@ -135,7 +144,10 @@ describe('sending', () => {
     for (const text of ['One', 'Two', 'Three']) await phone.journal.correct(record.id, { text });
     await phone.sync();
     const keepOne = (entry) => (entry.moreCorrections = entry.corrections.splice(1).length > 0 || undefined);
-    phone.line.meddle = on('GET /entries', rewrite((body) => (body.entries ?? [body]).forEach(keepOne)));
+    phone.line.meddle = on(
+      'GET /entries',
+      rewrite((body) => (body.entries ?? [body]).forEach(keepOne)),
+    );
     const { items } = await (await phone.viewer()).entries({}, { order: 'oldest', limit: 1 });
     expect(items[0].corrections.map((each) => each.record.text)).toEqual(['One', 'Two', 'Three']);
     expect(phone.line.requests.at(-1).path).toBe(`/entries/${record.id}?after=3`);
