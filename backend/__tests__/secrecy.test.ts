@@ -1,10 +1,14 @@
-import { pino } from 'pino';
+import { randomUUID } from 'node:crypto';
 
-import { clientOf, establishedNotary, newSignUp, requestCode, signIn, signUp } from './client';
+import { pino } from 'pino';
+import * as z from 'zod';
+
+import { clientOf, establishedNotary, newItem, newSignUp, requestCode, signIn, signUp } from './client';
 import { requestsAbout } from './every-route';
 import { quickCryptography } from '../../dev/node/cryptography';
 import { signUpNotary } from '../../dev/node/notary';
 import { startScratchServer } from '../../dev/server/start';
+import { newDraft } from '../../src/core/model/draft';
 
 const SIGNER = {
   firstName: 'Wilhelmina',
@@ -84,6 +88,30 @@ it('stores nothing readable of an entry that the app recorded', async () => {
   ];
   const readable = await readableInDump();
   expect(readable([...personal, ...others, ...planted, record.id])).toEqual([...planted, record.id]);
+});
+
+it('stores nothing readable of a draft, another item or their attachments', async () => {
+  const phone = await signUpNotary(server.url, { cryptography: quickCryptography });
+  const { drafts, items } = phone.journal;
+  const [id, photo, label, client] = [
+    randomUUID(),
+    'a photo of a passport',
+    'Vandersloot refinance',
+    'Halcyon Escrow',
+  ];
+  const idPhoto = await drafts.addImage(id, Buffer.from(photo), 'image/jpeg');
+  await drafts.save({ ...newDraft(id), typed: { label }, people: [{ id, typed: SIGNER, idPhoto }] });
+  await items.save({ name: 'client', schema: z.any() }, { id, name: client });
+  await phone.sync().finally(phone.close);
+
+  const planted = ['a name planted among the items', 'a name planted among the attachments'];
+  const [asItem, asAttachment] = planted.map((text) => Buffer.from(`-${text}`));
+  const careless = await signUp(server);
+  await careless.post('/items', [newItem({ sealed: asItem.toString('base64'), attachments: [id] })]);
+  await careless.put(`/attachments/${id}`, asAttachment);
+
+  const secret = [...Object.values(SIGNER), photo, idPhoto.sha256, label, client];
+  expect((await readableInDump())([...secret, ...planted, idPhoto.key])).toEqual([...planted, idPhoto.key]);
 });
 
 it('stores only hashes of tokens, reset codes, login secrets and owner proofs', async () => {

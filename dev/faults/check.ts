@@ -1,5 +1,6 @@
 import canonicalize from 'canonicalize';
 
+import { checkItems } from './check-items';
 import { Failure } from './tally';
 import type { World } from './world';
 import type { Journal } from '../../src/core/model/journal';
@@ -115,4 +116,5 @@ export async function check(world: World): Promise<void> {
     if ((await journal.receipt())?.link !== receipt?.link)
       throw new Failure('changed', `${device.deviceName} and the server have different receipts`);
   }
+  await checkItems(world, server);
 }

@@ -21,7 +21,7 @@ const inJournal = (faultyParts) => (phone) => {
   };
 };
 
-const savesNoSetting = inJournal(() => ({ saveSetting: async () => {} }));
+const savesNoItem = inJournal(({ items }) => ({ items: { ...items, save: async () => {} } }));
 
 let extraEntries = 0;
 const submitsOneMore = inJournal((journal) => ({
@@ -52,7 +52,7 @@ function sendsNoEntry({ device }) {
 }
 
 test.each([
-  ['lost', savesNoSetting],
+  ['lost', savesNoItem],
   ['doubled', submitsOneMore],
   ['changed', uploadsZeros],
   ['misnumbered', reportsAnotherNumber],

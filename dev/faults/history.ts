@@ -2,6 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { getBackIn, resetPassword, signOut } from './account-actions';
 import { check } from './check';
+import { addPhoto, deleteAlbum, rewriteNote } from './item-actions';
 import { addPackage, correct, record } from './journal-actions';
 import { createNetwork } from './network';
 import { createPhone, type Phone } from './phone';
@@ -16,7 +17,7 @@ import { signUpNotary } from '../node/notary';
 import { seededRandom } from '../samples/random';
 import { forgetNotary, snapshotNotary } from '../server/rollback';
 
-const EVENTS_PER_HISTORY = 25;
+const EVENTS_PER_HISTORY = 30;
 const CALM_PASSES = 8;
 const LONGEST_RETRY_MS = 600_000;
 
@@ -42,6 +43,9 @@ const PHONE_EVENTS: [weight: number, event: Event][] = [
   [12, inJournal(record)],
   [4, inJournal(correct)],
   [2, inJournal(addPackage)],
+  [4, inJournal(addPhoto)],
+  [1, inJournal(deleteAlbum)],
+  [4, inJournal(rewriteNote)],
   [1, inJournal(signOut)],
   [5, getBackIn],
   [1, (world, { account }) => account && resetPassword(world, account)],
@@ -157,6 +161,7 @@ async function createWorld(servers: Servers, seed: number, count: Count): Promis
     entries: [],
     corrections: [],
     packageIds: [],
+    written: { saved: [], erased: [] },
   };
 }
 

@@ -2,6 +2,7 @@ const HAPPENINGS = [
   'histories',
   'entries',
   'corrections',
+  'item changes',
   'requests',
   'dropped requests',
   'late requests',

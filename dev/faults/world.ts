@@ -28,4 +28,6 @@ export interface World {
   /** `saved` stays false when the app was killed first. */
   corrections: { phone: Phone; entryId: string; text: string; saved: boolean }[];
   packageIds: string[];
+  /** Photos' keys and drafts' notes. One is erased by a phone that held it, and deleted or replaced it. */
+  written: { saved: string[]; erased: string[] };
 }
