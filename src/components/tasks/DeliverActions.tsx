@@ -48,13 +48,13 @@ export function DeliverActions({
           <Button
             fill
             label={printable ? 'Share PDF' : 'Share'}
-            variant="outlined"
+            variant="tinted"
             onPress={() => start('share')}
           />
           <Button
             fill
             label="Save to a folder"
-            variant={printable ? 'outlined' : 'filled'}
+            variant={printable ? 'tinted' : 'filled'}
             onPress={() => start('save')}
           />
         </Row>

@@ -1,4 +1,4 @@
-import { Directory, type File } from 'expo-file-system';
+import { Directory, Paths, type File } from 'expo-file-system';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 
 import { withTemporaryFile } from './temporary-files';
@@ -12,29 +12,28 @@ function unlessClosed(error: { code: string }): undefined {
   if (!NO_FOLDER_CHOSEN.includes(error.code)) throw error;
 }
 
-function freeName(folder: Directory, { name, extension }: File): string {
+/** Resolves to false if the folder has a file of that name. */
+async function copyInto(folder: Directory, file: File): Promise<boolean> {
   // Most folders do not tell capitals from small letters.
-  const taken = new Set(folder.list().map((item) => item.name.toLowerCase()));
-  const stem = name.slice(0, name.length - extension.length);
-  let free = name;
-  for (let copy = 2; taken.has(free.toLowerCase()); copy++) free = `${stem}-copy-${copy}${extension}`;
-  return free;
-}
-
-async function copyInto(folder: Directory, file: File): Promise<string> {
-  const name = freeName(folder, file);
-  if (name !== file.name) file.rename(name);
+  const namesake = () => folder.list().find(({ name }) => name.toLowerCase() === file.name.toLowerCase());
+  if (namesake()) return false;
   try {
     await file.copy(folder);
-  } catch {
+    return true;
+  } catch (error) {
+    // Some of Android's folders list their files by number, so only the copy finds out.
+    if ((error as { code?: string }).code === 'ERR_DESTINATION_ALREADY_EXISTS') return false;
     // Part of a file would pass for all of it.
-    folder
-      .list()
-      .find((item) => item.name === name)
-      ?.delete();
+    namesake()?.delete();
     throw new ExplainedError('That folder didn’t take the file. It may be full, so try another.');
   }
-  return name;
+}
+
+async function saveUnderFreeName(folder: Directory, file: File): Promise<string> {
+  const stem = Paths.parse(file.name).name;
+  for (let copy = 2; !(await copyInto(folder, file)); copy++)
+    file.rename(`${stem}-copy-${copy}${file.extension}`);
+  return file.name;
 }
 
 export const phoneFiles: Files = {
@@ -43,7 +42,8 @@ export const phoneFiles: Files = {
     // The file is finished in the cache, so that a killed app leaves no half of it in the folder.
     return (
       folder && {
-        save: (outgoing) => withTemporaryFile(outgoing, 'this app', (file) => copyInto(folder, file)),
+        save: (outgoing) =>
+          withTemporaryFile(outgoing, 'this app', (file) => saveUnderFreeName(folder, file)),
       }
     );
   },

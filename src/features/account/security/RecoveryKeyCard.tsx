@@ -31,7 +31,7 @@ export function RecoveryKeyCard({ recoveryKey }: { recoveryKey: RecoveryKey }) {
 
   const groups = groupsOf(recoveryKey);
   const spoken = groups.map((group) => [...group].join(' ')).join(', ');
-  const choice = { variant: 'outlined', disabled: delivery.running, style: styles.choice } as const;
+  const choice = { variant: 'tinted', disabled: delivery.running, style: styles.choice } as const;
   return (
     <Card>
       <Row wrap gap="none" accessible role="img" aria-label={spoken} testID="recovery-key" style={styles.key}>

@@ -100,6 +100,12 @@ describe('saving to a folder', () => {
     expect(filesIn(Paths.cache)).toEqual([]);
   });
 
+  test('takes the next name where only the copy finds that one is taken', async () => {
+    jest.spyOn(File.prototype, 'copy').mockRejectedValueOnce(coded('ERR_DESTINATION_ALREADY_EXISTS'));
+    await (await phoneFiles.chooseFolder()).save(archive(1));
+    expect(filesIn(picked)).toEqual(['Journal-copy-2.zip']);
+  });
+
   test('tells a closed picker from one that failed', async () => {
     const closed = Platform.select({ ios: 'ERR_FILE_PICKING_CANCELLED', android: 'ERR_PICKER_CANCELLED' });
     jest
