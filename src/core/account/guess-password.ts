@@ -1,19 +1,29 @@
-import { ZxcvbnFactory } from '@zxcvbn-ts/core';
-import { adjacencyGraphs, dictionary as common } from '@zxcvbn-ts/language-common';
-import { dictionary as english } from '@zxcvbn-ts/language-en';
+import type { ZxcvbnFactory } from '@zxcvbn-ts/core';
 
 /** Ten billion guesses. A wrapped key can be guessed at offline, so nothing less will do. */
 const TOP_SCORE = 4;
 
 const TRADE_WORDS = ['notary', 'notarypublic', 'sealbook', 'notarize', 'journal', 'signing', 'agent'];
 
-// Longer text and more substitutions would take a phone seconds.
-const zxcvbn = new ZxcvbnFactory({
-  dictionary: { ...common, ...english, trade: TRADE_WORDS },
-  graphs: adjacencyGraphs,
-  maxLength: 48,
-  l33tMaxSubstitutions: 32,
-});
+/** Its word lists come to over a megabyte. */
+async function loadZxcvbn(): Promise<ZxcvbnFactory> {
+  const [core, common, english] = await Promise.all([
+    import('@zxcvbn-ts/core'),
+    import('@zxcvbn-ts/language-common'),
+    import('@zxcvbn-ts/language-en'),
+  ]);
+  return new core.ZxcvbnFactory({
+    dictionary: { ...common.dictionary, ...english.dictionary, trade: TRADE_WORDS },
+    graphs: common.adjacencyGraphs,
+    // Its time grows steeply with both.
+    maxLength: 48,
+    l33tMaxSubstitutions: 32,
+  });
+}
 
-export const isGuessable = (password: string, personalWords: string[]): boolean =>
-  zxcvbn.check(password, personalWords).score < TOP_SCORE;
+let zxcvbn: ZxcvbnFactory | undefined;
+
+export async function isGuessable(password: string, personalWords: string[]): Promise<boolean> {
+  zxcvbn ??= await loadZxcvbn();
+  return zxcvbn.check(password, personalWords).score < TOP_SCORE;
+}

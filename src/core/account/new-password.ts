@@ -1,13 +1,10 @@
 import { credentialsOf, readEmail, SHORTEST_PASSWORD, type Credentials } from './credentials';
 import { FieldError } from './field-error';
-import type * as Guesser from './guess-password';
+import { isGuessable } from './guess-password';
 import type { Cryptography } from '../ports/cryptography';
 
 const LONGEST_PASSWORD = 256;
 const ADVICE = 'Four unrelated words work well.';
-
-// Its word lists come to over a megabyte.
-let guesser: typeof Guesser | undefined;
 
 /** Why a new password is refused, or undefined when it will do. */
 export async function passwordWeakness(password: string, email: string): Promise<string | undefined> {
@@ -16,9 +13,9 @@ export async function passwordWeakness(password: string, email: string): Promise
   if (length > LONGEST_PASSWORD) return `Use at most ${LONGEST_PASSWORD} characters.`;
   if (length < SHORTEST_PASSWORD) return `Use at least ${SHORTEST_PASSWORD} characters. ${ADVICE}`;
 
-  const { isGuessable } = (guesser ??= await import('./guess-password'));
-  if (!isGuessable(normalized, [email, ...email.split('@'), ...email.split(/[^a-z]+/)])) return undefined;
-  return isGuessable(normalized, [])
+  if (!(await isGuessable(normalized, [email, ...email.split('@'), ...email.split(/[^a-z]+/)])))
+    return undefined;
+  return (await isGuessable(normalized, []))
     ? `This is too easy to guess. Avoid names, sayings, repeats and runs like 1234. ${ADVICE}`
     : `This is too close to your email address. ${ADVICE}`;
 }
