@@ -8,7 +8,7 @@ import { createApi } from '../../src/core/sync/api/api';
 export const journalOn = async (device: NodeDevice): Promise<Journal> =>
   openJournal({
     ...device,
-    connection: await device.sqlite.open(new Uint8Array(32).fill(7)),
+    databaseKey: new Uint8Array(32).fill(7),
     notaryId: '00000000-0000-4000-8000-000000000001',
     keys: await journalKeysOf(device.cryptography, new Uint8Array(32).fill(1) as AccountKey),
     api: createApi(device.transport),

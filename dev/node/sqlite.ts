@@ -34,12 +34,13 @@ function connectionTo(database: Database.Database): SqliteConnection {
 
 /** A file in SQLCipher 4's format, as on a phone. */
 export function sqlcipherFile(path: string): Sqlite {
-  const files = (base: string) => [base, `${base}-journal`];
+  const pathOf = (aside?: string) => (aside ? `${path}.${aside}` : path);
+  const files = (aside?: string) => [pathOf(aside), `${pathOf(aside)}-journal`];
   return {
-    exists: async () => existsSync(path),
+    exists: async (aside) => existsSync(pathOf(aside)),
 
-    async open(key) {
-      const database = new Database(path);
+    async open(key, aside) {
+      const database = new Database(pathOf(aside));
       try {
         database.exec(`pragma cipher = 'sqlcipher'; pragma legacy = 4; pragma key = "x'${toHex(key)}'"`);
         database.exec('select count(*) from sqlite_schema');
@@ -50,11 +51,11 @@ export function sqlcipherFile(path: string): Sqlite {
       }
     },
 
-    async setAside(suffix) {
-      for (const file of files(path).filter(existsSync))
-        renameSync(file, file.replace(path, `${path}.${suffix}`));
+    async setAside(suffix, aside) {
+      for (const file of files(aside).filter(existsSync))
+        renameSync(file, file.replace(pathOf(aside), pathOf(suffix)));
     },
 
-    erase: async () => files(path).forEach((file) => rmSync(file, { force: true })),
+    erase: async (aside) => files(aside).forEach((file) => rmSync(file, { force: true })),
   };
 }

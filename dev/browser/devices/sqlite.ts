@@ -11,26 +11,30 @@ interface DatabaseFile {
   key: string;
 }
 
-const currentFile = (): DatabaseFile | null =>
-  JSON.parse(localStorage.getItem(STORAGE_KEYS.databaseFile) ?? 'null');
+const noteOf = (aside?: string) => [STORAGE_KEYS.databaseFile, aside].filter(Boolean).join('.');
+const notedFile = (aside?: string): DatabaseFile | null => JSON.parse(localStorage.getItem(noteOf(aside)) ?? 'null');
 
 let latestConnection: SqliteConnection | undefined;
 
-/** The web build has no cipher and cannot rename, so the current file's name and key are noted beside it. */
+/** The web build has no cipher and cannot rename, so each file's name and key are noted beside it. */
 export const sqlite: Sqlite = {
-  exists: async () => currentFile() !== null,
-  async open(key) {
-    const file = { name: `journal-${Date.now()}.db`, key: toHex(key), ...currentFile() };
+  exists: async (aside) => notedFile(aside) !== null,
+  async open(key, aside) {
+    const file = { name: `journal-${Date.now()}.db`, key: toHex(key), ...notedFile(aside) };
     if (file.key !== toHex(key)) throw new WrongDatabaseKeyError();
-    localStorage.setItem(STORAGE_KEYS.databaseFile, JSON.stringify(file));
-    latestConnection = blobSafeConnection(await openDatabaseAsync(file.name));
-    return latestConnection;
+    localStorage.setItem(noteOf(aside), JSON.stringify(file));
+    const connection = blobSafeConnection(await openDatabaseAsync(file.name));
+    if (!aside) latestConnection = connection;
+    return connection;
   },
-  setAside: async () => localStorage.removeItem(STORAGE_KEYS.databaseFile),
-  async erase() {
-    const file = currentFile();
+  async setAside(suffix, aside) {
+    localStorage.setItem(noteOf(suffix), JSON.stringify(notedFile(aside)));
+    localStorage.removeItem(noteOf(aside));
+  },
+  async erase(aside) {
+    const file = notedFile(aside);
     if (file) await deleteDatabaseAsync(file.name);
-    localStorage.removeItem(STORAGE_KEYS.databaseFile);
+    localStorage.removeItem(noteOf(aside));
   },
 };
 

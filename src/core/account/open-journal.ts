@@ -4,11 +4,9 @@ import { SETTING } from '../formats/wire/settings';
 import type { Journal, JournalTopic } from '../model/journal';
 import type { JournalEntry } from '../model/source';
 import { entryPageOf, mustRead } from '../model/unread';
-import type { Clock } from '../ports/clock';
 import type { Lifecycle } from '../ports/lifecycle';
 import type { NetworkState } from '../ports/network';
-import type { SqliteConnection } from '../ports/sqlite';
-import { openDatabase, type Tables } from '../store/database/database';
+import type { Tables } from '../store/database/database';
 import { openDeviceValues } from '../store/device-values';
 import { draftsOf } from '../store/drafts';
 import { readDayTotals } from '../store/entries/day-totals';
@@ -20,6 +18,8 @@ import { deleteOrphanImages } from '../store/items/attachments';
 import { readLedger, readUnsynced } from '../store/ledger/read-ledger';
 import { readServerState } from '../store/ledger/server-state';
 import { readSuperseded } from '../store/ledger/superseded';
+import { openFile, type RepairableDatabase } from '../store/repair/open-file';
+import type { JournalFile } from '../store/repair/rebuild';
 import { listEntries } from '../store/search/list-entries';
 import { openSettings } from '../store/settings';
 import { stoppable } from '../sync/api/stoppable';
@@ -30,9 +30,7 @@ import { currentServerKeys } from '../sync/receipts';
 import { openStatus, waitingProgress } from '../sync/status';
 import { createSync } from '../sync/sync';
 
-interface JournalParts extends JournalAccess {
-  connection: SqliteConnection;
-  clock: Clock;
+interface JournalParts extends JournalAccess, JournalFile {
   network: NetworkState;
   lifecycle: Lifecycle;
   /** The account was in use before this phone, so an empty file does not mean an empty journal. */
@@ -40,15 +38,26 @@ interface JournalParts extends JournalAccess {
 }
 
 /** Asks nothing of the server, and does not start syncing. */
-export async function openJournal({
-  connection,
-  network,
-  lifecycle,
-  expectsJournal = false,
-  ...parts
-}: JournalParts): Promise<Journal> {
-  const database = await openDatabase(connection);
-  await database.write(deleteOrphanImages);
+export async function openJournal(parts: JournalParts): Promise<Journal> {
+  const database = await openFile(parts);
+  try {
+    return await journalIn(database, parts).catch(async (error: unknown) => {
+      if (!database.isDamaged()) throw error;
+      await database.repair();
+      return journalIn(database, parts);
+    });
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
+
+async function journalIn(
+  database: RepairableDatabase,
+  { network, lifecycle, expectsJournal = false, ...parts }: JournalParts,
+): Promise<Journal> {
+  // A full phone must still launch.
+  await database.write(deleteOrphanImages).catch(() => {});
 
   const listeners = new Set<(topic: JournalTopic) => void>();
   const announce = (topic: JournalTopic) => listeners.forEach((listener) => listener(topic));
@@ -75,7 +84,16 @@ export async function openJournal({
     if (kinds.includes(SETTING)) await settings.reload();
     await store.changed('items', 'drafts');
   });
-  const sync = createSync(store, { items, status, network, lifecycle });
+  const device = await openDeviceValues(database);
+  const repair = {
+    isDue: database.isDamaged,
+    async run() {
+      await database.repair();
+      await store.changed('entries', 'items', 'drafts');
+    },
+  };
+  const sync = createSync(store, { items, repair, status, network, lifecycle });
+  database.onDamage(() => void sync.now());
   // Closing the journal or a full phone cuts it off, and the next launch goes on.
   rereadRecords(store).catch(() => {});
 
@@ -92,7 +110,7 @@ export async function openJournal({
     sync,
     items: itemsOf(store, sync.soon),
     drafts: draftsOf(store, sync),
-    device: await openDeviceValues(database),
+    device,
     settings: settings.values,
     commission: async () => settings.values.getState().profile?.commission,
 

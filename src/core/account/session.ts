@@ -63,14 +63,8 @@ export async function openSession(ports: AccountPorts, account: SignedInAccount)
   const keyring = await openKeyring(ports, account);
   const { api, status, journalKeys: keys } = keyring;
 
-  const connection = await ports.sqlite.open(account.databaseKey);
-  const parts = { connection, cryptography, clock, network, lifecycle, api, keys, notaryId };
-  const journal = await openJournal({ ...parts, expectsJournal: expectsProfile }).catch(
-    async (error: unknown) => {
-      await connection.close();
-      throw error;
-    },
-  );
+  const parts = { sqlite: ports.sqlite, cryptography, clock, network, lifecycle, api, keys, notaryId };
+  const journal = await openJournal({ ...parts, databaseKey: account.databaseKey, expectsJournal: expectsProfile });
 
   // One at a time, so that no late reply undoes a change of keys.
   const turns = new Mutex();

@@ -32,6 +32,8 @@ export interface Twins {
 export interface SyncStatus {
   online: boolean;
   running: boolean;
+  /** This phone's file was found damaged, and is being made again. */
+  repairing?: boolean;
   unsyncedEntries: number;
   unsyncedCorrections: number;
   /** Corrections, items and images that are waiting. */
@@ -47,7 +49,7 @@ export interface SyncStatus {
 
 export interface Sync {
   status: Watchable<SyncStatus>;
-  /** From now on, syncs after each change, on the retry schedule, and when the network or the app returns. */
+  /** From now on, syncs after each change, on the retry schedule, when the network or the app returns, and each minute in view. */
   start(): void;
   /** One whole round, begun after this call. Never rejects: a failure shows in `status`. */
   now(): Promise<void>;

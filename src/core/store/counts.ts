@@ -20,12 +20,13 @@ export async function readCounts(tables: Tables, expectsJournal: boolean) {
       (select heard from ${server}),
       coalesce((select max(position) from ${ledger}), 0),
       coalesce((select position from ${server}), 0)`);
+  const isUnheard = !heard && done === 0;
   return {
     unsyncedEntries,
     unsyncedCorrections,
     unsyncedChanges,
     unread: { newer, damaged },
-    restoring: done < total || (expectsJournal && !heard && done === 0) ? { done, total } : undefined,
+    restoring: done < total || (expectsJournal && isUnheard) ? { done, total: isUnheard ? 0 : total } : undefined,
     notices: await readNotices(tables),
   };
 }

@@ -10,13 +10,18 @@ import type { NetworkState } from '../ports/network';
 import type { ItemSync } from './items/exchange';
 import { waitingProgress, type Status } from './status';
 import { removeNotice } from '../store/notices';
+import { spareUnsentImages } from '../store/repair/spares';
 
 const FIRST_RETRIES_MS = [5_000, 30_000, 120_000];
 const LATER_RETRY_MS = 600_000;
+/** For what other phones have sent, while this one is left open. */
+const CHECK_MS = 60_000;
 const PAUSE_MS = 3_000;
 
 interface SyncParts {
   items: ItemSync;
+  /** Of a damaged file. It starts a round, which then fetches what was lost. */
+  repair: { isDue(): boolean; run(): Promise<void> };
   status: Status;
   network: NetworkState;
   lifecycle: Lifecycle;
@@ -33,15 +38,16 @@ interface SyncControl extends Sync {
 /** Decides when rounds run. */
 export function createSync(
   store: SyncedStore,
-  { items, status, network, lifecycle }: SyncParts,
+  { items, repair, status, network, lifecycle }: SyncParts,
 ): SyncControl {
-  const round = roundOf(store, items);
+  let round = roundOf(store, items);
   const rounds = new Mutex();
   const imageFetching = new Mutex();
   let phase: 'new' | 'started' | 'stopped' = 'new';
   let watchers: (() => void)[] = [];
   let queued: Promise<void> | undefined;
   let failures = 0;
+  let isInView = true;
   let cancelRetry = () => {};
   let cancelPause: (() => void) | undefined;
 
@@ -63,8 +69,17 @@ export function createSync(
     try {
       while (isIdle() && (await fetchMoreImages(store)));
     } catch {
-      if (isIdle()) retryIn(LATER_RETRY_MS);
+      // The next round starts it again.
     }
+  }
+
+  async function repairThenRound() {
+    if (repair.isDue()) {
+      status.setState({ repairing: true });
+      await imageFetching.runExclusive(repair.run).finally(() => status.setState({ repairing: false }));
+      round = roundOf(store, items);
+    }
+    await round(status.getState());
   }
 
   async function run() {
@@ -74,9 +89,11 @@ export function createSync(
     cancelPause?.();
     cancelPause = undefined;
     await report({ running: true });
-    const error = await round(status.getState()).then(() => undefined, explain);
-    if (error) retryIn(FIRST_RETRIES_MS[failures++] ?? LATER_RETRY_MS);
-    else failures = 0;
+    const error = await repairThenRound().then(() => undefined, explain);
+    if (error) await spareUnsentImages(store.database).catch(() => {});
+    failures = error ? failures + 1 : 0;
+    if (error) retryIn(FIRST_RETRIES_MS[failures - 1] ?? LATER_RETRY_MS);
+    else if (isInView) retryIn(CHECK_MS);
     await report({ running: false, error });
     void imageFetching.runExclusive(fetchImages);
   }
@@ -112,7 +129,10 @@ export function createSync(
       phase = 'started';
       watchers = [
         network.watch(onNetwork),
-        lifecycle.watch((appPhase) => (appPhase === 'active' || cancelPause) && soon()),
+        lifecycle.watch((appPhase) => {
+          isInView = appPhase !== 'background';
+          if (appPhase === 'active' || cancelPause) soon();
+        }),
       ];
       soon();
     },

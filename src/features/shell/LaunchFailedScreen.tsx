@@ -18,6 +18,11 @@ const FAULTS: Record<LaunchFault, { title: string; message: string }> = {
     message:
       'This copy of Sealbook can’t encrypt your journal, so it won’t store anything. Install the latest version, or contact support.',
   },
+  'journal-damaged': {
+    title: 'Your journal’s file is damaged',
+    message:
+      'Sealbook needs room for a second copy to repair it. Free some space on this phone, then try again. Don’t delete the app: whatever has not synced is kept only here.',
+  },
   'journal-unreadable': {
     title: 'Your journal didn’t open',
     message:

@@ -8,7 +8,8 @@ import { NotEncryptedError, WrongDatabaseKeyError, type Sqlite } from '../../cor
 const FILE_NAME = 'journal.db';
 const SIDE_FILES = ['-wal', '-shm', '-journal'];
 
-const databaseFile = (ending = '') => new File(`file://${defaultDatabaseDirectory}`, FILE_NAME + ending);
+const nameOf = (aside?: string) => (aside ? `${FILE_NAME}.${aside}` : FILE_NAME);
+const databaseFile = (aside?: string, ending = '') => new File(`file://${defaultDatabaseDirectory}`, nameOf(aside) + ending);
 
 async function applyKey(database: SQLiteDatabase, key: Uint8Array) {
   // In this form SQLCipher takes the key as it is, and does not stretch it.
@@ -22,10 +23,10 @@ async function applyKey(database: SQLiteDatabase, key: Uint8Array) {
 }
 
 export const sqlite: Sqlite = {
-  exists: async () => databaseFile().exists,
+  exists: async (aside) => databaseFile(aside).exists,
 
-  async open(key) {
-    const database = await openDatabaseAsync(FILE_NAME, { useNewConnection: true });
+  async open(key, aside) {
+    const database = await openDatabaseAsync(nameOf(aside), { useNewConnection: true });
     try {
       await applyKey(database, key);
       return connectionTo(database);
@@ -37,14 +38,14 @@ export const sqlite: Sqlite = {
 
   // SQLite deletes a log whose database is gone. Should the app be killed midway, the order below
   // keeps the log when setting aside and drops it when erasing.
-  async setAside(suffix) {
+  async setAside(suffix, aside) {
     for (const ending of [...SIDE_FILES, '']) {
-      const file = databaseFile(ending);
-      if (file.exists) file.rename(`${FILE_NAME}.${suffix}${ending}`);
+      const file = databaseFile(aside, ending);
+      if (file.exists) file.rename(nameOf(suffix) + ending);
     }
   },
 
-  async erase() {
-    for (const file of ['', ...SIDE_FILES].map(databaseFile)) if (file.exists) file.delete();
+  async erase(aside) {
+    for (const file of ['', ...SIDE_FILES].map((ending) => databaseFile(aside, ending))) if (file.exists) file.delete();
   },
 };

@@ -3,9 +3,9 @@ import { DrizzleQueryError, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { rowInserter, type InsertRows } from './insert-rows';
-import { migrate } from './migrate';
+import { isUpToDate, migrate } from './migrate';
 import { ExplainedError } from '../../errors';
-import type { SqliteConnection, SqlValue } from '../../ports/sqlite';
+import { WrongDatabaseKeyError, type SqliteConnection, type SqlValue } from '../../ports/sqlite';
 
 const PRAGMAS = [
   // A write-ahead log would keep copies of deleted drafts, and encrypt every restored page twice.
@@ -19,11 +19,22 @@ const PRAGMAS = [
   'cache_size = -16000',
 ];
 
+/** SQLCipher gives any of these for a page that fails its check, and for every statement after it. */
+const DAMAGE = /disk image is malformed|malformed database schema|not a database|SQL logic error|out of memory/;
+
+export const isDamage = (error: unknown): boolean =>
+  error instanceof StorageError
+    ? isDamage(error.cause)
+    : error instanceof WrongDatabaseKeyError || DAMAGE.test(String(error));
+
 export class StorageError extends ExplainedError {
   constructor(cause: unknown) {
-    super('Sealbook couldn’t use this phone’s storage. Make sure it has free space, then try again.', {
-      cause,
-    });
+    super(
+      isDamage(cause)
+        ? 'The journal’s file on this phone is damaged. Sealbook is repairing it, so try again in a moment.'
+        : 'Sealbook couldn’t use this phone’s storage. Make sure it has free space, then try again.',
+      { cause },
+    );
   }
 }
 
@@ -45,7 +56,8 @@ export interface Database {
 export const among = (column: SQLWrapper, values: (string | number)[]): SQL =>
   sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 
-export async function openDatabase(connection: SqliteConnection): Promise<Database> {
+/** Brings the file up to the newest schema, or to an earlier `version`. */
+export async function openDatabase(connection: SqliteConnection, version?: number): Promise<Database> {
   const query: SqliteConnection['query'] = (statement, parameters) =>
     connection.query(statement, parameters).catch((cause: unknown) => {
       throw new StorageError(cause);
@@ -89,7 +101,8 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
     });
 
   for (const pragma of PRAGMAS) await query(`pragma ${pragma}`);
-  await write(migrate);
+  // A full phone can still read.
+  if (!(await read(isUpToDate))) await write(() => migrate(tables, version));
 
   const close = () =>
     turns.runExclusive(async () => {

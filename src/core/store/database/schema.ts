@@ -102,6 +102,13 @@ export const outbox = sqliteTable(
   (table) => [index('outbox_by_kind').on(table.kind)],
 );
 
+/** Second copies of the images of entries that could not be sent at once. */
+export const spareImages = sqliteTable('spare_images', {
+  ref: integer().notNull(),
+  key: text().primaryKey(),
+  sealed: bytes().notNull(),
+});
+
 /** Images on this phone that the server has asked for. */
 export const imagesOwed = sqliteTable('images_owed', { key: text().primaryKey() });
 

@@ -6,7 +6,7 @@ import { ExplainedError } from '../../errors';
 import type { LedgerItem } from '../../formats/ledger/chain';
 import { distinct } from '../../lists';
 import { among, type Tables } from '../database/database';
-import { corrections, entries, ledger, outbox, records } from '../database/schema';
+import { corrections, entries, ledger, outbox, records, spareImages } from '../database/schema';
 import { addRecords, type RecordRows } from '../entries/add-records';
 import { noteClashes } from '../entries/clashes';
 import { refreshEntries } from '../entries/refresh';
@@ -43,7 +43,7 @@ const findHeld = (tables: Tables, ids: string[]) =>
     .leftJoin(ledger, eq(ledger.ref, records.ref))
     .where(among(records.id, ids));
 
-const findSettled = (tables: Tables, seqs: number[]) =>
+export const findSettled = (tables: Tables, seqs: number[]) =>
   tables
     .select({ seq: entries.seq, ref: entries.ref, hash: ledger.hash })
     .from(entries)
@@ -69,7 +69,7 @@ async function keepArrivals(tables: Tables, arrivals: Arrival[]): Promise<Ledger
   if (own.length > 0) {
     const ownEntries = own.flatMap(({ entry, to }) => (entry ? [{ ...entry, to }] : []));
     for (const { id, ref } of own) refs.set(id, ref);
-    await tables.delete(outbox).where(among(outbox.ref, [...refs.values()]));
+    for (const table of [outbox, spareImages]) await tables.delete(table).where(among(table.ref, [...refs.values()]));
     await renumber(tables, ownEntries);
   }
 

@@ -6,7 +6,7 @@ import { useJournal, useSyncStatus } from '@/providers/journal';
 
 export function AwaitingProfileScreen() {
   const { sync } = useJournal();
-  const { running, online, error } = useSyncStatus((status) => status);
+  const { running, online, error, notices } = useSyncStatus((status) => status);
   const { ended } = useSessionStatus();
   const signOut = useSignOut();
   const trouble = online ? error : 'This phone is offline. Connect to the internet to go on.';
@@ -16,6 +16,9 @@ export function AwaitingProfileScreen() {
       title="Welcome back"
       message="Sealbook is getting your commission and template. Then you can record while your entries download."
     >
+      {notices.map(({ id, title, message }) => (
+        <Banner key={id} tone="warning" title={title} message={message} />
+      ))}
       <SessionEndedBanner />
       {!!trouble && !ended && <Banner tone="warning" message={trouble} />}
       <Button

@@ -11,6 +11,8 @@ import { CommissionSteps } from './CommissionSteps';
 export function SetupGate({ children }: { children: ReactNode }) {
   const { expectsProfile } = useSession();
   const { recoveryKey } = useSessionStatus();
-  if (!useSetting('profile')) return expectsProfile ? <AwaitingProfileScreen /> : <CommissionSteps />;
+  // A recovery key without a profile: the phone's file was damaged, and the server has the profile.
+  const wasSetUp = expectsProfile || recoveryKey !== 'none';
+  if (!useSetting('profile')) return wasSetUp ? <AwaitingProfileScreen /> : <CommissionSteps />;
   return recoveryKey === 'none' ? <NewRecoveryKey subtitle="Step 3 of 3" /> : children;
 }

@@ -1,0 +1,79 @@
+import type { Attempt } from './salvage';
+import { decodeOwnRecord } from '../../formats/records/decode';
+import { distinct } from '../../lists';
+import { formatCount, formatDate } from '../../model/display';
+import type { Notice } from '../../model/journal';
+import { imagesNamedBy } from '../../model/record-bytes';
+import type { StoredSummary } from '../../model/summary';
+import type { Tables } from '../database/database';
+import { lackingImages } from '../images';
+
+// Each of these names something that only this phone held.
+
+const RECEIPTS = 'any receipts from before the server was restored';
+const UNSYNCED_DRAFTS = 'any draft or change that had not synced and is missing now';
+const BY_TABLE: Partial<Record<string, string>> = {
+  device_values: 'this phone’s own choices, such as its lock and thumbprint reader',
+  notices: 'any notice that you had not read',
+  forks: RECEIPTS,
+  superseded_ledger: RECEIPTS,
+  // Release 1.0's tables, for a file that was damaged before the update.
+  drafts: UNSYNCED_DRAFTS,
+  settings: UNSYNCED_DRAFTS,
+};
+
+export const lostTables = (damaged: string[]): string[] => distinct(damaged.flatMap((table) => BY_TABLE[table] ?? []));
+
+export function lostRecord({ kind, seq, summary }: { kind: string; seq: number | null; summary: string | null }) {
+  if (!summary) return kind === 'entry' ? 'an entry' : 'a correction';
+  const { signerNames, localDate } = JSON.parse(summary) as StoredSummary;
+  const entry = `entry ${seq} (${[...signerNames, formatDate(localDate)].join(', ')})`;
+  return kind === 'entry' ? entry : `a correction to ${entry}`;
+}
+
+export async function lostImages(tables: Tables): Promise<string[]> {
+  const unsent = await tables.selectRows<[number, Uint8Array]>(
+    'select seq, bytes from outbox cross join entries using (ref) cross join records using (ref) order by turn',
+  );
+  const lost: string[] = [];
+  for (const [seq, bytes] of unsent) {
+    const { length } = await lackingImages(tables, imagesNamedBy(decodeOwnRecord(bytes)));
+    if (length > 0) lost.push(`${formatCount(length, 'signature or image', 'signatures or images')} of entry ${seq}`);
+  }
+  const unattached = await tables.selectRows(
+    'select 1 from attachments where due and key not in (select key from images)',
+  );
+  return unattached.length > 0 ? [...lost, 'a signature or image in a draft'] : lost;
+}
+
+/** The rows are gone, but the table's indexes still say what they were. */
+export async function lostItems(attempt: Attempt, tables: Tables): Promise<string[]> {
+  const unsynced = await attempt(
+    `select turn, kind from items indexed by items_by_name
+     where +turn in (select turn from items indexed by items_unsynced where unsynced)`,
+  );
+  if (!unsynced) return [UNSYNCED_DRAFTS];
+  const kept = new Set((await tables.selectRows('select turn from items where unsynced')).flat());
+  const kinds = unsynced.flatMap(([turn = null, kind]) => (kept.has(turn) ? [] : [kind]));
+  const drafts = kinds.filter((kind) => kind === 'draft').length;
+  const others = kinds.length - drafts;
+  return [
+    drafts > 0 && `your latest work on ${formatCount(drafts, 'draft')}`,
+    others > 0 && `${formatCount(others, 'change')} to settings or other details`,
+  ].filter((loss) => loss !== false);
+}
+
+const TITLE = 'The journal’s file on this phone was damaged';
+
+export const repairNotice = (losses: string[]): Omit<Notice, 'id'> => ({
+  title: TITLE,
+  message: `Sealbook has repaired it, and fetches again what had synced. ${
+    losses.length > 0 ? `This had not synced, and is gone: ${losses.join('; ')}.` : 'Nothing else was lost.'
+  }`,
+});
+
+export const UNREADABLE_NOTICE: Omit<Notice, 'id'> = {
+  title: TITLE,
+  message:
+    'None of it could be read. Sealbook fetches again what had synced, but any entry or draft that had not is missing. The damaged file is kept on this phone: contact support before you sign out.',
+};
