@@ -1,8 +1,9 @@
-import { arriveAt, button, tap } from './support/controls';
+import { arriveAt, button, openTab, tap } from './support/controls';
 import { checkScreen, expect, test } from './support/fixtures';
 import { chooseDates, entryCards, expectListed, searchFor } from './support/journal';
 import { printFromSheet } from './support/print';
 import { signInToViewer } from './support/viewer';
+import { newerApp } from '../dev/node/newer-app';
 
 test.beforeEach(async ({ notary }) => {
   const record = (at, firstName, lastName, idNumber, title) =>
@@ -74,7 +75,7 @@ test('the viewer works by keyboard, with Back and Forward, and keeps nothing', a
   await signInToViewer(viewer, notary, 'Entry 2');
 });
 
-test('the viewer signs out when left idle', async ({ viewer, notary }) => {
+test('the viewer signs out when left idle, even at a password prompt', async ({ viewer, notary }) => {
   await viewer.clock.install();
   await signInToViewer(viewer, notary);
   await expectListed(viewer, [3, 2, 1]);
@@ -83,10 +84,67 @@ test('the viewer signs out when left idle', async ({ viewer, notary }) => {
   await viewer.clock.fastForward('14:00');
   await arriveAt(viewer, 'Entry 3');
 
+  await tap(viewer, 'Export archive');
+  await tap(viewer, 'Unlock and export');
+  await expect(viewer.getByText('Enter your password')).toBeVisible();
+  await viewer.clock.fastForward('14:00');
   await viewer.clock.fastForward('01:01');
   await expect(viewer.getByText('You were signed out after 15 idle minutes.')).toBeVisible();
   await expect(viewer.locator('body')).not.toContainText('Specimen');
   await expect
     .poll(async () => (await notary.session.devices()).map(({ client }) => client))
     .toEqual(['phone']);
+});
+
+test('an open entry prints with a later correction, and is cleared once a phone signs the viewer out', async ({
+  viewer,
+  notary,
+}) => {
+  await viewer.clock.install();
+  await signInToViewer(viewer, notary);
+  await entryCards(viewer).first().click();
+  await arriveAt(viewer, 'Entry 3');
+  await notary.journal.correct(viewer.url().split('/').at(-1), { text: 'Entered twice.', void: true });
+  await notary.sync();
+  await tap(viewer, 'Print this entry');
+  expect((await printFromSheet(viewer)).text).toContain('Entered twice.');
+  await viewer.clock.fastForward('00:21');
+  await expect(viewer.getByText('Entered twice.')).toBeVisible();
+
+  // Some browsers never say that printing has ended.
+  await viewer.evaluate(() =>
+    document.addEventListener('load', ({ target }) => target.contentWindow && (target.contentWindow.print = () => {}), true),
+  );
+  await tap(viewer, 'Print this entry');
+  await tap(viewer, 'Print or save as PDF');
+  await expect(viewer.locator('iframe')).toHaveCount(1);
+  const { id } = (await notary.session.devices()).find(({ client }) => client === 'viewer');
+  await notary.session.signOutDevice(id);
+  await viewer.clock.fastForward('00:21');
+  await expect(viewer.getByText('Your session has ended.')).toBeVisible();
+  await expect(viewer.locator('body')).not.toContainText('Specimen');
+  await expect(viewer.locator('iframe')).toHaveCount(0);
+});
+
+test('records from a newer app keep their places on the phone and in the viewer', async ({ phone, viewer, notary }) => {
+  const newer = await newerApp(notary.device);
+  const [{ record, hash }] = (await notary.journal.entries({}, { order: 'newest', limit: 1 })).items;
+  await newer.correct({ id: record.id, hash }, {});
+  await newer.entry({ localDate: '2026-05-04' });
+  await phone.reload();
+  await signInToViewer(viewer, notary);
+
+  await expect(phone.getByText('2 records were saved by a newer version')).toBeVisible();
+  await checkScreen(phone, 'journal with newer records');
+  await openTab(phone, 'Business');
+  await expect(phone.getByText('These totals leave them out.')).toBeVisible();
+  await openTab(phone, 'Journal');
+  for (const page of [phone, viewer]) {
+    await expectListed(page, [4, 3, 2, 1]);
+    await tap(page, /^Entry 4,/);
+    await expect(page.getByText('This entry was saved by a newer version')).toBeVisible();
+  }
+  await checkScreen(phone, 'newer entry');
+  await tap(viewer, /^Entry 3,/);
+  await expect(viewer.getByText('may change or void this entry')).toBeVisible();
 });

@@ -4,6 +4,8 @@ import { useEffect, useRef, useState } from 'react';
 import type { Progress, ReportProgress } from '@/core/progress';
 import { useStayAwake } from '@/providers/useStayAwake';
 
+import { noteTaskActivity } from './task-activity';
+
 class Canceled extends Error {}
 
 /** Work that reports progress, with the screen kept on. One runs at a time, and it stops on `cancel` or when its screen closes. */
@@ -19,6 +21,7 @@ export function useLongTask<Result, Input = void>(
       work((reported) => {
         if (current.current !== run) throw new Canceled();
         setProgress(reported);
+        noteTaskActivity();
       }, input),
     onSettled(_result, _error, { run }) {
       if (current.current === run) current.current = undefined;

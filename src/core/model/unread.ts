@@ -4,14 +4,16 @@ import { ExplainedError } from '../errors';
 import type { Unread } from '../formats/records/decode';
 
 /** The same on every screen, on paper and in a spreadsheet. */
-export const UNREAD_WORDS: Record<Unread, { title: string; entry: string; correction: string }> = {
+export const UNREAD_WORDS: Record<Unread, Record<'title' | 'brief' | 'entry' | 'correction', string>> = {
   newer: {
     title: 'Update Sealbook to read this',
+    brief: 'From a newer version',
     entry: 'This entry was saved by a newer version of Sealbook. It is kept unchanged.',
     correction: 'A correction from a newer version of Sealbook may change or void this entry.',
   },
   damaged: {
     title: 'Damaged record',
+    brief: 'This copy can’t be read',
     entry: 'This copy of the entry can’t be read. Another device or an archive may hold it whole.',
     correction: 'A correction that can’t be read may change or void this entry.',
   },

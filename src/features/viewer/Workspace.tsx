@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { router, Slot } from 'expo-router';
 
 import {
@@ -23,6 +23,8 @@ const LINKS = [
   { label: 'Sign out', icon: 'log-out-outline', onPress: () => signOut() },
 ] as const;
 
+const ASK_EVERY_MS = 20_000;
+
 export function Workspace() {
   const session = useViewerSession((state) => state.session);
   if (!session) return null;
@@ -36,7 +38,24 @@ export function Workspace() {
   );
 }
 
+/** Shows what phones have sent since. If a phone has signed this viewer out, the refusal clears the screen. */
+function useNews() {
+  const source = useSource();
+  const queries = useQueryClient();
+  useQuery({
+    queryKey: ['newest-link'],
+    async queryFn({ queryKey }) {
+      const link = (await source.receipt())?.link ?? '';
+      if (link !== (queries.getQueryData(queryKey) ?? link)) void queries.invalidateQueries({ queryKey: ['entries'] });
+      return link;
+    },
+    refetchInterval: ASK_EVERY_MS,
+    refetchIntervalInBackground: true,
+  });
+}
+
 function TopBar() {
+  useNews();
   const source = useSource();
   const roomy = useTwoPanes();
   const { data: name } = useQuery({

@@ -9,5 +9,7 @@ export const useViewerSession = create<{ session?: ViewerSession; notice?: strin
 export function signOut(notice?: string): void {
   const { session } = useViewerSession.getState();
   useViewerSession.setState({ session: undefined, notice });
+  // The only frame is a printout's, which stays if the browser never says that printing has ended.
+  document.querySelectorAll('iframe').forEach((frame) => frame.remove());
   void session?.signOut();
 }

@@ -1,7 +1,7 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect } from 'react';
 
+import { watchTaskActivity } from '@/components/tasks/task-activity';
 import { useServices } from '@/providers/services';
 
 import { signOut, useViewerSession } from './session-store';
@@ -12,7 +12,6 @@ const ACTIVITY = ['pointerdown', 'keydown', 'wheel'];
 
 export function useIdleSignOut(): void {
   const { clock } = useServices();
-  const queries = useQueryClient();
   const session = useViewerSession((state) => state.session);
 
   useEffect(() => {
@@ -35,10 +34,12 @@ export function useIdleSignOut(): void {
       });
     }
     // A long export counts as activity.
-    const timer = setInterval(() => check(queries.isMutating() > 0), CHECK_EVERY_MS);
+    const unwatch = watchTaskActivity(() => check(true));
+    const timer = setInterval(() => check(false), CHECK_EVERY_MS);
     return () => {
       listening.abort();
+      unwatch();
       clearInterval(timer);
     };
-  }, [clock, queries, session]);
+  }, [clock, session]);
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { formatFirstOf, formatTime } from '@/core/model/display';
 import type { EntrySummary } from '@/core/model/source';
+import { UNREAD_WORDS } from '@/core/model/unread';
 import { formatNames } from '@/core/rules/listing';
 import { Column, GroupRow, Pill, RADIUS, Row, SIZE, SPACE, Text, themedStyles, useCramped } from '@/design';
 
@@ -23,17 +24,17 @@ function whatWasDone({ actNames, actCount = 0, firstTitle = '', documentCount }:
   return [acts, formatFirstOf(firstTitle, documentCount)].filter(Boolean).join(' · ');
 }
 
-const remarksOn = ({ late, declined, corrected, voided }: EntrySummary) =>
-  [late && 'Late', declined && 'Declined', corrected && (voided ? 'Void' : 'Corrected')].filter(
+const remarksOn = ({ late, declined, corrected, voided, unreadCorrection }: EntrySummary) =>
+  [late && 'Late', declined && 'Declined', unreadCorrection ? 'Unread correction' : corrected && (voided ? 'Void' : 'Corrected')].filter(
     (remark) => typeof remark === 'string',
   );
 
 export const EntryRow = memo(function EntryRow({ entry, selected, onOpen }: EntryRowProps) {
   const styles = useStyles();
   const cramped = useCramped();
-  const { seq, at, utcOffsetMinutes = 0, syncState, numberPending: pending } = entry;
-  const names = formatNames(entry.signerNames);
-  const done = whatWasDone(entry);
+  const { seq, at, utcOffsetMinutes = 0, syncState, unread, numberPending: pending } = entry;
+  const names = unread ? UNREAD_WORDS[unread].title : formatNames(entry.signerNames);
+  const done = unread ? UNREAD_WORDS[unread].brief : whatWasDone(entry);
   const time = at && formatTime(at, utcOffsetMinutes);
   const remarks = remarksOn(entry);
   const spoken = [

@@ -4,10 +4,11 @@ import { useSessionStatus } from '@/providers/account';
 import { useJournal, useSyncStatus } from '@/providers/journal';
 
 import { TwinEntriesBanners } from './TwinEntriesBanners';
+import { UnreadBanner } from './UnreadBanner';
 
 export function SyncBanners() {
   const { sync } = useJournal();
-  const { online, error, restoring, notices } = useSyncStatus((status) => status);
+  const { online, error, repairing, restoring, notices } = useSyncStatus((status) => status);
   const { ended } = useSessionStatus();
   const retry = { label: 'Retry', onPress: () => void sync.now() };
   return (
@@ -22,13 +23,22 @@ export function SyncBanners() {
           action={{ label: 'Got it', onPress: () => void sync.dismiss(id) }}
         />
       ))}
+      {repairing ? (
+        <Banner
+          tone="warning"
+          title="Repairing your journal"
+          message="Its file on this phone is damaged. Keep Sealbook open while it saves everything it can."
+        />
+      ) : (
+        <UnreadBanner />
+      )}
       {restoring && (
         <Banner
           icon="cloud-download"
           title="Restoring your journal"
-          message={`${formatNumber(restoring.done)} of ${formatNumber(restoring.total)} so far. You can record new entries meanwhile.`}
+          message={`${restoring.total > 0 ? `${formatNumber(restoring.done)} of ${formatNumber(restoring.total)} so far` : 'Waiting for the server'}. You can record new entries meanwhile.`}
         >
-          <ProgressBar label="Restoring your journal" {...restoring} />
+          {restoring.total > 0 && <ProgressBar label="Restoring your journal" {...restoring} />}
         </Banner>
       )}
       {!online && (
