@@ -113,7 +113,11 @@ test('an open entry prints with a later correction, and is cleared once a phone 
 
   // Some browsers never say that printing has ended.
   await viewer.evaluate(() =>
-    document.addEventListener('load', ({ target }) => target.contentWindow && (target.contentWindow.print = () => {}), true),
+    document.addEventListener(
+      'load',
+      ({ target }) => target.contentWindow && (target.contentWindow.print = () => {}),
+      true,
+    ),
   );
   await tap(viewer, 'Print this entry');
   await tap(viewer, 'Print or save as PDF');
@@ -126,7 +130,11 @@ test('an open entry prints with a later correction, and is cleared once a phone 
   await expect(viewer.locator('iframe')).toHaveCount(0);
 });
 
-test('records from a newer app keep their places on the phone and in the viewer', async ({ phone, viewer, notary }) => {
+test('records from a newer app keep their places on the phone and in the viewer', async ({
+  phone,
+  viewer,
+  notary,
+}) => {
   const newer = await newerApp(notary.device);
   const [{ record, hash }] = (await notary.journal.entries({}, { order: 'newest', limit: 1 })).items;
   await newer.correct({ id: record.id, hash }, {});

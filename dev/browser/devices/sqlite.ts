@@ -12,7 +12,8 @@ interface DatabaseFile {
 }
 
 const noteOf = (aside?: string) => [STORAGE_KEYS.databaseFile, aside].filter(Boolean).join('.');
-const notedFile = (aside?: string): DatabaseFile | null => JSON.parse(localStorage.getItem(noteOf(aside)) ?? 'null');
+const notedFile = (aside?: string): DatabaseFile | null =>
+  JSON.parse(localStorage.getItem(noteOf(aside)) ?? 'null');
 
 let latestConnection: SqliteConnection | undefined;
 

@@ -64,7 +64,11 @@ export async function openSession(ports: AccountPorts, account: SignedInAccount)
   const { api, status, journalKeys: keys } = keyring;
 
   const parts = { sqlite: ports.sqlite, cryptography, clock, network, lifecycle, api, keys, notaryId };
-  const journal = await openJournal({ ...parts, databaseKey: account.databaseKey, expectsJournal: expectsProfile });
+  const journal = await openJournal({
+    ...parts,
+    databaseKey: account.databaseKey,
+    expectsJournal: expectsProfile,
+  });
 
   // One at a time, so that no late reply undoes a change of keys.
   const turns = new Mutex();

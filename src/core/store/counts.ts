@@ -26,7 +26,8 @@ export async function readCounts(tables: Tables, expectsJournal: boolean) {
     unsyncedCorrections,
     unsyncedChanges,
     unread: { newer, damaged },
-    restoring: done < total || (expectsJournal && isUnheard) ? { done, total: isUnheard ? 0 : total } : undefined,
+    restoring:
+      done < total || (expectsJournal && isUnheard) ? { done, total: isUnheard ? 0 : total } : undefined,
     notices: await readNotices(tables),
   };
 }

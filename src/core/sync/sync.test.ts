@@ -57,34 +57,6 @@ describe('offline', () => {
     expect(clock.pending()).toEqual([60_000]);
   });
 
-  test('a phone left open learns of another’s entry within a minute, and stops asking out of view', async () => {
-    const other = await newPhone();
-    const phone = await newPhone(other);
-    const { clock, lifecycle } = phone.device;
-    phone.journal.sync.start();
-    await phone.roundEnds();
-    await other.notarize('Adams');
-    await other.sync();
-    clock.advance(60_000);
-    await phone.roundEnds();
-    expect(await phone.rows()).toEqual(['1 Adams synced']);
-
-    lifecycle.set('background');
-    await phone.sync();
-    expect(clock.pending()).toEqual([]);
-  });
-
-  test('a new phone is restoring until the server has answered, even if the journal is empty', async () => {
-    const phone = await newPhone(await newPhone());
-    phone.line.meddle = on('GET /ledger', dropRequest, 1);
-    await phone.journal.sync.now();
-    await phone.relaunch();
-    expect(phone.status().restoring).toEqual({ done: 0, total: 0 });
-    await phone.sync();
-    await phone.relaunch();
-    expect(phone.status().restoring).toBeUndefined();
-  });
-
   test('a Wi-Fi sign-in page is not taken for the server', async () => {
     const phone = await newPhone();
     await phone.notarize('Adams');

@@ -46,7 +46,8 @@ function useNews() {
     queryKey: ['newest-link'],
     async queryFn({ queryKey }) {
       const link = (await source.receipt())?.link ?? '';
-      if (link !== (queries.getQueryData(queryKey) ?? link)) void queries.invalidateQueries({ queryKey: ['entries'] });
+      if (link !== (queries.getQueryData(queryKey) ?? link))
+        void queries.invalidateQueries({ queryKey: ['entries'] });
       return link;
     },
     refetchInterval: ASK_EVERY_MS,

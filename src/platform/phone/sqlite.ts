@@ -9,7 +9,8 @@ const FILE_NAME = 'journal.db';
 const SIDE_FILES = ['-wal', '-shm', '-journal'];
 
 const nameOf = (aside?: string) => (aside ? `${FILE_NAME}.${aside}` : FILE_NAME);
-const databaseFile = (aside?: string, ending = '') => new File(`file://${defaultDatabaseDirectory}`, nameOf(aside) + ending);
+const databaseFile = (aside?: string, ending = '') =>
+  new File(`file://${defaultDatabaseDirectory}`, nameOf(aside) + ending);
 
 async function applyKey(database: SQLiteDatabase, key: Uint8Array) {
   // In this form SQLCipher takes the key as it is, and does not stretch it.
@@ -46,6 +47,7 @@ export const sqlite: Sqlite = {
   },
 
   async erase(aside) {
-    for (const file of ['', ...SIDE_FILES].map((ending) => databaseFile(aside, ending))) if (file.exists) file.delete();
+    for (const file of ['', ...SIDE_FILES].map((ending) => databaseFile(aside, ending)))
+      if (file.exists) file.delete();
   },
 };

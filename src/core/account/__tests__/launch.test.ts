@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
+import { toHex } from '../../bytes';
 import { NotEncryptedError } from '../../ports/sqlite';
 import { readSavedAccount } from '../saved-account';
 import { testInterrupted } from './interruptions';
@@ -77,21 +78,24 @@ test('a database whose key is gone is set aside for good, and signing in restore
 });
 
 let notary;
-testInterrupted('a damaged database is set aside, and the phone stays signed in with its key', async (cut) => {
-  notary ??= await newNotary();
-  const phone = await signedIn(notary.email);
-  await phone.account.close();
-  const { databasePath, secrets } = phone.device;
-  const { databaseKey } = await readSavedAccount(secrets);
-  const damaged = readFileSync(databasePath).fill(0, 100, 200);
-  writeFileSync(databasePath, damaged);
+testInterrupted(
+  'a damaged database is set aside, and the phone stays signed in with its key',
+  async (cut) => {
+    notary ??= await newNotary();
+    const phone = await signedIn(notary.email);
+    await phone.account.close();
+    const { databasePath, secrets } = phone.device;
+    const { databaseKey } = await readSavedAccount(secrets);
+    const damaged = readFileSync(databasePath).fill(0, 100, 200);
+    writeFileSync(databasePath, damaged);
 
-  await cut(phone, phone.account.start);
-  expect(phone.state.status).toBe('open');
-  expect(filesOn(phone)).toContain(damaged.toString('base64'));
-  expect(await readSavedAccount(secrets)).toMatchObject({ databaseKey });
-  expect(phone.journal.sync.status.getState().notices).toHaveLength(1);
-});
+    await cut(phone, phone.account.start);
+    expect(phone.state.status).toBe('open');
+    expect(filesOn(phone)).toContain(damaged.toString('base64'));
+    expect(await readSavedAccount(secrets)).toMatchObject({ databaseKey });
+    expect(phone.journal.sync.status.getState().notices).toHaveLength(1);
+  },
+);
 
 test('an app installed again must sign in, and the mailbox alone will not do', async () => {
   const { phone, email, recoveryKey } = await newNotary();

@@ -20,7 +20,8 @@ const PRAGMAS = [
 ];
 
 /** SQLCipher gives any of these for a page that fails its check, and for every statement after it. */
-const DAMAGE = /disk image is malformed|malformed database schema|not a database|SQL logic error|out of memory/;
+const DAMAGE =
+  /disk image is malformed|malformed database schema|not a database|SQL logic error|out of memory/;
 
 export const isDamage = (error: unknown): boolean =>
   error instanceof StorageError

@@ -7,7 +7,8 @@ import { ExplainedError } from '../../errors';
 /** SQLite's `user_version` counts the steps taken, and commits with them. */
 const versionOf = async (tables: Tables) => (await tables.get<[number]>(sql`pragma user_version`))[0];
 
-export const isUpToDate = async (tables: Tables): Promise<boolean> => (await versionOf(tables)) === MIGRATIONS.length;
+export const isUpToDate = async (tables: Tables): Promise<boolean> =>
+  (await versionOf(tables)) === MIGRATIONS.length;
 
 export async function migrate(tables: Tables, target = MIGRATIONS.length): Promise<void> {
   const version = await versionOf(tables);

@@ -69,7 +69,8 @@ async function keepArrivals(tables: Tables, arrivals: Arrival[]): Promise<Ledger
   if (own.length > 0) {
     const ownEntries = own.flatMap(({ entry, to }) => (entry ? [{ ...entry, to }] : []));
     for (const { id, ref } of own) refs.set(id, ref);
-    for (const table of [outbox, spareImages]) await tables.delete(table).where(among(table.ref, [...refs.values()]));
+    for (const table of [outbox, spareImages])
+      await tables.delete(table).where(among(table.ref, [...refs.values()]));
     await renumber(tables, ownEntries);
   }
 

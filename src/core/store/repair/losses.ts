@@ -22,13 +22,25 @@ const BY_TABLE: Partial<Record<string, string>> = {
   settings: UNSYNCED_DRAFTS,
 };
 
-export const lostTables = (damaged: string[]): string[] => distinct(damaged.flatMap((table) => BY_TABLE[table] ?? []));
+export const lostTables = (damaged: string[]): string[] =>
+  distinct(damaged.flatMap((table) => BY_TABLE[table] ?? []));
 
-export function lostRecord({ kind, seq, summary }: { kind: string; seq: number | null; summary: string | null }) {
-  if (!summary) return kind === 'entry' ? 'an entry' : 'a correction';
-  const { signerNames, localDate } = JSON.parse(summary) as StoredSummary;
-  const entry = `entry ${seq} (${[...signerNames, formatDate(localDate)].join(', ')})`;
-  return kind === 'entry' ? entry : `a correction to ${entry}`;
+/** Where the outbox cannot say, any record that the ledger does not list counts as unsent. */
+export async function lostRecords(tables: Tables, isOutboxDamaged: boolean): Promise<string[]> {
+  const rows = await tables.selectRows<[number, number | null, string | null]>(
+    `select entryRef is null and coalesce(kind, 'entry') = 'entry', seq, summary
+     from (select ref from outbox union select ref from entries union select ref from corrections
+           except select ref from records except select ref from ledger) as lost
+       left join outbox using (ref) left join corrections using (ref)
+       left join entries on entries.ref = coalesce(entryRef, lost.ref)
+     where turn is not null or ? order by lost.ref`,
+    [Number(isOutboxDamaged)],
+  );
+  return rows.map(([isEntry, seq, summary]) => {
+    if (!summary) return isEntry ? 'an entry' : 'a correction';
+    const { signerNames, localDate } = JSON.parse(summary) as StoredSummary;
+    return `${isEntry ? '' : 'a correction to '}entry ${seq} (${[...signerNames, formatDate(localDate)].join(', ')})`;
+  });
 }
 
 export async function lostImages(tables: Tables): Promise<string[]> {
@@ -38,7 +50,8 @@ export async function lostImages(tables: Tables): Promise<string[]> {
   const lost: string[] = [];
   for (const [seq, bytes] of unsent) {
     const { length } = await lackingImages(tables, imagesNamedBy(decodeOwnRecord(bytes)));
-    if (length > 0) lost.push(`${formatCount(length, 'signature or image', 'signatures or images')} of entry ${seq}`);
+    if (length > 0)
+      lost.push(`${formatCount(length, 'signature or image', 'signatures or images')} of entry ${seq}`);
   }
   const unattached = await tables.selectRows(
     'select 1 from attachments where due and key not in (select key from images)',

@@ -1,5 +1,6 @@
 import { gt, sql } from 'drizzle-orm';
 
+import { lostRecords } from './losses';
 import { breather } from '../../breather';
 import { hashOf } from '../../formats/encryption/hash';
 import { decodeOwnRecord } from '../../formats/records/decode';
@@ -30,7 +31,8 @@ async function takeSpares(mender: Mender, tables: Tables): Promise<void> {
   );
   for (const [ref, bytes] of spares) {
     const { record } = decodeOwnRecord(bytes);
-    if (record) await tables.insertRows(records, [{ ref, id: record.id, hash: await hashOf(mender, bytes), bytes }]);
+    if (record)
+      await tables.insertRows(records, [{ ref, id: record.id, hash: await hashOf(mender, bytes), bytes }]);
   }
   await tables.run(sql`insert or ignore into images select key, sealed from spare_images`);
 }
@@ -41,17 +43,29 @@ async function mendLedger(tables: Tables): Promise<void> {
     select min(position) from (select 0 as position union all select position from ledger)
     where position + 1 not in (select position from ledger)`);
   await tables.delete(ledger).where(gt(ledger.position, whole));
-  await tables.run(sql`insert or ignore into records select ref, id, hash, x'' from ledger where ref is not null`);
+  await tables.run(
+    sql`insert or ignore into records select ref, id, hash, x'' from ledger where ref is not null`,
+  );
 
   const { receipt } = await readServerState(tables);
   const { position } = await ledgerHead(tables);
   if (receipt && receipt.position > position) await saveServerState(tables, { receipt: null, position });
 }
 
-type Found = [ref: number, id: string, hash: string, bytes: Uint8Array, kind: string | null, seq: number | null];
+type Found = [
+  ref: number,
+  id: string,
+  hash: string,
+  bytes: Uint8Array,
+  kind: string | null,
+  seq: number | null,
+];
 
 /** Gives a record the rows that it lacks. Resolves to false if nothing says any longer what it is. */
-async function relist(tables: Tables, [ref, id, hash, bytes, listedKind, listedSeq]: Found): Promise<boolean> {
+async function relist(
+  tables: Tables,
+  [ref, id, hash, bytes, listedKind, listedSeq]: Found,
+): Promise<boolean> {
   const decoded = decodeOwnRecord(bytes);
   const { status, record, outline } = decoded;
   const kind = listedKind ?? (record ?? outline)?.kind;
@@ -65,28 +79,29 @@ async function relist(tables: Tables, [ref, id, hash, bytes, listedKind, listedS
   if (kind !== 'correction') return true;
 
   const [corrected] =
-    record?.kind === 'correction' ? [await findEntry(tables, record.entryId)] : await findSettled(tables, [seq]);
+    record?.kind === 'correction'
+      ? [await findEntry(tables, record.entryId)]
+      : await findSettled(tables, [seq]);
   if (corrected) await tables.insertRows(corrections, [{ ref, entryRef: corrected.ref }], 'do nothing');
   return !!corrected;
 }
 
-/** Makes the tables of records agree again, after some of their rows were lost. */
-export async function mendRecords(mender: Mender, tables: Tables) {
+/** Makes the tables of records agree again, after some of their rows were lost. Names the records that are gone. */
+export async function mendRecords(mender: Mender, tables: Tables, damaged: string[]): Promise<string[]> {
   const breathe = breather(mender.clock);
   await takeSpares(mender, tables);
+  const gone = await lostRecords(tables, damaged.includes('outbox'));
   await mendLedger(tables);
-  const gone = await tables.selectRows<[string, number | null, string | null]>(
-    `select kind, seq, summary from outbox left join corrections using (ref)
-       left join entries on entries.ref = coalesce(entryRef, outbox.ref)
-     where outbox.ref not in (select ref from records) order by turn`,
-  );
 
   const queued = await tables.$count(outbox);
   const lost = await refsFrom(
     tables,
     'select ref from entries union select ref from corrections union select ref from outbox except select ref from records',
   );
-  for (const refs of chunksOf(await refsFrom(tables, 'select ref from records order by ref'), RECORDS_PER_STEP)) {
+  for (const refs of chunksOf(
+    await refsFrom(tables, 'select ref from records order by ref'),
+    RECORDS_PER_STEP,
+  )) {
     const step = await tables.selectRows<Found>(
       `select ref, records.id, records.hash, bytes, coalesce(ledger.kind, outbox.kind), seq
        from records left join ledger using (ref) left join outbox using (ref) where ref between ? and ? order by ref`,
@@ -111,5 +126,5 @@ export async function mendRecords(mender: Mender, tables: Tables) {
     await refreshEntries(tables, refs);
     await breathe();
   }
-  return gone.map(([kind, seq, summary]) => ({ kind, seq, summary }));
+  return gone;
 }

@@ -1,6 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2';
 
-import { lostImages, lostItems, lostRecord, lostTables, repairNotice, UNREADABLE_NOTICE } from './losses';
+import { lostImages, lostItems, lostTables, repairNotice, UNREADABLE_NOTICE } from './losses';
 import { mendItems } from './mend-items';
 import { mendRecords, type Mender } from './mend-records';
 import { copyReadable, withDamagedFile, type Attempt } from './salvage';
@@ -17,14 +17,15 @@ export interface JournalFile extends Mender {
 }
 
 /** A file under this suffix means that a repair is unfinished. It names the key, so it is never another account's. */
-export const underRepair = (databaseKey: Uint8Array): string => `repair-${toHex(sha256(databaseKey)).slice(0, 12)}`;
+export const underRepair = (databaseKey: Uint8Array): string =>
+  `repair-${toHex(sha256(databaseKey)).slice(0, 12)}`;
 
 /** Resolves to whether everything that only this phone held was saved. */
 async function salvage(file: JournalFile, attempt: Attempt, tables: Tables): Promise<boolean> {
   const damaged = await copyReadable(attempt, tables);
   const items = damaged.includes('items') ? await lostItems(attempt, tables) : [];
   await migrate(tables);
-  const records = (await mendRecords(file, tables)).map(lostRecord);
+  const records = await mendRecords(file, tables, damaged);
   const images = damaged.includes('images') ? await lostImages(tables) : [];
   await mendItems(tables, damaged);
 

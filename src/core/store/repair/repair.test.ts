@@ -20,8 +20,13 @@ const DRAFT = { ...newDraft('00000000-0000-4000-8000-000000000001'), typed: { la
 async function contentsOf(journal) {
   const { items } = await journal.entries({}, EVERYTHING);
   return {
-    entries: items.map(({ seq, hash, corrections }) => [seq, hash, ...corrections.map((each) => each.hash)].join()),
-    found: (await journal.summaries({ text: 'Signer' }, EVERYTHING)).items.map(({ seq, voided }) => [seq, voided]),
+    entries: items.map(({ seq, hash, corrections }) =>
+      [seq, hash, ...corrections.map((each) => each.hash)].join(),
+    ),
+    found: (await journal.summaries({ text: 'Signer' }, EVERYTHING)).items.map(({ seq, voided }) => [
+      seq,
+      voided,
+    ]),
     totals: await journal.dayTotals({}),
   };
 }
@@ -91,29 +96,50 @@ async function launched(page, fails?) {
 }
 
 /** Uses the journal as a notary would, trying once more when told to. Resolves to what they were told. */
-async function useUntilWhole(journal) {
-  async function use() {
+async function workUntilWhole(journal) {
+  async function work() {
     await journal.sync.now();
     const { error } = journal.sync.status.getState();
     if (error) throw new Error(error);
     await checkJournal(journal, checking);
     return { ...(await contentsOf(journal)), drafts: await journal.drafts.list() };
   }
-  const { drafts, ...contents } = await use().catch((error) => {
+  const { drafts, ...contents } = await work().catch((error) => {
     expect(error.message).toContain('file on this phone is damaged');
-    return use();
+    return work();
   });
   expect(contents).toEqual(expected);
-  return { drafts, told: journal.sync.status.getState().notices.map(({ message }) => message).join() };
+  return {
+    drafts,
+    told: journal.sync.status
+      .getState()
+      .notices.map(({ message }) => message)
+      .join(),
+  };
 }
 
 test('no entry or signature is lost to a flipped bit in any table', async () => {
-  const tables = ['outbox', 'ledger', 'entries', 'corrections', 'days', 'server', 'items', 'images', 'records'];
+  const tables = [
+    'outbox',
+    'ledger',
+    'entries',
+    'corrections',
+    'days',
+    'server',
+    'items',
+    'images',
+    'records',
+  ];
   const roots = [...tables, 'entries_by_seq'].map((table) => pages(table)[0]);
   let repairs = 0;
-  for (const { name, page } of [...roots, pages('records')[1], pages('records').at(-1), pages('images').at(-1)]) {
+  for (const { name, page } of [
+    ...roots,
+    pages('records')[1],
+    pages('records').at(-1),
+    pages('images').at(-1),
+  ]) {
     const { account } = await launched(page);
-    const { drafts, told } = await useUntilWhole(sessionOf(account).journal).catch((cause) => {
+    const { drafts, told } = await workUntilWhole(sessionOf(account).journal).catch((cause) => {
       throw new Error(`With page ${page} of ${name} damaged`, { cause });
     });
     expect([name, drafts]).toEqual([name, told.includes('your latest work on 1 draft') ? [] : [DRAFT]]);
@@ -128,15 +154,18 @@ test('what only the damaged page held is named', async () => {
   await account.close();
   // As release 1.0 left them, with no second copies.
   const connection = await device.sqlite.open((await readSavedAccount(device.secrets)).databaseKey);
-  for (const sql of ['update outbox set spare = null', 'delete from spare_images']) await connection.query(sql);
+  for (const sql of ['update outbox set spare = null', 'delete from spare_images'])
+    await connection.query(sql);
   await connection.close();
-  for (const table of ['records', 'images']) flipBit(device.databasePath, pages(table).at(-2).page);
+  for (const { page } of [pages('records').at(-2), pages('images')[0]]) flipBit(device.databasePath, page);
 
   await account.start();
   const { sync } = sessionOf(account).journal;
   await sync.now().then(sync.now);
   const { notices, error, unsyncedEntries } = sync.status.getState();
-  expect(notices[0].message).toMatch(/is gone: entry (1[56]) \(Signer\1, .*1 signature or image of entry 1[3-6]/);
+  expect(notices[0].message).toMatch(
+    /is gone: entry (1[4-6]) \(Signer\1, .*1 signature or image of entry 13/,
+  );
   expect([error, unsyncedEntries]).toEqual([undefined, 0]);
 });
 
@@ -157,11 +186,14 @@ test('a file that will not open at all is kept, and the notary stays signed in a
 test('a repair that is cut off says so, and is done whole at the next launch', async () => {
   for (const statement of ['CREATE TABLE', 'into "records"', 'into "notices"']) {
     let isFull = true;
-    const { account, files } = await launched(pages('server')[0].page, (sql) => isFull && sql.includes(statement));
+    const { account, files } = await launched(
+      pages('server')[0].page,
+      (sql) => isFull && sql.includes(statement),
+    );
     expect(account.state.getState()).toEqual({ status: 'failed', fault: 'journal-damaged' });
     isFull = false;
     await account.start();
-    const { drafts, told } = await useUntilWhole(sessionOf(account).journal);
+    const { drafts, told } = await workUntilWhole(sessionOf(account).journal);
     expect([drafts, told]).toEqual([[DRAFT], expect.stringContaining('Nothing else was lost')]);
     expect(files().join()).not.toMatch(/repair|damaged/);
   }

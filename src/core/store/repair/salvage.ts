@@ -47,7 +47,7 @@ async function* readableRows(attempt: Attempt, table: string) {
     attempt(`select rowid, * from "${table}" where rowid >= ? order by rowid limit ?`, [first, limit]);
 
   let limit = ROWS_PER_STEP;
-  for (let next: number | undefined = -ROWID_BOUND; next !== undefined; ) {
+  for (let next: number | undefined = -ROWID_BOUND; next !== undefined;) {
     const rows: SqlValue[][] | undefined = await read(next, limit);
     if (rows) {
       yield rows.map((row) => row.slice(1));
@@ -72,7 +72,10 @@ export async function copyReadable(attempt: Attempt, tables: Tables): Promise<st
     for await (const rows of steps) {
       if (!rows) damaged.add(table);
       for (const row of rows ?? [])
-        await tables.selectRows(`insert or ignore into "${table}" values (${row.map(() => '?').join()})`, row);
+        await tables.selectRows(
+          `insert or ignore into "${table}" values (${row.map(() => '?').join()})`,
+          row,
+        );
     }
   }
   return [...damaged];

@@ -25,9 +25,11 @@ function whatWasDone({ actNames, actCount = 0, firstTitle = '', documentCount }:
 }
 
 const remarksOn = ({ late, declined, corrected, voided, unreadCorrection }: EntrySummary) =>
-  [late && 'Late', declined && 'Declined', unreadCorrection ? 'Unread correction' : corrected && (voided ? 'Void' : 'Corrected')].filter(
-    (remark) => typeof remark === 'string',
-  );
+  [
+    late && 'Late',
+    declined && 'Declined',
+    unreadCorrection ? 'Unread correction' : corrected && (voided ? 'Void' : 'Corrected'),
+  ].filter((remark) => typeof remark === 'string');
 
 export const EntryRow = memo(function EntryRow({ entry, selected, onOpen }: EntryRowProps) {
   const styles = useStyles();
