@@ -8,12 +8,16 @@ export const NEW_PASSWORD = 'velvet harbor quince drum';
 export const signIn = (page: Page, { email, password }: { email: string; password: string }) =>
   send(page, { Email: email, Password: password }, 'Sign in');
 
-/** From "Email me a code" until the new password is sent. */
-export async function resetByMail(page: Page, server: RunningServer, beforeTyping?: () => Promise<void>) {
+export async function codeByMail(page: Page, server: RunningServer) {
   await tap(page, 'Email me a code');
   await expect(page.getByRole('textbox', { name: 'Code' })).toBeVisible();
+  return /\d{8}/.exec(server.mails.at(-1).text)[0];
+}
+
+/** From "Email me a code" until the new password is sent. */
+export async function resetByMail(page: Page, server: RunningServer, beforeTyping?: () => Promise<void>) {
+  const code = await codeByMail(page, server);
   await beforeTyping?.();
-  const [code] = /\d{8}/.exec(server.mails.at(-1).text);
   await send(page, { Code: code, 'New password': NEW_PASSWORD }, 'Set new password');
 }
 

@@ -7,16 +7,22 @@ import type { Submission } from './useSubmission';
 interface FormProps {
   submitLabel: string;
   submission: Submission;
+  destructive?: boolean;
   children: ReactNode;
 }
 
 /** Fields, then whatever went wrong, then the button. In a browser it is the real form that password managers look for. */
-export function Form({ submitLabel, submission, children }: FormProps) {
+export function Form({ submitLabel, submission, destructive, children }: FormProps) {
   return (
     <Column role="form" gap="lg">
       {children}
       {!!submission.failure && <Banner tone="danger" message={submission.failure} />}
-      <Button label={submitLabel} busy={submission.busy} onPress={submission.submit} />
+      <Button
+        label={submitLabel}
+        variant={destructive ? 'danger' : undefined}
+        busy={submission.busy}
+        onPress={submission.submit}
+      />
     </Column>
   );
 }

@@ -1,15 +1,9 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-import * as z from 'zod';
-
+import { awaitedCode, codeSentTo, stillAwaitedAt } from './awaited-code';
 import { readEmail } from './credentials';
 import type { AccountPorts } from './ports';
-import { CODE_MINUTES } from '../formats/wire/accounts';
 import { createApi } from '../sync/api/api';
 
-// Remembered because the system may close the app while the notary reads their mail.
 const SECRET_NAME = 'reset-request';
-
-const request = z.object({ email: z.string(), until: z.number() });
 
 export async function requestReset(
   { transport, secrets, clock }: AccountPorts,
@@ -17,13 +11,12 @@ export async function requestReset(
 ): Promise<void> {
   const email = readEmail(typed);
   await createApi(transport).send('POST', '/auth/reset', { body: { email } });
-  const until = clock.now().getTime() + CODE_MINUTES * millisecondsInMinute;
-  await secrets.write(SECRET_NAME, JSON.stringify({ email, until })).catch(() => undefined);
+  await secrets.write(SECRET_NAME, JSON.stringify(codeSentTo(email, clock))).catch(() => undefined);
 }
 
 export async function resetAwaited({ secrets, clock }: AccountPorts): Promise<string | null> {
-  const { data } = request.safeParse(JSON.parse((await secrets.read(SECRET_NAME)) ?? 'null'));
-  return data && data.until > clock.now().getTime() ? data.email : null;
+  const text = await secrets.read(SECRET_NAME);
+  return text && stillAwaitedAt(awaitedCode.parse(JSON.parse(text)), clock);
 }
 
 export const forgetReset = ({ secrets }: Pick<AccountPorts, 'secrets'>): Promise<void> =>

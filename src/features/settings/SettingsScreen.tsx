@@ -11,7 +11,7 @@ import { LockSwitchRow } from '@/features/account/security/LockSwitchRow';
 import { useAccess } from '@/features/account/subscription/useSubscription';
 import { AddressSheet } from '@/features/account/support/AddressSheet';
 import { SupportRows } from '@/features/account/support/SupportRows';
-import { useSession } from '@/providers/account';
+import { useSessionStatus } from '@/providers/account';
 import { useSetting } from '@/providers/journal';
 import { usePhone } from '@/providers/services';
 
@@ -19,7 +19,7 @@ const open = (path: string) => () => router.navigate(path);
 
 export function SettingsScreen() {
   const { build } = usePhone();
-  const { email } = useSession();
+  const { email, emailConfirmed } = useSessionStatus();
   const commission = useSetting('profile')?.commission;
   const fieldsOn = useSetting('template')?.filter(({ enabled }) => enabled).length;
   const packages = useSetting('packages')?.length;
@@ -102,12 +102,24 @@ export function SettingsScreen() {
       <Section title="Security">
         <ListGroup>
           <LockSwitchRow />
+          <ListRow
+            icon="mail-outline"
+            label="Email address"
+            detail={emailConfirmed === false ? 'Not confirmed yet' : undefined}
+            onPress={open('/settings/email')}
+          />
           <ListRow icon="keypad-outline" label="Change password" onPress={open('/settings/password')} />
           <ListRow icon="key-outline" label="New recovery key" onPress={open('/settings/recovery-key')} />
           <ListRow
             icon="phone-portrait-outline"
             label="Signed-in devices"
             onPress={open('/settings/devices')}
+          />
+          <ListRow
+            icon="alert-circle-outline"
+            label="Report lost"
+            detail="If a phone is lost or stolen"
+            onPress={open('/settings/report-lost')}
           />
         </ListGroup>
       </Section>
@@ -126,6 +138,11 @@ export function SettingsScreen() {
       <Section title="Contact support">
         <SupportRows />
       </Section>
+
+      <ListGroup>
+        <ListRow icon="eye-off-outline" label="Privacy" onPress={open('/settings/privacy')} />
+        <ListRow icon="trash-outline" label="Delete account" onPress={open('/settings/delete-account')} />
+      </ListGroup>
 
       <Button label="Sign out" variant="outlined" icon="log-out-outline" onPress={() => void signOut()} />
 

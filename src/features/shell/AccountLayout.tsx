@@ -12,6 +12,7 @@ export function AccountLayout() {
           <Stack.Screen name="sign-in" />
           <Stack.Screen name="create-account" />
           <Stack.Screen name="reset-password" />
+          <Stack.Screen name="privacy" />
         </Stack.Protected>
         <Stack.Protected guard={needsKey}>
           <Stack.Screen name="unlock-journal" />

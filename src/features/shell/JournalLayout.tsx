@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 
 import { LayerHost } from '@/design';
 import { LockGate } from '@/features/account/lock/LockGate';
+import { ReportGate } from '@/features/account/lost/ReportGate';
 import { SignerModeGate } from '@/features/recording/signer-mode/SignerModeGate';
 import { SetupGate } from '@/features/settings/setup/SetupGate';
 import { SessionProvider, useAccountState } from '@/providers/account';
@@ -16,13 +17,15 @@ export function JournalLayout() {
     <SessionProvider session={state.session}>
       <AwakeWhileRestoring />
       <LockGate justSignedIn={state.justSignedIn}>
-        <SignerModeGate>
-          <LayerHost>
-            <SetupGate>
-              <Stack screenOptions={{ headerShown: false }} />
-            </SetupGate>
-          </LayerHost>
-        </SignerModeGate>
+        <ReportGate>
+          <SignerModeGate>
+            <LayerHost>
+              <SetupGate>
+                <Stack screenOptions={{ headerShown: false }} />
+              </SetupGate>
+            </LayerHost>
+          </SignerModeGate>
+        </ReportGate>
       </LockGate>
     </SessionProvider>
   );

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { Banner, Button, Card, Column, LayerHost, Screen, SealMark, Text } from '@/design';
+import { Banner, Button, Card, Column, LayerHost, Row, Screen, SealMark, Text } from '@/design';
 import { CredentialsForm } from '@/features/account/auth/CredentialsForm';
 import { useServices } from '@/providers/services';
 
@@ -36,13 +36,16 @@ export function SessionGate() {
               Forgot your password? Reset it in the phone app.
             </Text>
           </Card>
-          <Button
-            label="Verify an archive"
-            role="link"
-            variant="text"
-            icon="shield-checkmark-outline"
-            onPress={() => router.navigate('/verify')}
-          />
+          <Row wrap justify="center">
+            <Button
+              label="Verify an archive"
+              role="link"
+              variant="text"
+              icon="shield-checkmark-outline"
+              onPress={() => router.navigate('/verify')}
+            />
+            <Button label="Privacy" role="link" variant="text" onPress={() => router.navigate('/privacy')} />
+          </Row>
         </Column>
       </Screen>
     </LayerHost>

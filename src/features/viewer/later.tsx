@@ -26,3 +26,4 @@ export const EntryPage = later('EntryPage');
 export const CheckPage = later('CheckPage');
 export const ArchivePage = later('ArchivePage');
 export const VerifyPage = later('VerifyPage');
+export const PrivacyScreen = later('PrivacyScreen');

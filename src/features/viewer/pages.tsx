@@ -6,6 +6,7 @@ import { VerifyArchiveScreen } from '@/features/journal/archive/VerifyArchiveScr
 import { EntryView } from '@/features/journal/entry/EntryView';
 import { goBack } from '@/navigation/go-back';
 
+export { PrivacyScreen } from '@/features/account/privacy/PrivacyScreen';
 export { ArchivePage } from './ArchivePage';
 export { JournalPanes } from './JournalPanes';
 export { signIn } from './sign-in';

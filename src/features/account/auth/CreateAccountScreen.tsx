@@ -22,6 +22,12 @@ export function CreateAccountScreen() {
           label="Only you can read it"
           detail="Entries are encrypted on this phone before they are backed up. Not even Sealbook can open them."
         />
+        <ListRow
+          icon="eye-off-outline"
+          label="Privacy"
+          detail="What Sealbook can and can’t see"
+          onPress={() => router.navigate('/privacy')}
+        />
       </ListGroup>
     </Screen>
   );

@@ -11,13 +11,20 @@ interface CredentialsFormProps {
   submitLabel: string;
   /** The password is being chosen, not recalled. */
   newPassword?: boolean;
+  knownEmail?: string;
   /** A rejection is shown on the form. */
   onSubmit(email: string, password: string): Promise<unknown>;
   onChangeEmail?(email: string): void;
 }
 
-export function CredentialsForm({ submitLabel, newPassword, onSubmit, onChangeEmail }: CredentialsFormProps) {
-  const [email, setEmail] = useState('');
+export function CredentialsForm({
+  submitLabel,
+  newPassword,
+  knownEmail = '',
+  onSubmit,
+  onChangeEmail,
+}: CredentialsFormProps) {
+  const [email, setEmail] = useState(knownEmail);
   const [password, setPassword] = useState('');
   const passwordField = useRef<TextFieldHandle>(null);
   const submission = useSubmission(() => onSubmit(email, password), [email, password]);

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Form } from '@/components/fields/Form';
 import { useSubmission } from '@/components/fields/useSubmission';
-import { TextField } from '@/design';
+import { TextField, type TextFieldProps } from '@/design';
 
 interface RecoveryKeyFormProps {
   submitLabel: string;
@@ -14,20 +14,28 @@ export function RecoveryKeyForm({ submitLabel, onSubmit }: RecoveryKeyFormProps)
   const { failure, ...submission } = useSubmission(() => onSubmit(typed), [typed]);
   return (
     <Form submitLabel={submitLabel} submission={submission}>
-      <TextField
-        label="Recovery key"
-        hint="Eight groups of four. Capitals, spaces and dashes don’t matter."
-        autoCapitalize="characters"
-        spellCheck={false}
-        // It wraps, so that the whole key can be checked at a glance, and Enter still submits.
-        multiline
-        blurOnSubmit
-        enterKeyHint="go"
+      <RecoveryKeyField
         value={typed}
         error={failure}
         onChangeText={setTyped}
         onSubmitEditing={submission.submit}
       />
     </Form>
+  );
+}
+
+export function RecoveryKeyField(props: Omit<TextFieldProps, 'label'>) {
+  return (
+    <TextField
+      label="Recovery key"
+      hint="Eight groups of four. Capitals, spaces and dashes don’t matter."
+      autoCapitalize="characters"
+      spellCheck={false}
+      // It wraps, so that the whole key can be checked at a glance, and Enter still submits.
+      multiline
+      blurOnSubmit
+      enterKeyHint="go"
+      {...props}
+    />
   );
 }

@@ -2,30 +2,41 @@ import { useRef, useState } from 'react';
 
 import { Form } from '@/components/fields/Form';
 import { useSubmission } from '@/components/fields/useSubmission';
-import { CODE_DIGITS } from '@/core/formats/wire/accounts';
-import { Banner, Button, Column, TextField, type TextFieldHandle } from '@/design';
+import { readRecoveryKey } from '@/core/formats/encryption/recovery-key';
+import { Column, type TextFieldHandle } from '@/design';
 import { useAccount } from '@/providers/account';
 
+import { CodeField } from './CodeField';
 import { PasswordField } from './PasswordField';
+import { RecoveryKeyField } from './RecoveryKeyForm';
+import { SendAgain } from './SendAgain';
 
-export function ResetCodeForm({ email, onDone }: { email: string; onDone?(): void }) {
+interface ResetCodeFormProps {
+  email: string;
+  needsRecoveryKey?: boolean;
+  mayReset?(): Promise<boolean>;
+  onDone?(): void;
+}
+
+export function ResetCodeForm({ email, needsRecoveryKey, mayReset, onDone }: ResetCodeFormProps) {
   const account = useAccount();
   const [code, setCode] = useState('');
   const [password, setPassword] = useState('');
+  const [typedKey, setTypedKey] = useState('');
   const passwordField = useRef<TextFieldHandle>(null);
-  const reset = useSubmission(
-    () => account.resetPassword(email, code, password).then(onDone),
-    [code, password],
-  );
-  const resend = useSubmission(() => account.requestReset(email));
+  const reset = useSubmission(async () => {
+    const recoveryKey = needsRecoveryKey ? readRecoveryKey(typedKey) : undefined;
+    if (mayReset && !(await mayReset())) return;
+    await account.resetPassword(email, code, password, recoveryKey);
+    onDone?.();
+  }, [code, password, typedKey]);
   return (
     <Column gap="sm">
-      <Form submitLabel="Set new password" submission={reset}>
-        <TextField
-          label="Code"
-          hint={`The ${CODE_DIGITS} digits in our email. Check your spam folder too.`}
-          inputMode="numeric"
-          autoComplete="one-time-code"
+      <Form
+        submitLabel="Set new password"
+        submission={{ ...reset, failure: reset.failure ?? reset.errorAt('email') }}
+      >
+        <CodeField
           enterKeyHint="next"
           value={code}
           error={reset.errorAt('code')}
@@ -37,14 +48,20 @@ export function ResetCodeForm({ email, onDone }: { email: string; onDone?(): voi
           isNew
           label="New password"
           value={password}
-          error={reset.errorAt('newPassword')}
+          error={reset.errorAt('newPassword') ?? reset.errorAt('password')}
           onChangeText={setPassword}
           onSubmitEditing={reset.submit}
         />
+        {needsRecoveryKey && (
+          <RecoveryKeyField
+            value={typedKey}
+            error={reset.errorAt('recoveryKey')}
+            onChangeText={setTypedKey}
+            onSubmitEditing={reset.submit}
+          />
+        )}
       </Form>
-      <Button label="Send a new code" variant="text" busy={resend.busy} onPress={resend.submit} />
-      {resend.done && <Banner tone="success" message="Sent. Use the code in the newest email." />}
-      {!!resend.failure && <Banner tone="danger" message={resend.failure} />}
+      <SendAgain send={() => account.requestReset(email)} />
     </Column>
   );
 }

@@ -2,25 +2,22 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { Form } from '@/components/fields/Form';
-import { useSubmission } from '@/components/fields/useSubmission';
-import { Screen, Text } from '@/design';
-import { useAccount } from '@/providers/account';
+import { Button, Column, Screen, Text } from '@/design';
 
 import { EmailField } from './EmailField';
 import { ResetCodeForm } from './ResetCodeForm';
+import { useResetRequest } from './useResetRequest';
 
 export function ResetPasswordScreen() {
-  const account = useAccount();
   const typedBefore = useLocalSearchParams().email;
   const [email, setEmail] = useState(typeof typedBefore === 'string' ? typedBefore : '');
-  const [sent, setSent] = useState(false);
-  const request = useSubmission(() => account.requestReset(email).then(() => setSent(true)), [email]);
+  const { sentTo, request, haveCode, startOver } = useResetRequest(email);
 
-  if (sent) {
+  if (sentTo) {
     return (
-      <Screen narrow title="Check your email" onBack={() => setSent(false)}>
-        <Text ink="secondary">If {email.trim()} has a Sealbook account, a code is on its way there.</Text>
-        <ResetCodeForm email={email} />
+      <Screen narrow title="Check your email" onBack={startOver}>
+        <Text ink="secondary">If {sentTo} has a Sealbook account, a code is on its way there.</Text>
+        <ResetCodeForm email={sentTo} />
       </Screen>
     );
   }
@@ -30,15 +27,18 @@ export function ResetPasswordScreen() {
         We’ll email you a code. To open your journal afterward, you’ll also need your recovery key, your
         previous password or a phone that is still signed in.
       </Text>
-      <Form submitLabel="Email me a code" submission={request}>
-        <EmailField
-          value={email}
-          error={request.errorAt('email')}
-          enterKeyHint="send"
-          onChangeText={setEmail}
-          onSubmitEditing={request.submit}
-        />
-      </Form>
+      <Column gap="sm">
+        <Form submitLabel="Email me a code" submission={request}>
+          <EmailField
+            value={email}
+            error={request.errorAt('email') ?? haveCode.errorAt('email')}
+            enterKeyHint="send"
+            onChangeText={setEmail}
+            onSubmitEditing={request.submit}
+          />
+        </Form>
+        <Button label="I already have a code" variant="text" onPress={haveCode.submit} />
+      </Column>
     </Screen>
   );
 }

@@ -7,11 +7,14 @@ import { Banner, Button, Card, Column, Screen, SealMark, SPACE, Text } from '@/d
 import { useAccount, useAccountState } from '@/providers/account';
 
 import { CredentialsForm } from './CredentialsForm';
+import { useResetAwaited } from './useResetRequest';
 
 export function SignInScreen() {
   const account = useAccount();
   const state = useAccountState();
   const [email, setEmail] = useState('');
+  const codeSentTo = useResetAwaited();
+  const reset = () => router.navigate({ pathname: '/reset-password', params: { email } });
   return (
     <Screen narrow>
       <Column gap="xl" justify="center" style={styles.page}>
@@ -32,18 +35,21 @@ export function SignInScreen() {
             message="This phone held a journal that it has no key for, as happens after a move to a new phone. That copy was set aside, not erased."
           />
         )}
+        {!!codeSentTo && (
+          <Banner
+            icon="mail-outline"
+            message={`You asked for a reset code for ${codeSentTo}.`}
+            action={{ label: 'Enter the code', onPress: reset }}
+          />
+        )}
         <Card gap="xs" style={styles.card}>
           <CredentialsForm submitLabel="Sign in" onSubmit={account.signIn} onChangeEmail={setEmail} />
-          <Button
-            label="Forgot your password?"
-            variant="text"
-            onPress={() => router.navigate({ pathname: '/reset-password', params: { email } })}
-          />
+          <Button label="Forgot your password?" variant="text" onPress={reset} />
         </Card>
         <Column gap="sm">
           <Button
             label="Create an account"
-            variant="outlined"
+            variant="tinted"
             onPress={() => router.navigate('/create-account')}
           />
           <Text variant="supporting" ink="secondary" centered>

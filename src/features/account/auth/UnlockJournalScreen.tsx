@@ -21,14 +21,21 @@ export function UnlockJournalScreen() {
   const state = useAccountState();
   const [way, setWay] = useState<(typeof OTHER_WAYS)[number]>();
   if (state.status !== 'needs-key') return null;
+  const { startAgain, withRecoveryKey } = state.recovery;
   return (
-    <Screen narrow title="Unlock your journal" onBack={state.cancel}>
-      <Text ink="secondary">
-        Your new password is set. Your journal is still encrypted, so that nobody can read it with your email
-        alone. Enter the recovery key you printed or saved.
-      </Text>
-      <RecoveryKeyForm submitLabel="Unlock journal" onSubmit={state.recovery.withRecoveryKey} />
-      <Section title="Can’t find your key?">
+    <Screen narrow title={startAgain ? 'Start again' : 'Unlock your journal'} onBack={state.cancel}>
+      {startAgain ? (
+        <StartAgain onSubmit={startAgain} />
+      ) : (
+        <>
+          <Text ink="secondary">
+            Nobody can get into your journal with your email alone. Enter the recovery key you printed or
+            saved, and your new password will take effect.
+          </Text>
+          <RecoveryKeyForm submitLabel="Unlock journal" onSubmit={withRecoveryKey} />
+        </>
+      )}
+      <Section title={startAgain ? 'Or open the account you had' : 'Can’t find your key?'}>
         <ListGroup>
           {OTHER_WAYS.map((other) => (
             <ListRow key={other.label} label={other.label} icon={other.icon} onPress={() => setWay(other)} />
@@ -41,6 +48,17 @@ export function UnlockJournalScreen() {
         </Sheet>
       )}
     </Screen>
+  );
+}
+
+function StartAgain({ onSubmit }: { onSubmit(): Promise<void> }) {
+  return (
+    <Form submitLabel="Set up my journal" submission={useSubmission(onSubmit)}>
+      <Text ink="secondary">
+        This account’s setup never got as far as a recovery key. You can start it again, with the same email
+        and your new password.
+      </Text>
+    </Form>
   );
 }
 
@@ -73,8 +91,8 @@ function OtherPhone({ recovery }: { recovery: Recovery }) {
   return (
     <Form submitLabel="I’ve done that" submission={useSubmission(recovery.fromOtherPhone)}>
       <Text ink="secondary">
-        Open Sealbook on a phone or tablet that still has your journal. It will say that sync is paused. Enter
-        your new password there, then come back here.
+        On a phone or tablet that still has your journal, open Settings, then Change password, and choose
+        “Forgot your password?” Set the same new password there, then come back here.
       </Text>
     </Form>
   );

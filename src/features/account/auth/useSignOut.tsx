@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 
 import { useSubmission } from '@/components/fields/useSubmission';
 import { checkBackup, signOutObstacle } from '@/core/account/sign-out';
-import { explain } from '@/core/errors';
-import { formatCount } from '@/core/model/display';
 import { Banner, Button, SheetPanel, Text, useSheetAnswer } from '@/design';
 import { useAccount, useSession, useSessionStatus } from '@/providers/account';
 import { useSyncStatus } from '@/providers/journal';
@@ -18,21 +17,27 @@ export function useSignOut(): () => void {
 
 function SignOutPanel({ onClose }: { onClose(): void }) {
   const session = useSession();
-  const { ended, passwordRolledBack } = useSessionStatus();
+  const { ended, passwordRolledBack, deleted } = useSessionStatus();
   const obstacle = useSyncStatus(() => signOutObstacle(session));
-  const signOut = useSubmission(useAccount().signOut);
-  const drafts = useQuery({
-    queryKey: ['sign-out'],
+  const online = useSyncStatus((status) => status.online);
+  const check = useQuery({
+    queryKey: ['sign-out', online, ended, passwordRolledBack],
     gcTime: 0,
-    queryFn: async () => {
-      await checkBackup(session);
-      return (await session.journal.drafts.list()).length;
-    },
+    queryFn: async () => (await checkBackup(session)) ?? null,
   });
 
-  const refusal = obstacle ?? (drafts.error && explain(drafts.error));
+  // However the sheet is closed, a sign-out that is still waiting for the server stops there.
+  const account = useAccount();
+  const attempt = useRef<AbortController>(undefined);
+  useEffect(() => () => attempt.current?.abort(), []);
+  const signOut = useSubmission(() => {
+    attempt.current = new AbortController();
+    return account.signOut(attempt.current.signal);
+  });
+
+  const refusal = obstacle ?? check.data;
   if (refusal) {
-    const retry = <Button label="Try again" busy={drafts.isFetching} onPress={() => void drafts.refetch()} />;
+    const retry = <Button label="Try again" busy={check.isFetching} onPress={() => void check.refetch()} />;
     return (
       <SheetPanel
         title="You can’t sign out yet"
@@ -48,9 +53,9 @@ function SignOutPanel({ onClose }: { onClose(): void }) {
   const footer = (
     <>
       <Button
-        label={drafts.isPending ? 'Syncing first' : 'Sign out of this phone'}
+        label={check.isPending ? 'Syncing first' : 'Sign out of this phone'}
         variant="danger"
-        busy={drafts.isFetching || signOut.busy}
+        busy={check.isFetching || signOut.busy}
         onPress={signOut.submit}
       />
       <Button label="Cancel" variant="text" onPress={onClose} />
@@ -58,16 +63,17 @@ function SignOutPanel({ onClose }: { onClose(): void }) {
   );
   return (
     <SheetPanel title="Sign out?" onClose={onClose} footer={footer}>
-      <Text ink="secondary">
-        Your journal will be removed from this phone. It stays backed up, and you’ll need your password to get
-        it back. If you’re unsure of it, change it first.
-      </Text>
-      {!!drafts.data && (
+      {deleted ? (
         <Banner
           tone="danger"
-          title={`${formatCount(drafts.data, 'draft')} will be deleted`}
-          message="Drafts are kept only on this phone."
+          title="This erases your journal for good"
+          message="Your account was deleted, so there is no backup. Export an archive first if you haven’t."
         />
+      ) : (
+        <Text ink="secondary">
+          Your journal and drafts will be removed from this phone. They stay backed up, and you’ll need your
+          password to get them back. If you’re unsure of it, change it first.
+        </Text>
       )}
       {!!signOut.failure && <Banner tone="danger" message={signOut.failure} />}
     </SheetPanel>

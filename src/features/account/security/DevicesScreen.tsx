@@ -1,9 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { router, useIsFocused } from 'expo-router';
 
 import { explain } from '@/core/errors';
 import type { SignedInDevice } from '@/core/formats/wire/accounts';
 import { formatDate, formatTime, localDateOf, today } from '@/core/model/display';
-import { Button, FailedState, ListGroup, ListRow, Screen, Skeleton, Text, useConfirm } from '@/design';
+import { Button, FailedState, ListGroup, ListRow, Screen, Skeleton, useConfirm } from '@/design';
 import { goBack } from '@/navigation/go-back';
 import { useSession, useSessionStatus } from '@/providers/account';
 import { usePhone } from '@/providers/services';
@@ -21,7 +22,11 @@ export function DevicesScreen() {
 }
 
 function DeviceList() {
-  const devices = useQuery({ queryKey: ['devices'], queryFn: useSession().devices });
+  const devices = useQuery({
+    queryKey: ['devices'],
+    queryFn: useSession().devices,
+    subscribed: useIsFocused(),
+  });
   const refresh = () => void devices.refetch();
   if (devices.isPending) return <Skeleton cards={2} />;
   if (devices.isError)
@@ -37,9 +42,14 @@ function DeviceList() {
           <DeviceRow key={device.id} device={device} onSignedOut={refresh} />
         ))}
       </ListGroup>
-      <Text variant="supporting" ink="secondary">
-        If you don’t recognize a device, change your password. That signs out all the others.
-      </Text>
+      <ListGroup>
+        <ListRow
+          icon="alert-circle-outline"
+          label="Report lost"
+          detail="For a phone that is lost or stolen, or a device that you don’t recognize"
+          onPress={() => router.navigate('/settings/report-lost')}
+        />
+      </ListGroup>
     </>
   );
 }
@@ -55,7 +65,7 @@ function DeviceRow({ device, onSignedOut }: { device: SignedInDevice; onSignedOu
         title: `Sign out ${deviceName}?`,
         message:
           client === 'phone'
-            ? 'It stops syncing until your password is entered on it. The entries it already holds stay there, so also erase a lost phone through Apple or Google.'
+            ? 'It stops syncing until it is signed in again, and keeps its entries and keys. If it is lost or stolen, use Report lost instead.'
             : 'That browser will need your password to open the journal again.',
         confirmLabel: 'Sign it out',
       });

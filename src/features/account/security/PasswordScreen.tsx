@@ -2,14 +2,14 @@ import { useRef, useState } from 'react';
 
 import { Form } from '@/components/fields/Form';
 import { useSubmission } from '@/components/fields/useSubmission';
-import { Button, Column, Screen, Sheet, Text, useToast, type TextFieldHandle } from '@/design';
+import { Screen, Text, useToast, type TextFieldHandle } from '@/design';
 import { goBack } from '@/navigation/go-back';
 import { useWhileHere } from '@/navigation/useWhileHere';
 import { useSession } from '@/providers/account';
 
 import { EmailField } from '../auth/EmailField';
+import { ForgotPassword } from '../auth/ForgotPassword';
 import { PasswordField } from '../auth/PasswordField';
-import { ResetOnThisPhone } from '../auth/ResetOnThisPhone';
 import { SessionEndedBanner } from '../auth/SessionEndedBanner';
 
 export function PasswordScreen() {
@@ -17,7 +17,6 @@ export function PasswordScreen() {
   const toast = useToast();
   const [password, setPassword] = useState('');
   const [newPassword, setNewPassword] = useState('');
-  const [forgotten, setForgotten] = useState(false);
   const newPasswordField = useRef<TextFieldHandle>(null);
   const leave = useWhileHere(goBack);
   function finish() {
@@ -35,7 +34,7 @@ export function PasswordScreen() {
       <Text ink="secondary">
         Your other devices will ask for the new password. Your recovery key keeps working.
       </Text>
-      <Column gap="sm">
+      <ForgotPassword onReset={leave}>
         <Form submitLabel="Save new password" submission={change}>
           {/* Tells a password manager which login to update. */}
           <EmailField readOnly value={session.email} />
@@ -57,13 +56,7 @@ export function PasswordScreen() {
             onSubmitEditing={change.submit}
           />
         </Form>
-        <Button label="Forgot your password?" variant="text" onPress={() => setForgotten(true)} />
-      </Column>
-      {forgotten && (
-        <Sheet title="Reset your password" onClose={() => setForgotten(false)}>
-          <ResetOnThisPhone onDone={finish} />
-        </Sheet>
-      )}
+      </ForgotPassword>
     </Screen>
   );
 }

@@ -6,15 +6,17 @@ import { goBack } from '@/navigation/go-back';
 import { useSessionStatus } from '@/providers/account';
 
 import { NewRecoveryKey } from './NewRecoveryKey';
+import { OvertakenKeyBanner } from './OvertakenKeyBanner';
 import { SessionEndedBanner } from '../auth/SessionEndedBanner';
 import { useNotaryUnlock } from '../lock/useNotaryUnlock';
 
 export function RecoveryKeyScreen() {
-  const unsent = useSessionStatus().recoveryKey === 'unsent';
+  const { recoveryKey } = useSessionStatus();
   const unlock = useNotaryUnlock();
   const [stage, setStage] = useState<'before' | 'replacing' | 'replaced'>('before');
   const begin = useSubmission(async () => (await unlock('Make a new recovery key')) && setStage('replacing'));
 
+  if (stage === 'replaced' && recoveryKey === 'overtaken') setStage('before');
   if (stage === 'replacing')
     return <NewRecoveryKey onBack={() => setStage('before')} onConfirmed={() => setStage('replaced')} />;
 
@@ -27,14 +29,15 @@ export function RecoveryKeyScreen() {
   return (
     <Screen narrow title="Recovery key" onBack={goBack} footer={footer}>
       <SessionEndedBanner />
-      {unsent && (
+      <OvertakenKeyBanner />
+      {recoveryKey === 'unsent' && (
         <Banner
           tone="warning"
           title="Your new key is waiting to sync"
-          message="It starts to work when this phone next syncs. Until then, keep any older key too."
+          message="It can’t work before this phone has synced. Until then, keep any older key too."
         />
       )}
-      {!unsent && stage === 'replaced' && (
+      {recoveryKey === 'in-effect' && stage === 'replaced' && (
         <Banner
           tone="success"
           title="Your new key is ready"

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { parseDateRange } from '@/core/rules/typing/date-range';
 import { Column, EmptyState, Hideable, IconButton, Screen, Sheet, Skeleton } from '@/design';
-import { SessionEndedBanner } from '@/features/account/auth/SessionEndedBanner';
+import { AccountBanners } from '@/features/account/AccountBanners';
 import { CommissionBanner } from '@/features/account/CommissionBanner';
 import { AccessBanner } from '@/features/account/subscription/AccessBanner';
 import { openEntry } from '@/navigation/open-entry';
@@ -63,7 +63,7 @@ export function JournalScreen() {
           header={
             <Column gap="sm">
               <SignedDraftsBanner />
-              <SessionEndedBanner />
+              <AccountBanners />
               <SyncBanners />
               <AccessBanner />
               <CommissionBanner />

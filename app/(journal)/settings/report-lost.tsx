@@ -1,0 +1,1 @@
+export { ReportLostScreen as default } from '@/features/account/lost/ReportLostScreen';
