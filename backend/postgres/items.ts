@@ -25,7 +25,7 @@ const pageOf = (filter: string) => `
     SELECT *, row_number() OVER earlier <= ${ITEMS_PER_REQUEST}
       AND sum(octet_length(sealed)) OVER earlier - octet_length(sealed) < $4 AS fits
     FROM (
-      SELECT * FROM items WHERE notary_id = $1 AND position > $3 ${filter}
+      SELECT * FROM items WHERE notary_id = $1 AND position > $3 AND ${filter}
       ORDER BY position LIMIT ${ITEMS_PER_REQUEST + 1}
     ) AS changed
     WINDOW earlier AS (ORDER BY position)
@@ -83,7 +83,7 @@ async function replaceAttachments(query: Query, notaryId: string, changes: ItemC
 export const postgresItems = (database: Database): ItemStore => ({
   async read(notaryId, { mark, after, kind, id }, maxBytes) {
     const names = [kind, id].filter((name) => name !== undefined);
-    const filter = ['AND kind = $5', 'AND id = $6'].slice(0, names.length).join(' ');
+    const filter = id ? 'kind = $5 AND id = $6' : `position > 0 ${kind ? 'AND kind = $5' : ''}`;
     const { forked, ...page } = onlyRow(
       await database.query<ItemPage & { forked: boolean }>(pageOf(filter), [
         notaryId,

@@ -7,11 +7,11 @@ CREATE TABLE items (
   -- Of its latest change, among all of this notary's.
   position integer NOT NULL,
   sealed text NOT NULL,
-  -- The id leads, so that the planner never mistakes this index for the two below.
-  PRIMARY KEY (id, kind, notary_id)
+  PRIMARY KEY (notary_id, kind, id)
 );
-CREATE INDEX item_changes ON items (notary_id, position);
-CREATE INDEX item_changes_by_kind ON items (kind, notary_id, position);
+-- Every position is above 0. Only a query that says so can use these, which keeps a look-up by id off them.
+CREATE INDEX item_changes ON items (notary_id, position) WHERE position > 0;
+CREATE INDEX item_changes_by_kind ON items (notary_id, kind, position) WHERE position > 0;
 
 -- The latest writes. A phone whose mark is not here knows that the server has lost something.
 CREATE TABLE item_writes (

@@ -109,7 +109,7 @@ async function journalIn(
     notaryId: parts.notaryId,
     sync,
     items: itemsOf(store, sync.soon),
-    drafts: draftsOf(store, sync),
+    drafts: draftsOf(store, sync, () => announce('drafts')),
     device,
     settings: settings.values,
     commission: async () => settings.values.getState().profile?.commission,

@@ -43,7 +43,7 @@ interface DraftSync {
   afterPause(): void;
 }
 
-export function draftsOf(store: Store, sync: DraftSync): Journal['drafts'] {
+export function draftsOf(store: Store, sync: DraftSync, announce: () => void): Journal['drafts'] {
   const { database } = store;
   const change = (tables: Tables, id: string, revise: Change['revise']) =>
     changeItems(store, tables, [{ kind: DRAFT, id, revise }]);
@@ -67,13 +67,14 @@ export function draftsOf(store: Store, sync: DraftSync): Journal['drafts'] {
     },
 
     async save(draft, opened) {
-      await database.write(async (tables) => {
-        if (await entryInPlaceOfDraft(tables, draft.id)) return;
-        await change(tables, draft.id, (stored) =>
+      const wasSynced = await database.write(async (tables) => {
+        if (await entryInPlaceOfDraft(tables, draft.id)) return false;
+        return change(tables, draft.id, (stored) =>
           stored && opened ? withChanges(draftOf(stored), opened, draft) : draft,
         );
       });
-      await store.changed('drafts');
+      if (wasSynced) await store.changed();
+      announce();
       // A signature cannot be typed again, so it does not wait.
       if (apartFrom(imagesIn(draft), imagesIn(opened)).length > 0) sync.soon();
       else sync.afterPause();

@@ -27,11 +27,12 @@ function checkSendable(name: ItemName, copy: Versioned): void {
   }
 }
 
-/** Every change that this phone makes to an item goes through here. */
-export async function changeItems(store: Store, tables: Tables, changes: Change[]): Promise<void> {
+/** Every change that this phone makes to an item goes through here. Resolves to whether the sync status changes. */
+export async function changeItems(store: Store, tables: Tables, changes: Change[]): Promise<boolean> {
   const edit = store.nextEdit();
   const replaced: [Row, Versioned][] = [];
   const deleted: string[] = [];
+  let wasSynced = false;
   for (const [{ revise, followsRef = null }, row] of await withRows(tables, changes)) {
     const value = revise(row.value);
     if (value === null) deleted.push(row.id);
@@ -39,8 +40,10 @@ export async function changeItems(store: Store, tables: Tables, changes: Change[
 
     const copy = edited(shapeOf(row), row, value, edit);
     checkSendable(row, copy);
+    wasSynced ||= !row.unsynced;
     replaced.push([{ ...row, unsynced: true, followsRef }, copy]);
   }
   await replaceCopies(tables, replaced);
   if (deleted.length > 0) await deleteImagesMadeFor(tables, deleted);
+  return wasSynced;
 }

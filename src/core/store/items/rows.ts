@@ -2,9 +2,9 @@ import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 
 import { replaceAttachments } from './attachments';
 import type { Versioned } from '../../formats/item';
-import { pathOf, type ItemName } from '../../formats/wire/items';
+import type { ItemName } from '../../formats/wire/items';
 import { NEVER_SAVED } from '../../model/items/versioned';
-import { among, type Tables } from '../database/database';
+import type { Tables } from '../database/database';
 import { items } from '../database/schema';
 
 export type Row = Omit<typeof items.$inferSelect, 'turn'> & { turn?: number };
@@ -16,21 +16,19 @@ const blankRow = ({ kind, id }: ItemName): Row => ({
   ...{ sortKey: null, revision: 0, unsynced: false, followsRef: null, unopened: null },
 });
 
+/** In one piece of JSON, since this runs at each keystroke and Drizzle would take longer than SQLite. */
+const ROWS_BY_NAME = `
+  select name.key, json_object('turn', turn, 'value', json(held.value), 'seen', json(seen), 'edits', json(edits),
+    'sortKey', sortKey, 'revision', revision, 'unsynced', json(iif(unsynced, 'true', 'false')),
+    'followsRef', followsRef, 'unopened', unopened)
+  from json_each(?) as name cross join items as held
+  on held.kind = json_extract(name.value, '$[0]') and held.id = json_extract(name.value, '$[1]')`;
+
 /** Gives each with its row, which is blank for an item that this phone has never held. */
-export async function withRows<Named extends ItemName>(
-  tables: Tables,
-  named: Named[],
-): Promise<[Named, Row][]> {
+export async function withRows<Named extends ItemName>(tables: Tables, named: Named[]): Promise<[Named, Row][]> {
   const names = JSON.stringify(named.map(({ kind, id }) => [kind, id]));
-  const found = await tables
-    .select()
-    .from(items)
-    .where(
-      sql`turn in (select held.turn from json_each(${names}) as name cross join ${items} as held
-        on held.kind = json_extract(name.value, '$[0]') and held.id = json_extract(name.value, '$[1]'))`,
-    );
-  const byPath = new Map(found.map((row) => [pathOf(row), row]));
-  return named.map((name) => [name, byPath.get(pathOf(name)) ?? blankRow(name)]);
+  const found = new Map(await tables.selectRows<[number, string]>(ROWS_BY_NAME, [names]));
+  return named.map((name, at) => [name, { ...blankRow(name), ...JSON.parse(found.get(at) ?? '{}') }]);
 }
 
 export const isLive = (kind: string) => and(eq(items.kind, kind), isNotNull(items.value));
@@ -52,26 +50,28 @@ export const readValues = async (tables: Tables, kind: string) =>
     .where(isLive(kind))
     .orderBy(desc(sql`+turn`));
 
+const MARKS = ['revision', 'unsynced', 'unopened'] as const;
+const replacing = (...columns: (keyof Row)[]) => columns.map((name) => `${name} = excluded.${name}`).join();
+
 /** For rows whose copies stay as they are. */
 export const markRows = (tables: Tables, rows: Row[]): Promise<void> =>
   tables.insertRows(
     items,
     rows,
-    'do update set revision = excluded.revision, unsynced = excluded.unsynced, unopened = excluded.unopened',
+    `do update set ${replacing(...MARKS)}`,
   );
 
 export async function replaceCopies(tables: Tables, changes: [Row, Versioned][]): Promise<void> {
-  const turns = changes.flatMap(([{ turn }]) => turn ?? []);
-  if (turns.length > 0) await tables.delete(items).where(among(items.turn, turns));
   await tables.insertRows(
     items,
     changes.map(([row, copy]) => ({
       ...row,
       ...copy,
       turn: undefined,
-      sortKey: null,
       followsRef: copy.value === null ? row.followsRef : null,
     })),
+    `do update set turn = (select max(turn) + 1 from items), sortKey = null,
+      ${replacing('value', 'seen', 'edits', 'followsRef', ...MARKS)}`,
   );
   await replaceAttachments(tables, changes);
 }
