@@ -11,8 +11,11 @@ import { remoteSource } from '../../src/core/sync/remote-source';
 import { accessOf } from '../node/access';
 import { nodeCryptography } from '../node/cryptography';
 
-const everyEntry = async (source: JournalSource) =>
-  (await source.entries({}, { order: 'oldest', limit: 200 })).items;
+async function everyEntry(source: JournalSource) {
+  const { items, unread } = await source.entries({}, { order: 'oldest', limit: 200 });
+  if (unread.length > 0) throw new Error('an entry cannot be read');
+  return items;
+}
 
 const isAscending = (numbers: number[]) => numbers.every((number, at) => number > (numbers[at - 1] ?? -1));
 

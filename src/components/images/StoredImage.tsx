@@ -7,6 +7,7 @@ import type { ImageRef } from '@/core/model/entry';
 import { FIXED_COLORS, RADIUS, SPACE, Text, themedStyles, Touchable } from '@/design';
 import { useSource } from '@/providers/journal';
 
+const MISSING_RETRY_MS = 10_000;
 const WHOLE_FRAME = { width: '100%', height: '100%' };
 
 interface StoredImageProps {
@@ -24,6 +25,8 @@ export function StoredImage({ image, label, height, width }: StoredImageProps) {
   const content = useQuery({
     queryKey: ['image', image.key, image.sha256],
     staleTime: Infinity,
+    // A draft can arrive from another device ahead of its images.
+    refetchInterval: ({ state }) => state.data === null && MISSING_RETRY_MS,
     queryFn: async () => {
       const bytes = (await source.images([image])).get(image.key);
       if (!bytes) return null;

@@ -7,7 +7,7 @@ import type { Clock } from '../ports/clock';
 import type { InkStore } from './signature/ink';
 import { signatureSvg } from './signature/svg';
 import type { Finger } from '../model/vocabulary';
-import { addSigning, signedNow } from '../rules/draft/coverage';
+import { addSigning, coveredBy, signedNow } from '../rules/draft/coverage';
 import { openDraft } from '../rules/draft/open-draft';
 import { findPerson } from '../rules/draft/parts';
 import { changePerson } from '../rules/draft/person-edits';
@@ -15,9 +15,11 @@ import { continueTurn, type HandOver } from '../rules/draft/signer-mode';
 
 // Each step reaches the draft before the turn moves on. A kill in between only repeats the step.
 
-async function save(journal: Journal, { draftId, personId }: HandOver, edit: Edit): Promise<void> {
+async function save(journal: Journal, { draftId, personId, shown }: HandOver, edit: Edit): Promise<void> {
   const open = await openDraft(journal, draftId);
-  if (!findPerson(open.state.getState().draft, personId))
+  const { draft } = open.state.getState();
+  const person = findPerson(draft, personId);
+  if (!person || (shown && coveredBy(draft, person).some((line) => !shown.includes(line))))
     throw new ExplainedError('The entry has changed. Hand the phone back to the notary.');
   open.change(edit);
   await open.save();

@@ -17,7 +17,7 @@ export const listShownTo = (draft: Draft, person: DraftPerson) =>
 export const namedBy = (draft: Draft, person: DraftPerson): DraftPerson[] =>
   person.role === 'witness' ? [person, ...vouchedFor(draft)] : [person];
 
-function coveredBy(draft: Draft, person: DraftPerson): string[] {
+export function coveredBy(draft: Draft, person: DraftPerson): string[] {
   return [
     ...namedBy(draft, person).map((someone) => `${someone.id} ${nameOf(someone)}`),
     ...listShownTo(draft, person).map((line) => JSON.stringify(line)),

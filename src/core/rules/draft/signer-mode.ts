@@ -1,5 +1,8 @@
 import * as z from 'zod';
 
+import { coveredBy } from './coverage';
+import { openDraft } from './open-draft';
+import { findPerson } from './parts';
 import type { Draft } from '../../model/draft';
 import type { DeviceValue, Journal } from '../../model/journal';
 import { ACT_TYPES, LANGUAGES, ROLES } from '../../model/vocabulary';
@@ -19,6 +22,8 @@ const handOverSchema = z.object({
       capacities: z.array(z.string()).optional(),
     }),
   ),
+  /** What a signature covered when the phone was handed over. Another device can change the draft meanwhile. */
+  shown: z.array(z.string()).optional(),
   thumbprint: z.enum(['off', 'optional', 'required']),
   step: z.enum(['signature', 'thumbprint', 'finished']),
   /** Absent: English. */
@@ -37,11 +42,15 @@ export const HAND_OVER: DeviceValue<HandOver> = { name: 'hand-over', schema: han
 export const isSigned = (draft: Draft): boolean => draft.people.some(({ signing }) => signing);
 
 /** Starts signer mode. Someone who has already signed can start at their thumbprint. */
-export const handOver = (
+export async function handOver(
   journal: Journal,
   to: Omit<HandOver, 'step'>,
   step: 'signature' | 'thumbprint' = 'signature',
-): Promise<void> => journal.device.write(HAND_OVER, handOverSchema.parse({ ...to, step }));
+): Promise<void> {
+  const { draft } = (await openDraft(journal, to.draftId)).state.getState();
+  const person = findPerson(draft, to.personId);
+  await journal.device.write(HAND_OVER, handOverSchema.parse({ ...to, step, shown: person && coveredBy(draft, person) }));
+}
 
 export type Progress = Partial<Pick<HandOver, 'step' | 'language' | 'consentedAt'>>;
 

@@ -50,28 +50,27 @@ export const readValues = async (tables: Tables, kind: string) =>
     .where(isLive(kind))
     .orderBy(desc(sql`+turn`));
 
-const MARKS = ['revision', 'unsynced', 'unopened'] as const;
-const replacing = (...columns: (keyof Row)[]) => columns.map((name) => `${name} = excluded.${name}`).join();
-
 /** For rows whose copies stay as they are. */
 export const markRows = (tables: Tables, rows: Row[]): Promise<void> =>
   tables.insertRows(
     items,
     rows,
-    `do update set ${replacing(...MARKS)}`,
+    'do update set revision = excluded.revision, unsynced = excluded.unsynced, unopened = excluded.unopened',
   );
 
 export async function replaceCopies(tables: Tables, changes: [Row, Versioned][]): Promise<void> {
+  // Inserted anew, each takes the next turn.
+  const turns = JSON.stringify(changes.flatMap(([{ turn }]) => turn ?? []));
+  await tables.selectRows('delete from items where turn in (select value from json_each(?))', [turns]);
   await tables.insertRows(
     items,
     changes.map(([row, copy]) => ({
       ...row,
       ...copy,
       turn: undefined,
+      sortKey: null,
       followsRef: copy.value === null ? row.followsRef : null,
     })),
-    `do update set turn = (select max(turn) + 1 from items), sortKey = null,
-      ${replacing('value', 'seen', 'edits', 'followsRef', ...MARKS)}`,
   );
   await replaceAttachments(tables, changes);
 }

@@ -5,7 +5,7 @@ import { copyOf, markRows, replaceCopies, withRows, type Row } from './rows';
 import type { Versioned } from '../../formats/item';
 import type { ItemName } from '../../formats/wire/items';
 import { distinct } from '../../lists';
-import { includes } from '../../model/items/versioned';
+import { includes, NEVER_SAVED } from '../../model/items/versioned';
 import { isUsable, mergeItem } from '../../rules/merge-item';
 import type { Tables } from '../database/database';
 import { items } from '../database/schema';
@@ -43,7 +43,7 @@ export async function takeIn(store: Store, tables: Tables, copies: ServerCopy[])
   const replaced: [Row, Versioned][] = [];
   for (const [{ copy: theirs, revision, sealed }, held] of await withRows(tables, copies)) {
     const ours = { ...held, revision, unopened: null };
-    if (theirs === 'damaged') marked.push({ ...ours, unsynced: held.turn !== undefined });
+    if (theirs === 'damaged') marked.push({ ...ours, unsynced: !includes(NEVER_SAVED, ours) });
     else if (theirs === 'newer' || !isUsable(ours, theirs.value)) marked.push({ ...ours, unopened: sealed });
     else if (includes(theirs, ours)) {
       // Two phones can merge the same saves differently. The server's result then stands.

@@ -1,7 +1,8 @@
-import { and, gt, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
 
 import { UNSENT_ATTACHMENTS } from './attachments';
 import type { Row } from './rows';
+import { NEVER_SAVED } from '../../model/items/versioned';
 import type { Tables } from '../database/database';
 import { items, outbox } from '../database/schema';
 import { saveServerState } from '../ledger/server-state';
@@ -40,6 +41,7 @@ export const unopenedAfter = async (tables: Tables, turn: number, limit: number)
 
 /** Every item counts as unsent until the server's copy has been read again. */
 export async function forgetServerItems(tables: Tables): Promise<void> {
+  await tables.delete(items).where(eq(items.seen, NEVER_SAVED.seen));
   await tables.update(items).set({ revision: 0, unsynced: true, unopened: null });
   await saveServerState(tables, { itemsThrough: 0, itemsMark: null });
 }

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { snapshotNotary } from '../../../../dev/server/rollback';
 import { startScratchServer } from '../../../../dev/server/start';
 import { toUtf8 } from '../../bytes';
+import { saveSignature } from '../../capture/save-signing';
+import { HAND_OVER, handOver } from '../../rules/draft/signer-mode';
 import { imagesIn } from '../../model/items/values';
 import { JANE, JANES_ID, read, scan, titled, TODAY } from '../../rules/draft/__tests__/drafts';
 import { addSigning } from '../../rules/draft/coverage';
@@ -16,6 +18,7 @@ import { dropRequest, loseReply, on, openOffice } from '../__tests__/office';
 const { newPhone, server } = openOffice(startScratchServer);
 const [note, place] = [entrySlot('notes').write, entrySlot('place').write];
 const NOW = `${TODAY}T15:00:00.000Z`;
+const INK = { asDrawn: () => [[{ x: 0, y: 0 }, { x: 90, y: 30 }]], getState: () => ({}) };
 
 let id, tablet, phone;
 beforeEach(async () => {
@@ -182,6 +185,21 @@ test('a document added elsewhere never comes under a signature, and does not cos
     'Grant Deed, signed, Side door',
   ]);
   expect((await stateOn(phone)).draft.people[0].signing).toBeDefined();
+});
+
+test('a document that arrives while the signer holds the phone is not signed for', async () => {
+  const { journal, device } = phone;
+  await handOver(journal, { draftId: id, personId: JANE, name: 'Jane', role: 'signer', documents: [], thumbprint: 'off' });
+  const signInSignerMode = () => saveSignature(journal, device.clock, journal.device.read(HAND_OVER), INK);
+  await edit(tablet, note('Upstairs'));
+  await syncBoth();
+  await signInSignerMode();
+  await syncBoth();
+
+  await edit(tablet, titled('Power of Attorney'));
+  await syncBoth();
+  await expect(signInSignerMode()).rejects.toThrow('The entry has changed');
+  expect(await draftsOn(phone)).toEqual(['Grant Deed, Power of Attorney, unsigned, Upstairs']);
 });
 
 test('a deleted draft’s images leave the server and the other device, and Undo brings them back', async () => {

@@ -46,12 +46,13 @@ export function DraftRow({ draft, when, onOpen, onDelete }: DraftRowProps) {
               {details.join(' · ')}
             </Text>
           )}
-          {signed > 0 && (
-            <Row style={styles.pills}>
-              <Pill
+          {(signed > 0 || !!draft.versionOf) && (
+            <Row wrap style={styles.pills}>
+              {signed > 0 && <Pill
                 tone="warning"
                 label={signed < draft.people.length ? `${signed} of ${draft.people.length} signed` : 'Signed'}
-              />
+              />}
+              {!!draft.versionOf && <Pill label="Other version" />}
             </Row>
           )}
         </Column>

@@ -80,7 +80,7 @@ export function DraftsScreen() {
         <EmptyState
           icon="document-text-outline"
           title="No drafts"
-          message="Prepare an entry ahead of time and finish it at the signing. Drafts stay on this phone."
+          message="Prepare an entry ahead of time and finish it at the signing, on this device or another."
           action={{ label: 'Start a draft', onPress: newEntry }}
         />
       )}
