@@ -81,5 +81,7 @@ test('a name saved in an open Profile keeps a renewal from another phone', async
   await expect.poll(panel(phone).dumpDatabase).toContain('2061-06-30');
 
   await send(phone, { 'Full name': 'Dana Okafor' }, 'Save');
-  await expect.poll(() => notary.sync().then(notary.journal.commission)).toEqual({ ...renewed, fullName: 'Dana Okafor' });
+  await expect
+    .poll(() => notary.sync().then(notary.journal.commission))
+    .toEqual({ ...renewed, fullName: 'Dana Okafor' });
 });

@@ -49,7 +49,10 @@ export async function handOver(
 ): Promise<void> {
   const { draft } = (await openDraft(journal, to.draftId)).state.getState();
   const person = findPerson(draft, to.personId);
-  await journal.device.write(HAND_OVER, handOverSchema.parse({ ...to, step, shown: person && coveredBy(draft, person) }));
+  await journal.device.write(
+    HAND_OVER,
+    handOverSchema.parse({ ...to, step, shown: person && coveredBy(draft, person) }),
+  );
 }
 
 export type Progress = Partial<Pick<HandOver, 'step' | 'language' | 'consentedAt'>>;

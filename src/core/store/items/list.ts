@@ -18,7 +18,11 @@ import type { Store } from '../store';
 const ROWS_PER_STEP = 500;
 
 /** Sync knows no kind, so a changed item gets its key when it is next listed. Resolves to where to go on, if at all. */
-async function addSortKeys(tables: Tables, kind: ItemKind<Item>, afterId: string): Promise<string | undefined> {
+async function addSortKeys(
+  tables: Tables,
+  kind: ItemKind<Item>,
+  afterId: string,
+): Promise<string | undefined> {
   const rows = await tables
     .select({ id: items.id, turn: items.turn, value: items.value })
     .from(items)
@@ -48,7 +52,8 @@ async function readPage<Value extends Item>(
   const direction = descending ? desc : asc;
   // One bound on each side, or SQLite may seek by the looser of two.
   const lower = after && !descending ? sql`(sortKey, id) > ${after}` : gte(items.sortKey, from ?? '');
-  const upper = after && descending ? sql`(sortKey, id) < ${after}` : to !== undefined && lte(items.sortKey, to);
+  const upper =
+    after && descending ? sql`(sortKey, id) < ${after}` : to !== undefined && lte(items.sortKey, to);
   const rows = await tables
     .select({ value: items.value })
     .from(items)
@@ -66,7 +71,9 @@ export async function listItems<Value extends Item>(
 ): Promise<ItemList<Value>> {
   const breathe = breather(clock);
   const step = (afterId: string) =>
-    database.write(async (tables) => (await addSortKeys(tables, kind, afterId)) ?? readPage(tables, kind, range));
+    database.write(
+      async (tables) => (await addSortKeys(tables, kind, afterId)) ?? readPage(tables, kind, range),
+    );
 
   // Other work gets its turn between steps.
   let outcome = await step('');

@@ -25,7 +25,10 @@ const ROWS_BY_NAME = `
   on held.kind = json_extract(name.value, '$[0]') and held.id = json_extract(name.value, '$[1]')`;
 
 /** Gives each with its row, which is blank for an item that this phone has never held. */
-export async function withRows<Named extends ItemName>(tables: Tables, named: Named[]): Promise<[Named, Row][]> {
+export async function withRows<Named extends ItemName>(
+  tables: Tables,
+  named: Named[],
+): Promise<[Named, Row][]> {
   const names = JSON.stringify(named.map(({ kind, id }) => [kind, id]));
   const found = new Map(await tables.selectRows<[number, string]>(ROWS_BY_NAME, [names]));
   return named.map((name, at) => [name, { ...blankRow(name), ...JSON.parse(found.get(at) ?? '{}') }]);

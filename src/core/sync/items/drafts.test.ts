@@ -4,13 +4,13 @@ import { snapshotNotary } from '../../../../dev/server/rollback';
 import { startScratchServer } from '../../../../dev/server/start';
 import { toUtf8 } from '../../bytes';
 import { saveSignature } from '../../capture/save-signing';
-import { HAND_OVER, handOver } from '../../rules/draft/signer-mode';
 import { imagesIn } from '../../model/items/values';
 import { JANE, JANES_ID, read, scan, titled, TODAY } from '../../rules/draft/__tests__/drafts';
 import { addSigning } from '../../rules/draft/coverage';
 import { discardDraft } from '../../rules/draft/discard';
 import { openDraft } from '../../rules/draft/open-draft';
 import { changePerson } from '../../rules/draft/person-edits';
+import { HAND_OVER, handOver } from '../../rules/draft/signer-mode';
 import { entrySlot } from '../../rules/draft/slots';
 import { unrecordedFields } from '../../rules/draft/unrecorded';
 import { dropRequest, loseReply, on, openOffice } from '../__tests__/office';
@@ -18,7 +18,15 @@ import { dropRequest, loseReply, on, openOffice } from '../__tests__/office';
 const { newPhone, server } = openOffice(startScratchServer);
 const [note, place] = [entrySlot('notes').write, entrySlot('place').write];
 const NOW = `${TODAY}T15:00:00.000Z`;
-const INK = { asDrawn: () => [[{ x: 0, y: 0 }, { x: 90, y: 30 }]], getState: () => ({}) };
+const INK = {
+  asDrawn: () => [
+    [
+      { x: 0, y: 0 },
+      { x: 90, y: 30 },
+    ],
+  ],
+  getState: () => ({}),
+};
 
 let id, tablet, phone;
 beforeEach(async () => {
@@ -189,7 +197,14 @@ test('a document added elsewhere never comes under a signature, and does not cos
 
 test('a document that arrives while the signer holds the phone is not signed for', async () => {
   const { journal, device } = phone;
-  await handOver(journal, { draftId: id, personId: JANE, name: 'Jane', role: 'signer', documents: [], thumbprint: 'off' });
+  await handOver(journal, {
+    draftId: id,
+    personId: JANE,
+    name: 'Jane',
+    role: 'signer',
+    documents: [],
+    thumbprint: 'off',
+  });
   const signInSignerMode = () => saveSignature(journal, device.clock, journal.device.read(HAND_OVER), INK);
   await edit(tablet, note('Upstairs'));
   await syncBoth();

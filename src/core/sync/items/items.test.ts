@@ -135,10 +135,15 @@ test('a damaged copy is replaced by a phone that has a good one, and not by one 
     "UPDATE items SET sealed = overlay(sealed PLACING 'AAAAAAAA' FROM 9), position = 3 WHERE id = 'profile' AND notary_id = $1",
     [office.journal.notaryId],
   );
-  await server().database.query('UPDATE item_writes SET position = 3 WHERE notary_id = $1', [office.journal.notaryId]);
+  await server().database.query('UPDATE item_writes SET position = 3 WHERE notary_id = $1', [
+    office.journal.notaryId,
+  ]);
   const replacement = await newPhone(office);
   await syncAll(replacement, office, replacement);
-  expect([await replacement.journal.commission(), office.notices()]).toEqual([await office.journal.commission(), []]);
+  expect([await replacement.journal.commission(), office.notices()]).toEqual([
+    await office.journal.commission(),
+    [],
+  ]);
 });
 
 describe('what a newer app saved', () => {

@@ -48,10 +48,14 @@ export function DraftRow({ draft, when, onOpen, onDelete }: DraftRowProps) {
           )}
           {(signed > 0 || !!draft.versionOf) && (
             <Row wrap style={styles.pills}>
-              {signed > 0 && <Pill
-                tone="warning"
-                label={signed < draft.people.length ? `${signed} of ${draft.people.length} signed` : 'Signed'}
-              />}
+              {signed > 0 && (
+                <Pill
+                  tone="warning"
+                  label={
+                    signed < draft.people.length ? `${signed} of ${draft.people.length} signed` : 'Signed'
+                  }
+                />
+              )}
               {!!draft.versionOf && <Pill label="Other version" />}
             </Row>
           )}
