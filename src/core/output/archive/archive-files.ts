@@ -1,5 +1,5 @@
 import { MANIFEST } from './layout';
-import { readZip, shortened, type RandomAccess, type ZipEntry } from './zip-reader';
+import { readZip, shortened, type RandomAccess, type ZipEntry } from './zip/reader';
 import { Fault } from '../verify/verify-ledger';
 
 /** The spreadsheet of several hundred thousand entries. */

@@ -12,7 +12,7 @@ import {
   volumePaths,
 } from './layout';
 import { manifest, unsyncedItem } from './manifest';
-import { damaged, type RandomAccess } from './zip-reader';
+import { damaged, type RandomAccess } from './zip/reader';
 import { fromUtf8 } from '../../bytes';
 import { ledgerItem } from '../../formats/ledger/chain';
 import { LIMITS } from '../../limits';

@@ -1,6 +1,6 @@
 import { openArchive } from './open-archive';
 import { verifyArchive, type ArchiveCheck, type Trusted } from './verify-archive';
-import type { RandomAccess } from './zip-reader';
+import type { RandomAccess } from './zip/reader';
 import { ExplainedError } from '../../errors';
 import { hashOf } from '../../formats/encryption/hash';
 import type { LedgerItem } from '../../formats/ledger/chain';

@@ -7,7 +7,7 @@ import { html } from '../print/html';
 import { JOURNAL_CSS } from '../print/journal-css';
 import { htmlFile } from '../print/letter';
 import { pageMarkup } from '../print/page-markup';
-import { addToPages } from '../print/paginate';
+import { addToPages, type JournalPage } from '../print/paginate';
 
 const HEADING = 'Journal of Notarial Acts';
 const howToVerify = (address: string) =>
@@ -25,7 +25,7 @@ const INDEX_CSS = `
   a { color: #2a45c2; font-weight: 600; }`;
 
 export interface ReadablePart {
-  entries: AnyEntry[];
+  entries: Iterable<AnyEntry>;
   /** Where the archive holds an image, if it does. */
   pathOf(image: ImageRef): string | undefined;
 }
@@ -36,10 +36,8 @@ export interface Link {
   dates: string;
 }
 
-export function linkTo(name: string, entries: AnyEntry[]): Link | undefined {
-  const [first, last] = [entries[0], entries.at(-1)];
-  if (!first || !last) return undefined;
-  const title = first === last ? `Entry ${first.seq}` : `Entries ${first.seq} to ${last.seq}`;
+export function linkTo(name: string, first: AnyEntry, last: AnyEntry): Link {
+  const title = first.seq === last.seq ? `Entry ${first.seq}` : `Entries ${first.seq} to ${last.seq}`;
   return { name, title, dates: formatDateRange({ from: dateOf(first), to: dateOf(last) }) };
 }
 
@@ -51,12 +49,19 @@ export function* journalPages(
 ): Generator<string> {
   const imageAddress = (image: ImageRef) => pathOf(image) && `../${pathOf(image)}`;
   const frame = { heading: HEADING, footnote: howToVerify(verifyAt), imageAddress };
-  const pages = entries.map(entryRows).reduce(addToPages, []);
   const [start = '', end = ''] = htmlFile({ title, css: PAGES_CSS }, '\0').split('\0');
+  const pages: JournalPage[] = [];
+  let number = 0;
+  const markupOf = (page: JournalPage) =>
+    pageMarkup(page, { ...frame, pageLabel: `${title} · Page ${++number}` }).markup;
+
   yield start;
-  for (const [at, page] of pages.entries()) {
-    yield pageMarkup(page, { ...frame, pageLabel: `${title} · Page ${at + 1} of ${pages.length}` }).markup;
-  }
+  // The next entry may still fit on the last page.
+  for (const entry of entries)
+    yield* addToPages(pages, entryRows(entry))
+      .splice(0, pages.length - 1)
+      .map(markupOf);
+  yield* pages.map(markupOf);
   yield end;
 }
 

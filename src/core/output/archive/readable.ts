@@ -5,6 +5,7 @@ import { readmeText } from './readme';
 import { decodeRecord, type Decoded } from '../../formats/records/decode';
 import type { Commission, ImageRef } from '../../model/entry';
 import { entryFrom, type Listing } from '../../model/listed-entry';
+import type { AnyEntry } from '../../model/unread';
 import { csvHeader, csvLines } from '../csv';
 import type { StoredRecord } from '../verify/read-stored';
 
@@ -34,16 +35,19 @@ export function readableCopy() {
   const correctionsOf = new Map<string, Listing[]>();
   let notary: Commission | undefined;
 
-  const entriesIn = ({ records }: StoredPart) =>
-    records.flatMap((stored) => {
-      if (stored.kind !== 'entry') return [];
+  /** One at a time, so that each is garbage before the collector moves it to the part of the heap that grows. */
+  function* entriesIn(records: StoredRecord[]): Generator<AnyEntry> {
+    for (const stored of records.filter(({ kind }) => kind === 'entry')) {
       const corrections = [stored.id, String(stored.seq)].flatMap((key) => correctionsOf.get(key) ?? []);
-      return entryFrom({ ...stored, decoded: decodeRecord(stored.bytes) }, corrections);
-    });
+      yield entryFrom({ ...stored, decoded: decodeRecord(stored.bytes) }, corrections);
+    }
+  }
 
   async function* spreadsheet(parts: AsyncIterable<StoredPart>) {
     yield csvHeader(ACT_COLUMNS);
-    for await (const part of parts) yield csvLines(entriesIn(part).flatMap(actRows));
+    for await (const { records } of parts) {
+      for (const entry of entriesIn(records)) yield csvLines(actRows(entry));
+    }
   }
 
   return {
@@ -60,14 +64,15 @@ export function readableCopy() {
     async *files({ verifyAt, readParts, has }: Archived): AsyncGenerator<ReadableFile> {
       const links: Link[] = [];
       for await (const part of readParts('pages')) {
-        const entries = entriesIn(part);
-        const link = linkTo(`part-${links.length + 1}.html`, entries);
-        if (!link) continue;
+        const [first] = entriesIn(part.records);
+        const [last] = entriesIn([...part.records].reverse());
+        if (!first || !last) continue;
+        const link = linkTo(`part-${links.length + 1}.html`, first, last);
         links.push(link);
         const pathOf = (image: ImageRef) => [part.images + imageName(image)].find(has);
         yield {
           path: READABLE_FOLDER + link.name,
-          pieces: journalPages({ entries, pathOf }, link, verifyAt),
+          pieces: journalPages({ entries: entriesIn(part.records), pathOf }, link, verifyAt),
         };
       }
       yield { path: `${READABLE_FOLDER}index.html`, pieces: [indexPage(notary, links, verifyAt)] };

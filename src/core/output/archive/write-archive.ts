@@ -12,7 +12,7 @@ import {
 import { unsyncedItem, type Manifest } from './manifest';
 import { PAGE_LAYOUT } from './page-layout';
 import { readableCopy, type StoredPart } from './readable';
-import { zipWriter } from './zip-writer';
+import { zipWriter } from './zip/writer';
 import { concatBytes } from '../../bytes';
 import { canonicalBytes } from '../../formats/ledger/canonical';
 import { EMPTY_LEDGER, ledgerItem, type LedgerItem } from '../../formats/ledger/chain';

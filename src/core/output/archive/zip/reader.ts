@@ -1,12 +1,27 @@
 import { inflateSync } from 'fflate';
 
-import { fromUtf8 } from '../../bytes';
-import { LIMITS } from '../../limits';
-import { Fault } from '../verify/verify-ledger';
+import {
+  DEFLATED,
+  DESCRIPTOR,
+  ENCRYPTED,
+  END,
+  END_64,
+  END_64_LOCATOR,
+  HAS_DESCRIPTOR,
+  HEADER,
+  LISTING,
+  MAX_16,
+  MAX_32,
+  STORED,
+  UNICODE_PATH_FIELD,
+  ZIP64_FIELD,
+} from './format';
+import { fromUtf8 } from '../../../bytes';
+import { LIMITS } from '../../../limits';
+import { Fault } from '../../verify/verify-ledger';
 
 // A ZIP says most things twice, and programs differ in which they believe. A library takes one side. This
-// refuses a file unless all sides agree, so that what is verified is what anyone unzips. The offsets are those
-// of PKWARE's APPNOTE.
+// refuses a file unless all sides agree, so that what is verified is what anyone unzips.
 
 export interface RandomAccess {
   size: number;
@@ -20,17 +35,7 @@ export interface ZipEntry {
   read(maxBytes: number): Promise<Uint8Array>;
 }
 
-const HEADER = 0x04034b50;
-const DESCRIPTOR = 0x08074b50;
-const LISTING = 0x02014b50;
-const END = 0x06054b50;
-const END_64 = 0x06064b50;
-const END_64_LOCATOR = 0x07064b50;
-
-const [ENCRYPTED, HAS_DESCRIPTOR] = [0x01, 0x08];
-const [STORED, DEFLATED] = [0, 8];
 const DESCRIPTOR_BYTES = [12, 16, 20, 24];
-const [ZIP64_FIELD, UNICODE_PATH_FIELD] = [0x0001, 0x7075];
 /** Those two, and times, owners and padding. Others can rename a file or make it a link. */
 const KNOWN_FIELDS = [
   ZIP64_FIELD,
@@ -43,7 +48,6 @@ const KNOWN_FIELDS = [
   0xa220,
   0xcafe,
 ];
-const [MAX_16, MAX_32] = [0xffff, 0xffffffff];
 
 export const shortened = (name: string) => name.slice(0, LIMITS.fieldCharacters);
 export const damaged = (what: string) => new Fault(`The archive is damaged: ${what}.`);

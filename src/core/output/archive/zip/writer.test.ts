@@ -1,9 +1,9 @@
 import { unzipSync } from 'fflate';
 
-import { readerOf } from './__tests__/archives';
-import { readZip } from './zip-reader';
-import { zipWriter } from './zip-writer';
-import { concatBytes, fromUtf8 } from '../../bytes';
+import { readZip } from './reader';
+import { zipWriter } from './writer';
+import { concatBytes, fromUtf8 } from '../../../bytes';
+import { readerOf } from '../__tests__/archives';
 
 async function zipped(fill) {
   const chunks = [];
