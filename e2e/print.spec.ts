@@ -1,8 +1,10 @@
 import { PDFDocument } from 'pdf-lib';
 
-import { tap } from './support/controls';
+import { alertSays, arriveAt, fill, openSetting, tap } from './support/controls';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 import { printFromSheet } from './support/print';
+import { draw } from './support/signing';
+import { signInToViewer } from './support/viewer';
 import { REFINANCE_DOCUMENTS } from '../dev/samples/vocabulary';
 
 const AWKWARD_NAME = `<b>Zoë</b> "O'Núñez" & <img src=x onerror=alert(1)> </td>`.padEnd(200, 'Wé');
@@ -91,7 +93,7 @@ test('a copy of one line of the refinance holds nothing of the other borrower', 
   for (const shown of [...Object.values(jordan), 'Deed of Trust', 'true and correct copy'])
     expect(text).toContain(shown);
   for (const hidden of [...Object.values(avery), 'J1112223', 'GPS']) expect(text).not.toContain(hidden);
-  expect(html.match(/<img/g)).toHaveLength(1);
+  expect(html.match(/<image/g)).toHaveLength(1);
 
   await chooseTheDeed();
   for (const name of [/^ID number/, /^Notes/]) await phone.getByRole('checkbox', { name }).click();
@@ -100,7 +102,7 @@ test('a copy of one line of the refinance holds nothing of the other borrower', 
 });
 
 test('a long journal is shared a volume at a time, or saved all at once', async ({ notary, openPhone }) => {
-  const documents = Array.from({ length: 50 }, (_, index) => `Deed ${index}`);
+  const documents = Array.from({ length: 145 }, (_, index) => `Deed ${index}`);
   await notary.record({ signers: Array(10).fill({}), documents, thumbprints: true });
   await notary.record({ signers: [{ lastName: 'Latecomer' }] });
   const phone = await openPhone();
@@ -118,4 +120,40 @@ test('a long journal is shared a volume at a time, or saved all at once', async 
   await panel(phone).set({ sheets: 'completed' });
   await tap(phone, 'Save to a folder');
   await expect(phone.getByText('2 volumes are in the folder you chose')).toBeVisible();
+});
+
+test.describe(() => {
+  test.use({ state: 'IL' });
+
+  test('Illinois’s title page has the office and signature that were given on the phone', async ({
+    notary,
+    openPhone,
+    viewer,
+    server,
+  }) => {
+    await notary.record({});
+    const phone = await openPhone();
+    await tap(phone, 'Print the journal');
+    await expect(phone.getByText('Illinois wants your office address')).toBeVisible();
+    await tap(phone, 'Close');
+    await openSetting(phone, 'Title page');
+    await fill(phone, { 'Office address': '1 Lake St\nChicago, IL 60601', Phone: '3125550100' });
+    await tap(phone, 'Save');
+    await alertSays(phone, 'Sign your name');
+    await draw(phone);
+    await checkScreen(phone, 'Title page');
+    await Promise.all([
+      phone.waitForResponse((reply) => reply.request().method() === 'PUT'),
+      tap(phone, 'Save'),
+    ]);
+    await arriveAt(phone, 'Settings');
+
+    await signInToViewer(viewer, notary);
+    await tap(viewer, 'Print the journal');
+    const { html, pages } = await printFromSheet(viewer);
+    expect(pages[0]).toContain('1 Lake St, Chicago, IL 60601 · (312) 555-0100');
+    expect(pages[0]).toContain(`${server.url}/verify`);
+    expect(html).toContain('<img class="signature"');
+    pages.forEach((page, index) => expect(page).toContain(`Page ${index + 1} of ${pages.length}`));
+  });
 });

@@ -2,7 +2,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
 
 /** A double tap opens one editor. */
-export function useOpenEditor(): (draftId: string) => void {
+export function useOpenEditor(how: 'push' | 'replace' = 'push'): (draftId: string) => void {
   const opened = useRef(false);
   useFocusEffect(
     useCallback(() => {
@@ -12,6 +12,6 @@ export function useOpenEditor(): (draftId: string) => void {
   return (draftId) => {
     if (opened.current) return;
     opened.current = true;
-    router.push(`/draft/${draftId}`);
+    router[how](`/draft/${draftId}`);
   };
 }

@@ -15,6 +15,23 @@ export interface Fact {
   value: string;
 }
 
+export const labeled = ({ label, value }: Omit<Fact, 'key'>): string => `${label}: ${value}`;
+
+/** The facts as they stand, each corrected one with what it first said. */
+export function withOriginals(facts: Fact[], originals: Fact[]): Fact[] {
+  const removed = originals.filter((original) => !facts.some(({ key }) => key === original.key));
+  return [...facts, ...removed.map((fact) => ({ ...fact, value: 'None' }))].map((fact) => {
+    const { value = 'none' } = originals.find(({ key }) => key === fact.key) ?? {};
+    return value === fact.value ? fact : { ...fact, value: `${fact.value} (corrected from ${value})` };
+  });
+}
+
+/** What some phrases said before they were corrected, and no longer say. */
+export function formerly(phrases: string[], originals: string[]): string | undefined {
+  const gone = originals.filter((phrase) => !phrases.includes(phrase));
+  return gone.length > 0 ? `Corrected from: ${gone.join(' · ')}` : undefined;
+}
+
 export const AMOUNT_LABELS: Record<keyof Amounts, string> = {
   feeCents: 'Notarial fee',
   travelFeeCents: 'Travel fee',

@@ -3,10 +3,10 @@ import { useOpenEditor } from '@/navigation/useOpenEditor';
 import { useServices } from '@/providers/services';
 
 /** Opens the editor on a fresh id. Nothing is stored until something is entered. */
-export function useNewEntry(): () => void {
+export function useNewEntry(how?: 'replace'): () => void {
   const { cryptography } = useServices();
   const mayRecord = useRecordingGate();
-  const openEditor = useOpenEditor();
+  const openEditor = useOpenEditor(how);
   return () => {
     if (mayRecord()) openEditor(cryptography.randomId());
   };

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { describeAccess } from '@/core/account/subscription/describe-access';
 import { formatCount, formatDate } from '@/core/model/display';
-import { rulesOf } from '@/core/rules/states';
+import { dutiesOf, rulesOf } from '@/core/rules/states';
 import { Button, IconTile, ListCard, ListGroup, ListRow, Pill, Screen, Section } from '@/design';
 import { useSignOut } from '@/features/account/auth/useSignOut';
 import { CommissionBanner } from '@/features/account/CommissionBanner';
@@ -84,6 +84,14 @@ export function SettingsScreen() {
             detail="Confirm that nothing has changed"
             onPress={open('/settings/check')}
           />
+          {commission && dutiesOf(commission.state).titlePage && (
+            <ListRow
+              icon="book-outline"
+              label="Title page"
+              detail="Your office address and signature"
+              onPress={open('/settings/title-page')}
+            />
+          )}
           <ListRow
             icon="archive-outline"
             label="Export archive"

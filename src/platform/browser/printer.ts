@@ -1,6 +1,7 @@
 import type { Printer, Printout } from '../../core/ports/output';
 
 const FRAME_ID = 'printout';
+const IMAGES = 'img, image';
 
 async function fill({ document, CSSStyleSheet }: typeof window, { title, css, parts }: Printout) {
   document.title = title;
@@ -8,10 +9,12 @@ async function fill({ document, CSSStyleSheet }: typeof window, { title, css, pa
   const sheet = new CSSStyleSheet();
   sheet.replaceSync(css);
   document.adoptedStyleSheets = [sheet];
-  for await (const part of parts) document.body.insertAdjacentHTML('beforeend', part);
-
-  const loading = Array.from(document.images).filter((image) => !image.complete);
-  await Promise.all(loading.map((image) => new Promise((done) => (image.onload = image.onerror = done))));
+  for await (const part of parts) {
+    const earlier = document.querySelectorAll(IMAGES).length;
+    document.body.insertAdjacentHTML('beforeend', part);
+    const added = Array.from(document.querySelectorAll<HTMLElement | SVGElement>(IMAGES)).slice(earlier);
+    await Promise.all(added.map((image) => new Promise((done) => (image.onload = image.onerror = done))));
+  }
 }
 
 export const browserPrinter: Printer = {

@@ -1,3 +1,4 @@
+import { formatPhone } from '../display';
 import type { Person } from '../entry';
 import { FINGERS, ID_CHECKS, ID_TYPES, LANGUAGES } from '../vocabulary';
 import type { Field, Situation } from './shape';
@@ -83,7 +84,14 @@ export const PERSON_FIELDS = {
   idIssued: { label: 'ID issue date', ...OF_THE_ID, starts: 'on', type: 'date', copy: 'held' },
   idExpires: { label: 'ID expiration date', ...OF_THE_ID, starts: 'on', type: 'date', copy: 'held' },
   idPhoto: { label: 'ID photo', ...OF_THE_ID, starts: 'off', type: 'image', ownPlace: true, copy: 'never' },
-  phone: { label: 'Phone', scope: 'signer', starts: 'on', type: 'phone', copy: 'contact' },
+  phone: {
+    label: 'Phone',
+    scope: 'signer',
+    starts: 'on',
+    type: 'phone',
+    show: ({ phone }: Person) => phone && formatPhone(phone),
+    copy: 'contact',
+  },
   email: { label: 'Email', scope: 'signer', starts: 'off', type: 'email', copy: 'contact' },
   thumbprint: {
     label: 'Thumbprint',

@@ -28,9 +28,13 @@ export const valuesOf = (field: FieldKey): Value[] => BY_FIELD.get(field) ?? [];
 export const valuesIn = (scope: Scope): Value[] => BY_SCOPE.get(scope) ?? [];
 
 /** What a person, act, document or entry holds for that value. */
-export const heldBy = (owner: object, { key }: Value): unknown => (owner as Record<string, unknown>)[key];
+export const heldBy = (owner: object, { key }: { key: string }): unknown =>
+  (owner as Record<string, unknown>)[key];
 
-export function formatValue({ type, choices }: Value, held: unknown): string | undefined {
+export function formatValue(
+  { type, choices }: Pick<Value, 'type' | 'choices'>,
+  held: unknown,
+): string | undefined {
   if (typeof held === 'boolean') return held ? 'Yes' : 'No';
   if (typeof held === 'number') return type === 'money' ? formatMoney(held) : String(held);
   if (typeof held !== 'string') return undefined;

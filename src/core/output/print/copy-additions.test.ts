@@ -3,7 +3,7 @@ import { additionsFor } from './copy-additions';
 test('once witnesses are in a copy, an addition shows their details as well as the signer’s', () => {
   const record = {
     signers: [{ id: 'a', lastName: 'Ames', idNumber: 'A1', customValues: {} }],
-    witnesses: [{ id: 'w', lastName: 'Ward', idNumber: 'W2', customValues: {} }],
+    witnesses: [{ id: 'w', forIds: ['a'], lastName: 'Ward', idNumber: 'W2', customValues: {} }],
     documents: [{ acts: [{ signerId: 'a' }] }],
     location: { status: 'unavailable' },
     customValues: {},

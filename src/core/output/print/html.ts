@@ -15,3 +15,14 @@ function markupOf(content: Content): string {
 /** A template whose values stay text, in content and in quoted attributes, unless they are `Html`. */
 export const html = (strings: TemplateStringsArray, ...values: Content[]): Html =>
   new Html(strings.reduce((markup, next, index) => markup + markupOf(values[index - 1]) + next));
+
+/** A term without a meaning is left out. */
+export const definitions = (terms: [term: string, meaning: Content][]): Html =>
+  html`<dl>
+    ${terms.map(
+      ([term, meaning]) =>
+        meaning &&
+        html`<dt>${term}</dt>
+          <dd>${meaning}</dd>`,
+    )}
+  </dl>`;

@@ -1,9 +1,11 @@
 import { certification, CERTIFICATION_HEIGHT } from './certification';
-import { copyRows, type CopyChoice } from './copy-rows';
+import type { CopyChoice } from './copied-record';
+import { copyRows } from './copy-rows';
 import { entryRows } from './entry-rows';
-import type { Html } from './html';
+import { html, type Html } from './html';
 import { JOURNAL_CSS } from './journal-css';
-import { footerMarkup, imagesOn, pageMarkup, type ImageAddress } from './page-markup';
+import { keyPage } from './key-page';
+import { footerMarkup, imagesOn, pageMarkup, pictureMarkup, type ImageAddress } from './page-markup';
 import { addToPages, blankPage, type JournalPage } from './paginate';
 import { titlePage, withEntry, type Contents } from './title-page';
 import { fullness, pagesForOneJob, pictureBytes, whatFollows, type Bookmark, type Volume } from './volumes';
@@ -11,11 +13,14 @@ import { toDataUrl } from '../../bytes';
 import { ExplainedError } from '../../errors';
 import { chunksOf, distinct } from '../../lists';
 import { formatMoment, today } from '../../model/display';
+import type { ImageRef } from '../../model/entry';
 import { entriesFrom, type Place } from '../../model/every-entry';
+import { OFFICE } from '../../model/office';
 import type { EntryFilter, JournalEntry, JournalSource } from '../../model/source';
 import { unreadSentence } from '../../model/unread';
 import type { Clock } from '../../ports/clock';
 import type { ReportProgress } from '../../progress';
+import { dutiesOf } from '../../rules/states/duties';
 import type { NextVolume, PrintedVolume } from '../deliver';
 
 export type PrintRequest =
@@ -27,13 +32,16 @@ interface Printing {
   source: JournalSource;
   clock: Clock;
   report: ReportProgress;
+  /** Where anyone can check an archive against the receipt code. */
+  verifyAt?: string;
 }
 
 interface Layout {
   title: string;
   heading: string;
   pages: JournalPage[];
-  cover?(footer: Html, volume?: Volume): Html;
+  /** The pages that come before the entries. */
+  cover?(volume?: Volume): Html[];
   /** The last page has room for it. */
   ending?: Html;
   /** The first entry that was left for a later volume. */
@@ -47,7 +55,7 @@ const PART_CHARACTERS = 4_000_000;
 
 /** Lays out one volume's worth of entries, so that a long journal is never in memory at once. */
 async function journalLayout(
-  { source, clock, report }: Printing,
+  { source, clock, report, verifyAt }: Printing,
   filter: EntryFilter,
   from?: Place,
 ): Promise<Layout> {
@@ -65,19 +73,25 @@ async function journalLayout(
       report({ step: 'Reading the entries', done: filled, total: 1 });
     const laidOut = entryRows(entry);
     addToPages(pages, laidOut);
-    pictures += pictureBytes(laidOut.rows);
+    pictures += pictureBytes(imagesOn(laidOut));
     contents = withEntry(contents, entry);
   }
   if (!contents) throw new ExplainedError('There are no entries to print.');
 
   const notary = (await source.commission()) ?? contents.commission;
   if (!notary) throw new ExplainedError('None of these entries can be read. Update Sealbook.');
-  const cover = { notary, filter, contents, receipt: await source.receipt() };
+  const inFull = dutiesOf(notary.state).titlePage;
+  const office = inFull && (await source.items?.find(OFFICE, source.notaryId));
+  const image = office?.signature;
+  const signature =
+    image &&
+    pictureMarkup({ kind: 'signature', image }, { imageAddress: await embedImages(source, [image]) });
+  const cover = { notary, filter, contents, office, signature, verifyAt, receipt: await source.receipt() };
   return {
     title: `Notary journal ${today(clock)}`,
     heading: 'Journal of Notarial Acts',
     pages,
-    cover: (footer, volume) => titlePage({ ...cover, footer, volume }),
+    cover: (volume) => [titlePage({ ...cover, volume }), ...(inFull ? [keyPage(cover)] : [])],
     rest,
   };
 }
@@ -105,15 +119,12 @@ async function copyLayout({ source }: Printing, entry: JournalEntry, choice: Cop
   };
 }
 
-async function embedImages(source: JournalSource, pages: JournalPage[]): Promise<ImageAddress> {
-  const images = distinct(pages.flatMap(imagesOn));
+async function embedImages(source: JournalSource, images: ImageRef[]): Promise<ImageAddress> {
   const found = await source.images(images);
-  const addresses = new Map<string, string>();
-  for (const { key, type } of images) {
+  return ({ key, type }) => {
     const bytes = found.get(key);
-    if (bytes) addresses.set(key, toDataUrl(type, bytes));
-  }
-  return ({ key }) => addresses.get(key);
+    return bytes && toDataUrl(type, bytes);
+  };
 }
 
 async function* partsOf(
@@ -122,8 +133,9 @@ async function* partsOf(
   volume?: Volume,
 ) {
   const now = clock.now();
-  const footnote = `Printed from Sealbook on ${formatMoment(now.toISOString(), clock.utcOffsetMinutes(now))}`;
-  const total = pages.length + (cover ? 1 : 0);
+  const footnote = `Printed from Sealbook on ${formatMoment(now.toISOString(), clock.utcOffsetMinutes(now), clock.timeZone())}`;
+  const front = cover?.(volume) ?? [];
+  const total = front.length + pages.length;
   let done = 0;
   const labelOf = (page: number) =>
     [
@@ -135,16 +147,20 @@ async function* partsOf(
       .join(' · ');
   const nextFoot = () => ({ footnote, pageLabel: labelOf(++done) });
 
-  let part = cover?.(footerMarkup(nextFoot()), volume).markup ?? '';
+  let part =
+    html`${front.map((page) => html`<section class="page">${page}${footerMarkup(nextFoot())}</section>`)}`
+      .markup;
+  const embedded = new Set<string>();
   for (const batch of chunksOf(pages, PAGES_PER_FETCH)) {
-    const imageAddress = await embedImages(source, batch);
+    const imageAddress = await embedImages(source, distinct(batch.flatMap(imagesOn)));
     report({ step: 'Preparing the pages', done, total });
     for (const page of batch) {
       if (part.length > PART_CHARACTERS) {
         yield part;
         part = '';
+        embedded.clear();
       }
-      const frame = { heading, imageAddress, ...nextFoot() };
+      const frame = { heading, imageAddress, embedded, ...nextFoot() };
       part += pageMarkup(page, done === total ? { ...frame, ending } : frame).markup;
     }
   }
@@ -159,9 +175,9 @@ async function readAgain({ source }: Printing, { record }: JournalEntry): Promis
   return entry;
 }
 
-const nextVolume = (request: PrintRequest, { source, clock }: Printing, from: Bookmark): NextVolume => ({
+const nextVolume = (request: PrintRequest, printing: Printing, from: Bookmark): NextVolume => ({
   number: from.volume,
-  make: (report) => preparePrintout(request, { source, clock, report }, from),
+  make: (report) => preparePrintout(request, { ...printing, report }, from),
 });
 
 /**

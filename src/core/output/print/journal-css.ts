@@ -32,22 +32,27 @@ export const JOURNAL_CSS = `${letterCss('landscape')}
   .remark td { background: #f7f7f4; }
   .strong { font-weight: 700; }
   .quiet { color: ${QUIET}; }
-  img { display: block; width: 100%; object-fit: contain; }
+  img, svg { display: block; width: 100%; object-fit: contain; object-position: left; }
   ${Object.entries(PICTURE_LINES)
     .map(([kind, lines]) => `.${kind} { height: ${lines * LINE_HEIGHT}pt; }`)
     .join(' ')}
-  .idPhoto { object-position: left; }
 
   .cover { display: flex; flex-direction: column; justify-content: space-evenly; gap: 6pt; min-height: 526pt;
     padding: 4pt 56pt; border: 3pt double ${INK}; font-size: 10pt; line-height: 14pt; text-align: center; }
-  h1 { margin-bottom: 14pt; color: ${INK}; font: 400 32pt/38pt ${SERIF}; }
-  .cover dl { display: grid; grid-template-columns: 104pt 1fr; gap: 4pt 12pt; padding: 14pt 40pt;
+  h1 { margin-bottom: 8pt; color: ${INK}; font: 400 28pt/32pt ${SERIF}; }
+  .cover dl { display: grid; grid-template-columns: 104pt 1fr; gap: 2pt 12pt; padding: 10pt 40pt;
     border: solid ${RULING}; border-width: ${RULE}pt 0; text-align: left; }
-  .cover .blanks { margin: 22pt 40pt 0; grid-template-columns: 2fr 3fr; text-align: left; }
+  .cover .blanks { margin: 0 40pt; grid-template: minmax(39pt, auto) auto / 2fr 3fr; gap: 1pt 20pt; align-items: end;
+    text-align: left; }
   .cover h2 { margin-bottom: 2pt; line-height: 17pt; }
   .cover dt { color: ${QUIET}; }
   .cover .quiet { font-size: 8.5pt; line-height: 12pt; }
   code { font: 8.5pt/14pt Menlo, Consolas, "Liberation Mono", monospace; }
+
+  .key { font-size: 9pt; line-height: 12pt; }
+  .key dl { display: grid; grid-template-columns: 120pt 1fr; gap: 3pt 12pt; margin: 2pt 0 14pt; padding-top: 6pt;
+    border-top: ${RULE}pt solid ${RULING}; }
+  .key dt { font-weight: 700; }
 
   .certification { display: grid; grid-template-columns: 1fr 190pt; gap: 32pt; padding-top: 20pt;
     font-size: 10pt; line-height: 14pt; }

@@ -1,81 +1,70 @@
 import { cell, quiet, strong, type Cell, type Row } from './table';
+import { formatDate, formatTime, formatZone, localDateOf } from '../../model/display';
+import type { EntryRecord, Occasion, Person } from '../../model/entry';
+import { formatAddress, formerly, labeled } from '../../model/facts';
 import {
-  formatCount,
-  formatDate,
-  formatMoney,
-  formatOffset,
-  formatTime,
-  localDateOf,
-} from '../../model/display';
-import type { ActDetails, EntryDocument, EntryRecord, Person } from '../../model/entry';
-import { actFacts, documentFacts, formatAddress, personFacts, type Fact } from '../../model/facts';
-import { hadExpiredId } from '../../model/occasion';
-import { actName, fullName } from '../../model/parts';
-import { DOCUMENT_KINDS, FINGERS, ID_SOURCES, ROLES } from '../../model/vocabulary';
+  actDetails,
+  describePerson,
+  feeInWords,
+  linesOf,
+  phrases,
+  roleInWords,
+  signingInWords,
+  type Line,
+} from '../../model/lines';
+import { dayOf, formatOccasion, occasionOf, placeOf, recordedOn } from '../../model/occasion';
+import { actName, fullName, performedActsOf, roleOf, standInFor } from '../../model/parts';
+import { FINGERS, MODES } from '../../model/vocabulary';
 
-/** What every line of an entry shares. A copy hands in only what it may show. */
-export interface LineContext extends Pick<
-  EntryRecord,
-  'submittedAt' | 'localDate' | 'utcOffsetMinutes' | 'place' | 'actType' | 'actTypeOther' | 'template'
-> {
-  /** Such as "Void" or "Number pending". */
-  marks: string[];
-  entryFeeCents?: number;
-  actCount: number;
-}
-
-interface Line {
-  number: string;
-  person: Person;
-  /** A declined entry may name no document. */
-  subject?: Omit<EntryDocument, 'id' | 'acts'> | 'witness';
-  act?: ActDetails;
-}
-
-/** How each fact opens under the heading "Identification", which makes its full label needless. */
-const ID_FACTS = new Map([
-  ['idMethod', ''],
-  ['idType', ''],
-  ['idNumber', 'No. '],
-  ['idIssuer', 'Issued by '],
-  ['idIssued', 'Issued '],
-  ['idExpires', 'Expires '],
-]);
-
-export const labeled = ({ label, value }: Omit<Fact, 'key'>): string => `${label}: ${value}`;
-
-function subjectCell(context: LineContext, { person, subject, act }: Line): Cell {
-  if (subject === 'witness') return cell(strong(ROLES[person.role ?? 'witness']));
-  if (!subject) return cell(actName(context.actType, context), quiet('No document recorded'));
-  return cell(
-    strong(subject.title),
-    actName(subject.actType, context),
-    quiet(subject.kind !== 'other' && DOCUMENT_KINDS[subject.kind]),
-    quiet(subject.docDate && `Dated ${formatDate(subject.docDate)}`),
-    quiet(subject.pages !== undefined && formatCount(subject.pages, 'page')),
-    ...[...(act ? actFacts(act) : []), ...documentFacts(subject, context)].map(labeled),
+/** The time alone, on the line's own day. */
+function timeBeside(occasion: Occasion, at: string): string {
+  const day = localDateOf(at, occasion.utcOffsetMinutes);
+  return phrases(day !== dayOf(occasion) && formatDate(day), formatTime(at, occasion.utcOffsetMinutes)).join(
+    ' ',
   );
 }
 
-function feeCell({ entryFeeCents, actCount }: LineContext, { subject, act }: Line): Cell {
-  if (subject === 'witness' || act?.declinedReason) return cell();
-  if (act?.feeCents !== undefined) return cell(formatMoney(act.feeCents));
-  if (entryFeeCents === undefined) return cell(quiet('None recorded'));
-  return cell(formatMoney(entryFeeCents), quiet(actCount > 1 && 'for the whole entry'));
+function occasionCell(record: EntryRecord, person: Person): Cell {
+  const [occasion, recorded] = [occasionOf(record, person), recordedOn(record)];
+  const { at, utcOffsetMinutes, timeZone } = occasion;
+  const sameDay = dayOf(recorded) === dayOf(occasion) && recorded.utcOffsetMinutes === utcOffsetMinutes;
+  const { performed, mode = 'in_person' } = record;
+  return cell(
+    strong(formatDate(dayOf(occasion))),
+    `${formatTime(at, utcOffsetMinutes)} ${formatZone(utcOffsetMinutes, timeZone)}`,
+    placeOf(record, person),
+    strong(mode !== 'in_person' && MODES[mode]),
+    quiet(
+      performed &&
+        `Recorded ${sameDay ? formatTime(recorded.at, utcOffsetMinutes) : formatOccasion(recorded)}`,
+    ),
+  );
 }
 
-function signatureCell({ localDate, utcOffsetMinutes }: LineContext, person: Person): Cell {
-  const { signature, signedAt, signedByMark } = person;
-  if (!signature) return cell(quiet('Not signed'));
-  const day = signedAt && localDateOf(signedAt, utcOffsetMinutes);
-  const caption = [
-    signedByMark ? 'Signed by mark' : 'Signed',
-    day && day !== localDate && formatDate(day),
-    signedAt && formatTime(signedAt, utcOffsetMinutes),
-  ];
+function subjectCell(record: EntryRecord, { person, act }: Line): Cell {
+  if (roleOf(person, record) !== 'signer') return cell(strong(roleInWords(person, record)));
+  if (!act) return cell(actName(record.actType, record), quiet('No document recorded'));
+  return cell(
+    strong(act.document.title),
+    actName(act.document.actType, record),
+    strong(act.declinedReason && `Declined: ${act.declinedReason}`),
+    ...actDetails(act, record).map(quiet),
+  );
+}
+
+function feeCell(record: EntryRecord, { person, act }: Line): Cell {
+  if (roleOf(person, record) !== 'signer') return cell();
+  const { amount, note } = feeInWords(act, record);
+  return cell(amount, quiet(note));
+}
+
+function signatureCell(record: EntryRecord, person: Person): Cell {
+  const { signedAt, signedOnPaper } = person;
+  const image = person.signature ?? standInFor(person, record)?.signature;
+  const time = signedAt && !signedOnPaper && timeBeside(occasionOf(record, person), signedAt);
   return {
-    ...cell(quiet(caption.filter(Boolean).join(' '))),
-    picture: { kind: 'signature', image: signature },
+    ...cell(quiet(phrases(signingInWords(person, record), time).join(' '))),
+    picture: image && { kind: 'signature', image },
   };
 }
 
@@ -87,53 +76,63 @@ function thumbprintCell({ thumbprint, noThumbprintReason }: Person): Cell {
   };
 }
 
-function identificationCell({ template, localDate }: LineContext, person: Person, facts: Fact[]): Cell {
-  const lastFour = template.some(({ key, partial }) => key === 'idNumber' && partial);
-  const namesTheId = person.idMethod === 'id' && facts.some(({ key }) => key === 'idType');
-  const lines = facts.map(({ key, value }) => {
-    if (key === 'idMethod' && namesTheId) return undefined;
-    if (key === 'idType') return value + ID_SOURCES[person.source];
-    if (key === 'idNumber' && lastFour) return `No. ending in ${value}`;
-    return ID_FACTS.get(key)?.concat(value);
-  });
-  return cell(...lines, strong(hadExpiredId(person, localDate) && 'ID expired at the time'));
-}
-
-function personCells(context: LineContext, person: Person) {
-  const facts = personFacts(person, context);
-  const details = facts.filter(({ key }) => key !== 'address' && !ID_FACTS.has(key));
+function personCells(record: EntryRecord, person: Person) {
+  const { identifiedBy, ofTheId, check, expired, details } = describePerson(person, record);
   return {
+    when: occasionCell(record, person),
     who: cell(strong(fullName(person)), formatAddress(person), ...details.map(labeled)),
-    identification: identificationCell(context, person, facts),
-    signature: signatureCell(context, person),
+    identification: cell(identifiedBy, ...ofTheId, check, strong(expired)),
+    signature: signatureCell(record, person),
     thumbprint: thumbprintCell(person),
   };
 }
 
-/** One complete row for each line. */
-export function lineRows(context: LineContext, lines: Line[]): Row[] {
-  const { submittedAt, utcOffsetMinutes } = context;
-  const when = cell(
-    strong(formatDate(context.localDate)),
-    `${formatTime(submittedAt, utcOffsetMinutes)} (${formatOffset(utcOffsetMinutes)})`,
-    context.place,
-  );
-  const people = new Map<string, ReturnType<typeof personCells>>();
-  return lines.map((line) => {
-    const person = people.get(line.person.id) ?? personCells(context, line.person);
-    people.set(line.person.id, person);
-    return {
-      kind: 'line',
-      cells: [
-        cell(strong(line.number), ...context.marks.map(strong)),
-        when,
-        subjectCell(context, line),
-        person.who,
-        person.identification,
-        feeCell(context, line),
-        person.signature,
-        person.thumbprint,
-      ],
-    };
+/** Gives a line's cells, after its number. */
+function cellsIn(record: EntryRecord): (line: Line) => Cell[] {
+  const people = new Map<Person, ReturnType<typeof personCells>>();
+  const served = new Set(performedActsOf(record).map(({ signer }) => signer));
+  return (line) => {
+    const cells = people.get(line.person) ?? personCells(record, line.person);
+    people.set(line.person, cells);
+    const { when, who, identification, signature, thumbprint } = cells;
+    // They signed for their other acts.
+    const inked =
+      line.act?.declinedReason && served.has(line.person) ? [cell(), cell()] : [signature, thumbprint];
+    return [when, subjectCell(record, line), who, identification, feeCell(record, line), ...inked];
+  };
+}
+
+const textsOf = ({ paragraphs }: Cell) => paragraphs.map(({ text }) => text);
+
+const withOriginal = (content: Cell, original = content): Cell => ({
+  ...content,
+  ...cell(...content.paragraphs, quiet(formerly(textsOf(content), textsOf(original)))),
+});
+
+interface Lines {
+  seq: number;
+  /** Such as "VOID" or "Number pending". */
+  marks: string[];
+  /** As corrected. */
+  record: EntryRecord;
+  original: EntryRecord;
+  only?(line: Line): boolean;
+}
+
+/** One complete row for each line. A corrected cell says what is right, and then what was first written. */
+export function lineRows({ seq, marks, record, original, only = () => true }: Lines): Row[] {
+  const [cellsOf, originalCellsOf] = [cellsIn(record), cellsIn(original)];
+  const originalLines = record === original ? [] : linesOf(original);
+  return linesOf(record).flatMap((line, at): Row | [] => {
+    if (!only(line)) return [];
+    const { act } = line;
+    const ownMarks = phrases(...marks, !record.declinedReason && act?.declinedReason && 'Declined');
+    const number = cell(strong(act ? `${seq}.${act.line}` : String(seq)), ...ownMarks.map(strong));
+    const originals = originalLines[at] && originalCellsOf(originalLines[at]);
+    const cells = cellsOf(line);
+    const shown = originals
+      ? cells.map((content, column) => withOriginal(content, originals[column]))
+      : cells;
+    return { kind: 'line', cells: [number, ...shown] };
   });
 }

@@ -7,33 +7,51 @@ import type { ImageRef } from '../../model/entry';
 /** Where a page finds an image, or nothing when the image is lost. */
 export type ImageAddress = (image: ImageRef) => string | undefined;
 
-interface PageFrame {
+export interface Images {
+  imageAddress: ImageAddress;
+  /** Where addresses are the images themselves: the keys of those that this file already holds. */
+  embedded?: Set<string>;
+}
+
+interface PageFrame extends Images {
   heading: string;
   footnote: string;
   pageLabel: string;
-  imageAddress: ImageAddress;
   /** Goes under the table. */
   ending?: Html;
 }
 
-const PICTURE_NAMES = { signature: 'Signature', thumbprint: 'Thumbprint', idPhoto: 'ID photo' };
+const PICTURE_NAMES = {
+  signature: 'Signature',
+  thumbprint: 'Thumbprint',
+  idPhoto: 'ID photo',
+  paperLine: 'Photo of the paper line',
+};
 
-// A signature is SVG from outside. In an <img> it can neither run a script nor load anything.
-function pictureMarkup({ kind, image }: Picture, imageAddress: ImageAddress): Html {
+// A signature is SVG from outside. In an <img> or an <image> it can neither run a script nor load anything.
+export function pictureMarkup({ kind, image }: Picture, { imageAddress, embedded }: Images): Html {
+  const [name, id] = [PICTURE_NAMES[kind], `image-${image.key}`];
+  const framed = (content: Html) =>
+    html`<svg class="${kind}" role="img" aria-label="${name}">${content}</svg>`;
+  if (embedded?.has(image.key)) return framed(html`<use href="#${id}" />`);
+
   const address = imageAddress(image);
-  return address
-    ? html`<img class="${kind}" alt="${PICTURE_NAMES[kind]}" src="${address}" />`
-    : html`<span class="strong">${PICTURE_NAMES[kind]} missing or damaged</span>`;
+  if (!address) return html`<span class="strong">${name} missing or damaged</span>`;
+  if (!embedded) return html`<img class="${kind}" alt="${name}" src="${address}" />`;
+  embedded.add(image.key);
+  return framed(
+    html`<image id="${id}" width="100%" height="100%" preserveAspectRatio="xMinYMid" href="${address}" />`,
+  );
 }
 
-function cellMarkup({ span = 1, picture, paragraphs }: Cell, imageAddress: ImageAddress): Html {
+function cellMarkup({ span = 1, picture, paragraphs }: Cell, images: Images): Html {
   const text = paragraphs.map(({ text, style }) => html`<span class="${style}">${text}</span>`);
-  return html`<td colspan="${span}">${picture && pictureMarkup(picture, imageAddress)}${text}</td>`;
+  return html`<td colspan="${span}">${picture && pictureMarkup(picture, images)}${text}</td>`;
 }
 
-function rowMarkup({ kind, opensEntry, cells }: Row, imageAddress: ImageAddress): Html {
+function rowMarkup({ kind, opensEntry, cells }: Row, images: Images): Html {
   return html`<tr class="${kind} ${opensEntry && 'opens'}">
-    ${cells.map((content) => cellMarkup(content, imageAddress))}
+    ${cells.map((content) => cellMarkup(content, images))}
   </tr>`;
 }
 
@@ -48,7 +66,7 @@ export function pageMarkup({ byline, rows }: JournalPage, frame: PageFrame): Htm
       </tr>
     </thead>
     <tbody>
-      ${rows.map((row) => rowMarkup(row, frame.imageAddress))}
+      ${rows.map((row) => rowMarkup(row, frame))}
     </tbody>
   </table>`;
   return html`<section class="page">
@@ -60,7 +78,7 @@ export function pageMarkup({ byline, rows }: JournalPage, frame: PageFrame): Htm
   </section>`;
 }
 
-export function imagesOn({ rows }: JournalPage): ImageRef[] {
+export function imagesOn({ rows }: { rows: Row[] }): ImageRef[] {
   const images = rows.flatMap(({ cells }) => cells.flatMap(({ picture }) => picture?.image ?? []));
   return distinct(images);
 }

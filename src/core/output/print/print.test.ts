@@ -1,4 +1,4 @@
-import { preparePrintout } from '.';
+import { printed } from './__tests__/printed';
 import { additionsFor } from './copy-additions';
 import { quickCryptography } from '../../../../dev/node/cryptography';
 import { signInNotary, signUpNotary } from '../../../../dev/node/notary';
@@ -16,16 +16,7 @@ beforeEach(async () => {
 });
 afterEach(() => notary.close());
 
-const textOf = (markup) => markup.replace(/(<[^>]*>|\s)+/g, ' ').trim();
-
-async function print(request, report = () => {}) {
-  const { parts } = await preparePrintout(request, { source: journal, clock: notary.device.clock, report });
-  let markup = '';
-  for await (const part of parts) markup += part;
-  const each = (pattern) => markup.match(pattern).map(textOf);
-  return { markup, pages: each(/<section[^]*?<\/section>/g), rows: each(/<tr class[^]*?<\/tr>/g) };
-}
-
+const print = (request, report?) => printed(notary, request, report);
 const printJournal = (filter = {}, report) => print({ kind: 'journal', filter }, report);
 const recordOne = (options) =>
   notary.record({ signers: [{}], documents: ['Deed'], notes: undefined, ...options });
@@ -64,9 +55,9 @@ test('each act is one complete line, and corrections follow their entry', async 
       'Issued Jan 5, 2021 Expires Jan 5, 2026 ID expired at the time $15.00 Signed 3:05 PM Right thumb',
   );
   expect(rows[1]).toContain(hash);
-  expect(rows[2]).toMatch(/^1 Correction .* Notarial fee changed to \$0.00 No charge\.$/);
+  expect(rows[2]).toMatch(/^1 Correction .* Notarial fee changed to \$0.00, from \$15.00 No charge\.$/);
   expect(rows[3]).toMatch(/^2\.1 /);
-  expect(markup.match(/alt="\w+" src="data:/g)).toHaveLength(3);
+  expect(markup.match(/href="data:/g)).toHaveLength(3);
 });
 
 test('the title page names the notary, the range and the receipt, and every page is headed and numbered', async () => {

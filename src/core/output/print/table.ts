@@ -16,7 +16,7 @@ export const FONT_SIZE = 7.5;
 export const LINE_HEIGHT = 9.75;
 export const CELL_PADDING = 3;
 export const RULE = 0.75;
-export const PICTURE_LINES = { signature: 4, thumbprint: 5, idPhoto: 12 };
+export const PICTURE_LINES = { signature: 4, thumbprint: 5, idPhoto: 12, paperLine: 18 };
 
 export interface Paragraph {
   text: string;

@@ -1,12 +1,15 @@
-import { commissionDetails, stateName } from './commission';
-import { html, type Html } from './html';
+import { commissionDetails, commissionLine, stateName } from './commission';
+import { definitions, html, type Html } from './html';
 import { whatFollows, type Volume } from './volumes';
 import type { Receipt } from '../../formats/ledger/chain';
 import { formatCount, formatDate, formatHex } from '../../model/display';
 import type { Commission } from '../../model/entry';
-import { actsOf } from '../../model/parts';
+import { formatOfficeAddress, officeHistory, type Office } from '../../model/office';
+import { performedActsOf } from '../../model/parts';
 import type { EntryFilter } from '../../model/source';
 import { isUnread, type AnyEntry } from '../../model/unread';
+import { dutiesOf } from '../../rules/states/duties';
+import { dutiesInWords } from '../../rules/states/duties-in-words';
 import { formatDateRange } from '../../rules/typing/date-range';
 
 /** What a title page says of the entries behind it. */
@@ -15,6 +18,8 @@ export interface Contents {
   last: AnyEntry;
   /** That of the last entry that can be read. */
   commission?: Commission;
+  /** The day of the first entry under each name and commission. */
+  commissionDays: Record<string, string>;
   entries: number;
   acts: number;
   declined: number;
@@ -25,15 +30,16 @@ export interface Contents {
 
 export function withEntry(contents: Contents | undefined, entry: AnyEntry): Contents {
   const { first = entry, entries = 0, acts = 0, declined = 0, unsynced = 0, incomplete = 0 } = contents ?? {};
-  const listed = { ...contents, first, last: entry, entries: entries + 1 };
+  const listed = { commissionDays: {}, ...contents, first, last: entry, entries: entries + 1 };
   if (isUnread(entry)) return { ...listed, acts, declined, unsynced, incomplete: incomplete + 1 };
-  const wasDeclined = !!entry.record.declinedReason;
+  const { commission, localDate, declinedReason } = entry.record;
   return {
     ...listed,
-    commission: entry.record.commission,
+    commission,
+    commissionDays: { [commissionLine(commission)]: localDate, ...listed.commissionDays },
     incomplete: incomplete + Number(!!entry.unreadCorrection),
-    acts: acts + (wasDeclined ? 0 : actsOf(entry.record).length),
-    declined: declined + Number(wasDeclined),
+    acts: acts + performedActsOf(entry.record).length,
+    declined: declined + Number(!!declinedReason),
     unsynced: unsynced + Number(entry.syncState !== 'synced'),
   };
 }
@@ -43,11 +49,22 @@ interface TitlePage {
   filter: EntryFilter;
   contents: Contents;
   receipt?: Receipt;
-  footer: Html;
   volume?: Volume;
+  office?: Office;
+  signature?: Html;
+  verifyAt?: string;
 }
 
-export function titlePage({ notary, filter, contents, receipt, footer, volume }: TitlePage): Html {
+function onDeath(notary: Commission): string {
+  const { death, titlePage: mustSayWhere } = dutiesOf(notary.state);
+  const office = `the office that commissions notaries in ${stateName(notary)}`;
+  const otherwise = mustSayWhere ? `Deliver the journal to ${office}.` : `Tell ${office}.`;
+  return `${death?.deliver ? '' : otherwise} ${dutiesInWords(notary.state).death}`;
+}
+
+export function titlePage(page: TitlePage): Html {
+  const { notary, filter, contents, receipt, volume, office, signature, verifyAt } = page;
+  const address = officeHistory(office).at(-1);
   const { first, last, entries, acts, declined, unsynced, incomplete } = contents;
   const numbered = (entry: AnyEntry) =>
     isUnread(entry) ? `No. ${entry.seq}` : `No. ${entry.seq} of ${formatDate(entry.record.localDate)}`;
@@ -70,39 +87,33 @@ export function titlePage({ notary, filter, contents, receipt, footer, volume }:
       ? `Covers ${formatCount(receipt.position, 'record')} (entries and corrections), signed with key ${receipt.keyId}`
       : 'None yet. This journal has not been synced.',
     'Receipt code': receipt && html`<code>${formatHex(receipt.link)}</code>`,
+    'Verify at': receipt && verifyAt,
     'Receipt signature': receipt && html`<code>${formatHex(receipt.signature)}</code>`,
     'Journal ID': receipt && html`<code>${receipt.notaryId}</code>`,
     'Not synced yet':
       unsynced > 0 &&
       `${formatCount(unsynced, 'entry', 'entries')}, marked “Number pending” and not covered by a receipt`,
   };
-  return html`<section class="page">
-    <div class="cover">
-      <div>
-        <h1>Journal of Notarial Acts</h1>
-        <h2>${notary.fullName}</h2>
-        <p>${commissionDetails(notary)}</p>
-      </div>
-      <dl>
-        ${Object.entries(facts).map(
-          ([label, value]) =>
-            value &&
-            html`<dt>${label}</dt>
-              <dd>${value}</dd>`,
-        )}
-      </dl>
-      <div class="blanks">
-        <p>Signature of notary public</p>
-        <p>Address and phone</p>
-      </div>
-      <p class="quiet">
-        Each line is one signer on one document: line 41.2 is the second act of entry 41. Times are local to
-        the act, by the notary’s device. An entry is never changed; a correction is dated and added beneath
-        it. The receipt is Sealbook’s signed statement that the records reached it in this order. Its code can
-        be checked against an archive of this journal. If this journal is found, or the notary has died or can
-        no longer act, tell the office that commissions notaries in ${stateName(notary)}.
-      </p>
+  return html`<div class="cover">
+    <div>
+      <h1>Journal of Notarial Acts</h1>
+      <h2>${notary.fullName}</h2>
+      <p>${commissionDetails(notary)}</p>
     </div>
-    ${footer}
-  </section>`;
+    ${definitions(Object.entries(facts))}
+    <div class="blanks">
+      <div>${signature}</div>
+      <div>${address && formatOfficeAddress(address)}</div>
+      <p>Signature of notary public</p>
+      <p>Office address and phone</p>
+    </div>
+    <p><b>If the notary has died or can no longer act:</b> ${onDeath(notary)}</p>
+    <p class="quiet">
+      Each line is one signer on one document: line 41.2 is the second act of entry 41. Times are local to the
+      act, by the notary’s device. An entry is never changed; a correction is dated and added beneath it. The
+      receipt is Sealbook’s signed statement that the records reached it in this order. Its code can be
+      checked against an archive of this journal. If this journal is found, tell the office that commissions
+      notaries in ${stateName(notary)}.
+    </p>
+  </div>`;
 }

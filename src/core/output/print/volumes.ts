@@ -1,5 +1,6 @@
+import { imagesOn } from './page-markup';
 import type { JournalPage } from './paginate';
-import type { Row } from './table';
+import { sum } from '../../lists';
 import type { ImageRef } from '../../model/entry';
 import type { Place } from '../../model/every-entry';
 
@@ -31,10 +32,7 @@ export interface Bookmark {
 export const whatFollows = ({ number, last }: Volume): string =>
   last ? 'Last volume' : `Continued in volume ${number + 1}`;
 
-export const pictureBytes = (rows: Row[]): number =>
-  rows
-    .flatMap(({ cells }) => cells)
-    .reduce((sum, { picture }) => sum + (picture ? USUAL_BYTES[picture.image.type] : 0), 0);
+export const pictureBytes = (images: ImageRef[]): number => sum(images.map(({ type }) => USUAL_BYTES[type]));
 
 /** 1 for a full volume. */
 export const fullness = (pages: number, pictures: number): number =>
@@ -43,8 +41,9 @@ export const fullness = (pages: number, pictures: number): number =>
 /** As many of the first pages as one print job may hold. */
 export function pagesForOneJob(pages: JournalPage[]): JournalPage[] {
   let pictures = 0;
-  const end = pages.findIndex(({ rows }, index) => {
-    pictures += pictureBytes(rows);
+  const counted = new Set<string>();
+  const end = pages.findIndex((page, index) => {
+    pictures += pictureBytes(imagesOn(page).filter(({ key }) => !counted.has(key) && counted.add(key)));
     return fullness(index + 1, pictures) > MOST_FULLNESS;
   });
   return end < 0 ? pages : pages.slice(0, end);

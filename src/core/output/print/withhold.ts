@@ -18,12 +18,16 @@ function mentionsOf({ firstName, middleName, lastName, street, phone, email, idN
 /**
  * Returns a function that takes the hidden people's names, street, phone, email and ID number out of typed
  * text, in any case, accents and punctuation. What they share with someone shown, such as a surname, stays.
+ * `secrets` go whoever shares them.
  */
-export function withholding(hidden: Person[], shown: Person[]): (text: string) => string {
+export function withholding(
+  hidden: Person[],
+  shown: Person[],
+  secrets: string[] = [],
+): (text: string) => string {
   const shared = new Set(shown.flatMap(mentionsOf));
-  const mentions = hidden
-    .flatMap(mentionsOf)
-    .filter((mention) => !TOO_SHORT.test(mention) && !shared.has(mention));
+  const unshared = hidden.flatMap(mentionsOf).filter((mention) => !shared.has(mention));
+  const mentions = [...unshared, ...secrets.map(fold)].filter((mention) => !TOO_SHORT.test(mention));
 
   /** Where the longest mention that begins at that word ends. */
   function endOfMention(words: RegExpExecArray[], first: number): number | undefined {

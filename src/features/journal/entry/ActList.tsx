@@ -1,69 +1,114 @@
 import { memo, useDeferredValue, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { StoredImage } from '@/components/images/StoredImage';
-import { formatCount, formatDate, formatMoney } from '@/core/model/display';
+import { distinct } from '@/core/lists';
+import { formatCount } from '@/core/model/display';
 import type { EntryRecord } from '@/core/model/entry';
-import { actFacts, documentFacts } from '@/core/model/facts';
-import { actName, actsOf, fullName, type Act } from '@/core/model/parts';
-import { DOCUMENT_KINDS } from '@/core/model/vocabulary';
-import { Button, Column, ListGroup, Row, Section, SIZE, SPACE, Text } from '@/design';
+import { formerly } from '@/core/model/facts';
+import { formatField } from '@/core/model/fields/values';
+import { actDetails, phrases } from '@/core/model/lines';
+import { dayOf, formatOccasion, occasionOf, placeOf } from '@/core/model/occasion';
+import { actName, actsOf, fullName, performedActsOf, standInFor, type Act } from '@/core/model/parts';
+import { ActionRow, Button, Column, ListGroup, Pill, Section, Text } from '@/design';
+
+import { Detail, Original, TextRow } from './rows';
 
 /** An entry can hold 4,000 acts. */
 const ACTS_AT_A_TIME = 60;
-const SIGNATURE_WIDTH = 76;
+const SIGNATURE = { width: 64, height: 32 };
 
-export const ActList = memo(function ActList({ record, seq }: { record: EntryRecord; seq: number }) {
+interface ActListProps {
+  seq: number;
+  /** As corrected. */
+  record: EntryRecord;
+  original: EntryRecord;
+}
+
+const wordsOf = (act: Act, record: EntryRecord) =>
+  phrases(
+    act.document.title,
+    actName(act.document.actType, record),
+    ...actDetails(act, record),
+    formatField('actFee', act),
+    act.declinedReason,
+  );
+
+export const ActList = memo(function ActList({ seq, record, original }: ActListProps) {
   const [wanted, setWanted] = useState(ACTS_AT_A_TIME);
   const shown = useDeferredValue(wanted);
-  const acts = actsOf(record);
+  const [acts, originals] = [actsOf(record), actsOf(original)];
+  const performed = performedActsOf(record).length;
+  const sittings = record.signers.map(
+    (signer) => `${dayOf(occasionOf(record, signer))} ${placeOf(record, signer)}`,
+  );
+  const counts = phrases(
+    performed > 0 && formatCount(performed, 'act'),
+    performed < acts.length && `${acts.length - performed} declined`,
+  );
   return (
-    <Section title={record.declinedReason ? 'Acts requested' : formatCount(acts.length, 'act')}>
+    <Section title="Documents" note={counts.join(' · ')}>
       <ListGroup>
-        {acts.slice(0, shown).map((act) => (
-          <ActRow key={act.line} act={act} record={record} seq={seq} />
+        {acts.slice(0, shown).map((act, at) => (
+          <ActRow
+            key={act.line}
+            {...{ seq, act, record }}
+            dated={distinct(sittings).length > 1}
+            original={formerly(wordsOf(act, record), wordsOf(originals[at] ?? act, original))}
+          />
         ))}
+        {wanted < acts.length && (
+          <ActionRow>
+            <Button
+              label="Show more acts"
+              variant="text"
+              onPress={() => setWanted(wanted + ACTS_AT_A_TIME)}
+            />
+          </ActionRow>
+        )}
       </ListGroup>
-      {wanted < acts.length && (
-        <Button label="Show more acts" variant="text" onPress={() => setWanted(wanted + ACTS_AT_A_TIME)} />
-      )}
     </Section>
   );
 });
 
-function ActRow({ act, record, seq }: { act: Act; record: EntryRecord; seq: number }) {
-  const { line, signer, document, feeCents } = act;
-  const details = [
-    actName(document.actType, record),
-    fullName(signer),
-    document.kind !== 'other' && DOCUMENT_KINDS[document.kind],
-    document.docDate && `Dated ${formatDate(document.docDate)}`,
-    document.pages && formatCount(document.pages, 'page'),
-    ...[...actFacts(act), ...documentFacts(document, record)].map(({ label, value }) => `${label}: ${value}`),
-    feeCents !== undefined && formatMoney(feeCents),
-  ];
-  return (
-    <Row testID="act" gap="md" style={styles.act}>
-      <Column fill gap="none">
-        <Text selectable>
-          <Text variant="strong" ink="accent" tabular>{`${seq}.${line}`}</Text>
-          {'  '}
-          <Text>{document.title}</Text>
-        </Text>
-        <Text variant="supporting" ink="secondary">
-          {details.filter(Boolean).join(' · ')}
-        </Text>
-      </Column>
-      {signer.signature && (
-        <StoredImage
-          image={signer.signature}
-          label={`Signature of ${fullName(signer)}`}
-          height={SIZE.target}
-          width={SIGNATURE_WIDTH}
-        />
-      )}
-    </Row>
-  );
+interface ActRowProps extends Omit<ActListProps, 'original'> {
+  act: Act;
+  /** The signers signed on different days or in different places. */
+  dated: boolean;
+  original?: string;
 }
 
-const styles = StyleSheet.create({ act: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md } });
+function ActRow({ seq, act, record, dated, original }: ActRowProps) {
+  const { line, signer, document, declinedReason } = act;
+  const writer = signer.signature ? signer : (standInFor(signer, record) ?? signer);
+  const fee = formatField('actFee', act);
+  const outcome = declinedReason ? (
+    <Pill label="Declined" />
+  ) : (
+    <Column gap="xs" align="flex-end">
+      {!!fee && <Text tabular>{fee}</Text>}
+      {writer.signature && (
+        <StoredImage
+          image={writer.signature}
+          label={`Signature of ${fullName(writer)}`}
+          height={SIGNATURE.height}
+          width={SIGNATURE.width}
+        />
+      )}
+    </Column>
+  );
+  return (
+    <TextRow testID="act" trailing={outcome}>
+      <Text selectable variant="strong">
+        <Text variant="strong" ink="accent" tabular>{`${seq}.${line}  `}</Text>
+        {document.title}
+      </Text>
+      <Detail>{`${actName(document.actType, record)} · ${fullName(signer)}`}</Detail>
+      <Detail>{actDetails(act, record).join(' · ')}</Detail>
+      <Detail>
+        {dated && phrases(formatOccasion(occasionOf(record, signer)), placeOf(record, signer)).join(' · ')}
+      </Detail>
+      <Detail>{declinedReason}</Detail>
+      <Original>{original}</Original>
+    </TextRow>
+  );
+}

@@ -1,108 +1,113 @@
-import { formatDate, formatHex, formatMoment } from '@/core/model/display';
-import type { Amounts } from '@/core/model/entry';
-import { amountFacts, entryFacts, formatAmount, formatLocation } from '@/core/model/facts';
-import { actNamesOf, currentStanding } from '@/core/model/parts';
+import { useMemo } from 'react';
+
+import { currentRecord } from '@/core/model/corrected';
+import { formatHex } from '@/core/model/display';
+import type { EntryRecord, Person } from '@/core/model/entry';
+import { amountFacts, entryFacts, formatLocation, withOriginals, type Fact } from '@/core/model/facts';
+import { formatOccasion, occasionOf, recordedOn } from '@/core/model/occasion';
+import { actNamesOf } from '@/core/model/parts';
 import type { JournalEntry } from '@/core/model/source';
 import { syncStateOf } from '@/core/model/summary';
-import { Card, Column, Facts, Pill, Row, Section } from '@/design';
+import { MODES } from '@/core/model/vocabulary';
+import { commissionDetails } from '@/core/output/print/commission';
+import { Column, ListGroup, Pill, Row, Section, Text, ValueRow } from '@/design';
 
 import { ActList } from './ActList';
 import { AfterFirstFrame } from './AfterFirstFrame';
-import { CorrectionCard } from './CorrectionCard';
+import { CorrectionList } from './CorrectionList';
 import { EntryNotices } from './EntryNotices';
-import { PersonCard } from './PersonCard';
+import { PersonGroup } from './PersonGroup';
+import { Detail, FactRows, TextRow } from './rows';
 import { SyncPill } from '../list/SyncPill';
 
-/** Everything in an entry, read-only. */
-export function EntryBody({ entry }: { entry: JournalEntry }) {
-  const { record, corrections } = entry;
-  const { commission } = record;
-  const standing = currentStanding(entry);
-  const moment = (at?: string) => at && formatMoment(at, record.utcOffsetMinutes);
+/** A late entry's reason is in its notice. */
+const detailsOf = (record: EntryRecord) => entryFacts(record).filter(({ key }) => key !== 'lateReason');
 
-  const amounts = amountFacts(standing.amounts).map((fact) => {
-    const key = fact.key as keyof Amounts;
-    const original = record.amounts[key];
-    if (original === standing.amounts[key]) return fact;
-    return {
-      ...fact,
-      value: `${fact.value} (corrected from ${original === undefined ? 'none' : formatAmount(key, original)})`,
-    };
-  });
+const leads = ({ key, value }: Fact) => key === 'place' || (key === 'mode' && value !== MODES.in_person);
+
+/** Everything in an entry, read-only. A corrected value shows what is right, and then what was first written. */
+export function EntryBody({ entry }: { entry: JournalEntry }) {
+  const { record: original, seq, corrections, receivedAt } = entry;
+  const record = useMemo(() => currentRecord(entry), [entry]);
+  const [occasion, recorded] = [occasionOf(record), recordedOn(record)];
+  const [gps, recordedGps] = [formatLocation(occasion.location), formatLocation(recorded.location)];
+  const details = withOriginals(detailsOf(record), detailsOf(original));
+  const amounts = withOriginals(amountFacts(record.amounts), amountFacts(original.amounts));
+  const groupOf = (person: Person) => <PersonGroup key={person.id} {...{ person, record, original }} />;
 
   return (
-    <Column gap="xl">
+    <Column gap="lg">
       <Column gap="sm">
-        <EntryNotices entry={entry} voided={standing.voided} />
-        <Card>
-          <Row wrap gap="xs">
-            <Pill label="Locked" tone="accent" icon="lock-closed" />
-            <SyncPill state={syncStateOf(entry)} />
-            {entry.syncState !== 'synced' && <Pill label="Number pending" />}
-          </Row>
-          <Facts
-            facts={[
-              { label: 'Date and time', value: moment(record.submittedAt) },
-              { label: 'Act type', value: actNamesOf(record).join(', ') },
-              { label: 'GPS location', value: formatLocation(record.location) },
-              { label: 'Appointment', value: moment(record.appointmentAt) },
-              ...entryFacts(record),
-            ]}
+        <Row wrap gap="xs">
+          <Pill label="Locked" tone="accent" icon="lock-closed" />
+          <SyncPill state={syncStateOf(entry)} />
+          {entry.syncState !== 'synced' && <Pill label="Number pending" />}
+        </Row>
+        <EntryNotices entry={entry} record={record} />
+        <ListGroup testID="summary">
+          <ValueRow label="Act" value={actNamesOf(record).join(', ')} />
+          <ValueRow
+            label="Date and time"
+            value={formatOccasion(occasion)}
+            hint={record.performed && `Recorded ${formatOccasion(recorded)}`}
           />
-        </Card>
+          <FactRows facts={details.filter(leads)} />
+        </ListGroup>
       </Column>
 
-      {corrections.length > 0 && (
-        <Section title="Corrections">
-          {corrections.map((correction) => (
-            <CorrectionCard key={correction.record.id} correction={correction} />
-          ))}
-        </Section>
-      )}
+      {corrections.length > 0 && <CorrectionList entry={entry} />}
 
-      {(['signers', 'witnesses'] as const).map(
-        (role) =>
-          record[role].length > 0 && (
-            <Section key={role} title={role === 'signers' ? 'Signers' : 'Credible witnesses'}>
-              {record[role].map((person) => {
-                const card = <PersonCard key={person.id} person={person} record={record} />;
-                return person === record.signers[0] ? (
-                  card
-                ) : (
-                  <AfterFirstFrame key={person.id}>{card}</AfterFirstFrame>
-                );
-              })}
-            </Section>
-          ),
-      )}
+      <Section title={record.signers.length > 1 ? 'Signers' : 'Signer'}>
+        {record.signers.slice(0, 1).map(groupOf)}
+        <AfterFirstFrame>{record.signers.slice(1).map(groupOf)}</AfterFirstFrame>
+      </Section>
 
       <AfterFirstFrame>
-        {record.documents.length > 0 && <ActList record={record} seq={entry.seq} />}
+        {record.witnesses.length > 0 && (
+          <Section title="Other people">{record.witnesses.map(groupOf)}</Section>
+        )}
+        {record.documents.length > 0 && <ActList {...{ seq, record, original }} />}
 
         {amounts.length > 0 && (
           <Section title="Fees, mileage and stamps">
-            <Card>
-              <Facts facts={amounts} />
-            </Card>
+            <ListGroup testID="amounts">
+              <FactRows facts={amounts} />
+            </ListGroup>
           </Section>
         )}
 
-        <Section title="Record">
-          <Card>
-            <Facts
+        <Section title="Details">
+          <ListGroup>
+            <FactRows
               facts={[
-                { label: 'Notary', value: commission.fullName },
-                { label: 'State', value: commission.state },
-                { label: 'Commission number', value: commission.commissionNo },
+                ...details.filter((fact) => !leads(fact)),
                 {
-                  label: 'Commission expires',
-                  value: commission.commissionExpiry && formatDate(commission.commissionExpiry),
+                  label: 'Appointment',
+                  value: record.appointmentAt && formatOccasion(occasion, record.appointmentAt),
                 },
-                { label: 'Received by Sealbook', value: moment(entry.receivedAt) },
-                { label: 'Hash (SHA-256)', value: formatHex(entry.hash) },
+                { label: 'GPS location', value: gps },
               ]}
             />
-          </Card>
+          </ListGroup>
+        </Section>
+
+        <Section title="Record">
+          <ListGroup>
+            <TextRow>
+              <Text selectable>{record.commission.fullName}</Text>
+              <Detail>{commissionDetails(record.commission)}</Detail>
+            </TextRow>
+            <FactRows
+              facts={[
+                { label: 'GPS when recorded', value: recordedGps !== gps && recordedGps },
+                { label: 'Received by Sealbook', value: receivedAt && formatOccasion(recorded, receivedAt) },
+              ]}
+            />
+            <TextRow>
+              <Text>Hash (SHA-256)</Text>
+              <Detail>{formatHex(entry.hash)}</Detail>
+            </TextRow>
+          </ListGroup>
         </Section>
       </AfterFirstFrame>
     </Column>

@@ -1,15 +1,18 @@
+import type { EntryRecord } from '@/core/model/entry';
+import { occasionOf } from '@/core/model/occasion';
+import { currentStanding } from '@/core/model/parts';
 import type { JournalEntry } from '@/core/model/source';
 import { UNREAD_WORDS } from '@/core/model/unread';
 import { Banner } from '@/design';
 
-/** Whatever sets this entry apart from an ordinary one. */
-export function EntryNotices({ entry, voided }: { entry: JournalEntry; voided: boolean }) {
-  const { record, seq, formerSeqs, syncError, unreadCorrection } = entry;
+/** Whatever sets this entry apart from an ordinary one. `record` is as corrected. */
+export function EntryNotices({ entry, record }: { entry: JournalEntry; record: EntryRecord }) {
+  const { seq, formerSeqs, syncError, unreadCorrection } = entry;
   const unread = unreadCorrection && UNREAD_WORDS[unreadCorrection];
   return (
     <>
       {unread && <Banner tone="warning" title={unread.title} message={unread.correction} />}
-      {voided && (
+      {currentStanding(entry).voided && (
         <Banner
           tone="warning"
           title="Void"
@@ -19,6 +22,7 @@ export function EntryNotices({ entry, voided }: { entry: JournalEntry; voided: b
       {!!record.declinedReason && (
         <Banner tone="neutral" icon="hand-left" title="Declined" message={record.declinedReason} />
       )}
+      {!!record.lateReason && <Banner icon="time" title="Late entry" message={record.lateReason} />}
       {formerSeqs.length > 0 && (
         <Banner
           title="Renumbered"
@@ -28,12 +32,12 @@ export function EntryNotices({ entry, voided }: { entry: JournalEntry; voided: b
       {!!syncError && (
         <Banner tone="warning" title="Safe on this phone, but not synced" message={syncError} />
       )}
-      {record.location.status === 'unavailable' && (
+      {occasionOf(record).location.status === 'unavailable' && !record.lateReason && (
         <Banner
           tone="warning"
           icon="location"
           title="Location unavailable"
-          message="This entry was submitted without a GPS location."
+          message="The phone had no GPS location at the time of the act."
         />
       )}
     </>

@@ -6,22 +6,25 @@ import { goBack } from '@/navigation/go-back';
 
 import { CorrectionSheet } from './CorrectionSheet';
 import { EntryView } from './EntryView';
+import { useNewEntry } from '../useNewEntry';
 
 export function EntryScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const [correcting, setCorrecting] = useState(false);
+  // In this screen's place, so that going back never shows one customer to the next.
+  const newEntry = useNewEntry('replace');
   return (
     <EntryView
       id={id}
       printLabel="Print/Share PDF"
       onBack={goBack}
-      secondAction={(entry) => (
+      nextStep={{ label: 'Next customer', onPress: newEntry }}
+      headerAction={(entry) => (
         <>
           <Button
-            fill
             label="Add correction"
             aria-label="Add correction note"
-            variant="outlined"
+            variant="text"
             onPress={() => setCorrecting(true)}
           />
           {correcting && <CorrectionSheet entry={entry} onClose={() => setCorrecting(false)} />}

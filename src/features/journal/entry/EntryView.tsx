@@ -5,7 +5,7 @@ import { explain } from '@/core/errors';
 import { formatDate } from '@/core/model/display';
 import type { JournalEntry } from '@/core/model/source';
 import { UNREAD_WORDS, UnreadError } from '@/core/model/unread';
-import { Button, EmptyState, FailedState, Row, Screen, Skeleton } from '@/design';
+import { Button, ButtonRow, EmptyState, FailedState, Screen, Skeleton, type Action } from '@/design';
 import { useSource } from '@/providers/journal';
 
 import { entryQuery } from './entry-query';
@@ -16,12 +16,13 @@ interface EntryViewProps {
   id: string;
   printLabel: string;
   onBack?(): void;
-  /** Stands beside the print button. */
-  secondAction?(entry: JournalEntry): ReactNode;
+  headerAction?(entry: JournalEntry): ReactNode;
+  /** Leads the footer, in place of printing. */
+  nextStep?: Action;
 }
 
 /** An entry's screen, on the phone and in the viewer. */
-export function EntryView({ id, printLabel, onBack, secondAction }: EntryViewProps) {
+export function EntryView({ id, printLabel, onBack, headerAction, nextStep }: EntryViewProps) {
   const { data: entry, error, isPending, refetch } = useQuery(entryQuery(useSource(), id));
   const [printing, setPrinting] = useState(false);
 
@@ -59,16 +60,22 @@ export function EntryView({ id, printLabel, onBack, secondAction }: EntryViewPro
   }
 
   const footer = (
-    <Row wrap>
-      {secondAction?.(entry)}
-      <Button fill label={printLabel} onPress={() => setPrinting(true)} />
-    </Row>
+    <ButtonRow>
+      <Button
+        fill
+        label={printLabel}
+        variant={nextStep ? 'tinted' : 'filled'}
+        onPress={() => setPrinting(true)}
+      />
+      {nextStep && <Button fill {...nextStep} />}
+    </ButtonRow>
   );
   return (
     <Screen
       title={`Entry ${entry.seq}`}
       subtitle={formatDate(entry.record.localDate)}
       onBack={onBack}
+      actions={headerAction?.(entry)}
       footer={footer}
     >
       <EntryBody entry={entry} />

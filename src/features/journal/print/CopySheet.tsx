@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { currentRecord } from '@/core/model/corrected';
 import { actsOf, fullName } from '@/core/model/parts';
 import type { JournalEntry } from '@/core/model/source';
 import { additionsFor, type Addition } from '@/core/output/print/copy-additions';
@@ -12,7 +13,8 @@ const LINES_NAMED = 6;
 
 /** A copy for a member of the public or a court: first its lines, then what to add to them. */
 export function CopySheet({ entry, onClose }: { entry: JournalEntry; onClose(): void }) {
-  const onlyLine = actsOf(entry.record).length === 1;
+  const record = currentRecord(entry);
+  const onlyLine = actsOf(record).length === 1;
   const [lines, setLines] = useState(onlyLine ? [1] : []);
   const [picking, setPicking] = useState(!onlyLine);
   const [additions, setAdditions] = useState<Addition[]>([]);
@@ -21,14 +23,14 @@ export function CopySheet({ entry, onClose }: { entry: JournalEntry; onClose(): 
     const next = <Button label="Continue" disabled={lines.length === 0} onPress={() => setPicking(false)} />;
     return (
       <Sheet key="lines" title="Choose the lines to copy" onClose={onClose} footer={next}>
-        <LinePicker entry={entry} lines={lines} onChange={setLines} />
+        <LinePicker seq={entry.seq} record={record} lines={lines} onChange={setLines} />
       </Sheet>
     );
   }
 
   const offered = additionsFor(entry, lines, additions);
   const names = new Set(
-    actsOf(entry.record).flatMap(({ line, signer }) => (lines.includes(line) ? fullName(signer) : [])),
+    actsOf(record).flatMap(({ line, signer }) => (lines.includes(line) ? fullName(signer) : [])),
   );
   const numbers = lines.map((line) => `${entry.seq}.${line}`).join(', ');
   const chosen =

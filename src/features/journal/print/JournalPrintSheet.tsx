@@ -6,6 +6,7 @@ import { formatDateRange } from '@/core/rules/typing/date-range';
 import { ListGroup, ListRow, Sheet, SwitchRow, Text } from '@/design';
 
 import { PrintActions } from './PrintActions';
+import { TitlePageBanner } from './TitlePageBanner';
 
 /** Starts from what the list shows. */
 export function JournalPrintSheet({ filter, onClose }: { filter: EntryFilter; onClose(): void }) {
@@ -29,6 +30,7 @@ export function JournalPrintSheet({ filter, onClose }: { filter: EntryFilter; on
         A title page, then one line for each act, with signatures, thumbprints and corrections. It shows every
         signer’s details.
       </Text>
+      <TitlePageBanner />
       <ListGroup>
         <ListRow
           label="Dates"

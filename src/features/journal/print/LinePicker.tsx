@@ -1,18 +1,20 @@
 import { useState } from 'react';
 
 import { distinct } from '@/core/lists';
+import type { EntryRecord } from '@/core/model/entry';
+import { capacityInWords, phrases } from '@/core/model/lines';
 import { actName, actsOf, fullName } from '@/core/model/parts';
-import type { JournalEntry } from '@/core/model/source';
-import { CheckRow, ChoiceChips, ListGroup } from '@/design';
+import { CheckRow, ChoiceRow, ListGroup } from '@/design';
 
 interface LinePickerProps {
-  entry: JournalEntry;
+  seq: number;
+  record: EntryRecord;
   lines: number[];
   onChange(lines: number[]): void;
 }
 
 /** Shows one signer's lines at a time, since an entry can hold thousands. */
-export function LinePicker({ entry: { seq, record }, lines, onChange }: LinePickerProps) {
+export function LinePicker({ seq, record, lines, onChange }: LinePickerProps) {
   const acts = actsOf(record);
   const [signerId, setSignerId] = useState(acts[0]?.signer.id);
   const shown = acts.filter(({ signer }) => signer.id === signerId);
@@ -31,12 +33,14 @@ export function LinePicker({ entry: { seq, record }, lines, onChange }: LinePick
   return (
     <>
       {signers.length > 1 && (
-        <ChoiceChips
-          label="Signer"
-          options={Object.fromEntries(signers)}
-          value={signerId}
-          onChange={setSignerId}
-        />
+        <ListGroup>
+          <ChoiceRow
+            label="Signer"
+            options={Object.fromEntries(signers)}
+            value={signerId}
+            onChange={setSignerId}
+          />
+        </ListGroup>
       )}
       <ListGroup>
         {shown.length > 1 && (
@@ -50,7 +54,12 @@ export function LinePicker({ entry: { seq, record }, lines, onChange }: LinePick
           <CheckRow
             key={act.line}
             label={act.document.title}
-            detail={`Line ${seq}.${act.line} · ${actName(act.document.actType, record)}`}
+            detail={phrases(
+              `Line ${seq}.${act.line}`,
+              actName(act.document.actType, record),
+              capacityInWords(act),
+              act.declinedReason && 'Declined',
+            ).join(' · ')}
             value={chosen.has(act.line)}
             onChange={choose([act])}
           />

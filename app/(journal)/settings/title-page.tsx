@@ -1,0 +1,1 @@
+export { TitlePageScreen as default } from '@/features/settings/setup/TitlePageScreen';
