@@ -165,7 +165,8 @@ test('signing out waits for sync, can be cancelled on a slow link, and wipes the
   await recordEntry(phone);
   await tap(phone, 'Back');
   await startEntry(phone);
-  await send(phone, { 'Notarial fee': '15' }, 'Save draft');
+  await tap(phone, 'Add Affidavit');
+  await tap(phone, 'Save draft');
 
   await openSetting(phone, 'Sign out');
   await expect(phone.getByRole('dialog')).toContainText('1 entry is only on this phone');

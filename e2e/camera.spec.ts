@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { writeBarcodeVideo } from './support/barcode-video';
-import { fill, tap } from './support/controls';
-import { addDocuments, handOverAndSign, startEntry, submit } from './support/editor';
+import { tap } from './support/controls';
+import { addDocuments, fillDetails, handOverAndSign, startEntry, submit } from './support/editor';
 import { checkScreen, expect, test } from './support/fixtures';
 import { syncedRecord } from './support/other-phone';
 import { SAMPLE_LICENSES } from '../dev/samples/licenses';
@@ -31,7 +31,7 @@ test('acceptance 2: a barcode in front of the camera fills in the signer', async
   await tap(phone, 'Use these details');
 
   await addDocuments(phone, 'Affidavit');
-  await fill(phone, { 'Notarial fee': '10' });
+  await fillDetails(phone, { 'Notarial fee': '10' });
   await handOverAndSign(phone);
   await submit(phone);
   const { signers } = await syncedRecord(notary);

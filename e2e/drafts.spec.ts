@@ -1,15 +1,25 @@
 import type { Page } from '@playwright/test';
 
-import { choose, field, fill, heading, openTab, swipeAway, tap } from './support/controls';
-import { handOverAndSign, scanId, startEntry, submit, typeSigner } from './support/editor';
+import { button, fill, heading, openTab, pick, row, swipeAway, tap } from './support/controls';
+import {
+  fillDetails,
+  handOverAndSign,
+  inWhenAndHow,
+  pickTime,
+  scanId,
+  startEntry,
+  submit,
+  typeSigner,
+} from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 
 async function prepare(page: Page, label: string, appointment: string) {
   await startEntry(page);
-  await fill(page, { Label: label });
-  await tap(page, 'Set the appointment');
-  await page.getByRole('dialog').getByLabel('Appointment').fill(appointment);
-  await tap(page, 'Use this date');
+  await inWhenAndHow(page, async (opened) => {
+    await fill(opened, { Label: label });
+    await row(opened, 'Appointment').click();
+    await pickTime(page, appointment);
+  });
   await tap(page, 'Save draft');
 }
 
@@ -17,8 +27,9 @@ test('drafts are listed soonest first, never empty, and a swipe deletes one with
   const cards = phone.getByTestId('draft-card');
   await openTab(phone, 'Drafts');
   await tap(phone, 'Start a draft');
-  await choose(phone, 'Jurat');
+  await pick(phone, 'Act type', 'Jurat');
   await tap(phone, 'Enter manually');
+  await tap(phone, 'Done');
   await tap(phone, 'Back');
 
   await prepare(phone, 'Nguyen refinance', '2061-03-08T15:00');
@@ -32,7 +43,7 @@ test('drafts are listed soonest first, never empty, and a swipe deletes one with
   await tap(phone, 'Undo');
   await expect(cards).toHaveText([/Hospital visit/, /Nguyen refinance/]);
   await cards.first().click();
-  await expect(field(phone, 'Label')).toHaveValue('Hospital visit');
+  await expect(button(phone, /Mar 7, 2061, 9:30.*Hospital visit/)).toBeInViewport();
 });
 
 test('a draft outlives a killed app, a delete that is undone and the end of the trial', async ({ phone }) => {
@@ -40,12 +51,12 @@ test('a draft outlives a killed app, a delete that is undone and the end of the 
   await typeSigner(phone, { 'First name': 'Jane', 'Last name': 'Specimen', Phone: '916 555 0142' });
   await tap(phone, 'Add Affidavit');
   await tap(phone, 'No charge');
-  await fill(phone, { Notes: 'Ring the side doo' });
+  await fillDetails(phone, { Notes: 'Ring the side doo' });
   await expect.poll(panel(phone).dumpDatabase).toContain('Ring the side doo');
 
   await phone.goto('/drafts');
   await phone.getByTestId('draft-card').click();
-  await expect(field(phone, 'Notes')).toHaveValue('Ring the side doo');
+  await expect(phone.getByTestId('details')).toContainText('Ring the side doo');
   await scanId(phone);
   await expect(phone.getByTestId('signer')).toHaveText([/Jane Marie Specimen/i]);
   await handOverAndSign(phone);

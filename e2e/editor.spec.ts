@@ -1,4 +1,4 @@
-import { button, choose, field, fill, openTab, tap } from './support/controls';
+import { button, field, fill, openTab, pick, row, tap } from './support/controls';
 import {
   addDocuments,
   handOverAndSign,
@@ -7,7 +7,9 @@ import {
   scanId,
   startEntry,
   submit,
-  toggle,
+  fillDetails,
+  inSheet,
+  sheet,
   typeSigner,
 } from './support/editor';
 import { checkScreen, expect, test } from './support/fixtures';
@@ -25,20 +27,19 @@ test('acceptance 4: a required phone left empty blocks Submit and is highlighted
   await tap(phone, 'Enter manually');
   await expect(field(phone, 'First name')).toBeFocused();
   await phone.keyboard.type('Zoë\n\n O’Neil \n12½ Elm St\nDavis\nca');
-  await choose(phone, 'State ID');
+  await pick(phone, 'ID type', 'State ID');
   await fill(phone, {
     'ID number': 'Y123',
     'ID issuer': 'california',
     'ID issue date': 'Mar 7, 2021',
     'ID expiration date': '03072061',
-    'Notarial fee': ' 12.5 ',
   });
-  await tap(phone, 'Take a photo of the ID');
+  await row(phone, 'ID photo').click();
   await expect(phone.getByRole('img', { name: 'ID photo' })).toBeVisible();
-  await toggle(part(phone, 'signer', 'Zoë O’Neil'));
+  await tap(phone, 'Done');
+  await fillDetails(phone, { 'Fee for the job': ' 12.5 ' });
   await tap(phone, 'Add Affidavit');
   await handOverAndSign(phone);
-  await field(phone, 'Label').scrollIntoViewIfNeeded();
 
   await tap(phone, 'Submit');
   await expect(field(phone, 'Phone')).toHaveAttribute('aria-invalid', 'true');
@@ -47,6 +48,7 @@ test('acceptance 4: a required phone left empty blocks Submit and is highlighted
 
   await fill(phone, { Phone: '916 555 0142' });
   await expect(phone.getByText('Phone is required.')).toBeHidden();
+  await tap(phone, 'Done');
   await submit(phone, 1);
   await expect(phone.getByText('Location unavailable')).toBeVisible();
   expect(await recordShown(phone, notary)).toMatchObject({
@@ -111,9 +113,9 @@ test('acceptance 7: one signature shows on all three of a signer’s documents',
   await handOverAndSign(phone);
 
   // A print that comes as an afterthought costs no second signature.
-  await toggle(part(phone, 'signer', 'Jane'));
+  await part(phone, 'signer', 'Jane').click();
   await tap(phone, 'Take their thumbprint');
-  for (const step of ['I agree', 'Photograph an inked print', 'Done']) await tap(phone, step);
+  for (const step of ['I agree', 'Take photo', 'Done']) await tap(phone, step);
   await handedBack(phone);
   await submit(phone, 1);
 
@@ -131,22 +133,26 @@ test('a list that changes after signing asks first, and only its signer signs ag
   await scanId(phone, 'coBorrower');
   await addDocuments(phone, 'Name Affidavit', 'Lease');
   const lease = phone.getByTestId('document').last();
-  await toggle(lease);
-  await lease.getByRole('checkbox', { name: 'Robert' }).click();
-  await checkScreen(phone, 'editor with a document open');
+  await inSheet(lease, async (opened) => {
+    await opened.getByRole('checkbox', { name: 'Robert' }).click();
+    await checkScreen(phone, 'editor with a document open');
+  });
+  await inSheet(lease, () => pick(phone, 'Kind', 'Other'));
   await tap(phone, 'No charge');
   await handOverAndSign(phone);
   await handOverAndSign(phone);
-  const signatures = phone.getByRole('img', { name: /^Signature of/ });
+  const signers = phone.getByTestId('signer');
 
-  await fill(lease, { 'Document title': 'Sublease' });
+  await lease.click();
+  await fill(phone, { 'Document title': 'Sublease' });
   await tap(phone, 'Leave it as signed');
-  await expect(field(lease, 'Document title')).toHaveValue('Lease');
-  await expect(signatures).toHaveCount(2);
+  await expect(field(phone, 'Document title')).toHaveValue('Lease');
+  await expect(signers).toContainText(['Signed', 'Signed']);
 
-  await fill(lease, { 'Document title': 'Sublease' });
+  await fill(phone, { 'Document title': 'Sublease' });
   await tap(phone, 'Change and sign again');
-  await expect(signatures).toHaveAccessibleName(/Robert/i);
+  await tap(phone, 'Done');
+  await expect(signers).toContainText(['To sign', 'Signed']);
   await tap(phone, 'Submit');
   await expect(part(phone, 'signer', 'Jane').getByText('A signature is required.')).toBeInViewport();
   await handOverAndSign(phone);
@@ -165,21 +171,22 @@ test('each warning is raised once, at the moment it matters', async ({ openPhone
   const answer = (question: RegExp, label = 'Continue anyway') =>
     tap(phone.getByRole('dialog', { name: question }), label);
   await startEntry(phone);
-  const signer = await typeSigner(phone, { 'Last name': 'Okafor', 'ID expiration date': '1/2/2020' });
-  await expect(signer.getByRole('alert')).toContainText('ID expired');
+  const signer = await typeSigner(phone, { 'Last name': 'Okafor', 'ID expiration date': 'Jan 2 2020' });
+  await expect(signer).toContainText('ID expired');
   await tap(phone, 'Add Affidavit');
   await tap(phone, 'Hand to signer');
   await answer(/ID expired/, 'Go back');
 
-  await choose(signer, 'Personal knowledge');
+  await inSheet(signer, () => pick(phone, 'Identified by', 'Personal knowledge'));
   await tap(phone, 'Hand to signer');
   await answer(/personal knowledge/i);
   await sign(phone);
 
-  await toggle(part(phone, 'document', 'Affidavit'));
-  await choose(phone, 'Real property');
-  await fill(phone, { 'Notarial fee': '$1,000' });
-  await expect(phone.getByText('This is above the state maximum of $15.00.')).toBeVisible();
+  await inSheet(part(phone, 'document', 'Affidavit'), () => pick(phone, 'Kind', 'Real property'));
+  await inSheet(phone.getByTestId('details'), async (opened) => {
+    await fill(opened, { 'Notarial fee': '$1,000' });
+    await expect(opened.getByText('This is above the state maximum of $15.00.')).toBeVisible();
+  });
   await tap(phone, 'Submit');
   for (const question of [/commission has expired/, /thumbprint/, /fee/]) await answer(question);
   await lockedEntry(phone, 1);
@@ -214,17 +221,17 @@ test('a returning signer is found from a few letters, and their ID is checked ag
   expect(await phone.locator('body').ariaSnapshot()).not.toMatch(/Raman|Núñez/);
 
   await tap(phone, 'Returning signer');
-  const sheet = phone.getByRole('dialog', { name: 'Returning signer' });
-  await expect(sheet).not.toContainText(/Raman|Núñez/);
-  await sheet.getByRole('searchbox').fill('nun');
-  await expect(sheet.getByRole('button', { name: 'Núñez' })).toContainText('ID expired');
-  await expect(sheet).not.toContainText('Raman');
+  const found = phone.getByRole('dialog', { name: 'Returning signer' });
+  await expect(found).not.toContainText(/Raman|Núñez/);
+  await found.getByRole('searchbox').fill('nun');
+  await expect(found.getByRole('button', { name: 'Núñez' })).toContainText('ID expired');
+  await expect(found).not.toContainText('Raman');
   await checkScreen(phone, 'returning signer sheet');
-  await sheet.getByRole('button', { name: 'Núñez' }).click();
+  await found.getByRole('button', { name: 'Núñez' }).click();
 
-  await expect(part(phone, 'signer', 'Núñez').getByRole('alert')).toContainText('It expired on May 1, 2024');
-  await tap(phone, 'Usual $12.00');
-  await expect(field(phone, 'Notarial fee')).toHaveValue('12.00');
+  await expect(sheet(phone).getByRole('alert')).toContainText('It expired on May 1, 2024');
+  await tap(phone, 'Done');
+  await expect(phone.getByTestId('details')).toContainText('$12.00');
   await tap(phone, 'Hand to signer');
   await expect(phone.getByRole('dialog', { name: 'ID expired' })).toBeVisible();
 });
@@ -236,11 +243,11 @@ test('a double tap on a question’s answer does not reach Submit beneath it', a
   await tap(phone, 'Add Affidavit');
   await tap(phone, 'No charge');
   await handOverAndSign(phone);
-  await toggle(part(phone, 'signer', 'Robert'));
-  await tap(part(phone, 'signer', 'Robert'), /^Remove/);
+  await part(phone, 'signer', 'Robert').click();
+  await tap(phone, 'Remove signer');
   await button(phone.getByRole('dialog'), 'Remove').dblclick({ delay: 20 });
 
-  await fill(phone, { Notes: 'The co-borrower stayed away.' });
+  await fillDetails(phone, { Notes: 'The co-borrower stayed away.' });
   await submit(phone, 1);
   await expect(phone.getByText('The co-borrower stayed away.')).toBeVisible();
 });

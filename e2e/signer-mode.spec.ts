@@ -1,5 +1,5 @@
 import { button, fill, openTab, tap } from './support/controls';
-import { addDocuments, handOverAndSign, part, scanId, startEntry, toggle } from './support/editor';
+import { addDocuments, handOverAndSign, inSheet, part, scanId, startEntry } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 import { draw, DRAWINGS, handedBack, signaturePad } from './support/signing';
 
@@ -20,8 +20,9 @@ test('acceptance 6: a signer sees nobody else, and only the notary’s unlock en
   await scanId(phone, 'borrower');
   await scanId(phone, 'texas');
   await addDocuments(phone, 'Occupancy Affidavit', 'Name Affidavit');
-  await toggle(part(phone, 'document', 'Name Affidavit'));
-  await phone.getByRole('checkbox', { name: 'LUIS SAMPLETON' }).uncheck();
+  await inSheet(part(phone, 'document', 'Name Affidavit'), (opened) =>
+    opened.getByRole('checkbox', { name: 'Luis Sampleton' }).uncheck(),
+  );
   await handOverAndSign(phone);
 
   async function expectOnlyLuis(heading = 'LUIS SAMPLETON') {
@@ -32,7 +33,7 @@ test('acceptance 6: a signer sees nobody else, and only the notary’s unlock en
   }
 
   await panel(phone).set({ unlock: 'refused' });
-  await tap(phone, 'Hand to signer');
+  await tap(phone, 'Hand to Luis');
   await expectOnlyLuis();
   await expect(phone.getByRole('listitem')).toHaveText([/Occupancy Affidavit/]);
   await expect(ink(phone)).toHaveCount(0);

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { arriveAt, choose, fill, openTab, tap } from './support/controls';
-import { addDocuments, handOverAndSign, scanId, startEntry, submit } from './support/editor';
+import { arriveAt, choose, openTab, tap } from './support/controls';
+import { addDocuments, fillDetails, handOverAndSign, scanId, startEntry, submit } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 import { entryCards, expectListed, searchFor } from './support/journal';
 import { printFromSheet } from './support/print';
@@ -44,7 +44,7 @@ test('a trial that ends at the table keeps the draft, which is submitted after s
   await startEntry(phone);
   await scanId(phone);
   await addDocuments(phone, 'Affidavit');
-  await fill(phone, { 'Notarial fee': '10' });
+  await fillDetails(phone, { 'Notarial fee': '10' });
   await handOverAndSign(phone);
   await panel(phone).endTrialIn(-1);
   await expect(phone.getByText('Your free trial has ended').first()).toBeAttached();

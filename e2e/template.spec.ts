@@ -36,9 +36,9 @@ test('a changed template shapes the next entry, and leaves submitted ones as the
   await field(phone, 'Field name').fill('Capacity');
   await tap(phone, 'Save');
   await phone.getByRole('switch', { name: /^Required/ }).click();
-  for (const place of [12, 11, 10, 9, 8]) {
+  for (const place of [15, 14, 13, 12, 11, 10, 9]) {
     await tap(phone, 'Move up');
-    await expect(phone.getByText(`${place} of 13`)).toBeVisible();
+    await expect(phone.getByText(`${place} of 16`)).toBeVisible();
   }
   await checkScreen(phone, 'template field');
 
@@ -48,12 +48,13 @@ test('a changed template shapes the next entry, and leaves submitted ones as the
   await tap(phone, 'Back');
 
   await startEntry(phone);
-  await typeSigner(phone, { 'Last name': 'Later', Capacity: 'Trustee' });
+  await (await typeSigner(phone, { 'Last name': 'Later', Capacity: 'Trustee' })).click();
   await expect(field(phone, 'Capacity')).toHaveAttribute('aria-required', 'true');
   const asked = await phone.getByRole('textbox').evaluateAll((boxes) => boxes.map((box) => box.ariaLabel));
   expect(asked.join()).toMatch(/Date of birth,First name,.*Street,.*Capacity,ID expiration date/);
   expect(asked).not.toContain('Phone');
 
+  await tap(phone, 'Done');
   await tap(phone, 'Save draft');
   await expect.poll(panel(phone).dumpDatabase).toContain('Trustee');
   await openSetting(phone, /^Template/);

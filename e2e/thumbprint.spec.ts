@@ -1,7 +1,7 @@
 import { decode } from 'fast-png';
 
-import { arriveAt, button, fill, openTab, pick, row, tap } from './support/controls';
-import { addDocuments, handOverAndSign, scanId, startEntry, submit } from './support/editor';
+import { arriveAt, button, openTab, pick, row, tap } from './support/controls';
+import { addDocuments, fillDetails, handOverAndSign, scanId, startEntry, submit } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 import { syncedRecord } from './support/other-phone';
 import { draw, handedBack, thumbprintPreview } from './support/signing';
@@ -12,7 +12,7 @@ async function prepareDeed(phone, ...licenses) {
   await startEntry(phone);
   for (const license of licenses) await scanId(phone, license);
   await addDocuments(phone, 'Grant Deed');
-  await fill(phone, { 'Notarial fee': '15' });
+  await fillDetails(phone, { 'Notarial fee': '15' });
 }
 
 async function handOverAndDraw(phone) {

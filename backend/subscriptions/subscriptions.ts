@@ -28,6 +28,7 @@ export function createSubscriptions(services: Pick<Services, 'store' | 'verifyPu
     const unpaid = trialEndsAt > now() ? 'trial' : 'expired';
     return {
       status: paidThrough && paidThrough > now() ? 'active' : unpaid,
+      serverTime: now().toISOString(),
       trialEndsAt: trialEndsAt.toISOString(),
       plan,
       paidThrough: paidThrough?.toISOString() ?? null,

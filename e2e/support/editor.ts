@@ -1,16 +1,37 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { choose, fill, openTab, tap } from './controls';
+import { button, fill, openTab, pick, row, tap } from './controls';
 import { panel } from './panel';
 import { sign } from './signing';
 import { SAMPLE_LICENSES } from '../../dev/samples/licenses';
+import { ID_METHODS } from '../../src/core/model/vocabulary';
 
-/** A person's card or a document's row. */
+/** A person's or a document's row. */
 export const part = (page: Page, kind: 'signer' | 'witness' | 'document', text: string) =>
   page.getByTestId(kind).filter({ hasText: text });
 
-/** Opens a person's or a document's fields, or shuts them. */
-export const toggle = (shown: Locator) => shown.getByRole('button').first().click();
+/** The sheet on top. */
+export const sheet = (page: Page) => page.getByRole('dialog');
+
+/** Opens the sheet behind a row, does something in it, and closes it. */
+export async function inSheet(opener: Locator, work: (opened: Locator) => Promise<unknown>) {
+  await opener.click();
+  await work(sheet(opener.page()));
+  await tap(sheet(opener.page()), 'Done');
+}
+
+/** The fees, mileage, stamps, notes and the notary's own fields. */
+export const fillDetails = (page: Page, textByLabel: Record<string, string>) =>
+  inSheet(page.getByTestId('details'), (opened) => fill(opened, textByLabel));
+
+export const inWhenAndHow = (page: Page, work: Parameters<typeof inSheet>[1]) =>
+  inSheet(row(page, 'When and how'), work);
+
+/** Answers the date picker that is open, with a local time such as 2027-01-05T14:00. */
+export async function pickTime(page: Page, time: string) {
+  await sheet(page).locator('input[type=datetime-local]').fill(time);
+  await tap(page, 'Use this date');
+}
 
 export async function startEntry(page: Page) {
   await openTab(page, 'New');
@@ -27,13 +48,23 @@ export async function scanId(
   await tap(page, license === 'expired' ? 'Continue with expired ID' : 'Use these details');
 }
 
-/** `identifiedBy` is a kind of ID, "Personal knowledge" or "Credible witnesses". Returns the open card. */
+/** `identifiedBy` is a kind of ID, "Personal knowledge" or "Credible witnesses". Returns their row. */
 export async function typeSigner(page: Page, textByLabel: Record<string, string>, identifiedBy = 'Passport') {
-  await tap(page, 'Enter manually');
-  const card = page.getByTestId('signer').last();
-  await choose(card, identifiedBy);
-  await fill(card, textByLabel);
-  return card;
+  await inSheet(button(page, 'Enter manually'), async (opened) => {
+    await pick(
+      page,
+      Object.values(ID_METHODS).includes(identifiedBy) ? 'Identified by' : 'ID type',
+      identifiedBy,
+    );
+    await fill(opened, textByLabel);
+  });
+  return page.getByTestId('signer').last();
+}
+
+/** One of the notary's first two packages, whole, as the first documents of an entry. */
+export async function addPackage(page: Page, name: string) {
+  await tap(page, `Add the ${name} package`);
+  await tap(page, /^Add \d+ documents?$/);
 }
 
 export async function addDocuments(page: Page, ...titles: string[]) {
@@ -70,7 +101,7 @@ export async function recordEntry(
   await startEntry(page);
   await scanId(page, license);
   await addDocuments(page, ...documents);
-  await fill(page, { 'Notarial fee': fee });
+  await fillDetails(page, { 'Notarial fee': fee });
   await handOverAndSign(page);
   await submit(page);
 }

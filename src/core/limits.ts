@@ -4,6 +4,8 @@ export const LIMITS = {
   signers: 20,
   /** Everyone in an entry besides its signers. */
   witnesses: 10,
+  /** Those for whom one signer signs, besides themselves. */
+  capacities: 4,
   documents: 200,
   customFields: 30,
   fieldCharacters: 200,

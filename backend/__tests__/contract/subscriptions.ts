@@ -23,6 +23,7 @@ export function subscriptionContract(server) {
     const notary = await signUp(server);
     expect(await statusOf(notary)).toEqual({
       status: 'trial',
+      serverTime: inDays(0),
       trialEndsAt: inDays(30),
       plan: null,
       paidThrough: null,

@@ -1,3 +1,4 @@
+import { formatMoney } from '@/core/model/display';
 import type { Amounts } from '@/core/model/entry';
 import { AMOUNT_LABELS } from '@/core/model/facts';
 import { TYPED_AMOUNTS } from '@/core/rules/typing/amounts';
@@ -23,6 +24,8 @@ export function AmountField({ amount, label = AMOUNT_LABELS[amount], ...field }:
         )
       }
       {...TYPED_AMOUNTS[amount]}
+      // A row has no dollar sign of its own.
+      {...(field.row && amount.endsWith('Cents') && { show: formatMoney })}
       {...field}
     />
   );

@@ -1,29 +1,11 @@
-import type { ImageRef, Person } from './entry';
+import type { ImageRef, Occasion, Person } from './entry';
 import type { ValueKey } from './fields/keys';
-import type { ActType, DocumentKind, IdMethod, IdType } from './vocabulary';
+import type { ActType, DocumentKind, IdMethod, IdType, Mode, Role } from './vocabulary';
 
 // A draft holds text as it was typed, so that a half-typed date survives a killed app. Submit parses it.
 
-export type PersonTextKey = Extract<
-  ValueKey<'signer'>,
-  | 'firstName'
-  | 'middleName'
-  | 'lastName'
-  | 'street'
-  | 'city'
-  | 'region'
-  | 'postal'
-  | 'dob'
-  | 'phone'
-  | 'email'
-  | 'idNumber'
-  | 'idIssuer'
-  | 'idIssued'
-  | 'idExpires'
->;
-
+export type PersonTextKey = ValueKey<'signer'>;
 export type IdDateKey = 'idIssued' | 'idExpires';
-export type Role = 'signer' | 'witness';
 
 export type Signing = Required<Pick<Person, 'signature' | 'signedAt'>> &
   Pick<Person, 'signedWhere' | 'signedByMark' | 'signedOnPaper' | 'signedAs' | 'language'>;
@@ -31,10 +13,17 @@ export type Signing = Required<Pick<Person, 'signature' | 'signedAt'>> &
 /** Kept apart from the signature, so that signing again never costs the print. */
 export type Print = Pick<Person, 'thumbprint' | 'noThumbprintReason'>;
 
-export interface DraftPerson extends Print {
+/** Someone else for whom a signer signs. */
+export interface DraftCapacity {
+  id: string;
+  typed: Partial<Record<ValueKey<'act'>, string>>;
+}
+
+export interface DraftPerson extends Print, Pick<Person, 'source' | 'idCheck' | 'idExpired'> {
   id: string;
   role: Role;
-  source: Person['source'];
+  /** The signers whom they are there for. Absent: all that they could be. */
+  forIds?: string[];
   idMethod: IdMethod;
   idType?: IdType;
   idPhoto?: ImageRef;
@@ -42,32 +31,46 @@ export interface DraftPerson extends Print {
   customValues: Record<string, string>;
   /** Dates that the ID does not carry, which no template can then require. */
   undated?: IdDateKey[];
+  /** What a scan left blank. Typing these leaves it a scan. */
+  unread?: PersonTextKey[];
   /** The past expiration date that the notary confirmed at the scan. */
   acceptedExpiry?: string;
-  /** The date of the entry that their details were copied from, until a scan replaces them. */
+  /** The date of the entry that their ID was copied from, until another replaces it. */
   copiedFrom?: string;
+  /** They were declined, but did identify themselves as in that entry. */
+  identifiedAgain?: boolean;
+  capacities?: DraftCapacity[];
+  /** With a capacity, they sign for themselves only where this or a document says so. */
+  alsoForSelf?: boolean;
   signing?: Signing;
   /** The names and documents that their signature stands for. */
   seen?: string[];
 }
 
-export type DocumentTextKey = 'title' | 'docDate' | 'pages' | 'actFee';
+export type DocumentTextKey = ValueKey<'document'> | 'actFee' | 'declinedReason';
 
 export interface DraftDocument {
   id: string;
   typed: Partial<Record<DocumentTextKey, string>>;
+  customValues?: Record<string, string>;
+  oral?: true;
   /** Absent: the entry's. */
   actType?: ActType;
   /** Absent: suggested from the title. */
   kind?: DocumentKind;
   /** It bears no date, which answers a template that requires one. */
   undated?: boolean;
-  /** Signers added later get every document, so the exceptions are what is kept. */
+  /** Signers and capacities added later get every document, so the exceptions are what is kept. */
   excludedSignerIds: string[];
+  /** Those who sign this one for themselves, though they sign the rest only for another. */
+  includedSignerIds?: string[];
+  /** Present once the document is declined: the signers and capacities whose acts still go ahead. */
+  declinedExceptIds?: string[];
 }
 
-export type EntryTextKey =
-  'label' | 'actTypeOther' | 'place' | 'fee' | 'travelFee' | 'otherFee' | 'mileage' | 'stamps' | 'notes';
+/** `jobFee` is what the job paid, travel aside. It splits into `fee`, the notarial part, and `otherFee`. */
+export type AmountTextKey = 'jobFee' | 'fee' | 'otherFee' | 'travelFee' | 'mileage' | 'stamps';
+export type EntryTextKey = ValueKey<'entry'> | AmountTextKey;
 
 /** The kind of item that a draft is. */
 export const DRAFT = 'draft';
@@ -77,8 +80,12 @@ export interface Draft {
   /** The draft that it was set apart from, when two phones' changes could not be combined. */
   versionOf?: string;
   appointmentAt?: string;
+  /** Absent: in person. */
+  mode?: Mode;
+  /** When the act of a late entry took place. */
+  late?: Omit<Occasion, 'location'>;
   actType: ActType;
-  /** Until the notary picks the act type, it follows the documents' titles. */
+  /** Until the notary picks the act type, each document takes the usual one for its title. */
   actTypePicked?: true;
   typed: Partial<Record<EntryTextKey, string>>;
   customValues: Record<string, string>;

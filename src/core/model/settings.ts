@@ -2,8 +2,10 @@ import * as z from 'zod';
 
 import { LIMITS } from '../limits';
 import { actType, commission } from './entry';
-import { template } from './template';
+import { template, templateAdditions } from './template';
+import { DOCUMENT_KINDS } from './vocabulary';
 import { fieldText, id } from '../formats/values';
+import { keysOf } from '../lists';
 
 const profile = z.object({
   // Not strict, as a record's is: what a newer app adds is hidden here, and survives a save.
@@ -12,6 +14,9 @@ const profile = z.object({
   mileageRates: z.record(z.string(), z.int().positive()),
 });
 
+/** What the notary has said of titles that the app did not know, by their plain words. */
+const titleKinds = z.record(z.string(), z.enum(keysOf(DOCUMENT_KINDS)));
+
 const documentPackage = z.object({
   id,
   name: fieldText,
@@ -19,7 +24,13 @@ const documentPackage = z.object({
 });
 
 /** The items that there is one of, which are read before the journal opens. */
-export const SETTING_SCHEMAS = { profile, template, packages: z.array(documentPackage) };
+export const SETTING_SCHEMAS = {
+  profile,
+  template,
+  templateAdditions,
+  packages: z.array(documentPackage),
+  titleKinds,
+};
 
 export type SettingName = keyof typeof SETTING_SCHEMAS;
 export type Settings = { [Name in SettingName]: z.infer<(typeof SETTING_SCHEMAS)[Name]> };

@@ -28,8 +28,13 @@ export const templateField = z.object({
   partial: z.literal(true).optional(),
 });
 
-/** A field's order is its place in the list. */
-export const template = z.array(templateField).max(keysOf(BUILT_IN_FIELDS).length + LIMITS.customFields);
+const RELEASE_1_FIELDS = 20;
+
+/** As stored, and as long as a phone on release 1.0 accepts. A field's order is its place in the list. */
+export const template = z.array(templateField).max(RELEASE_1_FIELDS + LIMITS.customFields);
+
+/** The fields that are stored beside the template, each with the key of the one that it follows. */
+export const templateAdditions = z.array(templateField.extend({ after: fieldText.optional() }));
 
 export type TemplateField = z.infer<typeof templateField>;
 export type Template = TemplateField[];

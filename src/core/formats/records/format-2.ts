@@ -92,8 +92,8 @@ const person = z.strictObject({
       'requester',
     ])
     .optional(),
-  /** The signers whom they are there for. */
-  forIds: z.array(id).min(1).max(20).optional(),
+  /** Whom they are there for. */
+  forIds: z.array(id).min(1).max(30).optional(),
   firstName: fieldText.optional(),
   middleName: fieldText.optional(),
   lastName: fieldText,

@@ -13,6 +13,8 @@ export const subscription = z.object({
   trialEndsAt: instant,
   plan: planName.nullable(),
   paidThrough: instant.nullable(),
+  /** Lets a phone tell that its clock is wrong. */
+  serverTime: instant.optional(),
 });
 
 /** `POST /subscription/purchase` → `subscription`. The server's verifier judges the store's proof. */

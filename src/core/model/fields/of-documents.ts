@@ -15,6 +15,7 @@ export const DOCUMENT_FIELDS = {
   },
   principal: {
     label: 'For whom',
+    missing: 'The name of whoever they sign for',
     hint: 'The person, trust or company',
     scope: 'act',
     asked: 'required',
@@ -55,6 +56,7 @@ export const DOCUMENT_FIELDS = {
   },
   pages: {
     label: 'Pages',
+    missing: 'The number of pages',
     scope: 'document',
     starts: 'off',
     when: onPaper,
@@ -69,7 +71,14 @@ export const DOCUMENT_FIELDS = {
     starts: 'off',
     copy: 'held',
   },
-  oathGiven: { label: 'Oath given', scope: 'document', starts: 'off', type: 'yesNo', copy: 'held' },
+  oathGiven: {
+    label: 'Oath given',
+    missing: 'Whether an oath was given',
+    scope: 'document',
+    starts: 'off',
+    type: 'yesNo',
+    copy: 'held',
+  },
   grantee: {
     label: 'Grantee',
     only: 'conveyances',

@@ -6,7 +6,6 @@ const remote = ({ mode }: Situation) => mode === 'remote';
 export const ENTRY_FIELDS = {
   place: {
     label: 'Place',
-    hint: 'Where the signing takes place',
     scope: 'entry',
     starts: 'on',
     copy: 'place',
@@ -15,7 +14,7 @@ export const ENTRY_FIELDS = {
   fees: { label: 'Fees', scope: 'entry', starts: 'on', parts: {}, copy: 'held' },
   mileage: { label: 'Mileage', scope: 'entry', starts: 'on', parts: {}, copy: 'never' },
   stamps: { label: 'Stamps', scope: 'entry', starts: 'on', parts: {}, copy: 'never' },
-  notes: { label: 'Notes', scope: 'entry', starts: 'on', type: 'note', copy: 'notes' },
+  notes: { label: 'Notes', missing: 'A note', scope: 'entry', starts: 'on', type: 'note', copy: 'notes' },
   label: {
     label: 'Label',
     hint: 'A name to find it by in Drafts',
@@ -44,6 +43,7 @@ export const ENTRY_FIELDS = {
   },
   lateReason: {
     label: 'Why it is late',
+    missing: 'The reason for a late entry',
     scope: 'entry',
     asked: 'required',
     when: ({ late }) => !!late,
@@ -52,6 +52,7 @@ export const ENTRY_FIELDS = {
   },
   actTypeOther: {
     label: 'Name of the act',
+    missing: 'The name of the act',
     scope: 'entry',
     asked: 'required',
     when: ({ otherAct }) => !!otherAct,

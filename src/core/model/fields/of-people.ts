@@ -22,8 +22,8 @@ export const PERSON_FIELDS = {
     starts: 'required',
     type: 'name',
     parts: {
-      firstName: { label: 'First name', optional: true, half: true },
-      middleName: { label: 'Middle name', optional: true, half: true },
+      firstName: { label: 'First name', optional: true },
+      middleName: { label: 'Middle name', optional: true },
       lastName: { label: 'Last name' },
     },
     ownPlace: true,
@@ -38,8 +38,8 @@ export const PERSON_FIELDS = {
     parts: {
       street: { label: 'Street', notInPart: true },
       city: { label: 'City' },
-      region: { label: 'State', type: 'region', optional: true, half: true },
-      postal: { label: 'ZIP code', type: 'postal', optional: true, half: true, notInPart: true },
+      region: { label: 'State', type: 'region', optional: true },
+      postal: { label: 'ZIP code', type: 'postal', optional: true, notInPart: true },
       country: { label: 'Country', optional: true, behind: 'Address outside the US' },
     },
     show: formatAddress,
@@ -97,10 +97,11 @@ export const PERSON_FIELDS = {
     label: 'Thumbprint',
     scope: 'signer',
     starts: 'on',
-    when: ({ role, mode }) => role === 'signer' && mode !== 'remote',
+    when: ({ role, mode, idMethod }) =>
+      role === 'signer' && mode !== 'remote' && idMethod !== 'subscribing_witness',
     parts: {
-      thumbprint: { label: 'Thumbprint', type: 'image' },
-      noThumbprintReason: { label: 'No thumbprint' },
+      thumbprint: { label: 'Thumbprint', type: 'image', optional: true },
+      noThumbprintReason: { label: 'No thumbprint', optional: true },
     },
     show: ({ thumbprint, noThumbprintReason }: Person) =>
       thumbprint ? FINGERS[thumbprint.finger] : noThumbprintReason,
@@ -109,6 +110,7 @@ export const PERSON_FIELDS = {
   },
   sworn: {
     label: 'Witness was sworn',
+    missing: 'Whether the witness was sworn',
     only: 'witnesses who identify a signer',
     scope: 'signer',
     starts: 'on',

@@ -61,6 +61,8 @@ export type Addition = keyof typeof ADDITIONS;
 export interface Part {
   label: string;
   hint?: string;
+  /** What is said to be required, where the label would not read well. */
+  missing?: string;
   /** Absent: the field's, or else `line`. */
   type?: ValueType;
   choices?: Record<string, string>;
@@ -71,8 +73,6 @@ export interface Part {
   optional?: true;
   /** Dropped where its field is recorded only in part. */
   notInPart?: true;
-  /** Short enough to share a row. */
-  half?: true;
   /** Rare: its input stays behind a button with this label. */
   behind?: string;
 }

@@ -6,7 +6,7 @@ import { edited, image, JANE, read, sign, templateWith, walkIn } from './__tests
 import { applyTemplate } from './apply-template';
 import { changeDocuments } from './document-edits';
 import { changePerson } from './person-edits';
-import { customEntrySlot, customPersonSlot, entrySlot, personSlot } from './slots';
+import { entrySlot, ownSlot, personSlot } from './slots';
 
 const photo = image('image/jpeg');
 const print = image('image/png');
@@ -19,8 +19,8 @@ const full = walkIn(
   personSlot(JANE, 'idIssuer').write('Guam DMV'),
   personSlot(JANE, 'phone').write('(555) 0100'),
   personSlot(JANE, 'email').write('jane@example.com'),
-  customPersonSlot(JANE, 'capacity').write('Trustee'),
-  customEntrySlot('loan').write('Loan 88'),
+  ownSlot(JANE, 'title held').write('Trustee'),
+  ownSlot('entry', 'loan').write('Loan 88'),
   ...Object.entries({ place: 'Kitchen', travelFee: '40', mileage: '3', stamps: '2', notes: 'Calm' }).map(
     ([key, text]) => entrySlot(key).write(text),
   ),
@@ -46,14 +46,14 @@ const TRACES = {
   mileage: /"mileage(Tenths)?":/,
   stamps: /"stamp(s|Count)":/,
   notes: /Calm/,
-  capacity: /Trustee/,
+  'title held': /Trustee/,
   loan: /Loan 88/,
 };
 
 test('under any template, a draft and its record hold exactly the fields that are on', () => {
   const property = fc.property(fc.subarray(Object.keys(TRACES)), (on) => {
     const own = (key, scope) => ({ key, label: key, scope, required: false });
-    const template = templateWith({}, own('capacity', 'signer'), own('loan', 'entry')).map((field) => ({
+    const template = templateWith({}, own('title held', 'signer'), own('loan', 'entry')).map((field) => ({
       ...field,
       enabled: on.includes(field.key) || !(field.key in TRACES),
     }));

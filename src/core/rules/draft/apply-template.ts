@@ -1,50 +1,38 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { fieldOf } from './fields';
-import type { DocumentTextKey, Draft, DraftPerson, EntryTextKey, PersonTextKey } from '../../model/draft';
-import type { BuiltInKey, Template } from '../../model/template';
+import type { AmountTextKey, Draft, DraftPerson } from '../../model/draft';
+import { valuesIn } from '../../model/fields/values';
+import { isBuiltIn, type BuiltInKey, type Template } from '../../model/template';
+import { isFixed } from '../template/editing';
 
-type TextKey = PersonTextKey | DocumentTextKey | EntryTextKey;
-
-/** The field that each text belongs to. No template can switch off those that have none. */
-const FIELD_OF_TEXT: Record<TextKey, BuiltInKey | null> = {
-  firstName: null,
-  middleName: null,
-  lastName: null,
-  street: 'address',
-  city: 'address',
-  region: 'address',
-  postal: 'address',
-  dob: 'dob',
-  phone: 'phone',
-  email: 'email',
-  idNumber: 'idNumber',
-  idIssuer: 'idIssuer',
-  idIssued: 'idIssued',
-  idExpires: 'idExpires',
-  title: null,
-  docDate: 'documentDate',
-  pages: 'pages',
-  actFee: 'fees',
-  label: null,
-  actTypeOther: null,
-  place: 'place',
+const AMOUNT_FIELDS: Record<AmountTextKey | 'actFee', BuiltInKey> = {
+  jobFee: 'fees',
   fee: 'fees',
-  travelFee: 'fees',
   otherFee: 'fees',
+  travelFee: 'fees',
+  actFee: 'fees',
   mileage: 'mileage',
   stamps: 'stamps',
-  notes: 'notes',
 };
 
+/** The texts that a template can switch off, by their keys in a draft. */
+const SWITCHED = new Map<string, { field: string; notInPart?: true }>([
+  ...(['signer', 'document', 'entry'] as const)
+    .flatMap(valuesIn)
+    .filter(({ field }) => isBuiltIn(field) && !isFixed({ key: field }))
+    .map((value) => [value.key, value] as const),
+  ...Object.entries(AMOUNT_FIELDS).map(([key, field]) => [key, { field }] as const),
+]);
+
 /** As much of a text as the template records. */
-export function allowedText(template: Template, key: TextKey, text: string): string | undefined {
-  const fieldKey = FIELD_OF_TEXT[key];
-  if (!fieldKey) return text;
-  const field = fieldOf(template, fieldKey);
+export function allowedText(template: Template, key: string, text: string): string | undefined {
+  const value = SWITCHED.get(key);
+  if (!value) return text;
+  const field = fieldOf(template, value.field);
   if (!field?.partial) return field && text;
   if (key === 'idNumber') return text.replace(/[^a-z0-9]/gi, '').slice(-4);
-  return key === 'street' || key === 'postal' ? undefined : text;
+  return value.notInPart ? undefined : text;
 }
 
 /** Leaves out what is undefined, and returns the original where that makes no difference. */
@@ -74,7 +62,7 @@ function eachRevised<Item>(items: Item[], revise: (item: Item) => Item): Item[] 
  */
 export function applyTemplate(draft: Draft, template: Template): Draft {
   const ifOn = <Value>(key: string, value: Value) => fieldOf(template, key) && value;
-  const allowed = (key: TextKey, text: string) => allowedText(template, key, text);
+  const allowed = (key: string, text: string) => allowedText(template, key, text);
 
   const revisePerson = (person: DraftPerson) =>
     revised(person, {
@@ -92,7 +80,10 @@ export function applyTemplate(draft: Draft, template: Template): Draft {
     customValues: sifted(draft.customValues, ifOn),
     people: eachRevised(draft.people, revisePerson),
     documents: eachRevised(draft.documents, (document) =>
-      revised(document, { typed: sifted(document.typed, allowed) }),
+      revised(document, {
+        typed: sifted(document.typed, allowed),
+        customValues: document.customValues && sifted(document.customValues, ifOn),
+      }),
     ),
   });
 }

@@ -1,4 +1,5 @@
 import {
+  assignSigner,
   closing,
   edited,
   JANE,
@@ -12,8 +13,9 @@ import {
   walkIn,
 } from './__tests__/drafts';
 import { signaturesOutdated, withoutOutdatedSignatures } from './coverage';
-import { assignSigner, changeDocument, pickActType, removeDocument } from './document-edits';
-import { changePerson, removePerson, withScan } from './person-edits';
+import { changeDocument, pickActType, removeDocument } from './document-edits';
+import { withScan } from './identity';
+import { changePerson, removePerson } from './person-edits';
 import { documentSlot, entrySlot, personSlot } from './slots';
 
 const outdatedBy = (draft, edit) => signaturesOutdated(edit(draft)).map(({ id }) => id);

@@ -1,28 +1,35 @@
-import { actNameOf, documentsOf, nameOf, titleOf, vouchedFor } from './parts';
+import { actNameOf, documentsOf, findPerson, nameOf, servedBy, titleOf } from './parts';
 import { changePerson } from './person-edits';
-import type { Draft, DraftPerson, Edit, Signing } from '../../model/draft';
+import { distinct } from '../../lists';
+import type { Draft, DraftDocument, DraftPerson, Edit, Signing } from '../../model/draft';
 import { zoneAt } from '../../model/occasion';
+import { standsIn } from '../../model/parts';
 import type { Clock } from '../../ports/clock';
 import { sameness } from '../typing/text';
 
-/** The documents as a signer sees them above the signature pad. */
-export const listShownTo = (draft: Draft, person: DraftPerson) =>
-  documentsOf(draft, person).map((document) => ({
-    id: document.id,
-    title: titleOf(document),
-    actName: actNameOf(draft, document),
-  }));
-
-/** A signature says who gave it, and a witness's also whom they identify. */
-export const namedBy = (draft: Draft, person: DraftPerson): DraftPerson[] =>
-  person.role === 'witness' ? [person, ...vouchedFor(draft)] : [person];
-
-export function coveredBy(draft: Draft, person: DraftPerson): string[] {
-  return [
-    ...namedBy(draft, person).map((someone) => `${someone.id} ${nameOf(someone)}`),
-    ...listShownTo(draft, person).map((line) => JSON.stringify(line)),
-  ].map(sameness);
+/** The documents above the signature pad. Someone who signs for a signer sees that signer's. */
+export function documentsShownTo(draft: Draft, person: DraftPerson): DraftDocument[] {
+  if (!standsIn(person.role)) return documentsOf(draft, person);
+  return distinct(servedBy(draft, person).flatMap((signer) => documentsOf(draft, signer)));
 }
+
+/** A signature says who gave it, and for whom they were there. */
+export const namedBy = (draft: Draft, person: DraftPerson): DraftPerson[] => [
+  person,
+  ...servedBy(draft, person),
+];
+
+const nameLine = (person: DraftPerson) => sameness(`${person.id} ${nameOf(person)}`);
+
+// Stored drafts hold these lines, so their form cannot change.
+export const coveredBy = (draft: Draft, person: DraftPerson): string[] => [
+  ...namedBy(draft, person).map(nameLine),
+  ...documentsShownTo(draft, person).map((document) =>
+    sameness(
+      JSON.stringify({ id: document.id, title: titleOf(document), actName: actNameOf(draft, document) }),
+    ),
+  ),
+];
 
 /** The editor adds the location once it has one. */
 export function signedNow(clock: Clock): Pick<Signing, 'signedAt' | 'signedWhere'> {
@@ -38,11 +45,29 @@ export const addSigning =
   (draft) =>
     changePerson(personId, (person) => ({ signing, seen: coveredBy(draft, person) }))(draft);
 
+/** For an edit that gives the same person's name in another form. Their entry then keeps both. */
+export function keepingSignatures(draft: Draft, personId: string, rename: Edit): Draft {
+  const renamed = rename(draft);
+  const [before, after] = [findPerson(draft, personId), findPerson(renamed, personId)];
+  if (!before || !after) return renamed;
+  const people = renamed.people.map((person) => {
+    const { seen, signing } = person;
+    if (!signing || !seen?.includes(nameLine(before)) || seen.includes(nameLine(after))) return person;
+    const signedAs = person === after ? (signing.signedAs ?? nameOf(before)) : signing.signedAs;
+    return { ...person, seen: [...seen, nameLine(after)], signing: { ...signing, signedAs } };
+  });
+  return { ...renamed, people };
+}
+
 /** Those whose signature would stand for something that they did not see. Taking a line away adds nothing. */
 export const signaturesOutdated = (draft: Draft): DraftPerson[] =>
   draft.people.filter((person) => {
+    if (!person.signing) return false;
+    // Nobody signs this phone from afar, and a paper line says for itself what it covers.
+    if (draft.mode === 'remote') return true;
+    if (person.signing.signedOnPaper) return !draft.late;
     const seen = new Set(person.seen);
-    return person.signing && coveredBy(draft, person).some((line) => !seen.has(line));
+    return coveredBy(draft, person).some((line) => !seen.has(line));
   });
 
 export const withoutOutdatedSignatures: Edit = (draft) =>

@@ -1,51 +1,58 @@
+import type { Party } from './parts';
 import { ExplainedError } from '../../errors';
 import { LIMITS } from '../../limits';
 import type { Draft, DraftDocument, Edit } from '../../model/draft';
 import type { ActType } from '../../model/vocabulary';
-import { usualActType, type PackageDocument } from '../packages';
-import { fitting, sameness } from '../typing/text';
+import { knownKind, usualActType } from '../packages';
+import { fitting } from '../typing/text';
 
 type Changes = (document: DraftDocument) => Partial<DraftDocument>;
+type Listed = Pick<DraftDocument, 'actType' | 'oral'> & { title: string };
 
-function appended(draft: Draft, listed: PackageDocument[], newId: () => string): Draft {
-  if (draft.documents.length + listed.length > LIMITS.documents) {
-    throw new ExplainedError(`An entry holds up to ${LIMITS.documents} documents.`);
-  }
-  const added = listed.map(({ title, actType }) => ({
-    id: newId(),
-    typed: { title: fitting(title) },
-    actType,
-    excludedSignerIds: [],
-  }));
-  return { ...draft, documents: [...draft.documents, ...added] };
-}
-
-export function notYetIn(draft: Draft, listed: PackageDocument[]): PackageDocument[] {
-  const present = new Set(draft.documents.map(({ typed }) => sameness(typed.title)));
-  return listed.filter(({ title }) => !present.has(sameness(title)));
-}
+/** The act that the notary picked for the entry, or else the title's usual one. No other document has a say. */
+const actFor = (draft: Draft, title: string): ActType =>
+  draft.actTypePicked ? draft.actType : (usualActType(title) ?? 'acknowledgment');
 
 /** The act types in a package are the notary's own choice, so they always stand. */
 export const addPackage =
-  (listed: PackageDocument[], newId: () => string): Edit =>
-  (draft) =>
-    appended(draft, notYetIn(draft, listed), newId);
-
-/** A title's usual act type is only a guess, so it yields to one that the notary picked. */
-export const addTitles =
-  (listed: PackageDocument[], newId: () => string): Edit =>
+  (listed: Listed[], newId: () => string): Edit =>
   (draft) => {
-    const guesses = listed.map(({ title, actType }) =>
-      draft.actTypePicked ? undefined : (actType ?? usualActType(title)),
-    );
-    const alone = draft.documents.length + listed.length === 1;
-    const actType = (alone && guesses[0]) || draft.actType;
-    const typed = listed.map(({ title }, index) => ({
-      title,
-      actType: guesses[index] === actType ? undefined : guesses[index],
+    if (draft.documents.length + listed.length > LIMITS.documents) {
+      throw new ExplainedError(`An entry holds up to ${LIMITS.documents} documents.`);
+    }
+    const added = listed.map(({ title, actType = actFor(draft, title), oral }) => ({
+      id: newId(),
+      typed: { title: fitting(title) },
+      actType,
+      oral,
+      excludedSignerIds: [],
     }));
-    return appended({ ...draft, actType }, typed, newId);
+    return { ...draft, documents: [...draft.documents, ...added] };
   };
+
+/** An act type that comes with a title is only a guess, so it yields to one that the notary picked. */
+export const addTitles =
+  (listed: Listed[], newId: () => string): Edit =>
+  (draft) =>
+    addPackage(draft.actTypePicked ? listed.map(({ title }) => ({ title })) : listed, newId)(draft);
+
+export const addOralOath = (newId: () => string): Edit =>
+  addPackage([{ title: 'Spoken oath', actType: 'oath', oral: true }], newId);
+
+/** An act or a kind that came of the old title does not outlast it. */
+export const retitle =
+  (id: string, title: string): Edit =>
+  (draft) =>
+    changeDocument(id, ({ typed, actType, kind, oral }) => {
+      const [old = '', usual] = [typed.title, usualActType(title)];
+      const follows = !oral && !draft.actTypePicked && usual && usual !== usualActType(old);
+      const known = knownKind(title);
+      return {
+        typed: { ...typed, title },
+        actType: follows ? usual : actType,
+        kind: known && known !== knownKind(old) ? undefined : kind,
+      };
+    })(draft);
 
 export const changeDocuments =
   (changes: Changes): Edit =>
@@ -85,13 +92,19 @@ export const pickActType =
   (draft) =>
     changeDocuments(() => ({ actType: undefined }))({ ...draft, actType, actTypePicked: true });
 
-export const assignSigner = (documentId: string, signerId: string, assigned: boolean): Edit =>
-  changeDocument(documentId, ({ excludedSignerIds }) => {
-    const others = excludedSignerIds.filter((id) => id !== signerId);
-    return { excludedSignerIds: assigned ? others : [...others, signerId] };
+export const assignParty = (
+  documentId: string,
+  { id, signsUnlessExcluded }: Party,
+  assigned: boolean,
+): Edit =>
+  changeDocument(documentId, (document) => {
+    const list = signsUnlessExcluded ? 'excludedSignerIds' : 'includedSignerIds';
+    const others = (document[list] ?? []).filter((other) => other !== id);
+    return { [list]: assigned === signsUnlessExcluded ? others : [...others, id] };
   });
 
-export const lacksDate = ({ typed, undated }: DraftDocument): boolean => !typed.docDate?.trim() && !undated;
+export const lacksDate = ({ typed, undated, oral, declinedExceptIds }: DraftDocument): boolean =>
+  !typed.docDate?.trim() && !undated && !oral && declinedExceptIds?.length !== 0;
 
 /** Answers for every document that has no date yet. Without a date, they are marked as undated. */
 export const dateTheRest = (docDate?: string): Edit =>

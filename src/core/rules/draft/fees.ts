@@ -1,42 +1,93 @@
+import { actTypeOf, isDeclined, kindOf, partiesOn } from './parts';
 import { LIMITS } from '../../limits';
+import { sum } from '../../lists';
 import { formatMoney } from '../../model/display';
-import { feeCapCents } from '../states';
-import { actTypeOf, kindOf, signersOf } from './parts';
 import type { Draft } from '../../model/draft';
+import { feeCapCents, splitFee, type ChargedDocument } from '../states';
 import { parseMoney } from '../typing/amounts';
-import type { Parsed } from '../typing/parsed';
 
-/** What the fees on single documents come to, each counted once for each of its signers. */
-export function actFeesCents(draft: Draft): number | undefined {
-  const fees = draft.documents.flatMap((document) => {
-    const { value } = parseMoney(document.typed.actFee);
-    return value === undefined ? [] : value * signersOf(draft, document).length;
-  });
-  return fees.length > 0 ? fees.reduce((sum, fee) => sum + fee) : undefined;
+export interface FeeRules {
+  state: string;
+  /** What the notary usually charges for an act that has no cap. */
+  ownRateCents?: number;
 }
 
-/** The typed fee, or else the sum of the fees per act. The record never holds two that disagree. */
-export function parseNotarialFee(draft: Draft): Parsed<number> {
-  const typed = parseMoney(draft.typed.fee);
-  const sum = actFeesCents(draft);
-  if (typed.error || sum === undefined) return typed;
+type FeeKey = 'jobFee' | 'fee' | 'otherFee';
 
-  const addsUp = `The fees per act add up to ${formatMoney(sum)}.`;
-  if (sum > LIMITS.feeCents)
-    return { error: `${addsUp} The most for one entry is ${formatMoney(LIMITS.feeCents)}.` };
+export interface Fees {
+  notarialCents?: number;
+  otherCents?: number;
+  /** Each line's fee, in the order of the documents and their acts. */
+  lines?: number[][];
+  error?: { key: FeeKey; message: string };
+}
 
-  const total = typed.value ?? sum;
-  const allPriced = draft.documents.every((document) => document.typed.actFee?.trim());
-  const agrees = allPriced ? total === sum : total >= sum;
-  return agrees ? { value: total } : { error: `${addsUp} Change them, or clear this fee.` };
+const refused = (key: FeeKey, message: string): Fees => ({ error: { key, message } });
+
+const chargedIn = (draft: Draft): ChargedDocument[] =>
+  draft.documents.map((document) => {
+    const feeCents = parseMoney(document.typed.actFee).value;
+    return {
+      actType: actTypeOf(draft, document),
+      kind: kindOf(document),
+      acts: partiesOn(draft, document).map((party) =>
+        isDeclined(document, party) ? { declinedReason: 'Declined' } : { feeCents },
+      ),
+    };
+  });
+
+/** A notarial fee that the notary gave outright goes onto the lines whole, even above their caps. */
+function spread(cents: number, documents: ChargedDocument[], state: string): number[][] | undefined {
+  return [state, '']
+    .map((capsOf) => splitFee(capsOf, cents, documents).value)
+    .find((split) => split?.otherCents === 0)?.lines;
+}
+
+/** Works out whichever of the job's fee, its two parts and each line's share were not typed. They always agree. */
+export function feesOf(draft: Draft, { state, ownRateCents }: FeeRules): Fees {
+  const typed: Partial<Record<FeeKey, number>> = {};
+  for (const key of ['jobFee', 'fee', 'otherFee'] as const) {
+    const { value, error } = parseMoney(draft.typed[key]);
+    if (error) return refused(key, error);
+    typed[key] = value;
+  }
+  const { jobFee, otherFee } = typed;
+  // This runs at every keystroke, and most drafts have no fee until the end.
+  if ((jobFee ?? typed.fee) === undefined && !draft.documents.some((one) => one.typed.actFee))
+    return { otherCents: otherFee };
+
+  const documents = chargedIn(draft);
+  const acts = documents.flatMap((document) => document.acts).filter(({ declinedReason }) => !declinedReason);
+
+  if (jobFee !== undefined && typed.fee === undefined && otherFee === undefined) {
+    const { value, error = '' } = splitFee(state, jobFee, documents, ownRateCents);
+    return value ? { ...value, otherCents: value.otherCents || undefined } : refused('jobFee', error);
+  }
+
+  const perAct = acts.flatMap(({ feeCents }) => feeCents ?? []);
+  const fromActs = perAct.length > 0 ? sum(perAct) : undefined;
+  const notarialCents = typed.fee ?? (jobFee === undefined ? fromActs : jobFee - (otherFee ?? 0));
+  if (notarialCents === undefined) return { otherCents: otherFee };
+
+  const otherCents = otherFee ?? ((jobFee ?? notarialCents) - notarialCents || undefined);
+  const parts = [notarialCents, otherCents ?? 0];
+  if (jobFee !== undefined && (sum(parts) !== jobFee || parts.some((part) => part < 0))) {
+    const key = typed.fee === undefined ? 'otherFee' : 'fee';
+    return refused(
+      key,
+      `The notarial fee and the other fees must add up to the fee of ${formatMoney(jobFee)}.`,
+    );
+  }
+
+  const addsUp = `The fees per act add up to ${formatMoney(fromActs ?? 0)}.`;
+  if (notarialCents > LIMITS.feeCents) {
+    return refused('fee', `${addsUp} The most for one entry is ${formatMoney(LIMITS.feeCents)}.`);
+  }
+  const lines = spread(notarialCents, documents, state);
+  return lines || acts.length === 0
+    ? { notarialCents, otherCents, lines }
+    : refused('fee', `${addsUp} Change them, or clear this fee.`);
 }
 
 export const stateMaximumCents = (draft: Draft, state: string): number | undefined =>
-  feeCapCents(
-    state,
-    draft.documents.map((document) => ({
-      actType: actTypeOf(draft, document),
-      kind: kindOf(document),
-      acts: signersOf(draft, document).map(() => ({})),
-    })),
-  );
+  feeCapCents(state, chargedIn(draft));

@@ -1,10 +1,20 @@
-import type { Template } from '../../model/template';
-import { stateWantsThumbprint } from '../states';
-import { namedBy } from './coverage';
-import { fieldOf, fieldsFor } from './fields';
-import { documentsOf, kindOf, titleOf } from './parts';
+import { documentsShownTo, namedBy } from './coverage';
+import { fieldsFor, personSituation } from './fields';
+import {
+  actNameOf,
+  actTypeOf,
+  capacityInWords,
+  documentsOf,
+  isOn,
+  kindOf,
+  partiesOf,
+  titleOf,
+} from './parts';
 import { ENTRY, isAt, type Problem, type Spot } from './problems';
-import type { Draft, DraftPerson } from '../../model/draft';
+import type { Draft, DraftDocument, DraftPerson } from '../../model/draft';
+import type { Template } from '../../model/template';
+import { knownKind } from '../packages';
+import { rulesOf, stateWantsThumbprint } from '../states';
 
 /** The problems that could not be put right later without a new signature. */
 export function problemsBeforeSigning(
@@ -13,26 +23,31 @@ export function problemsBeforeSigning(
   problems: Problem[],
 ): Problem[] {
   const spots: Spot[] = ['actTypeOther', 'signer', 'documents'].map((key) => ({ ownerId: ENTRY, key }));
-  if (person?.role === 'witness') spots.push({ ownerId: ENTRY, key: 'witness' });
   if (person) {
     spots.push(
-      { ownerId: person.id, key: 'documents' },
+      ...['person', 'forIds', 'documents'].map((key) => ({ ownerId: person.id, key })),
       ...namedBy(draft, person).map(({ id }) => ({ ownerId: id, key: 'lastName' })),
-      ...documentsOf(draft, person).map(({ id }) => ({ ownerId: id, key: 'title' })),
+      ...documentsShownTo(draft, person).map(({ id }) => ({ ownerId: id, key: 'title' })),
     );
   }
   return problems.filter((problem) => spots.some((spot) => isAt(spot, problem)));
 }
 
-const thumbprintField = (person: DraftPerson, template: Template) =>
-  fieldOf(fieldsFor(template, person), 'thumbprint');
-
-/** A print can follow a signature, which then stands. */
-export const mayAddThumbprint = (person: DraftPerson, template: Template): boolean =>
-  !!person.signing && !person.thumbprint && !!thumbprintField(person, template);
+/** The documents as a signer sees them above the signature pad. */
+export const listShownTo = (draft: Draft, person: DraftPerson) =>
+  documentsShownTo(draft, person).map((document) => ({
+    title: titleOf(document),
+    actName: actNameOf(draft, document),
+    actType: actTypeOf(draft, document),
+    capacities: partiesOf(person).flatMap((party) =>
+      party.capacity && isOn(document, party) ? capacityInWords(party.capacity) : [],
+    ),
+  }));
 
 export function thumbprintAskedOf(draft: Draft, person: DraftPerson, template: Template, state: string) {
-  const field = thumbprintField(person, template);
+  const field = fieldsFor(template, 'signer', personSituation(draft, person)).find(
+    ({ key }) => key === 'thumbprint',
+  );
   if (!field) return 'off';
   const documents = documentsOf(draft, person).map((document) => ({
     title: titleOf(document),
@@ -40,3 +55,11 @@ export function thumbprintAskedOf(draft: Draft, person: DraftPerson, template: T
   }));
   return field.required || stateWantsThumbprint(state, documents) ? 'required' : 'optional';
 }
+
+/** The documents that may need a thumbprint, for all that their titles tell. */
+export const ofUnknownKind = (draft: Draft, state: string): DraftDocument[] =>
+  rulesOf(state)?.needsThumbprint && draft.mode !== 'remote'
+    ? draft.documents.filter(
+        (one) => !one.kind && !one.oral && one.declinedExceptIds?.length !== 0 && !knownKind(titleOf(one)),
+      )
+    : [];

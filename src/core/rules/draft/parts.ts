@@ -1,12 +1,13 @@
-import type { Draft, DraftDocument, DraftPerson, Role } from '../../model/draft';
-import type { ImageRef } from '../../model/entry';
-import { actName, fullName } from '../../model/parts';
-import type { ActType, DocumentKind } from '../../model/vocabulary';
+import type { Draft, DraftCapacity, DraftDocument, DraftPerson } from '../../model/draft';
+import { actName, fullName, signsJournal, standsIn } from '../../model/parts';
+import type { ActType, DocumentKind, IdMethod, Role } from '../../model/vocabulary';
 import { suggestKind } from '../packages';
 import { cleanLine } from '../typing/text';
 
 export const peopleIn = (draft: Draft, role: Role): DraftPerson[] =>
   draft.people.filter((person) => person.role === role);
+
+export const othersIn = (draft: Draft): DraftPerson[] => draft.people.filter(({ role }) => role !== 'signer');
 
 export const findPerson = (draft: Draft, id: string): DraftPerson | undefined =>
   draft.people.find((person) => person.id === id);
@@ -16,28 +17,74 @@ export const findDocument = (draft: Draft, id: string): DraftDocument | undefine
 
 export const nameOf = (person: DraftPerson): string => cleanLine(fullName(person.typed));
 
-const signs = (person: DraftPerson, document: DraftDocument): boolean =>
-  person.role === 'signer' && !document.excludedSignerIds.includes(person.id);
+/** A signer for themselves, or in one capacity. Each has a line on every document that it signs. */
+export interface Party {
+  /** The capacity's, or else the signer's. */
+  id: string;
+  signer: DraftPerson;
+  capacity?: DraftCapacity;
+  signsUnlessExcluded: boolean;
+}
 
-export const signersOf = (draft: Draft, document: DraftDocument): DraftPerson[] =>
-  draft.people.filter((person) => signs(person, document));
+export const capacityInWords = ({ typed }: DraftCapacity): string =>
+  `${cleanLine(typed.capacity) || 'Signs'} for ${cleanLine(typed.principal) || 'someone else'}`;
 
-export const documentsOf = (draft: Draft, person: DraftPerson): DraftDocument[] =>
-  draft.documents.filter((document) => signs(person, document));
+export function partiesOf(signer: DraftPerson): Party[] {
+  const { id, role, capacities = [], alsoForSelf } = signer;
+  if (role !== 'signer') return [];
+  return [
+    { id, signer, signsUnlessExcluded: capacities.length === 0 || !!alsoForSelf },
+    ...capacities.map((capacity) => ({ id: capacity.id, signer, capacity, signsUnlessExcluded: true })),
+  ];
+}
 
+export const isOn = (document: DraftDocument, { id, signsUnlessExcluded }: Party): boolean =>
+  signsUnlessExcluded ? !document.excludedSignerIds.includes(id) : !!document.includedSignerIds?.includes(id);
+
+export const isDeclined = ({ declinedExceptIds }: DraftDocument, { id }: Party): boolean =>
+  !!declinedExceptIds && !declinedExceptIds.includes(id);
+
+export const partiesOn = (draft: Draft, document: DraftDocument): Party[] =>
+  draft.people.flatMap(partiesOf).filter((party) => isOn(document, party));
+
+/** What they brought, the declined ones too. */
+export function documentsBroughtBy(draft: Draft, person: DraftPerson): DraftDocument[] {
+  const parties = partiesOf(person);
+  return draft.documents.filter((document) => parties.some((party) => isOn(document, party)));
+}
+
+/** What their signature is for. */
+export function documentsOf(draft: Draft, person: DraftPerson): DraftDocument[] {
+  const parties = partiesOf(person);
+  return draft.documents.filter((document) =>
+    parties.some((party) => isOn(document, party) && !isDeclined(document, party)),
+  );
+}
+
+/** Every act of theirs was declined, while others in the entry go ahead. */
+export const isTurnedAway = (draft: Draft, person: DraftPerson): boolean =>
+  documentsOf(draft, person).length === 0 && documentsBroughtBy(draft, person).length > 0;
+
+/** Those that go ahead. */
 export const countActs = (draft: Draft): number =>
-  draft.documents.reduce((acts, document) => acts + signersOf(draft, document).length, 0);
+  draft.people
+    .flatMap(partiesOf)
+    .flatMap((party) =>
+      draft.documents.filter((document) => isOn(document, party) && !isDeclined(document, party)),
+    ).length;
 
 export const actTypeOf = (draft: Draft, document: DraftDocument): ActType =>
   document.actType ?? draft.actType;
 
 export const actNameOf = (draft: Draft, document: DraftDocument): string =>
-  actName(actTypeOf(draft, document), { actTypeOther: cleanLine(draft.typed.actTypeOther) });
+  actName(actTypeOf(draft, document), {
+    actTypeOther: draft.typed.actTypeOther && cleanLine(draft.typed.actTypeOther),
+  });
 
-export const titleOf = (document: DraftDocument): string => cleanLine(document.typed.title);
+export const titleOf = (document: Pick<DraftDocument, 'typed'>): string => cleanLine(document.typed.title);
 
-export const kindOf = (document: DraftDocument): DocumentKind =>
-  document.kind ?? suggestKind(titleOf(document));
+export const kindOf = (document: Pick<DraftDocument, 'typed' | 'kind' | 'oral'>): DocumentKind =>
+  document.oral ? 'other' : (document.kind ?? suggestKind(titleOf(document)));
 
 export const hasMixedActs = (draft: Draft): boolean =>
   new Set(draft.documents.map((document) => actTypeOf(draft, document))).size > 1;
@@ -51,27 +98,60 @@ export function mainActType(draft: Draft): ActType {
 export const hasOtherAct = (draft: Draft): boolean =>
   mainActType(draft) === 'other' || draft.documents.some(({ actType }) => actType === 'other');
 
-/** The signers whom the witnesses identify. */
-export const vouchedFor = (draft: Draft): DraftPerson[] =>
-  draft.people.filter(({ idMethod }) => idMethod === 'credible_witnesses');
+/** The role of whoever identifies a person in that way. */
+export const IDENTIFIERS: Partial<Record<IdMethod, Role>> = {
+  credible_witnesses: 'witness',
+  subscribing_witness: 'subscribing_witness',
+};
+
+export const identifies = (role: Role): boolean => Object.values(IDENTIFIERS).includes(role);
+
+/** Those for whom someone in this role could be there. */
+export const inNeedOf = (draft: Draft, role: Role): DraftPerson[] =>
+  identifies(role)
+    ? draft.people.filter(({ idMethod }) => IDENTIFIERS[idMethod] === role)
+    : peopleIn(draft, 'signer');
+
+export const servedBy = (draft: Draft, { role, forIds }: DraftPerson): DraftPerson[] =>
+  role === 'signer' ? [] : inNeedOf(draft, role).filter(({ id }) => forIds?.includes(id) ?? true);
+
+const helpersOf = (draft: Draft, { id }: DraftPerson) =>
+  draft.people.filter((other) => servedBy(draft, other).some((served) => served.id === id));
+
+/** They are said to be identified by a witness, and none is there for them. */
+export function lacksWitness(draft: Draft, person: DraftPerson): boolean {
+  const wanted = IDENTIFIERS[person.idMethod];
+  return !!wanted && !helpersOf(draft, person).some(({ role }) => role === wanted);
+}
+
+/** Why someone leaves no signature in the journal, if they leave none. */
+export function excusedFromSigning(draft: Draft, person: DraftPerson) {
+  if (!signsJournal(person.role)) return 'role';
+  if (isTurnedAway(draft, person)) return 'declined';
+  if (person.idMethod === 'subscribing_witness') return 'absent';
+  if (draft.mode === 'remote') return 'remote';
+  return helpersOf(draft, person).some(({ role }) => standsIn(role)) ? 'proxy' : undefined;
+}
 
 export const nextToSign = (draft: Draft): DraftPerson | undefined =>
-  [...peopleIn(draft, 'signer'), ...peopleIn(draft, 'witness')].find(({ signing }) => !signing);
+  [...peopleIn(draft, 'signer'), ...othersIn(draft)].find(
+    (person) => !person.signing && !excusedFromSigning(draft, person),
+  );
 
-export const imagesOfDraft = (draft: Draft): ImageRef[] =>
-  draft.people
-    .flatMap(({ idPhoto, signing, thumbprint }) => [idPhoto, signing?.signature, thumbprint?.image])
-    .filter((image) => image !== undefined);
-
-const hasText = ({ typed, customValues }: Draft | DraftPerson) =>
-  [...Object.values(typed), ...Object.values(customValues)].some((text) => text?.trim());
+const hasText = ({ typed, customValues = {} }: { typed: object; customValues?: object }) =>
+  [...Object.values(typed), ...Object.values(customValues)].some((text?: string) => text?.trim());
 
 export const isBlankPerson = (person: DraftPerson): boolean =>
-  !hasText(person) && !person.idPhoto && !person.signing && !person.thumbprint;
+  !hasText(person) &&
+  !person.capacities?.some(hasText) &&
+  !person.idPhoto &&
+  !person.signing &&
+  !person.thumbprint;
 
 /** Nothing in it is worth keeping. */
 export const isBlank = (draft: Draft): boolean =>
   !hasText(draft) &&
   !draft.appointmentAt &&
+  !draft.late &&
   draft.documents.length === 0 &&
   draft.people.every(isBlankPerson);

@@ -1,8 +1,9 @@
-import { withId } from './person-edits';
+import { withId } from './identity';
+import { correctedEntry, toChangeText } from '../../model/corrected';
 import type { DraftPerson } from '../../model/draft';
-import type { EntryRecord, Person } from '../../model/entry';
+import type { Person } from '../../model/entry';
 import { fullName } from '../../model/parts';
-import type { JournalSource } from '../../model/source';
+import type { JournalEntry, JournalSource } from '../../model/source';
 import type { RecordedField, Template } from '../../model/template';
 import { plainWords, startsWordsOf } from '../typing/plain-words';
 
@@ -48,15 +49,22 @@ async function latestEntryIds(source: JournalSource, typed: string): Promise<str
 const cutsIdNumber = (fields: Template | RecordedField[]) =>
   fields.some(({ key, partial }) => key === 'idNumber' && partial);
 
-const signersIn = ({ signers, template, localDate }: EntryRecord): ReturningSigner[] =>
-  signers.map((person) => ({ person, lastSigned: localDate, idNumberCut: cutsIdNumber(template) }));
+function signersIn({ record, corrections }: JournalEntry): ReturningSigner[] {
+  const { signers, template, localDate } = correctedEntry(
+    record,
+    corrections.map((correction) => correction.record),
+  );
+  return signers
+    .filter(({ idMethod }) => idMethod !== 'none')
+    .map((person) => ({ person, lastSigned: localDate, idNumberCut: cutsIdNumber(template) }));
+}
 
 /** Earlier signers whose name has a word that starts as each typed one, as they last appeared. */
 export async function findReturningSigners(source: JournalSource, typed: string): Promise<ReturningSigner[]> {
   if (!isEnoughOfAName(typed)) return [];
   const entries = await Promise.all((await latestEntryIds(source, typed)).map((id) => source.entry(id)));
   const found = new Map<string, ReturningSigner>();
-  for (const signer of entries.flatMap((entry) => (entry ? signersIn(entry.record) : []))) {
+  for (const signer of entries.flatMap((entry) => (entry ? signersIn(entry) : []))) {
     const { idNumber, street } = signer.person;
     const name = fullName(signer.person);
     const identity = plainWords(`${name} ${idNumber ?? street ?? ''}`);
@@ -74,7 +82,18 @@ export function asReturning(
   // Four digits must not pass for a whole number.
   const idNumber = idNumberCut && !cutsIdNumber(template) ? undefined : person.idNumber;
   return {
-    ...withId({ ...blank, typed: { phone: person.phone, email: person.email } }, { ...person, idNumber }),
+    ...withId(
+      {
+        ...blank,
+        typed: {
+          phone: person.phone,
+          email: person.email,
+          protectedAddress: toChangeText(person.protectedAddress),
+          ...blank.typed,
+        },
+      },
+      { ...person, idNumber },
+    ),
     idMethod: person.idMethod === 'personal_knowledge' ? person.idMethod : 'id',
     copiedFrom: lastSigned,
   };

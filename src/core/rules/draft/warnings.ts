@@ -1,14 +1,19 @@
 import { findPerson } from './parts';
+import { groupBy } from '../../lists';
 import { formatDate } from '../../model/display';
 import type { Draft } from '../../model/draft';
 import type { EntryContent, Person } from '../../model/entry';
+import { dayOf, signedOn } from '../../model/occasion';
 import { fullName, peopleOf } from '../../model/parts';
 import { cautionsFor, expiredIdVerdict } from '../states';
+import { sameness } from '../typing/text';
 
 /** Something the notary must confirm before going on. None of them blocks an entry. */
 export interface Warning {
   title: string;
   message: string;
+  /** Warnings about the same thing are confirmed once, though their words may change. */
+  about?: string;
 }
 
 export function warningsAboutIdentity(
@@ -36,11 +41,39 @@ function warningsAboutCommission(
   return [{ title: 'Your commission has expired', message }];
 }
 
+/** Two people with one name, and nothing recorded that tells them apart. */
+function warningsAboutNamesakes(entry: EntryContent): Warning[] {
+  const marks = ['dob', 'idNumber', 'idIssued', 'idExpires'] as const;
+  const differ = (one: Person, other: Person) =>
+    marks.some((key) => one[key] && other[key] && one[key] !== other[key]);
+  return [...groupBy(peopleOf(entry), (person) => sameness(fullName(person))).values()].flatMap(
+    ([one, other]) =>
+      one && other && !differ(one, other)
+        ? {
+            title: 'Two people have the same name',
+            message: `${fullName(one)} is in this entry twice. Go on only if they are two people.`,
+          }
+        : [],
+  );
+}
+
+/** An ID or a commission is judged by the day of the act, however much later it is submitted. */
 export function warningsBeforeSubmit(draft: Draft, entry: EntryContent, today: string): Warning[] {
-  if (entry.declinedReason) return warningsAboutCommission(entry, today);
+  const day = entry.performed ? dayOf(entry.performed) : today;
+  if (entry.declinedReason) return warningsAboutCommission(entry, day);
+
+  const dayFor = (person: Person) => {
+    const own = signedOn(person);
+    return own && !draft.late ? dayOf(own) : day;
+  };
+  // A late entry's prints are on its paper lines, and a remote signer can give none.
+  const takesPrints = !draft.late && draft.mode !== 'remote';
   return [
-    ...warningsAboutCommission(entry, today),
-    ...peopleOf(entry).flatMap((person) => warningsAboutIdentity(person, draft, entry, today)),
-    ...cautionsFor(entry, today).filter(({ key }) => key === 'thumbprint' || key === 'fee'),
+    ...warningsAboutCommission(entry, day),
+    ...warningsAboutNamesakes(entry),
+    ...peopleOf(entry).flatMap((person) => warningsAboutIdentity(person, draft, entry, dayFor(person))),
+    ...cautionsFor(entry, day).filter(
+      ({ key }) => key === 'fee' || key === 'act' || (key === 'thumbprint' && takesPrints),
+    ),
   ];
 }

@@ -13,7 +13,8 @@ export interface FieldChange {
 }
 
 /** An entry without these would say nothing. */
-export const isFixed = ({ key }: TemplateField): boolean => key === 'signerName' || key === 'documentTitle';
+export const isFixed = ({ key }: Pick<TemplateField, 'key'>): boolean =>
+  key === 'signerName' || key === 'documentTitle';
 
 export const hasRoomForField = (template: Template): boolean =>
   template.filter(({ key }) => !isBuiltIn(key)).length < LIMITS.customFields;

@@ -132,10 +132,10 @@ test('a server restored from a backup gets back each change and deletion, though
 
 test('a damaged copy is replaced by a phone that has a good one, and not by one that has none', async () => {
   await server().database.query(
-    "UPDATE items SET sealed = overlay(sealed PLACING 'AAAAAAAA' FROM 9), position = 3 WHERE id = 'profile' AND notary_id = $1",
+    "UPDATE items SET sealed = overlay(sealed PLACING 'AAAAAAAA' FROM 9), position = 4 WHERE id = 'profile' AND notary_id = $1",
     [office.journal.notaryId],
   );
-  await server().database.query('UPDATE item_writes SET position = 3 WHERE notary_id = $1', [
+  await server().database.query('UPDATE item_writes SET position = 4 WHERE notary_id = $1', [
     office.journal.notaryId,
   ]);
   const replacement = await newPhone(office);

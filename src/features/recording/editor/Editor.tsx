@@ -1,41 +1,31 @@
 import { router } from 'expo-router';
-import { createRef, useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo, type ScrollView, type View } from 'react-native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 
 import type { Commission } from '@/core/model/entry';
 import type { Template } from '@/core/model/template';
 import type { OpenDraft } from '@/core/rules/draft/open-draft';
 import { isBlank } from '@/core/rules/draft/parts';
-import { Button, Column, Screen, useConfirm } from '@/design';
+import { Button, Screen, useConfirm } from '@/design';
+import { SignedDraftsBanner } from '@/features/journal/list/SignedDraftsBanner';
 import { goBack } from '@/navigation/go-back';
+import { useWhileHere } from '@/navigation/useWhileHere';
 import { useServices } from '@/providers/services';
 import { useShowFailure } from '@/providers/useShowFailure';
 
-import { ActSection } from './ActSection';
-import { AppointmentSection } from './details/AppointmentSection';
 import { DetailsSection } from './details/DetailsSection';
+import { OccasionGroup } from './details/OccasionGroup';
 import { DocumentsSection } from './documents/DocumentsSection';
-import { createEditing, EditingContext, newEditorView } from './editing';
+import { createEditing, EditingContext } from './editing';
+import { EditorLayers } from './EditorLayers';
+import { EditorMenu } from './EditorMenu';
 import { EditorFooter } from './finish/EditorFooter';
 import { Lapses } from './Lapses';
+import { OthersSection } from './people/OthersSection';
+import { SignersSection } from './people/SignersSection';
+import { useHabits } from './useHabits';
+import { newEditorView } from './view';
 import { DraftBanners } from '../drafts/DraftBanners';
-import { PeopleSection } from './people/PeopleSection';
-
-/** Leaves the heading above a field in view. */
-const SCROLL_MARGIN = 96;
-
-function newScroller() {
-  const scroll = createRef<ScrollView>();
-  const content = createRef<View>();
-  async function scrollTo(field: View) {
-    const animated = !(await AccessibilityInfo.isReduceMotionEnabled());
-    if (!content.current) return;
-    field.measureLayout(content.current, (_, top) =>
-      scroll.current?.scrollTo({ y: Math.max(0, top - SCROLL_MARGIN), animated }),
-    );
-  }
-  return { scroll, content, scrollTo };
-}
 
 interface EditorProps {
   open: OpenDraft;
@@ -43,41 +33,49 @@ interface EditorProps {
   commission: Commission;
 }
 
+/** A summary of the entry, in which each row opens a sheet. */
 export function Editor({ open, template, commission }: EditorProps) {
   const { clock } = useServices();
   const confirm = useConfirm();
   const showFailure = useShowFailure();
+  const scroller = useRef<ScrollView>(null);
   const [view] = useState(newEditorView);
-  const [{ scroll, content, scrollTo }] = useState(newScroller);
-  const [title] = useState(() => (isBlank(open.state.getState().draft) ? 'New entry' : 'Draft'));
+  const [opened] = useState(open.state.getState().draft);
+  const habits = useHabits(opened.id);
 
   const editing = useMemo(() => {
-    return createEditing({ open, view, template, commission, clock, confirm, showFailure, scrollTo });
-  }, [open, view, template, commission, clock, confirm, showFailure, scrollTo]);
+    return createEditing({ open, view, template, commission, habits, clock, confirm, showFailure });
+  }, [open, view, template, commission, habits, clock, confirm, showFailure]);
   useEffect(() => open.state.subscribe(editing.clearSolvedProblems), [open, editing]);
 
-  const saveAndLeave = () => open.save().then(() => router.dismissTo('/drafts'), editing.showFailure);
-
+  const leave = useWhileHere(() => router.dismissTo('/drafts'));
+  const actions = (
+    <>
+      <Button label="Save draft" variant="text" onPress={() => open.save().then(leave, showFailure)} />
+      <EditorMenu />
+    </>
+  );
+  // The fee is last, and is not to be locked unseen.
+  const footer = <EditorFooter onReady={() => scroller.current?.scrollToEnd({ animated: false })} />;
   return (
     <EditingContext value={editing}>
       <Screen
-        title={title}
+        title={isBlank(opened) ? 'New entry' : 'Draft'}
         onBack={goBack}
-        actions={<Button label="Save draft" variant="text" onPress={saveAndLeave} />}
-        footer={<EditorFooter />}
-        scrollRef={scroll}
+        actions={actions}
+        footer={footer}
+        scrollRef={scroller}
       >
-        <Column ref={content} collapsable={false} gap="xxl">
-          <Lapses />
-          <DraftBanners open={open} />
-          <ActSection />
-          <PeopleSection role="signer" />
-          <PeopleSection role="witness" />
-          <DocumentsSection />
-          <DetailsSection />
-          <AppointmentSection />
-        </Column>
+        <Lapses />
+        <DraftBanners open={open} />
+        {isBlank(opened) && <SignedDraftsBanner besides={opened.id} />}
+        <OccasionGroup />
+        <SignersSection />
+        <OthersSection />
+        <DocumentsSection />
+        <DetailsSection />
       </Screen>
+      <EditorLayers />
     </EditingContext>
   );
 }

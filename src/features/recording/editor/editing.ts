@@ -1,6 +1,6 @@
 import { createContext } from 'react';
-import { Keyboard, type View } from 'react-native';
-import { createStore, useStore } from 'zustand';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { today } from '@/core/model/display';
@@ -9,55 +9,55 @@ import type { Commission } from '@/core/model/entry';
 import type { Template } from '@/core/model/template';
 import type { Clock } from '@/core/ports/clock';
 import { signaturesOutdated } from '@/core/rules/draft/coverage';
+import type { Habits } from '@/core/rules/draft/habits';
 import type { OpenDraft } from '@/core/rules/draft/open-draft';
 import { findPerson, nameOf } from '@/core/rules/draft/parts';
 import { ENTRY, isAt, type Problem, type Spot } from '@/core/rules/draft/problems';
 import { readDraft } from '@/core/rules/draft/read';
 import type { Warning } from '@/core/rules/draft/warnings';
+import { withHabits } from '@/core/rules/draft/with-habits';
 import { listInWords } from '@/core/rules/states/wording';
 import { announce, type Question, type TextFieldHandle } from '@/design';
 import { useProvided } from '@/providers/useProvided';
 
-/** What the editor shows besides the draft. None of it is stored. */
-interface EditorView {
-  /** Those that Submit or Hand to signer last ran into, until each is put right. */
-  problems: Problem[];
-  /** The people and documents whose fields are showing. */
-  expandedIds: string[];
-  /** Waits here until its field is on the screen and has been scrolled to. */
-  scrollTarget?: Spot;
-  /** The messages of the warnings that the notary has confirmed. */
-  confirmed: string[];
-  /** The person whose scan the camera's permission stopped. */
-  cameraDeniedFor?: string;
-  submitting: boolean;
-}
-
-export const newEditorView = () =>
-  createStore<EditorView>(() => ({ problems: [], expandedIds: [], confirmed: [], submitting: false }));
+import type { EditorView, newEditorView, OpenSheet } from './view';
 
 interface EditingParts {
   open: OpenDraft;
   view: ReturnType<typeof newEditorView>;
   template: Template;
   commission: Commission;
+  habits: Habits;
   clock: Clock;
   confirm(question: Question): Promise<boolean>;
   showFailure(error: unknown): void;
-  scrollTo(field: View): void;
 }
 
-const signAgainQuestion = (people: DraftPerson[]): Question => ({
-  title: 'This needs a new signature',
-  message: `${listInWords(people.map(nameOf))} already signed. A signature covers only what was shown at the time, so they will have to sign again.`,
-  confirmLabel: 'Change and sign again',
-  cancelLabel: 'Leave it as signed',
-  risky: true,
-});
+function signAgainQuestion(people: DraftPerson[], after: Draft): Question {
+  const signed = `${listInWords(people.map(nameOf))} already signed.`;
+  const choices = { cancelLabel: 'Leave it as signed', risky: true };
+  if (after.mode === 'remote') {
+    const message = `${signed} A remote entry holds no signature from this phone.`;
+    return { title: 'Remove what was signed?', message, confirmLabel: 'Make it remote', ...choices };
+  }
+  const why = people.some(({ signing }) => signing?.signedOnPaper)
+    ? 'A paper line stands for a signature only in a late entry'
+    : 'A signature covers only what was shown at the time';
+  const message = `${signed} ${why}, so they will have to sign again.`;
+  return { title: 'This needs a new signature', message, confirmLabel: 'Change and sign again', ...choices };
+}
+
+/** The entry's fields that are asked under When and how. */
+export const WHEN_KEYS = ['lateReason', 'platform', 'recording', 'label'];
+const IN_THE_SUMMARY = ['signer', 'witness', 'subscribing_witness', 'documents', 'actTypeOther'];
+
+/** Place heads the summary, unless the notary put it after other details. */
+export const placeLeads = (template: Template): boolean =>
+  template.find(({ scope, enabled }) => scope === 'entry' && enabled)?.key === 'place';
 
 /** What every part of the editor can do to the draft and to the view of it. */
 export function createEditing(parts: EditingParts) {
-  const { open, view, template, commission, clock, confirm, showFailure } = parts;
+  const { open, view, template, commission, habits, clock, confirm, showFailure } = parts;
   const current = () => open.state.getState().draft;
   let asking = false;
 
@@ -70,49 +70,67 @@ export function createEditing(parts: EditingParts) {
     return answer;
   }
 
-  const read = (declinedReason?: string) =>
-    readDraft(current(), { template, commission, today: today(clock), declinedReason });
+  let filled: { from: Draft; draft: Draft } | undefined;
+  /** The draft with its habits filled in. Submit reads just what was on the screen. */
+  function shown(): Draft {
+    const from = current();
+    if (filled?.from !== from) filled = { from, draft: withHabits(from, habits, template, today(clock)) };
+    return filled.draft;
+  }
 
-  const setExpanded = (id: string, expanded: boolean) =>
-    view.setState(({ expandedIds }) => ({
-      expandedIds: [...expandedIds.filter((other) => other !== id), ...(expanded ? [id] : [])],
-    }));
+  const read = (declinedReason?: string, draft = shown()) =>
+    readDraft(draft, {
+      template,
+      commission,
+      today: today(clock),
+      clock,
+      ownRateCents: habits.ownRateCents,
+      declinedReason,
+    });
 
-  function reveal(spot: Spot) {
-    if (spot.ownerId !== ENTRY) setExpanded(spot.ownerId, true);
-    view.setState({ scrollTarget: spot });
+  /** Where a spot's field is, if not in the summary itself. */
+  function sheetAt({ ownerId: id, key }: Spot): OpenSheet | undefined {
+    if (findPerson(current(), id)) return key === 'signature' ? undefined : { name: 'person', id };
+    if (id !== ENTRY) return { name: 'document', id };
+    if (key === 'declinedReason') return { name: 'decline' };
+    if (IN_THE_SUMMARY.includes(key) || (key === 'place' && placeLeads(template))) return undefined;
+    return { name: WHEN_KEYS.includes(key) ? 'when' : 'details' };
   }
 
   return {
     ...parts,
     inputOwners: new Map<TextFieldHandle, string>(),
     current,
+    shown,
     read,
     ask,
-    setExpanded,
-    reveal,
+    sheetAt,
+    openSheet: (sheet: OpenSheet) => view.setState({ sheet }),
+    closeSheet: () => view.setState({ sheet: undefined }),
 
-    /** Takes effect before it returns, unless it would cost a signature: then the notary is asked first. */
-    async edit(edit: Edit): Promise<void> {
-      if (view.getState().submitting) return;
+    /** Resolves to whether it was made. That is at once, unless it would cost a signature and must be asked. */
+    async edit(edit: Edit): Promise<boolean> {
+      if (view.getState().submitting) return false;
       try {
-        const outdated = signaturesOutdated(edit(current())).flatMap(
-          ({ id }) => findPerson(current(), id) ?? [],
-        );
-        if (outdated.length === 0 || (await ask(signAgainQuestion(outdated)))) open.change(edit);
+        const after = edit(current());
+        const outdated = signaturesOutdated(after).flatMap(({ id }) => findPerson(current(), id) ?? []);
+        if (outdated.length > 0 && !(await ask(signAgainQuestion(outdated, after)))) return false;
+        open.change(edit);
+        return true;
       } catch (error) {
         showFailure(error);
+        return false;
       }
     },
 
     /** Resolves to whether the notary goes on despite them all. None is asked twice. */
     async settle(warnings: Warning[]): Promise<boolean> {
-      for (const { title, message } of warnings) {
+      for (const { title, message, about = message } of warnings) {
         const { confirmed } = view.getState();
-        if (confirmed.includes(message)) continue;
+        if (confirmed.includes(about)) continue;
         const labels = { confirmLabel: 'Continue anyway', cancelLabel: 'Go back' };
         if (!(await ask({ title, message, ...labels, risky: true }))) return false;
-        view.setState({ confirmed: [...confirmed, message] });
+        view.setState({ confirmed: [...confirmed, about] });
       }
       return true;
     },
@@ -121,8 +139,7 @@ export function createEditing(parts: EditingParts) {
       Keyboard.dismiss();
       // An error is spoken as it appears, which would leave a second refusal silent.
       if (problems[0] && view.getState().problems.length > 0) announce(problems[0].message);
-      view.setState({ problems });
-      if (problems[0]) reveal(problems[0]);
+      view.setState({ problems, sheet: problems[0] && sheetAt(problems[0]) });
     },
 
     clearSolvedProblems(): void {
@@ -144,9 +161,10 @@ export const useEditing = (): Editing => useProvided(EditingContext, 'an open dr
 
 /** Draws again only when the selected part changes, so a keystroke redraws one field. */
 export function useDraft<Part>(select: (draft: Draft) => Part): Part {
+  const { open, shown } = useEditing();
   return useStore(
-    useEditing().open.state,
-    useShallow(({ draft }) => select(draft)),
+    open.state,
+    useShallow(() => select(shown())),
   );
 }
 

@@ -7,10 +7,10 @@ const LATEST_ENTRIES = 30;
 const NO_HABITS = habitsOf([]);
 
 /** Read once for each visit to the editor, so that suggestions never move under a thumb. */
-export function useHabits(): Habits {
+export function useHabits(draftId: string): Habits {
   const journal = useJournal();
   const { data } = useQuery({
-    queryKey: ['habits'],
+    queryKey: ['habits', draftId],
     queryFn: async () =>
       habitsOf((await journal.entries({}, { order: 'newest', limit: LATEST_ENTRIES })).items),
     staleTime: Infinity,

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { parseLicenseBarcode, type LicenseReading } from '@/core/capture/license';
-import type { ScannedId } from '@/core/capture/scanned-id';
 import type { Template } from '@/core/model/template';
+import type { ScanDetails } from '@/core/rules/draft/identity';
 import { Button, EmptyState, ModalLayer, Screen, useDialogKeys } from '@/design';
 import { usePhone } from '@/providers/services';
 
@@ -18,7 +18,7 @@ const NO_CAMERA: LicenseReading = {
 interface ScanIdProps {
   template: Template;
   /** For an expired ID, this is also the notary's confirmation. */
-  onAccept(id: ScannedId): void;
+  onAccept(id: ScanDetails): void;
   onManual(cameraDenied: boolean): void;
   onCancel(): void;
 }

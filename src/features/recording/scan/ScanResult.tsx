@@ -1,9 +1,10 @@
 import type { License } from '@/core/capture/license';
-import { scannedId, type ScannedId } from '@/core/capture/scanned-id';
+import { scannedId } from '@/core/capture/scanned-id';
 import { formatDate, today } from '@/core/model/display';
 import { personFacts } from '@/core/model/facts';
 import { fullName } from '@/core/model/parts';
 import { snapshotOf, type Template } from '@/core/model/template';
+import type { ScanDetails } from '@/core/rules/draft/identity';
 import { expiredIdVerdict } from '@/core/rules/states';
 import { Banner, Button, Card, Facts, IconTile, Row, Screen, Text } from '@/design';
 import { useStateCode } from '@/providers/journal';
@@ -12,7 +13,7 @@ import { useServices } from '@/providers/services';
 interface ScanResultProps {
   license: License;
   template: Template;
-  onAccept(id: ScannedId): void;
+  onAccept(id: ScanDetails): void;
   onRescan(): void;
   onCancel(): void;
 }
@@ -33,7 +34,7 @@ export function ScanResult({ license, template, onAccept, onRescan, onCancel }: 
       <Button
         label={expired ? 'Continue with expired ID' : 'Use these details'}
         variant={expired ? 'danger' : 'filled'}
-        onPress={() => onAccept(id)}
+        onPress={() => onAccept({ ...id, expired: !!expired })}
       />
       <Button label="Scan again" variant="text" onPress={onRescan} />
     </>

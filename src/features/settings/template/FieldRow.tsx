@@ -1,4 +1,5 @@
 import { RowButton } from '@/components/reorder/RowButton';
+import { describe, isField } from '@/core/model/fields/values';
 import type { TemplateField } from '@/core/model/template';
 import { rulesOf } from '@/core/rules/states';
 import { fieldRule, rulesBrokenBy } from '@/core/rules/states/field-rules';
@@ -17,7 +18,10 @@ function statusOf(code: string, field: TemplateField): string {
 
   const required = rule.required ? `Required in ${state}` : 'Required';
   const need = field.required ? required : 'Optional';
-  return field.partial ? `${need} · ${PARTIAL_FORMS[field.key]}` : need;
+  const only = isField(field.key) && describe(field.key).only;
+  return [need, field.partial && PARTIAL_FORMS[field.key], only && `Only for ${only}`]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 interface FieldRowProps {

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useDiscardQuestion } from '@/components/fields/useDiscardQuestion';
 import type { TemplateField } from '@/core/model/template';
 import { parseFieldName, type FieldScope } from '@/core/rules/template/editing';
-import { Button, ChoiceChips, ListGroup, Sheet, SwitchRow, TextField, useToast } from '@/design';
+import { Button, ChoiceList, ListGroup, Sheet, SwitchRow, TextField, useToast } from '@/design';
 import { useServices } from '@/providers/services';
 
 import type { TemplateEditor } from './useTemplateEditor';
 
-const SCOPES = { entry: 'Once per entry', signer: 'For each signer' };
+const SCOPES = { entry: 'Once per entry', signer: 'For each signer', document: 'For each document' };
 
 interface OwnFieldSheetProps {
   editor: TemplateEditor;
@@ -58,14 +58,14 @@ export function OwnFieldSheet({ editor, field, onClose }: OwnFieldSheetProps) {
       <TextField
         autoFocus
         label="Field name"
-        hint="Such as Loan number or Interpreter"
+        hint="Such as Loan number or Parcel number"
         value={name}
         error={tried ? error : undefined}
         onChangeText={setName}
       />
       {!field && (
         <>
-          <ChoiceChips<FieldScope> label="Ask it" options={SCOPES} value={scope} onChange={setScope} />
+          <ChoiceList<FieldScope> label="Ask it" options={SCOPES} value={scope} onChange={setScope} />
           <ListGroup>
             <SwitchRow label="Required" value={required} onChange={setRequired} />
           </ListGroup>

@@ -121,10 +121,10 @@ test('an entry goes from a scan, a signature and a thumbprint to locked', async 
   await fill('Document titles', 'Grant Deed');
   await expectScreen('Add documents');
   await tap('Add 1 document');
+  await tap('State maximum $15.00');
   act(
     () => void DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 900, height: 300 } }),
   );
-  await fill('Notarial fee', '15');
   expect(screen.queryByText('Submit')).toBeNull();
   await tap('Done typing');
   act(() => void DeviceEventEmitter.emit('keyboardDidHide', {}));

@@ -2,10 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { newDraft } from '../../../model/draft';
 import { DEFAULT_TEMPLATE } from '../../../model/template';
+import { faultIn } from '../../check-entry';
 import { addSigning } from '../coverage';
-import { addTitles } from '../document-edits';
-import { addScanned, changePerson, newPerson } from '../person-edits';
+import { addTitles, assignParty } from '../document-edits';
+import { withScan } from '../identity';
+import { findPerson, partiesOf } from '../parts';
+import { addPerson, changePerson, newPerson } from '../person-edits';
 import { readDraft } from '../read';
+import { addScanned, matchOf } from '../scanning';
 
 export const TODAY = '2027-01-07';
 export const [JANE, ROBERT, NURSE] = [randomUUID(), randomUUID(), randomUUID()];
@@ -32,7 +36,17 @@ export const image = (type = 'image/svg+xml') => ({ key: randomUUID(), sha256: '
 export const edited = (draft, ...edits) => edits.reduce((result, edit) => edit(result), draft);
 export const drafted = (...edits) => edited(newDraft(randomUUID()), ...edits);
 
-export const scan = (id, details, role = 'signer') => addScanned(newPerson(id, role), details, TODAY);
+export const matchFor = (draft, details, role = 'signer', targetId?) =>
+  matchOf(draft, withScan(newPerson(randomUUID(), role), details, TODAY), findPerson(draft, targetId));
+/** Where the notary would be asked, the answer is "someone else". */
+export const scan =
+  (id, details, role = 'signer') =>
+  (draft) =>
+    addScanned(matchFor(draft, details, role).holder ?? newPerson(id, role), details, TODAY)(draft);
+export const named = (id, firstName, lastName, role = 'signer') =>
+  addPerson({ ...newPerson(id, role), typed: { firstName, lastName } });
+export const assignSigner = (documentId, signerId, assigned) => (draft) =>
+  assignParty(documentId, partiesOf(findPerson(draft, signerId))[0], assigned)(draft);
 export const titled = (...titles) =>
   addTitles(
     titles.map((title) => ({ title })),
@@ -70,3 +84,13 @@ export const read = (draft, { state = 'NY', commissionExpiry = '2029-01-01', ...
     today: TODAY,
     ...more,
   });
+
+export const typing = (slotOf, texts) => (draft) =>
+  edited(draft, ...Object.entries(texts).map(([key, text]) => slotOf(key).write(text)));
+
+/** What Submit would lock. */
+export function locked(draft, circumstances?) {
+  const { content, problems } = read(draft, circumstances);
+  expect([...problems, faultIn(content)]).toEqual([undefined]);
+  return content;
+}

@@ -1,45 +1,34 @@
 import type { Amounts, EntryContent } from '../../../model/entry';
 import { parseMiles, parseMoney, parseStamps } from '../../typing/amounts';
-import { parseLine, parseNote } from '../../typing/text';
-import { parseNotarialFee } from '../fees';
-import { fieldsIn } from '../fields';
+import type { Fees } from '../fees';
+import { entrySituation, fieldsFor } from '../fields';
 import { checkerFor, ENTRY } from '../problems';
+import { entrySlots } from '../slots';
+import { readField } from './fields';
 import type { DraftReading } from './reading';
 
-type Details = Pick<EntryContent, 'place' | 'notes' | 'amounts' | 'customValues'>;
+type Details = Partial<EntryContent> & Pick<EntryContent, 'amounts' | 'customValues'>;
 
-/** The template's fields for the entry as a whole. A declined act earns no notarial fee and uses no stamp. */
-export function readDetails({ draft, template, declined, problems }: DraftReading): Details {
+/** The fields of the entry as a whole. A declined entry earns no notarial fee and uses no stamp. */
+export function readDetails(fees: Fees, reading: DraftReading): Details {
+  const { draft, template, declined, problems } = reading;
   const { typed } = draft;
-  const { read } = checkerFor(ENTRY, problems);
+  const { read, flag } = checkerFor(ENTRY, problems);
   const amounts: Amounts = {};
   const details: Details = { amounts, customValues: {} };
 
-  for (const { key, label, required } of fieldsIn(template, 'entry')) {
-    const requiredAs = required && label;
-    switch (key) {
-      case 'place':
-        details.place = read(key, parseLine(typed.place), requiredAs);
-        break;
-      case 'fees':
-        if (!declined) amounts.feeCents = read('fee', parseNotarialFee(draft), required && 'Notarial fee');
-        amounts.travelFeeCents = read('travelFee', parseMoney(typed.travelFee));
-        amounts.otherFeeCents = read('otherFee', parseMoney(typed.otherFee));
-        break;
-      case 'mileage':
-        amounts.mileageTenths = read(key, parseMiles(typed.mileage), requiredAs);
-        break;
-      case 'stamps':
-        if (!declined)
-          amounts.stampCount = read(key, parseStamps(typed.stamps), required && 'The stamp count');
-        break;
-      case 'notes':
-        details.notes = read(key, parseNote(typed.notes), required && 'A note');
-        break;
-      default: {
-        const value = read(key, parseLine(draft.customValues[key]), requiredAs);
-        if (value) details.customValues[key] = value;
-      }
+  for (const field of fieldsFor(template, 'entry', entrySituation(draft))) {
+    const required = field.required && !declined;
+    readField(details, field, entrySlots, reading);
+    if (field.key === 'fees') {
+      if (fees.error) flag(fees.error.key, fees.error.message);
+      else amounts.feeCents = read('jobFee', { value: fees.notarialCents }, required && 'The fee');
+      amounts.otherFeeCents = declined ? read('otherFee', parseMoney(typed.otherFee)) : fees.otherCents;
+      amounts.travelFeeCents = read('travelFee', parseMoney(typed.travelFee));
+    } else if (field.key === 'mileage') {
+      amounts.mileageTenths = read('mileage', parseMiles(typed.mileage), required && field.label);
+    } else if (field.key === 'stamps' && !declined) {
+      amounts.stampCount = read('stamps', parseStamps(typed.stamps), required && 'The stamp count');
     }
   }
   return details;

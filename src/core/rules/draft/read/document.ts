@@ -1,43 +1,63 @@
 import type { DraftDocument } from '../../../model/draft';
-import type { EntryDocument } from '../../../model/entry';
-import type { TemplateField } from '../../../model/template';
-import { parseMoney, parsePages } from '../../typing/amounts';
-import { parseDate } from '../../typing/date';
+import type { ActDetails, EntryDocument } from '../../../model/entry';
+import { parseMoney } from '../../typing/amounts';
 import { parseLine } from '../../typing/text';
-import { fieldsIn } from '../fields';
-import { actTypeOf, kindOf, peopleIn, signersOf } from '../parts';
+import { documentSituation, fieldsFor } from '../fields';
+import { actTypeOf, isDeclined, kindOf, partiesOn, peopleIn } from '../parts';
 import { checkerFor } from '../problems';
+import { documentSlots } from '../slots';
+import { readField } from './fields';
 import type { DraftReading } from './reading';
+
+export interface Lines {
+  /** What each capacity says, by its id. */
+  capacities: Map<string, Partial<ActDetails>>;
+  /** In the order of the acts. */
+  fees?: number[];
+}
 
 export function readDocument(
   document: DraftDocument,
-  { draft, template, declined, problems }: DraftReading,
+  { capacities, fees }: Lines,
+  whole: DraftReading,
 ): EntryDocument {
-  const { id, typed } = document;
+  const { draft, template, problems } = whole;
+  const { id, typed, oral, undated } = document;
   const { read, flag } = checkerFor(id, problems);
+  const parties = partiesOn(draft, document);
+  const refused = parties.filter((party) => isDeclined(document, party));
+  const reading = {
+    ...whole,
+    declined: whole.declined || (refused.length > 0 && refused.length === parties.length),
+  };
 
-  function readField({ key, label, required }: TemplateField): Partial<EntryDocument> {
-    if (key === 'documentTitle') return { title: read('title', parseLine(typed.title), label) };
-    if (key === 'documentDate') {
-      return { docDate: read('docDate', parseDate(typed.docDate), required && !document.undated && label) };
-    }
-    const pages = read('pages', parsePages(typed.pages), required && 'The number of pages');
-    if (pages === 0) flag('pages', 'A document has at least one page.');
-    return { pages };
+  const details: Partial<EntryDocument> = {};
+  const exceptions = {
+    docDate: (text?: string) => (undated && !text?.trim() ? { value: undefined, waived: true } : undefined),
+  };
+  for (const field of fieldsFor(template, 'document', documentSituation(document))) {
+    readField(details, field, documentSlots(id), reading, exceptions);
   }
-
-  const details: Partial<EntryDocument> = Object.assign({}, ...fieldsIn(template, 'document').map(readField));
-  const signerIds = signersOf(draft, document).map((signer) => signer.id);
-  if (signerIds.length === 0 && peopleIn(draft, 'signer').length > 0) {
+  if (!reading.declined) read('actFee', parseMoney(typed.actFee));
+  if (parties.length === 0 && peopleIn(draft, 'signer').length > 0)
     flag('signers', 'Choose who signs this document.');
-  }
-  const feeCents = declined ? undefined : read('actFee', parseMoney(typed.actFee));
+  const declinedReason =
+    refused.length > 0
+      ? read('declinedReason', parseLine(typed.declinedReason), !whole.declined && 'The reason for declining')
+      : undefined;
+
+  const acts = parties.map((party, at) => ({
+    signerId: party.signer.id,
+    ...capacities.get(party.id),
+    ...(refused.includes(party) ? { declinedReason } : { feeCents: fees?.[at] }),
+  }));
   return {
     ...details,
     id,
     title: details.title ?? '',
+    oral,
     actType: actTypeOf(draft, document),
     kind: kindOf(document),
-    acts: signerIds.map((signerId) => ({ signerId, feeCents })),
+    acts,
   };
 }

@@ -1,95 +1,145 @@
-import type { DraftPerson, IdDateKey, PersonTextKey } from '../../../model/draft';
+import type { DraftPerson, IdDateKey } from '../../../model/draft';
 import type { Person } from '../../../model/entry';
-import type { TemplateField } from '../../../model/template';
-import { stateNamed } from '../../states';
+import type { IdMethod } from '../../../model/vocabulary';
 import { parseDate } from '../../typing/date';
-import type { Parsed } from '../../typing/parsed';
-import { parseLine } from '../../typing/text';
-import { fieldsFor } from '../fields';
-import { documentsOf } from '../parts';
+import { parseLine, sameness } from '../../typing/text';
+import { fieldOf, fieldsFor, personSituation } from '../fields';
+import { agreeOn, hasIdDetails, mayBeForeign } from '../identity';
+import {
+  documentsBroughtBy,
+  excusedFromSigning,
+  identifies,
+  isTurnedAway,
+  lacksWitness,
+  nameOf,
+  servedBy,
+} from '../parts';
 import { checkerFor } from '../problems';
+import { personSlots } from '../slots';
+import { readField, type Exceptions } from './fields';
 import type { DraftReading } from './reading';
 
-/** Anything that is not a state stays as typed: the address or the ID may be foreign. */
-const asStateCode = (text: string | undefined) => text && (stateNamed(text) ?? text);
-
-function parsePastDate(typed: string | undefined, today: string): Parsed<string> {
-  const date = parseDate(typed);
-  return date.value && date.value > today ? { error: 'This date is in the future.' } : date;
+/** Someone who was declined is identified only by what they showed that day. */
+function methodShown(person: DraftPerson, { draft }: DraftReading): IdMethod {
+  const { idMethod, copiedFrom, identifiedAgain, source, idType, idPhoto } = person;
+  if (lacksWitness(draft, person)) return 'none';
+  if (copiedFrom && (idMethod === 'id' || idMethod === 'personal_knowledge'))
+    return identifiedAgain ? idMethod : 'none';
+  const blank = source === 'manual' && !idType && !idPhoto && !hasIdDetails(person);
+  return idMethod === 'id' && blank ? 'none' : idMethod;
 }
 
-function parseExpiry({ idIssued, idExpires }: DraftPerson['typed']): Parsed<string> {
-  const [issued, expires] = [parseDate(idIssued), parseDate(idExpires)];
-  const reversed = issued.value && expires.value && expires.value < issued.value;
-  return reversed ? { error: 'This is before the ID was issued.' } : expires;
+function exceptionsFor(person: DraftPerson, today: string): Exceptions {
+  const dateOf = (field: IdDateKey | 'dob') => ({
+    ...parseDate(person.typed[field], {
+      field,
+      today,
+      foreignId: person.idMethod === 'id' && mayBeForeign(person),
+    }),
+    waived: person.undated?.some((date) => date === field),
+  });
+  const pastDate = (field: 'dob' | 'idIssued') => () => {
+    const date = dateOf(field);
+    return date.value && date.value > today ? { error: 'This date is in the future.' } : date;
+  };
+  return {
+    dob: pastDate('dob'),
+    idIssued: pastDate('idIssued'),
+    idExpires() {
+      const [issued, expires] = [dateOf('idIssued'), dateOf('idExpires')];
+      const reversed = issued.value && expires.value && expires.value < issued.value;
+      return reversed ? { error: 'This is before the ID was issued.' } : expires;
+    },
+    // Georgia issues passports too, and Western Australia is WA.
+    idIssuer: (text) => (person.idType && mayBeForeign(person) ? parseLine(text) : undefined),
+    region: (text) => (person.typed.country?.trim() ? parseLine(text) : undefined),
+    idType: () => ({ value: person.idType }),
+    idPhoto: () => ({ value: person.idPhoto }),
+    thumbprint: () => ({ value: person.thumbprint }),
+    noThumbprintReason: () => ({ value: person.noThumbprintReason }),
+  };
 }
 
-export function readPerson(
+/** How the ID was read, and what else the app knows of it. */
+function aboutTheId(person: DraftPerson, read: Partial<Person>, { template }: DraftReading): Partial<Person> {
+  const notOnId = person.undated?.filter((date) => !read[date] && fieldOf(template, date));
+  return {
+    source: person.copiedFrom ? 'copied' : person.source,
+    idCheck: person.idCheck,
+    idExpired: read.idExpires ? undefined : person.idExpired,
+    notOnId: notOnId?.length ? notOnId : undefined,
+  };
+}
+
+function flagWhatIsLacking(
   person: DraftPerson,
-  { draft, template, today, declined, problems }: DraftReading,
-): Person {
-  const { id, role, idMethod, typed, signing } = person;
-  const { read, flag } = checkerFor(id, problems);
-  const text = (key: PersonTextKey, requiredAs?: string | false) =>
-    read(key, parseLine(typed[key]), requiredAs);
-  const customValues: Person['customValues'] = {};
-
-  function readField({ key, label, required, partial }: TemplateField): Partial<Person> {
-    const requiredAs = required && label;
-    const requiredOnId = (date: IdDateKey) => !person.undated?.includes(date) && requiredAs;
-    switch (key) {
-      case 'signerName':
-        return {
-          firstName: text('firstName'),
-          middleName: text('middleName'),
-          lastName: text('lastName', 'Last name'),
-        };
-      case 'address':
-        return {
-          street: text('street', required && !partial && 'Street'),
-          city: text('city', required && 'City'),
-          region: asStateCode(text('region')),
-          postal: text('postal'),
-        };
-      case 'dob':
-        return { dob: read(key, parsePastDate(typed.dob, today), requiredAs) };
-      case 'idIssued':
-        return { idIssued: read(key, parsePastDate(typed.idIssued, today), requiredOnId(key)) };
-      case 'idExpires':
-        return { idExpires: read(key, parseExpiry(typed), requiredOnId(key)) };
-      case 'idType':
-        return { idType: read(key, { value: person.idType }, requiredAs) };
-      case 'idPhoto':
-        return { idPhoto: read(key, { value: person.idPhoto }, requiredAs) };
-      case 'idIssuer': {
-        // Georgia issues passports too.
-        const issuer = text(key, requiredAs);
-        return { idIssuer: person.idType === 'passport' ? issuer : asStateCode(issuer) };
-      }
-      case 'idNumber':
-      case 'phone':
-      case 'email':
-        return { [key]: text(key, requiredAs) };
-      case 'thumbprint':
-        if (required && signing && !person.thumbprint && !person.noThumbprintReason) {
-          flag('signature', 'A thumbprint, or the reason for none, is required.');
-        }
-        return { thumbprint: person.thumbprint, noThumbprintReason: person.noThumbprintReason };
-      default: {
-        const value = read(key, parseLine(person.customValues[key]), requiredAs);
-        if (value) customValues[key] = value;
-        return {};
-      }
-    }
+  printRequired: boolean,
+  { draft, declined, problems }: DraftReading,
+) {
+  const { flag } = checkerFor(person.id, problems);
+  const { role, signing } = person;
+  const isSame = (other: DraftPerson) =>
+    (['firstName', 'lastName', 'idNumber'] as const).every((key) => agreeOn(key, person, other));
+  if (person.typed.idNumber?.trim() && draft.people.find(isSame)?.id !== person.id) {
+    flag('person', `${nameOf(person)} is in this entry twice. Remove one.`);
   }
+  if (declined) return;
 
-  const details: Partial<Person> = Object.assign({}, ...fieldsFor(template, person).map(readField));
-  if (!declined) {
-    const leftOut =
-      role === 'signer' && draft.documents.length > 0 && documentsOf(draft, person).length === 0;
-    if (leftOut) flag('documents', 'Give this signer a document, or remove them.');
-    else if (!signing) flag('signature', 'A signature is required.');
+  if (role !== 'signer' && servedBy(draft, person).length === 0) {
+    flag(
+      'forIds',
+      identifies(role)
+        ? 'This witness identifies nobody. Say how a signer is identified, or remove them.'
+        : 'Choose whom they are there for.',
+    );
   }
-  const source = idMethod === 'id' ? person.source : 'manual';
-  return { ...details, ...signing, id, idMethod, source, customValues, lastName: details.lastName ?? '' };
+  if (role === 'signer' && draft.documents.length > 0 && documentsBroughtBy(draft, person).length === 0) {
+    flag('documents', 'Give this signer a document, or remove them.');
+  } else if (!signing && !excusedFromSigning(draft, person)) {
+    flag(
+      'signature',
+      draft.late ? 'A photo of the line that they signed is required.' : 'A signature is required.',
+    );
+  } else if (
+    printRequired &&
+    signing &&
+    !signing.signedOnPaper &&
+    !person.thumbprint &&
+    !person.noThumbprintReason
+  ) {
+    flag('thumbprint', 'A thumbprint, or the reason for none, is required.');
+  }
+}
+
+export function readPerson(entered: DraftPerson, whole: DraftReading): Person {
+  const { draft, template, today } = whole;
+  const reading = { ...whole, declined: whole.declined || isTurnedAway(draft, entered) };
+  const person = reading.declined ? { ...entered, idMethod: methodShown(entered, reading) } : entered;
+  const { id, role, idMethod, signing } = person;
+
+  const fields = fieldsFor(template, 'signer', personSituation(draft, person));
+  const read: Partial<Person> = {};
+  const exceptions = exceptionsFor(person, today);
+  for (const field of fields) readField(read, field, personSlots(id), reading, exceptions);
+  flagWhatIsLacking(
+    person,
+    fields.some(({ key, required }) => key === 'thumbprint' && required),
+    reading,
+  );
+
+  const forIds = servedBy(draft, person).map((served) => served.id);
+  return {
+    customValues: {},
+    source: 'manual',
+    ...read,
+    ...(idMethod === 'id' && aboutTheId(person, read, reading)),
+    ...signing,
+    ...(signing?.signedOnPaper && { signedAt: draft.late?.at }),
+    ...(signing?.signedAs &&
+      sameness(signing.signedAs) === sameness(nameOf(person)) && { signedAs: undefined }),
+    ...(role !== 'signer' && { role, forIds: forIds.length > 0 ? forIds : undefined }),
+    id,
+    idMethod,
+    lastName: read.lastName ?? '',
+  };
 }

@@ -1,6 +1,7 @@
 import { entryContent } from '../../../model/entry';
 import { actsOf } from '../../../model/parts';
 import {
+  assignSigner,
   closing,
   drafted,
   edited,
@@ -17,10 +18,10 @@ import {
   titled,
   walkIn,
 } from '../__tests__/drafts';
-import { assignSigner, changeDocuments, dateTheRest, pickActType } from '../document-edits';
+import { changeDocuments, dateTheRest, pickActType } from '../document-edits';
 import { addPerson, changePerson, newPerson } from '../person-edits';
 import { ENTRY } from '../problems';
-import { customEntrySlot, customPersonSlot, documentSlot, entrySlot, personSlot } from '../slots';
+import { documentSlot, entrySlot, ownSlot, personSlot } from '../slots';
 
 const by = (...ids) => ids.map((signerId) => ({ signerId }));
 const keysOf = ({ problems }) => problems.map(({ key }) => key);
@@ -67,7 +68,7 @@ test('what people really type comes out clean', () => {
 });
 
 test.each([
-  [personSlot(JANE, 'idExpires'), '3/7/31', 'Write the year with four digits.'],
+  [personSlot(JANE, 'idExpires'), '2/30/2031', 'There is no such date. Write it as month/day/year.'],
   [personSlot(JANE, 'idExpires'), '1/1/2020', 'This is before the ID was issued.'],
   [personSlot(JANE, 'idIssued'), '1/8/2027', 'This date is in the future.'],
   [personSlot(JANE, 'lastName'), ' ', 'Last name is required.'],
@@ -104,17 +105,17 @@ test('required fields are missed in the order of the screen, the notary’s own 
     'signature',
     'docDate',
     'Loan number',
-    'fee',
+    'jobFee',
   ]);
 
   const { content, problems } = read(
     edited(
       draft,
-      customPersonSlot(JANE, 'Capacity').write('Trustee'),
+      ownSlot(JANE, 'Capacity').write('Trustee'),
       personSlot(JANE, 'phone').write('555-0100'),
       sign(JANE),
       dateTheRest(),
-      customEntrySlot('Loan number').write('88-1'),
+      ownSlot(ENTRY, 'Loan number').write('88-1'),
       entrySlot('fee').write('0'),
     ),
     { template },
@@ -137,7 +138,7 @@ test('a date that the ID does not carry cannot be required', () => {
 
 test('a required thumbprint is met by a print or by the reason for none', () => {
   const template = templateWith({ thumbprint: { required: true } });
-  expect(keysOf(read(walkIn(), { template }))).toEqual(['signature']);
+  expect(keysOf(read(walkIn(), { template }))).toEqual(['thumbprint']);
   expect(keysOf(read(walkIn(sign(JANE, { noThumbprintReason: 'Bandaged' })), { template }))).toEqual([]);
 });
 
@@ -175,7 +176,7 @@ test('credible witnesses must be there and sign, and are recorded apart from the
 });
 
 test('a witness who identifies nobody is not recorded as one', () => {
-  expect(keysOf(read(walkIn(scan(NURSE, ROBERTS_ID, 'witness'), sign(NURSE))))).toEqual(['witness']);
+  expect(keysOf(read(walkIn(scan(NURSE, ROBERTS_ID, 'witness'), sign(NURSE))))).toEqual(['forIds']);
 });
 
 test('an act of another type needs its name, which goes when no act uses it', () => {

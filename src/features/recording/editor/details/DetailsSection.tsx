@@ -1,64 +1,79 @@
-import { AmountField } from '@/components/fields/AmountField';
-import type { TemplateField } from '@/core/model/template';
-import { fieldsIn } from '@/core/rules/draft/fields';
-import { customEntrySlot, entrySlot } from '@/core/rules/draft/slots';
-import { Card, Section } from '@/design';
+import { formatCount, formatMiles, formatMoney } from '@/core/model/display';
+import type { Draft } from '@/core/model/draft';
+import { entrySlot } from '@/core/rules/draft/slots';
+import { listInWords } from '@/core/rules/states/wording';
+import { parseMiles, parseMoney, parseStamps } from '@/core/rules/typing/amounts';
+import { cleanLine } from '@/core/rules/typing/text';
+import { ActionRow, Button, ListGroup, ListRow, Pill, Section } from '@/design';
 
-import { useEditing } from '../editing';
-import { Fields, SlotField, SlotTextField } from '../Field';
-import { NotarialFeeField } from './NotarialFeeField';
-import { PlaceField } from './PlaceField';
+import { useDraft, useEditing } from '../editing';
+import { detailFields, detailsTitle } from './DetailsSheet';
+import { useFeeOffers } from './FeeRows';
+import { useFees } from './useFees';
+import { useProblemOf } from '../inputs/useSlot';
 
-const AMOUNTS = {
-  travelFee: 'travelFeeCents',
-  otherFee: 'otherFeeCents',
-  mileage: 'mileageTenths',
-  stamps: 'stampCount',
-} as const;
+const LONGEST_MENTION = 40;
 
-/** The template's fields for the entry as a whole, in the notary's order. */
+const shortened = (text: string) =>
+  text.length > LONGEST_MENTION ? `${text.slice(0, LONGEST_MENTION)}…` : text;
+
+/** A few words on what a field holds, if it holds anything. */
+function mentionOf({ typed, customValues }: Draft, key: string, label: string) {
+  const inWords = ({ value }: { value?: number }, show: (amount: number) => string) =>
+    value !== undefined && show(value);
+  if (key === 'fees') return inWords(parseMoney(typed.travelFee), (cents) => `${formatMoney(cents)} travel`);
+  if (key === 'mileage') return inWords(parseMiles(typed.mileage), (tenths) => `${formatMiles(tenths)} mi`);
+  if (key === 'stamps') return inWords(parseStamps(typed.stamps), (count) => formatCount(count, 'stamp'));
+  const text = cleanLine({ ...typed, ...customValues }[key]);
+  return text && `${label}: ${shortened(text)}`;
+}
+
+/** One row for the fee and the entry's other fields, which its sheet has in the notary's order. */
 export function DetailsSection() {
-  const fields = fieldsIn(useEditing().template, 'entry');
+  const { template, current, edit, openSheet, sheetAt } = useEditing();
+  const fields = detailFields(template);
+  const charges = fields.some(({ key }) => key === 'fees');
+  const { totalCents, split, error } = useFees();
+  const mentions = useDraft((draft) => fields.map(({ key, label }) => mentionOf(draft, key, label)));
+  const usual = useDraft(({ typed }) => typed.jobFee !== current().typed.jobFee);
+  const problem = useProblemOf((spot) => sheetAt(spot)?.name === 'details');
   if (fields.length === 0) return null;
+
+  const others = fields.filter(({ key }) => key !== 'fees').map(({ label }) => label);
+  const fee = totalCents === undefined ? 'No fee entered' : formatMoney(totalCents);
   return (
-    <Section title="Details">
-      <Card>
-        <Fields>
-          {fields.map((field) => (
-            <DetailField key={field.key} field={field} />
-          ))}
-        </Fields>
-      </Card>
+    <Section title={detailsTitle(template)}>
+      <ListGroup>
+        <ListRow
+          testID="details"
+          strong={totalCents !== undefined}
+          label={charges ? fee : listInWords(others)}
+          detail={
+            [split, ...mentions].filter(Boolean).join(' · ') || (charges ? others.join(' · ') : undefined)
+          }
+          error={problem ?? error}
+          status={usual && <Pill label="Usual" />}
+          onPress={() => openSheet({ name: 'details' })}
+        />
+        {charges && totalCents === undefined && !error && (
+          <QuickFees onPick={(cents) => edit(entrySlot('jobFee').write(formatMoney(cents)))} />
+        )}
+      </ListGroup>
     </Section>
   );
 }
 
-function DetailField({ field: { key, label, required } }: { field: TemplateField }) {
-  switch (key) {
-    case 'place':
-      return <PlaceField label={label} required={required} />;
-    case 'fees':
-      return (
-        <>
-          <NotarialFeeField required={required} />
-          <Amount textKey="travelFee" />
-          <Amount textKey="otherFee" />
-        </>
-      );
-    case 'mileage':
-    case 'stamps':
-      return <Amount textKey={key} required={required} />;
-    case 'notes':
-      return <SlotTextField slot={entrySlot(key)} label={label} required={required} multiline />;
-    default:
-      return <SlotTextField slot={customEntrySlot(key)} label={label} required={required} />;
-  }
-}
-
-function Amount({ textKey, required }: { textKey: keyof typeof AMOUNTS; required?: boolean }) {
+function QuickFees({ onPick }: { onPick(cents: number): void }) {
+  const offers = useFeeOffers();
+  if (offers.length === 0) return null;
+  // Two fit on a line: the likeliest, and no charge.
   return (
-    <SlotField slot={entrySlot(textKey)} half>
-      {(typing) => <AmountField amount={AMOUNTS[textKey]} required={required} {...typing} />}
-    </SlotField>
+    <ActionRow>
+      {offers
+        .filter((_, at) => at === 0 || at === offers.length - 1)
+        .map(({ label, cents }) => (
+          <Button key={label} label={label} variant="text" onPress={() => onPick(cents)} />
+        ))}
+    </ActionRow>
   );
 }

@@ -1,24 +1,22 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
-import { LIMITS } from '@/core/limits';
+import { OfferTicks } from '@/components/fields/OfferTicks';
 import { formatCount } from '@/core/model/display';
-import type { DocumentPackage } from '@/core/model/settings';
+import type { Edit } from '@/core/model/draft';
+import { addOralOath, addTitles } from '@/core/rules/draft/document-edits';
+import { titleOf } from '@/core/rules/draft/parts';
 import {
   completeTitle,
+  needsPreview,
   offersFromText,
-  startersToOffer,
   tickedDocuments,
-  type PackageDocument,
+  type Offer,
 } from '@/core/rules/packages';
-import { Button, Chip, Icon, ListGroup, ListRow, Row, Section, Sheet, TextField, useConfirm } from '@/design';
+import { Button, Chip, Row, Sheet, TextField } from '@/design';
+import { useSetting } from '@/providers/journal';
+import { useServices } from '@/providers/services';
 
-interface AddDocumentsSheetProps {
-  ownTitles: PackageDocument[];
-  packages: DocumentPackage[];
-  onTitles(titles: PackageDocument[]): void;
-  onPackage(documents: PackageDocument[]): void;
-  onClose(): void;
-}
+import { useEditing } from '../editing';
 
 const DISCARD_TITLES = {
   title: 'Leave without adding?',
@@ -27,23 +25,40 @@ const DISCARD_TITLES = {
   cancelLabel: 'Keep typing',
 };
 
-export function AddDocumentsSheet({
-  ownTitles,
-  packages,
-  onTitles,
-  onPackage,
-  onClose,
-}: AddDocumentsSheetProps) {
-  const confirm = useConfirm();
-  const [text, setText] = useState('');
-  const typed = tickedDocuments(offersFromText(text).value ?? []);
+export function AddDocumentsSheet() {
+  const { cryptography } = useServices();
+  const { habits, current, edit, ask, closeSheet } = useEditing();
+  const packages = useSetting('packages');
+  const [{ text, offers, error }, setTyped] = useState<{ text: string; offers: Offer[]; error?: string }>({
+    text: '',
+    offers: [],
+  });
+  const ownTitles = useMemo(
+    () => [...habits.titles, ...(packages ?? []).flatMap(({ documents }) => documents)],
+    [habits, packages],
+  );
+  const ticked = tickedDocuments(offers);
+  const newId = () => cryptography.randomId();
 
-  async function close() {
-    if (typed.length === 0 || (await confirm(DISCARD_TITLES))) onClose();
+  function type(typed: string) {
+    const read = offersFromText(typed, current().documents.map(titleOf), offers);
+    setTyped({ text: typed, offers: read.value ?? [], error: read.error });
   }
 
-  const footer = typed.length > 0 && (
-    <Button label={`Add ${formatCount(typed.length, 'document')}`} onPress={() => onTitles(typed)} />
+  // After a refusal the sheet stays, with what was typed in it.
+  async function add(addition: Edit) {
+    if (await edit(addition)) closeSheet();
+  }
+
+  async function close() {
+    if (!text.trim() || (await ask(DISCARD_TITLES))) closeSheet();
+  }
+
+  const footer = ticked.length > 0 && (
+    <Button
+      label={`Add ${formatCount(ticked.length, 'document')}`}
+      onPress={() => add(addTitles(ticked, newId))}
+    />
   );
   return (
     <Sheet title="Add documents" onClose={close} footer={footer}>
@@ -53,42 +68,31 @@ export function AddDocumentsSheet({
         autoCapitalize="words"
         multiline
         value={text}
-        onChangeText={setText}
+        error={error}
+        onChangeText={type}
       />
-      {typed.length > 1 ? (
-        <ListGroup>
-          {typed.slice(0, LIMITS.documents).map(({ title }, index) => (
-            <ListRow key={index} label={title} />
-          ))}
-        </ListGroup>
+      {needsPreview(offers) ? (
+        <OfferTicks offers={offers} onChange={(changed) => setTyped({ text, offers: changed })} />
       ) : (
         <Row wrap>
-          {completeTitle(typed[0]?.title ?? '', ownTitles).map((offered) => (
+          {completeTitle(ticked[0]?.title ?? '', ownTitles).map((offered) => (
             <Chip
               key={offered.title}
               label={offered.title}
               aria-label={`Add ${offered.title}`}
               icon="add"
-              onPress={() => onTitles([offered])}
+              onPress={() => add(addTitles([offered], newId))}
             />
           ))}
         </Row>
       )}
-      {typed.length === 0 && (
-        <Section title="Packages">
-          <ListGroup>
-            {[...packages, ...startersToOffer(packages)].map(({ id, name, documents }) => (
-              <ListRow
-                key={id}
-                icon="albums-outline"
-                label={name}
-                detail={formatCount(documents.length, 'document')}
-                trailing={<Icon name="add" ink="accent" />}
-                onPress={() => onPackage(documents)}
-              />
-            ))}
-          </ListGroup>
-        </Section>
+      {!text && (
+        <Button
+          label="An oath with no document"
+          icon="hand-right-outline"
+          variant="text"
+          onPress={() => add(addOralOath(newId))}
+        />
       )}
     </Sheet>
   );

@@ -1,48 +1,93 @@
 import { memo } from 'react';
 
+import { distinct } from '@/core/lists';
+import { formatName } from '@/core/model/display';
 import type { Draft, DraftDocument } from '@/core/model/draft';
-import { removeDocument, restoreDocument } from '@/core/rules/draft/document-edits';
-import { actNameOf, nameOf, peopleIn, signersOf, titleOf } from '@/core/rules/draft/parts';
-import { Text, useToast } from '@/design';
+import { documentSituation, fieldsFor } from '@/core/rules/draft/fields';
+import {
+  actNameOf,
+  isDeclined,
+  kindOf,
+  nameOf,
+  partiesOn,
+  peopleIn,
+  titleOf,
+} from '@/core/rules/draft/parts';
+import { stateWantsThumbprint } from '@/core/rules/states';
+import { ListRow, Pill } from '@/design';
+import { SwipeRow } from '@/design/gestures/SwipeRow';
 
 import { useEditing } from '../editing';
-import { Expandable } from '../Expandable';
-import { DocumentForm } from './DocumentForm';
-import { useDocument } from './useDocument';
-
-export const DocumentRow = memo(function DocumentRow({ id }: { id: string }) {
-  const { current, edit } = useEditing();
-  const toast = useToast();
-  async function remove() {
-    const undo = restoreDocument(current(), id);
-    await edit(removeDocument(id));
-    toast('Document removed', { action: { label: 'Undo', onPress: () => edit(undo) } });
-  }
-  return (
-    <Expandable id={id} kind="document" onRemove={remove} summary={<Summary id={id} />}>
-      <DocumentForm id={id} />
-    </Expandable>
-  );
-});
+import { useProblemOf } from '../inputs/useSlot';
+import { PrintMark } from '../PrintMark';
+import { useDocument, useRemoveDocument } from './useDocument';
 
 function whoSigns(document: DraftDocument, draft: Draft): string | undefined {
   const everyone = peopleIn(draft, 'signer').length;
-  const signers = signersOf(draft, document);
-  if (signers.length === everyone) return everyone > 1 ? 'All signers' : undefined;
-  return signers.length === 0 ? 'No signer' : signers.map(nameOf).join(', ');
+  const parties = partiesOn(draft, document);
+  const signers = distinct(parties.map(({ signer }) => signer));
+  if (parties.length > signers.length) return `${parties.length} lines`;
+  if (signers.length === everyone)
+    return everyone > 1 ? (everyone === 2 ? 'Both' : 'All signers') : undefined;
+  return (
+    signers.map((one) => formatName(one.typed.firstName?.trim() || nameOf(one))).join(', ') || 'No signer'
+  );
 }
 
-function Summary({ id }: { id: string }) {
-  const title = useDocument(id, titleOf);
-  const details = useDocument(id, (document, draft) =>
-    [actNameOf(draft, document), whoSigns(document, draft)].filter(Boolean).join(' · '),
-  );
+function declineOf(document: DraftDocument, draft: Draft): string | undefined {
+  if (!document.declinedExceptIds) return undefined;
+  return partiesOn(draft, document).every((party) => isDeclined(document, party))
+    ? 'Declined'
+    : 'Partly declined';
+}
+
+export const DocumentRow = memo(function DocumentRow({ id }: { id: string }) {
+  const remove = useRemoveDocument(id);
   return (
-    <>
-      <Text numberOfLines={2}>{title || 'Untitled document'}</Text>
-      <Text variant="supporting" ink="secondary" numberOfLines={2}>
-        {details}
-      </Text>
-    </>
+    <SwipeRow onRemove={remove}>
+      <Summary id={id} />
+    </SwipeRow>
+  );
+});
+
+function Summary({ id }: { id: string }) {
+  const { template, commission, openSheet } = useEditing();
+  const typed = useDocument(id, (document) => ({ ...document.customValues, ...document.typed })) ?? {};
+  const about = useDocument(id, (document, draft) => ({
+    kind: document.kind,
+    oral: document.oral,
+    act: actNameOf(draft, document),
+    who: whoSigns(document, draft),
+    declined: declineOf(document, draft),
+  }));
+  const problem = useProblemOf(({ ownerId }) => ownerId === id);
+  if (!about) return null;
+
+  const document = { ...about, typed };
+  const title = titleOf(document);
+  // A missing date has a banner of its own.
+  const incomplete = fieldsFor(template, 'document', documentSituation(document))
+    .flatMap(({ inputs }) => inputs)
+    .some(({ key, required }) => required && key !== 'docDate' && !(typed as Record<string, string>)[key]);
+
+  function status() {
+    if (document.declined) return <Pill label={document.declined} />;
+    if (incomplete) return <Pill label="Needs details" tone="warning" />;
+    const wantsPrint = stateWantsThumbprint(commission.state, [{ title, kind: kindOf(document) }]);
+    return wantsPrint && <PrintMark />;
+  }
+
+  return (
+    <ListRow
+      testID="document"
+      strong
+      label={title || 'Untitled document'}
+      detail={[about.act, about.oral && 'No document', about.who, typed.docDate && `Dated ${typed.docDate}`]
+        .filter(Boolean)
+        .join(' · ')}
+      error={problem}
+      status={status()}
+      onPress={() => openSheet({ name: 'document', id })}
+    />
   );
 }

@@ -1,41 +1,78 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
 import { formatCount, today } from '@/core/model/display';
-import { dateTheRest, lacksDate } from '@/core/rules/draft/document-edits';
+import { addTitles, dateTheRest, lacksDate } from '@/core/rules/draft/document-edits';
 import { fieldOf } from '@/core/rules/draft/fields';
 import { countActs } from '@/core/rules/draft/parts';
 import { ENTRY } from '@/core/rules/draft/problems';
+import { dayOfAct } from '@/core/rules/draft/timing';
+import { completeTitle } from '@/core/rules/packages';
 import { toTypedDate } from '@/core/rules/typing/date';
-import { Banner, Chip, ListGroup, Row, Section, Text } from '@/design';
+import { ActionRow, Banner, Button, Chip, GroupRow, ListGroup, Row, Section, SPACE } from '@/design';
+import { useSetting } from '@/providers/journal';
+import { useServices } from '@/providers/services';
 
 import { useDraft, useEditing } from '../editing';
-import { ProblemBanner } from '../Field';
-import { AddDocuments } from './AddDocuments';
 import { DocumentRow } from './DocumentRow';
+import { ProblemBanner } from '../inputs/ProblemBanner';
+
+const PACKAGES_AT_HAND = 2;
+const TITLES_AT_HAND = 4;
 
 export function DocumentsSection() {
+  const { openSheet } = useEditing();
   const ids = useDraft(({ documents }) => documents.map(({ id }) => id));
   const acts = useDraft(countActs);
   return (
-    <Section
-      title="Documents"
-      aside={
-        acts > 1 && (
-          <Text variant="capitals" ink="secondary">
-            {formatCount(acts, 'act')}
-          </Text>
-        )
-      }
-    >
+    <Section title="Documents" note={acts > 1 ? formatCount(acts, 'act') : undefined}>
+      <ListGroup>
+        {ids.map((id) => (
+          <DocumentRow key={id} id={id} />
+        ))}
+        {ids.length === 0 && <QuickTitles />}
+        <ActionRow>
+          <Button
+            label="Add documents"
+            icon="add"
+            variant="text"
+            onPress={() => openSheet({ name: 'titles' })}
+          />
+          <Button label="Package" variant="text" onPress={() => openSheet({ name: 'package' })} />
+        </ActionRow>
+      </ListGroup>
       <MissingDates />
-      {ids.length > 0 && (
-        <ListGroup>
-          {ids.map((id) => (
-            <DocumentRow key={id} id={id} />
-          ))}
-        </ListGroup>
-      )}
-      <ProblemBanner spot={{ ownerId: ENTRY, key: 'documents' }} />
-      <AddDocuments />
+      <ProblemBanner ownerId={ENTRY} about="documents" />
     </Section>
+  );
+}
+
+function QuickTitles() {
+  const { cryptography } = useServices();
+  const { habits, edit, openSheet } = useEditing();
+  const packages = useSetting('packages') ?? [];
+  const titles = useMemo(() => completeTitle('', habits.titles).slice(0, TITLES_AT_HAND), [habits]);
+  return (
+    <GroupRow style={styles.chips}>
+      {packages.slice(0, PACKAGES_AT_HAND).map(({ id, name }) => (
+        <Chip
+          key={id}
+          label={name}
+          aria-label={`Add the ${name} package`}
+          icon="albums-outline"
+          onPress={() => openSheet({ name: 'package', id })}
+        />
+      ))}
+      {titles.map((usual) => (
+        <Chip
+          key={usual.title}
+          label={usual.title}
+          aria-label={`Add ${usual.title}`}
+          icon="add"
+          onPress={() => edit(addTitles([usual], () => cryptography.randomId()))}
+        />
+      ))}
+    </GroupRow>
   );
 }
 
@@ -45,16 +82,22 @@ function MissingDates() {
   const missing = useDraft(({ documents }) =>
     fieldOf(template, 'documentDate')?.required ? documents.filter(lacksDate).length : 0,
   );
+  const day = useDraft((draft) => dayOfAct(draft, today(clock)));
   if (missing === 0) return null;
   return (
     <Banner
-      icon="calendar"
+      icon="calendar-outline"
       message={missing === 1 ? 'One document needs its date.' : `${missing} documents need their dates.`}
     >
       <Row wrap>
-        <Chip label="Dated today" onPress={() => edit(dateTheRest(toTypedDate(today(clock))))} />
+        <Chip
+          label={`Dated ${day === today(clock) ? 'today' : toTypedDate(day)}`}
+          onPress={() => edit((draft) => dateTheRest(toTypedDate(dayOfAct(draft, today(clock))))(draft))}
+        />
         <Chip label="Undated" onPress={() => edit(dateTheRest())} />
       </Row>
     </Banner>
   );
 }
+
+const styles = StyleSheet.create({ chips: { flexWrap: 'wrap', gap: SPACE.sm, paddingVertical: SPACE.md } });

@@ -1,53 +1,57 @@
-import { useState } from 'react';
-
+import { FIELDS } from '@/core/model/fields/table';
+import { fieldOf } from '@/core/rules/draft/fields';
+import { entrySlot } from '@/core/rules/draft/slots';
 import { parseNote } from '@/core/rules/typing/text';
-import { Button, Chip, Row, Sheet, Text, TextField } from '@/design';
+import { Button, ListGroup, Text } from '@/design';
 
-const USUAL_REASONS = [
-  'No acceptable ID',
-  'Signer was not present',
-  'Signer seemed unwilling',
-  'Signer did not understand',
-  'Document was incomplete',
-  'Signing was canceled',
-];
+import { useEditing } from '../editing';
+import { EditorSheet } from '../EditorSheet';
+import { AmountRow } from '../inputs/AmountRow';
+import { InputRow } from '../inputs/InputRow';
+import { IdentifiedAgainRow } from '../people/Identification';
 
-interface DeclineSheetProps {
-  reason: string;
-  onReason(text: string): void;
-  onRecord(reason: string): void;
-  onClose(): void;
-}
+const slot = entrySlot('declinedReason');
+const REASON = { ...FIELDS.declinedReason, key: slot.key, field: slot.key, required: true };
 
-export function DeclineSheet({ reason, onReason, onRecord, onClose }: DeclineSheetProps) {
-  const [tried, setTried] = useState(false);
-  const { value, error } = parseNote(reason);
-  const record = () => (value ? onRecord(value) : setTried(true));
+export function DeclineSheet({ onRecord }: { onRecord(reason: string): void }) {
+  const { view, template, current, closeSheet } = useEditing();
+
+  function record() {
+    const { value } = parseNote(slot.read(current()));
+    if (value) onRecord(value);
+    else
+      view.setState({
+        problems: [{ ownerId: slot.ownerId, key: slot.key, message: 'Say why you declined.' }],
+      });
+  }
+
+  function close() {
+    view.setState(({ problems }) => ({ problems: problems.filter(({ key }) => key !== slot.key) }));
+    closeSheet();
+  }
+
   return (
-    <Sheet
+    <EditorSheet
       title="Record as declined"
-      onClose={onClose}
+      onClose={close}
       footer={<Button label="Lock as declined" icon="lock-closed" onPress={record} />}
     >
       <Text ink="secondary">
-        It is numbered and locked like any entry, and needs no signature. It keeps its travel fee, other fees
-        and mileage, but no notarial fee or stamps.
+        It is numbered and locked like any entry, and needs no signature. It keeps its mileage and only the
+        fees below: no notarial fee, and no stamps.
       </Text>
-      <TextField
-        label="Reason"
-        required
-        multiline
-        value={reason}
-        onChangeText={onReason}
-        error={error ?? (tried && !value ? 'Say why you declined.' : undefined)}
-      />
-      {!reason && (
-        <Row wrap>
-          {USUAL_REASONS.map((usual) => (
-            <Chip key={usual} label={usual} onPress={() => onReason(usual)} />
-          ))}
-        </Row>
-      )}
-    </Sheet>
+      <ListGroup>
+        <InputRow input={REASON} slot={slot} />
+        {current().people.map(({ id }) => (
+          <IdentifiedAgainRow key={id} id={id} />
+        ))}
+        {fieldOf(template, 'fees') && (
+          <>
+            <AmountRow slot={entrySlot('travelFee')} amount="travelFeeCents" />
+            <AmountRow slot={entrySlot('otherFee')} amount="otherFeeCents" />
+          </>
+        )}
+      </ListGroup>
+    </EditorSheet>
   );
 }

@@ -1,56 +1,88 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { formatName } from '@/core/model/display';
+import type { Draft } from '@/core/model/draft';
 import { nextToSign } from '@/core/rules/draft/parts';
-import { Banner, Button, Row, SPACE, useKeyboardShown } from '@/design';
+import { cleanLine } from '@/core/rules/typing/text';
+import { Banner, Button, ButtonRow, SPACE, useIsHidden, useKeyboardShown } from '@/design';
 
 import { useDraft, useEditing, useEditorView } from '../editing';
 import { DeclineSheet } from './DeclineSheet';
-import { FooterStatus } from './FooterStatus';
 import { useHandOver } from './useHandOver';
 import { useSubmit } from './useSubmit';
+import { usePaperLine } from '../people/usePhoto';
+
+interface Step {
+  kind: 'signer' | 'documents' | 'photo' | 'signature';
+  label: string;
+  personId?: string;
+}
+
+/** What comes before Submit, if anything does. */
+function nextStep(draft: Draft): Step | undefined {
+  if (draft.people.length === 0) return { kind: 'signer', label: 'Hand to signer' };
+  if (draft.documents.length === 0) return { kind: 'documents', label: 'Add a document' };
+
+  const person = nextToSign(draft);
+  if (!person) return undefined;
+  const name =
+    draft.people.length > 1 && formatName(cleanLine(person.typed.firstName || person.typed.lastName));
+  return draft.late
+    ? {
+        kind: 'photo',
+        label: name ? `Photograph ${name}’s line` : 'Photograph the line',
+        personId: person.id,
+      }
+    : { kind: 'signature', label: `Hand to ${name || 'signer'}`, personId: person.id };
+}
 
 /**
- * Its main action is the next step: each signature in turn, then Submit. Above a keyboard it only
+ * One row, led by the next step: each signature in turn, then Submit. Above a keyboard it only
  * puts that away, since a thumb that overshot a key would lock the entry.
  */
-export function EditorFooter() {
+export function EditorFooter({ onReady }: { onReady(): void }) {
+  const { openSheet } = useEditing();
   const submit = useSubmit();
   const handTo = useHandOver();
+  const photographLine = usePaperLine();
   const typing = useKeyboardShown();
   const submitting = useEditorView((view) => view.submitting);
-  const nextId = useDraft((draft) => nextToSign(draft)?.id);
-  const nextRole = useDraft((draft) => (draft.people.length > 0 ? nextToSign(draft)?.role : 'signer'));
-  const begun = useDraft(({ people }) => people.length > 0);
-  const [declining, setDeclining] = useState(false);
-  // Kept here, so that it survives a trip back to a missing name.
-  const [reason, setReason] = useState('');
+  const declining = useEditorView(({ sheet }) => sheet?.name === 'decline');
+  const step = useDraft(nextStep);
 
-  const steps = (
-    <>
-      <FooterStatus />
-      {nextRole ? (
-        <Button
-          label={`Hand to ${nextRole}`}
-          icon="create-outline"
-          variant={begun ? 'filled' : 'outlined'}
-          disabled={submitting}
-          onPress={() => handTo(nextId)}
-        />
-      ) : (
-        <Button label="Submit" icon="lock-closed" busy={submitting} onPress={() => submit()} />
-      )}
-      <Row justify="space-evenly" style={styles.others}>
-        <Button
-          label="Record as declined"
-          variant="text"
-          disabled={submitting}
-          onPress={() => setDeclining(true)}
-        />
-        {nextRole && <Button label="Submit" variant="text" disabled={submitting} onPress={() => submit()} />}
-      </Row>
-    </>
+  // The last signature arrives behind signer mode, where nothing can scroll.
+  const ready = !useIsHidden() && !step;
+  const sayReady = useEffectEvent(onReady);
+  useEffect(() => {
+    if (ready) sayReady();
+  }, [ready]);
+
+  function take({ kind, personId }: Step) {
+    if (kind === 'documents') openSheet({ name: 'titles' });
+    else if (kind === 'photo' && personId) photographLine(personId);
+    else handTo(personId);
+  }
+
+  const steps = step ? (
+    <ButtonRow>
+      <Button label="Submit" variant="tinted" busy={submitting} onPress={() => submit()} />
+      <Button
+        fill
+        label={step.label}
+        variant={step.kind === 'signer' ? 'tinted' : 'filled'}
+        disabled={submitting}
+        onPress={() => take(step)}
+      />
+    </ButtonRow>
+  ) : (
+    <Button
+      label={submitting ? 'Adding your location and locking…' : 'Submit'}
+      icon="lock-closed"
+      busy={submitting}
+      onPress={() => submit()}
+    />
   );
 
   return (
@@ -61,17 +93,7 @@ export function EditorFooter() {
       ) : (
         steps
       )}
-      {declining && (
-        <DeclineSheet
-          reason={reason}
-          onReason={setReason}
-          onRecord={(declinedReason) => {
-            setDeclining(false);
-            void submit(declinedReason);
-          }}
-          onClose={() => setDeclining(false)}
-        />
-      )}
+      {declining && <DeclineSheet onRecord={submit} />}
     </>
   );
 }
@@ -89,6 +111,5 @@ function SaveFailure() {
 }
 
 const styles = StyleSheet.create({
-  others: { marginTop: -SPACE.xs, marginBottom: -SPACE.md },
   done: { alignSelf: 'flex-end', marginTop: -SPACE.md, marginBottom: -SPACE.sm },
 });

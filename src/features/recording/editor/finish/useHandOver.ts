@@ -1,13 +1,14 @@
 import { today } from '@/core/model/display';
 import { peopleOf } from '@/core/model/parts';
-import { listShownTo } from '@/core/rules/draft/coverage';
-import { problemsBeforeSigning, thumbprintAskedOf } from '@/core/rules/draft/hand-over';
+import { listShownTo, problemsBeforeSigning, thumbprintAskedOf } from '@/core/rules/draft/hand-over';
 import { findPerson, nameOf } from '@/core/rules/draft/parts';
 import { handOver } from '@/core/rules/draft/signer-mode';
 import { warningsAboutIdentity } from '@/core/rules/draft/warnings';
 import { useJournal } from '@/providers/journal';
 
+import { useKinds } from '../documents/useKinds';
 import { useEditing } from '../editing';
+import { useClockWarnings } from './useClockWarnings';
 
 type Purpose = 'signature' | 'thumbprint';
 
@@ -16,6 +17,8 @@ export function useHandOver(): (personId?: string, purpose?: Purpose) => void {
   const journal = useJournal();
   const { open, view, template, commission, clock, current, read, settle, showProblems, showFailure } =
     useEditing();
+  const { settleKinds } = useKinds();
+  const clockWarnings = useClockWarnings();
 
   async function handTo(personId?: string, purpose?: Purpose) {
     if (view.getState().submitting) return;
@@ -24,8 +27,13 @@ export function useHandOver(): (personId?: string, purpose?: Purpose) => void {
     const recorded = peopleOf(content).find(({ id }) => id === personId);
     const person = recorded && findPerson(draft, recorded.id);
     const inTheWay = problemsBeforeSigning(draft, person, problems);
-    if (!person || inTheWay.length > 0) return showProblems(inTheWay);
-    if (!(await settle(warningsAboutIdentity(recorded, draft, content, today(clock))))) return;
+    showProblems(inTheWay);
+    if (!person || inTheWay.length > 0) return;
+    const warnings = [
+      ...warningsAboutIdentity(recorded, draft, content, today(clock)),
+      ...(await clockWarnings()),
+    ];
+    if (!(await settle(warnings)) || !(await settleKinds())) return;
 
     await open.save();
     await handOver(
@@ -35,8 +43,8 @@ export function useHandOver(): (personId?: string, purpose?: Purpose) => void {
         personId: person.id,
         name: nameOf(person),
         role: person.role,
-        documents: listShownTo(draft, person).map(({ title, actName }) => ({ title, actName })),
-        thumbprint: thumbprintAskedOf(draft, person, template, commission.state),
+        documents: listShownTo(current(), person),
+        thumbprint: thumbprintAskedOf(current(), person, template, commission.state),
       },
       purpose,
     );

@@ -1,11 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router, useNavigation } from 'expo-router';
-import { useEffect, useState } from 'react';
 
 import { ExplainedError } from '@/core/errors';
 import { today } from '@/core/model/display';
-import { trackLocation } from '@/core/rules/draft/location';
+import { warningsAboutSigningTimes } from '@/core/rules/draft/clock';
+import { ofUnknownKind } from '@/core/rules/draft/hand-over';
 import { forgetDraft } from '@/core/rules/draft/open-draft';
+import { locateSignings } from '@/core/rules/draft/timing';
 import { warningsBeforeSubmit } from '@/core/rules/draft/warnings';
 import { useToast } from '@/design';
 import { useRecordingGate } from '@/features/account/subscription/useRecordingGate';
@@ -13,37 +14,54 @@ import { entryQuery } from '@/features/journal/entry/entry-query';
 import { useJournal } from '@/providers/journal';
 import { usePhone } from '@/providers/services';
 
+import { useKinds } from '../documents/useKinds';
 import { useEditing } from '../editing';
+import { useClockWarnings } from './useClockWarnings';
+import { useLocation } from './useLocation';
 
-/** Looks for the location from the moment it is mounted, so that Submit seldom has to wait for it. */
 export function useSubmit(): (declinedReason?: string) => Promise<void> {
   const journal = useJournal();
   const queries = useQueryClient();
   const navigation = useNavigation();
   const toast = useToast();
   const mayRecord = useRecordingGate();
-  const { locator, clock, haptics } = usePhone();
-  const { view, current, read, settle, showProblems, showFailure } = useEditing();
-  const [location] = useState(() => trackLocation(locator, clock));
-  useEffect(() => location.start(), [location]);
+  const { clock, haptics } = usePhone();
+  const { view, commission, current, shown, read, closeSheet, settle, showProblems, showFailure } =
+    useEditing();
+  const { settleKinds } = useKinds();
+  const clockWarnings = useClockWarnings();
+  const location = useLocation();
 
   return async (declinedReason) => {
+    closeSheet();
     if (!mayRecord()) return;
-    const draft = current();
+    // A kind can bring fields of its own, so the draft is read again after any answer.
+    const asksKinds = !declinedReason && ofUnknownKind(current(), commission.state).length > 0;
+    if (asksKinds && read().problems.length === 0 && !(await settleKinds())) return;
+
+    const [draft, asShown] = [current(), shown()];
     const { content, problems } = read(declinedReason);
     showProblems(problems);
     if (problems.length > 0) return haptics.play('error');
-    const settled = await settle(warningsBeforeSubmit(draft, content, today(clock)));
+    const settled = await settle([
+      ...(await clockWarnings()),
+      ...warningsAboutSigningTimes(draft, clock),
+      ...warningsBeforeSubmit(draft, content, today(clock)),
+    ]);
     if (!settled || view.getState().submitting) return;
 
     view.setState({ submitting: true });
     try {
-      const located = { ...content, location: await location.current() };
+      const fix = await location.current();
+      const located = locateSignings(fix, clock.now())(asShown);
       // The notary can leave during the wait, and open the draft in another editor.
       if (current() !== draft)
         throw new ExplainedError('The draft changed before it was locked. Submit it again.');
 
-      const entry = await journal.submit(located);
+      const entry = await journal.submit({
+        ...(located === asShown ? content : read(declinedReason, located).content),
+        location: fix,
+      });
       forgetDraft(journal, draft.id);
       haptics.play('success');
       queries.setQueryData(entryQuery(journal, entry.record.id).queryKey, entry);

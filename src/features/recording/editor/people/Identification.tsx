@@ -1,79 +1,82 @@
-import { useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { formatDate, today } from '@/core/model/display';
-import type { Role } from '@/core/model/draft';
-import { ID_METHODS, type IdMethod } from '@/core/model/vocabulary';
-import { changePerson, withScan } from '@/core/rules/draft/person-edits';
+import { formatDate, formatName } from '@/core/model/display';
+import { ID_METHODS, type IdMethod, type Role } from '@/core/model/vocabulary';
+import { isTurnedAway, nameOf } from '@/core/rules/draft/parts';
+import { changePerson } from '@/core/rules/draft/person-edits';
 import { rulesOf } from '@/core/rules/states';
-import { Banner, Button, ChoiceChips } from '@/design';
+import { ActionRow, Banner, Button, ChoiceRow, ListGroup, SwitchRow } from '@/design';
 
-import { CameraDeniedBanner } from '../../scan/CameraDeniedBanner';
-import { ScanId } from '../../scan/ScanId';
 import { useEditing } from '../editing';
-import { Field } from '../Field';
+import { identificationOf } from './PersonRow';
+import { useAddPerson } from './useAddPerson';
 import { usePerson } from './usePerson';
 
-const METHODS = {
-  signer: {
-    id: ID_METHODS.id,
-    personal_knowledge: ID_METHODS.personal_knowledge,
-    credible_witnesses: ID_METHODS.credible_witnesses,
-  },
-  witness: { id: ID_METHODS.id, personal_knowledge: ID_METHODS.personal_knowledge },
+const FURTHER_METHODS: Partial<Record<Role, IdMethod[]>> = {
+  signer: ['credible_witnesses', 'subscribing_witness'],
+  subscribing_witness: ['credible_witnesses'],
+  witness: [],
 };
 
-/** How a person is identified, with a scan for someone who was entered before their ID was at hand. */
-export function Identification({ id, role, idMethod }: { id: string; role: Role; idMethod: IdMethod }) {
-  const { view, template, commission, clock, edit } = useEditing();
-  const [scan, setScan] = useState<'open' | 'denied'>();
-  const copiedFrom = usePerson(id, (person) => person.copiedFrom);
+const DETAILS: Partial<Record<IdMethod, string>> = {
+  credible_witnesses: 'One or two people swear to who they are',
+  subscribing_witness: 'The signer is absent, and a witness proves the signature',
+};
+
+/** How a person is identified. Its children are the rows of their ID. */
+export function Identification({ id, children }: { id: string; children: ReactNode }) {
+  const { commission, edit } = useEditing();
+  const { scan } = useAddPerson();
+  const person = usePerson(id, ({ role, idMethod, copiedFrom }) => ({ role, idMethod, copiedFrom }));
+  const turnedAway = usePerson(id, (whole, draft) => !!whole.copiedFrom && isTurnedAway(draft, whole));
+  if (!person) return null;
+
+  const { role, idMethod, copiedFrom } = person;
   const state = rulesOf(commission.state);
+  const methods: IdMethod[] = ['id', 'personal_knowledge', ...(FURTHER_METHODS[role] ?? ['none'])];
   return (
-    <Field spot={{ ownerId: id, key: 'idMethod' }}>
-      {() => (
-        <>
-          <ChoiceChips<IdMethod>
-            label="Identified by"
-            options={METHODS[role]}
-            value={idMethod}
-            onChange={(picked) => edit(changePerson(id, () => ({ idMethod: picked })))}
-          />
-          {idMethod === 'personal_knowledge' && state?.rejectsPersonalKnowledge && (
-            <Banner
-              tone="warning"
-              message={`${state.name} does not accept personal knowledge as identification.`}
-            />
-          )}
-          {idMethod === 'id' && !!copiedFrom && (
-            <Banner
-              message={`These details are from ${formatDate(copiedFrom)}. Check them against the ID shown today, or scan it.`}
-            />
-          )}
-          {idMethod === 'id' && (
-            <Button
-              label="Fill in from a scan"
-              icon="scan"
-              variant="outlined"
-              onPress={() => {
-                view.setState({ cameraDeniedFor: undefined });
-                setScan('open');
-              }}
-            />
-          )}
-          {scan === 'denied' && <CameraDeniedBanner />}
-          {scan === 'open' && (
-            <ScanId
-              template={template}
-              onAccept={(details) => {
-                setScan(undefined);
-                void edit(changePerson(id, (person) => withScan(person, details, today(clock))));
-              }}
-              onManual={(denied) => setScan(denied ? 'denied' : undefined)}
-              onCancel={() => setScan(undefined)}
-            />
-          )}
-        </>
+    <>
+      {idMethod === 'id' && !!copiedFrom && (
+        <Banner
+          message={`These details are from ${formatDate(copiedFrom)}. Check them against the ID shown today, or scan it.`}
+        />
       )}
-    </Field>
+      <ListGroup>
+        <ChoiceRow
+          label="Identified by"
+          options={methods.map((value) => ({ value, label: ID_METHODS[value], detail: DETAILS[value] }))}
+          value={idMethod}
+          onChange={(picked) => edit(changePerson(id, () => ({ idMethod: picked })))}
+        />
+        {turnedAway && <IdentifiedAgainRow id={id} />}
+        {idMethod === 'id' && (
+          <ActionRow>
+            <Button label="Fill in from a scan" icon="scan" variant="text" onPress={() => scan(role, id)} />
+          </ActionRow>
+        )}
+        {children}
+      </ListGroup>
+      {idMethod === 'personal_knowledge' && state?.rejectsPersonalKnowledge && (
+        <Banner
+          tone="warning"
+          message={`${state.name} does not accept personal knowledge as identification.`}
+        />
+      )}
+    </>
+  );
+}
+
+/** A returning signer who is declined keeps the ID of their last visit only if they showed it again. */
+export function IdentifiedAgainRow({ id }: { id: string }) {
+  const { edit } = useEditing();
+  const person = usePerson(id, (whole) => whole);
+  if (!person?.copiedFrom || !['id', 'personal_knowledge'].includes(person.idMethod)) return null;
+  return (
+    <SwitchRow
+      label={`${formatName(nameOf(person))} was identified today`}
+      detail={`${identificationOf(person)}, as on ${formatDate(person.copiedFrom)}`}
+      value={!!person.identifiedAgain}
+      onChange={(identifiedAgain) => edit(changePerson(id, () => ({ identifiedAgain })))}
+    />
   );
 }

@@ -3,23 +3,43 @@ import { useDeferredValue, useState } from 'react';
 
 import { explain } from '@/core/errors';
 import { formatDate, today } from '@/core/model/display';
+import type { DraftPerson } from '@/core/model/draft';
 import { formatAddress } from '@/core/model/facts';
 import { fullName } from '@/core/model/parts';
-import { findReturningSigners, isEnoughOfAName, type ReturningSigner } from '@/core/rules/draft/returning';
+import { hasIdDetails } from '@/core/rules/draft/identity';
+import { addPerson, changePerson, newPerson } from '@/core/rules/draft/person-edits';
+import {
+  asReturning,
+  findReturningSigners,
+  isEnoughOfAName,
+  type ReturningSigner,
+} from '@/core/rules/draft/returning';
+import { isHolder } from '@/core/rules/draft/scanning';
 import { FailedState, ListGroup, ListRow, Pill, SearchField, Sheet, Skeleton, Text } from '@/design';
 import { useJournal } from '@/providers/journal';
 import { useServices } from '@/providers/services';
 
-interface ReturningSheetProps {
-  onPick(signer: ReturningSigner): void;
-  onClose(): void;
-}
+import { useEditing } from '../editing';
 
-export function ReturningSheet({ onPick, onClose }: ReturningSheetProps) {
+export function ReturningSheet() {
+  const { cryptography } = useServices();
+  const { template, current, edit, openSheet, closeSheet } = useEditing();
   const [text, setText] = useState('');
   const name = useDeferredValue(text.trim());
+
+  /** Someone who is in the draft already is not added again, and keeps any ID that they have there. */
+  async function onPick(signer: ReturningSigner) {
+    const returning = asReturning(newPerson(cryptography.randomId(), 'signer'), signer, template);
+    const present = current().people.find((person) => isHolder(person, returning));
+    const fillIn = (person: DraftPerson) =>
+      hasIdDetails(person) ? person : asReturning(person, signer, template);
+    if (await edit(present ? changePerson(present.id, fillIn) : addPerson(returning))) {
+      openSheet({ name: 'person', id: (present ?? returning).id });
+    }
+  }
+
   return (
-    <Sheet title="Returning signer" onClose={onClose}>
+    <Sheet title="Returning signer" onClose={closeSheet}>
       <SearchField
         label="Signer’s name"
         placeholder="First or last name"
@@ -36,7 +56,7 @@ export function ReturningSheet({ onPick, onClose }: ReturningSheetProps) {
   );
 }
 
-function Matches({ name, onPick }: Pick<ReturningSheetProps, 'onPick'> & { name: string }) {
+function Matches({ name, onPick }: { name: string; onPick(signer: ReturningSigner): void }) {
   const journal = useJournal();
   const date = today(useServices().clock);
   const matches = useQuery({

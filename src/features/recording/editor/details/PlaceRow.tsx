@@ -1,0 +1,73 @@
+import { useState } from 'react';
+
+import { fieldOf } from '@/core/rules/draft/fields';
+import { entrySlot } from '@/core/rules/draft/slots';
+import { signersAddress } from '@/core/rules/draft/with-habits';
+import { Button, ChoiceList, TextField, ValueRow } from '@/design';
+
+import { useDraft, useEditing } from '../editing';
+import { EditorSheet } from '../EditorSheet';
+import { useSlot } from '../inputs/useSlot';
+
+const AT_THE_SIGNERS = 'Signer’s address';
+
+export function PlaceRow() {
+  const { template } = useEditing();
+  const { value, error } = useSlot(entrySlot('place'));
+  const atTheirs = useDraft((draft) => !!value && value === signersAddress(draft));
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <ValueRow
+        label="Place"
+        value={atTheirs ? AT_THE_SIGNERS : value.trim()}
+        placeholder="Add"
+        required={fieldOf(template, 'place')?.required}
+        error={error}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <EditorSheet title="Place" onClose={() => setOpen(false)}>
+          <Places onPicked={() => setOpen(false)} />
+        </EditorSheet>
+      )}
+    </>
+  );
+}
+
+/** A client may be watching, so a place that could be another client's home shows only when asked for. */
+function Places({ onPicked }: { onPicked(): void }) {
+  const { workplaces, otherPlaces } = useEditing().habits;
+  const typing = useSlot(entrySlot('place'));
+  const theirs = useDraft(signersAddress);
+  const remote = useDraft(({ mode }) => mode === 'remote');
+  const [asked, setAsked] = useState(false);
+  const usual = workplaces.length > 0 ? workplaces : ['My office'];
+  const hidden = otherPlaces.filter((place) => !usual.includes(place));
+  const places = [...usual, ...(asked ? hidden : [])].filter((place) => place !== theirs);
+  return (
+    <>
+      <ChoiceList
+        label="Usual places"
+        options={[
+          ...(theirs ? [{ value: theirs, label: AT_THE_SIGNERS, detail: theirs }] : []),
+          ...places.map((place) => ({ value: place, label: place })),
+        ]}
+        value={typing.value}
+        onChange={(place) => {
+          typing.onChangeText(place);
+          onPicked();
+        }}
+      />
+      {!asked && hidden.length > 0 && (
+        <Button label="Recent places" icon="time-outline" variant="text" onPress={() => setAsked(true)} />
+      )}
+      <TextField
+        label="Place"
+        placeholder={remote ? 'Where you are' : 'Where the signing takes place'}
+        autoCapitalize="words"
+        {...typing}
+      />
+    </>
+  );
+}

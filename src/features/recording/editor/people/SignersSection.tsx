@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+
+import { peopleIn } from '@/core/rules/draft/parts';
+import { hasRoomFor } from '@/core/rules/draft/person-edits';
+import { ENTRY } from '@/core/rules/draft/problems';
+import { ActionRow, Button, GroupRow, ListGroup, Section, SIZE } from '@/design';
+
+import { useDraft, useEditing } from '../editing';
+import { PersonRow } from './PersonRow';
+import { useAddPerson } from './useAddPerson';
+import { ProblemBanner } from '../inputs/ProblemBanner';
+
+export function SignersSection() {
+  const { openSheet } = useEditing();
+  const { scan, enter } = useAddPerson();
+  const ids = useDraft((draft) => peopleIn(draft, 'signer').map(({ id }) => id));
+  const hasRoom = useDraft((draft) => hasRoomFor(draft, 'signer'));
+  const scanId = { label: 'Scan ID', icon: 'scan', onPress: () => scan('signer') } as const;
+  return (
+    <Section title="Signers">
+      <ListGroup>
+        {ids.map((id) => (
+          <PersonRow key={id} id={id} />
+        ))}
+        {hasRoom && (
+          <View role="group" aria-label="Add signer">
+            {ids.length === 0 && (
+              <GroupRow style={{ paddingVertical: SIZE.rowInset }}>
+                <Button fill {...scanId} />
+              </GroupRow>
+            )}
+            <ActionRow>
+              {ids.length > 0 && <Button variant="text" {...scanId} />}
+              <Button label="Enter manually" variant="text" onPress={() => enter('signer')} />
+              <Button
+                label="Returning"
+                aria-label="Returning signer"
+                variant="text"
+                onPress={() => openSheet({ name: 'returning' })}
+              />
+            </ActionRow>
+          </View>
+        )}
+      </ListGroup>
+      <ProblemBanner ownerId={ENTRY} about="signer" />
+    </Section>
+  );
+}
