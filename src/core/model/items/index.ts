@@ -27,7 +27,7 @@ export interface ItemRange {
   to?: string;
   descending?: boolean;
   limit?: number;
-  /** The `next` of the page before. */
+  /** The `next` of the page before, in the same range. */
   after?: ItemPlace;
 }
 

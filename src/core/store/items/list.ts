@@ -1,7 +1,8 @@
-import { and, asc, desc, eq, gt, gte, isNotNull, isNull, lte, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, isNotNull, isNull, lte, sql } from 'drizzle-orm';
 
 import { isLive } from './rows';
 import { breather } from '../../breather';
+import { chunksOf } from '../../lists';
 import {
   listOf,
   placeOf,
@@ -11,24 +12,31 @@ import {
   type ItemList,
   type ItemRange,
 } from '../../model/items';
-import type { Tables } from '../database/database';
+import { among, type Tables } from '../database/database';
 import { items } from '../database/schema';
 import type { Store } from '../store';
 
 const ROWS_PER_STEP = 500;
 
-/** Sync knows no kind, so a changed item gets its key when it is next listed. Resolves to where to go on, if at all. */
-async function addSortKeys(
-  tables: Tables,
-  kind: ItemKind<Item>,
-  afterId: string,
-): Promise<string | undefined> {
+const isUnkeyed = (kind: string) => and(isLive(kind), isNull(items.sortKey));
+
+/** As they lie in the file, so that each step rewrites few pages. */
+async function unkeyedTurns(tables: Tables, kind: string): Promise<number[]> {
   const rows = await tables
-    .select({ id: items.id, turn: items.turn, value: items.value })
+    .select({ turn: items.turn })
     .from(items)
-    .where(and(isLive(kind.name), isNull(items.sortKey), gt(items.id, afterId)))
-    .orderBy(items.id)
-    .limit(ROWS_PER_STEP);
+    .where(isUnkeyed(kind))
+    .orderBy(sql`+turn`);
+  return rows.map(({ turn }) => turn);
+}
+
+/** Sync knows no kind, so a changed item gets its key when it is next listed. */
+async function addSortKeys(tables: Tables, kind: ItemKind<Item>, turns: number[]): Promise<void> {
+  if (turns.length === 0) return;
+  const rows = await tables
+    .select({ turn: items.turn, value: items.value })
+    .from(items)
+    .where(and(among(items.turn, turns), eq(items.kind, kind.name)));
   const keys = rows.flatMap(({ turn, value }) => {
     const item = readItem(kind, value);
     return item ? [[turn, placeOf(kind, item)[0]]] : [];
@@ -36,12 +44,11 @@ async function addSortKeys(
   await tables.run(sql`
     update ${items} set sortKey = json_extract(given.value, '$[1]')
     from json_each(${JSON.stringify(keys)}) as given where turn = json_extract(given.value, '$[0]')`);
-  return rows[ROWS_PER_STEP - 1]?.id;
 }
 
 /** Those that could be given no key, and those that did not open. */
 const countUnread = async (tables: Tables, kind: string) =>
-  (await tables.$count(items, and(isLive(kind), isNull(items.sortKey)))) +
+  (await tables.$count(items, isUnkeyed(kind))) +
   (await tables.$count(items, and(eq(items.kind, kind), isNull(items.value), isNotNull(items.unopened))));
 
 async function readPage<Value extends Item>(
@@ -70,16 +77,14 @@ export async function listItems<Value extends Item>(
   range: ItemRange = {},
 ): Promise<ItemList<Value>> {
   const breathe = breather(clock);
-  const step = (afterId: string) =>
-    database.write(
-      async (tables) => (await addSortKeys(tables, kind, afterId)) ?? readPage(tables, kind, range),
-    );
-
-  // Other work gets its turn between steps.
-  let outcome = await step('');
-  while (typeof outcome === 'string') {
+  const steps = chunksOf(await database.read((tables) => unkeyedTurns(tables, kind.name)), ROWS_PER_STEP);
+  // Other work gets in between steps. The last goes with the read, and takes in whatever changed meanwhile.
+  for (const turns of steps.slice(0, -1)) {
+    await database.write((tables) => addSortKeys(tables, kind, turns));
     await breathe();
-    outcome = await step(outcome);
   }
-  return outcome;
+  return database.write(async (tables) => {
+    await addSortKeys(tables, kind, await unkeyedTurns(tables, kind.name));
+    return readPage(tables, kind, range);
+  });
 }

@@ -69,7 +69,7 @@ function Unrecorded({ open }: { open: OpenDraft }) {
     <Banner
       tone="warning"
       title="Your template has changed"
-      message={`This draft holds more than it now records${labels.length > 0 ? `, under ${listInWords(labels)}` : ''}. That is left out of the entry, unless you change the template back.`}
+      message={`The entry will leave out some of what this draft holds${labels.length > 0 ? ` under ${listInWords(labels)}` : ''}. To record it, change the template back.`}
       action={{
         label: 'Erase it from this draft',
         onPress: () => open.change((draft) => applyTemplate(draft, template)),
