@@ -25,13 +25,15 @@ const SWITCHED = new Map<string, { field: string; notInPart?: true }>([
   ...Object.entries(AMOUNT_FIELDS).map(([key, field]) => [key, { field }] as const),
 ]);
 
+export const lastFourOf = (idNumber: string): string => idNumber.replace(/[^a-z0-9]/gi, '').slice(-4);
+
 /** As much of a text as the template records. */
 export function allowedText(template: Template, key: string, text: string): string | undefined {
   const value = SWITCHED.get(key);
   if (!value) return text;
   const field = fieldOf(template, value.field);
   if (!field?.partial) return field && text;
-  if (key === 'idNumber') return text.replace(/[^a-z0-9]/gi, '').slice(-4);
+  if (key === 'idNumber') return lastFourOf(text);
   return value.notInPart ? undefined : text;
 }
 

@@ -32,13 +32,20 @@ const PARSERS: Partial<Record<ValueType, Parser>> = {
   region: (text = '') => parseLine(stateNamed(text) ?? text),
 };
 
+type Read = Parsed<unknown> & { waived?: boolean };
+
 /** For the values, by key, that are not read as their type alone says. Undefined leaves it to the type. */
 export type Exceptions = Partial<
-  Record<
-    string,
-    (text: string | undefined, input: Input) => (Parsed<unknown> & { waived?: boolean }) | undefined
-  >
+  Record<string, (text: string | undefined, input: Input) => Read | undefined>
 >;
+
+export const parseInput = (
+  text: string | undefined,
+  input: Input,
+  today: string,
+  exceptions?: Exceptions,
+): Read =>
+  exceptions?.[input.key]?.(text, input) ?? PARSERS[input.type]?.(text, input, today) ?? parseLine(text);
 
 /** Reads a field's values into `into`, under their keys in the record, and flags what is wrong or missing. */
 export function readField(
@@ -50,10 +57,8 @@ export function readField(
 ): void {
   for (const input of inputs) {
     const slot = slots(input);
-    const text = slot.read(draft);
-    const exception = exceptions[input.key]?.(text, input);
-    const parsed = exception ?? PARSERS[input.type]?.(text, input, today) ?? parseLine(text);
-    const required = input.required && !exception?.waived && (!declined || isFixed({ key: input.field }));
+    const parsed = parseInput(slot.read(draft), input, today, exceptions);
+    const required = input.required && !parsed.waived && (!declined || isFixed({ key: input.field }));
     const value = checkerFor(slot.ownerId, problems).read(
       slot.key,
       parsed,

@@ -29,7 +29,9 @@ function methodShown(person: DraftPerson, { draft }: DraftReading): IdMethod {
   return idMethod === 'id' && blank ? 'none' : idMethod;
 }
 
-function exceptionsFor(person: DraftPerson, today: string): Exceptions {
+export type TypedPerson = Pick<DraftPerson, 'typed' | 'idMethod' | 'idType' | 'undated'>;
+
+export function typingExceptions(person: TypedPerson, today: string): Exceptions {
   const dateOf = (field: IdDateKey | 'dob') => ({
     ...parseDate(person.typed[field], {
       field,
@@ -53,12 +55,16 @@ function exceptionsFor(person: DraftPerson, today: string): Exceptions {
     // Georgia issues passports too, and Western Australia is WA.
     idIssuer: (text) => (person.idType && mayBeForeign(person) ? parseLine(text) : undefined),
     region: (text) => (person.typed.country?.trim() ? parseLine(text) : undefined),
-    idType: () => ({ value: person.idType }),
-    idPhoto: () => ({ value: person.idPhoto }),
-    thumbprint: () => ({ value: person.thumbprint }),
-    noThumbprintReason: () => ({ value: person.noThumbprintReason }),
   };
 }
+
+const exceptionsFor = (person: DraftPerson, today: string): Exceptions => ({
+  ...typingExceptions(person, today),
+  idType: () => ({ value: person.idType }),
+  idPhoto: () => ({ value: person.idPhoto }),
+  thumbprint: () => ({ value: person.thumbprint }),
+  noThumbprintReason: () => ({ value: person.noThumbprintReason }),
+});
 
 /** How the ID was read, and what else the app knows of it. */
 function aboutTheId(person: DraftPerson, read: Partial<Person>, { template }: DraftReading): Partial<Person> {
