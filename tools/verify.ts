@@ -81,6 +81,9 @@ async function verify(options: { archive: string; key: string; receipt?: string 
   ]);
 }
 
+// A reader that wants only the verdict's line closes the pipe, which must not change the exit status.
+process.stdout.on('error', () => {});
+
 const options = readOptions();
 if (options) {
   verify(options).catch((error: unknown) => {

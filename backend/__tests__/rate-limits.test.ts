@@ -67,6 +67,24 @@ it('does not let a stranger’s guesses lock the notary out', async () => {
   expect((await logIn(from(manyCallers(1)), notary)).status).toBe(200);
 });
 
+it('gives a signed-in device tries of its own, even at a stranger’s address', async () => {
+  const notary = await signUp(first);
+  const phone = clientOf(first, notary.token, { 'x-forwarded-for': oneCaller() });
+  const givePassword = (loginSecret) =>
+    phone.put('/account/password', {
+      currentLoginSecret: loginSecret,
+      loginSecret,
+      byPassword: notary.keys.byPassword,
+    });
+  await admittedOf(RATE_LIMITS.guessesByCallerAtEmail, oneCaller, (client) =>
+    logIn(client, { email: notary.email }),
+  );
+  expect((await givePassword(notary.loginSecret)).status).toBeLessThan(300);
+
+  const limit = RATE_LIMITS.guessesBySession;
+  expect(await admittedOf(limit, oneCaller, () => givePassword(randomHex()))).toBe(limit.points);
+});
+
 it('leaves the notary a few tries after strangers have spent everyone’s, and the strangers none', async () => {
   const notary = await signUp(first);
   const guess = (client) => logIn(client, { email: notary.email });
