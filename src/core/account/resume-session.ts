@@ -1,4 +1,3 @@
-import { ExplainedError } from '../errors';
 import { claimLogin, type Claim } from './claim-login';
 import { credentialsOf, type Credentials } from './credentials';
 import { FieldError, wrongPassword } from './field-error';
@@ -24,8 +23,8 @@ export async function chainOpenedBy(
   if (chain && keyNamed(chain, keyIdOf(firstKeyOf(saved())))) return chain;
   throw recoveryKey
     ? new FieldError('recoveryKey', OUTDATED_RECOVERY_KEY)
-    : new ExplainedError(
-        'A password set by email can’t unlock this phone. Use your previous one, or your recovery key.',
+    : new FieldError(
+ 'password',       'A password set by email can’t unlock this phone. Use your previous one, or your recovery key.',
       );
 }
 
@@ -67,6 +66,8 @@ export async function adoptLogin(keyring: Keyring, login: Login, recoveryKey?: R
 
     // The server has forgotten the report, but this phone has not.
     if (before.reported === 'locked') await chainOpenedBy(keyring, login, recoveryKey);
+    // The snapshot dates the report, which sending the key again would not.
+    if (login.keyId !== keyIdOf(before.accountKey)) await checkIn(keyring);
     return claimLogin(ports, login, before, before.keys);
   }
 

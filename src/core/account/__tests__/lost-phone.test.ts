@@ -118,6 +118,21 @@ test('the viewer’s search finds entries from before and after each report', as
   expect((await signedIn(email)).journal.notaryId).toBe(notaryId);
 });
 
+test('an account as release 1.0 saved it can report, and be reported', async () => {
+  const { phone: lost, email } = await newNotary();
+  const phone = await signedIn(email);
+  const names = `version account stage email accountKey databaseKey notaryId token keys byPassword byRecoveryKey
+    expectsProfile recoveryKeyUnsent ended passwordRolledBack`.split(/\s+/);
+  for (const each of [lost, phone]) {
+    const { stored } = each.device.secrets;
+    stored.set('account', JSON.stringify(JSON.parse(stored.get('account')), names));
+    await each.launch();
+  }
+  await phone.session.reportLost(PASSWORD);
+  await lost.sync();
+  expect([lost.status.locked, await phone.names()]).toEqual([true, ['First']]);
+});
+
 test('the new recovery key opens everything', async () => {
   const { email, newKey } = await reported();
   const phone = await reset(await newPhone(), email);
