@@ -1,6 +1,7 @@
 import canonicalize from 'canonicalize';
 
 import { checkItems } from './check-items';
+import { checkLostPhone } from './lost-phone';
 import { Failure } from './tally';
 import type { World } from './world';
 import type { Journal } from '../../src/core/model/journal';
@@ -107,6 +108,7 @@ async function checkFeesAndPackages(
 
 /** The server and every phone must hold just what the notary was told is saved, under one receipt. */
 export async function check(world: World): Promise<void> {
+  await checkLostPhone(world);
   const server = remoteSource(await accessOf(world.random.pick(world.phones).device));
   const held = await checkCopy(world, server, 'the server');
   const receipt = await server.receipt();

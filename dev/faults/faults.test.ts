@@ -13,13 +13,18 @@ test.each([1, 2, 3, 4, 5])('history %i loses, doubles, changes and misnumbers no
   expect(tally.entries).toBeGreaterThan(0);
 });
 
-const inJournal = (faultyParts) => (phone) => {
+const inSession = (faultyParts) => (phone) => {
   const { session } = phone;
   phone.session = () => {
     const open = session();
-    return open && { ...open, journal: { ...open.journal, ...faultyParts(open.journal) } };
+    return open && { ...open, ...faultyParts(open) };
   };
 };
+
+const inJournal = (faultyParts) =>
+  inSession(({ journal }) => ({ journal: { ...journal, ...faultyParts(journal) } }));
+
+const reportsNothing = inSession(() => ({ reportLost: async () => {} }));
 
 const savesNoItem = inJournal(({ items }) => ({ items: { ...items, save: async () => {} } }));
 
@@ -56,6 +61,7 @@ test.each([
   ['doubled', submitsOneMore],
   ['changed', uploadsZeros],
   ['misnumbered', reportsAnotherNumber],
+  ['leaked', reportsNothing],
   ['stuck', sendsNoEntry],
 ])('a planted fault is counted as %s', async (count, plant) => {
   const { failure, tally } = await runHistory(servers, 1, plant);

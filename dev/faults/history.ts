@@ -4,12 +4,14 @@ import { getBackIn, resetPassword, signOut } from './account-actions';
 import { check } from './check';
 import { addPhoto, deleteAlbum, rewriteNote } from './item-actions';
 import { addPackage, correct, record } from './journal-actions';
+import { reportLost, resetOnLostPhone } from './lost-phone';
 import { createNetwork } from './network';
 import { createPhone, type Phone } from './phone';
 import type { Servers } from './servers';
 import { counterOf, Failure, type Count, type Tally } from './tally';
 import type { World } from './world';
 import { ExplainedError } from '../../src/core/errors';
+import { readRecoveryKey } from '../../src/core/formats/encryption/recovery-key';
 import type { Journal } from '../../src/core/model/journal';
 import { StorageError } from '../../src/core/store/database/database';
 import { quickCryptography } from '../node/cryptography';
@@ -48,6 +50,8 @@ const PHONE_EVENTS: [weight: number, event: Event][] = [
   [4, inJournal(rewriteNote)],
   [1, inJournal(signOut)],
   [5, getBackIn],
+  [3, reportLost],
+  [2, resetOnLostPhone],
   [1, (world, { account }) => account && resetPassword(world, account)],
   [5, ({ random }, phone) => phone.killAfter(random.int(0, random.pick([30, 120])))],
   [2, jumpClock],
@@ -101,6 +105,7 @@ async function calm(world: World, finish: (event: Event, phone: Phone) => Promis
     for (const phone of world.phones) {
       await finish(open, phone);
       await finish(getBackIn, phone);
+      await finish(reportLost, phone);
       if (world.drafts.has(phone)) await finish(inJournal(record), phone);
     }
     const trouble = world.phones.map((phone) => troubleOn(world, phone)).find(Boolean);
@@ -109,8 +114,10 @@ async function calm(world: World, finish: (event: Event, phone: Phone) => Promis
   }
 }
 
+const everyPhone = ({ phones, lost }: World) => (lost ? [...phones, lost.phone] : phones);
+
 async function play(world: World): Promise<void> {
-  const { network, phones } = world;
+  const { network } = world;
   const crashes: unknown[] = [];
 
   function start(event: Event, phone: Phone) {
@@ -131,7 +138,8 @@ async function play(world: World): Promise<void> {
   }
   const finish = (event: Event, phone: Phone) => start(event, phone).then(deliverAll);
 
-  for (const phone of phones) await phone.launch().then(() => finish(getBackIn, phone));
+  for (const phone of everyPhone(world)) await phone.launch().then(() => finish(getBackIn, phone));
+  world.lost?.phone.device.network.set(false);
   await storm(world, start);
   await calm(world, finish);
 
@@ -152,7 +160,9 @@ async function createWorld(servers: Servers, seed: number, count: Count): Promis
   await close();
   const { notaryId } = journal;
   return {
-    ...{ random, count, servers, network, notaryId, email, recoveryKey },
+    ...{ random, count, servers, network, notaryId, email },
+    recoveryKeys: [readRecoveryKey(recoveryKey)],
+    lost: seed % 2 === 1 ? { phone: createPhone('the lost phone', network, count) } : undefined,
     phones: ['A', 'B', 'C'].map((letter) => createPhone(`phone ${letter}`, network, count)),
     passwords: [password],
     backups: random.chance(0.3) ? [() => forgetNotary(servers.database, notaryId)] : [],
@@ -187,7 +197,7 @@ export async function runHistory(
     world.count(error instanceof Failure ? error.kind : 'stuck');
     return { seed, tally, failure: error instanceof Failure ? error.message : (error as Error).stack };
   } finally {
-    for (const phone of world.phones) {
+    for (const phone of everyPhone(world)) {
       await phone.session()?.close();
       phone.device.discard();
     }

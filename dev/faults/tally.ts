@@ -13,10 +13,11 @@ const HAPPENINGS = [
   'password resets',
   'rollbacks',
   'new phones',
+  'lost phones',
   'renumbered',
 ] as const;
 
-const FAILURES = ['lost', 'doubled', 'changed', 'misnumbered', 'stuck'] as const;
+const FAILURES = ['lost', 'doubled', 'changed', 'misnumbered', 'leaked', 'stuck'] as const;
 
 export type Tally = Partial<Record<(typeof HAPPENINGS | typeof FAILURES)[number], number>>;
 export type Count = (what: keyof Tally, times?: number) => void;

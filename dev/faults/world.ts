@@ -2,6 +2,7 @@ import type { Network } from './network';
 import type { Phone } from './phone';
 import type { Servers } from './servers';
 import type { Count } from './tally';
+import type { RecoveryKey } from '../../src/core/formats/encryption/recovery-key';
 import type { EntryContent } from '../../src/core/model/entry';
 import type { JournalEntry } from '../../src/core/model/source';
 import type { Random } from '../samples/random';
@@ -15,7 +16,10 @@ export interface World {
   phones: Phone[];
   notaryId: string;
   email: string;
-  recoveryKey: string;
+  /** Each that the notary has saved, the newest first. */
+  recoveryKeys: RecoveryKey[];
+  /** A fourth phone, in other hands, and offline until it has been reported. */
+  lost?: { phone: Phone; report?: { by: Phone; earlierEntries: number } };
   /** Each that the notary has chosen, the likeliest to work first. */
   passwords: string[];
   /** Each puts the server back as it once was. */

@@ -24,7 +24,8 @@ export async function chainOpenedBy(
   throw recoveryKey
     ? new FieldError('recoveryKey', OUTDATED_RECOVERY_KEY)
     : new FieldError(
- 'password',       'A password set by email can’t unlock this phone. Use your previous one, or your recovery key.',
+        'password',
+        'A password set by email can’t unlock this phone. Use your previous one, or your recovery key.',
       );
 }
 

@@ -121,7 +121,8 @@ test('the viewer’s search finds entries from before and after each report', as
 test('an account as release 1.0 saved it can report, and be reported', async () => {
   const { phone: lost, email } = await newNotary();
   const phone = await signedIn(email);
-  const names = `version account stage email accountKey databaseKey notaryId token keys byPassword byRecoveryKey
+  const names =
+    `version account stage email accountKey databaseKey notaryId token keys byPassword byRecoveryKey
     expectsProfile recoveryKeyUnsent ended passwordRolledBack`.split(/\s+/);
   for (const each of [lost, phone]) {
     const { stored } = each.device.secrets;
