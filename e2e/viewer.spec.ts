@@ -56,6 +56,27 @@ test('acceptance 12: the viewer finds entries by a last name, and prints them', 
   expect(complaints).toEqual([]);
 });
 
+test('the viewer keeps its search through its other pages, and Back retraces them', async ({ viewer, notary }) => {
+  await signInToViewer(viewer, notary);
+  await searchFor(viewer, 'Haddad');
+  for (const [width, back] of [[1280, () => viewer.goBack()], [390, () => tap(viewer, 'Back')]]) {
+    await viewer.setViewportSize({ width, height: 800 });
+    await expectListed(viewer, [2]);
+    await entryCards(viewer).click();
+    await arriveAt(viewer, 'Entry 2');
+    await tap(viewer, 'Check journal');
+    await arriveAt(viewer, 'Check journal');
+    await tap(viewer, 'Export archive');
+    await arriveAt(viewer, 'Export archive');
+    for (const title of ['Check journal', 'Entry 2', 'Journal']) {
+      await back();
+      await arriveAt(viewer, title);
+    }
+    await expect(viewer).toHaveURL('/');
+    await expect(viewer.getByRole('searchbox')).toHaveValue('Haddad');
+  }
+});
+
 test('the viewer works by keyboard, with Back and Forward, and keeps nothing', async ({ viewer, notary }) => {
   await signInToViewer(viewer, notary);
   await expectListed(viewer, [3, 2, 1]);

@@ -7,6 +7,8 @@ import { SIZE } from '../../src/design/tokens';
 
 const PHONE_WIDTH = 390;
 const SMALL_PHONE = { width: 320, height: 568 };
+/** A tablet, and a phone zoomed to 150%, which is as near as a browser comes to large text. */
+const OTHER_SIZES = [{ width: 820, height: 1180 }, { width: 260, height: 563 }];
 
 /** Resolves once the page has gone three frames without changing, or after a second of trying. */
 const settled = (page: Page) =>
@@ -61,16 +63,18 @@ async function savePictures(page: Page, file: string) {
   const size = page.viewportSize();
   const narrower = size.width > PHONE_WIDTH ? { ...size, width: PHONE_WIDTH } : SMALL_PHONE;
   await page.screenshot({ path: `${file}-${size.width}.png` });
-  await page.setViewportSize(narrower);
-  await settled(page);
-  await page.screenshot({ path: `${file}-${narrower.width}.png` });
+  for (const other of [narrower, ...(process.env.ALL_SIZES ? OTHER_SIZES : [])]) {
+    await page.setViewportSize(other);
+    await settled(page);
+    await page.screenshot({ path: `${file}-${other.width}.png` });
+  }
   await page.setViewportSize(size);
   await settled(page);
 }
 
 /**
  * Checks what is showing: axe in both themes, the size of its targets, and sideways overflow. A fault fails
- * the test but lets it go on. With SCREENSHOTS set to a folder, it also saves pictures there.
+ * the test but lets it go on. With SCREENSHOTS set to a folder, it also saves pictures there, and more with ALL_SIZES.
  */
 export async function checkScreen(page: Page, name: string) {
   const faults = [];

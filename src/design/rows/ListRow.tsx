@@ -16,6 +16,8 @@ export interface ListRowProps extends Omit<GroupRowProps, 'children'> {
   detail?: string;
   /** A small mark after the detail. */
   detailMark?: ReactNode;
+  /** A word or two at the far end. */
+  value?: string;
   error?: string;
   icon?: IconName;
   tone?: Tone;
@@ -30,7 +32,8 @@ export interface ListRowProps extends Omit<GroupRowProps, 'children'> {
 export const Chevron = () => <Icon name="chevron-forward" size={16} />;
 
 export function ListRow(props: ListRowProps) {
-  const { label, strong, detail, detailMark, error, icon, tone, leading, status, trailing, ...row } = props;
+  const { label, strong, detail, detailMark, value, error, icon, tone, leading, status: mark, trailing, ...row } = props;
+  const status = value ? <Text ink="secondary">{value}</Text> : mark;
   const cramped = useCramped();
   return (
     <GroupRow {...row}>
@@ -56,7 +59,7 @@ export function ListRow(props: ListRowProps) {
   );
 }
 
-interface ToggleRowProps extends Omit<ListRowProps, 'onPress' | 'leading' | 'trailing'> {
+interface ToggleRowProps extends Omit<ListRowProps, 'value' | 'onPress' | 'leading' | 'trailing'> {
   value: boolean;
   onChange(value: boolean): void;
 }

@@ -2,9 +2,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { describeAccess } from '@/core/account/subscription/describe-access';
+import { PAIRED_READER } from '@/core/capture/reader/pairing';
 import { formatCount, formatDate } from '@/core/model/display';
+import type { Commission } from '@/core/model/entry';
 import { dutiesOf, rulesOf } from '@/core/rules/states';
-import { Button, IconTile, ListCard, ListGroup, ListRow, Pill, Screen, Section } from '@/design';
+import { Avatar, Button, ListGroup, ListRow, Screen, Section } from '@/design';
 import { useSignOut } from '@/features/account/auth/useSignOut';
 import { CommissionBanner } from '@/features/account/CommissionBanner';
 import { LockSwitchRow } from '@/features/account/security/LockSwitchRow';
@@ -12,10 +14,15 @@ import { useAccess } from '@/features/account/subscription/useSubscription';
 import { AddressSheet } from '@/features/account/support/AddressSheet';
 import { SupportRows } from '@/features/account/support/SupportRows';
 import { useSessionStatus } from '@/providers/account';
-import { useSetting } from '@/providers/journal';
+import { useDeviceValue, useSetting } from '@/providers/journal';
 import { usePhone } from '@/providers/services';
 
 const open = (path: string) => () => router.navigate(path);
+
+function describeCommission({ state, commissionNo, commissionExpiry }: Commission): string {
+  const through = commissionExpiry && `· Through ${formatDate(commissionExpiry)}`;
+  return [state, commissionNo, through].filter(Boolean).join(' ');
+}
 
 export function SettingsScreen() {
   const { build } = usePhone();
@@ -23,6 +30,7 @@ export function SettingsScreen() {
   const commission = useSetting('profile')?.commission;
   const fieldsOn = useSetting('template')?.filter(({ enabled }) => enabled).length;
   const packages = useSetting('packages')?.length;
+  const reader = useDeviceValue(PAIRED_READER);
   const access = useAccess();
   const signOut = useSignOut();
   const [showingWebAccess, setShowingWebAccess] = useState(false);
@@ -32,24 +40,14 @@ export function SettingsScreen() {
     <Screen title="Settings">
       <CommissionBanner />
       {commission && (
-        <ListCard
-          aria-label={`Profile and commission, ${commission.fullName}`}
-          leading={<IconTile name="ribbon-outline" />}
-          title={commission.fullName}
-          subtitle={email}
-          onPress={open('/settings/profile')}
-          footer={
-            <>
-              <Pill
-                tone="accent"
-                label={[commission.state, commission.commissionNo].filter(Boolean).join(' ')}
-              />
-              {!!commission.commissionExpiry && (
-                <Pill label={`Through ${formatDate(commission.commissionExpiry)}`} />
-              )}
-            </>
-          }
-        />
+<ListGroup>
+<ListRow strong
+ aria-label={`Profile and commission, ${commission.fullName}`}
+ leading={<Avatar name={commission.fullName} />}
+ label={commission.fullName}
+ detail={`${describeCommission(commission)}\n${email}`}
+ onPress={open('/settings/profile')}
+/></ListGroup>
       )}
 
       <Section title="Recording">
@@ -57,20 +55,20 @@ export function SettingsScreen() {
           <ListRow
             icon="options-outline"
             label="Template"
-            detail={fieldsOn ? `${formatCount(fieldsOn, 'field')} on` : undefined}
+            value={fieldsOn ? `${formatCount(fieldsOn, 'field')} on` : undefined}
             onPress={open('/settings/template')}
           />
           <ListRow
             icon="albums-outline"
             label="Packages"
-            detail={packages ? `${packages} saved` : 'Lists of documents you use often'}
+            value={packages ? `${packages} saved` : undefined}
             onPress={open('/settings/packages')}
           />
-          <ListRow icon="finger-print" label="Thumbprint reader" onPress={open('/settings/reader')} />
+          <ListRow icon="finger-print" label="Thumbprint reader" value={reader && 'Paired'} onPress={open('/settings/reader')} />
           <ListRow
             icon="library-outline"
             label="State rules"
-            detail={stateName}
+            value={stateName}
             onPress={open('/settings/state')}
           />
         </ListGroup>

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { Slot, useGlobalSearchParams } from 'expo-router';
+import { Slot, useGlobalSearchParams, usePathname } from 'expo-router';
 import { useState } from 'react';
 
 import { EmptyState, IconButton, Panes, Screen } from '@/design';
@@ -8,10 +8,11 @@ import { ALL_DATES } from '@/features/journal/list/JournalSearch';
 import { JournalPrintSheet } from '@/features/journal/print/JournalPrintSheet';
 import { openEntry } from '@/navigation/open-entry';
 
-/** The list beside the open entry, or one of them at a time in a narrow window. */
+/** The list beside the open page, or one at a time in a narrow window. It stays mounted, and so keeps its search. */
 export function JournalPanes() {
   const queries = useQueryClient();
   const { id } = useGlobalSearchParams<{ id?: string }>();
+  const atHome = usePathname() === '/';
   // A search names people, so it stays out of the address and the browser's history.
   const [text, setText] = useState('');
   const [range, setRange] = useState(ALL_DATES);
@@ -36,7 +37,7 @@ export function JournalPanes() {
 
   return (
     <>
-      <Panes front={id ? 'detail' : 'list'} detail={<Slot />}>
+      <Panes front={atHome ? 'list' : 'detail'} detail={<Slot />}>
         <Screen title="Journal" scrolls={false} actions={actions}>
           <JournalList
             text={text}
