@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import { Card, DURATION, Icon, SIZE, SPACE } from '@/design';
+import { DURATION, GroupRow, Icon, ListGroup, SIZE, SPACE, themedStyles } from '@/design';
 import { usePhone } from '@/providers/services';
 
 export type Scroller = AnimatedRef<ScrollView>;
@@ -17,17 +17,18 @@ interface SortableListProps<Item> {
   children(item: Item): ReactNode;
 }
 
-/** A card for each item, dragged by its handle. Offer `MoveButtons` too, for those who cannot drag. */
+/** A group of rows, each dragged by its handle. Offer `MoveButtons` too, for those who cannot drag. */
 export function SortableList<Item>({ items, keyOf, scroller, onReorder, children }: SortableListProps<Item>) {
   const { haptics } = usePhone();
+  const styles = useStyles();
   return (
+<ListGroup>
     <Sortable.Grid
       customHandle
       data={items}
       keyExtractor={keyOf}
-      rowGap={SPACE.sm}
       scrollableRef={scroller}
-      overDrag="vertical"
+      overDrag="none"
       dragActivationDelay={0}
       // Otherwise a finger that moves within the first frame picks nothing up.
       dragActivationFailOffset={Infinity}
@@ -38,18 +39,19 @@ export function SortableList<Item>({ items, keyOf, scroller, onReorder, children
       onDragStart={() => haptics.play('light')}
       onDragEnd={({ data, fromIndex, toIndex }) => fromIndex !== toIndex && onReorder(data.map(keyOf))}
       renderItem={({ item }) => (
-        <Card testID="sortable-row" gap="none" align="center" style={styles.row}>
+        <GroupRow testID="sortable-row" style={styles.row}>
           <Sortable.Handle style={styles.handle}>
             <Icon name="reorder-two" />
           </Sortable.Handle>
           {children(item)}
-        </Card>
-      )}
-    />
+        </GroupRow>
+)}
+/>
+</ListGroup>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', padding: 0, paddingRight: SPACE.sm },
+const useStyles = themedStyles((theme) => ({
+  row: { gap: 0, paddingVertical: 0, paddingLeft: 0, paddingRight: SPACE.sm, backgroundColor: theme.card },
   handle: { width: SIZE.target, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
-});
+}));
