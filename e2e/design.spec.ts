@@ -68,7 +68,7 @@ test('a late reply closes no other screen', async ({ phone, notary }) => {
   await phone.route('**/account/password', (route) => reply(() => route.continue()));
   await openSetting(phone, 'Change password');
   await fill(phone, { 'Current password': notary.password, 'New password': 'another quiet harbor kite' });
-  await tap(phone, 'Change password');
+  await tap(phone, 'Save new password');
   const answer = await asked;
   await tap(phone, 'Back');
   await openSetting(phone, 'Template');

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useCramped } from '../text-size';
 import { themedStyles } from '../theme';
 import { RADIUS } from '../tokens';
 import { Icon } from './Icon';
@@ -12,10 +13,14 @@ function initialsOf(name: string): string {
   return [first, others.pop() ?? ''].map(([letter]) => letter?.toUpperCase()).join('');
 }
 
+/** Gives its room to the name when text is large. */
 export function Avatar({ name }: { name: string }) {
+  const styles = useStyles();
+  if (useCramped()) return null;
+
   const initials = initialsOf(name);
   return (
-    <View aria-hidden style={useStyles().disc}>
+    <View aria-hidden style={styles.disc}>
       {initials ? (
         <Text variant="label" ink="accent" maxFontSizeMultiplier={1.3}>
           {initials}

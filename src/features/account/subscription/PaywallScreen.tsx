@@ -11,6 +11,7 @@ import { toIsoDate } from '@/core/rules/typing/date';
 import {
   Banner,
   Button,
+  ButtonRow,
   Column,
   FailedState,
   ListGroup,
@@ -52,12 +53,7 @@ export function PaywallScreen() {
   const footer = chosen ? (
     <>
       {checkout.isError && <Banner tone="warning" message={explain(checkout.error)} />}
-      <Button
-        label="Subscribe"
-        disabled={checkout.isPending}
-        busy={checkout.isPending && !restoring}
-        onPress={() => checkout.mutate(chosen)}
-      />
+<ButtonRow>
       <Button
         label="Restore purchase"
         variant="text"
@@ -65,6 +61,7 @@ export function PaywallScreen() {
         busy={checkout.isPending && restoring}
         onPress={() => checkout.mutate('restore')}
       />
+<Button fill label="Subscribe" disabled={checkout.isPending} busy={checkout.isPending && !restoring} onPress={() => checkout.mutate(chosen)} /></ButtonRow>
     </>
   ) : (
     <>

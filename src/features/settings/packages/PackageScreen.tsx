@@ -4,7 +4,7 @@ import type { ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 
 import type { PackageRow } from '@/core/rules/packages/package-form';
-import { Button, Screen, TextField } from '@/design';
+import { Button, ListGroup, Screen, TextField } from '@/design';
 import { goBack } from '@/navigation/go-back';
 
 import { DocumentList } from './DocumentList';
@@ -26,13 +26,13 @@ export function PackageScreen() {
       scrollRef={scroller}
       footer={<Button label="Save package" busy={saving} onPress={submit} />}
     >
-      <TextField
+<ListGroup><TextField row
         ref={nameField}
-        label="Package name"
+        label="Package name" placeholder="Such as Refinance"
         value={form.name}
         error={errors?.name}
         onChangeText={(name) => setForm({ ...form, name })}
-      />
+/></ListGroup>
       {form.rows.length > 0 && <DocumentList rows={form.rows} scroller={scroller} onChange={setRows} />}
       <TitlesField ref={documentsField} form={form} error={errors?.documents} onChange={setForm} />
     </Screen>

@@ -7,7 +7,7 @@ import { readCommission, type TypedCommission } from '@/core/account/typed-commi
 import { today } from '@/core/model/display';
 import type { Commission } from '@/core/model/entry';
 import { parseDate } from '@/core/rules/typing/date';
-import { Banner, TextField, type TextFieldHandle } from '@/design';
+import { Banner, ListGroup, TextField, type TextFieldHandle } from '@/design';
 import { useServices } from '@/providers/services';
 
 import { StateField } from '../states/StateField';
@@ -32,6 +32,7 @@ export function CommissionForm({ typed, onChange, submitLabel, onSubmit }: Commi
   });
 
   const field = (name: keyof TypedCommission) => ({
+    row: true,
     value: typed[name],
     error: errors[name],
     enterKeyHint: 'next' as const,
@@ -43,11 +44,11 @@ export function CommissionForm({ typed, onChange, submitLabel, onSubmit }: Commi
   const expiry = parseDate(typed.commissionExpiry).value;
   return (
     <Form submitLabel={submitLabel} submission={submission}>
-      <TextField
+<ListGroup><TextField
         {...field('fullName')}
         required
         label="Full name"
-        hint="As it appears on your commission"
+        placeholder="As on your commission"
         autoComplete="name"
         autoCapitalize="words"
         onSubmitEditing={() => stateField.current?.focus()}
@@ -62,7 +63,7 @@ export function CommissionForm({ typed, onChange, submitLabel, onSubmit }: Commi
         {...field('commissionNo')}
         ref={numberField}
         label="Commission number"
-        hint="Leave it empty if your state issues none"
+        placeholder="If you have one"
         autoCapitalize="characters"
         onSubmitEditing={() => expiryField.current?.focus()}
       />
@@ -73,7 +74,7 @@ export function CommissionForm({ typed, onChange, submitLabel, onSubmit }: Commi
         hint="Leave it empty for a lifetime commission"
         enterKeyHint="go"
         onSubmitEditing={submission.submit}
-      />
+/></ListGroup>
       {!!expiry && expiry < today(clock) && (
         <Banner tone="warning" message="This date has passed. Check it against your commission." />
       )}

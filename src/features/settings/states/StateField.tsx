@@ -25,7 +25,8 @@ export function StateField({
         parse={parseState}
         show={nameOf}
         autoCapitalize="words"
-        hint={current ? `Commissioned in ${nameOf(current)}` : 'Its name or two-letter code'}
+        placeholder="Name or two-letter code"
+ hint={current && field.value !== nameOf(current) ? `Commissioned in ${nameOf(current)}` : undefined}
         trailing={
           <IconButton
             label="Choose from a list"
