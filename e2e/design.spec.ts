@@ -3,7 +3,11 @@ import { expect, test } from './support/fixtures';
 import { entryCards } from './support/journal';
 import { newDraft } from '../src/core/model/draft';
 
-const draft = (label, appointmentAt) => ({ ...newDraft(crypto.randomUUID()), typed: { label }, appointmentAt });
+const draft = (label, appointmentAt) => ({
+  ...newDraft(crypto.randomUUID()),
+  typed: { label },
+  appointmentAt,
+});
 
 test('a double tap does one thing, whatever comes under the finger, and a quick tap elsewhere counts', async ({
   notary,
@@ -14,7 +18,9 @@ test('a double tap does one thing, whatever comes under the finger, and a quick 
   const rows = phone.getByTestId('draft-card');
   await openTab(phone, 'Drafts');
   await expect(rows).toHaveCount(3);
-  const { x, y } = await button(phone, /^Delete/).first().boundingBox();
+  const { x, y } = await button(phone, /^Delete/)
+    .first()
+    .boundingBox();
 
   // With time stopped, the second tap is a double tap's however slow the machine.
   await phone.clock.install();
@@ -47,7 +53,9 @@ test('seven entries fit the Journal, an error comes into view, and days stay tru
   await entryCards(phone).first().click();
   await tap(phone, 'Add correction note');
   for (let tries = 0; tries < 2; tries++) {
-    await phone.getByRole('dialog').evaluate((sheet) => sheet.querySelectorAll('div').forEach((part) => (part.scrollTop = 9999)));
+    await phone
+      .getByRole('dialog')
+      .evaluate((sheet) => sheet.querySelectorAll('div').forEach((part) => (part.scrollTop = 9999)));
     await tap(phone.getByRole('dialog'), 'Add correction');
     await expect(phone.getByRole('alert')).toBeInViewport({ ratio: 0.9 });
   }

@@ -56,10 +56,16 @@ test('acceptance 12: the viewer finds entries by a last name, and prints them', 
   expect(complaints).toEqual([]);
 });
 
-test('the viewer keeps its search through its other pages, and Back retraces them', async ({ viewer, notary }) => {
+test('the viewer keeps its search through its other pages, and Back retraces them', async ({
+  viewer,
+  notary,
+}) => {
   await signInToViewer(viewer, notary);
   await searchFor(viewer, 'Haddad');
-  for (const [width, back] of [[1280, () => viewer.goBack()], [390, () => tap(viewer, 'Back')]]) {
+  for (const [width, back] of [
+    [1280, () => viewer.goBack()],
+    [390, () => tap(viewer, 'Back')],
+  ]) {
     await viewer.setViewportSize({ width, height: 800 });
     await expectListed(viewer, [2]);
     await entryCards(viewer).click();

@@ -8,7 +8,10 @@ import { SIZE } from '../../src/design/tokens';
 const PHONE_WIDTH = 390;
 const SMALL_PHONE = { width: 320, height: 568 };
 /** A tablet, and a phone zoomed to 150%, which is as near as a browser comes to large text. */
-const OTHER_SIZES = [{ width: 820, height: 1180 }, { width: 260, height: 563 }];
+const OTHER_SIZES = [
+  { width: 820, height: 1180 },
+  { width: 260, height: 563 },
+];
 
 /** Resolves once the page has gone three frames without changing, or after a second of trying. */
 const settled = (page: Page) =>

@@ -2,7 +2,7 @@ export { announce, useAnnounce } from './announce';
 export { Banner, type Action } from './components/Banner';
 export { Avatar } from './components/Avatar';
 export { Button, ButtonRow, IconButton } from './components/Button';
-export { Card, ListCard } from './components/Card';
+export { Card } from './components/Card';
 export { Chip, ChoiceChips } from './components/Chip';
 export { EmptyState, FailedState } from './components/EmptyState';
 export { ErrorText } from './components/ErrorText';

@@ -22,32 +22,32 @@ export function SortableList<Item>({ items, keyOf, scroller, onReorder, children
   const { haptics } = usePhone();
   const styles = useStyles();
   return (
-<ListGroup>
-    <Sortable.Grid
-      customHandle
-      data={items}
-      keyExtractor={keyOf}
-      scrollableRef={scroller}
-      overDrag="none"
-      dragActivationDelay={0}
-      // Otherwise a finger that moves within the first frame picks nothing up.
-      dragActivationFailOffset={Infinity}
-      enableActiveItemSnap={false}
-      activeItemScale={1.02}
-      activationAnimationDuration={DURATION.quick}
-      dropAnimationDuration={DURATION.usual}
-      onDragStart={() => haptics.play('light')}
-      onDragEnd={({ data, fromIndex, toIndex }) => fromIndex !== toIndex && onReorder(data.map(keyOf))}
-      renderItem={({ item }) => (
-        <GroupRow testID="sortable-row" style={styles.row}>
-          <Sortable.Handle style={styles.handle}>
-            <Icon name="reorder-two" />
-          </Sortable.Handle>
-          {children(item)}
-        </GroupRow>
-)}
-/>
-</ListGroup>
+    <ListGroup>
+      <Sortable.Grid
+        customHandle
+        data={items}
+        keyExtractor={keyOf}
+        scrollableRef={scroller}
+        overDrag="none"
+        dragActivationDelay={0}
+        // Otherwise a finger that moves within the first frame picks nothing up.
+        dragActivationFailOffset={Infinity}
+        enableActiveItemSnap={false}
+        activeItemScale={1.02}
+        activationAnimationDuration={DURATION.quick}
+        dropAnimationDuration={DURATION.usual}
+        onDragStart={() => haptics.play('light')}
+        onDragEnd={({ data, fromIndex, toIndex }) => fromIndex !== toIndex && onReorder(data.map(keyOf))}
+        renderItem={({ item }) => (
+          <GroupRow testID="sortable-row" style={styles.row}>
+            <Sortable.Handle style={styles.handle}>
+              <Icon name="reorder-two" />
+            </Sortable.Handle>
+            {children(item)}
+          </GroupRow>
+        )}
+      />
+    </ListGroup>
   );
 }
 

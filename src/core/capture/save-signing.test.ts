@@ -9,7 +9,12 @@ import { openDraft } from '../rules/draft/open-draft';
 import { HAND_OVER, handOver } from '../rules/draft/signer-mode';
 import { templateFor } from '../rules/states';
 
-const PRINT = { bytes: Uint8Array.of(1, 2, 3), type: 'image/png', finger: 'left_thumb', consentedAt: '2027-01-07T20:00:00.000Z' };
+const PRINT = {
+  bytes: Uint8Array.of(1, 2, 3),
+  type: 'image/png',
+  finger: 'left_thumb',
+  consentedAt: '2027-01-07T20:00:00.000Z',
+};
 
 let device, journal, open;
 beforeEach(async () => {
@@ -26,10 +31,24 @@ const draft = () => open.state.getState().draft;
 
 async function sign() {
   await open.save();
-  await handOver(journal, { draftId: draft().id, personId: JANE, name: 'Jane', role: 'signer', documents: [], thumbprint: 'required' });
+  await handOver(journal, {
+    draftId: draft().id,
+    personId: JANE,
+    name: 'Jane',
+    role: 'signer',
+    documents: [],
+    thumbprint: 'required',
+  });
   const turn = journal.device.read(HAND_OVER);
   const ink = createInkStore();
-  ink.setState({ strokes: [[{ x: 0, y: 0 }, { x: 90, y: 40 }]] });
+  ink.setState({
+    strokes: [
+      [
+        { x: 0, y: 0 },
+        { x: 90, y: 40 },
+      ],
+    ],
+  });
   await saveSignature(journal, device.clock, turn, ink);
   return turn;
 }

@@ -1,4 +1,4 @@
-import { use, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { themedStyles, useTheme } from '../theme';
@@ -16,6 +16,8 @@ const INKS = {
   danger: 'danger',
   text: 'accent',
 } as const;
+
+const InRow = createContext(false);
 
 interface ButtonProps extends TouchableProps {
   label: string;
@@ -40,13 +42,14 @@ export function Button({
   const styles = useStyles();
   const theme = useTheme();
   const revealErrors = use(RevealErrors);
+  const beside = use(InRow) && !fill;
   const ink = INKS[variant];
   return (
     <Touchable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[styles.button, styles[variant], fill && styles.fill, style]}
+      style={[styles.button, styles[variant], fill && styles.fill, beside && styles.beside, style]}
       onPress={(event) => {
         onPress?.(event);
         revealErrors?.();
@@ -66,7 +69,11 @@ export function Button({
 }
 
 /** A footer's buttons in one row. The next step comes last, with `fill`. */
-export const ButtonRow = ({ children }: { children: ReactNode }) => <Row align="stretch">{children}</Row>;
+export const ButtonRow = ({ children }: { children: ReactNode }) => (
+  <Row align="stretch">
+    <InRow value>{children}</InRow>
+  </Row>
+);
 
 interface IconButtonProps extends TouchableProps {
   label: string;
@@ -100,6 +107,7 @@ const useStyles = themedStyles((theme) => ({
   danger: { backgroundColor: theme.tones.danger.tint, borderWidth: 1, borderColor: theme.tones.danger.fill },
   text: { minHeight: SIZE.target, paddingHorizontal: SPACE.sm },
   fill: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.md },
+  beside: { maxWidth: '50%' },
   label: { flexShrink: 1 },
   iconButton: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
 }));

@@ -29,7 +29,7 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
           {message}
         </Text>
       </Column>
-      {action && <Button variant="outlined" {...action} />}
+      {action && <Button variant="tinted" {...action} />}
     </Column>
   );
 }

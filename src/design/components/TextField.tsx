@@ -1,7 +1,7 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Platform, TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 
-import { MOST_GROWTH, useCramped } from '../text-size';
+import { MOST_GROWTH } from '../text-size';
 import { themedStyles, useTheme } from '../theme';
 import { RADIUS, SIZE, SPACE } from '../tokens';
 import { IconButton } from './Button';
@@ -9,8 +9,20 @@ import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Icon } from './Icon';
 import { InputRow } from '../rows/InputRow';
 
-/** A longer label leaves too little of a row to type in. */
-const SHORT_LABEL = 20;
+const CHARACTER_WIDTH = 8.5;
+/** In characters: the least room that is worth typing in, and what a trailing button takes. */
+const TYPING_ROOM = 11;
+const BUTTON_ROOM = 4;
+/** The gutters, a row's insets and the gap after its label. */
+const ROW_MARGINS = 2 * (SPACE.lg + SIZE.rowInset) + SPACE.md;
+
+/** A row's label moves above text that would not fit beside it. */
+function useStacked({ label, hideLabel, multiline, value = '', trailing }: TextFieldProps): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  const characters = label.length + Math.max(value.length, TYPING_ROOM) + (trailing ? BUTTON_ROOM : 0);
+  const needed = characters * CHARACTER_WIDTH * Math.min(fontScale, MOST_GROWTH);
+  return !!multiline || !!hideLabel || needed > Math.min(width, SIZE.form) - ROW_MARGINS;
+}
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'>, FieldFrameProps {
   label: string;
@@ -30,13 +42,15 @@ export type TextFieldHandle = TextInput;
 const onThisPlatform = (keyboard: TextInputProps['keyboardType']) =>
   keyboard === 'numbers-and-punctuation' && Platform.OS === 'android' ? 'phone-pad' : keyboard;
 
-export function TextField(props: TextFieldProps) {
+export function TextField({ ref, ...props }: TextFieldProps) {
   const { label, hideLabel, row, required, hint, error, fill, leading, trailing, onFocus, onBlur, ...input } =
     props;
   const styles = useStyles();
   const theme = useTheme();
   const [focused, setFocused] = useState(false);
-  const stacked = useCramped() || !!input.multiline || !!hideLabel || label.length > SHORT_LABEL;
+  const stacked = useStacked(props);
+  const field = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => field.current, []);
   const control = (
     <TextInput
       aria-label={label}
@@ -65,12 +79,14 @@ export function TextField(props: TextFieldProps) {
         onBlur?.(event);
       }}
       {...input}
+      ref={field}
       keyboardType={onThisPlatform(input.keyboardType)}
     />
   );
   if (row) {
     return (
       <InputRow
+        onLabelPress={() => field.current?.focus()}
         label={hideLabel ? undefined : label}
         {...{ required, hint, error, stacked, focused, trailing }}
       >

@@ -11,6 +11,7 @@ interface InputRowProps extends FieldFrameProps {
   stacked: boolean;
   focused: boolean;
   trailing: ReactNode;
+  onLabelPress(): void;
   children: ReactNode;
 }
 
@@ -23,6 +24,7 @@ export function InputRow({
   stacked,
   focused,
   trailing,
+  onLabelPress,
   children,
 }: InputRowProps) {
   const restingInk = stacked ? 'secondary' : 'primary';
@@ -33,6 +35,8 @@ export function InputRow({
           {!!label && (
             <Text
               aria-hidden
+              suppressHighlighting
+              onPress={onLabelPress}
               variant={stacked ? 'supporting' : 'body'}
               ink={error ? 'danger' : focused ? 'accent' : restingInk}
               style={stacked ? styles.labelAbove : styles.labelBeside}

@@ -32,7 +32,20 @@ export interface ListRowProps extends Omit<GroupRowProps, 'children'> {
 export const Chevron = () => <Icon name="chevron-forward" size={16} />;
 
 export function ListRow(props: ListRowProps) {
-  const { label, strong, detail, detailMark, value, error, icon, tone, leading, status: mark, trailing, ...row } = props;
+  const {
+    label,
+    strong,
+    detail,
+    detailMark,
+    value,
+    error,
+    icon,
+    tone,
+    leading,
+    status: mark,
+    trailing,
+    ...row
+  } = props;
   const status = value ? <Text ink="secondary">{value}</Text> : mark;
   const cramped = useCramped();
   return (

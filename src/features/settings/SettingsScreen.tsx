@@ -40,14 +40,16 @@ export function SettingsScreen() {
     <Screen title="Settings">
       <CommissionBanner />
       {commission && (
-<ListGroup>
-<ListRow strong
- aria-label={`Profile and commission, ${commission.fullName}`}
- leading={<Avatar name={commission.fullName} />}
- label={commission.fullName}
- detail={`${describeCommission(commission)}\n${email}`}
- onPress={open('/settings/profile')}
-/></ListGroup>
+        <ListGroup>
+          <ListRow
+            strong
+            aria-label={`Profile and commission, ${commission.fullName}`}
+            leading={<Avatar name={commission.fullName} />}
+            label={commission.fullName}
+            detail={`${describeCommission(commission)}\n${email}`}
+            onPress={open('/settings/profile')}
+          />
+        </ListGroup>
       )}
 
       <Section title="Recording">
@@ -64,7 +66,12 @@ export function SettingsScreen() {
             value={packages ? `${packages} saved` : undefined}
             onPress={open('/settings/packages')}
           />
-          <ListRow icon="finger-print" label="Thumbprint reader" value={reader && 'Paired'} onPress={open('/settings/reader')} />
+          <ListRow
+            icon="finger-print"
+            label="Thumbprint reader"
+            value={reader && 'Paired'}
+            onPress={open('/settings/reader')}
+          />
           <ListRow
             icon="library-outline"
             label="State rules"
@@ -150,7 +157,7 @@ export function SettingsScreen() {
         <ListRow icon="trash-outline" label="Delete account" onPress={open('/settings/delete-account')} />
       </ListGroup>
 
-      <Button label="Sign out" variant="outlined" icon="log-out-outline" onPress={() => void signOut()} />
+      <Button label="Sign out" variant="tinted" icon="log-out-outline" onPress={() => void signOut()} />
 
       {showingWebAccess && (
         <AddressSheet

@@ -53,22 +53,29 @@ export function PaywallScreen() {
   const footer = chosen ? (
     <>
       {checkout.isError && <Banner tone="warning" message={explain(checkout.error)} />}
-<ButtonRow>
-      <Button
-        label="Restore purchase"
-        variant="text"
-        disabled={checkout.isPending}
-        busy={checkout.isPending && restoring}
-        onPress={() => checkout.mutate('restore')}
-      />
-<Button fill label="Subscribe" disabled={checkout.isPending} busy={checkout.isPending && !restoring} onPress={() => checkout.mutate(chosen)} /></ButtonRow>
+      <ButtonRow>
+        <Button
+          label="Restore purchase"
+          variant="text"
+          disabled={checkout.isPending}
+          busy={checkout.isPending && restoring}
+          onPress={() => checkout.mutate('restore')}
+        />
+        <Button
+          fill
+          label="Subscribe"
+          disabled={checkout.isPending}
+          busy={checkout.isPending && !restoring}
+          onPress={() => checkout.mutate(chosen)}
+        />
+      </ButtonRow>
     </>
   ) : (
     <>
       {refresh.isError && <Banner tone="warning" message={explain(refresh.error)} />}
       <Button
         label="Check my subscription"
-        variant="outlined"
+        variant="tinted"
         busy={refresh.isFetching}
         onPress={() => void refresh.refetch()}
       />

@@ -23,7 +23,7 @@ export function CheckJournalScreen({ onBack }: { onBack(): void }) {
   ) : (
     <Button
       label={finished ? 'Check again' : 'Check now'}
-      variant={finished ? 'outlined' : 'filled'}
+      variant={finished ? 'tinted' : 'filled'}
       onPress={() => check.start()}
     />
   );

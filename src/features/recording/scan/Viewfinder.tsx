@@ -98,7 +98,7 @@ export function Viewfinder({ onRead, onFailure, onDenied, onManual, onCancel }: 
           <Text variant="strong" centered>
             Aim at the barcode on the back of the card
           </Text>
-          <Button label="Enter manually" variant="outlined" icon="create-outline" onPress={onManual} />
+          <Button label="Enter manually" variant="tinted" icon="create-outline" onPress={onManual} />
         </Row>
       </View>
     </ThemeContext>

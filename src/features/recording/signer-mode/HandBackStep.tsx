@@ -31,7 +31,7 @@ export function HandBackStep({ draftId, justFinished }: HandBackStepProps) {
     <TextLanguage value="en">
       <Button
         label="Notary unlock"
-        variant="outlined"
+        variant="tinted"
         icon="lock-closed-outline"
         busy={takeBack.isPending}
         onPress={() => takeBack.mutate()}

@@ -96,7 +96,7 @@ function Search({ onPaired, onOpenSettings, onRetry }: PairSheetProps & { onRetr
           </Text>
         </Row>
       ) : (
-        <Button label="Search again" variant="outlined" onPress={onRetry} />
+        <Button label="Search again" variant="tinted" onPress={onRetry} />
       )}
     </Column>
   );

@@ -87,7 +87,7 @@ function ReaderTest({ reader, onOpenSettings }: { reader: Reader; onOpenSettings
             <Text variant="supporting" ink="secondary" centered>
               Try it with your own thumb. A test print is not kept.
             </Text>
-            <Button label="Take a test print" variant="outlined" onPress={() => takeWith(reader)} />
+            <Button label="Take a test print" variant="tinted" onPress={() => takeWith(reader)} />
           </>
         )}
       </Card>

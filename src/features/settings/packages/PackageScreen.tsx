@@ -26,13 +26,17 @@ export function PackageScreen() {
       scrollRef={scroller}
       footer={<Button label="Save package" busy={saving} onPress={submit} />}
     >
-<ListGroup><TextField row
-        ref={nameField}
-        label="Package name" placeholder="Such as Refinance"
-        value={form.name}
-        error={errors?.name}
-        onChangeText={(name) => setForm({ ...form, name })}
-/></ListGroup>
+      <ListGroup>
+        <TextField
+          row
+          ref={nameField}
+          label="Package name"
+          placeholder="Such as Refinance"
+          value={form.name}
+          error={errors?.name}
+          onChangeText={(name) => setForm({ ...form, name })}
+        />
+      </ListGroup>
       {form.rows.length > 0 && <DocumentList rows={form.rows} scroller={scroller} onChange={setRows} />}
       <TitlesField ref={documentsField} form={form} error={errors?.documents} onChange={setForm} />
     </Screen>

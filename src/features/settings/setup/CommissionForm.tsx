@@ -44,37 +44,39 @@ export function CommissionForm({ typed, onChange, submitLabel, onSubmit }: Commi
   const expiry = parseDate(typed.commissionExpiry).value;
   return (
     <Form submitLabel={submitLabel} submission={submission}>
-<ListGroup><TextField
-        {...field('fullName')}
-        required
-        label="Full name"
-        placeholder="As on your commission"
-        autoComplete="name"
-        autoCapitalize="words"
-        onSubmitEditing={() => stateField.current?.focus()}
-      />
-      <StateField
-        {...field('state')}
-        required
-        ref={stateField}
-        onSubmitEditing={() => numberField.current?.focus()}
-      />
-      <TextField
-        {...field('commissionNo')}
-        ref={numberField}
-        label="Commission number"
-        placeholder="If you have one"
-        autoCapitalize="characters"
-        onSubmitEditing={() => expiryField.current?.focus()}
-      />
-      <DateField
-        {...field('commissionExpiry')}
-        ref={expiryField}
-        label="Commission expiration date"
-        hint="Leave it empty for a lifetime commission"
-        enterKeyHint="go"
-        onSubmitEditing={submission.submit}
-/></ListGroup>
+      <ListGroup>
+        <TextField
+          {...field('fullName')}
+          required
+          label="Full name"
+          placeholder="As on your commission"
+          autoComplete="name"
+          autoCapitalize="words"
+          onSubmitEditing={() => stateField.current?.focus()}
+        />
+        <StateField
+          {...field('state')}
+          required
+          ref={stateField}
+          onSubmitEditing={() => numberField.current?.focus()}
+        />
+        <TextField
+          {...field('commissionNo')}
+          ref={numberField}
+          label="Commission number"
+          placeholder="If you have one"
+          autoCapitalize="characters"
+          onSubmitEditing={() => expiryField.current?.focus()}
+        />
+        <DateField
+          {...field('commissionExpiry')}
+          ref={expiryField}
+          label="Commission expiration date"
+          hint="Leave it empty for a lifetime commission"
+          enterKeyHint="go"
+          onSubmitEditing={submission.submit}
+        />
+      </ListGroup>
       {!!expiry && expiry < today(clock) && (
         <Banner tone="warning" message="This date has passed. Check it against your commission." />
       )}

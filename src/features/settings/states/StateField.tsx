@@ -26,7 +26,7 @@ export function StateField({
         show={nameOf}
         autoCapitalize="words"
         placeholder="Name or two-letter code"
- hint={current && field.value !== nameOf(current) ? `Commissioned in ${nameOf(current)}` : undefined}
+        hint={current && field.value !== nameOf(current) ? `Commissioned in ${nameOf(current)}` : undefined}
         trailing={
           <IconButton
             label="Choose from a list"

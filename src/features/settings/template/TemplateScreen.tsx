@@ -69,7 +69,7 @@ export function TemplateScreen() {
       ))}
       <Button
         label={`Reset to the ${rulesOf(code)?.name ?? 'standard'} preset`}
-        variant="outlined"
+        variant="tinted"
         onPress={() => offerPreset(code)}
       />
       {openField && <FieldSheet editor={editor} field={openField} onClose={() => setOpenKey(undefined)} />}
