@@ -121,6 +121,7 @@ test('a signer reads Spanish, and the next starts in English with the same way o
   await handOverAndDraw(phone);
   await tap(phone, 'Español');
   await arriveAt(phone, 'Firme abajo con el dedo');
+  await expect(phone.getByRole('listitem')).toHaveText(/Grant Deed.*Reconocimiento de firma/);
   await checkScreen(phone, 'signer in Spanish');
   await tap(phone, 'Acepto');
   await panel(phone).set({ reader: 'untouched' });

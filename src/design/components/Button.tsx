@@ -12,7 +12,6 @@ import { Touchable, type TouchableProps } from './Touchable';
 const INKS = {
   filled: 'onFill',
   tinted: 'accent',
-  outlined: 'accent',
   danger: 'danger',
   text: 'accent',
 } as const;
@@ -103,7 +102,6 @@ const useStyles = themedStyles((theme) => ({
   },
   filled: { backgroundColor: theme.tones.accent.fill },
   tinted: { backgroundColor: theme.tones.accent.tint },
-  outlined: { backgroundColor: theme.tones.accent.tint },
   danger: { backgroundColor: theme.tones.danger.tint, borderWidth: 1, borderColor: theme.tones.danger.fill },
   text: { minHeight: SIZE.target, paddingHorizontal: SPACE.sm },
   fill: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.md },

@@ -1,13 +1,12 @@
 import { useRecordingGate } from '@/features/account/subscription/useRecordingGate';
-import { useOpenEditor } from '@/navigation/useOpenEditor';
+import { openEditor } from '@/navigation/open-editor';
 import { useServices } from '@/providers/services';
 
 /** Opens the editor on a fresh id. Nothing is stored until something is entered. */
 export function useNewEntry(how?: 'replace'): () => void {
   const { cryptography } = useServices();
   const mayRecord = useRecordingGate();
-  const openEditor = useOpenEditor(how);
   return () => {
-    if (mayRecord()) openEditor(cryptography.randomId());
+    if (mayRecord()) openEditor(cryptography.randomId(), how);
   };
 }

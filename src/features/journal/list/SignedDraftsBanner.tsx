@@ -4,13 +4,12 @@ import { router, useIsFocused } from 'expo-router';
 import { formatCount } from '@/core/model/display';
 import { isSigned } from '@/core/rules/draft/signer-mode';
 import { Banner } from '@/design';
-import { useOpenEditor } from '@/navigation/useOpenEditor';
+import { openEditor } from '@/navigation/open-editor';
 import { useJournal } from '@/providers/journal';
 
 /** A signature that is not submitted is not in the journal yet. An editor names its own draft in `besides`. */
 export function SignedDraftsBanner({ besides }: { besides?: string }) {
   const journal = useJournal();
-  const openEditor = useOpenEditor();
   const { data: [first, ...others] = [] } = useQuery({
     // An editor's keystrokes change the drafts, and must not have them all read again.
     queryKey: besides ? ['drafts-besides', besides] : ['drafts'],

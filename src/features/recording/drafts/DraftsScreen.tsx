@@ -10,7 +10,7 @@ import { isSigned } from '@/core/rules/draft/signer-mode';
 import { formatDay, inGroups } from '@/core/rules/listing';
 import { EmptyState, FailedState, GroupSlice, Screen, Skeleton, useBottomClearance } from '@/design';
 import { useNewEntry } from '@/features/journal/useNewEntry';
-import { useOpenEditor } from '@/navigation/useOpenEditor';
+import { openEditor } from '@/navigation/open-editor';
 import { useJournal } from '@/providers/journal';
 import { useServices } from '@/providers/services';
 import { useToday } from '@/providers/useNow';
@@ -23,7 +23,6 @@ export function DraftsScreen() {
   const { clock } = useServices();
   const today = useToday();
   const newEntry = useNewEntry();
-  const openEditor = useOpenEditor();
   const deleteDraft = useDeleteDraft();
   const paddingBottom = useBottomClearance();
   const drafts = useQuery({

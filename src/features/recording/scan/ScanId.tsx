@@ -80,7 +80,7 @@ function ScanStep({ template, onAccept, onManual, onCancel }: ScanIdProps) {
   const footer = (
     <>
       <Button label="Try again" onPress={rescan} />
-      <Button label="Enter manually" variant="outlined" onPress={() => onManual(false)} />
+      <Button label="Enter manually" variant="tinted" onPress={() => onManual(false)} />
     </>
   );
   return (

@@ -3,7 +3,7 @@ import { useGlobalSearchParams } from 'expo-router';
 
 import { HAND_OVER } from '@/core/rules/draft/signer-mode';
 import { useNotaryUnlock } from '@/features/account/lock/useNotaryUnlock';
-import { useOpenEditor } from '@/navigation/useOpenEditor';
+import { openEditor } from '@/navigation/open-editor';
 import { useJournal } from '@/providers/journal';
 import { useShowFailure } from '@/providers/useShowFailure';
 
@@ -12,7 +12,6 @@ export function useTakeBack(draftId: string) {
   const { device } = useJournal();
   const unlock = useNotaryUnlock();
   const showFailure = useShowFailure();
-  const openEditor = useOpenEditor();
   const editorIsBeneath = useGlobalSearchParams().id === draftId;
   return useMutation({
     async mutationFn() {
