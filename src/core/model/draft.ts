@@ -56,6 +56,8 @@ export interface DraftDocument {
   oral?: true;
   /** Absent: the entry's. */
   actType?: ActType;
+  /** Its act then outlasts a change of title. */
+  actTypePicked?: true;
   /** Absent: suggested from the title. */
   kind?: DocumentKind;
   /** It bears no date, which answers a template that requires one. */

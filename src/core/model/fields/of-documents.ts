@@ -7,6 +7,7 @@ const ofLand = ({ conveys }: Situation) => conveys === 'land';
 export const DOCUMENT_FIELDS = {
   capacity: {
     label: 'Capacity',
+    evenIfDeclined: true,
     scope: 'act',
     asked: 'required',
     type: 'name',
@@ -15,6 +16,7 @@ export const DOCUMENT_FIELDS = {
   },
   principal: {
     label: 'For whom',
+    evenIfDeclined: true,
     missing: 'The name of whoever they sign for',
     hint: 'The person, trust or company',
     scope: 'act',
@@ -40,7 +42,7 @@ export const DOCUMENT_FIELDS = {
     label: 'Document title',
     scope: 'document',
     starts: 'required',
-    parts: { title: { label: 'Document title' } },
+    parts: { title: { label: 'Document title', evenIfDeclined: true } },
     ownPlace: true,
     searched: true,
     copy: 'held',

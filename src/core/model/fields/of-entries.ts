@@ -43,6 +43,7 @@ export const ENTRY_FIELDS = {
   },
   lateReason: {
     label: 'Why it is late',
+    evenIfDeclined: true,
     missing: 'The reason for a late entry',
     scope: 'entry',
     asked: 'required',

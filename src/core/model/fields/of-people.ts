@@ -24,7 +24,7 @@ export const PERSON_FIELDS = {
     parts: {
       firstName: { label: 'First name', optional: true },
       middleName: { label: 'Middle name', optional: true },
-      lastName: { label: 'Last name' },
+      lastName: { label: 'Last name', evenIfDeclined: true },
     },
     ownPlace: true,
     searched: true,

@@ -71,6 +71,8 @@ export interface Part {
   when?(situation: Situation): boolean;
   /** May stay empty where its field is required. */
   optional?: true;
+  /** Stays required in a declined entry, where little else is. */
+  evenIfDeclined?: true;
   /** Dropped where its field is recorded only in part. */
   notInPart?: true;
   /** Rare: its input stays behind a button with this label. */

@@ -43,9 +43,9 @@ export const addOralOath = (newId: () => string): Edit =>
 export const retitle =
   (id: string, title: string): Edit =>
   (draft) =>
-    changeDocument(id, ({ typed, actType, kind, oral }) => {
+    changeDocument(id, ({ typed, actType, actTypePicked = draft.actTypePicked, kind, oral }) => {
       const [old = '', usual] = [typed.title, usualActType(title)];
-      const follows = !oral && !draft.actTypePicked && usual && usual !== usualActType(old);
+      const follows = !oral && !actTypePicked && usual && usual !== usualActType(old);
       const known = knownKind(title);
       return {
         typed: { ...typed, title },

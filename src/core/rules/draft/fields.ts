@@ -58,6 +58,12 @@ export function fieldsFor(template: Template, scope: Scope, situation: Situation
   });
 }
 
+/** The keys of the required inputs that have nothing in them. */
+export const unanswered = (fields: AskedField[], answers: Record<string, unknown>): string[] =>
+  fields
+    .flatMap(({ inputs }) => inputs)
+    .flatMap(({ key, required }) => (required && !answers[key] ? key : []));
+
 export const entrySituation = (draft: Draft): Situation => ({
   mode: draft.mode ?? 'in_person',
   late: !!draft.late,

@@ -89,7 +89,7 @@ export function withText(person: DraftPerson, key: PersonTextKey, text: string):
 
 const isStateCard = (type?: IdType) => type === 'drivers_license' || type === 'state_id';
 
-export const wasRead = ({ source, copiedFrom }: DraftPerson): boolean => source !== 'manual' || !!copiedFrom;
+const wasRead = ({ source, copiedFrom }: DraftPerson): boolean => source !== 'manual' || !!copiedFrom;
 
 /** Whether that type means another card than the one that was read, whose details must then go. */
 export const isAnotherCard = (person: DraftPerson, idType: IdType): boolean =>

@@ -1,3 +1,4 @@
+import { formatName } from '../../model/display';
 import type { Draft, DraftCapacity, DraftDocument, DraftPerson } from '../../model/draft';
 import { actName, fullName, signsJournal, standsIn } from '../../model/parts';
 import type { ActType, DocumentKind, IdMethod, Role } from '../../model/vocabulary';
@@ -16,6 +17,9 @@ export const findDocument = (draft: Draft, id: string): DraftDocument | undefine
   draft.documents.find((document) => document.id === id);
 
 export const nameOf = (person: DraftPerson): string => cleanLine(fullName(person.typed));
+
+export const shortNameOf = ({ typed }: DraftPerson): string =>
+  formatName(cleanLine(typed.firstName) || cleanLine(typed.lastName));
 
 /** A signer for themselves, or in one capacity. Each has a line on every document that it signs. */
 export interface Party {

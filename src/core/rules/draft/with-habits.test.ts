@@ -1,15 +1,17 @@
-import { edited, JANE, read, templateWith, titled, TODAY, walkIn } from './__tests__/drafts';
+import { drafted, JANE, JANES_ID, read, scan, sign, templateWith, titled, TODAY } from './__tests__/drafts';
 import { habitsOf, SIGNERS_ADDRESS } from './habits';
 import { entrySlot, personSlot } from './slots';
-import { withHabits } from './with-habits';
+import { keepAsShown, withHabits } from './with-habits';
 
+const none = habitsOf([]);
 const job = { acts: 1, documents: 1, cents: 200, notarialCents: 200, stamps: 1 };
-const office = { ...habitsOf([]), usualPlace: 'My office', datedAtSigning: true, jobs: [job, job] };
+const office = { ...none, usualPlace: 'My office', datedAtSigning: true, jobs: [job, job] };
 
-function recorded(draft, habits = office, template = templateWith({})) {
-  const { place, amounts, documents } = read(withHabits(draft, habits, template, TODAY), {
-    template,
-  }).content;
+const walkIn = (...edits) => drafted(scan(JANE, JANES_ID), titled('Affidavit'), ...edits);
+const shown = (draft, habits) => withHabits(draft, habits, templateWith({}), TODAY);
+
+function recorded(draft, habits = office) {
+  const { place, amounts, documents } = read(shown(draft, habits)).content;
   return { place, ...amounts, docDate: documents[0].docDate };
 }
 
@@ -23,6 +25,12 @@ test('they follow the size of the job, and yield to anything typed or cleared', 
   expect(recorded(changed)).toEqual({ feeCents: 100, stampCount: 1, docDate: TODAY });
 });
 
+test('the place and date shown at the signing outlast a change of habit', () => {
+  const signedWith = (habits) => walkIn((draft) => keepAsShown(shown(draft, habits))(draft), sign(JANE));
+  expect(recorded(signedWith(office), none)).toEqual({ place: 'My office', docDate: TODAY });
+  expect(recorded(signedWith(none), office)).toEqual({ feeCents: 200, stampCount: 1 });
+});
+
 test('none is guessed for a late entry', () => {
   expect(recorded({ ...walkIn(), late: { at: '2027-01-05T18:00:00.000Z', utcOffsetMinutes: 0 } })).toEqual(
     {},
@@ -32,7 +40,5 @@ test('none is guessed for a late entry', () => {
 test('a protected address does not become the place', () => {
   const mobile = { ...office, usualPlace: SIGNERS_ADDRESS };
   expect(recorded(walkIn(), mobile).place).toBe('12 ELM ST, ALBANY, NY 12207');
-  expect(
-    recorded(edited(walkIn(), personSlot(JANE, 'protectedAddress').write('yes')), mobile).place,
-  ).toBeUndefined();
+  expect(recorded(walkIn(personSlot(JANE, 'protectedAddress').write('yes')), mobile).place).toBeUndefined();
 });

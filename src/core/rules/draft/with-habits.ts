@@ -1,10 +1,10 @@
-import { lacksDate } from './document-edits';
+import { changeDocuments, lacksDate } from './document-edits';
 import { fieldOf } from './fields';
 import { SIGNERS_ADDRESS, usualAmounts, type Habits } from './habits';
-import { countActs, peopleIn } from './parts';
+import { countActs, findDocument, peopleIn } from './parts';
 import { dayOfAct } from './timing';
 import { formatMoney } from '../../model/display';
-import type { Draft } from '../../model/draft';
+import type { Draft, Edit } from '../../model/draft';
 import { formatAddress } from '../../model/facts';
 import type { Template } from '../../model/template';
 import { toTypedDate } from '../typing/date';
@@ -31,14 +31,17 @@ export function withHabits(draft: Draft, habits: Habits, template: Template, tod
   const priced = typed.fee || typed.otherFee || going.some((document) => document.typed.actFee);
   const usual = (field: string, text?: string | false) =>
     text && fieldOf(template, field) ? text : undefined;
-  const docDate = usual('documentDate', habits.datedAtSigning && toTypedDate(dayOfAct(draft, today)));
+  const unsigned = !draft.people.some(({ signing }) => signing);
+  const place = habits.usualPlace === SIGNERS_ADDRESS ? signersAddress(draft) : habits.usualPlace;
+  const docDate = usual(
+    'documentDate',
+    unsigned && habits.datedAtSigning && toTypedDate(dayOfAct(draft, today)),
+  );
   return {
     ...draft,
     typed: {
       ...typed,
-      place:
-        typed.place ??
-        usual('place', habits.usualPlace === SIGNERS_ADDRESS ? signersAddress(draft) : habits.usualPlace),
+      place: typed.place ?? usual('place', unsigned && place),
       jobFee: typed.jobFee ?? usual('fees', !priced && feeCents !== undefined && formatMoney(feeCents)),
       stamps: typed.stamps ?? usual('stamps', !going.some(({ oral }) => oral) && stampCount?.toString()),
     },
@@ -51,3 +54,14 @@ export function withHabits(draft: Draft, habits: Habits, template: Template, tod
       : draft.documents,
   };
 }
+
+/** At a hand-over, the place and dates on the screen become the draft's own. No later habit changes them. */
+export const keepAsShown =
+  (shown: Draft): Edit =>
+  (draft) =>
+    changeDocuments(({ id, typed }) => ({
+      typed: { ...typed, docDate: typed.docDate ?? findDocument(shown, id)?.typed.docDate },
+    }))({
+      ...draft,
+      typed: { ...draft.typed, place: draft.typed.place ?? shown.typed.place },
+    });

@@ -37,13 +37,14 @@ function signAgainQuestion(people: DraftPerson[], after: Draft): Question {
   const signed = `${listInWords(people.map(nameOf))} already signed.`;
   const choices = { cancelLabel: 'Leave it as signed', risky: true };
   if (after.mode === 'remote') {
-    const message = `${signed} A remote entry holds no signature from this phone.`;
+    const message = `${signed} A remote entry holds no signature or thumbprint from this phone.`;
     return { title: 'Remove what was signed?', message, confirmLabel: 'Make it remote', ...choices };
   }
   const why = people.some(({ signing }) => signing?.signedOnPaper)
     ? 'A paper line stands for a signature only in a late entry'
     : 'A signature covers only what was shown at the time';
-  const message = `${signed} ${why}, so they will have to sign again.`;
+  const kept = people.some(({ thumbprint }) => thumbprint) ? ' The thumbprint is kept.' : '';
+  const message = `${signed} ${why}, so they will have to sign again.${kept}`;
   return { title: 'This needs a new signature', message, confirmLabel: 'Change and sign again', ...choices };
 }
 

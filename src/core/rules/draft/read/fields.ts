@@ -2,7 +2,6 @@ import type { DraftReading } from './reading';
 import { fromChangeText } from '../../../model/corrected';
 import type { ValueType } from '../../../model/fields/shape';
 import { stateNamed } from '../../states';
-import { isFixed } from '../../template/editing';
 import { parseMoney, parsePages } from '../../typing/amounts';
 import { parseDate, type DateContext } from '../../typing/date';
 import type { Parsed } from '../../typing/parsed';
@@ -58,7 +57,7 @@ export function readField(
   for (const input of inputs) {
     const slot = slots(input);
     const parsed = parseInput(slot.read(draft), input, today, exceptions);
-    const required = input.required && !parsed.waived && (!declined || isFixed({ key: input.field }));
+    const required = input.required && !parsed.waived && (!declined || input.evenIfDeclined);
     const value = checkerFor(slot.ownerId, problems).read(
       slot.key,
       parsed,

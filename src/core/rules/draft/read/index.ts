@@ -55,7 +55,7 @@ function readCapacities(
   const said = capacities.map((capacity) => {
     const act = {};
     for (const field of fieldsFor(reading.template, 'act', {}))
-      readField(act, field, capacitySlots(id, capacity.id), { ...reading, declined: false });
+      readField(act, field, capacitySlots(id, capacity.id), reading);
     into.set(capacity.id, act);
     return sameness(JSON.stringify(act));
   });

@@ -83,6 +83,7 @@ describe('when and where', () => {
   test('a late entry has its real time, a reason, and a photo of the paper line', () => {
     const late = drafted(scan(JANE, JANES_ID), titled('Will'), set({ late: { at: evening, ...zone } }));
     expect(lacking(late)).toEqual(['signature', 'lateReason']);
+    expect(lacking(late, { declinedReason: 'Unwilling' })).toEqual(['lateReason']);
 
     const photo = addSigning(JANE, {
       signature: image('image/jpeg'),

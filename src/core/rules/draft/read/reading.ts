@@ -7,7 +7,7 @@ export interface DraftReading {
   draft: Draft;
   template: Template;
   today: string;
-  /** Nothing is then required but a name, since what is missing is often the very reason. */
+  /** Little is then required, since what is missing is often the very reason. */
   declined: boolean;
   /** Each step adds its own, from the top of the editor down. */
   problems: Problem[];

@@ -1,16 +1,15 @@
 import { memo } from 'react';
 
 import { distinct } from '@/core/lists';
-import { formatName } from '@/core/model/display';
 import type { Draft, DraftDocument } from '@/core/model/draft';
-import { documentSituation, fieldsFor } from '@/core/rules/draft/fields';
+import { documentSituation, fieldsFor, unanswered } from '@/core/rules/draft/fields';
 import {
   actNameOf,
   isDeclined,
   kindOf,
-  nameOf,
   partiesOn,
   peopleIn,
+  shortNameOf,
   titleOf,
 } from '@/core/rules/draft/parts';
 import { stateWantsThumbprint } from '@/core/rules/states';
@@ -29,9 +28,7 @@ function whoSigns(document: DraftDocument, draft: Draft): string | undefined {
   if (parties.length > signers.length) return `${parties.length} lines`;
   if (signers.length === everyone)
     return everyone > 1 ? (everyone === 2 ? 'Both' : 'All signers') : undefined;
-  return (
-    signers.map((one) => formatName(one.typed.firstName?.trim() || nameOf(one))).join(', ') || 'No signer'
-  );
+  return signers.map(shortNameOf).join(', ') || 'No signer';
 }
 
 function declineOf(document: DraftDocument, draft: Draft): string | undefined {
@@ -66,9 +63,9 @@ function Summary({ id }: { id: string }) {
   const document = { ...about, typed };
   const title = titleOf(document);
   // A missing date has a banner of its own.
-  const incomplete = fieldsFor(template, 'document', documentSituation(document))
-    .flatMap(({ inputs }) => inputs)
-    .some(({ key, required }) => required && key !== 'docDate' && !(typed as Record<string, string>)[key]);
+  const incomplete = unanswered(fieldsFor(template, 'document', documentSituation(document)), typed).some(
+    (key) => key !== 'docDate',
+  );
 
   function status() {
     if (document.declined) return <Pill label={document.declined} />;

@@ -74,7 +74,7 @@ function ActAndKind({ id }: { id: string }) {
       <ActRow
         value={about.actType}
         named={about.actType === 'other'}
-        onChange={(actType) => edit(changeDocument(id, () => ({ actType })))}
+        onChange={(actType) => edit(changeDocument(id, () => ({ actType, actTypePicked: true })))}
       />
       {!about.oral && (
         <ChoiceRow

@@ -2,10 +2,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { formatName } from '@/core/model/display';
 import type { Draft } from '@/core/model/draft';
-import { nextToSign } from '@/core/rules/draft/parts';
-import { cleanLine } from '@/core/rules/typing/text';
+import { nextToSign, shortNameOf } from '@/core/rules/draft/parts';
 import { Banner, Button, ButtonRow, SPACE, useIsHidden, useKeyboardShown } from '@/design';
 
 import { useDraft, useEditing, useEditorView } from '../editing';
@@ -27,8 +25,7 @@ function nextStep(draft: Draft): Step | undefined {
 
   const person = nextToSign(draft);
   if (!person) return undefined;
-  const name =
-    draft.people.length > 1 && formatName(cleanLine(person.typed.firstName || person.typed.lastName));
+  const name = draft.people.length > 1 && shortNameOf(person);
   return draft.late
     ? {
         kind: 'photo',

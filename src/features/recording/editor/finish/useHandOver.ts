@@ -4,6 +4,7 @@ import { listShownTo, problemsBeforeSigning, thumbprintAskedOf } from '@/core/ru
 import { findPerson, nameOf } from '@/core/rules/draft/parts';
 import { handOver } from '@/core/rules/draft/signer-mode';
 import { warningsAboutIdentity } from '@/core/rules/draft/warnings';
+import { keepAsShown } from '@/core/rules/draft/with-habits';
 import { useJournal } from '@/providers/journal';
 
 import { useKinds } from '../documents/useKinds';
@@ -15,7 +16,7 @@ type Purpose = 'signature' | 'thumbprint';
 /** Starts signer mode for a person. With nobody to hand to, it shows what the entry lacks. */
 export function useHandOver(): (personId?: string, purpose?: Purpose) => void {
   const journal = useJournal();
-  const { open, view, template, commission, clock, current, read, settle, showProblems, showFailure } =
+  const { open, view, template, commission, clock, current, shown, read, settle, showProblems, showFailure } =
     useEditing();
   const { settleKinds } = useKinds();
   const clockWarnings = useClockWarnings();
@@ -35,6 +36,7 @@ export function useHandOver(): (personId?: string, purpose?: Purpose) => void {
     ];
     if (!(await settle(warnings)) || !(await settleKinds())) return;
 
+    open.change(keepAsShown(shown()));
     await open.save();
     await handOver(
       journal,

@@ -32,10 +32,10 @@ export function useSubmit(): (declinedReason?: string) => Promise<void> {
   const clockWarnings = useClockWarnings();
   const location = useLocation();
 
-  return async (declinedReason) => {
+  async function submit(declinedReason?: string) {
     closeSheet();
     if (!mayRecord()) return;
-    // A kind can bring fields of its own, so the draft is read again after any answer.
+    // Usually settled at the hand-over, which a late entry never has.
     const asksKinds = !declinedReason && ofUnknownKind(current(), commission.state).length > 0;
     if (asksKinds && read().problems.length === 0 && !(await settleKinds())) return;
 
@@ -69,7 +69,8 @@ export function useSubmit(): (declinedReason?: string) => Promise<void> {
       else toast(`Entry ${entry.seq} is locked`);
     } catch (error) {
       view.setState({ submitting: false });
-      showFailure(error);
+      throw error;
     }
-  };
+  }
+  return (declinedReason) => submit(declinedReason).catch(showFailure);
 }

@@ -1,9 +1,11 @@
 import { memo } from 'react';
 
 import { formatName } from '@/core/model/display';
-import type { DraftPerson } from '@/core/model/draft';
+import type { Draft, DraftPerson } from '@/core/model/draft';
 import { ID_METHODS, ID_TYPES, ROLES } from '@/core/model/vocabulary';
-import { excusedFromSigning, nameOf } from '@/core/rules/draft/parts';
+import { fieldsFor, personSituation, unanswered } from '@/core/rules/draft/fields';
+import { excusedFromSigning, nameOf, peopleIn, servedBy, shortNameOf } from '@/core/rules/draft/parts';
+import { listInWords } from '@/core/rules/states/wording';
 import { cleanLine } from '@/core/rules/typing/text';
 import { Avatar, Column, ListRow, Pill, Row } from '@/design';
 
@@ -26,14 +28,16 @@ export function identificationOf({ idMethod, idType, typed }: DraftPerson): stri
   return [name, cleanLine(typed.idIssuer)].filter(Boolean).join(', ') || 'No ID yet';
 }
 
-function detailOf(person: DraftPerson): string {
+function detailOf(person: DraftPerson, draft: Draft): string {
   const { role, idMethod, capacities = [] } = person;
+  const served = peopleIn(draft, 'signer').length > 1 ? servedBy(draft, person).map(shortNameOf) : [];
   const signsAs = capacities
     .map(({ typed }) => cleanLine(typed.capacity).toLowerCase())
     .filter(Boolean)
     .join(' and ');
   return [
     role !== 'signer' && ROLES[role],
+    served.length > 0 && `for ${listInWords(served)}`,
     idMethod !== 'none' && identificationOf(person),
     signsAs && `as ${signsAs}`,
   ]
@@ -42,22 +46,35 @@ function detailOf(person: DraftPerson): string {
 }
 
 export const PersonRow = memo(function PersonRow({ id }: { id: string }) {
-  const { openSheet } = useEditing();
+  const { template, openSheet } = useEditing();
   const person = usePerson(id, (whole) => whole);
   const excused = usePerson(id, (whole, draft) => excusedFromSigning(draft, whole));
+  const detail = usePerson(id, detailOf);
+  const situation = usePerson(id, (whole, draft) => personSituation(draft, whole)) ?? {};
   const expired = useExpiry(id);
   const problem = useProblemOf(({ ownerId }) => ownerId === id);
   if (!person) return null;
 
   const { role, signing, thumbprint } = person;
   const name = formatName(nameOf(person));
-  const unsigned = excused ? EXCUSES[excused] : 'To sign';
+  const answers = { ...person, ...person.customValues, ...person.typed };
+  const incomplete = unanswered(fieldsFor(template, 'signer', situation), answers).some(
+    (key) => !person.undated?.some((date) => date === key),
+  );
+
+  function status() {
+    if (signing) return <Pill label="Signed" tone="success" />;
+    if (incomplete && excused !== 'declined') return <Pill label="Needs details" tone="warning" />;
+    const label = excused ? EXCUSES[excused] : 'To sign';
+    return label && <Pill label={label} />;
+  }
+
   return (
     <ListRow
       testID={role === 'signer' ? role : 'witness'}
       strong
       label={name || (role === 'signer' ? 'New signer' : 'No name yet')}
-      detail={detailOf(person)}
+      detail={detail}
       error={problem}
       leading={<Avatar name={name} />}
       status={
@@ -65,7 +82,7 @@ export const PersonRow = memo(function PersonRow({ id }: { id: string }) {
           {!!expired && <Pill label="ID expired" tone="danger" />}
           <Row gap="xs">
             {thumbprint && <PrintMark taken />}
-            {signing ? <Pill label="Signed" tone="success" /> : unsigned && <Pill label={unsigned} />}
+            {status()}
           </Row>
         </Column>
       }
