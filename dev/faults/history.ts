@@ -2,6 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { getBackIn, resetPassword, signOut } from './account-actions';
 import { check } from './check';
+import { damageFile } from './damage';
 import { addPhoto, deleteAlbum, rewriteNote } from './item-actions';
 import { addPackage, correct, record } from './journal-actions';
 import { reportLost, resetOnLostPhone } from './lost-phone';
@@ -13,7 +14,7 @@ import type { World } from './world';
 import { ExplainedError } from '../../src/core/errors';
 import { readRecoveryKey } from '../../src/core/formats/encryption/recovery-key';
 import type { Journal } from '../../src/core/model/journal';
-import { StorageError } from '../../src/core/store/database/database';
+import { isDamage, StorageError } from '../../src/core/store/database/database';
 import { quickCryptography } from '../node/cryptography';
 import { signUpNotary } from '../node/notary';
 import { seededRandom } from '../samples/random';
@@ -61,11 +62,13 @@ const PHONE_EVENTS: [weight: number, event: Event][] = [
 const WEIGHTED_EVENTS = PHONE_EVENTS.flatMap(([weight, event]) => Array<Event>(weight).fill(event));
 
 /** A backup can be restored after an older one was, so the server's history changes as well as shrinks. */
-async function disturbServer({ random, servers, notaryId, backups, signingOut, count }: World) {
+async function disturbServer(world: World) {
+  const { random, servers, notaryId, backups, signingOut, count } = world;
   if (signingOut > 0) return;
   if (random.chance(0.08)) backups.push(await snapshotNotary(servers.database, notaryId));
   if (backups.length === 0 || !random.chance(0.05)) return;
   await random.pick(backups)();
+  world.wasRolledBack = true;
   count('rollbacks');
 }
 
@@ -74,6 +77,7 @@ async function storm(world: World, start: (event: Event, phone: Phone) => Promis
   const faultRate = random.between(0.05, 0.4);
   for (let left = EVENTS_PER_HISTORY; left > 0; left--) {
     const phone = random.pick(phones);
+    if (!phone.account && random.chance(0.5)) await damageFile(world, phone);
     if (!phone.account) await start(getBackIn, phone);
     await start(random.pick(WEIGHTED_EVENTS), phone);
     while (network.isBusy() && random.chance(0.8)) {
@@ -125,7 +129,7 @@ async function play(world: World): Promise<void> {
     const { account } = phone;
     running.catch((error: unknown) => {
       const wasKilled = !account || phone.account !== account;
-      const isExplained = error instanceof ExplainedError && !(error instanceof StorageError);
+      const isExplained = error instanceof ExplainedError && (!(error instanceof StorageError) || isDamage(error));
       if (error instanceof Failure || !(wasKilled || isExplained)) crashes.push(error);
     });
     return network.settle();
@@ -141,14 +145,20 @@ async function play(world: World): Promise<void> {
   for (const phone of everyPhone(world)) await phone.launch().then(() => finish(getBackIn, phone));
   world.lost?.phone.device.network.set(false);
   await storm(world, start);
-  await calm(world, finish);
 
-  // Not as an event, whose explained errors are part of the story: here any error is a verdict.
-  let isChecking = true;
-  const checking = check(world).finally(() => (isChecking = false));
-  checking.catch(() => {});
-  while (isChecking) await deliverAll();
-  await checking;
+  // The check can be the first to read a damaged page, once for each phone.
+  for (let repairsLeft = phones.filter(({ wasDamaged }) => wasDamaged).length; ; repairsLeft--) {
+    await calm(world, finish);
+    // Not as an event, whose explained errors are part of the story: here any other error is a verdict.
+    let isChecking = true;
+    const checking = check(world).finally(() => (isChecking = false));
+    const hitDamage = checking.then(
+      () => false,
+      (error: Error) => error.message.includes('file on this phone is damaged'),
+    );
+    while (isChecking) await deliverAll();
+    if (repairsLeft === 0 || !(await hitDamage)) return checking;
+  }
 }
 
 async function createWorld(servers: Servers, seed: number, count: Count): Promise<World> {

@@ -11,6 +11,7 @@ export interface Phone {
   device: NodeDevice;
   /** Undefined while the app is not running. */
   account?: Account;
+  wasDamaged?: boolean;
   session(): Session | undefined;
   launch(): Promise<void>;
   /** A step is one SQL statement, one write to secure storage, one file operation or one request. */
@@ -20,21 +21,21 @@ export interface Phone {
 /** The device as one run of the app sees it. Once `isDue`, nothing that the run does has any effect. */
 function killable(device: NodeDevice, isDue: () => boolean): AccountPorts {
   let isDead = false;
-  let closeFile = async () => {};
+  const closeFiles: (() => Promise<void>)[] = [];
 
   const step =
     <Inputs extends unknown[], Result>(work: (...inputs: Inputs) => Promise<Result>) =>
     (...inputs: Inputs): Promise<Result> => {
       if (!isDead && !isDue()) return work(...inputs);
       isDead = true;
-      void closeFile();
+      for (const close of closeFiles) void close();
       return Promise.reject(new Error('Killed'));
     };
 
   const { secrets, sqlite } = device;
-  const open = step(async (key: Uint8Array) => {
-    const { query, close } = await sqlite.open(key);
-    closeFile = close;
+  const open = step(async (key: Uint8Array, aside?: string) => {
+    const { query, close } = await sqlite.open(key, aside);
+    closeFiles.push(close);
     // A killed app loses nothing that the system has buffered, so waiting for the disk would show nothing.
     const unsynced: typeof query = (sql, values) =>
       query(sql.startsWith('pragma synchronous') ? 'pragma synchronous = off' : sql, values);

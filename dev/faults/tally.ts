@@ -12,6 +12,7 @@ const HAPPENINGS = [
   'clock jumps',
   'password resets',
   'rollbacks',
+  'damaged files',
   'new phones',
   'lost phones',
   'renumbered',

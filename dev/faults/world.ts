@@ -24,6 +24,7 @@ export interface World {
   passwords: string[];
   /** Each puts the server back as it once was. */
   backups: (() => Promise<void>)[];
+  wasRolledBack?: boolean;
   /** No backup is taken meanwhile: one that lacked what only a wiped phone held would be a true loss. */
   signingOut: number;
   /** Signed, with Submit still to come or cut off. */

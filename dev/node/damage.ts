@@ -1,8 +1,6 @@
-import { readFileSync, statSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 
 const PAGE_BYTES = 4096;
-
-export const pagesIn = (path: string): number => statSync(path).size / PAGE_BYTES;
 
 /** Pages count from 1, as SQLite's do. */
 export function flipBit(path: string, page: number): void {
