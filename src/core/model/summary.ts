@@ -1,6 +1,6 @@
 import type { CorrectionRecord, EntryRecord } from './entry';
 import { occasionOf } from './occasion';
-import { actNamesOf, actsOf, fullName, standingOf } from './parts';
+import { actNamesOf, fullName, standingOf } from './parts';
 import type { EntrySummary, JournalEntry, SyncState } from './source';
 import { isUnread, type AnyEntry } from './unread';
 
@@ -14,7 +14,7 @@ function summaryOf(record: EntryRecord, corrections: CorrectionRecord[]): Stored
     localDate: record.localDate,
     at,
     utcOffsetMinutes,
-    actCount: actsOf(record).length,
+    actCount: record.documents.reduce((count, { acts }) => count + acts.length, 0),
     actNames: actNamesOf(record),
     signerNames: record.signers.map(fullName),
     firstTitle: record.documents[0]?.title,

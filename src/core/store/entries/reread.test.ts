@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import { uploadSamples } from '../../../../dev/node/upload-samples';
 import { startMemoryServer } from '../../../../dev/server/memory/start';
+import { readSavedAccount } from '../../account/saved-account';
 import { openOffice } from '../../sync/__tests__/office';
 
 /** Makes this app stand in for an older or a newer one. */
@@ -62,6 +63,22 @@ test.each(['knowsFormat', 'knowsEnvelope'])(
     expect(await found(older, { text: 'Adams' })).toEqual([1]);
   },
 );
+
+test('records that release 1.0 listed but could not keep are fetched after the update', async () => {
+  const phone = await newPhone();
+  const { record } = await phone.notarize('Adams');
+  await phone.journal.correct(record.id, { text: 'Entered twice.', void: true });
+  await phone.sync();
+  const whole = await phone.journal.entry(record.id);
+  await phone.account.close();
+  const { query, close } = await phone.device.sqlite.open((await readSavedAccount(phone.device.secrets)).databaseKey);
+  for (const table of ['records', 'entries', 'corrections', 'days']) await query(`delete from ${table}`);
+  await query('update ledger set ref = null').then(close);
+
+  await phone.relaunch();
+  await phone.sync();
+  expect(await phone.journal.entry(record.id)).toEqual(whole);
+});
 
 test('a new reading reaches indexed entries and their totals, though the app is closed halfway', async () => {
   const phone = await newPhone();
