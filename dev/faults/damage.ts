@@ -18,7 +18,8 @@ const REDUNDANT_PAGES = `
 export async function damageFile(world: World, phone: Phone): Promise<void> {
   const { secrets, sqlite, databasePath } = phone.device;
   const saved = await readSavedAccount(secrets);
-  if (world.wasRolledBack || phone.wasDamaged || saved?.stage !== 'signed-in' || !(await sqlite.exists())) return;
+  if (world.wasRolledBack || phone.wasDamaged || saved?.stage !== 'signed-in' || !(await sqlite.exists()))
+    return;
 
   const { query, close } = await sqlite.open(saved.databaseKey);
   const hasTables = (await query('select 1 from sqlite_schema')).length > 0;

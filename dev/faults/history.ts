@@ -129,7 +129,8 @@ async function play(world: World): Promise<void> {
     const { account } = phone;
     running.catch((error: unknown) => {
       const wasKilled = !account || phone.account !== account;
-      const isExplained = error instanceof ExplainedError && (!(error instanceof StorageError) || isDamage(error));
+      const isExplained =
+        error instanceof ExplainedError && (!(error instanceof StorageError) || isDamage(error));
       if (error instanceof Failure || !(wasKilled || isExplained)) crashes.push(error);
     });
     return network.settle();

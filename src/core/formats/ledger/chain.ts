@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { concatBytes, fromHex } from '../../bytes';
+import { concatBytes, fromHex, toUtf8 } from '../../bytes';
 import { digest, id, instant } from '../values';
 import { canonicalBytes } from './canonical';
 
@@ -44,7 +44,8 @@ export function linkInput(previousLink: string, item: Omit<LedgerItem, 'link'>):
   const { position, kind, seq, hash, receivedAt } = item;
   return concatBytes(
     fromHex(previousLink),
-    canonicalBytes({ position, kind, id: item.id, seq, hash, receivedAt }),
+    // With its keys in order, this is canonical already, and a restore does it for every record.
+    toUtf8(JSON.stringify({ hash, id: item.id, kind, position, receivedAt, seq })),
   );
 }
 

@@ -58,7 +58,7 @@ export async function addRecords(
     entries,
     rowsOf(
       ({ entry, status }, ref) =>
-        entry && { ...entry, ref, standing: status === 'read' ? null : entry.standing },
+        entry && { ref, ...entry, standing: status === 'read' ? null : entry.standing },
     ),
   );
   await addToDays(

@@ -71,7 +71,9 @@ test('records that release 1.0 listed but could not keep are fetched after the u
   await phone.sync();
   const whole = await phone.journal.entry(record.id);
   await phone.account.close();
-  const { query, close } = await phone.device.sqlite.open((await readSavedAccount(phone.device.secrets)).databaseKey);
+  const { query, close } = await phone.device.sqlite.open(
+    (await readSavedAccount(phone.device.secrets)).databaseKey,
+  );
   for (const table of ['records', 'entries', 'corrections', 'days']) await query(`delete from ${table}`);
   await query('update ledger set ref = null').then(close);
 

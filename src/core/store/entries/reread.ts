@@ -2,6 +2,7 @@ import { desc, eq, lt } from 'drizzle-orm';
 
 import { READING_VERSION } from './derived';
 import { refreshEntries } from './refresh';
+import { noteTwins } from './twins';
 import { breather } from '../../breather';
 import { decodeOwnRecord, type Decoded } from '../../formats/records/decode';
 import { openRecord } from '../../formats/records/open';
@@ -30,6 +31,7 @@ export async function replaceUnread(tables: Tables, reread: Reread[]): Promise<v
   const refs = reread.map(({ ref }) => ref);
   const notes = await tables.select().from(corrections).where(among(corrections.ref, refs));
   await refreshEntries(tables, [...refs, ...notes.map(({ entryRef }) => entryRef)]);
+  await noteTwins(tables, Math.min(...refs));
   await fetchImagesAgainFrom(tables, Math.min(...refs));
 }
 
