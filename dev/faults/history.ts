@@ -148,7 +148,7 @@ async function play(world: World): Promise<void> {
   await storm(world, start);
 
   // The check can be the first to read a damaged page, once for each phone.
-  for (let repairsLeft = phones.filter(({ wasDamaged }) => wasDamaged).length; ; repairsLeft--) {
+  for (let repairsLeft = world.phones.filter(({ wasDamaged }) => wasDamaged).length; ; repairsLeft--) {
     await calm(world, finish);
     // Not as an event, whose explained errors are part of the story: here any other error is a verdict.
     let isChecking = true;
