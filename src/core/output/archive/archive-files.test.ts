@@ -66,5 +66,5 @@ test.each([
 });
 
 test('refuses two files of one name, since a reader could be shown the other', async () => {
-  await expect(verify(withFiles('records/000001.jsonl'), { keys })).rejects.toThrow('two files named');
+  await expect(verify(withFiles('records/000001.jsonl'), { keys })).rejects.toThrow('duplicate filename');
 });

@@ -31,10 +31,8 @@ export async function archiveFiles(zip: RandomAccess) {
 
   const files = new Map<string, ZipEntry>();
   for (const entry of own) {
-    const path = entry.name.slice(root.length);
     if (!entry.name.startsWith(root)) throw strayFile(entry.name);
-    if (files.has(path)) throw new Fault(`The archive holds two files named ${shortened(path)}.`);
-    files.set(path, entry);
+    files.set(entry.name.slice(root.length), entry);
   }
 
   const folders = new Set(own.flatMap(({ name }) => foldersOf(name)));
