@@ -1,6 +1,6 @@
 import { decode } from 'fast-png';
 
-import { arriveAt, button, openTab, pick, row, tap } from './support/controls';
+import { arriveAt, button, fill, openTab, pick, row, tap } from './support/controls';
 import { addDocuments, fillDetails, handOverAndSign, scanId, startEntry, submit } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 import { syncedRecord } from './support/other-phone';
@@ -98,6 +98,7 @@ test('one signer’s inked print is photographed, and the other’s reason for n
 
   await handOverAndDraw(phone);
   await tap(phone, 'No thumbprint');
+  await arriveAt(phone, 'Why no thumbprint?');
   await checkScreen(phone, 'thumbprint reasons');
   await tap(phone, 'Another reason');
   await tap(phone, 'Record reason');

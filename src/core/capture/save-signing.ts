@@ -72,15 +72,6 @@ export async function saveThumbprint(
   );
 }
 
-export const saveFinger = (journal: Journal, turn: HandOver, finger: Finger): Promise<void> =>
-  save(
-    journal,
-    turn,
-    changePerson(turn.personId, ({ thumbprint }) => ({
-      thumbprint: thumbprint && { ...thumbprint, finger },
-    })),
-  );
-
 /** Ends the turn. */
 export async function saveNoThumbprint(journal: Journal, turn: HandOver, reason: string): Promise<void> {
   await save(

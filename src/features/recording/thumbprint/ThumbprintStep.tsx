@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { StoredImage } from '@/components/images/StoredImage';
 import { PAIRED_READER, PRINT_METHOD, type PrintMethod } from '@/core/capture/reader/pairing';
-import { printGiven, saveFinger, saveNoThumbprint, saveThumbprint } from '@/core/capture/save-signing';
+import { printGiven, saveNoThumbprint, saveThumbprint } from '@/core/capture/save-signing';
 import type { Person } from '@/core/model/entry';
 import type { Journal } from '@/core/model/journal';
 import type { Finger } from '@/core/model/vocabulary';
@@ -68,7 +68,8 @@ export function ThumbprintStep({ handOver, print, canGoBack }: ThumbprintStepPro
   const goOn = (progress: Progress) => void continueTurn(journal, handOver, progress).catch(showFailure);
   function chooseFinger(chosen: Finger) {
     setFinger(chosen);
-    if (print && !busy) saveFinger(journal, handOver, chosen).catch(showFailure);
+    // A print keeps the finger that it was taken as, so a retake that fails cannot leave it misnamed.
+    if (print && !busy && chosen !== print.finger) takeWith(source);
   }
   function chooseMethod(method: PrintMethod) {
     if (method === 'reader' && !reader) return setSheet('pair');
