@@ -4,6 +4,7 @@ import type {
   EntryUpload,
   OtherUpload,
   SyncReply,
+  TokenUpload,
 } from '../../src/core/formats/wire/journal';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -76,5 +77,11 @@ export function createAccepting({ store, signer, now }: Services) {
     },
 
     other: (notaryId: string, base: LedgerHead, upload: OtherUpload) => accept(notaryId, base, [upload]),
+
+    async tokens(notaryId: string, base: LedgerHead, uploads: TokenUpload[]): Promise<void> {
+      const { head } = await store.ledger.lookUp(notaryId, []);
+      await refuseFork(store.ledger, notaryId, head, base);
+      await store.ledger.addTokens(notaryId, base.position, uploads);
+    },
   };
 }

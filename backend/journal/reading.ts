@@ -8,6 +8,8 @@ import {
   type FeedPage,
   type FeedQuery,
   type EncryptedEntry,
+  type UnindexedPage,
+  type UnindexedQuery,
 } from '../../src/core/formats/wire/journal';
 import { LIMITS } from '../../src/core/limits';
 import { Refusal } from '../refusal';
@@ -68,6 +70,11 @@ export function createReading({ store: { ledger, media }, signer }: Services) {
       // An entry is cut short only when it fills a page by itself.
       const entries = fitting.filter(({ moreCorrections }, at) => at === 0 || !moreCorrections);
       return { entries, more: positions.length > entries.length };
+    },
+
+    async unindexed(notaryId: string, { after, limit }: UnindexedQuery): Promise<UnindexedPage> {
+      const entries = await ledger.unindexed(notaryId, { after, limit: limit + 1 });
+      return { entries: entries.slice(0, limit), more: entries.length > limit };
     },
 
     async entry(notaryId: string, id: string, after: number): Promise<EncryptedEntry | undefined> {

@@ -13,6 +13,8 @@ import {
   mediaPath,
   mediaQuery,
   otherUpload,
+  tokenUploads,
+  unindexedQuery,
   uploadQuery,
 } from '../../src/core/formats/wire/journal';
 import { LIMITS } from '../../src/core/limits';
@@ -79,6 +81,16 @@ export function addJournalRoutes(routes: Routes, services: Services): void {
     ({ params, query }, { notaryId }) =>
       read.entry(notaryId, parse(identified, params).id, parse(correctionQuery, query).after),
     BULKY,
+  );
+  forOwner('get', '/search/unindexed', ({ query }, { notaryId }) =>
+    read.unindexed(notaryId, parse(unindexedQuery, query)),
+  );
+  forUpload(
+    'post',
+    '/search/tokens',
+    ({ query, body }, { notaryId }) =>
+      accept.tokens(notaryId, parse(uploadQuery, query), parse(tokenUploads, body)),
+    RECORDS,
   );
 
   forUpload(

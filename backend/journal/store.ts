@@ -1,5 +1,12 @@
 import type { LedgerHead, LedgerItem } from '../../src/core/formats/ledger/chain';
-import type { EntryQuery, EntryUpload, EncryptedRecord } from '../../src/core/formats/wire/journal';
+import type {
+  EntryQuery,
+  EntryUpload,
+  EncryptedRecord,
+  TokenUpload,
+  UnindexedPage,
+  UnindexedQuery,
+} from '../../src/core/formats/wire/journal';
 
 export interface JournalHead extends LedgerHead {
   nextSeq: number;
@@ -23,6 +30,10 @@ export interface LedgerStore {
   read(notaryId: string, positions: number[], maxBytes: number): Promise<EncryptedRecord[]>;
   /** The positions of the entries that match. */
   search(notaryId: string, query: EntryQuery): Promise<number[]>;
+  /** By position. */
+  unindexed(notaryId: string, query: UnindexedQuery): Promise<UnindexedPage['entries']>;
+  /** Completes the tokens of those that are unindexed and have no correction past `through`. Ignores the rest. */
+  addTokens(notaryId: string, through: number, uploads: TokenUpload[]): Promise<void>;
   /** The first `limit` of: each entry's position, followed by those of its corrections that lie past `after`. */
   withCorrections(notaryId: string, positions: number[], after: number, limit: number): Promise<number[]>;
 }

@@ -1,4 +1,4 @@
-import { BLOCK_ENTRIES, EVERY_ENTRY } from './search';
+import { EVERY_ENTRY, setBitsFor } from './search';
 
 /**
  * Adds any number of items in one statement, and so in one transaction and one round trip. The update locks
@@ -16,7 +16,7 @@ export const APPEND = `
     SELECT * FROM notary, jsonb_to_recordset($8) AS sent (
       position integer, kind text, id uuid, seq integer, hash text, "receivedAt" timestamptz, link text,
       sealed text, "localDate" date, "searchTokens" text[], "awaitedImages" uuid[],
-      signers jsonb, documents jsonb
+      "otherDates" date[], "allTokens" boolean, signers jsonb, documents jsonb
     )
   ), document AS (
     SELECT notary_id, seq, (value->>'id')::uuid AS id, ordinality, value->'signerIds' AS signer_ids
@@ -43,12 +43,13 @@ export const APPEND = `
   ), new_awaited_media AS (
     INSERT INTO awaited_media (notary_id, key) SELECT notary_id, unnest("awaitedImages") FROM item
     ON CONFLICT DO NOTHING
+  ), new_other_dates AS (
+    INSERT INTO other_dates (notary_id, local_date, seq) SELECT DISTINCT notary_id, unnest("otherDates"), seq FROM item
+  ), new_unindexed AS (
+    INSERT INTO unindexed (notary_id, seq, position)
+    SELECT notary_id, seq, position FROM item WHERE kind IN ('entry', 'correction') AND "allTokens" IS NOT TRUE
+    ON CONFLICT (notary_id, seq) DO UPDATE SET position = excluded.position
   ), new_search_bits AS (
-    INSERT INTO search_index (notary_id, token, block, bits)
-    SELECT notary_id, token COLLATE "C", seq / ${BLOCK_ENTRIES},
-      bit_or(B'1'::bit(${BLOCK_ENTRIES}) >> (seq % ${BLOCK_ENTRIES}))
-    FROM item, unnest(array_append("searchTokens", '${EVERY_ENTRY}')) AS token
-    WHERE kind = 'entry' GROUP BY 1, 2, 3
-    ON CONFLICT (notary_id, token, block) DO UPDATE SET bits = search_index.bits | excluded.bits
+    ${setBitsFor(`item, unnest(array_append("searchTokens", '${EVERY_ENTRY}')) AS token WHERE kind = 'entry'`)}
   )
   SELECT notary_id FROM notary`;

@@ -1,6 +1,6 @@
 import { APPEND } from './append';
 import { brokenConstraint, onlyRow, type Database } from './database';
-import { searchEntries } from './search';
+import { ADD_TOKENS, searchEntries, UNINDEXED } from './search';
 import type { LedgerItem } from '../../src/core/formats/ledger/chain';
 import type { EncryptedRecord } from '../../src/core/formats/wire/journal';
 import type { JournalHead, LedgerStore } from '../journal/store';
@@ -67,6 +67,11 @@ export const postgresLedger = ({ query }: Database): LedgerStore => ({
 
   read: (notaryId, positions, maxBytes) => query<EncryptedRecord>(READ, [notaryId, positions, maxBytes]),
   search: (notaryId, asked) => searchEntries(query, notaryId, asked),
+  unindexed: (notaryId, { after, limit }) => query(UNINDEXED, [notaryId, after, limit]),
+
+  async addTokens(notaryId, through, uploads) {
+    await query(ADD_TOKENS, [notaryId, through, JSON.stringify(uploads)]);
+  },
 
   async withCorrections(notaryId, positions, after, limit) {
     const parts = await query<{ position: number }>(WITH_CORRECTIONS, [notaryId, positions, after, limit]);

@@ -11,6 +11,8 @@ const CHANGEABLE = [
   'attachments',
   'item_attachments',
   'search_index',
+  'unindexed',
+  'other_dates',
   'awaited_media',
 ];
 

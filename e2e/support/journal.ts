@@ -18,6 +18,6 @@ export const expectListed = (page: Page, numbers: number[]) =>
     .toEqual(numbers);
 
 export async function chooseDates(page: Page, From: string, To: string) {
-  await tap(page, 'Date range');
+  await tap(page, 'Filter');
   await send(page, { From, To }, 'Apply');
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { newEntry, signUp } from '../client';
+import { newCorrection, newEntry, signUp } from '../client';
 
 /** Enough to cross from one block of the PostgreSQL index into a third. */
 const ENTRIES = 2100;
@@ -40,6 +40,45 @@ export function searchContract(server) {
   it('finds an entry by its own date, however late it arrived', async () => {
     const { seqs } = await search({ from: dateOf(3), to: dateOf(3), limit: 3 });
     expect(seqs).toEqual([1402, 701, 79]);
+  });
+
+  it('gives entries by number', async () => {
+    expect(await search({ seqs: '9000,2,1500,2,7', limit: 2 })).toEqual({ seqs: [1500, 7], more: true });
+    expect(await search({ seqs: '2,1500,7', after: 7 })).toEqual({ seqs: [2], more: false });
+  });
+
+  it('finds an entry on each day that someone signed it', async () => {
+    const other = await signUp(server);
+    await other.post(
+      '/entries/sync',
+      newEntry(1, { localDate: dateOf(1), otherDates: [dateOf(3), dateOf(3)] }),
+    );
+    const on = async (day) =>
+      (await other.get(`/entries?from=${dateOf(day)}&to=${dateOf(day)}`)).body.entries.length;
+    expect(await Promise.all([1, 2, 3].map(on))).toEqual([1, 0, 1]);
+  });
+
+  it('lists entries with incomplete tokens, until a phone that has their corrections sends the rest', async () => {
+    const other = await signUp(server);
+    const [older, newer] = [newEntry(1), newEntry(2, { allTokens: true })];
+    const unindexed = async () => (await other.get('/search/unindexed')).body.entries;
+    const complete = ({ position, link }) =>
+      other.post(
+        `/search/tokens?position=${position}&link=${link}`,
+        [1, 2, 3].map((seq) => ({ seq, searchTokens: [tokenOf(9)] })),
+      );
+    const found = async () =>
+      (await other.get(`/entries?q=${tokenOf(9)}`)).body.entries.map(({ seq }) => seq);
+
+    const { receipt: behind } = (await other.post('/entries/sync', [older, newer])).body;
+    expect(await unindexed()).toEqual([{ seq: 1, position: 1 }]);
+    const { receipt: level } = (await other.post(`/entries/${newer.id}/corrections`, newCorrection())).body;
+
+    expect((await complete({ ...level, link: behind.link })).body.code).toBe('forked');
+    await complete(behind);
+    expect([await unindexed(), await found()]).toEqual([[{ seq: 2, position: 3 }], [1]]);
+    await complete(level);
+    expect([await unindexed(), await found()]).toEqual([[], [2, 1]]);
   });
 
   it('agrees with a plain filter for any words, dates, order and page', async () => {

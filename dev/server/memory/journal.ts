@@ -4,6 +4,7 @@ import { imageKeysOf } from '../../../backend/journal/uploads';
 import type { Store } from '../../../backend/store';
 import { EMPTY_LEDGER, ledgerItem } from '../../../src/core/formats/ledger/chain';
 import { encryptedRecord, type EntryQuery } from '../../../src/core/formats/wire/journal';
+import { isWithin } from '../../../src/core/model/days';
 
 const asEncrypted = (item?: NewItem) => encryptedRecord.parse(item);
 
@@ -19,10 +20,11 @@ export function upTo<Item extends { sealed: { length: number } }>(maxBytes: numb
 export const bytesOf = (rows: { sealed: string }[], images: Map<string, Buffer>): number =>
   [...rows.map(({ sealed }) => sealed), ...images.values()].reduce((sum, { length }) => sum + length, 0);
 
-function matches({ seq, localDate, searchTokens }: NewEntry, query: EntryQuery): boolean {
-  const { q, from = localDate, to = localDate, order, after } = query;
+function matches({ seq, localDate, otherDates = [], searchTokens }: NewEntry, query: EntryQuery): boolean {
+  const { q, seqs, order, after } = query;
   const isAhead = after === undefined || (order === 'oldest' ? seq > after : seq < after);
-  return isAhead && from <= localDate && localDate <= to && q.every((token) => searchTokens.includes(token));
+  const isAsked = seqs.length > 0 ? seqs.includes(seq) : q.every((token) => searchTokens.includes(token));
+  return isAhead && isAsked && [localDate, ...otherDates].some((date) => isWithin(date, query));
 }
 
 export function memoryJournal(
@@ -33,6 +35,7 @@ export function memoryJournal(
     head: { ...EMPTY_LEDGER, nextSeq: 1 },
     items: [],
   }));
+  const unindexedOf = perNotary(() => new Map<number, number>());
   let loose: { notaryId: string; key: string; at: Date }[] = [];
   const entriesOf = (notaryId: string) => ledgerOf(notaryId).items.filter(isEntry);
   const awaitedBy = (notaryId: string) =>
@@ -56,6 +59,10 @@ export function memoryJournal(
         if (missing(notaryId, items.filter(isEntry).flatMap(imageKeysOf)).length > 0) return 'media_missing';
         ledger.items.push(...items);
         ledger.head = to;
+        for (const item of items) {
+          if (isEntry(item) ? !item.allTokens : item.kind === 'correction')
+            unindexedOf(notaryId).set(item.seq, item.position);
+        }
         return 'appended';
       },
       linkAt: async (notaryId, position) => ledgerOf(notaryId).items[position - 1]?.link,
@@ -67,6 +74,20 @@ export function memoryJournal(
         const found = ledgerOf(notaryId).items.filter((item) => isEntry(item) && matches(item, query));
         if (query.order === 'newest') found.reverse();
         return found.slice(0, query.limit).map(({ position }) => position);
+      },
+      async unindexed(notaryId, { after, limit }) {
+        return Array.from(unindexedOf(notaryId), ([seq, position]) => ({ seq, position }))
+          .filter(({ position }) => position > after)
+          .sort((one, other) => one.position - other.position)
+          .slice(0, limit);
+      },
+      async addTokens(notaryId, through, uploads) {
+        const entries = entriesOf(notaryId);
+        for (const { seq, searchTokens } of uploads) {
+          if ((unindexedOf(notaryId).get(seq) ?? Infinity) > through) continue;
+          unindexedOf(notaryId).delete(seq);
+          entries[seq - 1]?.searchTokens.push(...searchTokens);
+        }
       },
       async withCorrections(notaryId, positions, after, limit) {
         const { items } = ledgerOf(notaryId);

@@ -1,22 +1,27 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { today } from '@/core/model/display';
 import type { DateRange } from '@/core/model/source';
 import { toTypedDate } from '@/core/rules/typing/date';
 import { parseDateRange } from '@/core/rules/typing/date-range';
-import { Button, Sheet } from '@/design';
+import { Button, ButtonRow, Column, ListGroup, Sheet, Text } from '@/design';
 import { useServices } from '@/providers/services';
 
 import { DateField } from './DateField';
 
 interface DateRangeSheetProps {
+  title?: string;
   range: DateRange;
   /** Called just before `onClose`. Either end can be absent. */
   onApply(range: DateRange): void;
+  onClear?(): void;
   onClose(): void;
+  /** Shown beneath the dates. */
+  children?: ReactNode;
 }
 
-export function DateRangeSheet({ range, onApply, onClose }: DateRangeSheetProps) {
+export function DateRangeSheet(props: DateRangeSheetProps) {
+  const { title = 'Date range', range, onApply, onClear, onClose, children } = props;
   const { clock } = useServices();
   const [typed, setTyped] = useState({
     from: range.from ? toTypedDate(range.from) : '',
@@ -42,10 +47,29 @@ export function DateRangeSheet({ range, onApply, onClose }: DateRangeSheetProps)
     },
   });
 
+  function clear() {
+    onClear?.();
+    onClose();
+  }
+
+  const footer = (
+    <ButtonRow>
+      {onClear && <Button variant="tinted" label="Clear all" onPress={clear} />}
+      <Button fill label="Apply" onPress={apply} />
+    </ButtonRow>
+  );
   return (
-    <Sheet title="Date range" onClose={onClose} footer={<Button label="Apply" onPress={apply} />}>
-      <DateField label="From" {...end('from')} />
-      <DateField label="To" hint="Both days are included. Leave one blank for no limit." {...end('to')} />
+    <Sheet title={title} onClose={onClose} footer={footer}>
+      <Column gap="sm">
+        <ListGroup>
+          <DateField row label="From" {...end('from')} />
+          <DateField row label="To" {...end('to')} />
+        </ListGroup>
+        <Text variant="supporting" ink="secondary">
+          Both days are included. Leave one blank for no limit.
+        </Text>
+      </Column>
+      {children}
     </Sheet>
   );
 }

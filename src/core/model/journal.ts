@@ -10,7 +10,7 @@ import type { Unread } from '../formats/records/decode';
 
 export type Watchable<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
 
-/** After corrections, and without voided entries. */
+/** After corrections, and without voided entries. A line's fee counts on its signer's day, all else on the entry's. */
 export interface DayTotals extends Required<Amounts> {
   localDate: string;
   entries: number;
@@ -89,7 +89,7 @@ export interface Journal extends JournalSource {
    */
   submit(content: EntryContent): Promise<JournalEntry>;
   correct(entryId: string, content: CorrectionContent): Promise<void>;
-  /** One row for each day that has entries, oldest first. */
+  /** One row for each day that has entries or fees, oldest first. */
   dayTotals(range: DateRange): Promise<DayTotals[]>;
   /** Loaded before the journal opens. One that was never saved is absent. */
   settings: Watchable<Partial<Settings>>;

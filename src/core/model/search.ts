@@ -1,49 +1,30 @@
-import { TOKEN_LENGTHS } from '../formats/search/tokens';
-import { fold, piecesOf, shortened, wordsIn } from '../formats/search/words';
-import { LIMITS } from '../limits';
+import { fold, piecesOf, tagOf, termsText, wordsIn } from '../formats/search/words';
 import { distinct } from '../lists';
-import type { EntryContent } from './entry';
+import { revisionsOf } from './corrected';
+import { otherDatesOf } from './days';
+import { formatPhone } from './display';
+import type { CorrectionContent, EntryRecord, Person } from './entry';
 import type { Scope } from './fields/shape';
-import { describe, formatValue, heldBy, valuesIn } from './fields/values';
-import { peopleOf } from './parts';
+import { describe, heldBy, valuesIn } from './fields/values';
+import { facetTagsOf } from './filters';
+import { actNamesOf, currentStanding, peopleOf } from './parts';
+import { isUnread, type AnyEntry } from './unread';
 
-/** One way to divide what was typed into words. An entry matches when each starts one of its own. */
-export type Reading = string[];
-
-const NAME_PARTICLE = /^([a-z]{1,2}|d[ao]s|de[lnr]|della|l[ao]s|mac|san|v[ao]n)$/;
-const DIGIT = /\d/;
-
-/** Closes up "de la Cruz" and "D123 456 789", as a license does. */
-function closeUp(pieces: string[]): Reading {
-  const continues = (before: string, piece: string) =>
-    NAME_PARTICLE.test(before) || (DIGIT.test(before) && DIGIT.test(piece));
-  const text = pieces.map((piece, at) => (continues(pieces[at - 1] ?? '', piece) ? piece : ` ${piece}`));
-  return piecesOf(text.join(''));
+/** All that a search looks at. */
+export interface Findable {
+  seq?: number;
+  dates: string[];
+  /** As `termsText` gives them. */
+  terms: string;
 }
 
-/**
- * Spaces and dashes may have been typed where the record has none, so a query has several readings, and an
- * entry need match only one. Empty when nothing was typed to search for.
- */
-export function readingsOf(typed = ''): Reading[] {
-  const folded = fold(typed.trim().slice(0, LIMITS.fieldCharacters));
-  const pieces = piecesOf(folded);
-  const [first] = pieces;
-  if (!first) return [];
+const searchedIn = (scope: Scope) =>
+  valuesIn(scope).flatMap((value) => {
+    const { searched } = describe(value.field);
+    // Nearly every entry has the first choice, so "Li" would find each driver's license.
+    return searched ? [{ ...value, searched, commonest: Object.keys(value.choices ?? {})[0] }] : [];
+  });
 
-  const readings = [folded.split(' ').map((word) => piecesOf(word).join('')), pieces, closeUp(pieces)];
-  // After a long first word, the server could not tell this reading from that word alone.
-  if (first.length < Math.max(...TOKEN_LENGTHS)) readings.push([pieces.join('')]);
-
-  const longestFirst = (reading: Reading) =>
-    distinct(reading.filter(Boolean).map(shortened)).sort((one, other) => other.length - one.length);
-  return distinct(readings.map((reading) => longestFirst(reading).join(' '))).map((text) => text.split(' '));
-}
-
-export const matches = (readings: Reading[], words: string[]): boolean =>
-  readings.some((reading) => reading.every((start) => words.some((word) => word.startsWith(start))));
-
-const searchedIn = (scope: Scope) => valuesIn(scope).filter(({ field }) => describe(field).searched);
 const SEARCHED = {
   signer: searchedIn('signer'),
   act: searchedIn('act'),
@@ -51,21 +32,71 @@ const SEARCHED = {
   entry: searchedIn('entry'),
 };
 
-/** An entry is found by the fields that the table marks as searched. */
-export function wordsOf(entry: EntryContent): string[] {
-  const texts: (string | undefined)[] = [];
-  const add = (scope: Scope, owner: object) => {
-    for (const value of SEARCHED[scope]) texts.push(formatValue(value, heldBy(owner, value)));
-  };
-  add('entry', entry);
-  for (const document of entry.documents) {
+/** Each scope has its own, since the server knows an entry's day, and could else tell an ID's date by it. */
+export const dateTags = (date: string): string[] =>
+  (['entry', 'document', 'signer'] satisfies Scope[]).map((scope) => tagOf(scope, date));
+
+export const lastFourTag = (closedUp: string): string => tagOf('last4', closedUp.slice(-4));
+
+/** What finds an ID number besides its own words. People leave out the letter that starts one. */
+export function idNumberTerms(idNumber = ''): string[] {
+  const closedUp = piecesOf(fold(idNumber)).join('');
+  return [
+    ...wordsIn([idNumber.replace(/^\D+/, '')]),
+    ...(/^x*.{4}$/.test(closedUp) ? [lastFourTag(closedUp)] : []),
+  ];
+}
+
+export const separateWords = (text: string): string[] => text.split(/\s+/);
+
+function termsIn(record: EntryRecord): string[] {
+  const texts = actNamesOf(record).flatMap(separateWords);
+  const others = [record.localDate, ...otherDatesOf(record)].map((date) => tagOf('entry', date));
+  function add(scope: Scope, owner: object) {
+    for (const value of SEARCHED[scope]) {
+      const held = heldBy(owner, value);
+      if (typeof held !== 'string' || held === value.commonest) continue;
+      if (value.type === 'date') others.push(tagOf(scope, held));
+      else if (value.searched === 'anySpacing') texts.push(value.type === 'phone' ? formatPhone(held) : held);
+      else texts.push(...separateWords(value.choices?.[held] ?? held));
+    }
+    for (const own of Object.values((owner as Partial<Person>).customValues ?? {})) texts.push(own);
+  }
+
+  add('entry', record);
+  for (const document of record.documents) {
     add('document', document);
     for (const act of document.acts) add('act', act);
   }
-  for (const person of peopleOf(entry)) {
+  for (const person of peopleOf(record)) {
     add('signer', person);
-    // People leave out the letter that starts a license number.
-    texts.push(person.idNumber?.replace(/^\D+/, ''));
+    others.push(...idNumberTerms(person.idNumber));
   }
-  return wordsIn(texts);
+  return wordsIn(texts).concat(others);
 }
+
+/** The words and tags of all that an entry says, and of all that it said before a correction. */
+export function termsOf(entry: {
+  record: EntryRecord;
+  corrections: { record: CorrectionContent }[];
+}): string[] {
+  const revisions = revisionsOf(entry);
+  const record = revisions.at(-1)?.after ?? entry.record;
+  return distinct(
+    termsIn(entry.record).concat(
+      revisions.flatMap(({ record: { text, fields }, after }) =>
+        wordsIn(separateWords(text)).concat(fields ? termsIn(after) : []),
+      ),
+      facetTagsOf({ record, voided: currentStanding(entry).voided, corrected: revisions.length > 0 }),
+    ),
+  );
+}
+
+export const findableOf = (entry: AnyEntry): Findable =>
+  isUnread(entry)
+    ? { seq: entry.seq, dates: [entry.localDate], terms: '' }
+    : {
+        seq: entry.seq,
+        dates: [entry.record.localDate, ...otherDatesOf(entry.record)],
+        terms: termsText(termsOf(entry)),
+      };

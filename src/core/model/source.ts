@@ -1,17 +1,18 @@
 import type { Commission, CorrectionRecord, EntryRecord, ImageRef } from './entry';
+import type { FacetChoice } from './filters';
 import type { ItemReader } from './items';
 import type { LedgerHead, LedgerItem, Receipt, ServerKeys } from '../formats/ledger/chain';
 import type { Unread } from '../formats/records/decode';
 
 export type SyncState = 'local' | 'syncing' | 'synced' | 'error';
 
-/** Local dates of the act, both ends included. */
+/** Local dates, both ends included. An entry is within them if any of its signers signed then. */
 export interface DateRange {
   from?: string;
   to?: string;
 }
 
-export interface EntryFilter extends DateRange {
+export interface EntryFilter extends DateRange, FacetChoice {
   text?: string;
 }
 
@@ -20,6 +21,8 @@ export interface PageRequest {
   limit: number;
   /** The `next` of the page before. */
   after?: string;
+  /** Once it is aborted, the page may come short. */
+  signal?: { aborted: boolean };
 }
 
 export interface Page<Item> {
@@ -35,6 +38,8 @@ export interface EntrySummary {
   /** Of the entry and its corrections together. */
   syncState: SyncState;
   localDate: string;
+  /** The days on which someone signed, besides that one. */
+  otherDates?: string[];
   /** These four are absent from a summary that release 1.0 stored. */
   at?: string;
   utcOffsetMinutes?: number;
@@ -46,6 +51,7 @@ export interface EntrySummary {
   firstTitle?: string;
   documentCount: number;
   declined: boolean;
+  partlyDeclined?: true;
   voided: boolean;
   corrected: boolean;
   /** Nothing is known of it but its number and date. */

@@ -1,28 +1,36 @@
-import type { CorrectionRecord, EntryRecord } from './entry';
+import { currentRecord } from './corrected';
+import { otherDatesOf } from './days';
 import { occasionOf } from './occasion';
-import { actNamesOf, fullName, standingOf } from './parts';
+import { actNamesOf, currentStanding, fullName } from './parts';
 import type { EntrySummary, JournalEntry, SyncState } from './source';
 import { isUnread, type AnyEntry } from './unread';
 
 /** What a row of the list takes from the records alone. */
 export type StoredSummary = Omit<EntrySummary, 'seq' | 'numberPending' | 'syncState'>;
 
-function summaryOf(record: EntryRecord, corrections: CorrectionRecord[]): StoredSummary {
+function summaryOf(entry: JournalEntry): StoredSummary {
+  const record = currentRecord(entry);
+  const otherDates = otherDatesOf(record);
+  const lines = record.documents.flatMap(({ acts }) => acts);
+  const actCount = record.declinedReason ? 0 : lines.filter(({ declinedReason }) => !declinedReason).length;
   const { at, utcOffsetMinutes } = occasionOf(record);
   return {
     id: record.id,
     localDate: record.localDate,
+    otherDates: otherDates.length > 0 ? otherDates : undefined,
     at,
     utcOffsetMinutes,
-    actCount: record.documents.reduce((count, { acts }) => count + acts.length, 0),
+    actCount,
     actNames: actNamesOf(record),
     signerNames: record.signers.map(fullName),
     firstTitle: record.documents[0]?.title,
     documentCount: record.documents.length,
     late: record.lateReason !== undefined,
-    declined: record.declinedReason !== undefined,
-    voided: standingOf(record, corrections).voided,
-    corrected: corrections.length > 0,
+    declined: actCount === 0,
+    partlyDeclined: (actCount > 0 && actCount < lines.length) || undefined,
+    voided: currentStanding(entry).voided,
+    corrected: entry.corrections.length > 0 || !!entry.unreadCorrection,
+    unreadCorrection: entry.unreadCorrection,
   };
 }
 
@@ -32,12 +40,7 @@ export function storedSummaryOf(entry: AnyEntry): StoredSummary {
     const marks = { declined: false, voided: false, corrected: false };
     return { id, localDate, unread, actNames: [], signerNames: [], documentCount: 0, ...marks };
   }
-  const { record, corrections, unreadCorrection } = entry;
-  const summary = summaryOf(
-    record,
-    corrections.map((correction) => correction.record),
-  );
-  return unreadCorrection ? { ...summary, corrected: true, unreadCorrection } : summary;
+  return summaryOf(entry);
 }
 
 /** For an entry that the server or an archive holds. */

@@ -1,9 +1,11 @@
 import { toUtf8 } from '../bytes';
 import { csvHeader, csvLines, type CsvRow } from './csv';
 import { unreadCsvRow } from './unread-csv';
+import { currentRecord } from '../model/corrected';
+import { amountsByDay, dayOfSigner, isWithin } from '../model/days';
 import type { Amounts } from '../model/entry';
 import { everyEntry } from '../model/every-entry';
-import { actNamesOf, actsOf, currentStanding } from '../model/parts';
+import { actNamesOf, currentStanding, performedActsOf } from '../model/parts';
 import type { DateRange, JournalEntry, JournalSource } from '../model/source';
 import { isUnread, UNREAD_WORDS, type AnyEntry } from '../model/unread';
 import type { OutgoingFile } from '../ports/output';
@@ -13,6 +15,7 @@ import { allFeesCents } from '../rules/business/totals';
 import { toTypedMiles, toTypedMoney } from '../rules/typing/amounts';
 
 interface Row extends JournalEntry {
+  localDate: string;
   voided: boolean;
   /** After corrections. A voided entry has none. */
   amounts: Amounts;
@@ -34,11 +37,14 @@ function statusOf({ record, voided, corrections, syncState, unreadCorrection }: 
 // The file goes to an accountant, so it says nothing of who signed what. The entry number leads there.
 const COLUMNS: Record<string, (row: Row) => CsvRow[number]> = {
   Entry: ({ seq }) => seq,
-  Date: ({ record }) => record.localDate,
+  Date: ({ localDate }) => localDate,
   Status: statusOf,
   Label: ({ record }) => record.label,
   'Act types': ({ record }) => actNamesOf(record).join(', '),
-  Acts: ({ record, voided }) => (voided || record.declinedReason ? 0 : actsOf(record).length),
+  Acts: ({ record, voided, localDate }) =>
+    voided
+      ? 0
+      : performedActsOf(record).filter(({ signer }) => dayOfSigner(record, signer) === localDate).length,
   Place: ({ record }) => record.place,
   'Notarial fees': ({ amounts }) => toTypedMoney(amounts.feeCents ?? 0),
   'Travel fees': ({ amounts }) => toTypedMoney(amounts.travelFeeCents ?? 0),
@@ -50,7 +56,7 @@ const COLUMNS: Record<string, (row: Row) => CsvRow[number]> = {
   Stamps: ({ amounts }) => amounts.stampCount ?? 0,
 };
 
-/** A row for each entry and no row of totals, so that the sum of a column is the figure on the screen. */
+/** A row for each day of an entry and no row of totals, so that the sum of a column is the figure on the screen. */
 export function businessCsv(
   source: Pick<JournalSource, 'entries'>,
   range: DateRange,
@@ -62,21 +68,21 @@ export function businessCsv(
     mimeType: 'text/csv',
     async produce(write) {
       const tally = deductionTally(ownRates);
-      const cellsOf = (entry: AnyEntry) => {
-        if (isUnread(entry)) return unreadCsvRow(Object.keys(COLUMNS), entry);
-        const standing = currentStanding(entry);
-        const amounts = standing.voided ? {} : standing.amounts;
-        const deduction = tally.add({
-          localDate: entry.record.localDate,
-          mileageTenths: amounts.mileageTenths ?? 0,
+      const rowsOf = (entry: AnyEntry) => {
+        if (isUnread(entry)) return [unreadCsvRow(Object.keys(COLUMNS), entry)];
+        const [record, { voided }] = [currentRecord(entry), currentStanding(entry)];
+        const days = amountsByDay(record).filter(({ localDate }) => isWithin(localDate, range));
+        return days.map(({ localDate, amounts: charged }) => {
+          const amounts = voided ? {} : charged;
+          const deduction = tally.add({ localDate, mileageTenths: amounts.mileageTenths ?? 0 });
+          const row = { ...entry, record, localDate, voided, amounts, deduction };
+          return Object.values(COLUMNS).map((cell) => cell(row));
         });
-        const row = { ...entry, voided: standing.voided, amounts, deduction };
-        return Object.values(COLUMNS).map((cell) => cell(row));
       };
 
       await write(toUtf8(csvHeader(Object.keys(COLUMNS))));
       for await (const entries of everyEntry(source, range)) {
-        await write(toUtf8(csvLines(entries.map(cellsOf))));
+        await write(toUtf8(csvLines(entries.flatMap(rowsOf))));
       }
     },
   };

@@ -8,6 +8,7 @@ import type { Sync, SyncStatus } from '../model/journal';
 import type { Lifecycle } from '../ports/lifecycle';
 import type { NetworkState } from '../ports/network';
 import type { ItemSync } from './items/exchange';
+import { tokenSender } from './search/send-tokens';
 import { waitingProgress, type Status } from './status';
 import { removeNotice } from '../store/notices';
 import { spareUnsentImages } from '../store/repair/spares';
@@ -41,8 +42,9 @@ export function createSync(
   { items, repair, status, network, lifecycle }: SyncParts,
 ): SyncControl {
   let round = roundOf(store, items);
+  const chores = [tokenSender(store), () => fetchMoreImages(store)];
   const rounds = new Mutex();
-  const imageFetching = new Mutex();
+  const betweenRounds = new Mutex();
   let phase: 'new' | 'started' | 'stopped' = 'new';
   let watchers: (() => void)[] = [];
   let queued: Promise<void> | undefined;
@@ -63,20 +65,22 @@ export function createSync(
     if (phase === 'started') cancelRetry = store.clock.after(milliseconds, soon);
   }
 
-  /** Between rounds, so that it holds up no entry. A round that ends well starts it again. */
-  async function fetchImages() {
+  /** Between rounds, so that they hold up no entry. A round that ends well starts them again. */
+  async function doChores() {
     const isIdle = () => phase === 'started' && failures === 0 && !status.getState().running;
-    try {
-      while (isIdle() && (await fetchMoreImages(store)));
-    } catch {
-      // The next round starts it again.
+    for (const doSome of chores) {
+      try {
+        while (isIdle() && (await doSome()));
+      } catch {
+        // The next round starts it again.
+      }
     }
   }
 
   async function repairThenRound() {
     if (repair.isDue()) {
       status.setState({ repairing: true });
-      await imageFetching.runExclusive(repair.run).finally(() => status.setState({ repairing: false }));
+      await betweenRounds.runExclusive(repair.run).finally(() => status.setState({ repairing: false }));
       round = roundOf(store, items);
     }
     await round(status.getState());
@@ -95,7 +99,7 @@ export function createSync(
     if (error) retryIn(FIRST_RETRIES_MS[failures - 1] ?? LATER_RETRY_MS);
     else if (isInView) retryIn(CHECK_MS);
     await report({ running: false, error });
-    void imageFetching.runExclusive(fetchImages);
+    void betweenRounds.runExclusive(doChores);
   }
 
   // Calls made during a round share the one that follows it.
@@ -143,7 +147,7 @@ export function createSync(
       cancelPause?.();
       watchers.splice(0).forEach((unwatch) => unwatch());
       await rounds.waitForUnlock();
-      await imageFetching.waitForUnlock();
+      await betweenRounds.waitForUnlock();
     },
 
     async dismiss(noticeId) {

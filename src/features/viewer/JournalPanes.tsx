@@ -2,9 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import { Slot, useGlobalSearchParams, usePathname } from 'expo-router';
 import { useState } from 'react';
 
+import type { EntryFilter } from '@/core/model/source';
 import { EmptyState, IconButton, Panes, Screen } from '@/design';
 import { JournalList } from '@/features/journal/list/JournalList';
-import { ALL_DATES } from '@/features/journal/list/JournalSearch';
 import { JournalPrintSheet } from '@/features/journal/print/JournalPrintSheet';
 import { openEntry } from '@/navigation/open-entry';
 
@@ -14,8 +14,7 @@ export function JournalPanes() {
   const { id } = useGlobalSearchParams<{ id?: string }>();
   const atHome = usePathname() === '/';
   // A search names people, so it stays out of the address and the browser's history.
-  const [text, setText] = useState('');
-  const [range, setRange] = useState(ALL_DATES);
+  const [filter, setFilter] = useState<EntryFilter>({});
   const [printing, setPrinting] = useState(false);
 
   const actions = (
@@ -40,10 +39,8 @@ export function JournalPanes() {
       <Panes front={atHome ? 'list' : 'detail'} detail={<Slot />}>
         <Screen title="Journal" scrolls={false} actions={actions}>
           <JournalList
-            text={text}
-            onText={setText}
-            range={range}
-            onRange={setRange}
+            filter={filter}
+            onFilter={setFilter}
             selectedId={id}
             onOpen={openEntry}
             empty={
@@ -56,7 +53,7 @@ export function JournalPanes() {
           />
         </Screen>
       </Panes>
-      {printing && <JournalPrintSheet filter={{ text, ...range }} onClose={() => setPrinting(false)} />}
+      {printing && <JournalPrintSheet filter={filter} onClose={() => setPrinting(false)} />}
     </>
   );
 }

@@ -1,18 +1,19 @@
 import { hmac } from '@noble/hashes/hmac';
 import { sha256 } from '@noble/hashes/sha2';
 
-import { startOf, startsWithIdeograph } from './words';
+import { isTag, startOf, startsWithIdeograph } from './words';
 import { toHex, toUtf8 } from '../../bytes';
 import { distinct } from '../../lists';
 import type { SearchKey } from '../encryption/keys';
 import { QUERY_TOKENS } from '../wire/journal';
 
-export const TOKEN_LENGTHS = [2, 4, 6];
+export const TOKEN_LENGTHS = [2, 3, 4, 6];
 const TOKEN_BYTES = 6;
 const REMEMBERED_TOKENS = 5_000;
 
 /** Shortest first. A single letter has none, since the server could tell the letters apart by counting. */
 function startsOf(word: string): string[] {
+  if (isTag(word)) return [word];
   if (startsWithIdeograph(word)) return [startOf(word, 1)];
   const characters = Array.from(word).length;
   return TOKEN_LENGTHS.filter((length) => length <= characters).map((length) => startOf(word, length));

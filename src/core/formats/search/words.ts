@@ -1,4 +1,4 @@
-// Search tokens on the server are made from these words and never remade, so the folding must stay as it is.
+// The server keeps tokens made from these words and tags, so the folding must stay as it is.
 
 const LONGEST_WORD = 32;
 
@@ -68,3 +68,11 @@ export function wordsIn(fields: (string | undefined)[]): string[] {
   }
   return [...words];
 }
+
+/** A term that is matched whole, and that no typed word starts: a date, or a value to filter by. */
+export const tagOf = (name: string, value: string): string => `@${name}:${value.replace(/[ ;]/g, '_')};`;
+
+export const isTag = (term: string): boolean => term.startsWith('@');
+
+/** Words and tags with a space before each, so that the start of one is a substring. */
+export const termsText = (terms: string[]): string => ` ${terms.join(' ')}`;

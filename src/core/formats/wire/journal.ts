@@ -8,6 +8,8 @@ import { ciphertext } from './common';
 export const FEED_PAGE_ITEMS = 1_000;
 export const MEDIA_BATCH_ITEMS = 500;
 export const MEDIA_QUERY_KEYS = 100;
+export const ENTRY_PAGE_ITEMS = 200;
+export const ENTRY_TOKENS = 30_000;
 export const QUERY_TOKENS = 12;
 
 const PEOPLE = LIMITS.signers + LIMITS.witnesses;
@@ -18,11 +20,12 @@ const LAST_POSITION = 2_000_000_000;
 const recordCiphertext = ciphertext(LIMITS.recordBytes);
 /** The first 6 bytes of an HMAC of a word's start. */
 const searchToken = z.string().regex(/^[0-9a-f]{12}$/);
+const searchTokens = z.array(searchToken).max(ENTRY_TOKENS);
 /** ISO 8601 has a year 0, but PostgreSQL does not. */
 const localDate = isoDate.regex(/^(?!0000)/);
 const dateFilter = localDate.or(z.literal('').transform(() => undefined)).optional();
 
-const commaList = (item: z.ZodType<string, string>, most: number) =>
+const commaList = <Item>(item: z.ZodType<Item, string>, most: number) =>
   z
     .string()
     .default('')
@@ -35,6 +38,8 @@ export const entryUpload = z.object({
   seq: entryNumber,
   hash: digest,
   localDate,
+  /** The days on which someone signed, besides that one. */
+  otherDates: z.array(localDate).max(LIMITS.signers).optional(),
   sealed: recordCiphertext,
   /** Signers, then witnesses. */
   signers: z
@@ -46,7 +51,9 @@ export const entryUpload = z.object({
   documents: z
     .array(z.object({ id, signerIds: z.array(id).min(1).max(LIMITS.signers) }))
     .max(LIMITS.documents),
-  searchTokens: z.array(searchToken).max(30_000),
+  searchTokens,
+  /** The tokens cover all that is searched. Release 1.0's cover names, ID numbers and titles. */
+  allTokens: z.boolean().optional(),
   /** Images that the record names but the sender lacks, as after a restore from backup. Their keys above are null. */
   awaitedImages: z
     .array(id)
@@ -94,13 +101,33 @@ export const feedPage = z.object({
 /** `GET /entries` → `entryPage`. `q` is search tokens joined by commas; an entry must have them all. */
 export const entryQuery = z.object({
   q: commaList(searchToken, QUERY_TOKENS),
+  /** Only the entries with these numbers, whatever `q` is. */
+  seqs: commaList(z.coerce.number<string>().pipe(entryNumber), ENTRY_PAGE_ITEMS),
   from: dateFilter,
   to: dateFilter,
   order: z.enum(['newest', 'oldest']).default('newest'),
   /** The last number of the page before. */
   after: z.coerce.number().pipe(entryNumber).optional(),
-  limit: z.coerce.number().int().min(1).max(200).default(50),
+  limit: z.coerce.number().int().min(1).max(ENTRY_PAGE_ITEMS).default(50),
 });
+
+/** `GET /search/unindexed` → `unindexedPage`. `after` is a position. */
+export const unindexedQuery = z.object({
+  after: feedQuery.shape.position.default(0),
+  limit: feedQuery.shape.limit,
+});
+
+/** Entries whose tokens are incomplete, by the position of the last record that they do not cover. */
+export const unindexedPage = z.object({
+  entries: z.array(ledgerItem.pick({ seq: true, position: true })),
+  more: z.boolean(),
+});
+
+/** `POST /search/tokens` → 204. All the tokens of each entry, with its corrections up to the sender's last link. */
+export const tokenUploads = z
+  .array(z.object({ seq: entryNumber, searchTokens }))
+  .min(1)
+  .max(LIMITS.entriesPerRequest);
 
 /** `GET /entries/:id` → `encryptedEntry`. `after` is the position of the last correction that the caller has. */
 export const correctionQuery = z.object({ after: feedQuery.shape.position.default(0) });
@@ -132,5 +159,8 @@ export type EncryptedRecord = z.infer<typeof encryptedRecord>;
 export type EncryptedEntry = z.infer<typeof encryptedEntry>;
 export type EntryQuery = z.infer<typeof entryQuery>;
 export type EntryPage = z.infer<typeof entryPage>;
+export type UnindexedQuery = z.infer<typeof unindexedQuery>;
+export type UnindexedPage = z.infer<typeof unindexedPage>;
+export type TokenUpload = z.infer<typeof tokenUploads>[number];
 export type FeedQuery = z.infer<typeof feedQuery>;
 export type FeedPage = z.infer<typeof feedPage>;

@@ -12,6 +12,7 @@ export const DOCUMENT_FIELDS = {
     asked: 'required',
     type: 'name',
     usual: CAPACITIES,
+    searched: 'words',
     copy: 'held',
   },
   principal: {
@@ -21,7 +22,7 @@ export const DOCUMENT_FIELDS = {
     hint: 'The person, trust or company',
     scope: 'act',
     asked: 'required',
-    searched: true,
+    searched: 'anySpacing',
     copy: 'held',
   },
   actFee: {
@@ -35,6 +36,7 @@ export const DOCUMENT_FIELDS = {
     label: 'Declined',
     scope: 'act',
     parts: { declinedReason: { label: 'Reason for declining' } },
+    searched: 'words',
     copy: 'declinedReason',
   },
 
@@ -44,7 +46,7 @@ export const DOCUMENT_FIELDS = {
     starts: 'required',
     parts: { title: { label: 'Document title', evenIfDeclined: true } },
     ownPlace: true,
-    searched: true,
+    searched: 'anySpacing',
     copy: 'held',
   },
   documentDate: {
@@ -54,6 +56,7 @@ export const DOCUMENT_FIELDS = {
     when: onPaper,
     parts: { docDate: { label: 'Document date', type: 'date' } },
     ownPlace: true,
+    searched: 'words',
     copy: 'held',
   },
   pages: {
@@ -71,6 +74,7 @@ export const DOCUMENT_FIELDS = {
     hint: 'Such as a sale, a loan or a gift',
     scope: 'document',
     starts: 'off',
+    searched: 'words',
     copy: 'held',
   },
   oathGiven: {
@@ -89,7 +93,7 @@ export const DOCUMENT_FIELDS = {
     when: ({ conveys }) => !!conveys,
     requiredWhen: ofLand,
     parts: { grantee: { label: 'Grantee' }, granteeAddress: { label: 'Grantee’s address' } },
-    searched: true,
+    searched: 'anySpacing',
     copy: 'held',
   },
   originalGrantee: {
@@ -100,7 +104,7 @@ export const DOCUMENT_FIELDS = {
     starts: 'off',
     when: ofLand,
     usual: ['Not stated'],
-    searched: true,
+    searched: 'anySpacing',
     copy: 'held',
   },
   county: {
@@ -110,6 +114,7 @@ export const DOCUMENT_FIELDS = {
     starts: 'off',
     when: ofLand,
     type: 'name',
+    searched: 'words',
     copy: 'held',
   },
 } as const satisfies Record<string, Field>;

@@ -8,21 +8,38 @@ export const ENTRY_FIELDS = {
     label: 'Place',
     scope: 'entry',
     starts: 'on',
+    searched: 'words',
     copy: 'place',
   },
   // These three are the entry's `amounts`, which corrections amend and Business adds up.
   fees: { label: 'Fees', scope: 'entry', starts: 'on', parts: {}, copy: 'held' },
   mileage: { label: 'Mileage', scope: 'entry', starts: 'on', parts: {}, copy: 'never' },
   stamps: { label: 'Stamps', scope: 'entry', starts: 'on', parts: {}, copy: 'never' },
-  notes: { label: 'Notes', missing: 'A note', scope: 'entry', starts: 'on', type: 'note', copy: 'notes' },
+  notes: {
+    label: 'Notes',
+    missing: 'A note',
+    scope: 'entry',
+    starts: 'on',
+    type: 'note',
+    searched: 'words',
+    copy: 'notes',
+  },
   label: {
     label: 'Label',
     hint: 'A name to find it by in Drafts',
     scope: 'entry',
     asked: 'optional',
+    searched: 'anySpacing',
     copy: 'never',
   },
-  mode: { label: 'How it took place', scope: 'entry', type: 'choice', choices: MODES, copy: 'held' },
+  mode: {
+    label: 'How it took place',
+    scope: 'entry',
+    type: 'choice',
+    choices: MODES,
+    searched: 'words',
+    copy: 'held',
+  },
   platform: {
     label: 'Platform',
     hint: 'The service or software that you used',
@@ -31,6 +48,7 @@ export const ENTRY_FIELDS = {
     when: ({ mode }) => mode === 'remote' || mode === 'electronic',
     requiredWhen: remote,
     type: 'name',
+    searched: 'anySpacing',
     copy: 'held',
   },
   recording: {
@@ -39,6 +57,7 @@ export const ENTRY_FIELDS = {
     scope: 'entry',
     asked: 'required',
     when: remote,
+    searched: 'anySpacing',
     copy: 'recording',
   },
   lateReason: {
@@ -49,6 +68,7 @@ export const ENTRY_FIELDS = {
     asked: 'required',
     when: ({ late }) => !!late,
     usual: ['Phones were not allowed', 'My phone was not working'],
+    searched: 'words',
     copy: 'lateReason',
   },
   actTypeOther: {
@@ -58,6 +78,7 @@ export const ENTRY_FIELDS = {
     asked: 'required',
     when: ({ otherAct }) => !!otherAct,
     ownPlace: true,
+    searched: 'words',
     copy: 'held',
   },
   declinedReason: {
@@ -73,6 +94,7 @@ export const ENTRY_FIELDS = {
       'Signing was canceled',
     ],
     ownPlace: true,
+    searched: 'words',
     copy: 'declinedReason',
   },
 } as const satisfies Record<string, Field>;

@@ -27,7 +27,7 @@ export const PERSON_FIELDS = {
       lastName: { label: 'Last name', evenIfDeclined: true },
     },
     ownPlace: true,
-    searched: true,
+    searched: 'anySpacing',
     copy: 'held',
   },
   address: {
@@ -43,6 +43,7 @@ export const PERSON_FIELDS = {
       country: { label: 'Country', optional: true, behind: 'Address outside the US' },
     },
     show: formatAddress,
+    searched: 'words',
     copy: 'held',
   },
   protectedAddress: {
@@ -53,7 +54,14 @@ export const PERSON_FIELDS = {
     type: 'mark',
     copy: 'held',
   },
-  dob: { label: 'Date of birth', scope: 'signer', starts: 'off', type: 'date', copy: 'dob' },
+  dob: {
+    label: 'Date of birth',
+    scope: 'signer',
+    starts: 'off',
+    type: 'date',
+    searched: 'words',
+    copy: 'dob',
+  },
   idType: {
     label: 'ID type',
     ...OF_THE_ID,
@@ -63,6 +71,7 @@ export const PERSON_FIELDS = {
       idTypeOther: { label: 'Name of the ID', type: 'name', when: ({ idType }) => idType === 'other' },
     },
     show: ({ idType, idTypeOther }: Person) => idTypeOther ?? (idType && ID_TYPES[idType]),
+    searched: 'words',
     copy: 'held',
   },
   idNumber: {
@@ -70,7 +79,7 @@ export const PERSON_FIELDS = {
     ...OF_THE_ID,
     starts: 'on',
     type: 'code',
-    searched: true,
+    searched: 'anySpacing',
     copy: 'idNumber',
   },
   idIssuer: {
@@ -79,10 +88,25 @@ export const PERSON_FIELDS = {
     ...OF_THE_ID,
     starts: 'on',
     type: 'region',
+    searched: 'words',
     copy: 'held',
   },
-  idIssued: { label: 'ID issue date', ...OF_THE_ID, starts: 'on', type: 'date', copy: 'held' },
-  idExpires: { label: 'ID expiration date', ...OF_THE_ID, starts: 'on', type: 'date', copy: 'held' },
+  idIssued: {
+    label: 'ID issue date',
+    ...OF_THE_ID,
+    starts: 'on',
+    type: 'date',
+    searched: 'words',
+    copy: 'held',
+  },
+  idExpires: {
+    label: 'ID expiration date',
+    ...OF_THE_ID,
+    starts: 'on',
+    type: 'date',
+    searched: 'words',
+    copy: 'held',
+  },
   idPhoto: { label: 'ID photo', ...OF_THE_ID, starts: 'off', type: 'image', ownPlace: true, copy: 'never' },
   phone: {
     label: 'Phone',
@@ -90,9 +114,17 @@ export const PERSON_FIELDS = {
     starts: 'on',
     type: 'phone',
     show: ({ phone }: Person) => phone && formatPhone(phone),
+    searched: 'anySpacing',
     copy: 'contact',
   },
-  email: { label: 'Email', scope: 'signer', starts: 'off', type: 'email', copy: 'contact' },
+  email: {
+    label: 'Email',
+    scope: 'signer',
+    starts: 'off',
+    type: 'email',
+    searched: 'words',
+    copy: 'contact',
+  },
   thumbprint: {
     label: 'Thumbprint',
     scope: 'signer',
@@ -106,6 +138,7 @@ export const PERSON_FIELDS = {
     show: ({ thumbprint, noThumbprintReason }: Person) =>
       thumbprint ? FINGERS[thumbprint.finger] : noThumbprintReason,
     ownPlace: true,
+    searched: 'words',
     copy: 'thumbprint',
   },
   sworn: {
@@ -125,6 +158,7 @@ export const PERSON_FIELDS = {
     starts: 'on',
     when: ({ role }) => role === 'interpreter',
     type: 'code',
+    searched: 'anySpacing',
     copy: 'held',
   },
   signerLocation: {
@@ -133,6 +167,7 @@ export const PERSON_FIELDS = {
     scope: 'signer',
     asked: 'required',
     when: remoteSigner,
+    searched: 'words',
     copy: 'place',
   },
   identityProof: {
@@ -141,6 +176,7 @@ export const PERSON_FIELDS = {
     asked: 'required',
     when: (situation) => remoteSigner(situation) && byId(situation),
     usual: ['Credential analysis and identity proofing passed', 'ID shown on video'],
+    searched: 'words',
     copy: 'held',
   },
   signedPlace: {
@@ -150,6 +186,7 @@ export const PERSON_FIELDS = {
     asked: 'optional',
     when: ({ apart }) => !!apart,
     ownPlace: true,
+    searched: 'words',
     copy: 'place',
   },
   idCheck: { label: 'Barcode', scope: 'signer', type: 'choice', choices: ID_CHECKS, copy: 'held' },
@@ -161,7 +198,13 @@ export const PERSON_FIELDS = {
       notOnId?.map((date) => (date === 'idIssued' ? 'Issue date' : 'Expiration date')).join(', '),
     copy: 'held',
   },
-  signedAs: { label: 'Name when they signed', scope: 'signer', type: 'name', searched: true, copy: 'held' },
+  signedAs: {
+    label: 'Name when they signed',
+    scope: 'signer',
+    type: 'name',
+    searched: 'anySpacing',
+    copy: 'held',
+  },
   language: {
     label: 'Language shown',
     scope: 'signer',

@@ -95,7 +95,8 @@ export interface Field extends Part {
   show?(owner: never): string | undefined;
   /** Screens and pages give it a place of its own, so it is not listed among the facts. */
   ownPlace?: true;
-  searched?: true;
+  /** Each of its words finds the entry. With `anySpacing` they do so run together too. A date is found whole. */
+  searched?: 'words' | 'anySpacing';
   /** Whether a public copy holds it: always, never, or with that addition. */
   copy: 'held' | 'never' | Addition;
 }

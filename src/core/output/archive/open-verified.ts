@@ -5,14 +5,15 @@ import { ExplainedError } from '../../errors';
 import { hashOf } from '../../formats/encryption/hash';
 import type { LedgerItem } from '../../formats/ledger/chain';
 import { decodeRecord } from '../../formats/records/decode';
-import { distinct } from '../../lists';
+import { distinct, groupBy } from '../../lists';
 import type { Commission } from '../../model/entry';
 import { entryFrom, type Listing } from '../../model/listed-entry';
 import { imagesNamedBy } from '../../model/record-bytes';
-import { matches, readingsOf, wordsOf } from '../../model/search';
+import { findableOf, type Findable } from '../../model/search';
 import type { EntryFilter, JournalSource, Page, PageRequest } from '../../model/source';
 import { summarize } from '../../model/summary';
-import { dateOf, entryPageOf, isUnread, mustRead, type AnyEntry } from '../../model/unread';
+import { entryPageOf, isUnread, mustRead, type AnyEntry } from '../../model/unread';
+import { matches, queryOf } from '../../rules/search';
 import type { Checking } from '../verify/verify-ledger';
 
 export interface VerifiedArchive extends ArchiveCheck {
@@ -22,23 +23,13 @@ export interface VerifiedArchive extends ArchiveCheck {
 
 /** What is remembered of a verified entry, to find it and to read it again. */
 interface Listed extends Pick<LedgerItem, 'id' | 'seq' | 'hash' | 'receivedAt' | 'position'> {
-  localDate: string;
-  words: string;
+  findable: Findable;
   corrections: Listing[];
 }
 
-function pageOf(
-  listed: Listed[],
-  { text, from, to }: EntryFilter,
-  { order, limit, after }: PageRequest,
-): Page<Listed> {
-  const readings = readingsOf(text);
-  const found = listed.filter(
-    ({ localDate, words }) =>
-      (!from || localDate >= from) &&
-      (!to || localDate <= to) &&
-      (readings.length === 0 || matches(readings, words.split(' '))),
-  );
+function pageOf(listed: Listed[], filter: EntryFilter, { order, limit, after }: PageRequest): Page<Listed> {
+  const query = queryOf(filter);
+  const found = listed.filter(({ findable }) => matches(query, findable));
   if (order === 'newest') found.reverse();
   const end = Number(after ?? 0) + limit;
   return { items: found.slice(end - limit, end), next: end < found.length ? String(end) : undefined };
@@ -63,9 +54,8 @@ export async function openVerified(
     if (kind !== 'entry') return;
 
     const entry = entryFrom({ ...item, decoded });
-    const words = isUnread(entry) ? '' : wordsOf(entry.record).join(' ');
     if (!isUnread(entry)) commission = entry.record.commission;
-    listed.push({ id, seq, hash, receivedAt, position, localDate: dateOf(entry), words, corrections: [] });
+    listed.push({ id, seq, hash, receivedAt, position, findable: findableOf(entry), corrections: [] });
   });
 
   // The file could change on disk, so whatever is read again must match the hash that was verified.
@@ -82,6 +72,13 @@ export async function openVerified(
       }
     }
     return entries;
+  }
+
+  // An entry's corrections come after it, so those that have any are read again, a volume at a time.
+  const corrected = listed.filter(({ corrections }) => corrections.length > 0);
+  for (const ofVolume of groupBy(corrected, ({ position }) => volumeAt[position]).values()) {
+    const entries = await reread(ofVolume);
+    ofVolume.forEach((each, at) => (each.findable = findableOf(entries[at] as AnyEntry)));
   }
 
   const source: JournalSource = {

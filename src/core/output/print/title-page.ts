@@ -4,6 +4,7 @@ import { whatFollows, type Volume } from './volumes';
 import type { Receipt } from '../../formats/ledger/chain';
 import { formatCount, formatDate, formatHex } from '../../model/display';
 import type { Commission } from '../../model/entry';
+import { chosenIn } from '../../model/filters';
 import { formatOfficeAddress, officeHistory, type Office } from '../../model/office';
 import { performedActsOf } from '../../model/parts';
 import type { EntryFilter } from '../../model/source';
@@ -72,6 +73,7 @@ export function titlePage(page: TitlePage): Html {
     Volume: volume && `${volume.number} · ${whatFollows(volume)}`,
     Dates: formatDateRange(filter),
     Search: filter.text && `Only entries that match “${filter.text}”`,
+    ...Object.fromEntries(chosenIn(filter).map(({ label, name }) => [label, `Only entries with: ${name}`])),
     Entries: entries === 1 ? numbered(first) : `${numbered(first)} to ${numbered(last)}`,
     Contents: [
       formatCount(entries, 'entry', 'entries'),

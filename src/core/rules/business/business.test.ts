@@ -31,8 +31,7 @@ async function submit(amounts, options = {}) {
     documents: ['Letter'],
     ...options,
   });
-  await journal.submit(content);
-  return content.id;
+  return (await journal.submit(content)).record.id;
 }
 
 const totals = async (range = {}) => totalOf(await journal.dayTotals(range));

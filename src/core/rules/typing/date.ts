@@ -73,6 +73,12 @@ const readingsOf = (words: string) =>
       .filter(({ date }) => isValid(parseISO(date)));
   });
 
+/** For a search, which can look for each. */
+export const datesMeantBy = (typed: string): string[] =>
+  readingsOf(wordsOf(typed)).flatMap(({ date, abroadOnly }) =>
+    !abroadOnly && /^(19|20)/.test(date) ? date : [],
+  );
+
 function isLikely(date: string, { field = 'other', today }: DateContext): boolean {
   if (!today) return false;
   const [before, after] = LIKELY_YEARS[field];

@@ -13,7 +13,7 @@ import type { Versioned } from '../../formats/item';
 import type { LedgerItem, Receipt, ServerKeys } from '../../formats/ledger/chain';
 import type { Unread } from '../../formats/records/decode';
 import type { ImageRef } from '../../formats/values';
-import type { Standing } from '../../model/parts';
+import type { Counted } from '../../model/days';
 import type { StoredSummary } from '../../model/summary';
 
 // After a change here, `npx tsx dev/node/add-migration.ts` adds the step that brings a phone's file along.
@@ -55,9 +55,11 @@ export const entries = sqliteTable(
     summary: json<StoredSummary>().notNull(),
     formerSeqs: json<number[]>(),
     /** What `days` counts for it. Null while that is what its record says. */
-    standing: json<Standing>(),
+    standing: json<Counted>(),
     /** Null when it is the record's own id, as in format 1. */
     draftId: text(),
+    /** Null unless someone signed on another day than `localDate`. */
+    otherDates: json<string[]>(),
   },
   (table) => [index('entries_by_seq').on(table.seq), index('entries_by_draft').on(table.draftId)],
 );

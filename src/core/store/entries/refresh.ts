@@ -1,13 +1,13 @@
-import { addToDays, type Counted } from './day-totals';
+import { addToDays, type Counting } from './day-totals';
 import { derivedFrom, UNCOUNTED } from './derived';
 import { readEntries } from './read-entries';
-import { standingOf } from '../../model/parts';
+import { countedFor } from '../../model/days';
 import { isUnread, type AnyEntry } from '../../model/unread';
 import { among, type Tables } from '../database/database';
 import { entries } from '../database/schema';
 import { addToIndex } from '../search/word-index';
 
-const DERIVED = ['summary', 'localDate', 'words', 'draftId', 'standing'];
+const DERIVED = ['summary', 'localDate', 'otherDates', 'words', 'draftId', 'standing'];
 const REPLACE_DERIVED = `do update set ${DERIVED.map((column) => `${column} = excluded.${column}`).join()}`;
 
 /** Brings the list, search and totals in line with what these entries and their corrections now say. */
@@ -19,7 +19,7 @@ export async function refreshEntries(tables: Tables, entryRefs: number[]): Promi
     rows.map(({ ref }) => ref),
   );
 
-  const counted: Counted[] = [];
+  const counted: Counting[] = [];
   const changes = rows.flatMap((before, at) => {
     const entry = whole[at] as AnyEntry;
     const derived = derivedFrom(entry);
@@ -27,7 +27,7 @@ export async function refreshEntries(tables: Tables, entryRefs: number[]): Promi
     const after = { ...before, ...derived, standing: isAsRecorded ? null : derived.standing };
     if (JSON.stringify(after) === JSON.stringify(before)) return [];
 
-    const standing = before.standing ?? (isUnread(entry) ? UNCOUNTED : standingOf(entry.record, []));
+    const standing = before.standing ?? (isUnread(entry) ? UNCOUNTED : countedFor(entry.record));
     counted.push(
       { localDate: before.localDate, ...standing, times: -1 },
       { localDate: after.localDate, ...derived.standing, times: 1 },

@@ -82,9 +82,9 @@ export async function submitEntry(store: Store, tables: Tables, content: EntryCo
     localDate,
   });
 
-  // Once locked, an entry that the server would refuse could not be mended.
+  // Once locked, an entry that the server would refuse could not be mended. Its tokens can wait.
   const imageKeys = keysOfImages(images);
-  if (!entryUpload.safeParse(await entryUploadOf(store, entry, seq, imageKeys)).success) {
+  if (!entryUpload.safeParse(await entryUploadOf({ keys: store.keys }, entry, seq, imageKeys)).success) {
     throw new ExplainedError(
       'This entry can’t be synced as it is. Check the phone’s date, or split the entry in two.',
     );

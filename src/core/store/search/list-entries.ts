@@ -5,7 +5,7 @@ import {
   seqAmong,
   seqBetween,
   seqFrom,
-  wordsMatch,
+  termsMatch,
   type Condition,
   type ListedEntry,
 } from './select-entries';
@@ -17,8 +17,8 @@ import {
   indexedBlockCount,
   lastSeqOf,
 } from './word-index';
-import { readingsOf } from '../../model/search';
 import type { EntryFilter, PageRequest } from '../../model/source';
+import { asksForTerms, lookupsOf, queryOf } from '../../rules/search';
 import type { Tables } from '../database/database';
 
 /** A common word fills a page from the nearest blocks; how few a rarer one finds there sizes the next lookup. */
@@ -29,13 +29,14 @@ const LOOKUP_MARGIN = 1.3;
 export async function listEntries(tables: Tables, filter: EntryFilter, { order, limit, after }: PageRequest) {
   const inOrder = (one: number, other: number) => (order === 'newest' ? other - one : one - other);
   const [afterSeq, afterRef = 0] = after?.split('.').map(Number) ?? [];
-  const readings = readingsOf(filter.text);
+  const query = queryOf(filter);
+  const byTerms = asksForTerms(query);
   const dates = filter.from || filter.to ? { from: filter.from || '', to: filter.to || '~' } : undefined;
 
   const wanted: Condition[] = [];
   if (afterSeq) wanted.push(following(order, afterSeq, afterRef));
   if (dates) wanted.push(dateWithin(dates));
-  if (readings.length > 0) wanted.push(wordsMatch(readings));
+  if (byTerms) wanted.push(termsMatch(query));
 
   // One row more than the page holds shows whether another page follows.
   const found: ListedEntry[] = [];
@@ -52,9 +53,10 @@ export async function listEntries(tables: Tables, filter: EntryFilter, { order, 
       const likelyEnough = LOOKUP_MARGIN * blocksPerMatch * (lacking() - candidates.size);
       const nearest = blocks.slice(searched, searched + Math.max(LEAST_LOOKUP_BLOCKS, likelyEnough));
       searched += nearest.length;
-      const candidatesOf = await candidatesIn(tables, nearest, readings);
+      const candidatesOf = await candidatesIn(tables, nearest, lookupsOf(query));
       for (const block of nearest) {
         for (const seq of candidatesOf(block)) candidates.add(seq);
+        if (query.seq && blockOf(query.seq) === block) candidates.add(query.seq);
         if (candidates.size < lacking()) continue;
         await gather(seqAmong([...candidates]));
         if (lacking() === 0) return;
@@ -64,7 +66,7 @@ export async function listEntries(tables: Tables, filter: EntryFilter, { order, 
     if (candidates.size > 0) await gather(seqAmong([...candidates]));
   }
 
-  if (readings.length === 0 && !dates) {
+  if (!byTerms && !dates) {
     await gather();
   } else {
     const count = await indexedBlockCount(tables);
@@ -74,7 +76,7 @@ export async function listEntries(tables: Tables, filter: EntryFilter, { order, 
     const unindexed = seqFrom(firstSeqOf(count));
 
     if (order === 'newest') await gather(unindexed);
-    if (readings.length > 0) await gatherByWords(blocks);
+    if (byTerms) await gatherByWords(blocks);
     else
       for (const block of blocks)
         if (lacking() > 0) await gather(seqBetween(firstSeqOf(block), lastSeqOf(block)));

@@ -1,7 +1,7 @@
-import type { Reading } from '../../model/search';
 import type { DateRange, PageRequest } from '../../model/source';
 import type { StoredSummary } from '../../model/summary';
 import type { SqlValue } from '../../ports/sqlite';
+import type { Query } from '../../rules/search';
 import type { Tables } from '../database/database';
 
 /** Whatever was typed goes among the parameters, never in the SQL. */
@@ -14,9 +14,9 @@ export const seqAmong = (seqs: number[]): Condition => [
   JSON.stringify(seqs),
 ];
 export const dateWithin = ({ from, to }: Required<DateRange>): Condition => [
-  'localDate between ? and ?',
-  from,
-  to,
+  `(localDate between ? and ? or otherDates is not null
+    and exists (select 1 from json_each(otherDates) where value between ? and ?))`,
+  ...[from, to, from, to],
 ];
 
 export const following = (order: PageRequest['order'], seq: number, ref: number): Condition => [
@@ -25,10 +25,13 @@ export const following = (order: PageRequest['order'], seq: number, ref: number)
   ref,
 ];
 
-/** `matches`, as SQL. */
-export const wordsMatch = (readings: Reading[]): Condition => [
-  `(${readings.map((reading) => reading.map(() => 'instr(words, ?)').join(' and ')).join(' or ')})`,
-  ...readings.flat().map((start) => ` ${start}`),
+const hasAll = (starts: string[]) => starts.map(() => 'instr(words, ?)').join(' and ') || 'true';
+
+/** `matches` but for its dates, as SQL. The plus sign keeps SQLite from planning around that one number. */
+export const termsMatch = ({ tags, readings, seq = 0 }: Query): Condition => [
+  `${hasAll(tags)} and (${[...readings.map(hasAll), '+seq = ?'].join(' or ')})`,
+  ...[...tags, ...readings.flat()].map((start) => ` ${start}`),
+  seq,
 ];
 
 export interface ListedEntry {

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
 import { listEntries } from './list-entries';
-import { indexThrough, wordsColumn } from './word-index';
+import { indexThrough } from './word-index';
 import { nodeDevice } from '../../../../dev/node/devices';
 import { seededRandom } from '../../../../dev/samples/random';
 import { FIRST_NAMES, LAST_NAMES } from '../../../../dev/samples/vocabulary';
-import { wordsIn } from '../../formats/search/words';
-import { matches, readingsOf } from '../../model/search';
+import { termsText, wordsIn } from '../../formats/search/words';
+import { matches, queryOf } from '../../rules/search';
 import { openDatabase } from '../database/database';
 import { entries } from '../database/schema';
 
@@ -16,14 +16,14 @@ test('an index of several shelves, built in steps, finds what a plain reading do
   const random = seededRandom(3);
   const signers = Array.from({ length: ENTRIES }, (_, at) => {
     const fields = [random.pick(FIRST_NAMES), random.pick(LAST_NAMES), `D${random.digits(7)}`];
-    return { seq: at + 1, fields, words: wordsIn(fields) };
+    return { seq: at + 1, fields, dates: ['2026-01-05'], terms: termsText(wordsIn(fields)) };
   });
   const device = nodeDevice();
   const database = await openDatabase(await device.sqlite.open(new Uint8Array(32)));
-  const rows = signers.map(({ seq, words }) => ({
+  const rows = signers.map(({ seq, terms }) => ({
     seq,
     localDate: '2026-01-05',
-    words: wordsColumn(words),
+    words: terms,
     summary: {},
   }));
   await database.write((tables) => tables.insertRows(entries, rows));
@@ -35,8 +35,8 @@ test('an index of several shelves, built in steps, finds what a plain reading do
       fields.map((field) => signers[at].fields[field].slice(0, length)).join(' '),
     );
   const agrees = fc.asyncProperty(typed, fc.constantFrom('newest', 'oldest'), async (text, order) => {
-    const readings = readingsOf(text);
-    const expected = signers.filter(({ words }) => matches(readings, words)).map(({ seq }) => seq);
+    const query = queryOf({ text });
+    const expected = signers.filter((signer) => matches(query, signer)).map(({ seq }) => seq);
     if (order === 'newest') expected.reverse();
 
     const pageAfter = (after?) =>

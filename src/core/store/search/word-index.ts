@@ -1,9 +1,9 @@
 import { between, gte, sql, type SQL } from 'drizzle-orm';
 
-import { startOf } from '../../formats/search/words';
+import { isTag, startOf, termsText } from '../../formats/search/words';
 import { distinct, groupBy } from '../../lists';
-import type { Reading } from '../../model/search';
 import type { DateRange } from '../../model/source';
+import type { Reading } from '../../rules/search';
 import { type Database, type Tables } from '../database/database';
 import { blocks, entries, terms } from '../database/schema';
 
@@ -15,17 +15,14 @@ const BLOCK_ENTRIES = 512;
 const SHELF_BLOCKS = 24;
 /** Starts this short are terms of their own, since each stands for thousands of words. */
 const SHORT_STARTS = [1, 2];
-/** The longest few words of a reading narrow it enough. */
-const WORDS_LOOKED_UP = 4;
+/** The tags and the longest few words of a reading narrow it enough. */
+const WORDS_LOOKED_UP = 6;
 const FIRST_MEMBER = 0x30;
 
 export const blockOf = (seq: number): number => Math.floor((seq - 1) / BLOCK_ENTRIES);
 const shelfOf = (block: number): number => Math.floor(block / SHELF_BLOCKS);
 export const firstSeqOf = (block: number): number => block * BLOCK_ENTRIES + 1;
 export const lastSeqOf = (block: number): number => firstSeqOf(block + 1) - 1;
-
-/** How `entries.words` keeps them: a space before each, so that a word's start is a substring. */
-export const wordsColumn = (words: string[]): string => ` ${words.join(' ')}`;
 
 export async function indexedBlockCount(tables: Tables): Promise<number> {
   const [last] = await tables.selectRows<[number]>('select block from blocks order by block desc limit 1');
@@ -109,6 +106,7 @@ function termsOf(block: number, rows: NumberedWords[]) {
   }
   const shortStarts = new Set<string>();
   for (const [word, list] of [...members]) {
+    if (isTag(word)) continue;
     for (const start of SHORT_STARTS.map((length) => startOf(word, length))) {
       shortStarts.add(start);
       add(start, list);
@@ -138,14 +136,17 @@ export async function indexThrough(database: Database, lastSeq: number, breathe:
       for (let block = first; block < next; block++) {
         // A block is empty when none of its entries could be opened.
         await tables.run(sql`
-          insert into ${blocks} select ${block}, coalesce(min(localDate), ''), coalesce(max(localDate), '')
-          from ${entries} where ${inBlock(block)}`);
+          insert into ${blocks} select ${block}, coalesce(min(day), ''), coalesce(max(day), '') from (
+            select localDate as day from ${entries} where ${inBlock(block)}
+            union all select value from ${entries}, json_each(otherDates) where ${inBlock(block)})`);
       }
     });
   }
 }
 
-type Indexed = Pick<typeof entries.$inferSelect, 'seq' | 'words' | 'localDate'>;
+type Indexed = Pick<typeof entries.$inferSelect, 'seq' | 'words' | 'localDate' | 'otherDates'>;
+
+const datesOf = ({ localDate, otherDates }: Indexed) => [localDate, ...(otherDates ?? [])];
 
 /**
  * Adds the words and dates that entries have gained, even to a block that is only now being indexed. Nothing is
@@ -157,12 +158,12 @@ export async function addToIndex(
 ): Promise<void> {
   const gained: NumberedWords[] = [];
   for (const { before, after } of changes) {
-    const { seq, words, localDate } = after;
+    const { seq, words } = after;
     if (words !== before.words) {
       const known = new Set(before.words.split(' '));
-      gained.push([seq, wordsColumn(words.split(' ').filter((word) => !known.has(word)))]);
+      gained.push([seq, termsText(words.split(' ').filter((word) => !known.has(word)))]);
     }
-    if (localDate !== before.localDate) {
+    for (const localDate of datesOf(after).filter((date) => !datesOf(before).includes(date))) {
       await tables.run(sql`
         update ${blocks} set firstDate = min(firstDate, ${localDate}), lastDate = max(lastDate, ${localDate})
         where block = ${blockOf(seq)}`);

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import type { EntryFilter } from '@/core/model/source';
 import type { VerifiedArchive } from '@/core/output/archive/open-verified';
 import { verdictOn } from '@/core/output/archive/verdict';
 import { verifyAddress } from '@/core/output/verify/wording';
@@ -10,7 +11,6 @@ import { useServices } from '@/providers/services';
 import { FindingsReport } from './FindingsReport';
 import { EntryView } from '../entry/EntryView';
 import { JournalList } from '../list/JournalList';
-import { ALL_DATES } from '../list/JournalSearch';
 import { JournalPrintSheet } from '../print/JournalPrintSheet';
 
 interface VerifiedJournalProps extends VerifiedArchive {
@@ -21,11 +21,10 @@ interface VerifiedJournalProps extends VerifiedArchive {
 /** The verdict, beside the entries read from the very records that were verified. */
 export function VerifiedJournal(props: VerifiedJournalProps) {
   const twoPanes = useTwoPanes();
-  const [filter, setFilter] = useState({ text: '', ...ALL_DATES });
+  const [filter, setFilter] = useState<EntryFilter>({});
   const [browsing, setBrowsing] = useState(false);
   const [openId, setOpenId] = useState<string>();
   const [printing, setPrinting] = useState(false);
-  const { text, ...range } = filter;
 
   const detail = openId ? (
     <EntryView key={openId} id={openId} printLabel="Print this entry" onBack={() => setOpenId(undefined)} />
@@ -51,10 +50,8 @@ export function VerifiedJournal(props: VerifiedJournalProps) {
             scrolls={false}
           >
             <JournalList
-              text={text}
-              onText={(typed) => setFilter((before) => ({ ...before, text: typed }))}
-              range={range}
-              onRange={(dates) => setFilter((before) => ({ ...dates, text: before.text }))}
+              filter={filter}
+              onFilter={setFilter}
               selectedId={openId}
               onOpen={setOpenId}
               empty={null}

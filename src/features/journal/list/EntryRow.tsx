@@ -24,10 +24,20 @@ function whatWasDone({ actNames, actCount = 0, firstTitle = '', documentCount }:
   return [acts, formatFirstOf(firstTitle, documentCount)].filter(Boolean).join(' · ');
 }
 
-const remarksOn = ({ late, declined, corrected, voided, unreadCorrection }: EntrySummary) =>
+const remarksOn = ({
+  otherDates,
+  late,
+  declined,
+  partlyDeclined,
+  corrected,
+  voided,
+  unreadCorrection,
+}: EntrySummary) =>
   [
+    otherDates && `${otherDates.length + 1} days`,
     late && 'Late',
     declined && 'Declined',
+    partlyDeclined && 'Part declined',
     unreadCorrection ? 'Unread correction' : corrected && (voided ? 'Void' : 'Corrected'),
   ].filter((remark) => typeof remark === 'string');
 

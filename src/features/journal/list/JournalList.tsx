@@ -18,7 +18,7 @@ import {
 import { useToday } from '@/providers/useNow';
 
 import { EntryRow } from './EntryRow';
-import { ALL_DATES, JournalSearch, type JournalSearchProps } from './JournalSearch';
+import { isFiltered, JournalSearch, type JournalSearchProps } from './JournalSearch';
 import { useEntrySummaries } from './useEntrySummaries';
 
 /** A new entry belongs in view at the top, not hidden above it. */
@@ -50,7 +50,8 @@ export function JournalList({
   onRefresh,
   ...search
 }: JournalListProps) {
-  const filter = { text: useDeferredValue(search.text.trim()), ...search.range };
+  const filter = { ...search.filter, text: useDeferredValue(search.filter.text?.trim()) || undefined };
+  const sought = JSON.stringify(filter);
   const { entries, loadMore, dropFarPages } = useEntrySummaries(filter);
   const paddingBottom = useBottomClearance();
   const hidden = useIsCollapsed();
@@ -62,7 +63,7 @@ export function JournalList({
   const list = useRef<FlashListRef<Listed>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter.text, filter.from, filter.to]);
+  }, [sought]);
 
   const renderItem = useCallback<ListRenderItem<Listed>>(
     ({ item: { item, group, first, last, size } }) => (
@@ -85,11 +86,6 @@ export function JournalList({
     }, SETTLED_MS);
   }
 
-  function showAll() {
-    search.onText('');
-    search.onRange(ALL_DATES);
-  }
-
   function ending() {
     if (entries.isError) {
       const retry = entries.isFetchNextPageError ? entries.fetchNextPage : entries.refetch;
@@ -104,13 +100,13 @@ export function JournalList({
     if (entries.data?.length)
       return entries.hasNextPage && <ActivityIndicator aria-label="Loading more entries" />;
     if (entries.isPending || entries.isPlaceholderData) return <Skeleton />;
-    if (!filter.text && !filter.from && !filter.to) return empty;
+    if (!isFiltered(filter)) return empty;
     return (
       <EmptyState
         icon="search"
         title="No entries match"
-        message="Try the start of a name, an ID number or a document title, or other dates."
-        action={{ label: 'Show all entries', onPress: showAll }}
+        message="Try the start of a name or of any word you recorded, an entry’s number, or other filters."
+        action={{ label: 'Show all entries', onPress: () => search.onFilter({}) }}
       />
     );
   }

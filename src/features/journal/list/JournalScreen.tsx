@@ -2,6 +2,7 @@ import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
+import type { EntryFilter } from '@/core/model/source';
 import { parseDateRange } from '@/core/rules/typing/date-range';
 import { Column, EmptyState, Hideable, IconButton, Screen, Sheet, Skeleton } from '@/design';
 import { AccountBanners } from '@/features/account/AccountBanners';
@@ -25,9 +26,15 @@ export function JournalScreen() {
   const { range = {} } = parseDateRange(useLocalSearchParams<{ from?: string; to?: string }>());
   // In a browser the navigator hides a screen that another one covers. On a phone it stays laid out.
   const covered = !useIsFocused() && Platform.OS === 'web';
-  const [text, setText] = useState('');
+  const [search, setSearch] = useState<EntryFilter>({});
+  const filter = { ...search, ...range };
   const [printing, setPrinting] = useState(false);
   const [refreshing, setRefreshing] = useState(false);
+
+  function setFilter({ from, to, ...others }: EntryFilter) {
+    setSearch(others);
+    if (from !== range.from || to !== range.to) router.setParams({ from, to });
+  }
 
   async function refresh() {
     setRefreshing(true);
@@ -53,10 +60,8 @@ export function JournalScreen() {
     >
       <Hideable hidden={covered}>
         <JournalList
-          text={text}
-          onText={setText}
-          range={range}
-          onRange={({ from, to }) => router.setParams({ from, to })}
+          filter={filter}
+          onFilter={setFilter}
           onOpen={openEntry}
           refreshing={refreshing}
           onRefresh={refresh}
@@ -88,9 +93,7 @@ export function JournalScreen() {
           <StillRestoring />
         </Sheet>
       )}
-      {printing && !restoring && (
-        <JournalPrintSheet filter={{ text, ...range }} onClose={() => setPrinting(false)} />
-      )}
+      {printing && !restoring && <JournalPrintSheet filter={filter} onClose={() => setPrinting(false)} />}
     </Screen>
   );
 }

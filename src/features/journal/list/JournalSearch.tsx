@@ -1,54 +1,66 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { DateRangeSheet } from '@/components/fields/DateRangeSheet';
 import { LIMITS } from '@/core/limits';
-import type { DateRange } from '@/core/model/source';
+import { chosenIn } from '@/core/model/filters';
+import type { EntryFilter } from '@/core/model/source';
 import { formatDateRange } from '@/core/rules/typing/date-range';
 import { Chip, Column, IconButton, Row, SearchField, SPACE } from '@/design';
 
+import { FilterSheet } from './FilterSheet';
+
 export interface JournalSearchProps {
-  text: string;
-  onText(text: string): void;
-  range: DateRange;
-  onRange(range: DateRange): void;
+  filter: EntryFilter;
+  onFilter(filter: EntryFilter): void;
 }
 
-export const ALL_DATES: DateRange = { from: undefined, to: undefined };
+/** Each filter that is on, and the change that takes it off. */
+function chipsOf(filter: EntryFilter): { label: string; name: string; cleared: EntryFilter }[] {
+  const facets = chosenIn(filter).map((facet) => ({ ...facet, cleared: { [facet.key]: undefined } }));
+  const dates = {
+    label: 'dates',
+    name: formatDateRange(filter),
+    cleared: { from: undefined, to: undefined },
+  };
+  return filter.from || filter.to ? [dates, ...facets] : facets;
+}
 
-export function JournalSearch({ text, onText, range, onRange }: JournalSearchProps) {
-  const [choosingDates, setChoosingDates] = useState(false);
-  const dates = (range.from || range.to) && formatDateRange(range);
+export const isFiltered = (filter: EntryFilter): boolean => !!filter.text || chipsOf(filter).length > 0;
+
+export function JournalSearch({ filter, onFilter }: JournalSearchProps) {
+  const [filtering, setFiltering] = useState(false);
+  const chips = chipsOf(filter);
   return (
     <Column gap="sm" style={styles.search}>
       <SearchField
         label="Search the journal"
         placeholder="Search the journal"
         maxLength={LIMITS.fieldCharacters}
-        value={text}
-        onChangeText={onText}
+        value={filter.text ?? ''}
+        onChangeText={(text) => onFilter({ ...filter, text })}
         trailing={
           <IconButton
-            label="Date range"
-            icon={dates ? 'options' : 'options-outline'}
+            label="Filter"
+            icon={chips.length > 0 ? 'options' : 'options-outline'}
             ink="accent"
-            onPress={() => setChoosingDates(true)}
+            onPress={() => setFiltering(true)}
           />
         }
       />
-      {!!dates && (
-        <Row>
-          <Chip
-            label={dates}
-            aria-label={`Clear the dates ${dates}`}
-            icon="close"
-            onPress={() => onRange(ALL_DATES)}
-          />
+      {chips.length > 0 && (
+        <Row wrap>
+          {chips.map(({ label, name, cleared }) => (
+            <Chip
+              key={label}
+              label={name}
+              aria-label={`Clear the ${label.toLowerCase()} ${name}`}
+              icon="close"
+              onPress={() => onFilter({ ...filter, ...cleared })}
+            />
+          ))}
         </Row>
       )}
-      {choosingDates && (
-        <DateRangeSheet range={range} onApply={onRange} onClose={() => setChoosingDates(false)} />
-      )}
+      {filtering && <FilterSheet filter={filter} onApply={onFilter} onClose={() => setFiltering(false)} />}
     </Column>
   );
 }

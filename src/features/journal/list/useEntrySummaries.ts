@@ -1,12 +1,24 @@
 import { keepPreviousData, useInfiniteQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
 
-import type { EntryFilter, EntrySummary, Page } from '@/core/model/source';
+import type { EntryFilter, EntrySummary, JournalSource, Page, PageRequest } from '@/core/model/source';
 import { useSource } from '@/providers/journal';
 
 const PAGE_ENTRIES = 30;
 const PAGES_KEPT_AT_THE_TOP = 2;
 
 type Pages = InfiniteData<Page<EntrySummary>>;
+
+/** A bare number also starts many street and phone numbers, so the entry that bears it is put first. */
+async function readPage(source: JournalSource, filter: EntryFilter, page: PageRequest) {
+  const { text = '' } = filter;
+  if (!/^\d+$/.test(text)) return source.summaries(filter, page);
+  const [{ items, next }, numbered] = await Promise.all([
+    source.summaries(filter, page),
+    page.after ? { items: [] } : source.summaries({ ...filter, text: `entry ${text}` }, page),
+  ]);
+  const bearsIt = ({ seq }: EntrySummary) => seq === Number(text);
+  return { items: [...numbered.items.filter(bearsIt), ...items.filter((entry) => !bearsIt(entry))], next };
+}
 
 const flatten = ({ pages }: Pages) => pages.flatMap(({ items }) => items);
 
@@ -18,10 +30,10 @@ export function useEntrySummaries(filter: EntryFilter) {
   const entries = useInfiniteQuery({
     queryKey,
     // Unless the signal is read, a refresh that a newer one has replaced goes on through every page.
-    queryFn: ({ pageParam, signal }) =>
+    queryFn: async ({ pageParam, signal }): Promise<Page<EntrySummary>> =>
       signal.aborted
         ? { items: [] }
-        : source.summaries(filter, { order: 'newest', limit: PAGE_ENTRIES, after: pageParam }),
+        : readPage(source, filter, { order: 'newest', limit: PAGE_ENTRIES, after: pageParam, signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next,
     placeholderData: keepPreviousData,

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import { DateRangeSheet } from '@/components/fields/DateRangeSheet';
-import type { EntryFilter } from '@/core/model/source';
+import { chosenIn } from '@/core/model/filters';
+import type { DateRange, EntryFilter } from '@/core/model/source';
 import { formatDateRange } from '@/core/rules/typing/date-range';
 import { ListGroup, ListRow, Sheet, SwitchRow, Text } from '@/design';
 
@@ -10,16 +11,18 @@ import { TitlePageBanner } from './TitlePageBanner';
 
 /** Starts from what the list shows. */
 export function JournalPrintSheet({ filter, onClose }: { filter: EntryFilter; onClose(): void }) {
-  const { text: typed, ...listedRange } = filter;
-  const text = typed?.trim();
-  const [range, setRange] = useState(listedRange);
+  const text = filter.text?.trim();
+  const sought = [text && `“${text}”`, ...chosenIn(filter).map(({ name }) => name)]
+    .filter(Boolean)
+    .join(' · ');
+  const [range, setRange] = useState<DateRange>({ from: filter.from, to: filter.to });
   const [searching, setSearching] = useState(true);
   const [choosingDates, setChoosingDates] = useState(false);
 
   if (choosingDates) {
     return <DateRangeSheet range={range} onApply={setRange} onClose={() => setChoosingDates(false)} />;
   }
-  const request = { kind: 'journal', filter: { ...range, text: searching ? text : undefined } } as const;
+  const request = { kind: 'journal', filter: searching ? { ...filter, text, ...range } : range } as const;
   return (
     <Sheet
       title="Print the journal"
@@ -38,10 +41,10 @@ export function JournalPrintSheet({ filter, onClose }: { filter: EntryFilter; on
           icon="calendar-outline"
           onPress={() => setChoosingDates(true)}
         />
-        {!!text && (
+        {!!sought && (
           <SwitchRow
             label="Only the search results"
-            detail={`“${text}”`}
+            detail={sought}
             icon="search"
             value={searching}
             onChange={setSearching}
