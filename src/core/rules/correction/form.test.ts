@@ -1,4 +1,4 @@
-import { readCorrection, toTypedField } from './form';
+import { barredFromNotes, readCorrection, toTypedField } from './form';
 import { targetsOf } from './targets';
 import { seededRandom } from '../../../../dev/samples/random';
 import { sum } from '../../lists';
@@ -123,6 +123,7 @@ test('a barred detail that the entry holds can only be emptied', () => {
   const entry = entryIn('TX', { signers: [signer('a', { idNumber: '123' })] });
   expect(readOne(entry, 'a', 'idNumber', '456')).toMatch('Texas does not allow');
   expect(readOne(entry, 'a', 'idNumber', '')).toBeUndefined();
+  expect(['TX', 'CA'].map(barredFromNotes)).toEqual([expect.stringContaining('ID number'), undefined]);
 });
 
 test('what the app saw for itself cannot be corrected, and a field that was off can be filled in', () => {

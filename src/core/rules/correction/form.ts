@@ -9,6 +9,7 @@ import { lastFourOf } from '../draft/apply-template';
 import { parseInput } from '../draft/read/fields';
 import { typingExceptions, type TypedPerson } from '../draft/read/person';
 import { rulesOf } from '../states';
+import { fieldInWords, listInWords } from '../states/wording';
 import { TYPED_AMOUNTS } from '../typing/amounts';
 import type { Parsed } from '../typing/parsed';
 import { parseNote } from '../typing/text';
@@ -38,6 +39,18 @@ interface ReadCorrection {
   errors: Errors;
   /** In the order of the form's fields. */
   fieldErrors: (string | undefined)[];
+}
+
+/** A note is free text, so the notary can only be reminded. */
+export function barredFromNotes(state: string): string | undefined {
+  const { name, bars = [], partial = [] } = rulesOf(state) ?? {};
+  const barred = [
+    ...bars.filter((key) => key !== 'thumbprint').map(fieldInWords),
+    ...partial.map((key) => `full ${fieldInWords(key)}`),
+  ];
+  return barred.length > 0
+    ? `${name} does not allow a signer’s ${listInWords(barred, 'or')} here.`
+    : undefined;
 }
 
 /** A picked field starts as the entry has it. */
@@ -73,7 +86,7 @@ function readField(
 
   const value =
     toChangeText(parsed.value as string | undefined) ?? (input.type === 'money' ? '0' : undefined);
-  if (value === held) return { error: 'The entry already says this. Change it, or remove this field.' };
+  if (value === held) return { error: 'The entry already says this. Change it, or tap Undo.' };
   if (!value && input.required) return { error: 'This can’t be empty.' };
   if (value && barred)
     return {

@@ -11,6 +11,7 @@ import { currentStanding } from '@/core/model/parts';
 import type { JournalEntry } from '@/core/model/source';
 import {
   AMOUNT_KEYS,
+  barredFromNotes,
   readCorrection,
   toTypedField,
   typedPerson,
@@ -110,14 +111,13 @@ export function CorrectionSheet({ entry, onClose }: { entry: JournalEntry; onClo
             key={[ownerId, line, key].join()}
             title={of}
             gap="none"
-            aside={
-              <Button label="Remove" aria-label={`Remove ${input.label}`} variant="text" onPress={remove} />
-            }
+            aside={<Button label="Undo" aria-label={`Undo ${input.label}`} variant="text" onPress={remove} />}
           >
             <ListGroup>
               {!!shown && <ValueRow label="It says" value={shown} />}
               <ValueInput
                 input={input}
+                autoFocus
                 foreign={!!person && (mayBeForeign(person) || !!person.typed.country)}
                 value={field.typed}
                 error={tried ? fieldErrors[at] : undefined}
@@ -174,6 +174,7 @@ export function CorrectionSheet({ entry, onClose }: { entry: JournalEntry; onClo
           row
           label="Correction note"
           placeholder="Say why"
+          hint={barredFromNotes(record.commission.state)}
           required
           multiline
           value={form.text ?? ''}

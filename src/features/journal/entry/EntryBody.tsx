@@ -23,7 +23,8 @@ import { SyncPill } from '../list/SyncPill';
 /** A late entry's reason is in its notice. */
 const detailsOf = (record: EntryRecord) => entryFacts(record).filter(({ key }) => key !== 'lateReason');
 
-const leads = ({ key, value }: Fact) => key === 'place' || (key === 'mode' && value !== MODES.in_person);
+const leads = ({ key, value }: Fact) =>
+  ['place', 'platform', 'recording'].includes(key) || (key === 'mode' && value !== MODES.in_person);
 
 /** Everything in an entry, read-only. A corrected value shows what is right, and then what was first written. */
 export function EntryBody({ entry }: { entry: JournalEntry }) {
@@ -36,7 +37,7 @@ export function EntryBody({ entry }: { entry: JournalEntry }) {
   const groupOf = (person: Person) => <PersonGroup key={person.id} {...{ person, record, original }} />;
 
   return (
-    <Column gap="lg">
+    <Column gap="lg" testID="entry">
       <Column gap="sm">
         <Row wrap gap="xs">
           <Pill label="Locked" tone="accent" icon="lock-closed" />

@@ -38,14 +38,16 @@ export function TargetPicker({ seq, record, onPick, onClose }: TargetPickerProps
 
   if (owner) {
     const [own = [], ...lines] = targetsOf(seq, record, owner.id);
+    const empty = own.filter(({ shown }) => !shown);
     return (
       <Sheet key="values" title={owner.name} onClose={() => setOwner(undefined)}>
-        {rowsOf(own)}
+        {empty.length < own.length && rowsOf(own.filter(({ shown }) => shown))}
         {lines.map((targets, at) => (
           <Section key={at} title={targets[0]?.of ?? ''}>
             {rowsOf(targets)}
           </Section>
         ))}
+        {empty.length > 0 && <Section title="Not recorded">{rowsOf(empty)}</Section>}
       </Sheet>
     );
   }
