@@ -15,6 +15,11 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver',
+  // Metro takes this source too. In the compiled build, Babel cannot find the gestures' worklets.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   transformIgnorePatterns: [
     '/node_modules/(?!@?react-native|@?expo|standard-navigation|@shopify/flash-list|uuid/)',
   ],

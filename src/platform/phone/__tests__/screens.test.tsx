@@ -137,7 +137,7 @@ test('an entry goes from a scan, a signature and a thumbprint to locked', async 
   await expectScreen(/Specimen/i);
   expect(isKeptAwake()).toBe(true);
   const stroke = Array.from({ length: 12 }, (_, step) => ({ x: 30 + 25 * step, y: step % 2 ? 40 : 160 }));
-  act(() => fireGestureHandler(screen.UNSAFE_getByType(GestureDetector).props.gesture, stroke));
+  act(() => fireGestureHandler(screen.UNSAFE_getAllByType(GestureDetector).at(-1).props.gesture, stroke));
   await tap('I agree');
   await expectScreen(/on the ink/);
   await tap(/^Taken with/);
@@ -146,7 +146,7 @@ test('an entry goes from a scan, a signature and a thumbprint to locked', async 
   await expectScreen('Your print is saved');
   for (const button of ['Done', 'Submit']) await tap(button);
   await expectScreen('Entry 1');
-  expect(screen.getByText(/38\.5766/)).toBeOnTheScreen();
+  expect(await screen.findByText(/38\.5766/)).toBeOnTheScreen();
   expect(isKeptAwake()).toBe(false);
   expect(spoken()).toContainEqual(expect.stringMatching(/right thumb/));
 });
