@@ -60,6 +60,17 @@ describe('the native projects', () => {
     expect(generated('android/gradle.properties')).not.toContain(decoder);
   });
 
+  test('text is recognized with no download: by Apple on iOS, and by a model inside the app on Android', () => {
+    const withoutMlKit = "ENV['EXPO_MLKIT_OCR_DISABLE_MLKIT']";
+    expect(generated('node_modules/expo-mlkit-ocr/ios/ExpoMlkitOcr.podspec')).toContain(
+      `${withoutMlKit} != '1'`,
+    );
+    expect(generated('ios/Podfile').split('\n')).toContain(`${withoutMlKit} = '1'`);
+    expect(generated('node_modules/expo-mlkit-ocr/android/build.gradle')).toContain(
+      "'com.google.mlkit:text-recognition:",
+    );
+  });
+
   test('Android ends up with only the permissions in use, counting those that libraries bring', () => {
     const libraryManifests = Object.keys(dependencies)
       .map((name) => fromRoot('node_modules', name, 'android/src/main/AndroidManifest.xml'))

@@ -71,6 +71,8 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission }],
     ['expo-local-authentication', { faceIDPermission }],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+    // Apple's own recognizer on iOS. On Android, ML Kit's model is built into the app.
+    ['expo-mlkit-ocr', { iosEngine: 'vision' }],
     ['expo-image-picker', { cameraPermission, microphonePermission: false, photosPermission }],
     [
       'expo-location',

@@ -5,6 +5,9 @@ const node = {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/**/*.test.ts'],
   transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  // These two come only as ES modules, and cborg names no entry for `require`.
+  transformIgnorePatterns: ['/node_modules/(?!mrz/|cborg/)'],
+  moduleNameMapper: { '^cborg$': '<rootDir>/node_modules/cborg/cborg.js' },
   // Hashing reads it constantly, and a global is slow to reach through Jest's sandbox.
   sandboxInjectedGlobals: ['Math'],
 };
@@ -21,7 +24,7 @@ const phone = (platform) => ({
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!@?react-native|@?expo|standard-navigation|@shopify/flash-list|uuid/)',
+    '/node_modules/(?!@?react-native|@?expo|standard-navigation|@shopify/flash-list|uuid/|mrz/)',
   ],
   setupFilesAfterEnv: ['<rootDir>/src/platform/phone/__tests__/native-modules.ts'],
 });

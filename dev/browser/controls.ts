@@ -1,5 +1,5 @@
 import { activity } from './activity';
-import { lens } from './devices/barcode-camera';
+import { lens } from './devices/id-cameras';
 import { leaveFor } from './devices/lifecycle';
 import { dumpDatabase } from './devices/sqlite';
 import { switches, type Switches } from './switches';
@@ -9,6 +9,7 @@ import { endTrialIn } from './trial';
 export const controls = {
   set: (changes: Partial<Switches>) => void switches.setState(changes),
   showLicense: (payload: string) => lens.setState({ held: payload }),
+  showPassport: (lines: string[]) => lens.setState({ page: lines }),
   leaveFor,
   endTrialIn,
   events: () => activity.getState(),

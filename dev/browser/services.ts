@@ -3,11 +3,12 @@ import { DatePicker } from '@/platform/browser/DatePicker';
 import { keepAwake } from '@/platform/keep-awake';
 import type { PhoneServices } from '@/providers/services';
 
+import { DEV_LICENSE_KEYS } from '../license-keys';
 import { simulatedReader } from '../reader/simulator';
 import { SUPPORT_CONTACTS } from '../support-contacts';
-import { barcodeCamera } from './devices/barcode-camera';
 import { billing } from './devices/billing';
 import { handoff } from './devices/handoff';
+import { barcodeCamera, TextCamera } from './devices/id-cameras';
 import { clock, lifecycle } from './devices/lifecycle';
 import { locator } from './devices/locator';
 import { network, transport } from './devices/network';
@@ -35,6 +36,8 @@ export const services: PhoneServices = {
   locator,
   unlocker,
   barcodeCamera,
+  TextCamera,
+  licenseKeys: DEV_LICENSE_KEYS,
   photoCamera,
   bluetooth: simulatedReader(() => switches.getState().reader),
   billing,

@@ -9,7 +9,7 @@ import { STORAGE_KEYS } from './storage-keys';
 import { SIMULATED_FAULTS } from '../reader/simulator';
 
 export const CHOICES = {
-  camera: { allowed: 'Allowed', denied: 'Denied', broken: 'Fails to start' },
+  camera: { allowed: 'Allowed', system: 'As on an iPhone', denied: 'Denied', broken: 'Fails to start' },
   location: { found: 'Found', denied: 'Denied', silent: 'No signal', stale: 'An hour old' },
   unlock: {
     unlocked: 'Succeeds',

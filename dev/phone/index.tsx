@@ -6,6 +6,7 @@ import { useHiddenFromAppSwitcher } from '@/platform/phone/app-switcher';
 import { startDevices } from '@/platform/phone/devices';
 
 import { createFakeBilling } from '../billing.fake';
+import { DEV_LICENSE_KEYS } from '../license-keys';
 import { sharedStoreAccount } from '../store-account';
 import { SUPPORT_CONTACTS } from '../support-contacts';
 
@@ -20,7 +21,7 @@ const devices = startDevices({
   support: SUPPORT_CONTACTS,
 });
 const billing = createFakeBilling(devices.clock, sharedStoreAccount(apiUrl, devices.secrets));
-const services = { ...devices, billing };
+const services = { ...devices, billing, licenseKeys: DEV_LICENSE_KEYS };
 const routes = require.context('../../app', true, /\.tsx$/);
 
 registerRootComponent(function SealbookInDevelopment() {

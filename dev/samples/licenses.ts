@@ -4,20 +4,27 @@ interface Card {
   elements: Record<string, string>;
   subfile?: 'DL' | 'ID' | 'EN';
   version?: number;
+  /** The issuer's own subfile. */
+  own?: string;
 }
 
 const HEADER_LENGTH = 41;
 const digits = (value: number, count: number) => String(value).padStart(count, '0');
 
 /** A barcode's text as AAMVA's standard lays it out, with a short subfile of the issuer's own. */
-export function licenseBarcode({ iin, elements, subfile = 'DL', version = 10 }: Card): string {
+export function licenseBarcode({
+  iin,
+  elements,
+  subfile = 'DL',
+  version = 10,
+  own = 'ZXZXA01\r',
+}: Card): string {
   const lines = Object.entries(elements).map(([code, value]) => code + value);
   const main = `${subfile}${lines.join('\n')}\r`;
-  const own = 'ZXZXA01\r';
   return [
     `@\n\x1e\rANSI ${iin}${digits(version, 2)}0002`,
     `${subfile}${digits(HEADER_LENGTH, 4)}${digits(main.length, 4)}`,
-    `ZX${digits(HEADER_LENGTH + main.length, 4)}${digits(own.length, 4)}`,
+    `${own.slice(0, 2)}${digits(HEADER_LENGTH + main.length, 4)}${digits(own.length, 4)}`,
     main,
     own,
   ].join('');
@@ -49,6 +56,16 @@ const californian = (who: Holder, subfile?: Card['subfile']) =>
 
 const borrower = californian(holder('SPECIMEN,JANE,MARIE', 'D1234567', '04121981', '03072025', '04122045'));
 
+/** What `credentialFor` in sign-license.ts gives for the card below. */
+const CREDENTIAL =
+  '2csdghoB2QXApgGCAQIYnYIYdhikGK6jGJwYphjEQRUYxgEYsKIYnBigGKhEdf9wYBi0QRQYtqUYnBhsGMwBGNYY3BjYWEF6ZiCWxaSELiYvMzai0UUz7dGUCXbEqbFlJZ73lAiVn/dnVY2z6IfW/T0fko8ozW/XBbAa74hmxz3o5l35WEhaEBjaQRo=';
+const newcomer = holder('MODELLO,CLARA,ROSE', 'Y3058214', '07191986', '11042025', '07192046');
+const signed = licenseBarcode({
+  iin: CALIFORNIA,
+  elements: cardElements(newcomer, SACRAMENTO),
+  own: `ZCZCABRN\nZCBBRN\nZCC\nZCD\nZCE${CREDENTIAL}\r`,
+});
+
 /** Made-up people, whose cards stay valid for far longer than real ones. */
 export const SAMPLE_LICENSES = {
   borrower: { label: 'Jane Specimen', payload: borrower },
@@ -74,6 +91,9 @@ export const SAMPLE_LICENSES = {
     label: 'State ID',
     payload: californian(holder('TESTA,MINA,LEE', 'F9081726', '01172001', '02032025', '01172046'), 'ID'),
   },
+  signed: { label: 'Signed barcode', payload: signed },
+  altered: { label: 'Altered barcode', payload: signed.replace('CLARA', 'CARLA').replace('Y305', 'Y306') },
+  unsigned: { label: 'Signature missing', payload: californian(newcomer) },
   cutOff: { label: 'Cut-off barcode', payload: borrower.slice(0, borrower.indexOf('DBB') + 7) },
   notALicense: {
     label: 'Boarding pass',

@@ -25,6 +25,14 @@ export interface BarcodeCamera {
   View: ComponentType<BarcodeViewProps>;
 }
 
+/** Takes a picture and resolves to its lines of text, with no network. The picture is not kept. */
+export type ReadText = () => Promise<string[]>;
+
+/** Fills its parent. It needs the permission that `BarcodeCamera` requests. */
+export interface TextCameraProps extends Omit<BarcodeViewProps, 'onRead'> {
+  onReady(readText: ReadText): void;
+}
+
 /** Open for as long as it is rendered. Dates are in the device's time zone. */
 export interface DatePickerProps {
   title: string;

@@ -1,5 +1,6 @@
 import { createContext, type ComponentType } from 'react';
 
+import type { LicenseKeys } from '@/core/capture/signed-license';
 import type { Billing } from '@/core/ports/billing';
 import type { BluetoothLink } from '@/core/ports/bluetooth';
 import type { Clock } from '@/core/ports/clock';
@@ -14,7 +15,7 @@ import type { Secrets } from '@/core/ports/secrets';
 import type { Sqlite } from '@/core/ports/sqlite';
 import type { Unlocker } from '@/core/ports/unlock';
 
-import type { BarcodeCamera, DatePickerProps } from './device-views';
+import type { BarcodeCamera, DatePickerProps, TextCameraProps } from './device-views';
 import { useProvided } from './useProvided';
 
 /** What both the phone and the viewer hand in. */
@@ -45,6 +46,8 @@ export interface PhoneServices extends Services {
   locator: Locator;
   unlocker: Unlocker;
   barcodeCamera: BarcodeCamera;
+  TextCamera: ComponentType<TextCameraProps>;
+  licenseKeys: LicenseKeys;
   photoCamera: PhotoCamera;
   bluetooth: BluetoothLink;
   billing: Billing;

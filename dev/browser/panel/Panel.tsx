@@ -7,7 +7,7 @@ import { Chip, ListGroup, ListRow, Row, Section, SIZE, SPACE, SwitchRow, Text, u
 import { activity } from '../activity';
 import { controls } from '../controls';
 import { CHOICES, switches, type Choice } from '../switches';
-import { SampleLicenses } from './SampleLicenses';
+import { SampleIds } from './SampleIds';
 
 const MINUTES_AWAY = { '1 minute': 1, '3 minutes': 3 };
 const TRIAL_DAYS_LEFT = { '30 days left': 30, '3 days left': 3, Ended: -1 };
@@ -66,9 +66,9 @@ export function Panel() {
   const latest = useStore(activity, (events) => events.at(-1));
   return (
     <ScrollView contentContainerStyle={{ gap: SPACE.lg, padding: SPACE.lg }}>
-      <Section title="Hold a license up to the camera">
+      <Section title="Hold an ID up to the camera">
         <Row wrap>
-          <SampleLicenses />
+          <SampleIds />
         </Row>
       </Section>
       <Section title="The phone">

@@ -5,15 +5,15 @@ import { useStore } from 'zustand';
 import { DARK, Icon, LIGHT, RADIUS, SPACE, Text, ThemeContext, themedStyles, Touchable } from '@/design';
 
 import { activity } from '../activity';
-import { lens } from '../devices/barcode-camera';
+import { lens } from '../devices/id-cameras';
 import { launch } from '../launch';
 import { Panel } from './Panel';
-import { SampleLicenses } from './SampleLicenses';
+import { SampleIds } from './SampleIds';
 
 /** Narrower windows stand for a phone or a tablet, and the app takes their whole width. */
 const DESKTOP_WIDTH = 1100;
 
-/** A strip above the app that unfolds into the panel, and offers licenses by itself while one is wanted. */
+/** A strip above the app that unfolds into the panel, and offers IDs by itself while one is wanted. */
 function FoldedPanel() {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
@@ -38,7 +38,7 @@ function FoldedPanel() {
       {open && <Panel />}
       {!open && scanning && (
         <ScrollView horizontal contentContainerStyle={styles.licenses}>
-          <SampleLicenses />
+          <SampleIds />
         </ScrollView>
       )}
     </>

@@ -3,6 +3,7 @@ import { distinct } from '../lists';
 import type { CorrectionContent, EntryContent, EntryRecord, FieldChange, Person } from './entry';
 import type { Scope } from './fields/shape';
 import { describe, valuesIn, type Value } from './fields/values';
+import { outdatedCheck } from './id-check';
 import { actsOf } from './parts';
 import { isBuiltIn } from './template';
 import { ACT_TYPES } from './vocabulary';
@@ -62,7 +63,13 @@ function changed<Owner extends object>(scope: Scope, original: Owner, changes: F
     const { key, value: text } = change;
     const value = CORRECTABLE[scope].find((each) => each.key === key);
     if (value && text !== undefined && !fits(value, text)) return owner;
-    if (value) return { ...owner, ...contradicted(owner, change), [key]: fromChangeText(value, text) };
+    if (value)
+      return {
+        ...owner,
+        ...contradicted(owner, change),
+        ...outdatedCheck(owner, key),
+        [key]: fromChangeText(value, text),
+      };
     const { [key]: _, ...others } = (owner as Partial<EntryContent>).customValues ?? {};
     return { ...owner, customValues: text === undefined ? others : { ...others, [key]: text } };
   }, original);

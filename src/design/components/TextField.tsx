@@ -30,6 +30,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'>, FieldFram
   hideLabel?: boolean;
   /** Draws it as a row of a group, edited in place. */
   row?: boolean;
+  /** For text to be compared letter by letter. It wraps, so that all of it shows. */
+  large?: boolean;
   /** Left out of a row. */
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -42,13 +44,13 @@ export type TextFieldHandle = TextInput;
 const onThisPlatform = (keyboard: TextInputProps['keyboardType']) =>
   keyboard === 'numbers-and-punctuation' && Platform.OS === 'android' ? 'phone-pad' : keyboard;
 
-export function TextField({ ref, ...props }: TextFieldProps) {
+export function TextField({ ref, large, ...props }: TextFieldProps) {
   const { label, hideLabel, row, required, hint, error, fill, leading, trailing, onFocus, onBlur, ...input } =
     props;
   const styles = useStyles();
   const theme = useTheme();
   const [focused, setFocused] = useState(false);
-  const stacked = useStacked(props);
+  const stacked = useStacked(props) || !!large;
   const field = useRef<TextInput>(null);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => field.current, []);
   const control = (
@@ -69,7 +71,9 @@ export function TextField({ ref, ...props }: TextFieldProps) {
         input.multiline && styles.multiline,
         row && styles.inRow,
         row && !stacked && styles.beside,
+        large && styles.large,
       ]}
+      {...(large && { multiline: true, enterKeyHint: 'done', submitBehavior: 'blurAndSubmit' })}
       onFocus={(event) => {
         setFocused(true);
         onFocus?.(event);
@@ -173,5 +177,11 @@ const useStyles = themedStyles((theme) => ({
   },
   inRow: { minHeight: SIZE.target, paddingHorizontal: 0 },
   beside: { textAlign: 'right' },
+  large: {
+    paddingVertical: SPACE.sm,
+    fontSize: 22,
+    fontWeight: '600',
+    ...Platform.select<object>({ web: { fieldSizing: 'content' } }),
+  },
   multiline: { minHeight: SIZE.input * 2, paddingVertical: SPACE.md, textAlignVertical: 'top' },
 }));

@@ -20,7 +20,9 @@ import { phonePrinter } from './printer';
 import { secrets } from './secrets';
 import { sqlite } from './sqlite';
 import { sweepTemporaryFiles } from './temporary-files';
+import { TextCamera } from './TextCamera';
 import { unlocker } from './unlocker';
+import licenseKeys from '../../core/capture/signed-license/dmv-keys.json';
 
 /** The phone's real devices, cleared of any plaintext file that a killed run left behind. */
 export function startDevices({ apiUrl, ...build }: PhoneBuild): Omit<PhoneServices, 'billing'> {
@@ -42,6 +44,8 @@ export function startDevices({ apiUrl, ...build }: PhoneBuild): Omit<PhoneServic
     locator,
     unlocker,
     barcodeCamera,
+    TextCamera,
+    licenseKeys,
     photoCamera,
     bluetooth,
     handoff,

@@ -10,8 +10,8 @@ import { isPermitted } from './permission';
 import type { PhotoCamera } from '../../core/ports/photos';
 
 const JPEG_QUALITY = 0.8;
-/** Where the two libraries write inside the cache, on both platforms. */
-const PHOTO_FOLDERS = ['ImagePicker', 'ImageManipulator'];
+/** Where the libraries write inside the cache, on both platforms. */
+const PHOTO_FOLDERS = ['Camera', 'ImagePicker', 'ImageManipulator'];
 
 /** Also run at launch, for a photo that was under way when the app was killed. */
 export function deletePhotoFiles(): void {

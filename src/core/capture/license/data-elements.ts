@@ -1,5 +1,5 @@
 import type { Header } from './header';
-import { issuerOf, OLD_ALBERTA_IIN } from './issuers';
+import { issuerOf, UNASSIGNED_IIN } from './issuers';
 import { readName } from './names';
 import { CUT_OFF, GARBLED, type LicenseReading } from './reading';
 import { readSubfile, type Subfile } from './subfile';
@@ -13,9 +13,12 @@ export function readDataElements(header: Header): LicenseReading {
   const subfile = readSubfile(header);
   if (!subfile) return GARBLED;
   if (!subfile.ended && (header.exact || !holdsEverything(subfile, header))) return CUT_OFF;
+  return readValues(subfile.values, header);
+}
 
-  const { values } = subfile;
-  const idIssuer = issuerOf(header.iin);
+export function readValues(values: Subfile['values'], header: Header): LicenseReading {
+  const region = values.get('DAJ') ?? values.get('DAO');
+  const idIssuer = issuerOf(header.iin, region);
   const { suffix, lastName, ...givenNames } = readName(values, idIssuer);
   const idNumber = values.get('DAQ') ?? values.get('DBJ');
   const born = readDate(values.get('DBB'));
@@ -33,7 +36,7 @@ export function readDataElements(header: Header): LicenseReading {
       // The oldest cards may give the residence in place of the mailing address.
       street: values.get('DAG') ?? values.get('DAL'),
       city,
-      region: values.get('DAJ') ?? values.get('DAO'),
+      region,
       postal: readPostalCode(values.get('DAK') ?? values.get('DAP')),
       dob: born.value,
       idType: header.subfileType === 'ID' ? 'state_id' : 'drivers_license',
@@ -46,6 +49,7 @@ export function readDataElements(header: Header): LicenseReading {
     // Wyoming repeats the city, state and ZIP code there.
     unit: city && secondLine?.startsWith(`${city},`) ? undefined : secondLine,
     neverExpires: !expires.value,
+    nameCutShort: ['DDE', 'DDF', 'DDG'].some((code) => values.get(code) === 'T') || undefined,
   };
 }
 
@@ -61,6 +65,6 @@ function holdsEverything({ values, unfinished = '' }: Subfile, { iin }: Header):
     has('DAJ', 'DAO') &&
     has('DAK', 'DAP') &&
     ['DAQ', 'DBA', 'DBB'].every((code) => has(code)) &&
-    (has('DBD') || iin === OLD_ALBERTA_IIN)
+    (has('DBD') || iin === UNASSIGNED_IIN)
   );
 }

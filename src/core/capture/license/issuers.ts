@@ -13,14 +13,15 @@ const RUNS: Record<number, string[]> = {
   604426: ['PE', 'AS', 'QC', 'YT', 'MP', 'PR', 'AB', 'NU', 'NT'],
 };
 
-/** Alberta's older cards carry a number that AAMVA never assigned. */
-export const OLD_ALBERTA_IIN = 990876;
+/** Alberta's older cards, and Quebec's, carry a number that AAMVA never assigned. */
+export const UNASSIGNED_IIN = 990876;
 
-const ISSUERS = new Map<number, string>([
-  [OLD_ALBERTA_IIN, 'AB'],
-  ...Object.entries(RUNS).flatMap(([first, issuers]) =>
+const ISSUERS = new Map<number, string>(
+  Object.entries(RUNS).flatMap(([first, issuers]) =>
     issuers.map((issuer, index) => [Number(first) + index, issuer] as const),
   ),
-]);
+);
 
-export const issuerOf = (iin: number): string | undefined => ISSUERS.get(iin);
+/** `region` is that of the address, which counts only where two issuers share a number. */
+export const issuerOf = (iin: number, region?: string): string | undefined =>
+  iin === UNASSIGNED_IIN ? ['AB', 'QC'].find((code) => code === region?.toUpperCase()) : ISSUERS.get(iin);

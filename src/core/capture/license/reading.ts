@@ -23,6 +23,8 @@ export interface License {
   /** The second line of the address. */
   unit?: string;
   neverExpires: boolean;
+  /** The card marks a part of the name as truncated. */
+  nameCutShort?: true;
 }
 
 export type LicenseReading = ({ ok: true } & License) | { ok: false; reason: string };

@@ -145,3 +145,24 @@ describe('magnetic tracks in a barcode', () => {
     expect(read(tracks({ 2: second }))).toEqual({ ...whole, idExpires: undefined, neverExpires });
   });
 });
+
+describe('Quebec’s card, with Alberta’s number and no subfile type,', () => {
+  const elements = [
+    ...['DCSExemple', 'DCTHélène Marie', 'DABExemple', 'DACHélène', 'DADMarie', 'DAG12 rue des Érables'],
+    ...['DAQE1234-201175-09', 'DAKH2X 1Y4', 'DAIMontréal', 'DAJQC', 'DBB19751120', 'DBA20281120', 'DAYblue'],
+  ];
+  const payload = `@\n\x1e\rANSI 99087608010100310192${elements.join('\n')}`;
+
+  test.each(['', '\n', '\r'])('is read when it ends in %j', (end) => {
+    expect(read(payload + end)).toEqual({
+      ...{ firstName: 'Hélène', middleName: 'Marie', lastName: 'Exemple', dob: '1975-11-20' },
+      ...{ street: '12 rue des Érables', city: 'Montréal', region: 'QC', postal: 'H2X 1Y4' },
+      ...{ idType: 'drivers_license', idNumber: 'E1234-201175-09', idIssuer: 'QC' },
+      ...{ idExpires: '2028-11-20', neverExpires: false },
+    });
+  });
+
+  test('is refused when cut off', () => {
+    expect(read(payload.slice(0, -12))).toBe('Only part of the barcode could be read.');
+  });
+});

@@ -57,7 +57,7 @@ function beforeSubfile(type: string, body: string, separated: boolean): string {
   return body.slice(0, opening?.index);
 }
 
-function valuesOf(elements: string[]): Subfile['values'] {
+export function valuesOf(elements: string[]): Subfile['values'] {
   const values: Subfile['values'] = new Map();
   for (const element of elements) {
     const code = element.slice(0, 3);

@@ -1,5 +1,6 @@
 import type { DraftPerson, PersonTextKey } from '../../model/draft';
 import type { Person } from '../../model/entry';
+import { outdatedCheck } from '../../model/id-check';
 import type { IdType } from '../../model/vocabulary';
 import { stateNamed } from '../states';
 import { parseDate, toTypedDate } from '../typing/date';
@@ -22,7 +23,7 @@ export interface IdDetails extends Partial<
 }
 
 export interface ScanDetails extends IdDetails, Pick<Person, 'idCheck'> {
-  source?: 'scan' | 'mrz';
+  source?: 'scan' | 'mrz' | 'manual';
   /** Says so where the template keeps no expiration date. */
   expired?: boolean;
 }
@@ -82,9 +83,13 @@ export const agreeOn = (key: PersonTextKey, one: DraftPerson, other: DraftPerson
 /** An ID that was scanned or copied counts as typed once any of what it said is typed over. */
 export function withText(person: DraftPerson, key: PersonTextKey, text: string): DraftPerson {
   const watched: readonly PersonTextKey[] = person.copiedFrom ? OF_THE_CARD : VOUCHED;
-  const typedOver =
-    watched.includes(key) && !person.unread?.includes(key) && !saysTheSame(key, person.typed[key], text);
-  return { ...person, ...(typedOver && AS_TYPED), typed: { ...person.typed, [key]: text } };
+  const changed = !saysTheSame(key, person.typed[key], text);
+  return {
+    ...person,
+    ...(changed && outdatedCheck(person, key)),
+    ...(changed && watched.includes(key) && !person.unread?.includes(key) && AS_TYPED),
+    typed: { ...person.typed, [key]: text },
+  };
 }
 
 const isStateCard = (type?: IdType) => type === 'drivers_license' || type === 'state_id';

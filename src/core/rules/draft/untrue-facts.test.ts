@@ -161,7 +161,10 @@ describe('an ID is called scanned', () => {
     const facts = factsOf(
       drafted(scan(JANE, { ...JANES_ID, idCheck: 'signed' }), personSlot(JANE, key).write(text)),
     );
-    expect([facts['Identified by'], 'Barcode' in facts]).toEqual([expected, expected !== 'ID']);
+    expect([facts['Identified by'], 'Barcode' in facts]).toEqual([
+      expected,
+      expected !== 'ID' && key !== 'street',
+    ]);
   });
 
   test('still, when a date that the scan lacked is typed', () => {

@@ -15,7 +15,7 @@ export interface EditorView {
   problems: Problem[];
   sheet?: OpenSheet;
   /** `personId` is the one whom the scan is meant to fill in. */
-  scan?: { role: Role; personId?: string };
+  scan?: { role: Role; personId?: string; passport?: boolean };
   /** The warnings that the notary has confirmed. */
   confirmed: string[];
   submitting: boolean;

@@ -1,26 +1,18 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { parseLicenseBarcode, type LicenseReading } from '@/core/capture/license';
-import type { Template } from '@/core/model/template';
-import type { ScanDetails } from '@/core/rules/draft/identity';
+import { scanOfBarcode, scanOfText, type Scan } from '@/core/capture/scanned-id';
+import { today } from '@/core/model/display';
 import { Button, EmptyState, ModalLayer, Screen, useDialogKeys } from '@/design';
 import { usePhone } from '@/providers/services';
 
-import { ScanResult } from './ScanResult';
+import { ScanResult, type ScanResultProps } from './ScanResult';
 import { Viewfinder } from './Viewfinder';
 
-const NO_CAMERA: LicenseReading = {
-  ok: false,
-  reason: 'The camera didn’t start. Another app may be using it.',
-};
-
-interface ScanIdProps {
-  template: Template;
-  /** For an expired ID, this is also the notary's confirmation. */
-  onAccept(id: ScanDetails): void;
+interface ScanIdProps extends Pick<ScanResultProps, 'template' | 'onAccept' | 'onCancel'> {
+  /** Opens ready for a passport, in place of a license. */
+  passport?: boolean;
   onManual(cameraDenied: boolean): void;
-  onCancel(): void;
 }
 
 /** Covers the screen for as long as it is rendered, from the camera to the confirmation. */
@@ -46,36 +38,30 @@ function ScanDialog(props: ScanIdProps) {
   );
 }
 
-function ScanStep({ template, onAccept, onManual, onCancel }: ScanIdProps) {
-  const { haptics } = usePhone();
-  const [reading, setReading] = useState<LicenseReading>();
-  const rescan = () => setReading(undefined);
+function ScanStep({ passport: passportAtFirst = false, onManual, ...result }: ScanIdProps) {
+  const { haptics, clock } = usePhone();
+  const [passport, setPassport] = useState(passportAtFirst);
+  const [scan, setScan] = useState<Scan & { payload?: string }>();
+  const keepFirst = (next: typeof scan) => setScan((first) => first ?? next);
+  const rescan = () => setScan(undefined);
   useEffect(() => {
-    if (reading) haptics.play(reading.ok ? 'success' : 'error');
-  }, [haptics, reading]);
+    if (scan) haptics.play(scan.ok ? 'success' : 'error');
+  }, [haptics, scan]);
 
-  if (!reading) {
+  if (!scan) {
     return (
       <Viewfinder
-        onRead={(payload) => setReading((first) => first ?? parseLicenseBarcode(payload))}
-        onFailure={() => setReading(NO_CAMERA)}
-        onDenied={() => onManual(true)}
-        onManual={() => onManual(false)}
-        onCancel={onCancel}
+        passport={passport}
+        onPassport={setPassport}
+        onBarcode={(payload) => keepFirst({ ...scanOfBarcode(payload), payload })}
+        onText={(lines) => keepFirst(scanOfText(lines, today(clock)))}
+        onFailure={(reason) => keepFirst({ ok: false, reason })}
+        onManual={onManual}
+        onCancel={result.onCancel}
       />
     );
   }
-  if (reading.ok) {
-    return (
-      <ScanResult
-        license={reading}
-        template={template}
-        onAccept={onAccept}
-        onRescan={rescan}
-        onCancel={onCancel}
-      />
-    );
-  }
+  if (scan.ok) return <ScanResult scan={scan} payload={scan.payload} onRescan={rescan} {...result} />;
 
   const footer = (
     <>
@@ -84,12 +70,12 @@ function ScanStep({ template, onAccept, onManual, onCancel }: ScanIdProps) {
     </>
   );
   return (
-    <Screen title="Scan ID" onBack={onCancel} footer={footer}>
+    <Screen title="Scan ID" onBack={result.onCancel} footer={footer}>
       <EmptyState
-        icon="barcode-outline"
+        icon={passport ? 'globe-outline' : 'barcode-outline'}
         tone="warning"
         title="Couldn’t read this ID"
-        message={reading.reason}
+        message={scan.reason}
       />
     </Screen>
   );

@@ -1,43 +1,93 @@
-import type { License } from '@/core/capture/license';
-import { scannedId } from '@/core/capture/scanned-id';
-import { formatDate, today } from '@/core/model/display';
+import { useState } from 'react';
+
+import {
+  keptOf,
+  mentionsOf,
+  spellingOf,
+  withSpelling,
+  type ScannedId,
+  type Spelling,
+} from '@/core/capture/scanned-id';
+import { LIMITS } from '@/core/limits';
+import { formatDate, formatName, today } from '@/core/model/display';
 import { personFacts } from '@/core/model/facts';
 import { fullName } from '@/core/model/parts';
 import { snapshotOf, type Template } from '@/core/model/template';
 import type { ScanDetails } from '@/core/rules/draft/identity';
 import { expiredIdVerdict } from '@/core/rules/states';
-import { Banner, Button, Card, Facts, IconTile, Row, Screen, Text } from '@/design';
+import {
+  Avatar,
+  Banner,
+  Button,
+  ButtonRow,
+  Column,
+  GroupRow,
+  ListGroup,
+  Screen,
+  SPACE,
+  Text,
+  TextField,
+  ValueRow,
+} from '@/design';
 import { useStateCode } from '@/providers/journal';
 import { useServices } from '@/providers/services';
 
-interface ScanResultProps {
-  license: License;
+import { IdCheckBanner } from './IdCheckBanner';
+import { useIdCheck, type PendingCheck } from './useIdCheck';
+
+export interface ScanResultProps {
+  scan: ScannedId;
+  /** The barcode, unless it was a machine-readable zone that was read. */
+  payload?: string;
   template: Template;
-  onAccept(id: ScanDetails): void;
+  /** For an expired ID, this is also the notary's confirmation. `check` may still be under way. */
+  onAccept(id: ScanDetails, check?: PendingCheck): void;
   onRescan(): void;
   onCancel(): void;
 }
 
-export function ScanResult({ license, template, onAccept, onRescan, onCancel }: ScanResultProps) {
-  const { clock } = useServices();
-  const state = useStateCode();
-  const { idExpires } = license.fields;
-  const expired = expiredIdVerdict(state, license.fields, today(clock));
-  const id = scannedId(license, template);
+export function ScanResult({ scan, payload, template, onAccept, onRescan, onCancel }: ScanResultProps) {
+  const day = today(useServices().clock);
+  const { idExpires, neverExpires } = scan.details;
+  const expired = expiredIdVerdict(useStateCode(), scan.details, day);
+  const id = keptOf(scan.details, template);
+  const mentions = mentionsOf(scan, template, day);
+  const [spelling, setSpelling] = useState(spellingOf(id));
+  const { idCheck, pending } = useIdCheck(payload);
+
   const facts = personFacts(
     { ...id, id: '', lastName: '', idMethod: 'id', source: 'scan', customValues: {} },
     { template: snapshotOf(template) },
-  ).filter(({ key }) => key !== 'idMethod');
+  );
+  const [address, number] = ['address', 'idNumber'].map((key) => facts.find((fact) => fact.key === key));
+  const shownAbove = ['idMethod', payload ? 'address' : 'idNumber'];
+  const spelled = (key: keyof Spelling, label: string) => (
+    <TextField
+      row
+      large
+      label={label}
+      value={spelling[key]}
+      autoCapitalize="characters"
+      maxLength={LIMITS.fieldCharacters}
+      onChangeText={(text) => setSpelling({ ...spelling, [key]: text })}
+    />
+  );
 
   const footer = (
-    <>
+    <ButtonRow>
+      <Button label="Rescan" variant="tinted" onPress={onRescan} />
       <Button
+        fill
         label={expired ? 'Continue with expired ID' : 'Use these details'}
         variant={expired ? 'danger' : 'filled'}
-        onPress={() => onAccept({ ...id, expired: !!expired })}
+        onPress={() =>
+          onAccept(
+            { ...(payload ? id : withSpelling(id, spelling)), idCheck, expired: !!expired },
+            pending.current,
+          )
+        }
       />
-      <Button label="Scan again" variant="text" onPress={onRescan} />
-    </>
+    </ButtonRow>
   );
   return (
     <Screen title="Confirm the details" onBack={onCancel} footer={footer}>
@@ -48,25 +98,41 @@ export function ScanResult({ license, template, onAccept, onRescan, onCancel }: 
           message={`It was valid until ${formatDate(idExpires)}. ${expired.message}`}
         />
       )}
-      <Card gap="lg">
-        <Row gap="md">
-          <IconTile name="card-outline" tone={expired ? 'danger' : 'success'} />
-          <Text level={2} variant="title" style={{ flex: 1 }}>
-            {fullName(id)}
-          </Text>
-        </Row>
-        <Facts facts={facts} />
+      {mentions.length > 0 && <Banner tone="warning" message={mentions.join('\n')} />}
+      {payload ? (
+        <ListGroup>
+          <GroupRow style={{ paddingVertical: SPACE.md }}>
+            <Avatar name={formatName(fullName(id))} />
+            <Column fill gap="none">
+              <Text level={2} variant="heading">
+                {fullName(id)}
+              </Text>
+              {address && (
+                <Text variant="supporting" ink="secondary">
+                  {address.value}
+                </Text>
+              )}
+            </Column>
+          </GroupRow>
+        </ListGroup>
+      ) : (
+        <ListGroup>
+          {spelled('lastName', 'Last name')}
+          {spelled('givenNames', 'Given names')}
+          {number && spelled('idNumber', number.label)}
+        </ListGroup>
+      )}
+      <IdCheckBanner idCheck={idCheck} />
+      <ListGroup>
+        {facts.map(({ key, ...fact }) => !shownAbove.includes(key) && <ValueRow key={key} {...fact} />)}
         {!idExpires && (
-          <Text variant="supporting" ink="secondary">
-            {id.neverExpires
-              ? 'This card has no expiration date.'
-              : 'The barcode doesn’t give the expiration date. Read it from the card.'}
-          </Text>
+          <ValueRow label="ID expiration date" value={neverExpires ? 'None' : 'Read it from the card'} />
         )}
-      </Card>
+      </ListGroup>
       <Text variant="supporting" ink="secondary" centered>
-        Compare these with the front of the card, and its photo with the person. A barcode doesn’t prove that
-        a card is genuine.
+        {payload
+          ? 'Compare these with the front of the card, and its photo with the person. A barcode can be copied.'
+          : 'Compare these with the printed ID, and its photo with the person. Tap a name or number to correct it.'}
       </Text>
     </Screen>
   );

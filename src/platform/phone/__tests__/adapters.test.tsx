@@ -1,3 +1,5 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { CameraView } from 'expo-camera';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync } from 'expo-image-picker';
@@ -7,11 +9,13 @@ import {
   getForegroundPermissionsAsync,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
+import { recognizeText } from 'expo-mlkit-ocr';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 
 import { locator } from '../locator';
 import { network } from '../network';
 import { photoCamera } from '../photo-camera';
+import { TextCamera } from '../TextCamera';
 import { unlocker } from '../unlocker';
 
 // Each answer below is one that the library's native source gives.
@@ -98,4 +102,26 @@ describe('a photo', () => {
     await expect(photoCamera.take(1280)).rejects.toThrow('No space');
     expect(taken.exists).toBe(false);
   });
+});
+
+test('a passport’s picture is deleted, whether or not it could be read', async () => {
+  const picture = new File(Paths.cache, 'Camera', 'a.jpg');
+  jest.spyOn(CameraView.prototype, 'takePictureAsync').mockImplementation(async () => {
+    picture.create({ intermediates: true });
+    return picture;
+  });
+  const onReady = jest.fn();
+  render(<TextCamera onReady={onReady} />);
+  fireEvent(screen.UNSAFE_getByType(CameraView), 'cameraReady');
+  const [readText] = onReady.mock.lastCall;
+
+  recognizeText.mockImplementationOnce(async (uri) => ({
+    blocks: [{ lines: [{ text: 'PASSPORT' }, { text: `exists: ${new File(uri).exists}` }] }],
+  }));
+  expect(await readText()).toEqual(['PASSPORT', 'exists: true']);
+  expect(picture.exists).toBe(false);
+
+  recognizeText.mockRejectedValueOnce(new Error('Text recognition failed'));
+  await expect(readText()).rejects.toThrow('recognition failed');
+  expect(picture.exists).toBe(false);
 });

@@ -8,6 +8,7 @@ import { configure } from '@testing-library/react-native';
 jest.mock('react-native-quick-base64', () => ({}));
 jest.mock('react-native-quick-crypto', () => ({}));
 jest.mock('expo-sqlite', () => ({}));
+jest.mock('expo-mlkit-ocr', () => ({ recognizeText: jest.fn() }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-local-authentication', () => ({
   authenticateAsync: jest.fn(async () => ({ success: true })),

@@ -29,7 +29,7 @@ function methodShown(person: DraftPerson, { draft }: DraftReading): IdMethod {
   return idMethod === 'id' && blank ? 'none' : idMethod;
 }
 
-export type TypedPerson = Pick<DraftPerson, 'typed' | 'idMethod' | 'idType' | 'undated'>;
+export type TypedPerson = Pick<DraftPerson, 'unread' | 'typed' | 'idMethod' | 'idType' | 'undated'>;
 
 export function typingExceptions(person: TypedPerson, today: string): Exceptions {
   const dateOf = (field: IdDateKey | 'dob') => ({
@@ -42,7 +42,9 @@ export function typingExceptions(person: TypedPerson, today: string): Exceptions
   });
   const pastDate = (field: 'dob' | 'idIssued') => () => {
     const date = dateOf(field);
-    return date.value && date.value > today ? { error: 'This date is in the future.' } : date;
+    // The scan has mentioned it, and the entry records what the card says.
+    const scanned = field === 'idIssued' && person.unread?.includes(field) === false;
+    return date.value && date.value > today && !scanned ? { error: 'This date is in the future.' } : date;
   };
   return {
     dob: pastDate('dob'),

@@ -8,6 +8,7 @@ import { rulesOf } from '@/core/rules/states';
 import { ActionRow, Banner, Button, ChoiceRow, ListGroup, SwitchRow } from '@/design';
 
 import { useEditing } from '../editing';
+import { PassportButton } from './PassportButton';
 import { identificationOf } from './PersonRow';
 import { useAddPerson } from './useAddPerson';
 import { usePerson } from './usePerson';
@@ -52,6 +53,7 @@ export function Identification({ id, children }: { id: string; children: ReactNo
         {idMethod === 'id' && (
           <ActionRow>
             <Button label="Fill in from a scan" icon="scan" variant="text" onPress={() => scan(role, id)} />
+            <PassportButton role={role} personId={id} />
           </ActionRow>
         )}
         {children}

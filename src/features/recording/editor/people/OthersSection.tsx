@@ -7,6 +7,7 @@ import { ENTRY } from '@/core/rules/draft/problems';
 import { ActionRow, Button, ListGroup, ListRow, Section } from '@/design';
 
 import { useDraft } from '../editing';
+import { PassportButton } from './PassportButton';
 import { PersonRow } from './PersonRow';
 import { useAddPerson } from './useAddPerson';
 import { ProblemBanner } from '../inputs/ProblemBanner';
@@ -32,6 +33,7 @@ export function OthersSection() {
             )}
             <ActionRow>
               <Button label="Scan witness’s ID" icon="scan" variant="text" onPress={() => scan(role)} />
+              <PassportButton role={role} />
               <Button label="Enter a witness" variant="text" onPress={() => enter(role)} />
             </ActionRow>
           </View>

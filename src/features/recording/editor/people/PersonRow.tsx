@@ -7,7 +7,7 @@ import { fieldsFor, personSituation, unanswered } from '@/core/rules/draft/field
 import { excusedFromSigning, nameOf, peopleIn, servedBy, shortNameOf } from '@/core/rules/draft/parts';
 import { listInWords } from '@/core/rules/states/wording';
 import { cleanLine } from '@/core/rules/typing/text';
-import { Avatar, Column, ListRow, Pill, Row } from '@/design';
+import { Avatar, Column, Icon, ListRow, Pill, Row } from '@/design';
 
 import { useEditing } from '../editing';
 import { useProblemOf } from '../inputs/useSlot';
@@ -56,6 +56,7 @@ export const PersonRow = memo(function PersonRow({ id }: { id: string }) {
   if (!person) return null;
 
   const { role, signing, thumbprint } = person;
+  const idCheck = person.idMethod === 'id' && person.idCheck;
   const name = formatName(nameOf(person));
   const answers = { ...person, ...person.customValues, ...person.typed };
   const incomplete = unanswered(fieldsFor(template, 'signer', situation), answers).some(
@@ -75,11 +76,13 @@ export const PersonRow = memo(function PersonRow({ id }: { id: string }) {
       strong
       label={name || (role === 'signer' ? 'New signer' : 'No name yet')}
       detail={detail}
+      detailMark={idCheck === 'signed' && <Icon name="shield-checkmark" ink="success" size={14} />}
       error={problem}
       leading={<Avatar name={name} />}
       status={
         <Column gap="xs" align="flex-end">
           {!!expired && <Pill label="ID expired" tone="danger" />}
+          {idCheck && idCheck !== 'signed' && <Pill label="Check ID" tone="warning" />}
           <Row gap="xs">
             {thumbprint && <PrintMark taken />}
             {status()}

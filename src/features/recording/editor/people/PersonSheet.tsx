@@ -6,6 +6,7 @@ import { changePerson, removePerson } from '@/core/rules/draft/person-edits';
 import { Banner, IconButton, ListGroup, Section, TickList } from '@/design';
 
 import { CameraDeniedBanner } from '../../scan/CameraDeniedBanner';
+import { IdCheckBanner } from '../../scan/IdCheckBanner';
 import { useEditing } from '../editing';
 import { EditorSheet } from '../EditorSheet';
 import { Capacities } from './Capacities';
@@ -18,6 +19,7 @@ import { ProblemBanner } from '../inputs/ProblemBanner';
 export function PersonSheet({ id, cameraDenied }: { id: string; cameraDenied?: boolean }) {
   const { current, edit, ask, closeSheet } = useEditing();
   const role = usePerson(id, (person) => person.role);
+  const idCheck = usePerson(id, (person) => (person.idMethod === 'id' ? person.idCheck : undefined));
   if (!role) return null;
 
   async function remove() {
@@ -57,6 +59,7 @@ export function PersonSheet({ id, cameraDenied }: { id: string; cameraDenied?: b
       <ProblemBanner ownerId={id} about="person" />
       <ProblemBanner ownerId={id} about="documents" />
       <ExpiryBanner id={id} />
+      <IdCheckBanner idCheck={idCheck} />
       <PersonFields id={id} />
       {role === 'signer' ? <Capacities id={id} /> : <ThereFor id={id} />}
       <SignatureSection id={id} />

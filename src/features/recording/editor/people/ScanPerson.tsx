@@ -1,6 +1,9 @@
+import { useState } from 'react';
+
+import { addLateCheck } from '@/core/capture/scanned-id';
 import { formatName, today } from '@/core/model/display';
 import type { DraftPerson } from '@/core/model/draft';
-import { ROLES, type Role } from '@/core/model/vocabulary';
+import { ROLES } from '@/core/model/vocabulary';
 import { withScan, type ScanDetails } from '@/core/rules/draft/identity';
 import { findPerson, nameOf } from '@/core/rules/draft/parts';
 import { newPerson } from '@/core/rules/draft/person-edits';
@@ -9,17 +12,21 @@ import { useChoose } from '@/design';
 import { useServices } from '@/providers/services';
 
 import { ScanId } from '../../scan/ScanId';
+import type { PendingCheck } from '../../scan/useIdCheck';
 import { useEditing } from '../editing';
+import type { EditorView } from '../view';
+import { fieldsLacking, LackingSheet, type Lacking } from './LackingSheet';
 import { useAddPerson } from './useAddPerson';
 
 const called = (person: DraftPerson) => formatName(nameOf(person)) || 'the one you were entering';
 
 /** Scans an ID into the draft. Where it could belong to someone already there, the notary says whose it is. */
-export function ScanPerson({ role, personId }: { role: Role; personId?: string }) {
+export function ScanPerson({ role, personId, passport }: Required<EditorView>['scan']) {
   const { cryptography, clock } = useServices();
   const { view, template, current, edit, openSheet, closeSheet } = useEditing();
   const { enter } = useAddPerson();
   const choose = useChoose();
+  const [lacking, setLacking] = useState<Lacking>();
   const close = () => view.setState({ scan: undefined });
 
   async function askWhose(
@@ -44,7 +51,7 @@ export function ScanPerson({ role, personId }: { role: Role; personId?: string }
     return [...among, newcomer].find((person) => person.id === id);
   }
 
-  async function accept(details: ScanDetails) {
+  async function accept(details: ScanDetails, check?: PendingCheck) {
     const blank = newPerson(cryptography.randomId(), role);
     const onId = withScan(blank, details, today(clock));
     const { holder = blank, asks } = matchOf(
@@ -55,9 +62,14 @@ export function ScanPerson({ role, personId }: { role: Role; personId?: string }
     const owner = asks ? await askWhose(onId, holder, asks) : holder;
     // With no answer the confirmation stays, so that the scan is not lost.
     if (!owner) return;
+    const added = (await edit(addScanned(owner, details, today(clock)))) && findPerson(current(), owner.id);
+    const fields = added && details.source !== 'scan' ? fieldsLacking(current(), added, template) : [];
+    if (owner.id !== personId || fields.length > 0) closeSheet();
+    if (fields.length > 0) return setLacking({ id: owner.id, fields });
     close();
-    if (owner.id !== personId) closeSheet();
-    await edit(addScanned(owner, details, today(clock)));
+
+    const late = !details.idCheck && (await check);
+    if (added && late) await edit(addLateCheck(added, late));
   }
 
   function enterInstead(cameraDenied: boolean) {
@@ -66,5 +78,14 @@ export function ScanPerson({ role, personId }: { role: Role; personId?: string }
     else void enter(role, cameraDenied);
   }
 
-  return <ScanId template={template} onAccept={accept} onManual={enterInstead} onCancel={close} />;
+  if (lacking) return <LackingSheet {...lacking} onClose={close} />;
+  return (
+    <ScanId
+      passport={passport}
+      template={template}
+      onAccept={accept}
+      onManual={enterInstead}
+      onCancel={close}
+    />
+  );
 }

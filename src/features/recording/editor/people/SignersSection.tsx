@@ -6,6 +6,7 @@ import { ENTRY } from '@/core/rules/draft/problems';
 import { ActionRow, Button, GroupRow, ListGroup, Section, SIZE } from '@/design';
 
 import { useDraft, useEditing } from '../editing';
+import { PassportButton, useScansApart } from './PassportButton';
 import { PersonRow } from './PersonRow';
 import { useAddPerson } from './useAddPerson';
 import { ProblemBanner } from '../inputs/ProblemBanner';
@@ -15,6 +16,7 @@ export function SignersSection() {
   const { scan, enter } = useAddPerson();
   const ids = useDraft((draft) => peopleIn(draft, 'signer').map(({ id }) => id));
   const hasRoom = useDraft((draft) => hasRoomFor(draft, 'signer'));
+  const scansApart = useScansApart();
   const scanId = { label: 'Scan ID', icon: 'scan', onPress: () => scan('signer') } as const;
   return (
     <Section title="Signers">
@@ -29,8 +31,15 @@ export function SignersSection() {
                 <Button fill {...scanId} />
               </GroupRow>
             )}
+            {ids.length > 0 && scansApart && (
+              <ActionRow>
+                <Button variant="text" {...scanId} />
+                <PassportButton role="signer" />
+              </ActionRow>
+            )}
             <ActionRow>
-              {ids.length > 0 && <Button variant="text" {...scanId} />}
+              {ids.length > 0 && !scansApart && <Button variant="text" {...scanId} />}
+              {ids.length === 0 && <PassportButton role="signer" />}
               <Button label="Enter manually" variant="text" onPress={() => enter('signer')} />
               <Button
                 label="Returning"
