@@ -109,6 +109,7 @@ test('day: jail', async ({ phone, viewer, notary }) => {
   await typeSigner(phone, { 'First name': 'Sam', 'Last name': 'Okafor', ...card }, 'Inmate ID');
   await tap(phone, 'Add Power of Attorney');
   await tap(phone, 'State maximum $15.00');
+  await inSheet(row(phone, 'Place'), (opened) => fill(opened, { Place: 'County jail' }));
   await tap(phone, 'Photograph the line');
   await expect(part(phone, 'signer', 'Okafor')).toContainText('Signed');
   await submit(phone, 1);
@@ -118,6 +119,7 @@ test('day: jail', async ({ phone, viewer, notary }) => {
     'Dec 5, 2025',
     '2:00 PM PST',
     'Phones were not allowed',
+    'County jail',
     'Signed on paper',
     'Inmate ID',
   ];

@@ -105,6 +105,7 @@ test('a late entry takes a photo in place of a signature, and a wrong clock is a
   await tap(phone, 'Done');
   await tap(phone, 'Add Affidavit');
   await tap(phone, 'No charge');
+  await inSheet(row(phone, 'Place'), (opened) => fill(opened, { Place: 'County jail' }));
   await tap(phone, 'Photograph Okafor’s line');
   await expect(part(phone, 'signer', 'Okafor')).toContainText('Signed');
   await checkScreen(phone, 'editor late');

@@ -84,6 +84,8 @@ export interface Draft {
   appointmentAt?: string;
   /** Absent: in person. */
   mode?: Mode;
+  /** When a remote act took place, if it is entered after the session. */
+  session?: Omit<Occasion, 'location'>;
   /** When the act of a late entry took place. */
   late?: Omit<Occasion, 'location'>;
   actType: ActType;

@@ -8,6 +8,8 @@ export const ENTRY_FIELDS = {
     label: 'Place',
     scope: 'entry',
     starts: 'on',
+    // A late entry has no GPS location.
+    neededWhen: ({ late }) => !!late,
     searched: 'words',
     copy: 'place',
   },

@@ -89,6 +89,8 @@ export interface Field extends Part {
   only?: string;
   /** Elsewhere it is optional, whatever the template says. */
   requiredWhen?(situation: Situation): boolean;
+  /** There it is required, if it is on at all. */
+  neededWhen?(situation: Situation): boolean;
   /** Its values, by their keys in the record. Absent: it is one value, under its own key. */
   parts?: Record<string, Part>;
   /** Absent: its values in words, joined by commas. */

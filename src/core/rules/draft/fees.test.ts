@@ -44,6 +44,11 @@ describe('the job’s fee', () => {
     expect(entry.amounts).toEqual({ feeCents: sum(lines), otherFeeCents });
   });
 
+  test('is not held to the caps on acts in person when it is remote', () => {
+    const { content } = read({ ...couple({ jobFee: '50' }), mode: 'remote' }, { state: 'TX' });
+    expect(content.amounts).toEqual({ feeCents: 5000 });
+  });
+
   test('whatever is typed, it is refused or every figure agrees to the cent', () => {
     const cents = fc.option(fc.integer({ min: 0, max: 9_000 }), { nil: undefined, freq: 2 });
     const text = (amount) => (amount === undefined ? '' : (amount / 100).toFixed(2));

@@ -12,6 +12,9 @@ export interface FeeRules {
   ownRateCents?: number;
 }
 
+/** The caps that are known are for acts in person. */
+const UNCAPPED: FeeRules = { state: '' };
+
 type FeeKey = 'jobFee' | 'fee' | 'otherFee';
 
 export interface Fees {
@@ -38,13 +41,14 @@ const chargedIn = (draft: Draft): ChargedDocument[] =>
 
 /** A notarial fee that the notary gave outright goes onto the lines whole, even above their caps. */
 function spread(cents: number, documents: ChargedDocument[], state: string): number[][] | undefined {
-  return [state, '']
+  return [state, UNCAPPED.state]
     .map((capsOf) => splitFee(capsOf, cents, documents).value)
     .find((split) => split?.otherCents === 0)?.lines;
 }
 
 /** Works out whichever of the job's fee, its two parts and each line's share were not typed. They always agree. */
-export function feesOf(draft: Draft, { state, ownRateCents }: FeeRules): Fees {
+export function feesOf(draft: Draft, rules: FeeRules): Fees {
+  const { state, ownRateCents } = draft.mode === 'remote' ? UNCAPPED : rules;
   const typed: Partial<Record<FeeKey, number>> = {};
   for (const key of ['jobFee', 'fee', 'otherFee'] as const) {
     const { value, error } = parseMoney(draft.typed[key]);
@@ -90,4 +94,4 @@ export function feesOf(draft: Draft, { state, ownRateCents }: FeeRules): Fees {
 }
 
 export const stateMaximumCents = (draft: Draft, state: string): number | undefined =>
-  feeCapCents(state, chargedIn(draft));
+  draft.mode === 'remote' ? undefined : feeCapCents(state, chargedIn(draft));

@@ -44,9 +44,9 @@ export function fieldsFor(template: Template, scope: Scope, situation: Situation
         inputs: [{ key, label, type: 'line', field: key, required: field.required, own: true }],
       };
     }
-    const { when, requiredWhen } = describe(key);
+    const { when, requiredWhen, neededWhen } = describe(key);
     if (when && !when(situation)) return [];
-    const required = field.required && (requiredWhen?.(situation) ?? true);
+    const required = neededWhen?.(situation) || (field.required && (requiredWhen?.(situation) ?? true));
     const inputs = valuesOf(key)
       .filter((value) => (value.when?.(situation) ?? true) && !(partial && value.notInPart))
       .map((value) => ({

@@ -1,12 +1,17 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { peopleIn } from './parts';
 import { changePerson } from './person-edits';
+import { ExplainedError } from '../../errors';
 import type { Draft, Edit } from '../../model/draft';
 import type { EntryLocation, Occasion } from '../../model/entry';
-import { dayOf, signedOn } from '../../model/occasion';
+import { dayOf, signedOn, zoneAt } from '../../model/occasion';
+import type { Clock } from '../../ports/clock';
 
 /** When and where the act took place. Undefined until someone signs: it then takes place at Submit. */
 export function performedOf(draft: Draft): Occasion | undefined {
-  if (draft.late) return { ...draft.late, location: { status: 'unavailable' } };
+  const given = draft.late ?? (draft.mode === 'remote' && draft.session);
+  if (given) return { ...given, location: { status: 'unavailable' } };
   const firstOf = (people: Draft['people']) =>
     people
       .flatMap(({ signing = {} }) => signedOn(signing) ?? [])
@@ -18,6 +23,18 @@ export function dayOfAct(draft: Draft, today: string): string {
   const performed = performedOf(draft);
   return performed ? dayOf(performed) : today;
 }
+
+/** Gives the time of a late entry or of a remote session, or takes it away. */
+export const tookPlace =
+  (as: 'late' | 'session', time: Date | undefined, clock: Clock): Edit =>
+  (draft) => {
+    const ago = time ? clock.now().getTime() - time.getTime() : 0;
+    if (ago < 0) throw new ExplainedError('That time has not come yet. Choose when the act took place.');
+    if (as === 'session' && ago > millisecondsInDay) {
+      throw new ExplainedError('That is more than a day ago. Turn on Late entry, and say why.');
+    }
+    return { ...draft, [as]: time && { at: time.toISOString(), ...zoneAt(clock, time) } };
+  };
 
 /** As long as a fix counts as fresh. */
 const STILL_THERE_MS = 120_000;

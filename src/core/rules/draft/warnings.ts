@@ -73,7 +73,8 @@ export function warningsBeforeSubmit(draft: Draft, entry: EntryContent, today: s
     ...warningsAboutNamesakes(entry),
     ...peopleOf(entry).flatMap((person) => warningsAboutIdentity(person, draft, entry, dayFor(person))),
     ...cautionsFor(entry, day).filter(
-      ({ key }) => key === 'fee' || key === 'act' || (key === 'thumbprint' && takesPrints),
+      ({ key }) =>
+        (key === 'fee' && draft.mode !== 'remote') || key === 'act' || (key === 'thumbprint' && takesPrints),
     ),
   ];
 }

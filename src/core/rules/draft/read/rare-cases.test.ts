@@ -82,7 +82,7 @@ describe('when and where', () => {
 
   test('a late entry has its real time, a reason, and a photo of the paper line', () => {
     const late = drafted(scan(JANE, JANES_ID), titled('Will'), set({ late: { at: evening, ...zone } }));
-    expect(lacking(late)).toEqual(['signature', 'lateReason']);
+    expect(lacking(late)).toEqual(['signature', 'place', 'lateReason']);
     expect(lacking(late, { declinedReason: 'Unwilling' })).toEqual(['lateReason']);
 
     const photo = addSigning(JANE, {
@@ -93,7 +93,7 @@ describe('when and where', () => {
     const complete = edited(
       late,
       photo,
-      entrySlot('lateReason').write('No phones'),
+      typing(entrySlot, { lateReason: 'No phones', place: 'County jail' }),
       locateSignings(office, new Date(morning)),
     );
     expect(locked(complete)).toMatchObject({

@@ -40,6 +40,8 @@ export function DetailsSection() {
   if (fields.length === 0) return null;
 
   const others = fields.filter(({ key }) => key !== 'fees').map(({ label }) => label);
+  const invitation =
+    charges && others.length > 0 ? `Add ${listInWords(others, 'or').toLowerCase()}` : undefined;
   const fee = totalCents === undefined ? 'No fee entered' : formatMoney(totalCents);
   return (
     <Section title={detailsTitle(template)}>
@@ -48,9 +50,7 @@ export function DetailsSection() {
           testID="details"
           strong={totalCents !== undefined}
           label={charges ? fee : listInWords(others)}
-          detail={
-            [split, ...mentions].filter(Boolean).join(' · ') || (charges ? others.join(' · ') : undefined)
-          }
+          detail={[split, ...mentions].filter(Boolean).join(' · ') || invitation}
           error={problem ?? error}
           status={usual && <Pill label="Usual" />}
           onPress={() => openSheet({ name: 'details' })}

@@ -2,13 +2,11 @@ import { addHours } from 'date-fns/addHours';
 import { startOfHour } from 'date-fns/startOfHour';
 import { useState } from 'react';
 
-import { ExplainedError } from '@/core/errors';
-import type { Edit } from '@/core/model/draft';
-import { zoneAt } from '@/core/model/occasion';
 import { MODES, type Mode } from '@/core/model/vocabulary';
 import { formatAppointment } from '@/core/rules/draft/appointment';
 import { entrySituation, fieldsFor } from '@/core/rules/draft/fields';
 import { entrySlots } from '@/core/rules/draft/slots';
+import { tookPlace } from '@/core/rules/draft/timing';
 import {
   ActionRow,
   Button,
@@ -47,16 +45,32 @@ function useEntryRows(...keys: string[]) {
     .map((input) => <InputRow key={input.key} input={input} slot={entrySlots(input)} />);
 }
 
+/** A way to open the picker, and the picker for as long as it is open. */
+function useTimePicker(title: string, start: Date | string, onPick: (time: Date) => void) {
+  const { DatePicker } = useServices();
+  const [open, setOpen] = useState(false);
+  function pick(time: Date) {
+    setOpen(false);
+    onPick(time);
+  }
+  const picker = open && (
+    <DatePicker
+      title={title}
+      mode="datetime"
+      value={new Date(start)}
+      onCancel={() => setOpen(false)}
+      onPick={pick}
+    />
+  );
+  return [() => setOpen(true), picker] as const;
+}
+
 function Appointment() {
-  const { DatePicker, clock } = useServices();
-  const { edit } = useEditing();
+  const { clock, edit } = useEditing();
   const at = useDraft(({ appointmentAt }) => appointmentAt);
   const label = useEntryRows('label');
-  const [picking, setPicking] = useState(false);
-  function setTime(time?: Date) {
-    setPicking(false);
-    void edit((draft) => ({ ...draft, appointmentAt: time?.toISOString() }));
-  }
+  const setTime = (time?: Date) => edit((draft) => ({ ...draft, appointmentAt: time?.toISOString() }));
+  const [pick, picker] = useTimePicker('Appointment', at ?? addHours(startOfHour(clock.now()), 1), setTime);
   return (
     <Section title="Preparing ahead">
       <ListGroup>
@@ -64,7 +78,7 @@ function Appointment() {
           label="Appointment"
           value={at && formatAppointment(at, clock)}
           placeholder="Set"
-          onPress={() => setPicking(true)}
+          onPress={pick}
         />
         {label}
         {!!at && (
@@ -73,15 +87,7 @@ function Appointment() {
           </ActionRow>
         )}
       </ListGroup>
-      {picking && (
-        <DatePicker
-          title="Appointment"
-          mode="datetime"
-          value={at ? new Date(at) : addHours(startOfHour(clock.now()), 1)}
-          onCancel={() => setPicking(false)}
-          onPick={setTime}
-        />
-      )}
+      {picker}
     </Section>
   );
 }
@@ -89,6 +95,7 @@ function Appointment() {
 function How() {
   const { edit } = useEditing();
   const value = useDraft(({ mode = 'in_person' }) => mode);
+  const hasSession = useDraft(({ mode, late }) => mode === 'remote' && !late);
   const rows = useEntryRows('platform', 'recording');
   return (
     <Section title="How it takes place">
@@ -98,24 +105,38 @@ function How() {
         value={value}
         onChange={(mode) => edit((draft) => ({ ...draft, mode }))}
       />
-      {rows.length > 0 && <ListGroup>{rows}</ListGroup>}
+      {rows.length > 0 && (
+        <ListGroup>
+          {hasSession && <SessionTime />}
+          {rows}
+        </ListGroup>
+      )}
     </Section>
   );
 }
 
+/** No signature on this phone dates a remote act. */
+function SessionTime() {
+  const { clock, edit } = useEditing();
+  const at = useDraft(({ session }) => session?.at);
+  const label = 'Time of the session';
+  const [pick, picker] = useTimePicker(label, at ?? clock.now(), (time) =>
+    edit(tookPlace('session', time, clock)),
+  );
+  return (
+    <>
+      <ValueRow label={label} value={at ? formatAppointment(at, clock) : 'Now'} onPress={pick} />
+      {picker}
+    </>
+  );
+}
+
 function Lateness() {
-  const { DatePicker, clock } = useServices();
-  const { edit } = useEditing();
+  const { clock, edit } = useEditing();
   const at = useDraft(({ late }) => late?.at);
   const reason = useEntryRows('lateReason');
-  const [picking, setPicking] = useState(false);
-  const tookPlace =
-    (time?: Date): Edit =>
-    (draft) => {
-      if (time && time > clock.now())
-        throw new ExplainedError('That time has not come yet. Choose when the act took place.');
-      return { ...draft, late: time && { at: time.toISOString(), ...zoneAt(clock, time) } };
-    };
+  const setTime = (time?: Date) => edit(tookPlace('late', time, clock));
+  const [pick, picker] = useTimePicker('When it took place', at ?? startOfHour(clock.now()), setTime);
   return (
     <Section title="Already done">
       <ListGroup>
@@ -124,29 +145,12 @@ function Lateness() {
           aria-label="Late entry"
           detail="The act took place earlier, without this phone"
           value={!!at}
-          onChange={(late) => (late ? setPicking(true) : edit(tookPlace()))}
+          onChange={(late) => (late ? pick() : setTime())}
         />
-        {!!at && (
-          <ValueRow
-            label="It took place"
-            value={formatAppointment(at, clock)}
-            onPress={() => setPicking(true)}
-          />
-        )}
+        {!!at && <ValueRow label="It took place" value={formatAppointment(at, clock)} onPress={pick} />}
         {reason}
       </ListGroup>
-      {picking && (
-        <DatePicker
-          title="When it took place"
-          mode="datetime"
-          value={at ? new Date(at) : startOfHour(clock.now())}
-          onCancel={() => setPicking(false)}
-          onPick={(time) => {
-            setPicking(false);
-            void edit(tookPlace(time));
-          }}
-        />
-      )}
+      {picker}
     </Section>
   );
 }

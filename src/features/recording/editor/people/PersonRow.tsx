@@ -4,7 +4,15 @@ import { formatName } from '@/core/model/display';
 import type { Draft, DraftPerson } from '@/core/model/draft';
 import { ID_METHODS, ID_TYPES, ROLES } from '@/core/model/vocabulary';
 import { fieldsFor, personSituation, unanswered } from '@/core/rules/draft/fields';
-import { excusedFromSigning, nameOf, peopleIn, servedBy, shortNameOf } from '@/core/rules/draft/parts';
+import {
+  excusedFromSigning,
+  isOn,
+  partiesOf,
+  nameOf,
+  peopleIn,
+  servedBy,
+  shortNameOf,
+} from '@/core/rules/draft/parts';
 import { listInWords } from '@/core/rules/states/wording';
 import { cleanLine } from '@/core/rules/typing/text';
 import { Avatar, Column, Icon, ListRow, Pill, Row } from '@/design';
@@ -31,6 +39,9 @@ export function identificationOf({ idMethod, idType, typed }: DraftPerson): stri
 function detailOf(person: DraftPerson, draft: Draft): string {
   const { role, idMethod, capacities = [] } = person;
   const served = peopleIn(draft, 'signer').length > 1 ? servedBy(draft, person).map(shortNameOf) : [];
+  const forSelf = partiesOf(person).some(
+    (party) => !party.capacity && draft.documents.some((document) => isOn(document, party)),
+  );
   const signsAs = capacities
     .map(({ typed }) => cleanLine(typed.capacity).toLowerCase())
     .filter(Boolean)
@@ -39,7 +50,7 @@ function detailOf(person: DraftPerson, draft: Draft): string {
     role !== 'signer' && ROLES[role],
     served.length > 0 && `for ${listInWords(served)}`,
     idMethod !== 'none' && identificationOf(person),
-    signsAs && `as ${signsAs}`,
+    signsAs && `${forSelf ? 'for self and ' : ''}as ${signsAs}`,
   ]
     .filter(Boolean)
     .join(' · ');
