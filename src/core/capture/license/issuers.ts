@@ -23,5 +23,7 @@ const ISSUERS = new Map<number, string>(
 );
 
 /** `region` is that of the address, which counts only where two issuers share a number. */
-export const issuerOf = (iin: number, region?: string): string | undefined =>
-  iin === UNASSIGNED_IIN ? ['AB', 'QC'].find((code) => code === region?.toUpperCase()) : ISSUERS.get(iin);
+export function issuerOf(iin: number, region = ''): string | undefined {
+  if (iin === UNASSIGNED_IIN) return region.toUpperCase() === 'QC' ? 'QC' : 'AB';
+  return ISSUERS.get(iin);
+}

@@ -81,6 +81,7 @@ export function parseTravelDocument(recognized: string[], today: string): Travel
   const name = readName(zone, printed);
   const number = readNumber(zone, printed.flat());
   const dates = readDates(zone, today, printed.flat());
+  if (!name && zone.nameUnended) return NO_ZONE;
   if (!name || !number || !dates) return MISREAD;
 
   const { idType, country, nationality = country } = zone;

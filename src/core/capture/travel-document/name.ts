@@ -1,5 +1,6 @@
 import { asLetters, FILLER_LIKE } from './glyphs';
 import type { Zone } from './zone';
+import { distinct } from '../../lists';
 
 // A name has no check digit, and filler beside it is often read as a letter. Only the printed page can bear it out.
 
@@ -7,6 +8,10 @@ interface Name {
   lastName: string;
   givenNames: string;
 }
+
+/** These bound the search of the printed page. */
+const MOST_WORDS = 6;
+const MOST_PHRASES = 16;
 
 const JUNK_WORD = /^[KSCX]{2,}$|^[KSCEX]*KK[KSCEX]*$/;
 
@@ -32,10 +37,13 @@ function fromZoneAlone(text: string, { nameWidth, idType }: Zone): Name {
 function fromPage(text: string, printedLines: string[][], mayBeSingle: boolean): Name | undefined {
   const spelled = (name: string) => name.replaceAll(' ', `${FILLER_LIKE}{1,3}`);
   // A label may share a name's line.
-  const phrases = printedLines
-    .flatMap((words) => words.map((_, at) => words.slice(at)))
+  const lineEnds = printedLines
+    .flatMap((words) => words.map((_, at) => words.slice(at)).slice(-MOST_WORDS))
     .filter((words) => words.every((word) => text.includes(word)))
     .map((words) => words.join(' '));
+  const phrases = distinct(lineEnds)
+    .sort((one, other) => other.length - one.length)
+    .slice(0, MOST_PHRASES);
   const length = ({ lastName, givenNames }: Name) => lastName.length + givenNames.length;
   return phrases
     .filter((lastName) => new RegExp(`^${spelled(lastName)}`).test(text))

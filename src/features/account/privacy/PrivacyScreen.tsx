@@ -23,7 +23,7 @@ const SECTIONS: Record<string, Record<string, string>> = {
     'Hosting and email':
       'The companies that run our servers and deliver our mail handle what we can see, but can’t read your journal either.',
     'Apple or Google':
-      'Your phone’s location, barcode scanner and app store are theirs, and follow their privacy policies.',
+      'Your phone’s location, barcode scanner, text recognizer and app store are theirs, and follow their privacy policies.',
   },
   'Your choices': {
     'Take it with you':
