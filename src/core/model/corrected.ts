@@ -1,10 +1,10 @@
 import { isoDate } from '../formats/values';
-import { distinct } from '../lists';
+import { distinct, sum } from '../lists';
 import type { CorrectionContent, EntryContent, EntryRecord, FieldChange, Person } from './entry';
 import type { Scope } from './fields/shape';
 import { describe, valuesIn, type Value } from './fields/values';
 import { outdatedCheck } from './id-check';
-import { actsOf } from './parts';
+import { actsOf, performedActsOf } from './parts';
 import { isBuiltIn } from './template';
 import { ACT_TYPES } from './vocabulary';
 
@@ -117,10 +117,16 @@ export function correctedEntry<Entry extends EntryContent>(
 }
 
 /** With its amounts too. */
-export const withCorrection = (record: EntryRecord, correction: CorrectionContent): EntryRecord => ({
-  ...correctedEntry(record, [correction]),
-  amounts: { ...record.amounts, ...correction.amounts },
-});
+export function withCorrection(record: EntryRecord, correction: CorrectionContent): EntryRecord {
+  const corrected = correctedEntry(record, [correction]);
+  const amounts = { ...record.amounts, ...correction.amounts };
+  // Its own total cannot know of a line that another phone corrected meanwhile.
+  if (correction.fields?.some(({ key }) => key === 'feeCents')) {
+    const fees = performedActsOf(corrected).map(({ feeCents }) => feeCents);
+    if (fees.every((fee) => fee !== undefined)) amounts.feeCents = sum(fees);
+  }
+  return { ...corrected, amounts };
+}
 
 interface Corrected {
   record: EntryRecord;

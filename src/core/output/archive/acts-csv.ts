@@ -144,9 +144,9 @@ export function actRows(entry: AnyEntry): CsvRow[] {
   if (isUnread(entry)) return [unreadCsvRow(ACT_COLUMNS, entry)];
   const revisions = revisionsOf(entry);
   const record = revisions.at(-1)?.after ?? entry.record;
-  const { amounts, voided } = currentStanding(entry);
+  const { voided } = currentStanding(entry);
   const changes = revisions.flatMap((revision) => changesBy(entry.seq, revision.record, revision));
-  const once = { amounts: voided ? {} : amounts, changes: changes.map(changeInWords) };
+  const once = { amounts: voided ? {} : record.amounts, changes: changes.map(changeInWords) };
   const shared = { ...entry, record, voided, marks: marksOf(entry) };
   return linesOf(record)
     .filter(({ person }) => record.signers.includes(person))

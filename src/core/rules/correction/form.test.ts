@@ -166,6 +166,14 @@ describe('fees', () => {
     expect(read({ fields, feeCents: '10' }).errors.feeCents).toContain('add up to $15.00');
   });
 
+  test('two phones that each correct another line still leave the total their sum', () => {
+    const entry = itemized();
+    const corrections = [1, 2].map((line) => ({
+      record: read({ fields: [typing(entry, 'd', 'feeCents', '0', line)] }, entry).content,
+    }));
+    expect(currentRecord({ ...entry, corrections }).amounts).toEqual({ feeCents: 0 });
+  });
+
   test('after any run of corrections, the lines add up to the total', () => {
     const { int, chance } = seededRandom(1);
     const entry = itemized();
