@@ -7,6 +7,7 @@ import { DEV_LICENSE_KEYS } from '../license-keys';
 import { simulatedReader } from '../reader/simulator';
 import { SUPPORT_CONTACTS } from '../support-contacts';
 import { billing } from './devices/billing';
+import { filePicker } from './devices/file-picker';
 import { handoff } from './devices/handoff';
 import { barcodeCamera, TextCamera } from './devices/id-cameras';
 import { clock, lifecycle } from './devices/lifecycle';
@@ -39,6 +40,7 @@ export const services: PhoneServices = {
   TextCamera,
   licenseKeys: DEV_LICENSE_KEYS,
   photoCamera,
+  filePicker,
   bluetooth: simulatedReader(() => switches.getState().reader),
   billing,
   handoff,

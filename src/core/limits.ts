@@ -17,6 +17,10 @@ export const LIMITS = {
   recordBytes: MEGABYTE,
   itemBytes: 3 * MEGABYTE,
   imageBytes: 5 * MEGABYTE,
+  importRows: 20_000,
+  importColumns: 200,
+  importRowCharacters: 20_000,
+  importBytes: 10 * MEGABYTE,
   entriesPerRequest: 100,
   requestBytes: 5 * MEGABYTE,
 } as const;

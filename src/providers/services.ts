@@ -5,6 +5,7 @@ import type { Billing } from '@/core/ports/billing';
 import type { BluetoothLink } from '@/core/ports/bluetooth';
 import type { Clock } from '@/core/ports/clock';
 import type { Cryptography } from '@/core/ports/cryptography';
+import type { FilePicker } from '@/core/ports/file-picker';
 import type { Handoff } from '@/core/ports/handoff';
 import type { Lifecycle } from '@/core/ports/lifecycle';
 import type { Locator } from '@/core/ports/location';
@@ -49,6 +50,7 @@ export interface PhoneServices extends Services {
   TextCamera: ComponentType<TextCameraProps>;
   licenseKeys: LicenseKeys;
   photoCamera: PhotoCamera;
+  filePicker: FilePicker;
   bluetooth: BluetoothLink;
   billing: Billing;
   handoff: Handoff;

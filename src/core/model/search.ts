@@ -47,7 +47,7 @@ export function idNumberTerms(idNumber = ''): string[] {
   ];
 }
 
-export const separateWords = (text: string): string[] => text.split(/\s+/);
+const separateWords = (text: string): string[] => text.split(/\s+/);
 
 function termsIn(record: EntryRecord): string[] {
   const texts = actNamesOf(record).flatMap(separateWords);

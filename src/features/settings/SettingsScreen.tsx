@@ -104,6 +104,12 @@ export function SettingsScreen() {
             onPress={open('/settings/archive')}
           />
           <ListRow
+            icon="time-outline"
+            label="Earlier journals"
+            detail="Imported files and paper books"
+            onPress={open('/settings/earlier-journals')}
+          />
+          <ListRow
             icon="desktop-outline"
             label="Web access"
             detail="Search and print on a computer"

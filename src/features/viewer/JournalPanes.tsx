@@ -23,7 +23,7 @@ export function JournalPanes() {
         label="Refresh"
         icon="refresh"
         ink="accent"
-        onPress={() => void queries.invalidateQueries({ queryKey: ['entries'] })}
+        onPress={() => void queries.invalidateQueries()}
       />
       <IconButton
         label="Print the journal"

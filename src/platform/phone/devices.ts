@@ -9,6 +9,7 @@ import { bluetooth } from './bluetooth';
 import type { PhoneBuild } from './build-settings';
 import { cryptography } from './cryptography';
 import { DatePicker } from './DatePicker';
+import { filePicker } from './file-picker';
 import { phoneFiles } from './files';
 import { handoff } from './handoff';
 import { haptics } from './haptics';
@@ -47,6 +48,7 @@ export function startDevices({ apiUrl, ...build }: PhoneBuild): Omit<PhoneServic
     TextCamera,
     licenseKeys,
     photoCamera,
+    filePicker,
     bluetooth,
     handoff,
     haptics,

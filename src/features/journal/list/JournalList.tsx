@@ -20,6 +20,7 @@ import { useToday } from '@/providers/useNow';
 import { EntryRow } from './EntryRow';
 import { isFiltered, JournalSearch, type JournalSearchProps } from './JournalSearch';
 import { useEntrySummaries } from './useEntrySummaries';
+import { useEarlierMatches } from '../imports/useEarlierMatches';
 
 /** A new entry belongs in view at the top, not hidden above it. */
 const FOLLOW_THE_TOP = { disabled: true };
@@ -53,6 +54,7 @@ export function JournalList({
   const filter = { ...search.filter, text: useDeferredValue(search.filter.text?.trim()) || undefined };
   const sought = JSON.stringify(filter);
   const { entries, loadMore, dropFarPages } = useEntrySummaries(filter);
+  const earlier = useEarlierMatches(isFiltered(filter) ? filter : undefined);
   const paddingBottom = useBottomClearance();
   const hidden = useIsCollapsed();
   const today = useToday();
@@ -98,8 +100,9 @@ export function JournalList({
       );
     }
     if (entries.data?.length)
-      return entries.hasNextPage && <ActivityIndicator aria-label="Loading more entries" />;
-    if (entries.isPending || entries.isPlaceholderData) return <Skeleton />;
+      return entries.hasNextPage ? <ActivityIndicator aria-label="Loading more entries" /> : earlier.rows;
+    if (earlier.rows) return earlier.rows;
+    if (entries.isPending || entries.isPlaceholderData || earlier.searching) return <Skeleton />;
     if (!isFiltered(filter)) return empty;
     return (
       <EmptyState
@@ -123,7 +126,12 @@ export function JournalList({
           renderItem={renderItem}
           keyExtractor={idOf}
           getItemType={shapeOf}
-          ListHeaderComponent={<View style={styles.gutter}>{header}</View>}
+          ListHeaderComponent={
+            <View style={styles.gutter}>
+              {header}
+              {earlier.books}
+            </View>
+          }
           ListFooterComponent={<View style={[styles.ending, { paddingBottom }]}>{ending()}</View>}
           maintainVisibleContentPosition={FOLLOW_THE_TOP}
           keyboardShouldPersistTaps="handled"

@@ -4,6 +4,7 @@ const resolving = (answer = undefined) => jest.fn(async () => answer);
 
 export const native = {
   ExpoClipboard: { setStringAsync: resolving(true) },
+  ExpoDocumentPicker: { getDocumentAsync: resolving({ canceled: true, assets: null }) },
   ExpoKeepAwake: { activate: resolving(), deactivate: resolving() },
   ExpoMailComposer: { isAvailableAsync: resolving(true), composeAsync: resolving({ status: 'sent' }) },
   ExpoPrint: { print: resolving(), printToFileAsync: resolving() },

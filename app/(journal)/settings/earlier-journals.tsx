@@ -1,0 +1,1 @@
+export { EarlierJournalsScreen as default } from '@/features/settings/imports/EarlierJournalsScreen';
