@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { arriveAt, choose, openTab, tap } from './support/controls';
+import { arriveAt, button, choose, openTab, tap } from './support/controls';
 import { addDocuments, fillDetails, handOverAndSign, scanId, startEntry, submit } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 import { entryCards, expectListed, searchFor } from './support/journal';
@@ -55,7 +55,15 @@ test('a trial that ends at the table keeps the draft, which is submitted after s
   await expect(phone.getByText('The payment method was declined. Nothing was charged.')).toBeVisible();
   await panel(phone).set({ store: 'accept' });
   await choose(phone, 'Yearly, $99.99 a year');
+  await phone.route('**/subscription/purchase', (route) => route.fulfill({ status: 500 }));
   await tap(phone, 'Subscribe');
+  await expect(phone.getByText('Your purchase is pending')).toBeVisible();
+  await expect(button(phone, 'Subscribe')).toBeHidden();
+  await checkScreen(phone, 'purchase pending');
+  await phone.unrouteAll();
+  await tap(phone, 'Try again');
+  await expect(phone.getByText('Your plan is yearly')).toBeVisible();
+  await tap(phone, 'Back');
   await submit(phone, 1);
 
   // The server forgets the purchase, and a second phone gets it from the store.

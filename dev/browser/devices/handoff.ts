@@ -15,6 +15,7 @@ export const handoff: Handoff = {
   call: (number) => compose('Call', number),
   text: (number) => compose('Text', number),
   mail: (address) => compose('Mail', address),
+  directions: (address) => compose('Directions', address),
   browse: async (url) => report('Browse', url),
   openDeviceSettings: async () => report('Open', 'device settings'),
   async copy(text) {

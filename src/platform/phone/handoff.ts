@@ -3,6 +3,7 @@ import { canOpenURL, openSettings, openURL } from 'expo-linking';
 import * as MailComposer from 'expo-mail-composer';
 import * as Sms from 'expo-sms';
 import { openBrowserAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
 
 import type { Handoff } from '../../core/ports/handoff';
 
@@ -32,6 +33,10 @@ export const handoff: Handoff = {
         ? MailComposer.composeAsync({ recipients: [address], subject })
         : openURL(`mailto:${address}?subject=${encodeURIComponent(subject)}`),
     ),
+  directions(address) {
+    const start = Platform.OS === 'ios' ? 'https://maps.apple.com/?daddr=' : 'geo:0,0?q=';
+    return opens(openURL(start + encodeURIComponent(address)));
+  },
   browse: async (url) => void (await openBrowserAsync(url)),
   openDeviceSettings: openSettings,
   copy: async (text) => void (await setStringAsync(text)),

@@ -24,8 +24,10 @@ export const KNOWN_SUBSCRIPTION: DeviceValue<KnownSubscription> = {
   schema: knownSubscription,
 };
 
-export interface Access {
-  status: Subscription['status'];
+/** The proof of a purchase that the store took and the server has yet to count. */
+export const PENDING_PURCHASE: DeviceValue<string> = { name: 'pending-purchase', schema: z.string() };
+
+export interface Access extends Pick<KnownSubscription, 'status' | 'plan'> {
   /** Of the trial, or of the paid period once there has been one. */
   endsAt: string;
   daysLeft: number;
@@ -44,12 +46,15 @@ export function accessOf(known: KnownSubscription, now: Date): Access {
   const continues = status === 'active' && known.renews;
   return {
     status,
+    plan: known.plan,
     endsAt,
     daysLeft,
     endingSoon: status !== 'expired' && !continues && daysLeft <= WARNING_DAYS,
     everPaid: known.paidThrough !== null,
   };
 }
+
+export const needsPurchase = (access?: Access): boolean => access?.status !== 'active' || access.endingSoon;
 
 /** A phone that has not heard from the server yet may record. */
 export const mayRecord = (known: KnownSubscription | undefined, now: Date): boolean =>

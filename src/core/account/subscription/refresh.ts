@@ -1,4 +1,4 @@
-import { KNOWN_SUBSCRIPTION, type KnownSubscription } from './access';
+import { KNOWN_SUBSCRIPTION, PENDING_PURCHASE, type KnownSubscription } from './access';
 import { subscription, type Subscription } from '../../formats/wire/subscription';
 import type { Journal } from '../../model/journal';
 import type { Billing } from '../../ports/billing';
@@ -18,23 +18,34 @@ async function remember({ device, clock }: SubscriptionPorts, answer: Subscripti
   return known;
 }
 
+/** The purchase is pending until the server has counted or refused it. */
 export async function claimPurchase(ports: SubscriptionPorts, proof: string): Promise<KnownSubscription> {
-  return remember(
-    ports,
-    await ports.api.json(subscription, 'POST', '/subscription/purchase', { body: { proof } }),
-    true,
-  );
+  const { api, device } = ports;
+  // A full phone must not keep a purchase from the server.
+  await device.write(PENDING_PURCHASE, proof).catch(() => undefined);
+  try {
+    const answer = await api.json(subscription, 'POST', '/subscription/purchase', { body: { proof } });
+    const known = await remember(ports, answer, true);
+    await device.write(PENDING_PURCHASE, undefined);
+    return known;
+  } catch (error) {
+    if (isRefusal(error, 'purchase_refused')) await device.write(PENDING_PURCHASE, undefined);
+    throw error;
+  }
 }
 
 /** Passes on what the store holds, which is how a renewal or an interrupted purchase reaches the server. */
 export async function refreshSubscription(ports: SubscriptionPorts): Promise<KnownSubscription> {
-  const { proof } = await ports.billing.getStatus();
+  const held = await ports.billing.getStatus().catch(() => undefined);
+  const proof = ports.device.read(PENDING_PURCHASE) ?? held?.proof;
   if (proof) {
     try {
-      return await claimPurchase(ports, proof);
+      const known = await claimPurchase(ports, proof);
+      return held?.proof && held.proof !== proof ? await claimPurchase(ports, held.proof) : known;
     } catch (error) {
       if (!isRefusal(error, 'purchase_refused') && !isRefusal(error, 'no_store')) throw error;
     }
   }
-  return remember(ports, await ports.api.json(subscription, 'GET', '/subscription'), false);
+  const renews = !held && !!ports.device.read(KNOWN_SUBSCRIPTION)?.renews;
+  return remember(ports, await ports.api.json(subscription, 'GET', '/subscription'), renews);
 }

@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 
-import { accessOf, KNOWN_SUBSCRIPTION, mayRecord } from './access';
+import { accessOf, KNOWN_SUBSCRIPTION, mayRecord, PENDING_PURCHASE } from './access';
 import { checkOut } from './checkout';
 import { refreshSubscription } from './refresh';
 import { createFakeBilling, newStoreAccount } from '../../../../dev/billing.fake';
@@ -76,7 +76,7 @@ test('a subscriber who is offline past the renewal date records until the server
 test.each([
   ['refuse', 'yearly', 'The payment method was declined. Nothing was charged.'],
   ['cancel', 'monthly', 'You canceled, and nothing was charged.'],
-  ['accept', 'restore', 'The store has no current subscription'],
+  ['accept', 'restore', 'Neither your Sealbook account nor the store'],
 ])('a store told to %s explains the failed %s', async (answer, choice, explanation) => {
   goToDay(31);
   await refreshSubscription(ports);
@@ -85,13 +85,46 @@ test.each([
   expect(records()).toBe(false);
 });
 
-test('a purchase that missed the server reaches it with the next refresh', async () => {
+test.each([
+  ['cannot be reached', () => phone.device.network.set(false)],
+  ['fails', () => jest.spyOn(ports.api, 'json').mockRejectedValue(new Error('500'))],
+])('when the server %s, a purchase stays pending, is not made again, and outlasts a relaunch', async (_, fail) => {
   goToDay(31);
-  phone.device.network.set(false);
-  await expect(checkOut(ports, 'yearly')).rejects.toThrow('It takes effect once you are back online.');
+  const purchase = jest.spyOn(billing, 'purchase');
+  // The store does not report it again, so only what the phone kept can bring it.
+  billing.getStatus = async () => ({ status: 'expired' });
+  fail();
+  for (const choice of ['yearly', 'monthly', 'restore']) expect(await checkOut(ports, choice)).toBe('pending');
+  expect(purchase).toHaveBeenCalledTimes(1);
 
+  jest.restoreAllMocks();
   phone.device.network.set(true);
-  expect(await refreshSubscription(ports)).toMatchObject({ status: 'active', plan: 'yearly' });
+  await phone.relaunch();
+  const { api, journal } = phone.session;
+  const refreshed = await refreshSubscription({ ...ports, api, device: journal.device });
+  expect(refreshed).toMatchObject({ status: 'active', plan: 'yearly' });
+  expect(journal.device.read(PENDING_PURCHASE)).toBeUndefined();
+});
+
+test('a purchase that the server refuses is explained, and does not stay pending', async () => {
+  billing.purchase = async () => ({ status: 'purchased', proof: 'not the store’s' });
+  await expect(checkOut(ports, 'yearly')).rejects.toThrow('could not confirm');
+  expect(ports.device.read(PENDING_PURCHASE)).toBeUndefined();
+});
+
+test.each(['restore', 'monthly'])('%s finds what another phone bought in another store', async (choice) => {
+  goToDay(31);
+  await checkOut({ ...ports, billing: createFakeBilling(ports.clock) }, 'yearly');
+  await ports.device.write(KNOWN_SUBSCRIPTION, undefined);
+
+  expect(await checkOut(ports, choice)).toBe('active');
+  expect(access()).toMatchObject({ status: 'active', plan: 'yearly' });
+  expect(await billing.restore()).toEqual({ status: 'nothing_to_restore' });
+});
+
+test('Restore does not deny a subscription that it could not ask the server about', async () => {
+  phone.device.network.set(false);
+  await expect(checkOut(ports, 'restore')).rejects.toThrow('Sealbook can’t be reached');
 });
 
 test('the store remembers a purchase for its buyer’s second phone, and for nobody else', async () => {

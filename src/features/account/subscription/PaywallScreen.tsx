@@ -1,12 +1,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { Access } from '@/core/account/subscription/access';
+import { needsPurchase, PENDING_PURCHASE, type Access } from '@/core/account/subscription/access';
 import { checkOut } from '@/core/account/subscription/checkout';
 import { describeAccess } from '@/core/account/subscription/describe-access';
 import { explain } from '@/core/errors';
 import type { PlanName } from '@/core/formats/wire/subscription';
-import { formatDate } from '@/core/model/display';
+import { formatCount, formatDate } from '@/core/model/display';
 import { toIsoDate } from '@/core/rules/typing/date';
 import {
   Banner,
@@ -25,6 +25,7 @@ import {
 } from '@/design';
 import { goBack } from '@/navigation/go-back';
 import { useWhileHere } from '@/navigation/useWhileHere';
+import { useDeviceValue } from '@/providers/journal';
 
 import { PlanCard } from './PlanCard';
 import { useAccess, useSubscriptionPorts, useSubscriptionRefresh } from './useSubscription';
@@ -40,17 +41,20 @@ export function PaywallScreen() {
   const leave = useWhileHere(goBack);
   const checkout = useMutation({
     mutationFn: (choice: PlanName | 'restore') => checkOut(ports, choice),
-    onSuccess() {
+    onSuccess(outcome) {
+      if (outcome === 'pending') return;
       toast('Your subscription is active');
       leave();
     },
   });
 
-  const selling = access?.status !== 'active' || access.endingSoon;
+  const unclaimed = !!useDeviceValue(PENDING_PURCHASE) && !checkout.isPending;
+  const pending = needsPurchase(access) && unclaimed;
+  const selling = needsPurchase(access) && !pending;
   const chosen = picked ?? plans.data?.[0]?.name;
   const restoring = checkout.variables === 'restore';
 
-  const footer = chosen ? (
+  const buying = chosen && selling && (
     <>
       {checkout.isError && <Banner tone="warning" message={explain(checkout.error)} />}
       <ButtonRow>
@@ -70,11 +74,12 @@ export function PaywallScreen() {
         />
       </ButtonRow>
     </>
-  ) : (
+  );
+  const checking = (
     <>
       {refresh.isError && <Banner tone="warning" message={explain(refresh.error)} />}
       <Button
-        label="Check my subscription"
+        label={pending ? 'Try again' : 'Check my subscription'}
         variant="tinted"
         busy={refresh.isFetching}
         onPress={() => void refresh.refetch()}
@@ -117,14 +122,16 @@ export function PaywallScreen() {
           ))}
         </Row>
         <Text variant="supporting" ink="secondary" centered>
-          Renews until you cancel it in your app store.
+          {access?.status === 'trial' &&
+            `Your plan starts today, and the ${formatCount(access.daysLeft, 'day')} left in your trial won’t be added to it. `}
+          It renews until you change or cancel it in your app store.
         </Text>
       </Column>
     );
   }
 
   return (
-    <Screen title="Subscription" onBack={goBack} narrow footer={selling && plans.isSuccess && footer}>
+    <Screen title="Subscription" onBack={goBack} narrow footer={buying || ((pending || (selling && plans.isSuccess)) && checking)}>
       <Column align="center" gap="sm">
         <SealMark />
         <Text level={2} variant="hero" centered>
@@ -136,8 +143,25 @@ export function PaywallScreen() {
           </Text>
         )}
       </Column>
+      {pending && (
+        <>
+          <Banner
+            icon="time-outline"
+            title="Your purchase is pending"
+            message="The store has it, so there is no need to buy again. This phone keeps trying to tell Sealbook, and your plan works as soon as it gets through."
+          />
+          <SupportRows />
+        </>
+      )}
       {selling && offer()}
       <ListGroup>
+        {access?.status === 'active' && access.plan && (
+          <ListRow
+            icon="card-outline"
+            label={`Your plan is ${access.plan}`}
+            detail="Change or cancel it under Subscriptions in the app store where you bought it. If support set it up, ask them."
+          />
+        )}
         <ListRow
           icon="infinite"
           label="With a subscription"

@@ -1,12 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { accessOf, KNOWN_SUBSCRIPTION, type Access } from '@/core/account/subscription/access';
+import { accessOf, KNOWN_SUBSCRIPTION, PENDING_PURCHASE, type Access } from '@/core/account/subscription/access';
 import { refreshSubscription, type SubscriptionPorts } from '@/core/account/subscription/refresh';
 import { useSession } from '@/providers/account';
 import { useDeviceValue, useJournal, useSyncStatus } from '@/providers/journal';
 import { usePhone } from '@/providers/services';
 import { useNow } from '@/providers/useNow';
+
+const RETRY_PENDING_MS = 30_000;
 
 export function useSubscriptionPorts(): SubscriptionPorts {
   const { billing, clock } = usePhone();
@@ -20,7 +22,7 @@ export function useAccess(): Access | undefined {
   return known && accessOf(known, now);
 }
 
-/** Asks the server on mounting, and whenever the app or the network comes back. */
+/** Asks the server on mounting, whenever the app or the network comes back, and while a purchase is pending. */
 export function useSubscriptionRefresh() {
   const ports = useSubscriptionPorts();
   const { lifecycle } = usePhone();
@@ -29,6 +31,7 @@ export function useSubscriptionRefresh() {
     queryKey: ['subscription'],
     queryFn: () => refreshSubscription(ports),
     enabled: online,
+    refetchInterval: !!useDeviceValue(PENDING_PURCHASE) && RETRY_PENDING_MS,
   });
   const { refetch } = refresh;
   useEffect(

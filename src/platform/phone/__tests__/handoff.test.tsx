@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { handoff } from '../handoff';
 import { coded, native } from './native-sides';
@@ -66,6 +66,12 @@ describe('a mail', () => {
     Linking.openURL.mockRejectedValueOnce(coded('EUNSPECIFIED'));
     expect(await mail()).toBe(false);
   });
+});
+
+test('directions carry the whole address, whatever signs it has', async () => {
+  expect(await handoff.directions('5 Oak St #2 & Main')).toBe(true);
+  const start = { ios: 'https://maps.apple.com/?daddr=', android: 'geo:0,0?q=' }[Platform.OS];
+  expect(Linking.openURL).toHaveBeenCalledWith(`${start}5%20Oak%20St%20%232%20%26%20Main`);
 });
 
 test('clearing the clipboard never fails', async () => {
