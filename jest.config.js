@@ -1,5 +1,8 @@
 const { availableParallelism } = require('node:os');
 
+// Jest's resolver cannot read this package's `exports`.
+const chrono = { '^chrono-node/en$': require.resolve('chrono-node/en') };
+
 const node = {
   displayName: 'node',
   testEnvironment: 'node',
@@ -7,7 +10,7 @@ const node = {
   transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   // These two come only as ES modules, and cborg names no entry for `require`.
   transformIgnorePatterns: ['/node_modules/(?!mrz/|cborg/)'],
-  moduleNameMapper: { '^cborg$': '<rootDir>/node_modules/cborg/cborg.js' },
+  moduleNameMapper: { ...chrono, '^cborg$': '<rootDir>/node_modules/cborg/cborg.js' },
   // Hashing reads it constantly, and a global is slow to reach through Jest's sandbox.
   sandboxInjectedGlobals: ['Math'],
 };
@@ -22,6 +25,7 @@ const phone = (platform) => ({
   moduleNameMapper: {
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    ...chrono,
   },
   transformIgnorePatterns: [
     '/node_modules/(?!@?react-native|@?expo|standard-navigation|@shopify/flash-list|uuid/|mrz/)',

@@ -1,19 +1,16 @@
-import { readFileSync } from 'node:fs';
-
 import type { Page } from '@playwright/test';
-import { parse } from 'papaparse';
 
-import { button, choose, field, tap } from './support/controls';
+import { exportedCsv, figure } from './support/business';
+import { button, field, pick, tap } from './support/controls';
 import { checkScreen, expect, test } from './support/fixtures';
+import { searchFor } from './support/journal';
 
 // Far from where the acts below were done.
 test.use({ timezoneId: 'Pacific/Guam' });
 const GUAM_OFFSET_MINUTES = 600;
 
-const figure = (phone: Page, label: string) => phone.getByTestId('figure').filter({ hasText: label });
-
 async function chooseDates(phone: Page, from: string, to: string) {
-  await choose(phone, 'Custom');
+  await pick(phone, 'Period', 'Custom');
   await field(phone, 'From').fill(from);
   await field(phone, 'To').fill(to);
   await tap(phone, 'Apply');
@@ -26,14 +23,14 @@ test('acceptance 10: fees of $25 and $150 total $175.00 for their month', async 
   const phone = await openPhone();
 
   await phone.getByRole('tab', { name: 'Business' }).click();
-  await choose(phone, 'This month');
+  await pick(phone, 'Period', 'This month');
   await expect(phone.getByRole('img', { name: /^Fees by day: .*\$175\.00$/ })).toBeVisible();
   await expect(figure(phone, 'Total fees')).toContainText('$175.00');
   await expect(figure(phone, 'Miles')).toContainText('12.4');
   await expect(figure(phone, 'Stamps')).toContainText('11');
   await checkScreen(phone, 'business');
 
-  await choose(phone, 'Last year');
+  await pick(phone, 'Period', 'Last year');
   await expect(phone.getByText('No entries in this period')).toBeVisible();
   await expect(button(phone, 'Export CSV')).toBeHidden();
   await checkScreen(phone, 'business empty');
@@ -53,10 +50,11 @@ test('at tax time, a mistyped fee is found by its month and corrected, and the C
   ] as const;
   for (const [at, lastName, amounts] of acts) {
     notary.device.clock.set(`${at}-08:00`, -480);
-    await notary.record({ signers: [{ lastName }], amounts, place: 'Café Peña' });
+    await notary.record({ signers: [{ lastName }], amounts, place: 'Café Peña, Davis, CA' });
   }
   notary.device.clock.set();
   const phone = await openPhone();
+  await searchFor(phone, 'Midnight');
   await phone.getByRole('tab', { name: 'Business' }).click();
   await chooseDates(phone, '', 'Dec 31, 2026');
   await expect(figure(phone, 'Total fees')).toContainText('$241.50');
@@ -88,18 +86,11 @@ test('at tax time, a mistyped fee is found by its month and corrected, and the C
   await expect(button(phone, /Your rate for 2023/)).toContainText('$13.10');
   await expect(phone.getByText('$27.95')).toBeVisible();
 
-  const downloading = phone.waitForEvent('download');
-  await tap(phone, 'Export CSV');
-  await tap(phone, 'Share');
-  const download = await downloading;
+  const { name, rows } = await exportedCsv(phone);
   await checkScreen(phone, 'Export CSV');
-  const { data: rows } = parse(readFileSync(await download.path(), 'utf8'), {
-    header: true,
-    skipEmptyLines: true,
-  });
-  expect(download.suggestedFilename()).toBe('sealbook-business-to-2026-12-31.csv');
+  expect(name).toBe('sealbook-business-to-2026-12-31.csv');
   expect(rows).toMatchObject([
-    { Date: '2023-05-04', 'Total fees': '15.00', 'Mileage deduction': '13.10', Place: 'Café Peña' },
+    { Date: '2023-05-04', 'Total fees': '15.00', 'Mileage deduction': '13.10', Town: 'Davis, CA' },
     { Date: '2026-06-30', 'Total fees': '55.00', 'Mileage deduction': '7.25' },
     { Date: '2026-12-31', 'Total fees': '36.50', 'Mileage deduction': '7.60' },
   ]);

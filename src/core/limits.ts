@@ -11,6 +11,8 @@ export const LIMITS = {
   fieldCharacters: 200,
   noteCharacters: 10_000,
   feeCents: 100_000,
+  /** A payment, a later charge or an expense. */
+  businessCents: 10_000_000,
   mileageTenths: 99_999,
   stamps: 99,
   pages: 9_999,

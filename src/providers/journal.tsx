@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { createContext, useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { createContext, use, useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import type { DeviceValue, Journal, SyncStatus } from '@/core/model/journal';
@@ -34,6 +34,9 @@ export function JournalProvider({ journal, children }: { journal: Journal; child
 
 export const useSource = (): JournalSource => useProvided(SourceContext, 'an open journal');
 export const useJournal = (): Journal => useProvided(JournalContext, 'a journal on this phone');
+
+/** Null in the viewer, which changes nothing. */
+export const useJournalIfPhone = (): Journal | null => use(JournalContext);
 
 export function useSetting<Name extends SettingName>(name: Name): Settings[Name] | undefined {
   return useStore(useJournal().settings, (settings) => settings[name]);

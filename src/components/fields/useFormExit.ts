@@ -8,10 +8,18 @@ import { useWhileHere } from '@/navigation/useWhileHere';
 import { useDiscardQuestion } from './useDiscardQuestion';
 
 /** Leaves a form's screen once it is saved. Until then, every way of leaving with changes asks first. */
-export function useFormExit({ changed, saved }: { changed: boolean; saved: boolean }): void {
+export function useFormExit({
+  changed,
+  saved,
+  onward = goBack,
+}: {
+  changed: boolean;
+  saved: boolean;
+  onward?(): void;
+}): void {
   const navigation = useNavigation();
   const mayDiscard = useDiscardQuestion();
-  const leave = useWhileHere(goBack);
+  const leave = useWhileHere(onward);
   usePreventRemove(changed && !saved, async ({ data }) => {
     if (await mayDiscard()) navigation.dispatch(data.action);
   });

@@ -15,6 +15,7 @@ import { rereadRecords } from '../store/entries/reread';
 import { submitCorrection, submitEntry } from '../store/entries/submit';
 import { itemsOf } from '../store/items';
 import { deleteOrphanImages } from '../store/items/attachments';
+import { jobsOf } from '../store/jobs';
 import { readLedger, readUnsynced } from '../store/ledger/read-ledger';
 import { readServerState } from '../store/ledger/server-state';
 import { readSuperseded } from '../store/ledger/superseded';
@@ -109,6 +110,7 @@ async function journalIn(
     notaryId: parts.notaryId,
     sync,
     items: itemsOf(store, sync.soon),
+    jobs: jobsOf(store),
     drafts: draftsOf(store, sync, () => announce('drafts')),
     device,
     settings: settings.values,

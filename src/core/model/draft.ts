@@ -1,3 +1,4 @@
+import type { JobTerms } from './business';
 import type { ImageRef, Occasion, Person } from './entry';
 import type { ValueKey } from './fields/keys';
 import type { ActType, DocumentKind, IdMethod, IdType, Mode, Role } from './vocabulary';
@@ -82,6 +83,8 @@ export interface Draft {
   /** The draft that it was set apart from, when two phones' changes could not be combined. */
   versionOf?: string;
   appointmentAt?: string;
+  /** Who pays. Submit makes it an item beside the entry. */
+  job?: JobTerms;
   /** Absent: in person. */
   mode?: Mode;
   /** When a remote act took place, if it is entered after the session. */

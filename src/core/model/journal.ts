@@ -4,6 +4,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Draft } from './draft';
 import type { Amounts, CorrectionContent, EntryContent, ImageRef } from './entry';
 import type { Items } from './items';
+import type { JobReader } from './jobs';
 import type { SettingName, Settings } from './settings';
 import type { DateRange, JournalEntry, JournalSource } from './source';
 import type { Unread } from '../formats/records/decode';
@@ -68,6 +69,7 @@ export type JournalTopic = 'entries' | 'drafts' | 'items';
 /** The notary's journal on their phone. */
 export interface Journal extends JournalSource {
   items: Items;
+  jobs: JobReader;
   drafts: {
     /** Soonest appointment first, then those with none, last changed first. */
     list(): Promise<Draft[]>;

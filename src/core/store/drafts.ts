@@ -7,6 +7,7 @@ import { readValue, readValues } from './items/rows';
 import type { Store } from './store';
 import { apartFrom } from '../formats/encryption/images';
 import type { ImageRef } from '../formats/values';
+import { JOB } from '../model/business';
 import { DRAFT, upgradeDraft, type Draft } from '../model/draft';
 import { imagesIn, withChanges } from '../model/items/values';
 import type { Journal } from '../model/journal';
@@ -27,15 +28,23 @@ export async function entryInPlaceOfDraft(tables: Tables, id: string) {
   return entry && !(await findDraft(tables, id)) ? entry : undefined;
 }
 
-/** Its images go too, except those that the entry takes over. */
+/** Its images go too, except those that the entry takes over. Its job lives on under its id. */
 export async function replaceDraft(
   store: Store,
   tables: Tables,
   id: string,
-  entry: { ref: number; images: ImageRef[] },
+  entry: { ref: number; localDate: string; images: ImageRef[] },
 ): Promise<void> {
   await keepForEntry(tables, entry.images);
-  await changeItems(store, tables, [{ kind: DRAFT, id, revise: () => null, followsRef: entry.ref }]);
+  const changes: Change[] = [{ kind: DRAFT, id, revise: () => null, followsRef: entry.ref }];
+  const terms = (await findDraft(tables, id))?.job;
+  if (terms)
+    changes.push({
+      kind: JOB.name,
+      id,
+      revise: (job) => ({ id, date: entry.localDate, ...(job as object), ...terms }),
+    });
+  await changeItems(store, tables, changes);
 }
 
 interface DraftSync {

@@ -9,6 +9,7 @@ import { businessCsv } from '../output/business-csv';
 import { preparePrintout } from '../output/print';
 import { checkJournal } from '../output/verify/check-journal';
 import { Fault } from '../output/verify/verify-ledger';
+import { booksFrom } from '../rules/business/books';
 
 const { newPhone, server } = openOffice(startScratchServer);
 
@@ -47,7 +48,9 @@ async function printed(phone, source, request) {
 
 async function spreadsheet(source) {
   let text = '';
-  await businessCsv(source, {}, {}).produce(async (chunk) => void (text += fromUtf8(chunk)));
+  await businessCsv(source.jobs ? source : booksFrom(source, source.items), {}).produce(
+    async (chunk) => void (text += fromUtf8(chunk)),
+  );
   return text;
 }
 

@@ -18,6 +18,7 @@ import { SourceProvider, useSource } from '@/providers/journal';
 import { signOut, useViewerSession } from './session-store';
 
 const LINKS = [
+  { label: 'Business', icon: 'bar-chart-outline', onPress: () => router.navigate('/business') },
   { label: 'Check journal', icon: 'shield-checkmark-outline', onPress: () => router.navigate('/check') },
   { label: 'Export archive', icon: 'archive-outline', onPress: () => router.navigate('/archive') },
   { label: 'Sign out', icon: 'log-out-outline', onPress: () => signOut() },

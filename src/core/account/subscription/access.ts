@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import * as z from 'zod';
 
 import { instant } from '../../formats/values';
-import { subscription, type Subscription } from '../../formats/wire/subscription';
+import { subscription } from '../../formats/wire/subscription';
 import type { DeviceValue } from '../../model/journal';
 
 const WARNING_DAYS = 7;

@@ -5,7 +5,8 @@ import type { PlanName } from '../../formats/wire/subscription';
 
 const NOT_PURCHASED = {
   canceled: 'You canceled, and nothing was charged.',
-  nothing_to_restore: 'Neither your Sealbook account nor the store’s account on this phone has a current subscription.',
+  nothing_to_restore:
+    'Neither your Sealbook account nor the store’s account on this phone has a current subscription.',
 };
 
 const SERVER_UNASKED =
@@ -20,7 +21,8 @@ export async function checkOut(
   const restoring = choice === 'restore';
   // Another phone may have subscribed, through another store.
   const known = await refreshSubscription(ports).catch(() => undefined);
-  if (known?.status === 'active' && (restoring || !needsPurchase(accessOf(known, clock.now())))) return 'active';
+  if (known?.status === 'active' && (restoring || !needsPurchase(accessOf(known, clock.now()))))
+    return 'active';
   if (device.read(PENDING_PURCHASE)) return 'pending';
 
   const outcome = await (restoring ? billing.restore() : billing.purchase(choice));

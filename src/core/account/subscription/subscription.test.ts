@@ -88,23 +88,27 @@ test.each([
 test.each([
   ['cannot be reached', () => phone.device.network.set(false)],
   ['fails', () => jest.spyOn(ports.api, 'json').mockRejectedValue(new Error('500'))],
-])('when the server %s, a purchase stays pending, is not made again, and outlasts a relaunch', async (_, fail) => {
-  goToDay(31);
-  const purchase = jest.spyOn(billing, 'purchase');
-  // The store does not report it again, so only what the phone kept can bring it.
-  billing.getStatus = async () => ({ status: 'expired' });
-  fail();
-  for (const choice of ['yearly', 'monthly', 'restore']) expect(await checkOut(ports, choice)).toBe('pending');
-  expect(purchase).toHaveBeenCalledTimes(1);
+])(
+  'when the server %s, a purchase stays pending, is not made again, and outlasts a relaunch',
+  async (_, fail) => {
+    goToDay(31);
+    const purchase = jest.spyOn(billing, 'purchase');
+    // The store does not report it again, so only what the phone kept can bring it.
+    billing.getStatus = async () => ({ status: 'expired' });
+    fail();
+    for (const choice of ['yearly', 'monthly', 'restore'])
+      expect(await checkOut(ports, choice)).toBe('pending');
+    expect(purchase).toHaveBeenCalledTimes(1);
 
-  jest.restoreAllMocks();
-  phone.device.network.set(true);
-  await phone.relaunch();
-  const { api, journal } = phone.session;
-  const refreshed = await refreshSubscription({ ...ports, api, device: journal.device });
-  expect(refreshed).toMatchObject({ status: 'active', plan: 'yearly' });
-  expect(journal.device.read(PENDING_PURCHASE)).toBeUndefined();
-});
+    jest.restoreAllMocks();
+    phone.device.network.set(true);
+    await phone.relaunch();
+    const { api, journal } = phone.session;
+    const refreshed = await refreshSubscription({ ...ports, api, device: journal.device });
+    expect(refreshed).toMatchObject({ status: 'active', plan: 'yearly' });
+    expect(journal.device.read(PENDING_PURCHASE)).toBeUndefined();
+  },
+);
 
 test('a purchase that the server refuses is explained, and does not stay pending', async () => {
   billing.purchase = async () => ({ status: 'purchased', proof: 'not the store’s' });

@@ -1,11 +1,10 @@
-import { parse } from 'papaparse';
-
+import { readCsv } from './__tests__/reading';
 import { deductionLines } from './deduction';
 import { rangeOf } from './periods';
 import { allFeesCents, NO_TOTALS, totalOf } from './totals';
 import { nodeDevice } from '../../../../dev/node/devices';
 import { journalOn } from '../../../../dev/node/journal';
-import { sampleEntry } from '../../../../dev/samples/entries';
+import { SAMPLE_COMMISSION, sampleEntry } from '../../../../dev/samples/entries';
 import { seededRandom } from '../../../../dev/samples/random';
 import { today } from '../../model/display';
 import { businessCsv } from '../../output/business-csv';
@@ -36,12 +35,7 @@ async function submit(amounts, options = {}) {
 
 const totals = async (range = {}) => totalOf(await journal.dayTotals(range));
 
-async function exported(range = {}, ownRates = {}) {
-  const chunks = [];
-  await businessCsv(journal, range, ownRates).produce(async (chunk) => void chunks.push(chunk));
-  const text = Buffer.concat(chunks).toString();
-  return { text, rows: parse(text, { header: true, skipEmptyLines: true }).data };
-}
+const exported = (range = {}) => readCsv(businessCsv(journal, range));
 
 test('11:30 pm on December 31 stays in that year, wherever it is viewed', async () => {
   device.clock.set('2026-12-31T23:30:00-08:00', -480);
@@ -117,7 +111,8 @@ test('each column of the CSV adds up to the figure on the screen', async () => {
   // Longer than a page, and over three IRS rates, one of the notary's own and a year with none.
   const range = { from: '2025-10-15', to: '2028-01-26' };
   const ownRates = { 2027: 775 };
-  const { rows } = await exported(range, ownRates);
+  await journal.saveSetting('profile', { commission: SAMPLE_COMMISSION, mileageRates: ownRates });
+  const { rows } = await exported(range);
   const sum = (column) => rows.reduce((total, row) => total + Number(row[column].replace('.', '')), 0);
   const screen = await totals(range);
   const lines = deductionLines(await journal.dayTotals(range), ownRates);
@@ -164,9 +159,8 @@ test('the CSV says nothing of a signer, their ID or their documents', async () =
     expect(text).not.toContain(secret);
 });
 
-test('what the notary typed reaches the CSV as text', async () => {
-  await submit({}, { label: '=HYPERLINK("x")', place: 'Café Peña, "upstairs"' });
-  expect((await exported()).rows).toMatchObject([
-    { Label: `'=HYPERLINK("x")`, Place: 'Café Peña, "upstairs"' },
-  ]);
+test('of a place, only its town reaches the CSV, and as text', async () => {
+  for (const place of ['1 Oak St, Peña Blanca, NM 87041', '1 Oak St, =SUM(A), CA', 'Ana’s house'])
+    await submit({}, { place });
+  expect((await exported()).rows.map(({ Town }) => Town)).toEqual(['Peña Blanca, NM', "'=SUM(A), CA", '']);
 });

@@ -20,7 +20,10 @@ export type Period = keyof typeof PERIODS;
 export const yearOf = (isoDate: string): string => isoDate.slice(0, 4);
 export const monthOf = (isoDate: string): string => isoDate.slice(0, 7);
 
-const wholeYear = (year: number) => ({ from: `${year}-01-01`, to: `${year}-12-31` });
+export const wholeYear = (year: number): Required<DateRange> => ({
+  from: `${year}-01-01`,
+  to: `${year}-12-31`,
+});
 
 /** The days of a month, such as 2027-01, that lie within a range. */
 export function daysOfMonth(month: string, { from, to }: DateRange = {}): Required<DateRange> {

@@ -156,6 +156,7 @@ export const isBlankPerson = (person: DraftPerson): boolean =>
 export const isBlank = (draft: Draft): boolean =>
   !hasText(draft) &&
   !draft.appointmentAt &&
+  !draft.job &&
   !draft.late &&
   draft.documents.length === 0 &&
   draft.people.every(isBlankPerson);

@@ -55,14 +55,20 @@ const countParser = (unit: RegExp, most: number) =>
     tooLarge: `The most is ${formatNumber(most)}.`,
   });
 
-const parseDollars = quantityParser({
-  unit: /^(usd|us ?\$|\$)|(usd|dollars?|\$)$/gi,
-  decimals: 2,
-  most: LIMITS.feeCents,
-  example: '25.50',
-  tooPrecise: 'Use at most two decimal places.',
-  tooLarge: `The most for one entry is ${formatMoney(LIMITS.feeCents)}.`,
-});
+const dollarsParser = (most: number, ofWhat: string) =>
+  quantityParser({
+    unit: /^(usd|us ?\$|\$)|(usd|dollars?|\$)$/gi,
+    decimals: 2,
+    most,
+    example: '25.50',
+    tooPrecise: 'Use at most two decimal places.',
+    tooLarge: `The most for one ${ofWhat} is ${formatMoney(most)}.`,
+  });
+
+const parseDollars = dollarsParser(LIMITS.feeCents, 'entry');
+
+/** A payment or an expense, to cents. */
+export const parseBusinessMoney = dollarsParser(LIMITS.businessCents, 'amount');
 
 const NO_CHARGE =
   /^(0+ )?(n ?c|no (charge|chg|fee|cost)|(fee )?waived?|none|nil|zero|free( of charge)?|comp(ed|limentary)?|courtesy|pro bono|gratis|sin (cargo|costo))$/;

@@ -67,6 +67,9 @@ export const entries = sqliteTable(
 /** Drafts that became more than one entry, until the notary chooses to keep them all. */
 export const twinDrafts = sqliteTable('twin_drafts', { draftId: text().primaryKey() });
 
+/** Jobs that may be owed or overpaid, so that Owed reads no others. */
+export const unsettledJobs = sqliteTable('unsettled_jobs', { id: text().primaryKey() });
+
 export const corrections = sqliteTable(
   'corrections',
   { ref: integer().primaryKey(), entryRef: integer().notNull() },

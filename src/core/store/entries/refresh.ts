@@ -5,6 +5,7 @@ import { countedFor } from '../../model/days';
 import { isUnread, type AnyEntry } from '../../model/unread';
 import { among, type Tables } from '../database/database';
 import { entries } from '../database/schema';
+import { noteJobs } from '../jobs/unsettled';
 import { addToIndex } from '../search/word-index';
 
 const DERIVED = ['summary', 'localDate', 'otherDates', 'words', 'draftId', 'standing'];
@@ -42,5 +43,9 @@ export async function refreshEntries(tables: Tables, entryRefs: number[]): Promi
   );
   await addToDays(tables, counted);
   await addToIndex(tables, changes);
+  await noteJobs(
+    tables,
+    whole.flatMap((entry) => (isUnread(entry) ? [] : entry.record.draftId)),
+  );
   return whole;
 }

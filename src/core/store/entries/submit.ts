@@ -91,7 +91,7 @@ export async function submitEntry(store: Store, tables: Tables, content: EntryCo
   }
 
   const ref = await lock(tables, entry, seq);
-  await replaceDraft(store, tables, content.id, { ref, images });
+  await replaceDraft(store, tables, content.id, { ref, localDate, images });
   return ref;
 }
 

@@ -1,13 +1,15 @@
 import type { Twins } from '../../model/journal';
 import type { Tables } from '../database/database';
+import { noteJobs } from '../jobs/unsettled';
 
 /** Notes each entry from `firstRef` on that was made from the same draft as an earlier one. */
 export async function noteTwins(tables: Tables, firstRef: number): Promise<void> {
-  await tables.selectRows(
-    `insert or ignore into twin_drafts select draftId from entries as later where ref >= ?
-       and exists (select 1 from entries where draftId = later.draftId and ref < later.ref)`,
+  const noted = await tables.selectRows<[string]>(
+    `insert or replace into twin_drafts select draftId from entries as later where ref >= ?
+       and exists (select 1 from entries where draftId = later.draftId and ref < later.ref) returning draftId`,
     [firstRef],
   );
+  await noteJobs(tables, noted.flat());
 }
 
 export async function readTwins(tables: Tables): Promise<Twins[]> {

@@ -6,6 +6,7 @@ import type { ItemName } from '../../formats/wire/items';
 import { NEVER_SAVED } from '../../model/items/versioned';
 import type { Tables } from '../database/database';
 import { items } from '../database/schema';
+import { noteJobsOfItems } from '../jobs/unsettled';
 
 export type Row = Omit<typeof items.$inferSelect, 'turn'> & { turn?: number };
 
@@ -76,4 +77,8 @@ export async function replaceCopies(tables: Tables, changes: [Row, Versioned][])
     })),
   );
   await replaceAttachments(tables, changes);
+  await noteJobsOfItems(
+    tables,
+    changes.map(([row]) => row),
+  );
 }

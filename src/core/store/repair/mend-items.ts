@@ -4,10 +4,12 @@ import { imagesIn } from '../../model/items/values';
 import type { Tables } from '../database/database';
 import { attachments, items } from '../database/schema';
 import { forgetServerItems } from '../items/unsynced';
+import { noteEveryJob } from '../jobs/unsettled';
 import { saveServerState } from '../ledger/server-state';
 
 /** Has sync fetch again whatever items and images the `damaged` tables lost. */
 export async function mendItems(tables: Tables, damaged: string[]): Promise<void> {
+  await noteEveryJob(tables);
   // Without its mark, this phone could not tell that the server has been restored from a backup meanwhile.
   if (damaged.includes('items') || damaged.includes('server')) await forgetServerItems(tables);
   if (!damaged.includes('images') && !damaged.includes('attachments')) return;

@@ -5,7 +5,7 @@ const ROWS_PER_STEP = 50;
 /** Beyond any rowid, either way: the outbox's can be negative. */
 const ROWID_BOUND = 2 ** 40;
 /** Made again from the records. */
-const DERIVED = ['days', 'terms', 'blocks', 'unread'];
+const DERIVED = ['days', 'terms', 'blocks', 'unread', 'unsettled_jobs'];
 
 /** Resolves to undefined where damage is in the way. */
 export type Attempt = (sql: string, parameters?: SqlValue[]) => Promise<SqlValue[][] | undefined>;

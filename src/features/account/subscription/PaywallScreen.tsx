@@ -131,7 +131,12 @@ export function PaywallScreen() {
   }
 
   return (
-    <Screen title="Subscription" onBack={goBack} narrow footer={buying || ((pending || (selling && plans.isSuccess)) && checking)}>
+    <Screen
+      title="Subscription"
+      onBack={goBack}
+      narrow
+      footer={buying || ((pending || (selling && plans.isSuccess)) && checking)}
+    >
       <Column align="center" gap="sm">
         <SealMark />
         <Text level={2} variant="hero" centered>

@@ -1,7 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { accessOf, KNOWN_SUBSCRIPTION, PENDING_PURCHASE, type Access } from '@/core/account/subscription/access';
+import {
+  accessOf,
+  KNOWN_SUBSCRIPTION,
+  PENDING_PURCHASE,
+  type Access,
+} from '@/core/account/subscription/access';
 import { refreshSubscription, type SubscriptionPorts } from '@/core/account/subscription/refresh';
 import { useSession } from '@/providers/account';
 import { useDeviceValue, useJournal, useSyncStatus } from '@/providers/journal';

@@ -16,6 +16,7 @@ import { ActList } from './ActList';
 import { AfterFirstFrame } from './AfterFirstFrame';
 import { CorrectionList } from './CorrectionList';
 import { EntryNotices } from './EntryNotices';
+import { JobLink } from './JobLink';
 import { PersonGroup } from './PersonGroup';
 import { Detail, FactRows, TextRow } from './rows';
 import { SyncPill } from '../list/SyncPill';
@@ -76,6 +77,8 @@ export function EntryBody({ entry }: { entry: JournalEntry }) {
             </ListGroup>
           </Section>
         )}
+
+        <JobLink id={record.draftId} />
 
         <Section title="Details">
           <ListGroup>

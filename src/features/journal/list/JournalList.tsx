@@ -20,6 +20,7 @@ import { useToday } from '@/providers/useNow';
 import { EntryRow } from './EntryRow';
 import { isFiltered, JournalSearch, type JournalSearchProps } from './JournalSearch';
 import { useEntrySummaries } from './useEntrySummaries';
+import { useJobMatches } from './useJobMatches';
 import { useEarlierMatches } from '../imports/useEarlierMatches';
 
 /** A new entry belongs in view at the top, not hidden above it. */
@@ -54,6 +55,7 @@ export function JournalList({
   const filter = { ...search.filter, text: useDeferredValue(search.filter.text?.trim()) || undefined };
   const sought = JSON.stringify(filter);
   const { entries, loadMore, dropFarPages } = useEntrySummaries(filter);
+  const jobs = useJobMatches(filter.text);
   const earlier = useEarlierMatches(isFiltered(filter) ? filter : undefined);
   const paddingBottom = useBottomClearance();
   const hidden = useIsCollapsed();
@@ -102,6 +104,7 @@ export function JournalList({
     if (entries.data?.length)
       return entries.hasNextPage ? <ActivityIndicator aria-label="Loading more entries" /> : earlier.rows;
     if (earlier.rows) return earlier.rows;
+    if (jobs) return null;
     if (entries.isPending || entries.isPlaceholderData || earlier.searching) return <Skeleton />;
     if (!isFiltered(filter)) return empty;
     return (
@@ -129,6 +132,7 @@ export function JournalList({
           ListHeaderComponent={
             <View style={styles.gutter}>
               {header}
+              {jobs}
               {earlier.books}
             </View>
           }

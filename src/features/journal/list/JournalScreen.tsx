@@ -1,5 +1,5 @@
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
 import type { EntryFilter } from '@/core/model/source';
@@ -23,13 +23,20 @@ export function JournalScreen() {
   const { sync } = useJournal();
   const newEntry = useNewEntry();
   const restoring = useRestoring();
-  const { range = {} } = parseDateRange(useLocalSearchParams<{ from?: string; to?: string }>());
+  const { only, ...dates } = useLocalSearchParams<{ from?: string; to?: string; only?: 'dates' }>();
+  const { range = {} } = parseDateRange(dates);
   // In a browser the navigator hides a screen that another one covers. On a phone it stays laid out.
   const covered = !useIsFocused() && Platform.OS === 'web';
   const [search, setSearch] = useState<EntryFilter>({});
   const filter = { ...search, ...range };
   const [printing, setPrinting] = useState(false);
   const [refreshing, setRefreshing] = useState(false);
+
+  // A month that was tapped in Business shows all of its entries.
+  if (only && Object.keys(search).length > 0) setSearch({});
+  useEffect(() => {
+    if (only) router.setParams({ only: undefined });
+  }, [only]);
 
   function setFilter({ from, to, ...others }: EntryFilter) {
     setSearch(others);

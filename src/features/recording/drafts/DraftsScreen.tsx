@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { FlatList } from 'react-native';
 
 import { explain } from '@/core/errors';
@@ -8,7 +8,8 @@ import type { Draft } from '@/core/model/draft';
 import { formatAppointment } from '@/core/rules/draft/appointment';
 import { isSigned } from '@/core/rules/draft/signer-mode';
 import { formatDay, inGroups } from '@/core/rules/listing';
-import { EmptyState, FailedState, GroupSlice, Screen, Skeleton, useBottomClearance } from '@/design';
+import { Button, EmptyState, FailedState, GroupSlice, Screen, Skeleton, useBottomClearance } from '@/design';
+import { useRecordingGate } from '@/features/account/subscription/useRecordingGate';
 import { useNewEntry } from '@/features/journal/useNewEntry';
 import { openEditor } from '@/navigation/open-editor';
 import { useJournal } from '@/providers/journal';
@@ -32,6 +33,11 @@ export function DraftsScreen() {
     subscribed: useIsFocused(),
   });
 
+  const mayRecord = useRecordingGate();
+  const paste = (
+    <Button label="Paste an order" variant="text" onPress={() => mayRecord() && router.navigate('/paste')} />
+  );
+
   const offsetAt = (at: string) => clock.utcOffsetMinutes(new Date(at));
   function headingOf(draft: Draft) {
     const at = draft.appointmentAt;
@@ -46,7 +52,7 @@ export function DraftsScreen() {
   if (drafts.isSuccess && drafts.data.length > 0) {
     const signedFirst = [...drafts.data.filter(isSigned), ...drafts.data.filter((draft) => !isSigned(draft))];
     return (
-      <Screen title="Drafts" scrolls={false}>
+      <Screen title="Drafts" actions={paste} scrolls={false}>
         <FlatList
           data={inGroups(signedFirst, headingOf)}
           keyExtractor={({ item }) => item.id}
@@ -66,7 +72,7 @@ export function DraftsScreen() {
     );
   }
   return (
-    <Screen title="Drafts">
+    <Screen title="Drafts" actions={paste}>
       {drafts.isPending && <Skeleton />}
       {drafts.isError && (
         <FailedState

@@ -1,4 +1,5 @@
 import { DetailsSheet } from './details/DetailsSheet';
+import { JobSheet } from './details/JobRows';
 import { WhenSheet } from './details/WhenSheet';
 import { AddDocumentsSheet } from './documents/AddDocumentsSheet';
 import { DocumentSheet } from './documents/DocumentSheet';
@@ -15,6 +16,7 @@ export function EditorLayers() {
   return (
     <>
       {sheet?.name === 'when' && <WhenSheet />}
+      {sheet?.name === 'job' && <JobSheet />}
       {sheet?.name === 'person' && (
         <PersonSheet key={sheet.id} id={sheet.id} cameraDenied={sheet.cameraDenied} />
       )}

@@ -33,6 +33,12 @@ export function EditorMenu() {
           icon: 'people-outline',
           onPress: addSomeoneElse,
         },
+        {
+          label: 'Bill a client',
+          detail: 'For a job that is paid later',
+          icon: 'briefcase-outline',
+          onPress: () => openSheet({ name: 'job' }),
+        },
         documents > 1 && { label: 'Remove all documents', icon: 'trash-outline', onPress: removeAll },
         { label: 'Record as declined', icon: 'ban-outline', onPress: () => openSheet({ name: 'decline' }) },
       ]}

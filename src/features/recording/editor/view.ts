@@ -4,7 +4,7 @@ import type { Role } from '@/core/model/vocabulary';
 import type { Problem } from '@/core/rules/draft/problems';
 
 export type OpenSheet =
-  | { name: 'when' | 'details' | 'returning' | 'titles' | 'decline' }
+  | { name: 'when' | 'job' | 'details' | 'returning' | 'titles' | 'decline' }
   | { name: 'person'; id: string; cameraDenied?: boolean }
   | { name: 'document'; id: string }
   | { name: 'package'; id?: string };

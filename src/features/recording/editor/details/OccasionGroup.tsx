@@ -8,6 +8,7 @@ import { ListGroup, ListRow, ValueRow } from '@/design';
 import { useToday } from '@/providers/useNow';
 
 import { placeLeads, useDraft, useEditing, WHEN_KEYS } from '../editing';
+import { JobRow, ReachRow } from './JobRows';
 import { PlaceRow } from './PlaceRow';
 import { ActRow } from '../inputs/ActRow';
 import { useProblemOf } from '../inputs/useSlot';
@@ -18,6 +19,8 @@ export function OccasionGroup() {
   return (
     <ListGroup>
       <AppointmentRow />
+      <JobRow />
+      <ReachRow />
       <EntryActRow />
       <WhenRow />
       {placeLeads(template) && <PlaceRow />}

@@ -1,18 +1,19 @@
 import { useState } from 'react';
 
 import { formatMiles, formatMoney } from '@/core/model/display';
-import type { DayTotals } from '@/core/model/journal';
-import type { Profile } from '@/core/model/settings';
-import { deductionLines, type DeductionLine } from '@/core/rules/business/deduction';
+import { centsIn } from '@/core/rules/business/balance';
+import type { DeductionLine } from '@/core/rules/business/deduction';
 import { toTypedRate } from '@/core/rules/business/mileage-rates';
 import { nameOfRange, yearOf } from '@/core/rules/business/periods';
-import { Banner, Icon, ListGroup, ListRow, Row, Section, Text } from '@/design';
+import { Banner, ListGroup, Section } from '@/design';
+import { useJournalIfPhone } from '@/providers/journal';
 
 import { RateSheet } from './RateSheet';
+import { AmountRow } from '../parts';
 
-export function MileageDeduction({ days, profile }: { days: DayTotals[]; profile: Profile }) {
+export function MileageDeduction({ lines }: { lines: DeductionLine[] }) {
   const [editedYear, setEditedYear] = useState<string>();
-  const lines = deductionLines(days, profile.mileageRates);
+  const profile = useJournalIfPhone()?.settings.getState().profile;
   if (lines.length === 0) return null;
 
   const rated = lines.filter(({ rate }) => rate);
@@ -23,18 +24,18 @@ export function MileageDeduction({ days, profile }: { days: DayTotals[]; profile
       {rated.length > 0 && (
         <ListGroup>
           {rated.map((line) => (
-            <ListRow
+            <AmountRow
               key={line.from + line.to}
               label={`${formatMiles(line.mileageTenths)} mi at ${toTypedRate(line.rate ?? 0)}¢`}
               detail={`${line.official ? 'IRS rate' : 'Your rate'} for ${nameOfRange(line)}`}
-              trailing={<Amount cents={line.cents} editable={!line.official} />}
-              onPress={line.official ? undefined : editRate(line)}
+              amount={formatMoney(line.cents)}
+              onPress={profile && !line.official ? editRate(line) : undefined}
             />
           ))}
           {rated.length > 1 && (
-            <ListRow
+            <AmountRow
               label={unrated.length > 0 ? 'Total so far' : 'Total'}
-              trailing={<Amount cents={rated.reduce((sum, { cents }) => sum + cents, 0)} />}
+              amount={formatMoney(centsIn(rated))}
             />
           )}
         </ListGroup>
@@ -44,24 +45,13 @@ export function MileageDeduction({ days, profile }: { days: DayTotals[]; profile
           key={line.from}
           icon="car"
           title={`Rate needed for ${yearOf(line.from)}`}
-          message={`Sealbook doesn’t know the IRS rate for these ${formatMiles(line.mileageTenths)} miles.`}
-          action={{ label: 'Enter rate', onPress: editRate(line) }}
+          message={`Sealbook doesn’t know the IRS rate for these ${formatMiles(line.mileageTenths)} miles.${profile ? '' : ' Enter it on your phone.'}`}
+          action={profile && { label: 'Enter rate', onPress: editRate(line) }}
         />
       ))}
-      {editedYear && (
+      {editedYear && profile && (
         <RateSheet year={editedYear} profile={profile} onClose={() => setEditedYear(undefined)} />
       )}
     </Section>
-  );
-}
-
-function Amount({ cents, editable }: { cents: number; editable?: boolean }) {
-  return (
-    <Row>
-      {editable && <Icon name="pencil" ink="accent" size={16} />}
-      <Text variant="strong" tabular>
-        {formatMoney(cents)}
-      </Text>
-    </Row>
   );
 }

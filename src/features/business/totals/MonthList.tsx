@@ -5,7 +5,10 @@ import type { DayTotals } from '@/core/model/journal';
 import type { DateRange } from '@/core/model/source';
 import { daysOfMonth, monthOf, nameOfRange } from '@/core/rules/business/periods';
 import { allFeesCents, totalsBy, type Totals } from '@/core/rules/business/totals';
-import { Icon, ListGroup, ListRow, Row, Section, Text } from '@/design';
+import { ListGroup, Section } from '@/design';
+import { useJournalIfPhone } from '@/providers/journal';
+
+import { AmountRow } from '../parts';
 
 const unbroken = (text: string) => text.replace(' ', '\u00A0');
 
@@ -20,23 +23,25 @@ const detailOf = ({ entries, mileageTenths, stampCount }: Totals) =>
 
 /** Newest first. A month opens its entries in the Journal. */
 export function MonthList({ days, range }: { days: DayTotals[]; range: DateRange }) {
+  const onPhone = !!useJournalIfPhone();
   return (
     <Section title="Months">
       <ListGroup>
         {[...totalsBy(days, monthOf)].reverse().map(([month, totals]) => (
-          <ListRow
+          <AmountRow
             key={month}
             label={nameOfRange(daysOfMonth(month))}
             detail={detailOf(totals)}
-            trailing={
-              <Row gap="xs">
-                <Text variant="strong" tabular>
-                  {formatMoney(allFeesCents(totals))}
-                </Text>
-                <Icon name="chevron-forward" size={16} />
-              </Row>
+            amount={formatMoney(allFeesCents(totals))}
+            onPress={
+              onPhone
+                ? () =>
+                    router.navigate({
+                      pathname: '/',
+                      params: { ...daysOfMonth(month, range), only: 'dates' },
+                    })
+                : undefined
             }
-            onPress={() => router.navigate({ pathname: '/', params: daysOfMonth(month, range) })}
           />
         ))}
       </ListGroup>

@@ -6,7 +6,7 @@ import type { DayTotals } from '@/core/model/journal';
 import type { DateRange } from '@/core/model/source';
 import { chartOf } from '@/core/rules/business/chart';
 import { allFeesCents, type Totals } from '@/core/rules/business/totals';
-import { Card, ChoiceChips, Column, Row, Section, SPACE, Text, themedStyles } from '@/design';
+import { ChoiceRow, Column, GroupRow, ListGroup, Row, Section, SPACE, Text, themedStyles } from '@/design';
 
 const PLOT_HEIGHT = 112;
 /** With more bars than this, only the first and last are named. */
@@ -35,46 +35,42 @@ export function ChartCard({ days, range }: { days: DayTotals[]; range: DateRange
 
   return (
     <Section title={title}>
-      <Card>
-        <ChoiceChips<Measure>
-          hideLabel
-          label="Chart"
-          options={MEASURE_NAMES}
-          value={measure}
-          onChange={setMeasure}
-        />
-        <Column accessible role="img" aria-label={`${title}: ${spoken || 'none'}`} gap="xs">
-          <Text variant="label" ink="secondary" tabular>
-            {peak ? `Highest: ${show(peak.amount)} (${peak.name})` : 'None in this period'}
-          </Text>
-          <Row gap="none" align="flex-end" style={styles.plot}>
-            {bars.map(({ name, amount }) => (
-              <Column key={name} fill align="center">
-                <View
-                  style={[
-                    styles.bar,
-                    amount === 0 && styles.noBar,
-                    { height: (amount / most) * PLOT_HEIGHT },
-                  ]}
-                />
-              </Column>
-            ))}
-          </Row>
-          <Row gap="none" justify="space-between">
-            {bars.length <= MOST_TICKS
-              ? bars.map(({ name, tick }) => (
-                  <Text key={name} variant="label" ink="secondary" centered style={styles.tick}>
-                    {bars.length <= MOST_TICKS / 3 ? name : tick}
-                  </Text>
-                ))
-              : [bars[0]?.name, bars.at(-1)?.name].map((name) => (
-                  <Text key={name} variant="label" ink="secondary">
-                    {name}
-                  </Text>
-                ))}
-          </Row>
-        </Column>
-      </Card>
+      <ListGroup>
+        <ChoiceRow<Measure> label="Chart" options={MEASURE_NAMES} value={measure} onChange={setMeasure} />
+        <GroupRow>
+          <Column fill accessible role="img" aria-label={`${title}: ${spoken || 'none'}`} gap="xs">
+            <Text variant="label" ink="secondary" tabular>
+              {peak ? `Highest: ${show(peak.amount)} (${peak.name})` : 'None in this period'}
+            </Text>
+            <Row gap="none" align="flex-end" style={styles.plot}>
+              {bars.map(({ name, amount }) => (
+                <Column key={name} fill align="center">
+                  <View
+                    style={[
+                      styles.bar,
+                      amount === 0 && styles.noBar,
+                      { height: (amount / most) * PLOT_HEIGHT },
+                    ]}
+                  />
+                </Column>
+              ))}
+            </Row>
+            <Row gap="none" justify="space-between">
+              {bars.length <= MOST_TICKS
+                ? bars.map(({ name, tick }) => (
+                    <Text key={name} variant="label" ink="secondary" centered style={styles.tick}>
+                      {bars.length <= MOST_TICKS / 3 ? name : tick}
+                    </Text>
+                  ))
+                : [bars[0]?.name, bars.at(-1)?.name].map((name) => (
+                    <Text key={name} variant="label" ink="secondary">
+                      {name}
+                    </Text>
+                  ))}
+            </Row>
+          </Column>
+        </GroupRow>
+      </ListGroup>
     </Section>
   );
 }

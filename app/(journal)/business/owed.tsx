@@ -1,0 +1,1 @@
+export { OwedScreen as default } from '@/features/business/jobs/OwedScreen';

@@ -1,0 +1,89 @@
+import { breather } from '../../breather';
+import { chunksOf } from '../../lists';
+import { CHARGE, JOB, jobIdOf, PAYMENT, TRIP } from '../../model/business';
+import { readItem, type Item, type ItemKind } from '../../model/items';
+import { filing, workOf, type JobFile, type JobReader } from '../../model/jobs';
+import { isUnread } from '../../model/unread';
+import { awaitsEntry, isUnsettled } from '../../rules/business/balance';
+import type { Tables } from '../database/database';
+import { findEntriesOfDrafts, readEntries } from '../entries/read-entries';
+import type { Store } from '../store';
+
+const JOBS_PER_STEP = 100;
+
+/** A backtick follows the underscore, so the range holds a job's own id and those of its parts. */
+const ITEMS_OF_JOBS = `
+  select held.kind, held.id, held.value from json_each(?) as job cross join items as held
+  on held.id >= job.value and held.id < job.value || '\`' where held.value is not null`;
+
+/** `unread` has the jobs with a part that only a newer app can read. */
+async function readFiles(tables: Tables, ids: string[]) {
+  const rows = await tables.selectRows<[string, string, string]>(ITEMS_OF_JOBS, [JSON.stringify(ids)]);
+  const unread = new Set<string>();
+  const all = <Value extends Item>(kind: ItemKind<Value>) =>
+    rows
+      .filter(([name]) => name === kind.name)
+      .flatMap(([, id, json]) => {
+        const value = readItem(kind, JSON.parse(json));
+        if (!value) unread.add(jobIdOf({ id }));
+        return value ?? [];
+      });
+
+  const refs = (await findEntriesOfDrafts(tables, ids)).map(({ ref }) => ref);
+  const entries = (await readEntries(tables, refs)).flatMap((entry) =>
+    isUnread(entry) ? [] : workOf(entry),
+  );
+  const parts = { entries, payments: all(PAYMENT), charges: all(CHARGE), trips: all(TRIP) };
+  return { files: filing(all(JOB), parts)(ids), unread };
+}
+
+const filesOf = async (tables: Tables, ids: string[]) => (await readFiles(tables, ids)).files;
+
+async function keepUnsettled(tables: Tables, ids: string[]): Promise<JobFile[]> {
+  const { files, unread } = await readFiles(tables, ids);
+  const settled = files.filter(
+    (file) => !isUnsettled(file) && !awaitsEntry(file) && !unread.has(file.job.id),
+  );
+  await tables.selectRows('delete from unsettled_jobs where id in (select value from json_each(?))', [
+    JSON.stringify(settled.map(({ job }) => job.id)),
+  ]);
+  return files.filter(isUnsettled);
+}
+
+export function jobsOf({ database, clock }: Store): JobReader {
+  const idsFrom = async (query: string, ...values: (string | number)[]) =>
+    (await database.read((tables) => tables.selectRows<[string]>(query, values))).flat();
+  const read = (ids: string[]) => database.read((tables) => filesOf(tables, ids));
+
+  async function inSteps(ids: string[], step = read) {
+    const breathe = breather(clock);
+    const files: JobFile[] = [];
+    for (const some of chunksOf(ids, JOBS_PER_STEP)) {
+      await breathe();
+      files.push(...(await step(some)));
+    }
+    return files;
+  }
+
+  return {
+    find: async (id) => (await read([id]))[0],
+
+    async saved(ids) {
+      const query = `select held.id from json_each(?) as given cross join items as held
+        on held.id = given.value and held.kind = ?`;
+      return inSteps(await idsFrom(query, JSON.stringify(ids), JOB.name));
+    },
+
+    async unsettled() {
+      const ids = await idsFrom('select id from unsettled_jobs');
+      return inSteps(ids, (some) => database.write((tables) => keepUnsettled(tables, some)));
+    },
+
+    async ofClients(clientIds, limit) {
+      const query = `select id from items where kind = ? and value is not null
+        and json_extract(value, '$.clientId') in (select given.value from json_each(?) as given)
+        order by json_extract(value, '$.date') desc, id limit ?`;
+      return inSteps(await idsFrom(query, JOB.name, JSON.stringify(clientIds), limit));
+    },
+  };
+}

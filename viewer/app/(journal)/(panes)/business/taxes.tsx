@@ -1,0 +1,1 @@
+export { TaxYearScreen as default } from '@/features/viewer/later';
