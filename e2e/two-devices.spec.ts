@@ -5,7 +5,7 @@ import { checkScreen, expect, panel, test } from './support/fixtures';
 import { changeTemplate } from './support/other-phone';
 import { rememberingCryptography } from './support/phone-storage';
 import { signInNotary } from '../dev/node/notary';
-import { saveCommission } from '../src/core/account/setup';
+import { correctCommission } from '../src/core/account/commissions';
 import { JANE, JANES_ID, scan, titled } from '../src/core/rules/draft/__tests__/drafts';
 import { openDraft } from '../src/core/rules/draft/open-draft';
 import { entrySlot } from '../src/core/rules/draft/slots';
@@ -72,10 +72,12 @@ test('an open draft follows the notary’s other devices, and two entries from i
   await spare.close();
 });
 
-test('a name saved in an open Profile keeps a renewal from another phone', async ({ notary, phone }) => {
+test('a name saved in an open form keeps a date corrected on another phone', async ({ notary, phone }) => {
   await openSetting(phone, /Profile/);
-  const renewed = { ...(await notary.journal.commission()), commissionExpiry: '2061-06-30' };
-  await saveCommission(notary.journal, renewed);
+  await tap(phone, 'Correct details');
+  const [{ id }] = await notary.journal.commissions();
+  const corrected = { ...(await notary.journal.commission()), commissionExpiry: '2061-06-30' };
+  await correctCommission(notary.journal, id, corrected);
   await notary.sync();
   await panel(phone).leaveFor(0);
   await expect.poll(panel(phone).dumpDatabase).toContain('2061-06-30');
@@ -83,5 +85,5 @@ test('a name saved in an open Profile keeps a renewal from another phone', async
   await send(phone, { 'Full name': 'Dana Okafor' }, 'Save');
   await expect
     .poll(() => notary.sync().then(notary.journal.commission))
-    .toEqual({ ...renewed, fullName: 'Dana Okafor' });
+    .toEqual({ ...corrected, fullName: 'Dana Okafor' });
 });

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { NotaryPhone } from '../../dev/node/notary';
+import { saveTemplate } from '../../src/core/account/commissions';
 import type { TemplateField } from '../../src/core/model/template';
 
 /** The record of the entry on the screen, as another phone gets it from the server. */
@@ -19,9 +20,7 @@ export async function syncedRecord(notary: NotaryPhone) {
 
 /** Call it before the phone is opened. */
 export function changeTemplate({ journal }: NotaryPhone, changes: Record<string, Partial<TemplateField>>) {
-  const { template } = journal.settings.getState();
-  return journal.saveSetting(
-    'template',
+  return saveTemplate(journal, journal.settings.getState().held[0].state, (template) =>
     template.map((field) => ({ ...field, ...changes[field.key] })),
   );
 }

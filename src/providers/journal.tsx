@@ -39,10 +39,8 @@ export const useJournal = (): Journal => useProvided(JournalContext, 'a journal 
 export const useJournalIfPhone = (): Journal | null => use(JournalContext);
 
 export function useSetting<Name extends SettingName>(name: Name): Settings[Name] | undefined {
-  return useStore(useJournal().settings, (settings) => settings[name]);
+  return useStore(useJournal().settings, (settings: Partial<Settings>) => settings[name]);
 }
-
-export const useStateCode = (): string => useSetting('profile')?.commission.state ?? '';
 
 export function useSyncStatus<Part>(select: (status: SyncStatus) => Part): Part {
   return useStore(useJournal().sync.status, select);

@@ -1,5 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { explain } from '@/core/errors';
 import type { SettingName, Settings } from '@/core/model/settings';
 import { useToast } from '@/design';
@@ -12,15 +10,13 @@ type Change<Value> = (current: Value | undefined) => Value;
 export function useChangeSetting<Name extends SettingName>(name: Name) {
   const journal = useJournal();
   const toast = useToast();
-  const { mutateAsync } = useMutation({
-    scope: { id: `setting-${name}` },
-    mutationFn: (change: Change<Settings[Name]>) =>
-      journal.saveSetting(name, change(journal.settings.getState()[name])),
-    onError: (error) => toast(`Not saved. ${explain(error)}`, { failed: true }),
-  });
-  return (change: Change<Settings[Name]>): Promise<boolean> =>
-    mutateAsync(change).then(
-      () => true,
-      () => false,
-    );
+  return async (change: Change<Settings[Name]>): Promise<boolean> => {
+    try {
+      await journal.changeSettings((current: Partial<Settings>) => ({ [name]: change(current[name]) }));
+      return true;
+    } catch (error) {
+      toast(`Not saved. ${explain(error)}`, { failed: true });
+      return false;
+    }
+  };
 }

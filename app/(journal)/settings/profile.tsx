@@ -1,1 +1,1 @@
-export { ProfileScreen as default } from '@/features/settings/setup/ProfileScreen';
+export { ProfileScreen as default } from '@/features/settings/commissions/ProfileScreen';

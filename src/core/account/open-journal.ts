@@ -1,3 +1,4 @@
+import { keepEarlierCommissions } from './earlier-commissions';
 import { toHex } from '../bytes';
 import { tokenizer } from '../formats/search/tokens';
 import { SETTING } from '../formats/wire/settings';
@@ -9,7 +10,7 @@ import type { NetworkState } from '../ports/network';
 import type { Tables } from '../store/database/database';
 import { openDeviceValues } from '../store/device-values';
 import { draftsOf } from '../store/drafts';
-import { readDayTotals } from '../store/entries/day-totals';
+import { readCommissionTotals, readDayTotals } from '../store/entries/day-totals';
 import { findEntry, progressOf, readEntries } from '../store/entries/read-entries';
 import { rereadRecords } from '../store/entries/reread';
 import { submitCorrection, submitEntry } from '../store/entries/submit';
@@ -93,11 +94,15 @@ async function journalIn(
       await store.changed('entries', 'items', 'drafts');
     },
   };
-  const sync = createSync(store, { items, repair, status, network, lifecycle });
+  const afterReading = () => keepEarlierCommissions(journal);
+  const sync = createSync(store, { items, repair, afterReading, status, network, lifecycle });
   database.onDamage(() => void sync.now());
   // Closing the journal or a full phone cuts it off, and the next launch goes on.
-  rereadRecords(store).catch(() => {});
+  rereadRecords(store)
+    .then(afterReading)
+    .catch(() => {});
 
+  const changeSettings: Journal['changeSettings'] = (change) => settings.change(change).then(sync.soon);
   const waiting = () => waitingProgress(status.getState());
   const whole = (tables: Tables, rows: { ref: number }[]) =>
     readEntries(
@@ -106,7 +111,7 @@ async function journalIn(
       waiting(),
     );
 
-  return {
+  const journal: Journal = {
     notaryId: parts.notaryId,
     sync,
     items: itemsOf(store, sync.soon),
@@ -115,11 +120,9 @@ async function journalIn(
     device,
     settings: settings.values,
     commission: async () => settings.values.getState().profile?.commission,
-
-    async saveSetting(name, value) {
-      await settings.save(name, value);
-      sync.soon();
-    },
+    commissions: async () => settings.values.getState().held,
+    changeSettings,
+    saveSetting: (name, value) => changeSettings(() => ({ [name]: value })),
 
     async submit(content) {
       const [entry] = await database.write(async (tables) =>
@@ -165,6 +168,7 @@ async function journalIn(
 
     images: (refs) => readImages(store, refs),
     dayTotals: (range) => database.read((tables) => readDayTotals(tables, range)),
+    commissionTotals: (range) => database.read((tables) => readCommissionTotals(tables, range)),
     ledger: (after, limit) => database.read((tables) => readLedger(tables, after, limit)),
     unsynced: () => database.read(readUnsynced),
     receipt: async () => (await database.read(readServerState)).receipt ?? undefined,
@@ -183,4 +187,5 @@ async function journalIn(
       await database.close();
     },
   };
+  return journal;
 }

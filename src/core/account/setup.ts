@@ -1,19 +1,11 @@
 import type { Commission } from '../model/entry';
-import { withChanges } from '../model/items/values';
 import type { Journal } from '../model/journal';
 import { templateFor } from '../rules/states';
+import { sharedPartOf } from '../rules/template/stored';
 
-/**
- * Saves what differs from the commission that a form `opened` with. The first brings its state's template,
- * saved first so that no entry can be made without it.
- */
-export async function saveCommission(
-  journal: Journal,
-  edited: Commission,
-  opened?: Commission,
-): Promise<void> {
-  const { profile } = journal.settings.getState();
-  const commission = withChanges(profile?.commission, opened, edited);
-  if (!profile) await journal.saveSetting('template', templateFor(commission.state));
-  await journal.saveSetting('profile', { mileageRates: {}, ...profile, commission });
-}
+/** Setup's commission, which is stored as release 1.0 stored it: a profile, and its state's template. */
+export const saveCommission = (journal: Journal, commission: Commission): Promise<void> =>
+  journal.changeSettings(({ profile }) => ({
+    ...(!profile && { template: sharedPartOf(templateFor(commission.state)) }),
+    profile: { mileageRates: {}, ...profile, commission },
+  }));

@@ -1,33 +1,62 @@
-import type { Commission } from '../model/entry';
-import { parseState, rulesOf } from '../rules/states';
+import type { EnteredCommission } from './commissions';
+import { formatDate } from '../model/display';
+import { stateName } from '../rules/commission';
+import { dueDate, parseState } from '../rules/states';
 import { parseDate, toTypedDate } from '../rules/typing/date';
 import { parseLine } from '../rules/typing/text';
 
-export type TypedCommission = Record<keyof Commission, string>;
+/** Only a renewal is asked when it starts. */
+export type TypedCommission = Record<Exclude<keyof EnteredCommission, 'startsOn'>, string> & {
+  startsOn?: string;
+};
+export type CommissionErrors = Partial<TypedCommission>;
 
-export const toTypedCommission = (commission?: Commission): TypedCommission => ({
-  fullName: commission?.fullName ?? '',
-  state: commission ? (rulesOf(commission.state)?.name ?? commission.state) : '',
-  commissionNo: commission?.commissionNo ?? '',
-  commissionExpiry: commission?.commissionExpiry ? toTypedDate(commission.commissionExpiry) : '',
+export const toTypedCommission = (commission: Partial<EnteredCommission> = {}): TypedCommission => ({
+  fullName: commission.fullName ?? '',
+  state: stateName({ state: commission.state ?? '' }),
+  commissionNo: commission.commissionNo ?? '',
+  commissionExpiry: commission.commissionExpiry ? toTypedDate(commission.commissionExpiry) : '',
+  startsOn: commission.startsOn && toTypedDate(commission.startsOn),
 });
+
+/** It starts today, or where the last one left off if that has run out. */
+export function toTypedRenewal(
+  { commissionExpiry, ...last }: EnteredCommission,
+  today: string,
+): TypedCommission {
+  const hasRunOut = commissionExpiry && commissionExpiry < today;
+  const startsOn = hasRunOut ? dueDate({ count: 1, unit: 'day' }, commissionExpiry) : today;
+  return toTypedCommission({ ...last, startsOn });
+}
+
+export function checkRenewal(
+  last: EnteredCommission,
+  { commissionExpiry = '' }: EnteredCommission,
+): CommissionErrors {
+  if (!last.commissionExpiry || commissionExpiry > last.commissionExpiry) return {};
+  return { commissionExpiry: `Enter the new date, which comes after ${formatDate(last.commissionExpiry)}.` };
+}
 
 /** The commission, or what is wrong with each field that stands in its way. */
 export function readCommission(typed: TypedCommission): {
-  commission?: Commission;
-  errors: Partial<TypedCommission>;
+  commission?: EnteredCommission;
+  errors: CommissionErrors;
 } {
   const fullName = parseLine(typed.fullName);
   const state = parseState(typed.state);
   const number = parseLine(typed.commissionNo);
   const expiry = parseDate(typed.commissionExpiry);
+  const start = parseDate(typed.startsOn ?? '');
+  const endsFirst = start.value && expiry.value && expiry.value < start.value;
   const errors = {
     fullName: fullName.value ? undefined : (fullName.error ?? 'Enter your name.'),
     state: state.value ? undefined : (state.error ?? 'Enter the state that commissioned you.'),
     commissionNo: number.error,
-    commissionExpiry: expiry.error,
+    commissionExpiry: endsFirst ? 'This is before the day that it starts.' : expiry.error,
+    startsOn:
+      typed.startsOn === undefined || start.value ? undefined : (start.error ?? 'Enter its first day.'),
   };
-  if (!fullName.value || !state.value || number.error || expiry.error) return { errors };
+  if (!fullName.value || !state.value || Object.values(errors).some(Boolean)) return { errors };
   return {
     errors,
     commission: {
@@ -35,6 +64,7 @@ export function readCommission(typed: TypedCommission): {
       state: state.value,
       ...(number.value && { commissionNo: number.value }),
       ...(expiry.value && { commissionExpiry: expiry.value }),
+      ...(start.value && { startsOn: start.value }),
     },
   };
 }

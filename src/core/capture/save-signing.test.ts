@@ -4,10 +4,10 @@ import { printGiven, saveNoThumbprint, saveSignature, saveThumbprint } from './s
 import { createInkStore } from './signature/ink';
 import { nodeDevice } from '../../../dev/node/devices';
 import { journalOn } from '../../../dev/node/journal';
+import { saveCommission } from '../account/setup';
 import { JANE, JANES_ID, scan, titled } from '../rules/draft/__tests__/drafts';
 import { openDraft } from '../rules/draft/open-draft';
 import { HAND_OVER, handOver } from '../rules/draft/signer-mode';
-import { templateFor } from '../rules/states';
 
 const PRINT = {
   bytes: Uint8Array.of(1, 2, 3),
@@ -20,7 +20,7 @@ let device, journal, open;
 beforeEach(async () => {
   device = nodeDevice({});
   journal = await journalOn(device);
-  await journal.saveSetting('template', templateFor('CA'));
+  await saveCommission(journal, { fullName: 'Nora Quill', state: 'CA' });
   open = await openDraft(journal, randomUUID());
   open.change(scan(JANE, JANES_ID));
   open.change(titled('Grant Deed'));

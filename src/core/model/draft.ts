@@ -82,6 +82,8 @@ export interface Draft {
   id: string;
   /** The draft that it was set apart from, when two phones' changes could not be combined. */
   versionOf?: string;
+  /** Whose commission it is made under. Absent: the notary's first state. */
+  state?: string;
   appointmentAt?: string;
   /** Who pays. Submit makes it an item beside the entry. */
   job?: JobTerms;

@@ -1,5 +1,6 @@
 import { tagOf } from '../formats/search/words';
 import { keysOf } from '../lists';
+import { commissionIdOf } from './commissions';
 import type { EntryRecord } from './entry';
 import { ACT_TYPES } from './vocabulary';
 
@@ -42,8 +43,15 @@ function statusesOf({ record, voided, corrected }: Current): string[] {
   return keysOf(STATUSES).filter((status) => holds[status]);
 }
 
+/** One term, or all those in a state. */
+const commissionsOf = ({ record }: Current) => [commissionIdOf(record), record.commission.state];
+
+/** Stands for the commission of an entry that cannot be read. */
+export const UNKNOWN_COMMISSION = 'unknown';
+
 /** What the journal is filtered by, besides words and dates. Every source, the sheet and print follow this. */
 export const FACETS = {
+  commission: { label: 'Commission', choices: {}, valuesOf: commissionsOf },
   act: { label: 'Act', choices: ACT_TYPES, valuesOf: actTypesOf },
   status: { label: 'Status', choices: STATUSES, valuesOf: statusesOf },
 } satisfies Record<string, Facet>;
@@ -51,13 +59,16 @@ export const FACETS = {
 export type FacetKey = keyof typeof FACETS;
 export type FacetChoice = Partial<Record<FacetKey, string>>;
 
+/** The choices that depend on the journal. */
+export type OwnChoices = Partial<Record<FacetKey, Facet['choices']>>;
+
 export const FACET_KEYS = keysOf(FACETS);
 
-export const chosenIn = (choice: FacetChoice) =>
+export const chosenIn = (choice: FacetChoice, own: OwnChoices = {}) =>
   FACET_KEYS.flatMap((key) => {
     const { label, choices }: Facet = FACETS[key];
     const value = choice[key];
-    return value ? [{ key, label, name: choices[value] ?? value, tag: tagOf(key, value) }] : [];
+    return value ? [{ key, label, name: (own[key] ?? choices)[value] ?? value, tag: tagOf(key, value) }] : [];
   });
 
 export const facetTagsOf = (entry: Current): string[] =>

@@ -5,7 +5,7 @@ import type { Draft } from './draft';
 import type { Amounts, CorrectionContent, EntryContent, ImageRef } from './entry';
 import type { Items } from './items';
 import type { JobReader } from './jobs';
-import type { SettingName, Settings } from './settings';
+import type { LoadedSettings, SettingName, Settings } from './settings';
 import type { DateRange, JournalEntry, JournalSource } from './source';
 import type { Unread } from '../formats/records/decode';
 
@@ -16,6 +16,8 @@ export interface DayTotals extends Required<Amounts> {
   localDate: string;
   entries: number;
 }
+
+export type CommissionTotals = Omit<DayTotals, 'localDate'> & { commissionId: string };
 
 /** Something the notary must be told. It stays until dismissed. */
 export interface Notice {
@@ -93,8 +95,12 @@ export interface Journal extends JournalSource {
   correct(entryId: string, content: CorrectionContent): Promise<void>;
   /** One row for each day that has entries or fees, oldest first. */
   dayTotals(range: DateRange): Promise<DayTotals[]>;
+  /** One row for each commission that entries name, even if they are all void. */
+  commissionTotals(range: DateRange): Promise<CommissionTotals[]>;
   /** Loaded before the journal opens. One that was never saved is absent. */
-  settings: Watchable<Partial<Settings>>;
+  settings: Watchable<LoadedSettings>;
+  /** Changes run in turn, and each saves all that it returns or nothing. */
+  changeSettings(change: (current: LoadedSettings) => Partial<Settings>): Promise<void>;
   saveSetting<Name extends SettingName>(name: Name, value: Settings[Name]): Promise<void>;
   device: {
     /** Loaded before the journal opens, so a read never waits. The result is stable until the next write. */

@@ -6,7 +6,7 @@ import { formatPhone } from './display';
 import type { CorrectionContent, EntryRecord, Person } from './entry';
 import type { Scope } from './fields/shape';
 import { describe, heldBy, valuesIn } from './fields/values';
-import { facetTagsOf } from './filters';
+import { facetTagsOf, UNKNOWN_COMMISSION } from './filters';
 import { actNamesOf, currentStanding, peopleOf } from './parts';
 import { isUnread, type AnyEntry } from './unread';
 
@@ -94,7 +94,11 @@ export function termsOf(entry: {
 
 export const findableOf = (entry: AnyEntry): Findable =>
   isUnread(entry)
-    ? { seq: entry.seq, dates: [entry.localDate], terms: '' }
+    ? {
+        seq: entry.seq,
+        dates: [entry.localDate],
+        terms: termsText([tagOf('commission', UNKNOWN_COMMISSION)]),
+      }
     : {
         seq: entry.seq,
         dates: [entry.record.localDate, ...otherDatesOf(entry.record)],

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 
 import { LIMITS } from '../limits';
+import { keptCommission, type HeldCommission } from './commissions';
 import { actType, commission } from './entry';
-import { template, templateAdditions } from './template';
+import { template, templates } from './template';
 import { DOCUMENT_KINDS } from './vocabulary';
 import { fieldText, id } from '../formats/values';
 import { keysOf } from '../lists';
@@ -27,12 +28,16 @@ const documentPackage = z.object({
 export const SETTING_SCHEMAS = {
   profile,
   template,
-  templateAdditions,
+  templates,
+  commissions: z.array(keptCommission),
+  earlierCommissions: z.array(keptCommission),
   packages: z.array(documentPackage),
   titleKinds,
 };
 
 export type SettingName = keyof typeof SETTING_SCHEMAS;
 export type Settings = { [Name in SettingName]: z.infer<(typeof SETTING_SCHEMAS)[Name]> };
+/** `held` is what the profile, templates and commissions come to, and the only one of them that screens read. */
+export type LoadedSettings = Partial<Settings> & { held: HeldCommission[] };
 export type Profile = z.infer<typeof profile>;
 export type DocumentPackage = z.infer<typeof documentPackage>;

@@ -1,3 +1,4 @@
+import type { ListedCommission } from './commissions';
 import type { Commission, CorrectionRecord, EntryRecord, ImageRef } from './entry';
 import type { FacetChoice } from './filters';
 import type { ItemReader } from './items';
@@ -40,7 +41,8 @@ export interface EntrySummary {
   localDate: string;
   /** The days on which someone signed, besides that one. */
   otherDates?: string[];
-  /** These four are absent from a summary that release 1.0 stored. */
+  /** These five are absent from a summary that release 1.0 stored. */
+  commissionId?: string;
   at?: string;
   utcOffsetMinutes?: number;
   actCount?: number;
@@ -108,7 +110,10 @@ export interface JournalSource {
   notaryId: string;
   /** An archive holds none. */
   items?: ItemReader;
+  /** The leading one's details. */
   commission(): Promise<Commission | undefined>;
+  /** Past and present, oldest first. */
+  commissions(): Promise<ListedCommission[]>;
   /** By number. */
   summaries(filter: EntryFilter, page: PageRequest): Promise<Page<EntrySummary>>;
   entries(filter: EntryFilter, page: PageRequest): Promise<EntryPage>;

@@ -1,3 +1,4 @@
+import { commissionIdOf } from './commissions';
 import { currentRecord } from './corrected';
 import { otherDatesOf } from './days';
 import { occasionOf } from './occasion';
@@ -16,6 +17,7 @@ function summaryOf(entry: JournalEntry): StoredSummary {
   const { at, utcOffsetMinutes } = occasionOf(record);
   return {
     id: record.id,
+    commissionId: commissionIdOf(record),
     localDate: record.localDate,
     otherDates: otherDates.length > 0 ? otherDates : undefined,
     at,

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import type { recordedField } from '../formats/records/format-2';
-import { fieldText } from '../formats/values';
+import { fieldText, id } from '../formats/values';
 import { LIMITS } from '../limits';
 import { keysOf } from '../lists';
 import type { BuiltInKey, FieldKey } from './fields/keys';
@@ -26,17 +26,27 @@ export const templateField = z.object({
   required: z.boolean(),
   /** Keep only the last four characters of an ID number, or the city and state of an address. */
   partial: z.literal(true).optional(),
+  /** The notary was told that the state bars it, and chose to record it. */
+  overruled: z.literal(true).optional(),
 });
 
 const RELEASE_1_FIELDS = 20;
 
-/** As stored, and as long as a phone on release 1.0 accepts. A field's order is its place in the list. */
+/** As shared with a phone on release 1.0, and as long as that accepts. A field's order is its place in the list. */
 export const template = z.array(templateField).max(RELEASE_1_FIELDS + LIMITS.customFields);
 
-/** The fields that are stored beside the template, each with the key of the one that it follows. */
-export const templateAdditions = z.array(templateField.extend({ after: fieldText.optional() }));
+const fieldDifference = templateField.extend({ partial: z.boolean() }).partial().required({ key: true });
+
+/** By state. A field that a later release adds stays stored, and out of sight. */
+export const templates = z.record(
+  z.string(),
+  z
+    .array(fieldDifference)
+    .transform((fields) => fields.filter(({ key }) => isBuiltIn(key) || id.safeParse(key).success)),
+);
 
 export type TemplateField = z.infer<typeof templateField>;
+export type FieldDifference = z.infer<typeof fieldDifference>;
 export type Template = TemplateField[];
 
 export const DEFAULT_TEMPLATE: Template = keysOf(BUILT_IN_FIELDS).map((key) => {

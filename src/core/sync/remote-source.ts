@@ -2,7 +2,7 @@ import { isRefusal } from './api/api';
 import { fetchFeed, fetchServerKeys } from './api/journal-requests';
 import type { JournalAccess } from './context';
 import { downloadImages } from './download-images';
-import { fetchProfile, remoteItems } from './items/remote-items';
+import { fetchCommissions, fetchProfile, remoteItems } from './items/remote-items';
 import { fetchEntry, openEntry } from './search/remote-entries';
 import { remoteSearch } from './search/remote-search';
 import { plainByKey } from '../formats/encryption/images';
@@ -42,6 +42,7 @@ export function remoteSource(access: JournalAccess): JournalSource {
     },
 
     commission: async () => (await fetchProfile(access))?.commission,
+    commissions: () => fetchCommissions(access),
 
     async ledger(after, limit) {
       const { items } = await fetchFeed(api, after, limit);

@@ -23,6 +23,8 @@ interface SyncParts {
   items: ItemSync;
   /** Of a damaged file. It starts a round, which then fetches what was lost. */
   repair: { isDue(): boolean; run(): Promise<void> };
+  /** A chore for when other phones' entries may have come. */
+  afterReading(): Promise<void>;
   status: Status;
   network: NetworkState;
   lifecycle: Lifecycle;
@@ -39,10 +41,10 @@ interface SyncControl extends Sync {
 /** Decides when rounds run. */
 export function createSync(
   store: SyncedStore,
-  { items, repair, status, network, lifecycle }: SyncParts,
+  { items, repair, afterReading, status, network, lifecycle }: SyncParts,
 ): SyncControl {
   let round = roundOf(store, items);
-  const chores = [tokenSender(store), () => fetchMoreImages(store)];
+  const chores: (() => Promise<unknown>)[] = [afterReading, tokenSender(store), () => fetchMoreImages(store)];
   const rounds = new Mutex();
   const betweenRounds = new Mutex();
   let phase: 'new' | 'started' | 'stopped' = 'new';

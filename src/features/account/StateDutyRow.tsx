@@ -1,6 +1,8 @@
-import { dutiesInWords, rulesOf } from '@/core/rules/states';
+import { statesOf } from '@/core/model/commissions';
+import { stateName } from '@/core/rules/commission';
+import { dutiesInWords } from '@/core/rules/states';
 import { ListRow } from '@/design';
-import { useSetting } from '@/providers/journal';
+import { useCommissions } from '@/providers/commissions';
 
 interface StateDutyRowProps {
   duty: keyof ReturnType<typeof dutiesInWords>;
@@ -9,14 +11,14 @@ interface StateDutyRowProps {
   otherwise: string;
 }
 
+/** One for each state whose entries the journal may hold. */
 export function StateDutyRow({ duty, label, otherwise }: StateDutyRowProps) {
-  const state = useSetting('profile')?.commission.state;
-  if (!state) return null;
-  return (
+  return statesOf(useCommissions()).map((state) => (
     <ListRow
+      key={state}
       icon="library-outline"
-      label={`${label} in ${rulesOf(state)?.name ?? state}`}
+      label={`${label} in ${stateName({ state })}`}
       detail={dutiesInWords(state)[duty] || otherwise}
     />
-  );
+  ));
 }

@@ -3,9 +3,10 @@ import { useState } from 'react';
 
 import { describeAccess } from '@/core/account/subscription/describe-access';
 import { PAIRED_READER } from '@/core/capture/reader/pairing';
+import { commissionIn, type HeldCommission } from '@/core/model/commissions';
 import { formatCount, formatDate } from '@/core/model/display';
-import type { Commission } from '@/core/model/entry';
-import { dutiesOf, rulesOf } from '@/core/rules/states';
+import { stateName } from '@/core/rules/commission';
+import { dutiesOf } from '@/core/rules/states';
 import { Avatar, Button, ListGroup, ListRow, Screen, Section } from '@/design';
 import { useSignOut } from '@/features/account/auth/useSignOut';
 import { CommissionBanner } from '@/features/account/CommissionBanner';
@@ -14,27 +15,28 @@ import { useAccess } from '@/features/account/subscription/useSubscription';
 import { AddressSheet } from '@/features/account/support/AddressSheet';
 import { SupportRows } from '@/features/account/support/SupportRows';
 import { useSessionStatus } from '@/providers/account';
+import { useCommissions } from '@/providers/commissions';
 import { useDeviceValue, useSetting } from '@/providers/journal';
 import { usePhone } from '@/providers/services';
 
 const open = (path: string) => () => router.navigate(path);
 
-function describeCommission({ state, commissionNo, commissionExpiry }: Commission): string {
+function describeCommission({ state, commissionNo, commissionExpiry, closed }: HeldCommission): string {
   const through = commissionExpiry && `· Through ${formatDate(commissionExpiry)}`;
-  return [state, commissionNo, through].filter(Boolean).join(' ');
+  return [state, commissionNo, closed ? '· Closed' : through].filter(Boolean).join(' ');
 }
 
 export function SettingsScreen() {
   const { build } = usePhone();
   const { email, emailConfirmed } = useSessionStatus();
-  const commission = useSetting('profile')?.commission;
-  const fieldsOn = useSetting('template')?.filter(({ enabled }) => enabled).length;
+  const held = useCommissions();
+  const commission = commissionIn(held);
+  const current = held.filter((one) => (held.some((other) => other.open) ? one.open : one.leads));
   const packages = useSetting('packages')?.length;
   const reader = useDeviceValue(PAIRED_READER);
   const access = useAccess();
   const signOut = useSignOut();
   const [showingWebAccess, setShowingWebAccess] = useState(false);
-  const stateName = commission && rulesOf(commission.state)?.name;
 
   return (
     <Screen title="Settings">
@@ -46,7 +48,7 @@ export function SettingsScreen() {
             aria-label={`Profile and commission, ${commission.fullName}`}
             leading={<Avatar name={commission.fullName} />}
             label={commission.fullName}
-            detail={`${describeCommission(commission)}\n${email}`}
+            detail={[...current.map(describeCommission), email].join('\n')}
             onPress={open('/settings/profile')}
           />
         </ListGroup>
@@ -54,12 +56,15 @@ export function SettingsScreen() {
 
       <Section title="Recording">
         <ListGroup>
-          <ListRow
-            icon="options-outline"
-            label="Template"
-            value={fieldsOn ? `${formatCount(fieldsOn, 'field')} on` : undefined}
-            onPress={open('/settings/template')}
-          />
+          {current.map((one) => (
+            <ListRow
+              key={one.id}
+              icon="options-outline"
+              label={current.length > 1 ? `Template for ${one.state}` : 'Template'}
+              value={`${formatCount(one.template.filter(({ enabled }) => enabled).length, 'field')} on`}
+              onPress={open(`/settings/template?state=${one.state}`)}
+            />
+          ))}
           <ListRow
             icon="albums-outline"
             label="Packages"
@@ -72,12 +77,15 @@ export function SettingsScreen() {
             value={reader && 'Paired'}
             onPress={open('/settings/reader')}
           />
-          <ListRow
-            icon="library-outline"
-            label="State rules"
-            value={stateName}
-            onPress={open('/settings/state')}
-          />
+          {current.map((one) => (
+            <ListRow
+              key={one.id}
+              icon="library-outline"
+              label="State rules"
+              value={stateName(one)}
+              onPress={open(`/settings/state?state=${one.state}`)}
+            />
+          ))}
         </ListGroup>
       </Section>
 
@@ -89,7 +97,7 @@ export function SettingsScreen() {
             detail="Confirm that nothing has changed"
             onPress={open('/settings/check')}
           />
-          {commission && dutiesOf(commission.state).titlePage && (
+          {held.some(({ state }) => dutiesOf(state).titlePage) && (
             <ListRow
               icon="book-outline"
               label="Title page"

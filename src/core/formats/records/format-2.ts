@@ -211,7 +211,7 @@ export const entryContent = z.strictObject({
   id,
   commission,
   /** Which of the notary's commissions that is. */
-  commissionId: id.optional(),
+  commissionId: fieldText.optional(),
   template: z.array(recordedField),
   actType,
   /** Names the act wherever the entry's or a document's type is `other`. */

@@ -6,6 +6,7 @@ import { hashOf } from '../../formats/encryption/hash';
 import type { LedgerItem } from '../../formats/ledger/chain';
 import { decodeRecord } from '../../formats/records/decode';
 import { distinct, groupBy } from '../../lists';
+import { commissionIdOf, listCommissions, type KeptCommission } from '../../model/commissions';
 import type { Commission } from '../../model/entry';
 import { entryFrom, type Listing } from '../../model/listed-entry';
 import { imagesNamedBy } from '../../model/record-bytes';
@@ -46,6 +47,7 @@ export async function openVerified(
   const volumeAt: number[] = [];
   const volumeOfImage = new Map<string, number>();
   let commission: Commission | undefined;
+  const named = new Map<string, KeptCommission>();
   const check = await verifyArchive(archive, trusted, checking, (item, decoded, volume) => {
     const { kind, id, seq, hash, receivedAt, position } = item;
     volumeAt[position] = volume;
@@ -54,7 +56,11 @@ export async function openVerified(
     if (kind !== 'entry') return;
 
     const entry = entryFrom({ ...item, decoded });
-    if (!isUnread(entry)) commission = entry.record.commission;
+    if (!isUnread(entry)) {
+      const id = commissionIdOf(entry.record);
+      commission = entry.record.commission;
+      named.set(id, { ...commission, id });
+    }
     listed.push({ id, seq, hash, receivedAt, position, findable: findableOf(entry), corrections: [] });
   });
 
@@ -93,6 +99,8 @@ export async function openVerified(
     },
     entry: async (id) => mustRead((await reread(listed.filter((entry) => entry.id === id)))[0]),
     commission: async () => commission,
+    commissions: async () =>
+      listCommissions({ profile: commission && { commission }, commissions: [...named.values()] }),
     async images(refs) {
       const found = new Map<string, Uint8Array>();
       for (const image of refs) {

@@ -1,8 +1,6 @@
 import { formatDate } from '../../model/display';
 import type { Commission } from '../../model/entry';
-import { rulesOf } from '../../rules/states/table';
-
-export const stateName = ({ state }: Commission): string => rulesOf(state)?.name ?? state;
+import { stateName } from '../../rules/commission';
 
 /** What follows the notary's name. */
 export const commissionDetails = (commission: Commission): string =>

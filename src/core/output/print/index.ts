@@ -7,11 +7,12 @@ import { JOURNAL_CSS } from './journal-css';
 import { keyPage } from './key-page';
 import { footerMarkup, imagesOn, pageMarkup, pictureMarkup, type ImageAddress } from './page-markup';
 import { addToPages, blankPage, type JournalPage } from './paginate';
-import { titlePage, withEntry, type Contents } from './title-page';
+import { hasUnreadEntries, titlePage, withEntry, type Contents } from './title-page';
 import { fullness, pagesForOneJob, pictureBytes, whatFollows, type Bookmark, type Volume } from './volumes';
 import { toDataUrl } from '../../bytes';
 import { ExplainedError } from '../../errors';
 import { chunksOf, distinct } from '../../lists';
+import { commissionIn } from '../../model/commissions';
 import { formatMoment, today } from '../../model/display';
 import type { ImageRef } from '../../model/entry';
 import { entriesFrom, type Place } from '../../model/every-entry';
@@ -78,7 +79,11 @@ async function journalLayout(
   }
   if (!contents) throw new ExplainedError('There are no entries to print.');
 
-  const notary = (await source.commission()) ?? contents.commission;
+  const commissions = await source.commissions();
+  const named = Object.values(contents.commissions);
+  // The notary as they are today in the entries' state. One that wants a key page comes first.
+  const recorded = named.findLast(({ state }) => dutiesOf(state).titlePage) ?? named.at(-1);
+  const notary = commissionIn(commissions, recorded?.state, today(clock)) ?? recorded;
   if (!notary) throw new ExplainedError('None of these entries can be read. Update Sealbook.');
   const inFull = dutiesOf(notary.state).titlePage;
   const office = inFull && (await source.items?.find(OFFICE, source.notaryId));
@@ -86,7 +91,18 @@ async function journalLayout(
   const signature =
     image &&
     pictureMarkup({ kind: 'signature', image }, { imageAddress: await embedImages(source, [image]) });
-  const cover = { notary, filter, contents, office, signature, verifyAt, receipt: await source.receipt() };
+  const unreadLeftOut = !!filter.commission && (await hasUnreadEntries(source));
+  const cover = {
+    notary,
+    commissions,
+    unreadLeftOut,
+    filter,
+    contents,
+    office,
+    signature,
+    verifyAt,
+    receipt: await source.receipt(),
+  };
   return {
     title: `Notary journal ${today(clock)}`,
     heading: 'Journal of Notarial Acts',

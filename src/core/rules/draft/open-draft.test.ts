@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { nodeDevice } from '../../../../dev/node/devices';
 import { journalOn } from '../../../../dev/node/journal';
+import { saveTemplate } from '../../account/commissions';
+import { saveCommission } from '../../account/setup';
 import { DEFAULT_TEMPLATE } from '../../model/template';
 import { templateFor } from '../states';
 import { JANE, JANES_ID, scan } from './__tests__/drafts';
@@ -13,7 +15,7 @@ let device, journal, open;
 beforeEach(async () => {
   device = nodeDevice({});
   journal = await journalOn(device);
-  await journal.saveSetting('template', DEFAULT_TEMPLATE);
+  await saveCommission(journal, { fullName: 'Nora Quill', state: 'CA' });
   open = await openDraft(journal, randomUUID());
 });
 afterEach(() => journal.close().finally(device.discard));
@@ -50,7 +52,7 @@ test('a field that is switched off leaves a stored draft once the notary agrees'
   await open.save();
   expect(await stored()).toContain(JANES_ID.idNumber);
 
-  await journal.saveSetting('template', templateFor('TX'));
+  await saveTemplate(journal, 'CA', () => templateFor('TX'));
   open.change(followTemplate(DEFAULT_TEMPLATE, templateFor('TX')));
   await open.save();
   expect(await stored()).toContain(JANES_ID.lastName);

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
+import { commissionOfDraft, startDraft } from './commission';
 import { withoutOutdatedSignatures } from './coverage';
 import { isBlank } from './parts';
 import { admitted } from './unrecorded';
@@ -49,12 +50,13 @@ function track(journal: Journal, initial: Draft, gone: boolean): Tracked {
     });
 
   function change(edit: Edit) {
-    const { template } = journal.settings.getState();
-    // A default would record what the notary's state may forbid.
-    if (!template) throw new ExplainedError('Your template has not reached this phone yet.');
     const { draft, gone: isGone } = state.getState();
     if (isGone) return;
-    state.setState({ draft: admitted(draft, withoutOutdatedSignatures(edit(draft)), template) });
+    const edited = withoutOutdatedSignatures(edit(draft));
+    const commission = commissionOfDraft(journal.settings.getState().held, edited);
+    // A default would record what the notary's state may forbid.
+    if (!commission) throw new ExplainedError('Your template has not reached this phone yet.');
+    state.setState({ draft: admitted(draft, edited, commission.template) });
     // A failure shows through `saveFailed`.
     save().catch(() => undefined);
   }
@@ -91,7 +93,7 @@ export async function openDraft(journal: Journal, id: string): Promise<OpenDraft
   const [entry] = await journal.drafts.entriesOf([id]);
   const stored = await journal.drafts.find(id);
   const drafts = openIn(journal);
-  const open = drafts.get(id) ?? track(journal, stored ?? newDraft(id), !stored && !!entry);
+  const open = drafts.get(id) ?? track(journal, stored ?? startDraft(journal, id), !stored && !!entry);
   drafts.set(id, open);
   open.change((draft) => draft);
   return open;

@@ -24,6 +24,8 @@ const handOverSchema = z.object({
   ),
   /** What a signature covered when the phone was handed over. Another device can change the draft meanwhile. */
   shown: z.array(z.string()).optional(),
+  /** Whose rules the consent notice gives. */
+  state: z.string().optional(),
   thumbprint: z.enum(['off', 'optional', 'required']),
   step: z.enum(['signature', 'thumbprint', 'finished']),
   /** Absent: English. */

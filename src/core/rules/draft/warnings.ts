@@ -1,10 +1,12 @@
 import { findPerson } from './parts';
 import { groupBy } from '../../lists';
+import type { KeptCommission } from '../../model/commissions';
 import { formatDate } from '../../model/display';
 import type { Draft } from '../../model/draft';
 import type { EntryContent, Person } from '../../model/entry';
 import { dayOf, signedOn } from '../../model/occasion';
 import { fullName, peopleOf } from '../../model/parts';
+import { stateName } from '../commission';
 import { cautionsFor, expiredIdVerdict } from '../states';
 import { sameness } from '../typing/text';
 
@@ -37,8 +39,15 @@ function warningsAboutCommission(
   today: string,
 ): Warning[] {
   if (!commissionExpiry || commissionExpiry >= today) return [];
-  const message = `It expired on ${formatDate(commissionExpiry)}, and this entry will show that date. If you have renewed it, update it in Settings first.`;
+  const message = `It expired on ${formatDate(commissionExpiry)}, and this entry will show that date. If you have renewed it, enter the renewal in Settings first.`;
   return [{ title: 'Your commission has expired', message }];
+}
+
+/** Even on its last day, since the closing statement may already name a last entry. */
+export function warningsAboutClosing(commission: KeptCommission): Warning[] {
+  if (!commission.closed) return [];
+  const message = `It ended on ${formatDate(commission.closed.on)}. An entry made now is not in any closing statement or journal that you have handed over.`;
+  return [{ title: `Your ${stateName(commission)} commission is closed`, message }];
 }
 
 /** Two people with one name, and nothing recorded that tells them apart. */

@@ -5,12 +5,13 @@ import { ExplainedError } from '../../errors';
 import { LIMITS } from '../../limits';
 import { CLIENT } from '../../model/business';
 import { formatDate, formatMoney } from '../../model/display';
-import { newDraft, type Draft } from '../../model/draft';
+import type { Draft } from '../../model/draft';
 import type { Journal } from '../../model/journal';
 import type { Clock } from '../../ports/clock';
 import { readClients } from '../business/books';
 import { newClient } from '../business/clients';
 import { applyTemplate } from '../draft/apply-template';
+import { commissionOfDraft, startDraft } from '../draft/commission';
 import { fieldOf } from '../draft/fields';
 import { addPerson, newPerson } from '../draft/person-edits';
 import { cleanLine, fitting } from '../typing/text';
@@ -36,7 +37,8 @@ async function clientFor({ company, feeCents }: Order, { journal, randomId }: Ma
 /** Resolves to the draft's id. What the draft has no field for stays in the job's notes, outside the journal. */
 export async function draftFromOrder(order: Order, making: Making): Promise<string> {
   const { journal, clock, randomId } = making;
-  const { template } = journal.settings.getState();
+  const blank = startDraft(journal, randomId());
+  const template = commissionOfDraft(journal.settings.getState().held, blank)?.template;
   if (!template) throw new ExplainedError('Your template has not reached this phone yet.');
   const signers = order.signers
     .map(({ name, phone = '' }) => ({ name: cleanLine(fitting(name)), phone: cleanLine(fitting(phone)) }))
@@ -61,7 +63,7 @@ export async function draftFromOrder(order: Order, making: Making): Promise<stri
     (before, { name, phone }) =>
       addPerson({ ...newPerson(randomId(), 'signer'), typed: { ...splitName(name), phone } })(before),
     {
-      ...newDraft(randomId()),
+      ...blank,
       appointmentAt,
       typed: { place, jobFee },
       job: {

@@ -28,7 +28,7 @@ export function fieldRule(code: string, key: string) {
   };
 }
 
-function recordsTooMuch(code: string, { key, enabled, partial }: TemplateField): boolean {
+export function recordsTooMuch(code: string, { key, enabled, partial }: TemplateField): boolean {
   const rule = fieldRule(code, key);
   return enabled && (rule.barred || (rule.partial && !partial));
 }

@@ -1,63 +1,63 @@
-import { id } from '../../formats/values';
-import { groupBy } from '../../lists';
-import type { Settings } from '../../model/settings';
-import { isBuiltIn, type BuiltInKey, type Template, type TemplateField } from '../../model/template';
+import {
+  isBuiltIn,
+  templateField,
+  type BuiltInKey,
+  type FieldDifference,
+  type Template,
+  type TemplateField,
+} from '../../model/template';
 import { templateFor } from '../states/preset';
 
-// A phone on release 1.0 shares the stored template. It would take a newer built-in field for one of the
-// notary's own, and an own field on a document for its pages, so those are kept in an item beside it.
+// A state's template is stored as its order, and how each field differs from the preset. The leading state's also
+// lies over the template that is shared with release 1.0, so that what such a phone saves there still counts.
 
 const IN_RELEASE_1: string[] = [
-  'signerName',
-  'address',
-  'dob',
-  'idType',
-  'idNumber',
-  'idIssuer',
-  'idIssued',
-  'idExpires',
-  'idPhoto',
-  'phone',
-  'email',
-  'thumbprint',
-  'documentTitle',
-  'documentDate',
-  'pages',
-  'place',
-  'fees',
-  'mileage',
-  'stamps',
-  'notes',
+  ...(['signerName', 'address', 'dob', 'phone', 'email', 'thumbprint'] as const),
+  ...(['idType', 'idNumber', 'idIssuer', 'idIssued', 'idExpires', 'idPhoto'] as const),
+  ...(['documentTitle', 'documentDate', 'pages', 'place', 'fees', 'mileage', 'stamps', 'notes'] as const),
 ] satisfies BuiltInKey[];
 
-const isAddition = ({ key, scope }: TemplateField) =>
-  isBuiltIn(key) ? !IN_RELEASE_1.includes(key) : scope === 'document';
+/** Release 1.0 would take a newer built-in field for an own one, and an own field on a document for its pages. */
+export const sharedPartOf = (whole: Template): Template =>
+  whole
+    .filter(({ key, scope }) => (isBuiltIn(key) ? IN_RELEASE_1.includes(key) : scope !== 'document'))
+    .map(({ overruled: _, ...field }) => field);
 
-type StoredTemplate = Pick<Settings, 'template' | 'templateAdditions'>;
+const byKey = <Field extends FieldDifference>(fields: Field[]) =>
+  new Map(fields.map((field) => [field.key, field]));
 
-export const splitTemplate = (whole: Template): StoredTemplate => ({
-  templateAdditions: whole.flatMap((field, at) =>
-    isAddition(field) ? { ...field, after: whole[at - 1]?.key } : [],
-  ),
-  template: whole.filter((field) => !isAddition(field)),
-});
+export function differencesOf(whole: Template, state: string, shared: Template = []): FieldDifference[] {
+  const base = byKey([...templateFor(state), ...shared]);
+  return whole.map((field) => {
+    const usual: Record<string, unknown> = { partial: false, ...base.get(field.key) };
+    const differing = Object.entries({ partial: false, ...field }).filter(
+      ([name, value]) => value !== usual[name],
+    );
+    return { key: field.key, ...Object.fromEntries(differing) };
+  });
+}
 
-/** A built-in field that was never stored joins it as the state's preset has it. */
-export function wholeTemplate({ template, templateAdditions }: StoredTemplate, state: string): Template {
-  // What a later release adds stays stored, and out of sight.
-  const stored = templateAdditions.filter(({ key }) => isBuiltIn(key) || id.safeParse(key).success);
-  const gained = splitTemplate(templateFor(state)).templateAdditions.filter(
-    ({ key }) => !stored.some((field) => field.key === key),
-  );
-  const additions = [...stored, ...gained];
-  const following = groupBy(additions, ({ after }) => after);
-
-  const whole = new Map<string, TemplateField>();
-  function place({ after: _, ...field }: (typeof additions)[number]) {
-    if (whole.has(field.key)) return;
-    whole.set(field.key, field);
-    following.get(field.key)?.forEach(place);
+/** Adds each key that is missing after the one that it follows among the `fields`. */
+function interleaved(keys: string[], fields: FieldDifference[]): string[] {
+  const all = [...keys];
+  let next = 0;
+  for (const { key } of fields) {
+    if (!all.includes(key)) all.splice(next, 0, key);
+    next = all.indexOf(key) + 1;
   }
-  [...(following.get(undefined) ?? []), ...template, ...additions].forEach(place);
-  return [...whole.values()];
+  return all;
+}
+
+export function wholeTemplate(
+  state: string,
+  differences: FieldDifference[] = [],
+  shared: Template = [],
+): Template {
+  const preset = templateFor(state);
+  const [base, changed] = [byKey([...preset, ...shared]), byKey(differences)];
+  return [shared, differences, preset].reduce(interleaved, []).flatMap((key): TemplateField | [] => {
+    const { partial, ...field } = { ...base.get(key), ...changed.get(key) };
+    // Only its key is left of an own field that release 1.0 has removed.
+    return templateField.safeParse({ ...field, ...(partial && { partial }) }).data ?? [];
+  });
 }

@@ -167,15 +167,21 @@ export const terms = sqliteTable(
   (table) => [primaryKey({ columns: [table.shelf, table.term, table.block] })],
 );
 
-export const days = sqliteTable('days', {
-  localDate: text().primaryKey(),
-  entries: integer().notNull(),
-  feeCents: integer().notNull(),
-  travelFeeCents: integer().notNull(),
-  otherFeeCents: integer().notNull(),
-  mileageTenths: integer().notNull(),
-  stampCount: integer().notNull(),
-});
+export const days = sqliteTable(
+  'days',
+  {
+    localDate: text().notNull(),
+    /** Empty for what release 1.0 counted, until its entries have been read again. */
+    commissionId: text().notNull().default(''),
+    entries: integer().notNull(),
+    feeCents: integer().notNull(),
+    travelFeeCents: integer().notNull(),
+    otherFeeCents: integer().notNull(),
+    mileageTenths: integer().notNull(),
+    stampCount: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.localDate, table.commissionId] })],
+);
 
 /** Encrypted once, so that sending one again sends the same bytes. */
 export const images = sqliteTable('images', { key: text().primaryKey(), sealed: bytes().notNull() });

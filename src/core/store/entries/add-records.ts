@@ -63,7 +63,15 @@ export async function addRecords(
   );
   await addToDays(
     tables,
-    rowsOf(({ entry }) => entry && { localDate: entry.localDate, ...entry.standing, times: 1 as const }),
+    rowsOf(
+      ({ entry }) =>
+        entry && {
+          localDate: entry.localDate,
+          commissionId: entry.summary.commissionId,
+          ...entry.standing,
+          times: 1 as const,
+        },
+    ),
   );
   await noteTwins(tables, first);
   return first;

@@ -30,8 +30,8 @@ export async function refreshEntries(tables: Tables, entryRefs: number[]): Promi
 
     const standing = before.standing ?? (isUnread(entry) ? UNCOUNTED : countedFor(entry.record));
     counted.push(
-      { localDate: before.localDate, ...standing, times: -1 },
-      { localDate: after.localDate, ...derived.standing, times: 1 },
+      { localDate: before.localDate, commissionId: before.summary.commissionId, ...standing, times: -1 },
+      { localDate: after.localDate, commissionId: after.summary.commissionId, ...derived.standing, times: 1 },
     );
     return [{ before, after }];
   });

@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { fetchItems, openItem } from './encrypted-item';
 import type { ItemName, StoredItem } from '../../formats/wire/items';
 import { SETTING } from '../../formats/wire/settings';
+import { listCommissions, type ListedCommission } from '../../model/commissions';
 import {
   listOf,
   placeOf,
@@ -38,6 +39,17 @@ async function fetchValue(access: JournalAccess, name: ItemName): Promise<unknow
 
 export const fetchProfile = async (access: JournalAccess): Promise<Profile | undefined> =>
   readOrRefuse(SETTING_SCHEMAS.profile, await fetchValue(access, { kind: SETTING, id: 'profile' }));
+
+export async function fetchCommissions(access: JournalAccess): Promise<ListedCommission[]> {
+  const fetchList = async (id: 'commissions' | 'earlierCommissions') =>
+    SETTING_SCHEMAS[id].safeParse(await fetchValue(access, { kind: SETTING, id })).data;
+  const [profile, commissions, earlierCommissions] = await Promise.all([
+    fetchProfile(access),
+    fetchList('commissions'),
+    fetchList('earlierCommissions'),
+  ]);
+  return listCommissions({ profile, commissions, earlierCommissions });
+}
 
 const compare = (one: string, other: string) => Number(one > other) - Number(one < other);
 const comparePlaces = (one: ItemPlace, other: ItemPlace) =>

@@ -23,24 +23,30 @@ export function JournalScreen() {
   const { sync } = useJournal();
   const newEntry = useNewEntry();
   const restoring = useRestoring();
-  const { only, ...dates } = useLocalSearchParams<{ from?: string; to?: string; only?: 'dates' }>();
-  const { range = {} } = parseDateRange(dates);
+  const { only, ...linked } = useLocalSearchParams<{
+    from?: string;
+    to?: string;
+    commission?: string;
+    only?: string;
+  }>();
+  const { range = {} } = parseDateRange(linked);
   // In a browser the navigator hides a screen that another one covers. On a phone it stays laid out.
   const covered = !useIsFocused() && Platform.OS === 'web';
   const [search, setSearch] = useState<EntryFilter>({});
-  const filter = { ...search, ...range };
+  const filter = { ...search, ...range, commission: linked.commission };
   const [printing, setPrinting] = useState(false);
   const [refreshing, setRefreshing] = useState(false);
 
-  // A month that was tapped in Business shows all of its entries.
+  // A month or a commission that was tapped elsewhere shows all of its entries.
   if (only && Object.keys(search).length > 0) setSearch({});
   useEffect(() => {
     if (only) router.setParams({ only: undefined });
   }, [only]);
 
-  function setFilter({ from, to, ...others }: EntryFilter) {
+  function setFilter({ from, to, commission, ...others }: EntryFilter) {
     setSearch(others);
-    if (from !== range.from || to !== range.to) router.setParams({ from, to });
+    if (from !== range.from || to !== range.to || commission !== linked.commission)
+      router.setParams({ from, to, commission });
   }
 
   async function refresh() {

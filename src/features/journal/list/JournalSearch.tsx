@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { LIMITS } from '@/core/limits';
-import { chosenIn } from '@/core/model/filters';
+import { chosenIn, type OwnChoices } from '@/core/model/filters';
 import type { EntryFilter } from '@/core/model/source';
 import { formatDateRange } from '@/core/rules/typing/date-range';
 import { Chip, Column, IconButton, Row, SearchField, SPACE } from '@/design';
+import { useOwnChoices } from '@/providers/commissions';
 
 import { FilterSheet } from './FilterSheet';
 
@@ -15,8 +16,11 @@ export interface JournalSearchProps {
 }
 
 /** Each filter that is on, and the change that takes it off. */
-function chipsOf(filter: EntryFilter): { label: string; name: string; cleared: EntryFilter }[] {
-  const facets = chosenIn(filter).map((facet) => ({ ...facet, cleared: { [facet.key]: undefined } }));
+function chipsOf(
+  filter: EntryFilter,
+  own?: OwnChoices,
+): { label: string; name: string; cleared: EntryFilter }[] {
+  const facets = chosenIn(filter, own).map((facet) => ({ ...facet, cleared: { [facet.key]: undefined } }));
   const dates = {
     label: 'dates',
     name: formatDateRange(filter),
@@ -29,7 +33,7 @@ export const isFiltered = (filter: EntryFilter): boolean => !!filter.text || chi
 
 export function JournalSearch({ filter, onFilter }: JournalSearchProps) {
   const [filtering, setFiltering] = useState(false);
-  const chips = chipsOf(filter);
+  const chips = chipsOf(filter, useOwnChoices());
   return (
     <Column gap="sm" style={styles.search}>
       <SearchField

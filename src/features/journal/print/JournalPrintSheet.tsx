@@ -5,24 +5,34 @@ import { chosenIn } from '@/core/model/filters';
 import type { DateRange, EntryFilter } from '@/core/model/source';
 import { formatDateRange } from '@/core/rules/typing/date-range';
 import { ListGroup, ListRow, Sheet, SwitchRow, Text } from '@/design';
+import { useOwnChoices } from '@/providers/commissions';
 
 import { PrintActions } from './PrintActions';
 import { TitlePageBanner } from './TitlePageBanner';
+import { FacetRow } from '../list/FilterSheet';
 
 /** Starts from what the list shows. */
 export function JournalPrintSheet({ filter, onClose }: { filter: EntryFilter; onClose(): void }) {
   const text = filter.text?.trim();
-  const sought = [text && `“${text}”`, ...chosenIn(filter).map(({ name }) => name)]
+  const sought = [
+    text && `“${text}”`,
+    ...chosenIn({ ...filter, commission: undefined }).map(({ name }) => name),
+  ]
     .filter(Boolean)
     .join(' · ');
   const [range, setRange] = useState<DateRange>({ from: filter.from, to: filter.to });
+  const own = useOwnChoices();
+  const [commission, setCommission] = useState(filter.commission);
   const [searching, setSearching] = useState(true);
   const [choosingDates, setChoosingDates] = useState(false);
 
   if (choosingDates) {
     return <DateRangeSheet range={range} onApply={setRange} onClose={() => setChoosingDates(false)} />;
   }
-  const request = { kind: 'journal', filter: searching ? { ...filter, text, ...range } : range } as const;
+  const request = {
+    kind: 'journal',
+    filter: { ...(searching && { ...filter, text }), ...range, commission },
+  } as const;
   return (
     <Sheet
       title="Print the journal"
@@ -33,8 +43,9 @@ export function JournalPrintSheet({ filter, onClose }: { filter: EntryFilter; on
         A title page, then one line for each act, with signatures, thumbprints and corrections. It shows every
         signer’s details.
       </Text>
-      <TitlePageBanner />
+      <TitlePageBanner commission={commission} />
       <ListGroup>
+        <FacetRow facet="commission" own={own} value={commission} onChange={setCommission} />
         <ListRow
           label="Dates"
           detail={formatDateRange(range)}

@@ -3,20 +3,28 @@ import { router } from 'expo-router';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
+import { statesOf, type HeldCommission } from '@/core/model/commissions';
 import type { Journal } from '@/core/model/journal';
+import { stateName } from '@/core/rules/commission';
 import { applyTemplate } from '@/core/rules/draft/apply-template';
 import type { OpenDraft } from '@/core/rules/draft/open-draft';
 import { unrecordedFields } from '@/core/rules/draft/unrecorded';
 import { listInWords } from '@/core/rules/states/wording';
 import { Banner } from '@/design';
-import { useJournal, useSetting } from '@/providers/journal';
+import { useCommissions } from '@/providers/commissions';
+import { useJournal } from '@/providers/journal';
 
-/** What other devices have done that bears on this draft. Usually nothing. */
-export function DraftBanners({ open }: { open: OpenDraft }) {
+interface DraftBannersProps {
+  open: OpenDraft;
+  commission: HeldCommission;
+}
+
+/** What another device or a change of commission has done to this draft. Usually nothing. */
+export function DraftBanners({ open, commission }: DraftBannersProps) {
   return (
     <>
       <OtherVersion open={open} />
-      <Unrecorded open={open} />
+      <Unrecorded open={open} commission={commission} />
     </>
   );
 }
@@ -58,18 +66,19 @@ function OtherVersion({ open }: { open: OpenDraft }) {
   );
 }
 
-function Unrecorded({ open }: { open: OpenDraft }) {
-  const template = useSetting('template');
+function Unrecorded({ open, commission }: DraftBannersProps) {
+  const { template } = commission;
+  const inOneState = statesOf(useCommissions()).length === 1;
   const labels = useStore(
     open.state,
-    useShallow(({ draft }) => template && unrecordedFields(draft, template)),
+    useShallow(({ draft }) => unrecordedFields(draft, template)),
   );
-  if (!template || !labels) return null;
+  if (!labels) return null;
   return (
     <Banner
       tone="warning"
-      title="Your template has changed"
-      message={`The entry will leave out some of what this draft holds${labels.length > 0 ? ` under ${listInWords(labels)}` : ''}. To record it, change the template back.`}
+      title={inOneState ? 'Your template has changed' : `Not in your ${stateName(commission)} template`}
+      message={`The entry will leave out some of what this draft holds${labels.length > 0 ? ` under ${listInWords(labels)}` : ''}. ${inOneState ? 'To record it, change the template back.' : 'It stays in the draft until you submit.'}`}
       action={{
         label: 'Erase it from this draft',
         onPress: () => open.change((draft) => applyTemplate(draft, template)),

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
-import type { Commission } from '@/core/model/entry';
-import type { Template } from '@/core/model/template';
+import type { HeldCommission } from '@/core/model/commissions';
 import type { OpenDraft } from '@/core/rules/draft/open-draft';
 import { isBlank } from '@/core/rules/draft/parts';
 import { Button, Screen, useConfirm } from '@/design';
@@ -29,23 +28,22 @@ import { DraftBanners } from '../drafts/DraftBanners';
 
 interface EditorProps {
   open: OpenDraft;
-  template: Template;
-  commission: Commission;
+  commission: HeldCommission;
 }
 
 /** A summary of the entry, in which each row opens a sheet. */
-export function Editor({ open, template, commission }: EditorProps) {
+export function Editor({ open, commission }: EditorProps) {
   const { clock } = useServices();
   const confirm = useConfirm();
   const showFailure = useShowFailure();
   const scroller = useRef<ScrollView>(null);
   const [view] = useState(newEditorView);
   const [opened] = useState(open.state.getState().draft);
-  const habits = useHabits(opened.id);
+  const habits = useHabits(opened.id, commission.state);
 
   const editing = useMemo(() => {
-    return createEditing({ open, view, template, commission, habits, clock, confirm, showFailure });
-  }, [open, view, template, commission, habits, clock, confirm, showFailure]);
+    return createEditing({ open, view, commission, habits, clock, confirm, showFailure });
+  }, [open, view, commission, habits, clock, confirm, showFailure]);
   useEffect(() => open.state.subscribe(editing.clearSolvedProblems), [open, editing]);
 
   const leave = useWhileHere(() => router.dismissTo('/drafts'));
@@ -67,7 +65,7 @@ export function Editor({ open, template, commission }: EditorProps) {
         scrollRef={scroller}
       >
         <Lapses />
-        <DraftBanners open={open} />
+        <DraftBanners open={open} commission={commission} />
         {isBlank(opened) && <SignedDraftsBanner besides={opened.id} />}
         <OccasionGroup />
         <SignersSection />

@@ -1,13 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
+import { useStore } from 'zustand';
 
 import { explain, ExplainedError } from '@/core/errors';
 import { id as idFormat } from '@/core/formats/values';
 import type { Journal } from '@/core/model/journal';
-import { openDraft } from '@/core/rules/draft/open-draft';
-import { EmptyState, FailedState, Screen, Skeleton } from '@/design';
+import { commissionOfDraft } from '@/core/rules/draft/commission';
+import { openDraft, type OpenDraft } from '@/core/rules/draft/open-draft';
+import { FailedState, Screen, Skeleton } from '@/design';
 import { goBack } from '@/navigation/go-back';
-import { useJournal, useSetting } from '@/providers/journal';
+import { useCommissions } from '@/providers/commissions';
+import { useJournal } from '@/providers/journal';
+import { useToday } from '@/providers/useNow';
 
 import { Editor } from './Editor';
 import { UnlessGone } from '../drafts/UnlessGone';
@@ -17,24 +21,28 @@ async function load(journal: Journal, id: string) {
   return openDraft(journal, id);
 }
 
+function UnderItsCommission({ open }: { open: OpenDraft }) {
+  const held = useCommissions();
+  const today = useToday();
+  const commission = useStore(open.state, ({ draft }) => commissionOfDraft(held, draft, today));
+  return commission && <Editor open={open} commission={commission} />;
+}
+
 export function EditorScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const journal = useJournal();
-  const template = useSetting('template');
-  const commission = useSetting('profile')?.commission;
   const opened = useQuery({
     // Not under 'drafts': the open draft is ahead of the stored one.
     queryKey: ['editor', id],
     queryFn: () => load(journal, id),
-    enabled: !!template && !!commission,
     staleTime: Infinity,
     gcTime: 0,
   });
 
-  if (opened.data && template && commission) {
+  if (opened.data) {
     return (
       <UnlessGone key={id} open={opened.data}>
-        <Editor open={opened.data} template={template} commission={commission} />
+        <UnderItsCommission open={opened.data} />
       </UnlessGone>
     );
   }
@@ -46,13 +54,6 @@ export function EditorScreen() {
           title="The draft didn’t open"
           message={explain(opened.error)}
           onRetry={() => void opened.refetch()}
-        />
-      )}
-      {!opened.isEnabled && (
-        <EmptyState
-          icon="cloud-download-outline"
-          title="Waiting for your commission and template"
-          message="The draft opens as soon as they reach this phone. Check your connection."
         />
       )}
     </Screen>

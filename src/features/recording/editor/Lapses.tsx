@@ -1,5 +1,7 @@
 import { today } from '@/core/model/display';
 import { commissionWarning } from '@/core/rules/commission';
+import { warningsAboutClosing } from '@/core/rules/draft/warnings';
+import { Banner } from '@/design';
 import { CommissionBanner } from '@/features/account/CommissionBanner';
 import { AccessBanner } from '@/features/account/subscription/AccessBanner';
 import { useAccess } from '@/features/account/subscription/useSubscription';
@@ -10,9 +12,11 @@ import { useEditing } from './editing';
 export function Lapses() {
   const { commission, clock } = useEditing();
   const access = useAccess();
+  const [closed] = warningsAboutClosing(commission);
   return (
     <>
-      {commissionWarning(commission, today(clock))?.expired && <CommissionBanner />}
+      {closed && <Banner tone="danger" title={closed.title} message={closed.message} />}
+      {commissionWarning(commission, today(clock))?.expired && <CommissionBanner state={commission.state} />}
       {access?.status === 'expired' && <AccessBanner />}
     </>
   );

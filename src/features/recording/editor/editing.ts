@@ -3,9 +3,9 @@ import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import type { HeldCommission } from '@/core/model/commissions';
 import { today } from '@/core/model/display';
 import type { Draft, DraftPerson, Edit } from '@/core/model/draft';
-import type { Commission } from '@/core/model/entry';
 import type { Template } from '@/core/model/template';
 import type { Clock } from '@/core/ports/clock';
 import { signaturesOutdated } from '@/core/rules/draft/coverage';
@@ -25,8 +25,7 @@ import type { EditorView, newEditorView, OpenSheet } from './view';
 interface EditingParts {
   open: OpenDraft;
   view: ReturnType<typeof newEditorView>;
-  template: Template;
-  commission: Commission;
+  commission: HeldCommission;
   habits: Habits;
   clock: Clock;
   confirm(question: Question): Promise<boolean>;
@@ -58,7 +57,8 @@ export const placeLeads = (template: Template): boolean =>
 
 /** What every part of the editor can do to the draft and to the view of it. */
 export function createEditing(parts: EditingParts) {
-  const { open, view, template, commission, habits, clock, confirm, showFailure } = parts;
+  const { open, view, commission, habits, clock, confirm, showFailure } = parts;
+  const { template } = commission;
   const current = () => open.state.getState().draft;
   let asking = false;
 
@@ -79,9 +79,9 @@ export function createEditing(parts: EditingParts) {
     return filled.draft;
   }
 
-  const read = (declinedReason?: string, draft = shown()) =>
+  const read = (declinedReason?: string, draft = shown(), under = template) =>
     readDraft(draft, {
-      template,
+      template: under,
       commission,
       today: today(clock),
       clock,
@@ -100,6 +100,7 @@ export function createEditing(parts: EditingParts) {
 
   return {
     ...parts,
+    template,
     inputOwners: new Map<TextFieldHandle, string>(),
     current,
     shown,

@@ -9,7 +9,7 @@ import { usePhone } from '@/providers/services';
 import { ScanResult, type ScanResultProps } from './ScanResult';
 import { Viewfinder } from './Viewfinder';
 
-interface ScanIdProps extends Pick<ScanResultProps, 'template' | 'onAccept' | 'onCancel'> {
+interface ScanIdProps extends Pick<ScanResultProps, 'template' | 'state' | 'onAccept' | 'onCancel'> {
   /** Opens ready for a passport, in place of a license. */
   passport?: boolean;
   onManual(cameraDenied: boolean): void;

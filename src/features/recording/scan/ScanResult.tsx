@@ -29,7 +29,6 @@ import {
   TextField,
   ValueRow,
 } from '@/design';
-import { useStateCode } from '@/providers/journal';
 import { useServices } from '@/providers/services';
 
 import { IdCheckBanner } from './IdCheckBanner';
@@ -40,16 +39,26 @@ export interface ScanResultProps {
   /** The barcode, unless it was a machine-readable zone that was read. */
   payload?: string;
   template: Template;
+  /** Whose rule on expired IDs applies. */
+  state: string;
   /** For an expired ID, this is also the notary's confirmation. `check` may still be under way. */
   onAccept(id: ScanDetails, check?: PendingCheck): void;
   onRescan(): void;
   onCancel(): void;
 }
 
-export function ScanResult({ scan, payload, template, onAccept, onRescan, onCancel }: ScanResultProps) {
+export function ScanResult({
+  scan,
+  payload,
+  template,
+  state,
+  onAccept,
+  onRescan,
+  onCancel,
+}: ScanResultProps) {
   const day = today(useServices().clock);
   const { idExpires, neverExpires } = scan.details;
-  const expired = expiredIdVerdict(useStateCode(), scan.details, day);
+  const expired = expiredIdVerdict(state, scan.details, day);
   const id = keptOf(scan.details, template);
   const mentions = mentionsOf(scan, template, day);
   const [spelling, setSpelling] = useState(spellingOf(id));

@@ -5,13 +5,13 @@ import { saveCommission } from '@/core/account/setup';
 import { toTypedCommission } from '@/core/account/typed-commission';
 import { commission, type Commission } from '@/core/model/entry';
 import type { DeviceValue } from '@/core/model/journal';
-import { Banner, Button, Screen, Text } from '@/design';
+import { Banner, Screen, Text } from '@/design';
 import { useSignOut } from '@/features/account/auth/useSignOut';
 import { useSession } from '@/providers/account';
 import { useDeviceValue } from '@/providers/journal';
 
-import { CommissionForm } from './CommissionForm';
-import { StateSummary } from '../states/StateSummary';
+import { CommissionForm } from '../commissions/CommissionForm';
+import { RulesStep } from '../commissions/RulesStep';
 
 /** Waits here while the notary reads the rules, so that the state can still be changed and a restart loses nothing. */
 const ENTERED: DeviceValue<Commission> = { name: 'setup-commission', schema: commission };
@@ -29,7 +29,7 @@ export function CommissionSteps() {
 
   if (!entered || editing) {
     return (
-      <Screen key="commission" narrow title="Your commission" subtitle="Step 1 of 3">
+      <Screen narrow title="Your commission" subtitle="Step 1 of 3">
         <Text ink="secondary">These details go on every entry. You can update them when you renew.</Text>
         <CommissionForm
           typed={typed}
@@ -47,23 +47,7 @@ export function CommissionSteps() {
     );
   }
 
-  const footer = (
-    <>
-      {!!accept.failure && <Banner tone="danger" message={accept.failure} />}
-      <Button label="Continue" busy={accept.busy} onPress={accept.submit} />
-    </>
-  );
   return (
-    <Screen
-      key="rules"
-      narrow
-      title={`Rules in ${toTypedCommission(entered).state}`}
-      subtitle="Step 2 of 3"
-      onBack={() => setEditing(true)}
-      footer={footer}
-    >
-      <StateSummary code={entered.state} />
-      <Banner message="Your journal starts with fields that follow these rules. You can change them in Settings." />
-    </Screen>
+    <RulesStep state={entered.state} subtitle="Step 2 of 3" accept={accept} onBack={() => setEditing(true)} />
   );
 }

@@ -13,7 +13,7 @@ import { explain } from '@/core/errors';
 import { today } from '@/core/model/display';
 import { OFFICE, type Office } from '@/core/model/office';
 import { readOffice, toTypedOffice, type TypedOffice } from '@/core/rules/office-form';
-import { dutiesInWords } from '@/core/rules/states';
+import { dutiesInWords, dutiesOf } from '@/core/rules/states';
 import {
   Banner,
   Button,
@@ -29,8 +29,9 @@ import {
 } from '@/design';
 import { SignaturePad } from '@/features/recording/signer-mode/SignaturePad';
 import { goBack } from '@/navigation/go-back';
+import { useCommissions } from '@/providers/commissions';
 import { useItem } from '@/providers/items';
-import { useJournal, useSetting } from '@/providers/journal';
+import { useJournal } from '@/providers/journal';
 import { useServices } from '@/providers/services';
 
 const PAD_HEIGHT = 160;
@@ -53,7 +54,7 @@ function TitlePageForm({ stored }: { stored?: Office }) {
   const { items, notaryId } = useJournal();
   const { clock } = useServices();
   const toast = useToast();
-  const state = useSetting('profile')?.commission.state ?? '';
+  const state = useCommissions().findLast((one) => dutiesOf(one.state).titlePage)?.state ?? '';
   const [opened] = useState(stored);
   const [typed, setTyped] = useState(() => toTypedOffice(opened));
   const [kept, setKept] = useState(opened?.signature);

@@ -6,11 +6,11 @@ import { conflictInWords } from '@/core/rules/states/field-rules';
 import { remoteRuleInWords } from '@/core/rules/states/remote';
 import { Banner, ListGroup, ListRow, Screen } from '@/design';
 import { goBack } from '@/navigation/go-back';
-import { useSetting, useStateCode } from '@/providers/journal';
 
 import { StateSummary } from './StateSummary';
 import { Topics } from './Topics';
 import { useOfferPreset } from './useOfferPreset';
+import { forCommission, type AboutCommission } from '../commissions/route-commission';
 
 const ACTS = {
   allowed: { label: 'Acts you may perform', icon: 'ribbon-outline' },
@@ -25,10 +25,12 @@ const DUTIES = {
   death: { label: 'If a notary dies', icon: 'archive-outline' },
 } as const;
 
-export function StateRulesScreen() {
-  const code = useStateCode();
-  const conflict = conflictInWords(code, useSetting('template') ?? []);
-  const offerPreset = useOfferPreset();
+export const StateRulesScreen = forCommission(StateRules);
+
+function StateRules({ commission }: AboutCommission) {
+  const code = commission.state;
+  const conflict = conflictInWords(code, commission.template);
+  const offerPreset = useOfferPreset(commission);
   return (
     <Screen
       title={`${rulesOf(code)?.name ?? 'State'} rules`}
@@ -38,7 +40,7 @@ export function StateRulesScreen() {
           <Banner
             tone="warning"
             message="Your template goes against these rules."
-            action={{ label: 'Review', onPress: () => offerPreset(code) }}
+            action={{ label: 'Review', onPress: offerPreset }}
           />
         )
       }
@@ -55,12 +57,12 @@ export function StateRulesScreen() {
         <ListRow
           icon="options-outline"
           label="Edit your template"
-          onPress={() => router.navigate('/settings/template')}
+          onPress={() => router.navigate(`/settings/template?state=${code}`)}
         />
         <ListRow
           icon="map-outline"
-          label="Change your state"
-          onPress={() => router.navigate('/settings/profile')}
+          label="Add another state"
+          onPress={() => router.navigate('/settings/commissions/add')}
         />
       </ListGroup>
     </Screen>

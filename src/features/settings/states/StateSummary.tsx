@@ -19,9 +19,24 @@ const TOPICS = {
   unconfirmed: { label: 'Worth checking', icon: 'help-circle-outline', tone: 'neutral' },
 } as const;
 
+export function OfficialPageRow({ code, detail }: { code: string; detail: string }) {
+  const browse = useBrowse();
+  const link = rulesOf(code)?.link;
+  if (!link) return null;
+  return (
+    <ListRow
+      role="link"
+      icon="globe-outline"
+      label="Open the official page"
+      detail={detail}
+      trailing={<Icon name="open-outline" size={18} />}
+      onPress={() => browse(link)}
+    />
+  );
+}
+
 /** What bears on every entry. Children go above the source and the disclaimer. */
 export function StateSummary({ code, children }: { code: string; children?: ReactNode }) {
-  const browse = useBrowse();
   const rules = rulesOf(code);
   if (!rules) return null;
 
@@ -32,14 +47,7 @@ export function StateSummary({ code, children }: { code: string; children?: Reac
       <Topics topics={TOPICS} words={rulesInWords(rules)} />
       {children}
       <ListGroup>
-        <ListRow
-          role="link"
-          icon="globe-outline"
-          label="Open the official page"
-          detail={rules.citation}
-          trailing={<Icon name="open-outline" size={18} />}
-          onPress={() => browse(rules.link)}
-        />
+        <OfficialPageRow code={code} detail={rules.citation} />
       </ListGroup>
       <Text variant="supporting" ink="secondary">
         Rules change, so check the current ones for {rules.name}. This summary dates from{' '}

@@ -5,23 +5,26 @@ import { useAnimatedRef } from 'react-native-reanimated';
 import { SortableList } from '@/components/reorder/SortableList';
 import { LIMITS } from '@/core/limits';
 import { keysOf } from '@/core/lists';
-import { rulesOf } from '@/core/rules/states';
+import { stateName } from '@/core/rules/commission';
 import { hasRoomForField } from '@/core/rules/template/editing';
-import { Button, EmptyState, Screen, Section, Text, useToast } from '@/design';
+import { Button, Screen, Section, Text, useToast } from '@/design';
 import { goBack } from '@/navigation/go-back';
 
 import { FieldRow } from './FieldRow';
 import { FieldSheet } from './FieldSheet';
 import { OwnFieldSheet } from './OwnFieldSheet';
 import { keyOfField, useTemplateEditor } from './useTemplateEditor';
+import { forCommission, type AboutCommission } from '../commissions/route-commission';
 import { useOfferPreset } from '../states/useOfferPreset';
 
 const SECTIONS = { signer: 'For each signer', document: 'For each document', entry: 'For the entry' };
 
-export function TemplateScreen() {
-  const editor = useTemplateEditor();
-  const { code, template } = editor;
-  const offerPreset = useOfferPreset();
+export const TemplateScreen = forCommission(StateTemplate);
+
+function StateTemplate({ commission }: AboutCommission) {
+  const editor = useTemplateEditor(commission);
+  const { template } = commission;
+  const offerPreset = useOfferPreset(commission);
   const toast = useToast();
   const scroller = useAnimatedRef<ScrollView>();
   const [openKey, setOpenKey] = useState<string>();
@@ -33,20 +36,10 @@ export function TemplateScreen() {
     else toast(`You can have up to ${LIMITS.customFields} fields of your own.`, { failed: true });
   }
 
-  if (template.length === 0) {
-    return (
-      <Screen title="Template" onBack={goBack}>
-        <EmptyState
-          icon="cloud-download-outline"
-          title="Not on this phone yet"
-          message="Your template will appear after the next sync. Check your connection."
-        />
-      </Screen>
-    );
-  }
   return (
     <Screen
       title="Template"
+      subtitle={stateName(commission)}
       onBack={goBack}
       scrollRef={scroller}
       actions={<Button label="Add field" icon="add" variant="text" onPress={addField} />}
@@ -67,11 +60,7 @@ export function TemplateScreen() {
           </SortableList>
         </Section>
       ))}
-      <Button
-        label={`Reset to the ${rulesOf(code)?.name ?? 'standard'} preset`}
-        variant="tinted"
-        onPress={() => offerPreset(code)}
-      />
+      <Button label={`Reset to the ${stateName(commission)} preset`} variant="tinted" onPress={offerPreset} />
       {openField && <FieldSheet editor={editor} field={openField} onClose={() => setOpenKey(undefined)} />}
       {adding && <OwnFieldSheet editor={editor} onClose={() => setAdding(false)} />}
     </Screen>

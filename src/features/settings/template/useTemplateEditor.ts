@@ -1,10 +1,11 @@
 import { reordered } from '@/components/reorder/reordered';
+import type { HeldCommission } from '@/core/model/commissions';
 import type { TemplateField } from '@/core/model/template';
 import { rulesOf } from '@/core/rules/states';
 import { fieldRule, ruleBrokenByChange } from '@/core/rules/states/field-rules';
+import { withOverruled } from '@/core/rules/template/barred';
 import { withFieldChanged, type FieldChange } from '@/core/rules/template/editing';
 import { useConfirm } from '@/design';
-import { useSetting, useStateCode } from '@/providers/journal';
 
 import { useSaveTemplate } from './useSaveTemplate';
 
@@ -13,11 +14,9 @@ export const keyOfField = ({ key }: TemplateField): string => key;
 export type TemplateEditor = ReturnType<typeof useTemplateEditor>;
 
 /** Each change is saved as it is made, and resolves to whether it was. */
-export function useTemplateEditor() {
-  const code = useStateCode();
-  const template = useSetting('template') ?? [];
+export function useTemplateEditor({ state: code, template }: HeldCommission) {
   const confirm = useConfirm();
-  const save = useSaveTemplate();
+  const save = useSaveTemplate(code);
 
   const overrule = (rule: string) =>
     confirm({
@@ -31,7 +30,9 @@ export function useTemplateEditor() {
   async function change(key: string, fieldChange: FieldChange) {
     const rule = ruleBrokenByChange(code, template, withFieldChanged(template, key, fieldChange));
     if (rule && !(await overrule(rule))) return false;
-    return save((current) => withFieldChanged(current, key, fieldChange));
+    return save((current) =>
+      withOverruled(code, withFieldChanged(current, key, fieldChange), rule ? [key] : []),
+    );
   }
 
   async function remove({ key, label }: TemplateField) {

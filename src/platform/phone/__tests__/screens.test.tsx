@@ -6,6 +6,7 @@ import { DeviceEventEmitter, Modal, Platform, StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
+import { commissionIdOf } from '@/core/model/commissions';
 import { NotEncryptedError } from '@/core/ports/sqlite';
 import { STARTERS } from '@/core/rules/packages';
 
@@ -239,6 +240,10 @@ test('every other screen opens', async () => {
     [`/settings/packages/${STARTERS[0].id}`]: /package|Refinance/,
     '/settings/password': 'Change password',
     '/settings/profile': 'Profile and commission',
+    '/settings/commissions/add': 'Add a state',
+    [`/settings/commissions/${commissionIdOf(record)}`]: 'California',
+    [`/settings/commissions/${commissionIdOf(record)}/renew`]: 'Renew commission',
+    [`/settings/commissions/${commissionIdOf(record)}/close`]: 'Close commission',
     '/settings/reader': 'Thumbprint reader',
     '/settings/recovery-key': 'Recovery key',
     '/settings/state': /California/,

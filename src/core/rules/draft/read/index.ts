@@ -1,3 +1,4 @@
+import { detailsOf } from '../../../model/commissions';
 import type { Draft, DraftPerson } from '../../../model/draft';
 import type { Commission, EntryContent } from '../../../model/entry';
 import { zoneAt } from '../../../model/occasion';
@@ -19,7 +20,7 @@ import type { DraftReading } from './reading';
 
 interface Circumstances {
   template: Template;
-  commission: Commission;
+  commission: Commission & { id?: string };
   today: string;
   /** Gives a time zone to a signature from release 1.0, which kept none. */
   clock?: Clock;
@@ -98,7 +99,8 @@ export function readDraft(stored: Draft, circumstances: Circumstances): ReadDraf
   const content: EntryContent = {
     ...readDetails(fees, reading),
     id: draft.id,
-    commission,
+    commission: detailsOf(commission),
+    commissionId: commission.id,
     template: snapshotOf(template),
     actType: mainActType(draft),
     mode: draft.mode ?? 'in_person',

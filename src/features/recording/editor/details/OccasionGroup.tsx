@@ -8,6 +8,7 @@ import { ListGroup, ListRow, ValueRow } from '@/design';
 import { useToday } from '@/providers/useNow';
 
 import { placeLeads, useDraft, useEditing, WHEN_KEYS } from '../editing';
+import { CommissionRow } from './CommissionRow';
 import { JobRow, ReachRow } from './JobRows';
 import { PlaceRow } from './PlaceRow';
 import { ActRow } from '../inputs/ActRow';
@@ -21,6 +22,7 @@ export function OccasionGroup() {
       <AppointmentRow />
       <JobRow />
       <ReachRow />
+      <CommissionRow />
       <EntryActRow />
       <WhenRow />
       {placeLeads(template) && <PlaceRow />}

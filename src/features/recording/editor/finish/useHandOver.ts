@@ -9,6 +9,7 @@ import { useJournal } from '@/providers/journal';
 
 import { useKinds } from '../documents/useKinds';
 import { useEditing } from '../editing';
+import { useBarredFields } from './useBarredFields';
 import { useClockWarnings } from './useClockWarnings';
 
 type Purpose = 'signature' | 'thumbprint';
@@ -16,15 +17,19 @@ type Purpose = 'signature' | 'thumbprint';
 /** Starts signer mode for a person. With nobody to hand to, it shows what the entry lacks. */
 export function useHandOver(): (personId?: string, purpose?: Purpose) => void {
   const journal = useJournal();
-  const { open, view, template, commission, clock, current, shown, read, settle, showProblems, showFailure } =
+  const { open, view, commission, clock, current, shown, read, settle, showProblems, showFailure } =
     useEditing();
   const { settleKinds } = useKinds();
+  const settleBarred = useBarredFields();
   const clockWarnings = useClockWarnings();
 
   async function handTo(personId?: string, purpose?: Purpose) {
     if (view.getState().submitting) return;
+    // Before a print is taken that could not be kept.
+    const template = await settleBarred();
+    if (!template) return;
     const draft = current();
-    const { content, problems } = read();
+    const { content, problems } = read(undefined, shown(), template);
     const recorded = peopleOf(content).find(({ id }) => id === personId);
     const person = recorded && findPerson(draft, recorded.id);
     const inTheWay = problemsBeforeSigning(draft, person, problems);
@@ -46,6 +51,7 @@ export function useHandOver(): (personId?: string, purpose?: Purpose) => void {
         name: nameOf(person),
         role: person.role,
         documents: listShownTo(current(), person),
+        state: commission.state,
         thumbprint: thumbprintAskedOf(current(), person, template, commission.state),
       },
       purpose,

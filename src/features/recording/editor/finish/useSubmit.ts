@@ -7,7 +7,7 @@ import { warningsAboutSigningTimes } from '@/core/rules/draft/clock';
 import { ofUnknownKind } from '@/core/rules/draft/hand-over';
 import { forgetDraft } from '@/core/rules/draft/open-draft';
 import { locateSignings } from '@/core/rules/draft/timing';
-import { warningsBeforeSubmit } from '@/core/rules/draft/warnings';
+import { warningsAboutClosing, warningsBeforeSubmit } from '@/core/rules/draft/warnings';
 import { useToast } from '@/design';
 import { useRecordingGate } from '@/features/account/subscription/useRecordingGate';
 import { entryQuery } from '@/features/journal/entry/entry-query';
@@ -16,6 +16,7 @@ import { usePhone } from '@/providers/services';
 
 import { useKinds } from '../documents/useKinds';
 import { useEditing } from '../editing';
+import { useBarredFields } from './useBarredFields';
 import { useClockWarnings } from './useClockWarnings';
 import { useLocation } from './useLocation';
 
@@ -29,22 +30,27 @@ export function useSubmit(): (declinedReason?: string) => Promise<void> {
   const { view, commission, current, shown, read, closeSheet, settle, showProblems, showFailure } =
     useEditing();
   const { settleKinds } = useKinds();
+  const settleBarred = useBarredFields();
   const clockWarnings = useClockWarnings();
   const location = useLocation();
 
   async function submit(declinedReason?: string) {
     closeSheet();
     if (!mayRecord()) return;
+    const template = await settleBarred();
+    if (!template) return;
     // Usually settled at the hand-over, which a late entry never has.
     const asksKinds = !declinedReason && ofUnknownKind(current(), commission.state).length > 0;
-    if (asksKinds && read().problems.length === 0 && !(await settleKinds())) return;
+    if (asksKinds && read(undefined, shown(), template).problems.length === 0 && !(await settleKinds()))
+      return;
 
     const [draft, asShown] = [current(), shown()];
-    const { content, problems } = read(declinedReason);
+    const { content, problems } = read(declinedReason, asShown, template);
     showProblems(problems);
     if (problems.length > 0) return haptics.play('error');
     const settled = await settle([
       ...(await clockWarnings()),
+      ...warningsAboutClosing(commission),
       ...warningsAboutSigningTimes(draft, clock),
       ...warningsBeforeSubmit(draft, content, today(clock)),
     ]);
@@ -59,7 +65,7 @@ export function useSubmit(): (declinedReason?: string) => Promise<void> {
         throw new ExplainedError('The draft changed before it was locked. Submit it again.');
 
       const entry = await journal.submit({
-        ...(located === asShown ? content : read(declinedReason, located).content),
+        ...(located === asShown ? content : read(declinedReason, located, template).content),
         location: fix,
       });
       forgetDraft(journal, draft.id);

@@ -23,7 +23,7 @@ const called = (person: DraftPerson) => formatName(nameOf(person)) || 'the one y
 /** Scans an ID into the draft. Where it could belong to someone already there, the notary says whose it is. */
 export function ScanPerson({ role, personId, passport }: Required<EditorView>['scan']) {
   const { cryptography, clock } = useServices();
-  const { view, template, current, edit, openSheet, closeSheet } = useEditing();
+  const { view, template, commission, current, edit, openSheet, closeSheet } = useEditing();
   const { enter } = useAddPerson();
   const choose = useChoose();
   const [lacking, setLacking] = useState<Lacking>();
@@ -83,6 +83,7 @@ export function ScanPerson({ role, personId, passport }: Required<EditorView>['s
     <ScanId
       passport={passport}
       template={template}
+      state={commission.state}
       onAccept={accept}
       onManual={enterInstead}
       onCancel={close}

@@ -1,0 +1,1 @@
+export { RenewScreen as default } from '@/features/settings/commissions/TermScreens';

@@ -1,0 +1,1 @@
+export { AddStateScreen as default } from '@/features/settings/commissions/AddStateScreen';
