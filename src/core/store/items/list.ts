@@ -17,6 +17,8 @@ import { items } from '../database/schema';
 import type { Store } from '../store';
 
 const ROWS_PER_STEP = 500;
+/** A commit rewrites most of the index, so their number must not grow with it. */
+const MOST_COMMITS = 10;
 
 const isUnkeyed = (kind: string) => and(isLive(kind), isNull(items.sortKey));
 
@@ -78,10 +80,11 @@ export async function listItems<Value extends Item>(
 ): Promise<ItemList<Value>> {
   const breathe = breather(clock);
   const steps = chunksOf(await database.read((tables) => unkeyedTurns(tables, kind.name)), ROWS_PER_STEP);
-  // Other work gets in between steps. The last goes with the read, and takes in whatever changed meanwhile.
-  for (const turns of steps.slice(0, -1)) {
-    await database.write((tables) => addSortKeys(tables, kind, turns));
-    await breathe();
+  // Other work gets in between commits. The last step goes with the read, and takes in whatever changed meanwhile.
+  for (const commit of chunksOf(steps.slice(0, -1), Math.ceil(steps.length / MOST_COMMITS) || 1)) {
+    await database.write(async (tables) => {
+      for (const turns of commit) await addSortKeys(tables, kind, turns).then(breathe);
+    });
   }
   return database.write(async (tables) => {
     await addSortKeys(tables, kind, await unkeyedTurns(tables, kind.name));
