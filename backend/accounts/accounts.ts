@@ -51,17 +51,20 @@ export function createAccounts(
 
       // A sign-up repeated after a lost reply finds its own account, and signs in to it.
       const added = await addWithTrial(services, fresh);
-      const account = added ? fresh : await passwords.accountFor(email, [loginSecret], caller);
-      if (account?.proofHash !== proofHash) {
-        throw new Refusal('email_taken', 'This email already has an account. Sign in instead.');
-      }
-      return sessions.open(account, { client: 'phone', deviceName, proven: true });
+      const account = added ? fresh : await passwords.accountFor(email, loginSecret, caller);
+      if (account?.proofHash === proofHash)
+        return sessions.open(account, { client: 'phone', deviceName, proven: true });
+
+      const holder = (await store.accounts.byEmail(email)) ?? (await store.accounts.byId(fresh.id));
+      throw holder
+        ? new Refusal('email_taken', 'This email already has an account. Sign in instead.')
+        : new Refusal('busy', 'Your deleted account is still being erased. Try again in an hour.');
     },
 
     async signIn(request: LoginRequest, caller: string): Promise<Grant> {
       const { email, loginSecret, client, deviceName } = request;
       await signIns.count(caller);
-      const account = await passwords.accountFor(email, [loginSecret], caller);
+      const account = await passwords.accountFor(email, loginSecret, caller);
       const granted = await (account
         ? sessions.open(account, { client, deviceName, proven: false })
         : resets.carryOn(request));

@@ -2,6 +2,9 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { DELETION_DAYS } from '../../src/core/formats/wire/accounts';
+import { SETTING } from '../../src/core/formats/wire/settings';
+import { LIMITS } from '../../src/core/limits';
+import { unlessRefused } from '../items/routes';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { deletedMail, deletionCancelledMail, deletionMail } from './mails';
@@ -18,6 +21,12 @@ export function createDeletion(
   sessions: Sessions,
   passwords: PasswordCheck,
 ) {
+  async function holdsOnlySettings(notaryId: string): Promise<boolean> {
+    const { head } = await store.ledger.lookUp(notaryId, []);
+    const { items, more } = unlessRefused(await store.items.read(notaryId, { after: 0 }, LIMITS.recordBytes));
+    return head.position === 0 && !more && items.every(({ kind }) => kind === SETTING);
+  }
+
   return {
     async request(session: Session, loginSecret: string): Promise<void> {
       const deleteAt = deletionDateFrom(now());
@@ -39,8 +48,7 @@ export function createDeletion(
     async abandon(session: Session): Promise<void> {
       const account = await sessions.accountOf(session);
       const { byRecoveryKey, earlier } = account.keys;
-      const { head } = await store.ledger.lookUp(account.id, []);
-      const isEmpty = !byRecoveryKey && !earlier && head.position === 0;
+      const isEmpty = !byRecoveryKey && !earlier && (await holdsOnlySettings(account.id));
       if (session.client !== 'phone' || !isEmpty || !(await store.accounts.close(account, now()))) {
         throw new Refusal('immutable', 'This account holds a journal, so it can’t start again.');
       }

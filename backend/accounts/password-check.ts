@@ -37,17 +37,13 @@ export function createPasswordCheck({ store, hasher, rateLimits }: Services) {
   return {
     forgive,
 
-    /** The account, if one of the secrets is its login. Counts first, so that parallel guesses gain nothing. */
-    async accountFor(email: string, secrets: string[], guesser: Guesser): Promise<Account | undefined> {
+    /** The account, if the secret is its login. Counts first, so that parallel guesses gain nothing. */
+    async accountFor(email: string, secret: string, guesser: Guesser): Promise<Account | undefined> {
       await count(email, guesser);
       const account = await store.accounts.byEmail(email);
-      for (const secret of secrets) {
-        if (await hasher.matches(secret, account?.loginHash)) {
-          await forgive(email, guesser);
-          return account;
-        }
-      }
-      return undefined;
+      if (!(await hasher.matches(secret, account?.loginHash))) return undefined;
+      await forgive(email, guesser);
+      return account;
     },
   };
 }

@@ -8,7 +8,7 @@ export async function requirePassword(
   { id, email }: Account,
   loginSecret: string,
 ): Promise<void> {
-  if ((await passwords.accountFor(email, [loginSecret], session))?.id !== id) {
+  if ((await passwords.accountFor(email, loginSecret, session))?.id !== id) {
     throw new Refusal('wrong_credentials', 'That isn’t your current password.');
   }
 }

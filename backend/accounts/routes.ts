@@ -60,7 +60,7 @@ export function addAccountRoutes(routes: Routes, services: Services, sessions: S
   forAnyone('post', '/auth/check-in', ({ body }) => snapshots.checkIn(parse(checkInRequest, body)));
 
   forSession('post', '/auth/prove', ({ body }, session) =>
-    sessions.prove(session, parse(proveRequest, body).ownerProof),
+    sessions.prove(session, parse(proveRequest, body)),
   );
   forSession('post', '/auth/logout', (_request, session) => services.store.sessions.remove(session));
   forSession('get', '/account/keys', async (_request, session) => (await sessions.accountOf(session)).keys);

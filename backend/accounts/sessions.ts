@@ -3,7 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-import { KEY_ID_DIGITS, type Grant, type SignedInDevice } from '../../src/core/formats/wire/accounts';
+import { KEY_ID_DIGITS, type Grant, type ProveRequest, type SignedInDevice } from '../../src/core/formats/wire/accounts';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { changeAccount, type Decide } from './change-account';
@@ -79,9 +79,13 @@ export function createSessions(services: Services) {
     },
 
     /** Puts into effect the reset that the session came from, if any. */
-    async prove(session: Session, ownerProof: string): Promise<void> {
+    async prove(session: Session, { ownerProof, keyId }: ProveRequest): Promise<void> {
       const { id, resetLoginHash } = session;
-      const reset = await changeAccountOf(session, ({ proofHash, loginHash }) => {
+      const reset = await changeAccountOf(session, ({ proofHash, loginHash, keys }) => {
+        // It would take the newest key for the first, and no other device could open what it recorded.
+        if (keys.earlier && !keyId) {
+          throw new Refusal('invalid', 'Your journal has new keys. Update Sealbook on this phone to sign in.');
+        }
         if (quickHash(ownerProof) !== proofHash) {
           throw new Refusal('wrong_credentials', 'That key belongs to a different journal.');
         }

@@ -124,6 +124,8 @@ export function accountContract(server) {
     );
     const device = await signIn(server, before, { prove: false });
     expect((await device.post('/auth/prove', before)).status).toBe(401);
+    const asRelease1 = { ownerProof: after.ownerProof };
+    expect((await device.post('/auth/prove', asRelease1)).body.message).toContain('Update Sealbook');
     expect((await device.post('/auth/prove', after)).status).toBe(204);
   });
 

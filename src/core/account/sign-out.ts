@@ -9,8 +9,12 @@ import type { Sync } from '../model/journal';
 
 const CONNECT = 'Connect to the internet and let Sealbook sync first.';
 
-const holdsNothing = ({ journal }: Session) =>
-  !journal.settings.getState().profile && journal.sync.status.getState().unsyncedEntries === 0;
+/** Before Setup, or before a restore has begun. A damaged file can cost a phone its profile too. */
+function holdsNothing({ journal, status }: Session): boolean {
+  const { unsyncedEntries, unsyncedChanges, restoring } = journal.sync.status.getState();
+  const isNew = status.getState().recoveryKey === 'none' || restoring?.done === 0;
+  return isNew && !journal.settings.getState().profile && unsyncedEntries + unsyncedChanges === 0;
+}
 
 /** Why wiping this phone could lose something, as far as it knows without asking the server. */
 export function signOutObstacle(session: Session): string | undefined {

@@ -64,3 +64,10 @@ test('a phone that still has the journal can bring the account back with the pas
   expect([fresh.journal.notaryId, await fresh.names()]).toEqual([notaryId, ['Second', 'First']]);
   expect(phone.status).toMatchObject({ deleted: false, deleteAt: undefined });
 });
+
+test('while it is still being erased, bringing it back says to wait', async () => {
+  const { phone, notaryId } = await newNotary();
+  const { accounts } = world.server.store;
+  await accounts.close(await accounts.byId(notaryId), addDays(new Date(), days + 1));
+  await expect(phone.session.resume(PASSWORD)).rejects.toThrow('still being erased');
+});

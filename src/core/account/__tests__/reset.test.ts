@@ -3,6 +3,7 @@ import { NEW_PASSWORD, newEmail, PASSWORD, phonesAndServer } from './phones';
 import { SAMPLE_COMMISSION } from '../../../../dev/samples/entries';
 import { fromUtf8 } from '../../bytes';
 import { formatRecoveryKey, newRecoveryKey } from '../../formats/encryption/recovery-key';
+import { newDraft } from '../../model/draft';
 import { createApi } from '../../sync/api/api';
 import { recoverySheetText } from '../recovery-sheet';
 import { saveCommission } from '../setup';
@@ -108,6 +109,13 @@ describe('a reset before Setup has made a recovery key', () => {
     await phone.state.recovery?.startAgain();
     expect(phone.journal.notaryId).not.toBe(first.journal.notaryId);
     expect((await signedIn(email, NEW_PASSWORD)).session.expectsProfile).toBe(false);
+  });
+
+  test('cannot once a draft is stored', async () => {
+    const { first, phone } = await halfSetUp();
+    await first.journal.drafts.save(newDraft(first.journal.notaryId));
+    await first.sync();
+    await expect(phone.state.recovery.startAgain()).rejects.toThrow('holds a journal');
   });
 
   test('cannot once an entry is stored', async () => {

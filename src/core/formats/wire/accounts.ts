@@ -75,7 +75,11 @@ export const checkInRequest = z.object({ notaryId: id, snapshot: accountSnapshot
 export const checkInReply = z.object({ keyId: keyId.nullable(), deleted: z.boolean() });
 
 /** `POST /auth/prove` → 204. Until then a session gets nothing but the wrapped keys. */
-export const proveRequest = z.object({ ownerProof: secret });
+export const proveRequest = z.object({
+  ownerProof: secret,
+  /** Release 1.0 names no key, since it knows of only one. */
+  keyId: keyId.optional(),
+});
 
 /** `POST /auth/reset` → 202, whether or not the address is known. */
 export const resetRequest = z.object({ email });
@@ -130,6 +134,7 @@ export type EmailChange = z.infer<typeof emailChange>;
 export type AccountSnapshot = z.infer<typeof accountSnapshot>;
 export type AccountDetails = z.infer<typeof accountDetails>;
 export type CheckInRequest = z.infer<typeof checkInRequest>;
+export type ProveRequest = z.infer<typeof proveRequest>;
 export type CheckInReply = z.infer<typeof checkInReply>;
 export type WrappedKeys = z.infer<typeof wrappedKeys>;
 export type Grant = z.infer<typeof grant>;

@@ -59,11 +59,11 @@ export async function lostImages(tables: Tables): Promise<string[]> {
   return unattached.length > 0 ? [...lost, 'a signature or image in a draft'] : lost;
 }
 
-/** The rows are gone, but the table's indexes still say what they were. */
+/** The rows are gone, but the table's indexes still say what they were. A deletion holds no work. */
 export async function lostItems(attempt: Attempt, tables: Tables): Promise<string[]> {
   const unsynced = await attempt(
-    `select turn, kind from items indexed by items_by_name
-     where +turn in (select turn from items indexed by items_unsynced where unsynced)`,
+    `select turn, kind from items indexed by items_in_order
+     where value is not null and +turn in (select turn from items indexed by items_unsynced where unsynced)`,
   );
   if (!unsynced) return [UNSYNCED_DRAFTS];
   const kept = new Set((await tables.selectRows('select turn from items where unsynced')).flat());

@@ -169,6 +169,22 @@ test('what only the damaged page held is named', async () => {
   expect([error, unsyncedEntries]).toEqual([undefined, 0]);
 });
 
+test('a phone whose settings were damaged still checks its backup before it is wiped', async () => {
+  const { account, device } = await launched();
+  const { journal } = sessionOf(account);
+  await journal.sync.now();
+  await journal.correct((await journal.entries({}, EVERYTHING)).items[0].record.id, { text: 'Unsent.' });
+  await journal.drafts.remove(DRAFT.id);
+  await account.close();
+  flipBit(device.databasePath, pages('items')[0].page);
+  device.network.set(false);
+
+  await account.start();
+  const [{ message }] = sessionOf(account).journal.sync.status.getState().notices;
+  await expect(account.signOut()).rejects.toThrow('only on this phone');
+  expect(message).not.toContain('your latest work');
+});
+
 test('a file that will not open at all is kept, and the notary stays signed in and is told', async () => {
   for (const { page } of pages('sqlite_schema')) {
     const { account, files } = await launched(page);

@@ -37,7 +37,7 @@ export function UnlockJournalScreen() {
       )}
       <Section title={startAgain ? 'Or open the account you had' : 'Can’t find your key?'}>
         <ListGroup>
-          {OTHER_WAYS.filter(({ Content }) => !startAgain || Content !== NoWayBack).map((other) => (
+          {OTHER_WAYS.map((other) => (
             <ListRow key={other.label} label={other.label} icon={other.icon} onPress={() => setWay(other)} />
           ))}
         </ListGroup>
