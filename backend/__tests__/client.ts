@@ -56,7 +56,10 @@ export async function signIn(server, notary, { client = 'phone', prove = true } 
   const { status, body } = await tryLogin(server, notary, client);
   expect(status).toBe(200);
   const device = clientOf(server, body.token);
-  if (prove) expect((await device.post('/auth/prove', { ownerProof: notary.ownerProof, keyId: notary.keyId })).status).toBe(204);
+  if (prove)
+    expect(
+      (await device.post('/auth/prove', { ownerProof: notary.ownerProof, keyId: notary.keyId })).status,
+    ).toBe(204);
   return device;
 }
 

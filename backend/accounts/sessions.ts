@@ -3,7 +3,12 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-import { KEY_ID_DIGITS, type Grant, type ProveRequest, type SignedInDevice } from '../../src/core/formats/wire/accounts';
+import {
+  KEY_ID_DIGITS,
+  type Grant,
+  type ProveRequest,
+  type SignedInDevice,
+} from '../../src/core/formats/wire/accounts';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { changeAccount, type Decide } from './change-account';
@@ -84,7 +89,10 @@ export function createSessions(services: Services) {
       const reset = await changeAccountOf(session, ({ proofHash, loginHash, keys }) => {
         // It would take the newest key for the first, and no other device could open what it recorded.
         if (keys.earlier && !keyId) {
-          throw new Refusal('invalid', 'Your journal has new keys. Update Sealbook on this phone to sign in.');
+          throw new Refusal(
+            'invalid',
+            'Your journal has new keys. Update Sealbook on this phone to sign in.',
+          );
         }
         if (quickHash(ownerProof) !== proofHash) {
           throw new Refusal('wrong_credentials', 'That key belongs to a different journal.');

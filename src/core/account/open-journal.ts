@@ -3,6 +3,7 @@ import { toHex } from '../bytes';
 import { tokenizer } from '../formats/search/tokens';
 import { SETTING } from '../formats/wire/settings';
 import type { Journal, JournalTopic } from '../model/journal';
+import { imagesOf } from '../model/parts';
 import type { JournalEntry } from '../model/source';
 import { entryPageOf, mustRead } from '../model/unread';
 import type { Lifecycle } from '../ports/lifecycle';
@@ -13,7 +14,7 @@ import { draftsOf } from '../store/drafts';
 import { readCommissionTotals, readDayTotals } from '../store/entries/day-totals';
 import { findEntry, progressOf, readEntries } from '../store/entries/read-entries';
 import { rereadRecords } from '../store/entries/reread';
-import { submitCorrection, submitEntry } from '../store/entries/submit';
+import { MissingImageError, submitCorrection, submitEntry } from '../store/entries/submit';
 import { itemsOf } from '../store/items';
 import { deleteOrphanImages } from '../store/items/attachments';
 import { jobsOf } from '../store/jobs';
@@ -26,7 +27,7 @@ import { listEntries } from '../store/search/list-entries';
 import { openSettings } from '../store/settings';
 import { stoppable } from '../sync/api/stoppable';
 import type { JournalAccess, SyncedStore } from '../sync/context';
-import { readImages } from '../sync/fetch-images';
+import { gatherImages, readImages } from '../sync/fetch-images';
 import { itemSync } from '../sync/items/exchange';
 import { currentServerKeys } from '../sync/receipts';
 import { openStatus, waitingProgress } from '../sync/status';
@@ -125,9 +126,13 @@ async function journalIn(
     saveSetting: (name, value) => changeSettings(() => ({ [name]: value })),
 
     async submit(content) {
-      const [entry] = await database.write(async (tables) =>
-        whole(tables, [{ ref: await submitEntry(store, tables, content) }]),
-      );
+      const lock = () =>
+        database.write(async (tables) => whole(tables, [{ ref: await submitEntry(store, tables, content) }]));
+      const [entry] = await lock().catch(async (error: unknown) => {
+        if (!(error instanceof MissingImageError)) throw error;
+        await gatherImages(store, imagesOf(content)).catch(() => {});
+        return lock();
+      });
       await store.changed('entries', 'drafts');
       sync.soon();
       return mustRead(entry) as JournalEntry;

@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import { mergeDrafts } from './draft/merge';
 import type { Edit, Versioned } from '../formats/item';
 import type { ItemName } from '../formats/wire/items';
@@ -8,6 +10,7 @@ import { SETTING_SHAPES } from '../model/items/setting-parts';
 import { merged, type Shape } from '../model/items/versioned';
 import type { Notice } from '../model/journal';
 import { SETTING_SCHEMAS, type SettingName } from '../model/settings';
+import { ACT_TYPES, DOCUMENT_KINDS, ID_METHODS, ID_TYPES, MODES, ROLES } from '../model/vocabulary';
 
 export interface Merger {
   nextEdit(): Edit;
@@ -24,11 +27,36 @@ export interface Merge {
 export const shapeOf = ({ kind, id }: ItemName): Shape =>
   (kind === SETTING && SETTING_SHAPES.get(id)) || BY_FIELDS;
 
-/** The app cannot work without its settings, so one that it cannot read never replaces one that it can. */
-export const isUsable = ({ kind, id }: ItemName, value: unknown): boolean =>
-  kind !== SETTING ||
-  !Object.hasOwn(SETTING_SCHEMAS, id) ||
-  SETTING_SCHEMAS[id as SettingName].safeParse(value).success;
+const wordOf = (vocabulary: object) => z.enum(Object.keys(vocabulary));
+const typed = z.object({});
+
+/** As much of a draft as the editor must know to show it. */
+const knownDraft = z.object({
+  typed,
+  actType: wordOf(ACT_TYPES),
+  mode: wordOf(MODES).optional(),
+  people: z.array(
+    z.object({
+      typed,
+      role: wordOf(ROLES),
+      idMethod: wordOf(ID_METHODS),
+      idType: wordOf(ID_TYPES).optional(),
+    }),
+  ),
+  documents: z.array(
+    z.object({ typed, actType: wordOf(ACT_TYPES).optional(), kind: wordOf(DOCUMENT_KINDS).optional() }),
+  ),
+});
+
+/** Settings and drafts are used as they are stored, so one that the app cannot read never replaces one that it can. */
+export function isUsable({ kind, id }: ItemName, value: unknown): boolean {
+  if (kind === DRAFT) return value === null || knownDraft.safeParse(value).success;
+  return (
+    kind !== SETTING ||
+    !Object.hasOwn(SETTING_SCHEMAS, id) ||
+    SETTING_SCHEMAS[id as SettingName].safeParse(value).success
+  );
+}
 
 /** For two copies that each hold a save that the other lacks. In a clash, the first to sync stands. */
 export function mergeItem(name: ItemName, theirs: Versioned, ours: Versioned, merger: Merger): Merge {

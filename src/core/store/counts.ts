@@ -7,8 +7,19 @@ import { readNotices } from './notices';
 
 /** What is waiting to be sent, fetched or read. `expectsJournal`: the account was in use before this phone. */
 export async function readCounts(tables: Tables, expectsJournal: boolean) {
-  const [unsyncedEntries, unsyncedCorrections, unsyncedChanges, newer, damaged, heard, done, total] =
-    await tables.get<[number, number, number, number, number, number | null, number, number]>(sql`
+  const [
+    unsyncedEntries,
+    unsyncedCorrections,
+    unsyncedChanges,
+    newer,
+    damaged,
+    heard,
+    moreItems,
+    done,
+    total,
+  ] = await tables.get<
+    [number, number, number, number, number, number | null, number | null, number, number]
+  >(sql`
     select
       (select count(*) from ${outbox} where kind = 'entry'),
       (select count(*) from ${outbox} where kind = 'correction'),
@@ -18,6 +29,7 @@ export async function readCounts(tables: Tables, expectsJournal: boolean) {
       (select count(*) from ${unread} where reason = 'newer'),
       (select count(*) from ${unread} where reason = 'damaged'),
       (select heard from ${server}),
+      (select moreItems from ${server}),
       coalesce((select max(position) from ${ledger}), 0),
       coalesce((select position from ${server}), 0)`);
   const isUnheard = !heard && done === 0;
@@ -27,7 +39,9 @@ export async function readCounts(tables: Tables, expectsJournal: boolean) {
     unsyncedChanges,
     unread: { newer, damaged },
     restoring:
-      done < total || (expectsJournal && isUnheard) ? { done, total: isUnheard ? 0 : total } : undefined,
+      done < total || moreItems || (expectsJournal && isUnheard)
+        ? { done, total: isUnheard ? 0 : total }
+        : undefined,
     notices: await readNotices(tables),
   };
 }

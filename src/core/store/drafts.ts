@@ -1,12 +1,11 @@
 import type { Tables } from './database/database';
 import { findEntriesOfDrafts } from './entries/read-entries';
 import { forgetTwins, readTwins } from './entries/twins';
-import { addImage, keepForEntry } from './items/attachments';
+import { addImage } from './items/attachments';
 import { changeItems, type Change } from './items/change';
 import { readValue, readValues } from './items/rows';
 import type { Store } from './store';
 import { apartFrom } from '../formats/encryption/images';
-import type { ImageRef } from '../formats/values';
 import { JOB } from '../model/business';
 import { DRAFT, upgradeDraft, type Draft } from '../model/draft';
 import { imagesIn, withChanges } from '../model/items/values';
@@ -28,21 +27,15 @@ export async function entryInPlaceOfDraft(tables: Tables, id: string) {
   return entry && !(await findDraft(tables, id)) ? entry : undefined;
 }
 
-/** Its images go too, except those that the entry takes over. Its job lives on under its id. */
-export async function replaceDraft(
-  store: Store,
-  tables: Tables,
-  id: string,
-  entry: { ref: number; localDate: string; images: ImageRef[] },
-): Promise<void> {
-  await keepForEntry(tables, entry.images);
-  const changes: Change[] = [{ kind: DRAFT, id, revise: () => null, followsRef: entry.ref }];
+/** Its images go too, except those that the entry has taken over. Its job lives on under its id. */
+export async function replaceDraft(store: Store, tables: Tables, id: string, date: string): Promise<void> {
+  const changes: Change[] = [{ kind: DRAFT, id, revise: () => null }];
   const terms = (await findDraft(tables, id))?.job;
   if (terms)
     changes.push({
       kind: JOB.name,
       id,
-      revise: (job) => ({ id, date: entry.localDate, ...(job as object), ...terms }),
+      revise: (job) => ({ id, date, ...(job as object), ...terms }),
     });
   await changeItems(store, tables, changes);
 }

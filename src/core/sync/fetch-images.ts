@@ -1,6 +1,6 @@
 import type { SyncedStore } from './context';
-import { downloadImages } from './download-images';
-import { apartFrom, openImages, plainByKey } from '../formats/encryption/images';
+import { downloadImages } from './image-transfers';
+import { apartFrom, openImages, plainByKey, type EncryptedImage } from '../formats/encryption/images';
 import { decodeOwnRecord } from '../formats/records/decode';
 import type { ImageRef } from '../model/entry';
 import { imagesNamedBy } from '../model/record-bytes';
@@ -20,6 +20,12 @@ async function downloadAndKeep(store: SyncedStore, refs: ImageRef[]) {
 export async function readImages(store: SyncedStore, refs: ImageRef[]): Promise<Map<string, Uint8Array>> {
   const held = await openImages(store, refs, await store.database.read((tables) => heldImages(tables, refs)));
   return plainByKey([...held, ...(await downloadAndKeep(store, apartFrom(refs, held)))]);
+}
+
+/** The server may have any that this phone lacks, if only as a draft's. */
+export async function gatherImages(store: SyncedStore, refs: ImageRef[]): Promise<EncryptedImage[]> {
+  const held = await store.database.read((tables) => heldImages(tables, refs));
+  return [...held, ...(await downloadAndKeep(store, apartFrom(refs, held)))];
 }
 
 const imagesIn = (rows: { bytes: Uint8Array }[]): ImageRef[] =>

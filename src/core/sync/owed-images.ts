@@ -1,5 +1,5 @@
-import { sendImages } from './api/journal-requests';
 import type { SyncedStore } from './context';
+import { uploadImages } from './image-transfers';
 import { chunksOf } from '../lists';
 import { heldImages, owedImages, oweImages } from '../store/images';
 
@@ -14,11 +14,12 @@ export async function noteOwedImages(store: SyncedStore, awaited: string[]): Pro
 }
 
 /** They stay owed until the feed stops asking. Resolves to whether there were any besides those `sent`. */
-export async function sendOwedImages({ api, database }: SyncedStore, sent: Set<string>): Promise<boolean> {
+export async function sendOwedImages(store: SyncedStore, sent: Set<string>): Promise<boolean> {
+  const { database } = store;
   const owed = await database.read(owedImages);
   const unsent = owed.filter(({ key }) => !sent.has(key));
   for (const step of chunksOf(unsent, IMAGES_PER_STEP)) {
-    await sendImages(api, await database.read((tables) => heldImages(tables, step)));
+    await uploadImages(store, await database.read((tables) => heldImages(tables, step)));
     for (const { key } of step) sent.add(key);
   }
   return unsent.length > 0;

@@ -1,7 +1,7 @@
 import { isRefusal } from './api/api';
 import { fetchFeed, fetchServerKeys } from './api/journal-requests';
 import type { JournalAccess } from './context';
-import { downloadImages } from './download-images';
+import { downloadImages } from './image-transfers';
 import { fetchCommissions, fetchProfile, remoteItems } from './items/remote-items';
 import { fetchEntry, openEntry } from './search/remote-entries';
 import { remoteSearch } from './search/remote-search';

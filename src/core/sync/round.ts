@@ -7,6 +7,7 @@ import { pusher } from './push';
 import { refreshServerKeys } from './receipts';
 import type { SyncStatus } from '../model/journal';
 import type { ItemSync } from './items/exchange';
+import { deleteUnclaimedImages } from '../store/items/attachments';
 import { firstRefusal } from '../store/ledger/outbox';
 import { lastSettledSeq } from '../store/ledger/read-ledger';
 import { readServerState } from '../store/ledger/server-state';
@@ -58,5 +59,6 @@ export function roundOf(store: SyncedStore, items: ItemSync): Round {
     const [ledger, pulling] = [syncLedger(status), items.pull()];
     await Promise.allSettled([ledger, pulling]);
     await pulling.then(items.push).finally(() => ledger);
+    await store.database.write(deleteUnclaimedImages);
   };
 }

@@ -1,5 +1,7 @@
-import { BATCH_BYTES, batchedSize, sendImages } from './api/journal-requests';
+import { BATCH_BYTES, batchedSize } from './api/journal-requests';
 import type { SyncedStore } from './context';
+import { gatherImages } from './fetch-images';
+import { uploadImages } from './image-transfers';
 import { outlinedUploadOf, storedUploadOf } from './stored-uploads';
 import { breather } from '../breather';
 import { keysOfImages, type EncryptedImage } from '../formats/encryption/images';
@@ -7,7 +9,6 @@ import { decodeOwnRecord } from '../formats/records/decode';
 import { syncReply, type EntryUpload, type SyncReply } from '../formats/wire/journal';
 import { imagesNamedBy } from '../model/record-bytes';
 import { entryUploadOf } from '../model/uploads';
-import { heldImages } from '../store/images';
 import { entryOfWaiting, type Waiting } from '../store/ledger/outbox';
 import { lastSettledSeq, ledgerHead } from '../store/ledger/read-ledger';
 
@@ -18,7 +19,6 @@ async function post({ api, database }: SyncedStore, path: string, body: object):
 
 /** Makes the uploads of as many of them as fit in one request, and sends their images. */
 export async function packEntries(store: SyncedStore, waiting: Waiting[]): Promise<EntryUpload[]> {
-  const { api, database } = store;
   const breathe = breather(store.clock);
   const uploads: EntryUpload[] = [];
   const images: EncryptedImage[] = [];
@@ -27,7 +27,7 @@ export async function packEntries(store: SyncedStore, waiting: Waiting[]): Promi
   for (const entry of waiting) {
     const decoded = decodeOwnRecord(entry.bytes);
     const { record } = decoded;
-    const held = await database.read((tables) => heldImages(tables, imagesNamedBy(decoded)));
+    const held = await gatherImages(store, imagesNamedBy(decoded));
     const upload = await (record?.kind === 'entry'
       ? entryUploadOf(store, { ...entry, record }, record.deviceSeq, keysOfImages(held))
       : outlinedUploadOf(store, entry, decoded, keysOfImages(held)));
@@ -39,7 +39,7 @@ export async function packEntries(store: SyncedStore, waiting: Waiting[]): Promi
     await breathe();
   }
 
-  await sendImages(api, images);
+  await uploadImages(store, images);
   return uploads;
 }
 
@@ -52,12 +52,11 @@ export async function sendEntries(store: SyncedStore, uploads: EntryUpload[]): P
 
 /** A correction, or a kind of record that a later release adds. */
 export async function sendUnnumbered(store: SyncedStore, waiting: Waiting): Promise<SyncReply> {
-  const { api, database } = store;
   const decoded = decodeOwnRecord(waiting.bytes);
-  await sendImages(api, await database.read((tables) => heldImages(tables, imagesNamedBy(decoded))));
+  await uploadImages(store, await gatherImages(store, imagesNamedBy(decoded)));
   const body = await storedUploadOf(store, waiting, decoded);
   if (waiting.kind !== 'correction') return post(store, '/ledger', { ...body, kind: waiting.kind });
 
-  const entry = await database.read((tables) => entryOfWaiting(tables, waiting));
+  const entry = await store.database.read((tables) => entryOfWaiting(tables, waiting));
   return post(store, `/entries/${entry.id}/corrections`, body);
 }

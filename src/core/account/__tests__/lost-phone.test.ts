@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { accessOf } from '../../../../dev/node/access';
 import { forgetNotary, snapshotNotary } from '../../../../dev/server/rollback';
 import { EMPTY_LEDGER } from '../../formats/ledger/chain';
+import { newDraft } from '../../model/draft';
 import { imagesOf } from '../../model/parts';
 import { checkJournal } from '../../output/verify/check-journal';
 import { remoteSource } from '../../sync/remote-source';
@@ -68,6 +71,31 @@ describe('a phone that was reported lost', () => {
     ]);
     expect((await source.images(imagesOf(later.record))).size).toBe(0);
     expect([await found('First'), await found('Later')]).toEqual([1, 0]);
+  });
+
+  test('cannot open images that another phone took before the report, and sent after it', async () => {
+    const notary = await newNotary();
+    const tablet = await signedIn(notary.email);
+    await tablet.sync();
+    const { record } = await tablet.record('Unsent');
+    const draft = newDraft(randomUUID());
+    const photo = await tablet.journal.drafts.addImage(draft.id, Uint8Array.of(7), 'image/jpeg');
+    await tablet.journal.drafts.save({ ...draft, photo });
+    const { lost, email } = await reported(notary);
+
+    await tablet.session.resume(PASSWORD);
+    const { transport } = tablet.device;
+    tablet.device.transport = (request) =>
+      request.path.startsWith('/entries/sync') ? Promise.reject(new Error('Dropped')) : transport(request);
+    await tablet.sync();
+    tablet.device.transport = transport;
+    await tablet.sync();
+    expect(await inViewer(tablet, email)).toEqual(['Unsent', 'Later', 'First']);
+
+    const access = await accessOf(tablet.device);
+    const openedBy = async ({ keys }) =>
+      (await remoteSource({ ...access, keys }).images([photo, imagesOf(record)[0]])).size;
+    expect([await openedBy(access), await openedBy(await accessOf(lost.device))]).toEqual([2, 0]);
   });
 
   test.each([
@@ -221,6 +249,24 @@ describe.each([
   });
 });
 
+test('a setting that a finder saved under a key of their own on a restored server is replaced', async () => {
+  const notary = await newNotary();
+  const restore = await backUp(notary);
+  const { phone, lost, email } = await reported(notary);
+  await restore();
+  await (await reset(lost, email, FINDERS_PASSWORD)).session.reportLost(FINDERS_PASSWORD);
+  const { profile } = lost.journal.settings.getState();
+  await lost.journal.saveSetting('profile', { ...profile, mileageRates: { 2031: 1 } });
+  await lost.sync();
+
+  await phone.session.resume(PASSWORD);
+  await phone.sync();
+  expect(phone.journal.sync.status.getState().error).toBeUndefined();
+  const fresh = await signedIn(email);
+  await fresh.sync();
+  expect(fresh.journal.settings.getState().profile).toEqual(profile);
+});
+
 test('a report made again on a restored server loses no entry to the first, even with its phone gone', async () => {
   const notary = await newNotary();
   const restore = await backUp(notary);
@@ -230,11 +276,13 @@ test('a report made again on a restored server loses no entry to the first, even
   await tablet.sync();
   await tablet.session.reportLost(PASSWORD);
   await tablet.record('Meanwhile');
+  await tablet.journal.drafts.save(newDraft(randomUUID()));
   await tablet.account.signOut();
 
   await phone.session.resume(PASSWORD);
   expect(await phone.names()).toEqual(['Later', 'Meanwhile', 'First']);
   expect(await inViewer(phone, email, 'deed')).toEqual(['Later', 'Meanwhile', 'First']);
+  expect(await phone.journal.drafts.list()).toHaveLength(1);
 });
 
 test('if the finder reports first, the notary’s other phone opens its copy to the password and recovery key together', async () => {

@@ -27,6 +27,9 @@ export const namedKey = (cipher: Cipher, keyId: Uint8Array): EnvelopeKey => ({
 
 export const isNewerEnvelope = (sealed: Uint8Array): boolean => (sealed[0] ?? 0) > 2;
 
+export const isUnder = ({ header }: EnvelopeKey, sealed: Uint8Array): boolean =>
+  header.every((byte, at) => byte === sealed[at]);
+
 const additionalData = ([version]: Uint8Array, { kind, id }: EncryptedAs) =>
   toUtf8(`sealbook/v${version}/${kind}/${id}`);
 
@@ -40,7 +43,7 @@ export async function encrypt(
 }
 
 export async function decrypt(keys: EnvelopeKeys, as: EncryptedAs, sealed: Uint8Array): Promise<Uint8Array> {
-  const key = keys.find(({ header }) => header.every((byte, at) => byte === sealed[at]));
+  const key = keys.find((each) => isUnder(each, sealed));
   if (!key) throw new ExplainedError('This is damaged, or was saved by a newer version of Sealbook.');
   return key.cipher.decrypt(sealed.subarray(key.header.length), additionalData(key.header, as));
 }

@@ -131,6 +131,8 @@ export const server = sqliteTable('server', {
   /** The position that items have been read through, and the mark of the last reply about them. */
   itemsThrough: integer().notNull().default(0),
   itemsMark: text(),
+  /** The server has said that it has items beyond those. */
+  moreItems: integer({ mode: 'boolean' }).notNull().default(false),
 });
 
 /** What the server had signed, each time before it lost or changed history. */
@@ -202,8 +204,6 @@ export const items = sqliteTable(
     /** The server's, or 0. */
     revision: integer().notNull(),
     unsynced: integer({ mode: 'boolean' }).notNull(),
-    /** A record that must reach the server first. */
-    followsRef: integer(),
     /** The server's ciphertext, while this app cannot read it. */
     unopened: text(),
   },

@@ -6,9 +6,11 @@ import { noteTwins } from './twins';
 import type { LedgerItem } from '../../formats/ledger/chain';
 import type { OpenedRecord } from '../../formats/records/open';
 import { entryFrom } from '../../model/listed-entry';
+import { imagesNamedBy } from '../../model/record-bytes';
 import { isUnread } from '../../model/unread';
 import type { Tables } from '../database/database';
 import { corrections, entries, records, unread } from '../database/schema';
+import { keepForEntry } from '../items/attachments';
 
 type Listed = Pick<LedgerItem, 'kind' | 'id' | 'seq' | 'hash'> & { receivedAt?: string };
 
@@ -24,7 +26,8 @@ export function rowsFor(item: Listed, opened: OpenedRecord) {
   const { status, record, outline } = opened.decoded;
   const entryHash = record?.kind === 'correction' ? record.entryHash : outline?.entryHash;
   const entry = kind === 'entry' ? entryRowFor(item, opened) : undefined;
-  return { kind, id, hash, bytes: opened.bytes, status, entry, entryHash };
+  const images = imagesNamedBy(opened.decoded);
+  return { kind, id, hash, bytes: opened.bytes, status, entry, entryHash, images };
 }
 
 export type RecordRows = ReturnType<typeof rowsFor>;
@@ -72,6 +75,10 @@ export async function addRecords(
           times: 1 as const,
         },
     ),
+  );
+  await keepForEntry(
+    tables,
+    added.flatMap(({ images }) => images),
   );
   await noteTwins(tables, first);
   return first;

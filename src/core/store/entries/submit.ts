@@ -28,6 +28,14 @@ import { nextSeq } from '../ledger/numbering';
 import { enqueue } from '../ledger/outbox';
 import type { Store } from '../store';
 
+export class MissingImageError extends ExplainedError {
+  constructor() {
+    super(
+      'A signature or photo is missing: it hasn’t reached this phone. Let both devices sync, or capture it again.',
+    );
+  }
+}
+
 function stamp({ clock, cryptography, notaryId }: Store) {
   const now = clock.now();
   const nonce = toHex(cryptography.randomBytes(16));
@@ -64,9 +72,7 @@ export async function submitEntry(store: Store, tables: Tables, content: EntryCo
   const fault = faultIn(content);
   if (fault) throw new ExplainedError(fault);
   const images = imagesOf(content);
-  if ((await lackingImages(tables, images)).length > 0) {
-    throw new ExplainedError('A signature or photo is missing from this draft. Capture it again.');
-  }
+  if ((await lackingImages(tables, images)).length > 0) throw new MissingImageError();
 
   const seq = await nextSeq(tables);
   const { head, at } = stamp(store);
@@ -91,7 +97,7 @@ export async function submitEntry(store: Store, tables: Tables, content: EntryCo
   }
 
   const ref = await lock(tables, entry, seq);
-  await replaceDraft(store, tables, content.id, { ref, localDate, images });
+  await replaceDraft(store, tables, content.id, localDate);
   return ref;
 }
 

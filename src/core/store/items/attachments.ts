@@ -42,8 +42,24 @@ async function deleteUnnamed(tables: Tables, which: SQL): Promise<void> {
   await tables.delete(looseImages).where(unnamed);
 }
 
+/** A signature that was cleared here, or a photo that was erased, leaves the phone at once. */
+export const deleteImages = (tables: Tables, keys: string[]): Promise<void> =>
+  deleteUnnamed(tables, among(looseImages.key, keys));
+
 export const deleteImagesMadeFor = (tables: Tables, ids: string[]): Promise<void> =>
   deleteUnnamed(tables, among(looseImages.madeFor, ids));
+
+/** No item has this id. */
+const COMING_ENTRY = '';
+
+/** Another device may have dropped them by submitting their draft, and its entry can arrive later than that news. */
+export async function holdForEntries(tables: Tables, keys: string[]): Promise<void> {
+  await tables.update(looseImages).set({ madeFor: COMING_ENTRY }).where(among(looseImages.key, keys));
+}
+
+/** For when the ledger has been read to its end. */
+export const deleteUnclaimedImages = (tables: Tables): Promise<void> =>
+  deleteImagesMadeFor(tables, [COMING_ENTRY]);
 
 /** An app killed between taking a photo and saving its item leaves one behind. */
 export const deleteOrphanImages = (tables: Tables): Promise<void> =>
@@ -62,11 +78,11 @@ async function attach(tables: Tables, added: (ItemName & ImageRef)[]): Promise<v
   await tables.insertRows(looseImages, await lackingImages(tables, added), 'do nothing');
 }
 
-/** A signature that was cleared, or a photo that was erased, leaves the phone at once. */
+/** Resolves to the keys of the images that were dropped. */
 export async function replaceAttachments(
   tables: Tables,
   changes: [before: ItemName & Versioned, after: Versioned][],
-): Promise<void> {
+): Promise<string[]> {
   const added: (ItemName & ImageRef)[] = [];
   const dropped: string[] = [];
   for (const [{ kind, id, value }, copy] of changes) {
@@ -80,7 +96,7 @@ export async function replaceAttachments(
     dropped.push(...keys);
   }
   if (added.length > 0) await attach(tables, added);
-  if (dropped.length > 0) await deleteUnnamed(tables, among(looseImages.key, dropped));
+  return dropped;
 }
 
 const IS_HELD = sql`exists (select 1 from ${images} where key = ${attachments}.key)`;

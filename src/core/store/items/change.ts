@@ -1,4 +1,4 @@
-import { deleteImagesMadeFor } from './attachments';
+import { deleteImages, deleteImagesMadeFor } from './attachments';
 import { replaceCopies, withRows, type Row } from './rows';
 import { ExplainedError } from '../../errors';
 import { encodeItem, type Versioned } from '../../formats/item';
@@ -14,8 +14,6 @@ import type { Store } from '../store';
 export interface Change extends ItemName {
   /** From the stored value to the next. Null stands for none. */
   revise(stored: unknown): unknown;
-  /** A deletion that is not to be sent before this record. */
-  followsRef?: number;
 }
 
 /** One that the server would refuse would hold up its whole batch. */
@@ -33,7 +31,7 @@ export async function changeItems(store: Store, tables: Tables, changes: Change[
   const replaced: [Row, Versioned][] = [];
   const deleted: string[] = [];
   let wasSynced = false;
-  for (const [{ revise, followsRef = null }, row] of await withRows(tables, changes)) {
+  for (const [{ revise }, row] of await withRows(tables, changes)) {
     const value = revise(row.value);
     if (value === null) deleted.push(row.id);
     if (JSON.stringify(value) === JSON.stringify(row.value)) continue;
@@ -41,9 +39,10 @@ export async function changeItems(store: Store, tables: Tables, changes: Change[
     const copy = edited(shapeOf(row), row, value, edit);
     checkSendable(row, copy);
     wasSynced ||= !row.unsynced;
-    replaced.push([{ ...row, unsynced: true, followsRef }, copy]);
+    replaced.push([{ ...row, unsynced: true }, copy]);
   }
-  await replaceCopies(tables, replaced);
+  const dropped = await replaceCopies(tables, replaced);
+  if (dropped.length > 0) await deleteImages(tables, dropped);
   if (deleted.length > 0) await deleteImagesMadeFor(tables, deleted);
   return wasSynced;
 }

@@ -14,14 +14,14 @@ export const copyOf = ({ value, seen, edits }: Row): Versioned => ({ value, seen
 
 const blankRow = ({ kind, id }: ItemName): Row => ({
   ...{ kind, id, ...NEVER_SAVED },
-  ...{ sortKey: null, revision: 0, unsynced: false, followsRef: null, unopened: null },
+  ...{ sortKey: null, revision: 0, unsynced: false, unopened: null },
 });
 
 /** In one piece of JSON, since this runs at each keystroke and Drizzle would take longer than SQLite. */
 const ROWS_BY_NAME = `
   select name.key, json_object('turn', turn, 'value', json(held.value), 'seen', json(seen), 'edits', json(edits),
     'sortKey', sortKey, 'revision', revision, 'unsynced', json(iif(unsynced, 'true', 'false')),
-    'followsRef', followsRef, 'unopened', unopened)
+    'unopened', unopened)
   from json_each(?) as name cross join items as held
   on held.kind = json_extract(name.value, '$[0]') and held.id = json_extract(name.value, '$[1]')`;
 
@@ -62,23 +62,18 @@ export const markRows = (tables: Tables, rows: Row[]): Promise<void> =>
     'do update set revision = excluded.revision, unsynced = excluded.unsynced, unopened = excluded.unopened',
   );
 
-export async function replaceCopies(tables: Tables, changes: [Row, Versioned][]): Promise<void> {
+/** Resolves to the keys of the images that they no longer name. */
+export async function replaceCopies(tables: Tables, changes: [Row, Versioned][]): Promise<string[]> {
   // Inserted anew, each takes the next turn.
   const turns = JSON.stringify(changes.flatMap(([{ turn }]) => turn ?? []));
   await tables.selectRows('delete from items where turn in (select value from json_each(?))', [turns]);
   await tables.insertRows(
     items,
-    changes.map(([row, copy]) => ({
-      ...row,
-      ...copy,
-      turn: undefined,
-      sortKey: null,
-      followsRef: copy.value === null ? row.followsRef : null,
-    })),
+    changes.map(([row, copy]) => ({ ...row, ...copy, turn: undefined, sortKey: null })),
   );
-  await replaceAttachments(tables, changes);
   await noteJobsOfItems(
     tables,
     changes.map(([row]) => row),
   );
+  return replaceAttachments(tables, changes);
 }

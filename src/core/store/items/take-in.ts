@@ -1,10 +1,12 @@
 import { isNotNull } from 'drizzle-orm';
 
+import { holdForEntries } from './attachments';
 import { changeItems } from './change';
 import { copyOf, markRows, replaceCopies, withRows, type Row } from './rows';
 import type { Versioned } from '../../formats/item';
 import type { ItemName } from '../../formats/wire/items';
 import { distinct } from '../../lists';
+import { isSame } from '../../model/items/values';
 import { includes, NEVER_SAVED } from '../../model/items/versioned';
 import { isUsable, mergeItem } from '../../rules/merge-item';
 import type { Tables } from '../database/database';
@@ -27,6 +29,8 @@ async function mergeInto(store: Store, tables: Tables, ours: Row, theirs: Versio
   return copy;
 }
 
+const needsUpdate = (ours: Row, { value }: Versioned) => !isUsable(ours, value) && !isSame(ours.value, value);
+
 async function askForUpdateOnce(tables: Tables): Promise<void> {
   if (await tables.select({ id: items.id }).from(items).where(isNotNull(items.unopened)).limit(1).get())
     return;
@@ -44,7 +48,7 @@ export async function takeIn(store: Store, tables: Tables, copies: ServerCopy[])
   for (const [{ copy: theirs, revision, sealed }, held] of await withRows(tables, copies)) {
     const ours = { ...held, revision, unopened: null };
     if (theirs === 'damaged') marked.push({ ...ours, unsynced: !includes(NEVER_SAVED, ours) });
-    else if (theirs === 'newer' || !isUsable(ours, theirs.value)) marked.push({ ...ours, unopened: sealed });
+    else if (theirs === 'newer' || needsUpdate(ours, theirs)) marked.push({ ...ours, unopened: sealed });
     else if (includes(theirs, ours)) {
       // Two phones can merge the same saves differently. The server's result then stands.
       const isNews = !includes(ours, theirs) || JSON.stringify(theirs.value) !== JSON.stringify(ours.value);
@@ -55,6 +59,7 @@ export async function takeIn(store: Store, tables: Tables, copies: ServerCopy[])
   }
   if (marked.some(({ unopened }) => unopened)) await askForUpdateOnce(tables);
   await markRows(tables, marked);
-  await replaceCopies(tables, replaced);
+  const dropped = await replaceCopies(tables, replaced);
+  if (dropped.length > 0) await holdForEntries(tables, dropped);
   return distinct(replaced.map(([{ kind }]) => kind));
 }

@@ -2,13 +2,15 @@ import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
 
 import { UNSENT_ATTACHMENTS } from './attachments';
 import type { Row } from './rows';
+import { DRAFT } from '../../model/draft';
 import { NEVER_SAVED } from '../../model/items/versioned';
 import type { Tables } from '../database/database';
-import { items, outbox } from '../database/schema';
+import { entries, items, outbox } from '../database/schema';
 import { saveServerState } from '../ledger/server-state';
 
 /** A submitted draft stays on the server until its entry is there, so that a lost phone cannot take both. */
-const IS_DUE = sql`unsynced and not exists (select 1 from ${outbox} where ref = followsRef)`;
+const IS_DUE = sql`unsynced and not (value is null and kind = ${DRAFT} and exists (
+  select 1 from ${entries} cross join ${outbox} using (ref) where draftId = ${items}.id))`;
 
 /** An attachment counts only once no item is waiting, so that a signed draft is one change. */
 export const UNSYNCED_ITEMS = sql`coalesce(nullif((select count(*) from ${items} where ${IS_DUE}), 0), (${UNSENT_ATTACHMENTS}))`;

@@ -3,7 +3,7 @@ import { gte } from 'drizzle-orm';
 import type { Tables } from '../database/database';
 import { server } from '../database/schema';
 
-type ServerState = Omit<typeof server.$inferSelect, 'one'>;
+export type ServerState = Omit<typeof server.$inferSelect, 'one'>;
 
 export const readServerState = async (tables: Tables): Promise<ServerState> =>
   (await tables.select().from(server).get()) ?? {
@@ -15,6 +15,7 @@ export const readServerState = async (tables: Tables): Promise<ServerState> =>
     heard: false,
     itemsThrough: 0,
     itemsMark: null,
+    moreItems: false,
   };
 
 export async function saveServerState(tables: Tables, change: Partial<ServerState>): Promise<void> {

@@ -1,4 +1,4 @@
-import { timeoutFor, type Api } from './api';
+import { isRefusal, timeoutFor, type Api } from './api';
 import { fromBase64, toBase64 } from '../../bytes';
 import type { EncryptedImage } from '../../formats/encryption/images';
 import { serverKeys, type LedgerHead, type ServerKeys } from '../../formats/ledger/chain';
@@ -57,16 +57,29 @@ async function sendBatch(api: Api, images: EncryptedImage[]): Promise<void> {
   await api.send('POST', '/media', { body });
 }
 
-export async function sendImages(api: Api, images: EncryptedImage[]): Promise<void> {
+function* batchesOf(images: EncryptedImage[]): Generator<EncryptedImage[]> {
   let batch: EncryptedImage[] = [];
   let bytes = 0;
   for (const image of images) {
     if (bytes + batchedSize(image) > BATCH_BYTES || batch.length === MEDIA_BATCH_ITEMS) {
-      await sendBatch(api, batch);
+      yield batch;
       [batch, bytes] = [[], 0];
     }
     batch.push(image);
     bytes += batchedSize(image);
   }
-  await sendBatch(api, batch);
+  yield batch;
+}
+
+/** `isStoredAlready` is asked about a batch for which the server holds other bytes. */
+export async function sendImages(
+  api: Api,
+  images: EncryptedImage[],
+  isStoredAlready?: (batch: EncryptedImage[]) => Promise<boolean>,
+): Promise<void> {
+  for (const batch of batchesOf(images)) {
+    await sendBatch(api, batch).catch(async (error: unknown) => {
+      if (!isRefusal(error, 'immutable') || !(await isStoredAlready?.(batch))) throw error;
+    });
+  }
 }

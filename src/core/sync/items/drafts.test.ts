@@ -1,23 +1,28 @@
 import { randomUUID } from 'node:crypto';
 
-import { snapshotNotary } from '../../../../dev/server/rollback';
-import { startScratchServer } from '../../../../dev/server/start';
-import { toUtf8 } from '../../bytes';
 import { saveSignature } from '../../capture/save-signing';
-import { imagesIn } from '../../model/items/values';
-import { JANE, JANES_ID, read, scan, titled, TODAY } from '../../rules/draft/__tests__/drafts';
-import { addSigning } from '../../rules/draft/coverage';
+import { JANE, read, titled } from '../../rules/draft/__tests__/drafts';
 import { discardDraft } from '../../rules/draft/discard';
-import { openDraft } from '../../rules/draft/open-draft';
-import { changePerson } from '../../rules/draft/person-edits';
 import { HAND_OVER, handOver } from '../../rules/draft/signer-mode';
-import { entrySlot } from '../../rules/draft/slots';
 import { unrecordedFields } from '../../rules/draft/unrecorded';
-import { dropRequest, loseReply, on, openOffice } from '../__tests__/office';
+import { loseReply, on } from '../__tests__/office';
+import {
+  draftsOn,
+  edit,
+  heldBy,
+  id,
+  note,
+  onServer,
+  phone,
+  place,
+  server,
+  sign,
+  stateOn,
+  submit,
+  syncBoth,
+  tablet,
+} from '../__tests__/shared-draft';
 
-const { newPhone, server } = openOffice(startScratchServer);
-const [note, place] = [entrySlot('notes').write, entrySlot('place').write];
-const NOW = `${TODAY}T15:00:00.000Z`;
 const INK = {
   asDrawn: () => [
     [
@@ -27,63 +32,6 @@ const INK = {
   ],
   getState: () => ({}),
 };
-
-let id, tablet, phone;
-beforeEach(async () => {
-  id = randomUUID();
-  tablet = await newPhone();
-  phone = await newPhone(tablet);
-  await edit(tablet, scan(JANE, JANES_ID), titled('Grant Deed'), note('Side door'));
-  await syncBoth();
-});
-
-const syncBoth = () =>
-  [tablet, phone, tablet].reduce((done, each) => done.then(each.sync), Promise.resolve());
-const stateOn = async ({ journal }) => {
-  const open = await openDraft(journal, id);
-  await open.save();
-  return open.state.getState();
-};
-
-async function edit({ journal }, ...edits) {
-  const open = await openDraft(journal, id);
-  edits.forEach(open.change);
-  await open.save();
-}
-
-async function sign(device) {
-  const add = (text, type) => device.journal.drafts.addImage(id, toUtf8(text), type);
-  const [signature, image] = [await add('<svg/>', 'image/svg+xml'), await add('print', 'image/png')];
-  const thumbprint = { image, finger: 'right_thumb', consentedAt: NOW };
-  await edit(
-    device,
-    addSigning(JANE, { signature, signedAt: NOW }),
-    changePerson(JANE, () => ({ thumbprint })),
-  );
-  return [signature, image];
-}
-
-const submit = async ({ journal }) => journal.submit(read(await journal.drafts.find(id)).content);
-const onServer = async (images) => (await (await tablet.viewer()).images(images)).size;
-
-async function heldBy({ journal, line }, images) {
-  line.meddle = dropRequest;
-  const held = await journal.images(images).catch(() => new Map());
-  line.meddle = undefined;
-  return held.size;
-}
-
-/** Such as "Grant Deed, signed, Side door". */
-const draftsOn = async ({ journal }) =>
-  (await journal.drafts.list())
-    .map(({ documents, people, typed }) =>
-      [
-        ...documents.map((each) => each.typed.title),
-        people[0].signing ? 'signed' : 'unsigned',
-        typed.notes,
-      ].join(', '),
-    )
-    .sort();
 
 test('a draft prepared on a tablet is finished on the phone, and only its entry’s images stay', async () => {
   const images = await sign(phone);
@@ -100,32 +48,17 @@ test('a draft prepared on a tablet is finished on the phone, and only its entry�
   expect(await server().database.query(attached, [phone.journal.notaryId])).toEqual([]);
 });
 
-test('a signed draft outlives a phone that is lost before its entry is sent', async () => {
-  const images = await sign(phone);
-  await phone.sync();
-  await submit(phone);
-  phone.line.meddle = on('POST /entries', dropRequest);
-  await phone.journal.sync.now();
-
-  const replacement = await newPhone(tablet);
-  await replacement.sync();
-  expect(imagesIn((await submit(replacement)).record)).toEqual(expect.arrayContaining(images));
-});
-
-test('an attachment that was cut off counts as unsent, and is sent again after a restore from backup', async () => {
-  const restore = await snapshotNotary(server().database, phone.journal.notaryId);
-  const images = await sign(phone);
-  phone.line.meddle = on('PUT /attachments', dropRequest);
-  await phone.journal.sync.now();
-  await tablet.sync();
-  await phone.relaunch();
-  expect([phone.status().unsyncedChanges, await heldBy(tablet, images)]).toEqual([2, 0]);
-
-  phone.line.meddle = undefined;
+test.each([
+  ['kind of act', (draft) => ({ ...draft, actType: 'apostille' })],
+  ['role', (draft) => ({ ...draft, people: [{ ...draft.people[0], role: 'chaperone' }] })],
+  ['layout', ({ people, ...draft }) => ({ ...draft, parties: people })],
+])('a draft with a newer app’s %s waits for an update, and the others stay in use', async (_what, change) => {
+  await tablet.journal.drafts.save({ ...change(await tablet.journal.drafts.find(id)), id: randomUUID() });
   await syncBoth();
-  await restore();
-  await tablet.sync();
-  expect([phone.status().unsyncedChanges, await onServer(images)]).toEqual([0, 2]);
+  expect([await draftsOn(phone), phone.notices()]).toEqual([
+    ['Grant Deed, unsigned, Side door'],
+    ['Update Sealbook'],
+  ]);
 });
 
 test('typing sends nothing until a pause, a signature goes at once, and neither waits for the network', async () => {
@@ -215,19 +148,6 @@ test('a document that arrives while the signer holds the phone is not signed for
   await syncBoth();
   await expect(signInSignerMode()).rejects.toThrow('The entry has changed');
   expect(await draftsOn(phone)).toEqual(['Grant Deed, Power of Attorney, unsigned, Upstairs']);
-});
-
-test('a deleted draft’s images leave the server and the other device, and Undo brings them back', async () => {
-  const images = await sign(phone);
-  await syncBoth();
-  const undo = await discardDraft(tablet.journal, id);
-  await syncBoth();
-  expect([await onServer(images), await heldBy(phone, images), await draftsOn(phone)]).toEqual([0, 0, []]);
-
-  await undo();
-  await syncBoth();
-  const { draft, gone } = await stateOn(phone);
-  expect([gone, await heldBy(phone, imagesIn(draft))]).toEqual([false, 2]);
 });
 
 test('a draft that was signed here outlives its deletion elsewhere, whole', async () => {

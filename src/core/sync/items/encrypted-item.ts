@@ -1,6 +1,5 @@
 import { toBase64 } from '../../bytes';
-import { ExplainedError } from '../../errors';
-import { decrypt, encrypt, type EncryptedAs } from '../../formats/encryption/envelope';
+import { decrypt, encrypt, isNewerEnvelope, type EncryptedAs } from '../../formats/encryption/envelope';
 import type { Keyholder } from '../../formats/encryption/keys';
 import { decodeItem, encodeItem, type Versioned } from '../../formats/item';
 import { itemPage, pathOf, type ItemName, type ItemPage, type ItemQuery } from '../../formats/wire/items';
@@ -17,11 +16,13 @@ const encryptedAs = (name: ItemName): EncryptedAs =>
 export const encryptItem = async ({ keys }: Keyholder, name: ItemName, copy: Versioned): Promise<string> =>
   toBase64(await encrypt(keys.content, encryptedAs(name), encodeItem(copy)));
 
-export const openItem = (
+/** One under an unknown key counts as damaged, or a lost phone on a restored server could block it for good. */
+export function openItem(
   { keys, cryptography }: Keyholder,
   item: ItemName & { sealed: string },
-): Promise<Versioned | 'newer' | 'damaged'> =>
-  decrypt(keys.content, encryptedAs(item), cryptography.fromBase64(item.sealed)).then(
-    decodeItem,
-    (error: unknown) => (error instanceof ExplainedError ? 'newer' : 'damaged'),
+): Promise<Versioned | 'newer' | 'damaged'> {
+  const sealed = cryptography.fromBase64(item.sealed);
+  return decrypt(keys.content, encryptedAs(item), sealed).then(decodeItem, () =>
+    isNewerEnvelope(sealed) ? 'newer' : 'damaged',
   );
+}

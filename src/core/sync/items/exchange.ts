@@ -1,14 +1,8 @@
 import { encryptItem, fetchItems, openItem } from './encrypted-item';
 import { breather } from '../../breather';
 import { ExplainedError } from '../../errors';
-import { keysOfImages } from '../../formats/encryption/images';
-import {
-  AWAITED_PER_REPLY,
-  itemHead,
-  ITEMS_PER_REQUEST,
-  type ItemChange,
-  type ItemHead,
-} from '../../formats/wire/items';
+import { keysOfImages, underNewestKey } from '../../formats/encryption/images';
+import { AWAITED_PER_REPLY, itemHead, ITEMS_PER_REQUEST, type ItemChange } from '../../formats/wire/items';
 import { SETTING } from '../../formats/wire/settings';
 import { chunksOf } from '../../lists';
 import { imagesIn } from '../../model/items/values';
@@ -22,11 +16,11 @@ import {
   itemsToSend,
   unopenedAfter,
 } from '../../store/items/unsynced';
-import { readServerState, saveServerState } from '../../store/ledger/server-state';
+import { readServerState, saveServerState, type ServerState } from '../../store/ledger/server-state';
 import { isRefusal } from '../api/api';
 import { BATCH_BYTES } from '../api/journal-requests';
 import type { SyncedStore } from '../context';
-import { downloadImages } from '../download-images';
+import { downloadImages } from '../image-transfers';
 
 const TRIES = 3;
 const IMAGES_PER_STEP = 25;
@@ -42,7 +36,7 @@ export interface ItemSync {
 export function itemSync(store: SyncedStore, onArrival: (kinds: string[]) => Promise<void>): ItemSync {
   const { api, database } = store;
   let awaited: string[] = [];
-  let keysTried: unknown;
+  let keysTried = 0;
 
   async function open(stored: Omit<ServerCopy, 'copy'>[]): Promise<ServerCopy[]> {
     const breathe = breather(store.clock);
@@ -55,44 +49,46 @@ export function itemSync(store: SyncedStore, onArrival: (kinds: string[]) => Pro
   }
 
   /** One transaction, so a restore that is cut off resumes at the page it was on. */
-  async function keep(copies: ServerCopy[], { mark }: Pick<ItemHead, 'mark'>, itemsThrough: number) {
+  async function keep(copies: ServerCopy[], learned?: Partial<ServerState>) {
     const kinds = await database.write(async (tables) => {
-      await saveServerState(tables, { itemsMark: mark, itemsThrough });
+      if (learned) await saveServerState(tables, learned);
       return takeIn(store, tables, copies);
     });
     await (kinds.length > 0 ? onArrival(kinds) : store.changed());
   }
 
   async function readChanges() {
-    for (let more = true; more;) {
-      const { itemsThrough: after, itemsMark } = await database.read(readServerState);
-      const page = await fetchItems(api, { after, mark: itemsMark ?? undefined });
-      const through = page.items.at(-1)?.position;
-      ({ more, awaited } = page);
-      if (!through || through <= after) return;
-      await keep(await open(page.items), page, through);
+    for (let moreItems = true; moreItems;) {
+      const known = await database.read(readServerState);
+      const page = await fetchItems(api, { after: known.itemsThrough, mark: known.itemsMark ?? undefined });
+      const itemsThrough = page.items.at(-1)?.position ?? known.itemsThrough;
+      const hasMoved = itemsThrough > known.itemsThrough;
+      [moreItems, awaited] = [page.more && hasMoved, page.awaited];
+      if (hasMoved || known.moreItems)
+        await keep(await open(page.items), { itemsMark: page.mark, itemsThrough, moreItems });
     }
   }
 
   /** A new phone can do nothing without them, and they may be the last of 100,000. */
   async function readSettings(mark?: string) {
     const page = await fetchItems(api, { kind: SETTING, mark });
-    if (page.items.length > 0) await keep(await open(page.items), page, 0);
+    if (page.items.length > 0) await keep(await open(page.items), { itemsMark: page.mark, moreItems: true });
   }
 
-  /** An update of the app, or a new key, may have made them readable. */
+  /** An update of the app may have made them readable. */
   async function retryUnopened(after = 0) {
     const rows = await database.read((tables) => unopenedAfter(tables, after, ITEMS_PER_REQUEST));
     if (rows.length === 0) return;
-    const { itemsThrough, itemsMark: mark } = await database.read(readServerState);
-    await keep(await open(rows), { mark }, itemsThrough);
+    await keep(await open(rows));
     await retryUnopened(rows.at(-1)?.turn);
   }
 
   async function pull(): Promise<void> {
-    const { content } = store.keys;
-    if (keysTried !== content) await retryUnopened();
-    keysTried = content;
+    const keys = store.keys.content.length;
+    if (!keysTried) await retryUnopened();
+    // What seemed damaged may open with a key that this phone has just learned.
+    else if (keys > keysTried) await database.write((tables) => saveServerState(tables, { itemsThrough: 0 }));
+    keysTried = keys;
     try {
       const { itemsThrough, itemsMark } = await database.read(readServerState);
       if (itemsThrough === 0) await readSettings(itemsMark ?? undefined);
@@ -127,7 +123,7 @@ export function itemSync(store: SyncedStore, onArrival: (kinds: string[]) => Pro
       body,
     });
     const isOnlyWriter = head.position === itemsThrough + sent.length;
-    await keep(sent, head, isOnlyWriter ? head.position : itemsThrough);
+    await keep(sent, { itemsMark: head.mark, itemsThrough: isOnlyWriter ? head.position : itemsThrough });
     awaited = head.awaited;
     return sent.length;
   }
@@ -149,7 +145,8 @@ export function itemSync(store: SyncedStore, onArrival: (kinds: string[]) => Pro
     const { toSend, toFetch } = await database.write((tables) => dueAttachments(tables, awaited));
     for (const { key } of toSend) {
       const [image] = await database.read((tables) => heldImages(tables, [{ key }]));
-      if (image) await api.send('PUT', `/attachments/${key}`, { body: image.sealed });
+      if (image)
+        await api.send('PUT', `/attachments/${key}`, { body: (await underNewestKey(store, image)).sealed });
       await database.write((tables) => markAttached(tables, [key]));
     }
     if (toSend.length > 0 && awaited.length === AWAITED_PER_REPLY)

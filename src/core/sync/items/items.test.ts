@@ -95,7 +95,9 @@ test('many travel in batches, a restore resumes with the settings first, and a q
   await replacement.journal.sync.now();
   expect(replacement.journal.settings.getState()).toEqual(office.journal.settings.getState());
   await replacement.relaunch();
+  expect(replacement.status().restoring).toBeDefined();
   await replacement.sync();
+  expect(replacement.status().restoring).toBeUndefined();
   expect(await placesIn(replacement.journal)).toHaveLength(1_200);
 
   for (const phone of [office, replacement]) {

@@ -8,7 +8,7 @@ export const StillRestoring = ({ action }: { action?: Action }) => (
   <EmptyState
     icon="cloud-download-outline"
     title="Your journal is still restoring"
-    message="This phone doesn’t have every entry yet. This opens as soon as it does."
+    message="This phone doesn’t have all of it yet. This opens as soon as it does."
     action={action}
   />
 );

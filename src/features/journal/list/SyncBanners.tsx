@@ -32,15 +32,7 @@ export function SyncBanners() {
       ) : (
         <UnreadBanner />
       )}
-      {restoring && (
-        <Banner
-          icon="cloud-download"
-          title="Restoring your journal"
-          message={`${restoring.total > 0 ? `${formatNumber(restoring.done)} of ${formatNumber(restoring.total)} so far` : 'Waiting for the server'}. You can record new entries meanwhile.`}
-        >
-          {restoring.total > 0 && <ProgressBar label="Restoring your journal" {...restoring} />}
-        </Banner>
-      )}
+      {restoring && <RestoringBanner {...restoring} />}
       {!online && (
         <Banner
           tone="warning"
@@ -53,5 +45,19 @@ export function SyncBanners() {
         <Banner tone="warning" title="Sync didn’t finish" message={error} action={retry} />
       )}
     </>
+  );
+}
+
+function RestoringBanner({ done, total }: { done: number; total: number }) {
+  const waiting = total > 0 ? 'Your entries are here, and the rest is on its way' : 'Waiting for the server';
+  const progress = done < total ? `${formatNumber(done)} of ${formatNumber(total)} so far` : waiting;
+  return (
+    <Banner
+      icon="cloud-download"
+      title="Restoring your journal"
+      message={`${progress}. You can record new entries meanwhile.`}
+    >
+      {done < total && <ProgressBar label="Restoring your journal" done={done} total={total} />}
+    </Banner>
   );
 }
