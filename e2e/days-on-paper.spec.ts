@@ -46,14 +46,18 @@ async function follow({ phone, viewer, notary }, words: string[]) {
   return printed;
 }
 
-async function copyOf(viewer, line?: RegExp) {
+async function copyOf(viewer, line?: RegExp, restored?: string) {
   await tap(viewer, 'Print this entry');
   await tap(viewer, /^Make a copy/);
   if (line) {
     await viewer.getByRole('checkbox', { name: line }).click();
     await tap(viewer, 'Continue');
   }
-  return (await printFromSheet(viewer)).text;
+  if (restored) await viewer.getByRole('checkbox', { name: `Withhold ${restored}` }).uncheck();
+  const { text } = await printFromSheet(viewer);
+  await expect(viewer.getByRole('button', { name: 'Print or save as PDF' })).toBeVisible();
+  await tap(viewer, 'Close');
+  return text;
 }
 
 const onTheWall = (at: number, parts: Intl.DateTimeFormatOptions = {}) =>
@@ -185,7 +189,7 @@ test('day: trustee', async ({ phone, viewer, notary }) => {
     /^1\.3[^$]*Declined$/,
   ]);
   expect(text).toMatch(/1\.1 .*\$15\.00.*1\.2 .*As trustee.*\$15\.00.*1\.3 Declined.*No fee/);
-  const copy = await copyOf(viewer, /As trustee/);
+  const copy = await copyOf(viewer, /As trustee/, 'Oak');
   expect(copy).toContain('As trustee for Oak Family Trust');
   expect(copy.match(/\$[\d.]+/g)).toEqual(['$15.00']);
 });

@@ -1,8 +1,8 @@
 import { PDFDocument } from 'pdf-lib';
 
-import { alertSays, arriveAt, fill, openSetting, tap } from './support/controls';
+import { alertSays, arriveAt, fill, openSetting, send, tap } from './support/controls';
 import { checkScreen, expect, panel, test } from './support/fixtures';
-import { printFromSheet } from './support/print';
+import { addToCopy, printFromSheet } from './support/print';
 import { draw } from './support/signing';
 import { signInToViewer } from './support/viewer';
 import { REFINANCE_DOCUMENTS } from '../dev/samples/vocabulary';
@@ -69,6 +69,7 @@ test('a copy of one line of the refinance holds nothing of the other borrower', 
   };
   const { record } = await notary.record({
     label: 'Abara and Quintero',
+    location: { status: 'ok', lat: 38.5, lng: -121.7 },
     notes: 'Avery Quintero came late.',
     signers: [{ ...jordan, idNumber: 'J1112223' }, avery],
     documents: REFINANCE_DOCUMENTS,
@@ -77,28 +78,33 @@ test('a copy of one line of the refinance holds nothing of the other borrower', 
   const phone = await openPhone();
   await tap(phone, /Jordan Lee Abara/);
 
-  async function chooseTheDeed(look = async (_sheet) => {}) {
-    await tap(phone, 'Print/Share PDF');
-    await look('Print an entry');
-    await tap(phone, /^Make a copy/);
-    await phone.getByRole('checkbox', { name: /^Deed of Trust/ }).click();
-    await look('Choose lines');
-    await tap(phone, 'Continue');
-    await look('Copy');
-  }
-
-  await chooseTheDeed((sheet) => checkScreen(phone, sheet));
+  await tap(phone, 'Print/Share PDF');
+  await checkScreen(phone, 'Print an entry');
+  await tap(phone, /^Make a copy/);
+  await phone.getByRole('checkbox', { name: /^Deed of Trust/ }).click();
+  await checkScreen(phone, 'Choose lines');
+  await tap(phone, 'Continue');
   const { html, pages, text } = await printFromSheet(phone);
   expect(pages).toHaveLength(1);
   for (const shown of [...Object.values(jordan), 'Deed of Trust', 'true and correct copy'])
     expect(text).toContain(shown);
-  for (const hidden of [...Object.values(avery), 'J1112223', 'GPS']) expect(text).not.toContain(hidden);
+  for (const hidden of [...Object.values(avery), 'J1112223', '-121.']) expect(text).not.toContain(hidden);
   expect(html.match(/<image/g)).toHaveLength(1);
 
-  await chooseTheDeed();
-  for (const name of [/^ID number/, /^Notes/]) await phone.getByRole('checkbox', { name }).click();
+  await tap(phone, 'Not yet');
+  await addToCopy(phone, ['ID number', 'Notes']);
   const fuller = await printFromSheet(phone);
   expect(fuller.text).toMatch(/J1112223.*\[withheld\] came late/);
+
+  await tap(phone, 'Log as given');
+  await alertSays(phone, 'Enter who asked');
+  await send(phone, { 'Who asked': 'Pat Reed' }, 'Log as given');
+  await tap(phone, 'Back');
+  await openSetting(phone, /^Requests/);
+  await tap(phone, /^Pat Reed/);
+  await tap(phone, /^Certified copy of line 1.1 Given/);
+  await expect(phone.getByText('[withheld] came late')).toBeVisible();
+  await checkScreen(phone, 'What you gave');
 });
 
 test('a long journal is shared a volume at a time, or saved all at once', async ({ notary, openPhone }) => {

@@ -2,6 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
+import { row, tap } from './controls';
+
 /** Stands in for the print dialog: resolves to the document that the next frame prints. */
 function catchNextPrint() {
   const html = new Promise<string>((resolve) => {
@@ -64,3 +66,9 @@ export const printFromSheet = (page: Page) =>
       .getByRole('button', { name: /^Print/ })
       .click(),
   );
+
+export async function addToCopy(page: Page, details: (string | RegExp)[]) {
+  await row(page, 'Private details').click();
+  for (const name of details) await page.getByRole('checkbox', { name, exact: true }).click();
+  await tap(page, 'Done');
+}

@@ -13,6 +13,8 @@ export interface DeliverActionsProps {
   downloadLabel?: string;
   /** The print dialog has been shown, and there are no volumes to keep track of. */
   onPrinted?(): void;
+  /** All of it has gone to a folder, or to a dialog that may only have been closed. */
+  onGone?(): void;
 }
 
 /** A footer with each way out that the device has, then the progress, then what is known to have happened. */
@@ -21,11 +23,13 @@ export function DeliverActions({
   printable,
   downloadLabel = 'Download',
   onPrinted,
+  onGone,
 }: DeliverActionsProps) {
   const onPhone = !!useServices().files.share;
   const { running, progress, cancel, outcome, nextVolume, lastVolume, goBack, start } = useDelivery(
     make,
     onPrinted,
+    onGone,
   );
   if (running) return <TaskProgress progress={progress} onCancel={cancel} />;
 

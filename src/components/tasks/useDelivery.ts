@@ -10,7 +10,7 @@ import { useLongTask } from './useLongTask';
 const DONE: Record<Way, string> = { print: 'printed', share: 'shared', save: 'saved' };
 
 /** Prints, shares or saves what `make` makes. For the usual buttons, use `DeliverActions`. */
-export function useDelivery(make: Make, onPrinted?: () => void) {
+export function useDelivery(make: Make, onPrinted?: () => void, onGone?: () => void) {
   const { printer, files } = useServices();
   const [lastWay, setLastWay] = useState<Way>('save');
   /** What follows each volume that has gone. After the last one, that is nothing. */
@@ -23,7 +23,7 @@ export function useDelivery(make: Make, onPrinted?: () => void) {
     setLastWay(way);
     const onVolume = (following?: NextVolume) => setGone((passed = [...passed, following]));
     const outcome = await deliver(way, next?.make ?? make, { printer, files, report, onVolume });
-    return { outcome, inVolumes: !!passed[0] };
+    return { outcome, inVolumes: !!passed[0], whole: passed.length > 0 && !passed.at(-1) };
   });
 
   const outcome: Outcome | undefined = task.error
@@ -49,6 +49,10 @@ export function useDelivery(make: Make, onPrinted?: () => void) {
       task.cancel();
       setGone(gone.slice(0, -1));
     },
-    start: (way: Way) => task.start(way, ({ inVolumes }) => way === 'print' && !inVolumes && onPrinted?.()),
+    start: (way: Way) =>
+      task.start(way, ({ inVolumes, whole }) => {
+        if (whole) onGone?.();
+        if (way === 'print' && !inVolumes) onPrinted?.();
+      }),
   };
 }

@@ -7,6 +7,7 @@ import { fromUtf8 } from '../bytes';
 import { archiveOf, checking, verify, zipOf } from '../output/archive/__tests__/archives';
 import { businessCsv } from '../output/business-csv';
 import { preparePrintout } from '../output/print';
+import { copyRequest } from '../output/print/__tests__/printed';
 import { checkJournal } from '../output/verify/check-journal';
 import { Fault } from '../output/verify/verify-ledger';
 import { booksFrom } from '../rules/business/books';
@@ -118,7 +119,7 @@ test.each([undefined, 9])(
       expect(await listed(source)).toEqual(['1 Adams newer', '2 Clark']);
       expect(await printed(phone, source, { kind: 'entry', entry: adams })).toContain(UPDATE);
       expect(await spreadsheet(source)).toContain('lacks a correction');
-      const copy = { kind: 'copy', entry: adams, lines: [1], additions: [] };
+      const copy = copyRequest(adams, [1]);
       await expect(printed(phone, source, copy)).rejects.toThrow('No copy can be certified');
     }
   },

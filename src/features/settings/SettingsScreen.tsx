@@ -106,6 +106,12 @@ export function SettingsScreen() {
             />
           )}
           <ListRow
+            icon="file-tray-outline"
+            label="Requests"
+            detail="Copies for the public or a court"
+            onPress={open('/requests')}
+          />
+          <ListRow
             icon="archive-outline"
             label="Export archive"
             detail="A full copy that opens without Sealbook"

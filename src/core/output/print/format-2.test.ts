@@ -1,5 +1,5 @@
-import { printed } from './__tests__/printed';
-import { additionsFor } from './copy-additions';
+import { copyRequest, printed } from './__tests__/printed';
+import { additionsFor } from './copy/additions';
 import { quickCryptography } from '../../../../dev/node/cryptography';
 import { signUpNotary } from '../../../../dev/node/notary';
 import { sampleEntry, sampleRefinance } from '../../../../dev/samples/entries';
@@ -46,7 +46,8 @@ async function record(options, shape = (_content): unknown => undefined) {
 }
 const photo = ({ id }, text) => journal.drafts.addImage(id, toUtf8(text), 'image/jpeg');
 const whole = (entry) => printed(notary, { kind: 'entry', entry });
-const copy = (entry, lines, additions = []) => printed(notary, { kind: 'copy', entry, lines, additions });
+const copy = async ({ record: { id } }, lines, additions = []) =>
+  printed(notary, copyRequest(await journal.entry(id), lines, additions));
 const EVERYTHING = keysOf(ADDITIONS);
 const csv = async ({ record: { id } }) =>
   actRows(await journal.entry(id)).map((row) =>
@@ -203,9 +204,8 @@ test('a protected address is in no copy, whatever is added, whoever shares it an
   ];
   await journal.correct(entry.record.id, { text: 'It is 12 Hidden Lane.', fields });
   for (const line of [1, 2]) expect((await copy(entry, [line], EVERYTHING)).text).not.toMatch(revealing);
-  expect(additionsFor(await journal.entry(entry.record.id), [1]).map(({ key }) => key)).not.toContain(
-    'location',
-  );
+  const { offered } = additionsFor([{ entry: await journal.entry(entry.record.id), lines: [1] }]);
+  expect(offered.map(({ key }) => key)).not.toContain('location');
   expect((await whole(entry)).rows[0]).toMatch(
     /12 Hidden Lane.*Protected address: Yes.*Corrected from: 12 Hiden/,
   );

@@ -1,12 +1,11 @@
-import { certification, CERTIFICATION_HEIGHT } from './certification';
-import type { CopyChoice } from './copied-record';
-import { copyRows } from './copy-rows';
+import { copyAsSeen, entryToCopy, type CopyChoice } from './copy';
+import { certifiedPages } from './copy/certification';
 import { entryRows } from './entry-rows';
 import { html, type Html } from './html';
 import { JOURNAL_CSS } from './journal-css';
 import { keyPage } from './key-page';
 import { footerMarkup, imagesOn, pageMarkup, pictureMarkup, type ImageAddress } from './page-markup';
-import { addToPages, blankPage, type JournalPage } from './paginate';
+import { addToPages, type JournalPage } from './paginate';
 import { hasUnreadEntries, titlePage, withEntry, type Contents } from './title-page';
 import { fullness, pagesForOneJob, pictureBytes, whatFollows, type Bookmark, type Volume } from './volumes';
 import { toDataUrl } from '../../bytes';
@@ -18,7 +17,6 @@ import type { ImageRef } from '../../model/entry';
 import { entriesFrom, type Place } from '../../model/every-entry';
 import { OFFICE } from '../../model/office';
 import type { EntryFilter, JournalEntry, JournalSource } from '../../model/source';
-import { unreadSentence } from '../../model/unread';
 import type { Clock } from '../../ports/clock';
 import type { ReportProgress } from '../../progress';
 import { dutiesOf } from '../../rules/states/duties';
@@ -27,7 +25,7 @@ import type { NextVolume, PrintedVolume } from '../deliver';
 export type PrintRequest =
   | { kind: 'journal'; filter: EntryFilter }
   | { kind: 'entry'; entry: JournalEntry }
-  | ({ kind: 'copy'; entry: JournalEntry } & CopyChoice);
+  | ({ kind: 'copy' } & CopyChoice);
 
 interface Printing {
   source: JournalSource;
@@ -118,20 +116,18 @@ const entryLayout = (entry: JournalEntry): Layout => ({
   pages: addToPages([], entryRows(entry)),
 });
 
-async function copyLayout({ source }: Printing, entry: JournalEntry, choice: CopyChoice): Promise<Layout> {
-  if (choice.lines.length === 0) throw new ExplainedError('Choose at least one line to copy.');
-  if (entry.unreadCorrection)
-    throw new ExplainedError(
-      `No copy can be certified. ${unreadSentence(entry.unreadCorrection, 'correction')}`,
-    );
-  const { commission } = entry.record;
-  const pages = addToPages([], copyRows(entry, choice));
-  if ((pages[pages.length - 1]?.roomLeft ?? 0) < CERTIFICATION_HEIGHT) pages.push(blankPage(commission));
+async function copyLayout({ source, clock }: Printing, seen: CopyChoice): Promise<Layout> {
+  const parts = await Promise.all(
+    seen.parts.map(async ({ entry, lines }) => ({
+      entry: await entryToCopy(source, entry.record.id),
+      lines,
+    })),
+  );
+  const copy = copyAsSeen({ ...seen, parts }, seen);
   return {
-    title: `Copy from notary journal entry ${entry.seq}`,
+    title: `Copy from notary journal ${copy.ofEntries}`,
     heading: 'Copy from the Journal of Notarial Acts',
-    pages,
-    ending: certification((await source.commission()) ?? commission, entry.seq, choice.lines.length),
+    ...certifiedPages(copy, await source.commissions(), today(clock)),
   };
 }
 
@@ -209,7 +205,7 @@ export async function preparePrintout(
     request.kind === 'journal'
       ? await journalLayout(printing, request.filter, from.place)
       : request.kind === 'copy'
-        ? await copyLayout(printing, await readAgain(printing, request.entry), request)
+        ? await copyLayout(printing, request)
         : entryLayout(await readAgain(printing, request.entry));
 
   const pages = pagesForOneJob(layout.pages.slice(from.page));

@@ -21,7 +21,7 @@ interface PageFrame extends Images {
   ending?: Html;
 }
 
-const PICTURE_NAMES = {
+export const PICTURE_NAMES = {
   signature: 'Signature',
   thumbprint: 'Thumbprint',
   idPhoto: 'ID photo',

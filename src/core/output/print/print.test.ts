@@ -1,5 +1,5 @@
-import { printed } from './__tests__/printed';
-import { additionsFor } from './copy-additions';
+import { copyRequest, printed } from './__tests__/printed';
+import { additionsFor } from './copy/additions';
 import { quickCryptography } from '../../../../dev/node/cryptography';
 import { signInNotary, signUpNotary } from '../../../../dev/node/notary';
 import { startMemoryServer } from '../../../../dev/server/memory/start';
@@ -83,7 +83,7 @@ test('a number is pending until the server confirms it, and a renumbered entry s
     const entry = await journal.entry(record.id);
     const requests = [
       { kind: 'entry', entry },
-      { kind: 'copy', entry, lines: [1], additions: [] },
+      copyRequest(entry, [1]),
       { kind: 'journal', filter: { text: 'deed' } },
     ];
     return Promise.all(requests.map(async (request) => (await print(request)).rows[0]));
@@ -142,7 +142,7 @@ describe('a copy of one line', () => {
 
   /** Which of the values are anywhere in the file. */
   async function inCopy(additions, values) {
-    const { markup } = await print({ kind: 'copy', entry, lines: [1], additions });
+    const { markup } = await print(copyRequest(entry, [1], additions));
     const [images, rest] = [
       markup.match(/(?<=base64,)[^"]*/g),
       markup.replace(/base64,[^"]*/g, '').toLowerCase(),
@@ -176,7 +176,7 @@ describe('a copy of one line', () => {
   });
 
   test('holds nothing of the other signer, even with everything added', async () => {
-    const everything = additionsFor(entry, [1]).map(({ key }) => key);
+    const everything = additionsFor([{ entry, lines: [1] }]).offered.map(({ key }) => key);
     const others = [
       'Avery',
       'Zoe',

@@ -6,7 +6,7 @@ import { parseLine } from '../typing/text';
 type Needed<Value> = { value: Value; error?: undefined } | { value?: undefined; error: string };
 
 /** Neither blank nor zero. */
-const needed =
+export const needed =
   <Value>(parse: (typed: string) => Parsed<Value>, ask: string) =>
   (typed: string): Needed<Value> => {
     const { value, error = ask } = parse(typed);

@@ -41,12 +41,21 @@ const PHRASES = new RegExp(
 const BEFORE_A_NAME =
   /\b((guardianship|conservatorship|adoption|custody|estate|will|testament|trust) of|(attorney|poa) (of|for|from|to)) (?!(a minor|health ?care|(real )?(property|estate))\b)(.*)/;
 
+/** Takes words as `plainWords` leaves them. One in a `phrase` would be a name anywhere else. */
+export function titleWordKinds(words: string[]): ('common' | 'phrase' | 'private')[] {
+  const title = words.join(' ');
+  const outsidePhrases = title.replace(PHRASES, (phrase) => phrase.replace(/\S/g, '')).split(' ');
+  const nameStart = words.length - (BEFORE_A_NAME.exec(title)?.at(-1)?.split(' ').length ?? 0);
+  return words.map((word, at) => {
+    if (at >= nameStart) return 'private';
+    if (!outsidePhrases[at]) return 'phrase';
+    return WORDS.has(word) || WORDS.has(word.replace(/s$/, '')) ? 'common' : 'private';
+  });
+}
+
 /** The words of a title that may name a person, a business or an address. */
 export function privateWordsOf(title: string): string[] {
-  const words = plainWords(title);
-  const unknown = words
-    .replace(PHRASES, '')
-    .split(' ')
-    .filter((word) => word && !WORDS.has(word) && !WORDS.has(word.replace(/s$/, '')));
-  return [...unknown, ...(BEFORE_A_NAME.exec(words)?.at(-1)?.split(' ') ?? [])];
+  const words = plainWords(title).split(' ').filter(Boolean);
+  const kinds = titleWordKinds(words);
+  return words.filter((_, at) => kinds[at] === 'private');
 }

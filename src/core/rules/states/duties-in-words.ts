@@ -5,7 +5,7 @@ import { listInWords, sentences } from './wording';
 import { formatCount, formatMoney } from '../../model/display';
 
 /** With the space before it. */
-function howSoon(deadline?: Deadline): string {
+export function howSoon(deadline?: Deadline): string {
   if (!deadline) return '';
   return typeof deadline === 'string'
     ? ` ${deadline}`

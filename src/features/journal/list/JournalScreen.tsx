@@ -16,6 +16,7 @@ import { SignedDraftsBanner } from './SignedDraftsBanner';
 import { StillRestoring, useRestoring } from './StillRestoring';
 import { SyncBadge } from './SyncBadge';
 import { JournalPrintSheet } from '../print/JournalPrintSheet';
+import { DueRequestsBanner } from '../requests/standing';
 import { useNewEntry } from '../useNewEntry';
 import { SyncBanners } from './SyncBanners';
 
@@ -85,6 +86,7 @@ export function JournalScreen() {
               <SyncBanners />
               <AccessBanner />
               <CommissionBanner />
+              <DueRequestsBanner />
             </Column>
           }
           empty={

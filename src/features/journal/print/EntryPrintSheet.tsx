@@ -2,13 +2,16 @@ import { useState } from 'react';
 
 import type { JournalEntry } from '@/core/model/source';
 import { ListGroup, ListRow, Sheet, Text } from '@/design';
+import { useJournalIfPhone } from '@/providers/journal';
 
 import { CopySheet } from './CopySheet';
 import { PrintActions } from './PrintActions';
+import { LoggedCopySheet } from '../requests/LoggedCopySheet';
 
 export function EntryPrintSheet({ entry, onClose }: { entry: JournalEntry; onClose(): void }) {
   const [copying, setCopying] = useState(false);
-  if (copying) return <CopySheet entry={entry} onClose={onClose} />;
+  const Copying = useJournalIfPhone() ? LoggedCopySheet : CopySheet;
+  if (copying) return <Copying entry={entry} onClose={onClose} />;
   return (
     <Sheet
       title={`Print entry ${entry.seq}`}
@@ -19,7 +22,7 @@ export function EntryPrintSheet({ entry, onClose }: { entry: JournalEntry; onClo
         The whole entry, with every signer’s ID details, signature and thumbprint. It is meant for your own
         records.
       </Text>
-      {entry.record.documents.length > 0 && !entry.unreadCorrection && (
+      {!entry.unreadCorrection && (
         <ListGroup>
           <ListRow
             label="Make a copy for someone else"

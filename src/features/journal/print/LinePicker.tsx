@@ -1,37 +1,49 @@
 import { useState } from 'react';
 
-import { distinct } from '@/core/lists';
-import type { EntryRecord } from '@/core/model/entry';
+import { currentRecord } from '@/core/model/corrected';
 import { capacityInWords, phrases } from '@/core/model/lines';
-import { actName, actsOf, fullName } from '@/core/model/parts';
-import { CheckRow, ChoiceRow, ListGroup } from '@/design';
+import { actName, fullName } from '@/core/model/parts';
+import type { CopyPart } from '@/core/output/print/copy';
+import { copyableLines, lineName } from '@/core/output/print/copy/scope';
+import { Button, CheckRow, ChoiceRow, ListGroup, Sheet } from '@/design';
 
 interface LinePickerProps {
-  seq: number;
-  record: EntryRecord;
-  lines: number[];
-  onChange(lines: number[]): void;
+  part: CopyPart;
+  /** With no lines, the entry leaves the copy. */
+  onPick(part: CopyPart): void;
+  onClose(): void;
 }
 
 /** Shows one signer's lines at a time, since an entry can hold thousands. */
-export function LinePicker({ seq, record, lines, onChange }: LinePickerProps) {
-  const acts = actsOf(record);
-  const [signerId, setSignerId] = useState(acts[0]?.signer.id);
-  const shown = acts.filter(({ signer }) => signer.id === signerId);
+export function LinePicker({ part: { entry, lines: before }, onPick, onClose }: LinePickerProps) {
+  const record = currentRecord(entry);
+  const all = copyableLines(record);
+  const [lines, setLines] = useState(before);
+  const [signerId, setSignerId] = useState(all[(before[0] ?? 1) - 1]?.person.id);
+  const shown = all.filter(({ person }) => person.id === signerId);
   const chosen = new Set(lines);
 
-  const signers = distinct(acts.map(({ signer }) => signer)).map((person) => {
-    const count = acts.filter(({ signer, line }) => signer === person && chosen.has(line)).length;
-    return [person.id, count > 0 ? `${fullName(person)} (${count})` : fullName(person)] as const;
+  const signers = record.signers.map((signer) => {
+    const count = all.filter(({ person, number }) => person === signer && chosen.has(number)).length;
+    return [signer.id, count > 0 ? `${fullName(signer)} (${count})` : fullName(signer)] as const;
   });
 
-  const choose = (changed: typeof acts) => (on: boolean) =>
-    onChange(
-      acts.filter((act) => (changed.includes(act) ? on : chosen.has(act.line))).map(({ line }) => line),
+  const choose = (changed: typeof all) => (on: boolean) =>
+    setLines(
+      all
+        .filter((line) => (changed.includes(line) ? on : chosen.has(line.number)))
+        .map(({ number }) => number),
     );
 
+  const footer = (
+    <Button
+      label={lines.length === 0 && before.length > 0 ? 'Leave this entry out' : 'Continue'}
+      disabled={lines.length + before.length === 0}
+      onPress={() => onPick({ entry, lines })}
+    />
+  );
   return (
-    <>
+    <Sheet title={`Choose lines of entry ${entry.seq}`} onClose={onClose} footer={footer}>
       {signers.length > 1 && (
         <ListGroup>
           <ChoiceRow
@@ -46,25 +58,25 @@ export function LinePicker({ seq, record, lines, onChange }: LinePickerProps) {
         {shown.length > 1 && (
           <CheckRow
             label="All of this signer’s lines"
-            value={shown.every(({ line }) => chosen.has(line))}
+            value={shown.every(({ number }) => chosen.has(number))}
             onChange={choose(shown)}
           />
         )}
-        {shown.map((act) => (
+        {shown.map((line) => (
           <CheckRow
-            key={act.line}
-            label={act.document.title}
+            key={line.number}
+            label={line.act?.document.title ?? 'No document recorded'}
             detail={phrases(
-              `Line ${seq}.${act.line}`,
-              actName(act.document.actType, record),
-              capacityInWords(act),
-              act.declinedReason && 'Declined',
+              `Line ${lineName(entry.seq, line)}`,
+              actName((line.act?.document ?? record).actType, record),
+              line.act && capacityInWords(line.act),
+              (line.act?.declinedReason ?? record.declinedReason) && 'Declined',
             ).join(' · ')}
-            value={chosen.has(act.line)}
-            onChange={choose([act])}
+            value={chosen.has(line.number)}
+            onChange={choose([line])}
           />
         ))}
       </ListGroup>
-    </>
+    </Sheet>
   );
 }

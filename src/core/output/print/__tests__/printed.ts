@@ -2,6 +2,13 @@ import { preparePrintout } from '..';
 
 const textOf = (markup) => markup.replace(/(<[^>]*>|\s)+/g, ' ').trim();
 
+export const copyRequest = (entry, lines, additions = [], taps = {}) => ({
+  kind: 'copy',
+  parts: [{ entry, lines }],
+  additions,
+  taps,
+});
+
 export async function printed({ journal, device }, request, report = () => {}) {
   const verifyAt = 'https://sealbook.example/verify';
   const { parts } = await preparePrintout(request, {

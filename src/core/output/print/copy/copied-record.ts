@@ -1,49 +1,37 @@
-import { withholding } from './withhold';
-import { distinct } from '../../lists';
-import { revisionsOf } from '../../model/corrected';
-import type { EntryDocument, EntryLocation, EntryRecord, Person } from '../../model/entry';
-import type { Owners } from '../../model/fields/keys';
-import type { Addition, Scope } from '../../model/fields/shape';
-import { describe, heldBy, valuesIn } from '../../model/fields/values';
-import { othersFor, phrases } from '../../model/lines';
-import { actsOf, peopleOf, type Act } from '../../model/parts';
-import type { JournalEntry } from '../../model/source';
-import { COMMON_TITLES } from '../../rules/packages/common-titles';
-import { plainWords } from '../../rules/typing/plain-words';
+import { copyScope, type Added } from './scope';
+import { suggesting, type Typed } from './suggest';
+import { distinct } from '../../../lists';
+import { revisionsOf } from '../../../model/corrected';
+import type { EntryDocument, EntryLocation, EntryRecord, Person } from '../../../model/entry';
+import type { Owners } from '../../../model/fields/keys';
+import type { Addition, Scope } from '../../../model/fields/shape';
+import { describe, heldBy, valuesIn, type Value } from '../../../model/fields/values';
+import { phrases } from '../../../model/lines';
+import { actsOf, peopleOf, type Act } from '../../../model/parts';
+import type { JournalEntry } from '../../../model/source';
+import { plainWords } from '../../../rules/typing/plain-words';
 
-export interface CopyChoice {
-  /** Line 41.2 is 2. */
-  lines: number[];
-  additions: Addition[];
-}
-
-/** These could give away a protected address, and no word can be taken out of them. */
-const GIVE_AWAYS: Addition[] = ['location', 'paperLine'];
 /** Without its reason, a line still says that it was late or declined. */
 const REASONS: Addition[] = ['lateReason', 'declinedReason'];
 const NO_REASON = 'The reason is left out of this copy.';
 const NOWHERE: EntryLocation = { status: 'unavailable' };
 
-/** Whom and what a copy of these lines is about. */
-export function copyScope(record: EntryRecord, { lines, additions }: CopyChoice) {
-  const acts = actsOf(record).filter(({ line }) => lines.includes(line));
-  const signers = distinct(acts.map(({ signer }) => signer));
-  const others = distinct(signers.flatMap((signer) => othersFor(signer, record)));
-  const guarded = peopleOf(record).filter(({ protectedAddress }) => protectedAddress);
-  const mayAdd = (addition: Addition) => guarded.length === 0 || !GIVE_AWAYS.includes(addition);
-  const people = additions.includes('witnesses') ? [...signers, ...others] : signers;
-  return { acts, signers, others, people, guarded, mayAdd };
+/** Nothing for a value that cannot mention anyone. */
+function typedAs({ field, type, usual }: Value, text: string): Typed | undefined {
+  if (usual ? usual.includes(text) : type !== 'line' && type !== 'note') return undefined;
+  const { copy, scope } = describe(field);
+  return copy === 'held' && scope !== 'signer' ? 'subject' : 'prose';
 }
 
 /**
  * Makes, of any version of an entry, a record that holds only what the copy may show. It takes only what is
  * named, so that nothing reaches a copy by default. Other people and lines stay as blanks, to keep the numbers.
  */
-export function copying(entry: JournalEntry, choice: CopyChoice) {
+export function copying(entry: JournalEntry, lines: number[], additions: Added[]) {
   const versions = [entry.record, ...revisionsOf(entry).map(({ after }) => after)];
-  const { acts, people, guarded, mayAdd } = copyScope(versions.at(-1) ?? entry.record, choice);
-  const has = (addition: Addition) => choice.additions.includes(addition) && mayAdd(addition);
-  const isShown = (id: string) => people.some((person) => person.id === id);
+  const { acts, people, guarded, has } = copyScope(versions.at(-1) ?? entry.record, lines, additions);
+  const shownIds = new Set([...people, ...acts.map(({ document }) => document)].map(({ id }) => id));
+  const isShown = (id: string) => shownIds.has(id);
 
   // A name or an address is as private in its misspelled form.
   const everyone = distinct(versions.flatMap(peopleOf));
@@ -53,7 +41,7 @@ export function copying(entry: JournalEntry, choice: CopyChoice) {
     everyone.some(
       (one) => one.id === id && (homes.includes(one) || streets.includes(plainWords(one.street ?? ''))),
     );
-  const withhold = withholding(
+  const suggest = suggesting(
     everyone.filter(({ id }) => !isShown(id)),
     everyone.filter(({ id }) => isShown(id)),
     homes.flatMap(({ street, city, postal }) => phrases(street, city, postal)),
@@ -68,12 +56,12 @@ export function copying(entry: JournalEntry, choice: CopyChoice) {
       if (copy !== 'held' && !has(copy))
         return held && REASONS.includes(copy) ? [[value.key, NO_REASON]] : [];
       if (value.field === 'address' && isGuarded(id)) return [];
-      const isFreeText = typeof held === 'string' && (value.type === 'line' || value.type === 'note');
-      return [[value.key, isFreeText ? withhold(held) : held]];
+      const typed = typeof held === 'string' && typedAs(value, held);
+      return [[value.key, typed ? suggest(held, typed) : held]];
     });
     const own = Object.entries(has('ownFields') ? customValues : {}).map(([key, text]) => [
       key,
-      withhold(text),
+      suggest(text, 'prose'),
     ]);
     return { ...(Object.fromEntries(values) as Partial<Owners[In]>), customValues: Object.fromEntries(own) };
   }
@@ -109,17 +97,15 @@ export function copying(entry: JournalEntry, choice: CopyChoice) {
   function documentCopy(document: EntryDocument, allActs: Act[]): EntryDocument {
     const { id, title, actType, kind, oral } = document;
     const blankActs = document.acts.map(({ signerId }) => ({ signerId }));
-    if (!acts.some((act) => act.document.id === id))
-      return { id, title: '', actType: 'other', kind: 'other', acts: blankActs };
+    if (!isShown(id)) return { id, title: '', actType: 'other', kind: 'other', acts: blankActs };
     return {
       ...fieldsCopy('document', document),
       ...{ id, actType, kind, oral },
-      // A signer named Grant is not mentioned by a Grant Deed.
-      title: Object.hasOwn(COMMON_TITLES, title) ? title : withhold(title),
+      title: suggest(title, 'title'),
       acts: allActs
         .filter((act) => act.document === document)
         .map((act) => ({
-          ...(choice.lines.includes(act.line) && fieldsCopy('act', act)),
+          ...(lines.includes(act.line) && fieldsCopy('act', act)),
           signerId: act.signerId,
         })),
     };
@@ -142,5 +128,5 @@ export function copying(entry: JournalEntry, choice: CopyChoice) {
     };
   }
 
-  return { copyOf, has, isShown, withhold };
+  return { copyOf, has, isShown, suggest };
 }

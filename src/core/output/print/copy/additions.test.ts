@@ -1,4 +1,4 @@
-import { additionsFor } from './copy-additions';
+import { additionsFor } from './additions';
 
 test('once witnesses are in a copy, an addition shows their details as well as the signer’s', () => {
   const record = {
@@ -9,7 +9,9 @@ test('once witnesses are in a copy, an addition shows their details as well as t
     customValues: {},
   };
   const idNumbers = (added) =>
-    additionsFor({ record, corrections: [] }, [1], added).find(({ key }) => key === 'idNumber').value;
+    additionsFor([{ entry: { record, corrections: [] }, lines: [1] }], added).offered.find(
+      ({ key }) => key === 'idNumber',
+    ).value;
   expect(idNumbers([])).toBe('A1');
   expect(idNumbers(['witnesses'])).toBe('A1 · W2');
 });
