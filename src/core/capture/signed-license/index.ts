@@ -38,6 +38,8 @@ export async function checkLicenseSignature(
   const elements = header.body.split(/[\r\n]/).filter((element) => codes.includes(element.slice(0, 3)));
   const message = await signedBytes(credential, elements);
   const { p256 } = await import('@noble/curves/nist');
+  // The default table would hold up a phone for a second, to speed up checks that never follow.
+  p256.Point.BASE.precompute(1);
   const options = { prehash: true, lowS: false, format: 'compact' } as const;
   if (!p256.verify(credential.signature, message, fromHex(key), options)) return 'mismatch';
 
