@@ -23,7 +23,7 @@ export interface Query extends DateRange {
 const NAME_PARTICLE = /^([a-z]{1,2}|d[ao]s|de[lnr]|della|l[ao]s|mac|san|v[ao]n)$/;
 const DIGIT = /\d/;
 const VISIBLE = /[^\s\p{Cc}\p{Cf}]/u;
-/** "41", "#41", "No. 1,041", "entry 41", or its line "41.2". The viewer sends it plainly, so never a whole ID number. */
+/** "41", "#41", "No. 1,041", "entry 41", or its line "41.2". */
 const ENTRY_NUMBER = /^((?:entry|line|number|no\.?|[# ])*)(\d{1,3},\d{3}|\d{1,6})(\.\d{1,4})?$/;
 /** From here on, "#5521" may as well be the number of a loan or an ID. */
 const LONG_NUMBER = 1_000;

@@ -1,6 +1,7 @@
 // The server keeps tokens made from these words and tags, so the folding must stay as it is.
 
 const LONGEST_WORD = 32;
+const ONE_PLAIN_WORD = /^[a-zA-Z0-9]+$/;
 
 /** Letters that Unicode does not break into a base and an accent. */
 const PLAIN_LETTERS: Record<string, string> = {
@@ -60,6 +61,10 @@ export const shortened = (word: string): string =>
 export function wordsIn(fields: (string | undefined)[]): string[] {
   const words = new Set<string>();
   for (const field of fields) {
+    if (field && ONE_PLAIN_WORD.test(field)) {
+      words.add(shortened(field.toLowerCase()));
+      continue;
+    }
     let word = '';
     for (const piece of field ? piecesOf(fold(field)).reverse() : []) {
       word = shortened(piece + word);

@@ -74,6 +74,13 @@ function findHeadings(first: Line[]): { at: number; score: number } {
   return { at: above && filled(above) > 1 ? at : -1, score: Math.sign(dated.length) };
 }
 
+/** A spreadsheet whose whole columns were formatted saves a million empty rows. */
+function withoutBlankEnd(text: string): string {
+  let end = text.length;
+  while (end > 0 && ',;\t\r\n'.includes(text.charAt(end - 1))) end--;
+  return text.slice(0, end);
+}
+
 /** A, B … Z, AA */
 const lettersOf = (at: number): string =>
   (at >= 26 ? lettersOf(Math.floor(at / 26) - 1) : '') + String.fromCharCode(65 + (at % 26));
@@ -85,7 +92,7 @@ export function tableOf(file: string): Table {
       'This file is not CSV text in UTF-8. Open it in your spreadsheet app, and save it as “CSV UTF-8”.',
     );
   }
-  const text = file.replace(/\r\n?/g, '\n').replace(DELIMITER_LINE, '');
+  const text = withoutBlankEnd(file).replace(/\r\n?/g, '\n').replace(DELIMITER_LINE, '');
 
   // Counting separators is misled by titles and decimal commas. The right one is that which yields headings.
   const { delimiter, at } = DELIMITERS.map((each) => ({

@@ -8,6 +8,9 @@ import type { SearchKey } from '../../formats/encryption/keys';
 import { tokenizer } from '../../formats/search/tokens';
 import { termsText, wordsIn } from '../../formats/search/words';
 import type { FeedPage } from '../../formats/wire/journal';
+import { keysOf } from '../../lists';
+import { FIELDS } from '../../model/fields/table';
+import { valuesOf } from '../../model/fields/values';
 import type { EntryFilter, JournalSource, PageRequest } from '../../model/source';
 import { archiveOf, verify } from '../../output/archive/__tests__/archives';
 import { matches, queryOf } from '../../rules/search';
@@ -144,6 +147,14 @@ test('all that the notary recorded finds the entry, and so does its number', asy
     ['Li', []],
     ['3/8/65', []],
   ]);
+});
+
+test('every field that holds typed text or a date is searched', () => {
+  const untyped = ['count', 'money', 'choice', 'yesNo', 'mark', 'image'];
+  const missed = keysOf(FIELDS).filter(
+    (key) => !FIELDS[key].searched && valuesOf(key).some(({ type }) => !untyped.includes(type)),
+  );
+  expect(missed).toEqual(['notOnId']);
 });
 
 test('a correction finds its entry by either spelling, and the list shows the right one', async () => {

@@ -140,3 +140,12 @@ test('tokens stand for the entry as the server has it, not for a correction that
   expect(await find(phone.journal, { status: 'void' })).toEqual([]);
   expect(await find(await phone.viewer(), { status: 'void' })).toEqual([1]);
 });
+
+test('a typed number reaches the server only if an entry has it', async () => {
+  const phone = await newPhone();
+  await phone.notarize('Adams');
+  await phone.sync();
+  const viewer = await phone.viewer();
+  for (const text of ['1', '4567']) await find(viewer, { text });
+  expect(phone.line.requests.flatMap(({ path }) => path.match(/seqs=\d+/) ?? [])).toEqual(['seqs=1']);
+});

@@ -76,6 +76,13 @@ async function fetchCandidates(
   };
 }
 
+/** Asking for a number shows it to the server, so one that no entry has, such as an ID's, is never sent. */
+async function ifGivenOut(access: JournalAccess, seq?: number): Promise<number[]> {
+  if (!seq) return [];
+  const { entries } = await fetchEntries(access, { limit: 1 });
+  return entries.some((newest) => seq <= newest.seq) ? [seq] : [];
+}
+
 /** The server offers candidates, and the real match is applied once they are decrypted. */
 export function remoteSearch(access: JournalAccess) {
   const tokenizers = [access.keys.search, ...access.keys.earlierSearch].map(tokenizer);
@@ -84,12 +91,15 @@ export function remoteSearch(access: JournalAccess) {
   return async function find(filter: EntryFilter, page: PageRequest): Promise<Page<AnyEntry>> {
     const query = queryOf(filter);
     // First, so that an entry which a phone indexes meanwhile is found one way or the other.
-    const unindexed = asksForTerms(query) && query.readings.length > 0 ? await unindexedMatching(query) : [];
+    const numbers = await Promise.all([
+      asksForTerms(query) && query.readings.length > 0 ? unindexedMatching(query) : [],
+      ifGivenOut(access, query.seq),
+    ]);
     const wanted = {
       tokenSets: distinct(
         lookupsOf(query).flatMap((terms) => tokenizers.map((tokens) => tokens.ofReading(terms).join())),
       ),
-      seqs: distinct(unindexed.concat(query.seq ?? [])),
+      seqs: distinct(numbers.flat()),
     };
 
     const found: AnyEntry[] = [];

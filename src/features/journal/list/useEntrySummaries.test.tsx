@@ -36,7 +36,7 @@ async function scrolledList() {
     await act(() => Promise.all(Array.from({ length: changes }, change)));
     return summaries.mock.calls.length;
   }
-  return { result, rerender, holds, pagesReadAfter };
+  return { result, rerender, holds, pagesReadAfter, summaries };
 }
 
 test('a burst of changes reads a long list through only once', async () => {
@@ -63,4 +63,14 @@ test('after a search, the list starts again from its first page', async () => {
   rerender({});
   expect(await pagesReadAfter(1)).toBeLessThanOrEqual(1);
   await holds(1);
+});
+
+test('a bare number puts its entry above those that merely mention it', async () => {
+  const { result, rerender, holds, summaries } = await scrolledList();
+  summaries.mockImplementation(async ({ text }) => ({
+    items: (text === '41' ? [90, 41, 7] : [41]).map((seq) => ({ seq })),
+  }));
+  rerender({ text: '41' });
+  await holds(3);
+  expect(result.current.entries.data.map(({ seq }) => seq)).toEqual([41, 90, 7]);
 });

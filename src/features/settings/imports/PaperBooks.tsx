@@ -39,7 +39,7 @@ export function PaperBooks() {
         </ActionRow>
       </ListGroup>
       <Text variant="supporting" ink="secondary">
-        A search by date tells you which book to open, and where it is.
+        A search by date tells you which book to open.
       </Text>
       {editing && <BookSheet {...editing} onClose={() => setEditing(undefined)} />}
     </Section>
@@ -87,10 +87,10 @@ function BookSheet({ opened, onClose }: { opened?: PaperBook; onClose(): void })
     <Sheet title="Paper book" onClose={leave} footer={footer}>
       {failure && <Banner tone="danger" message={failure} />}
       <ListGroup>
-        <TextField label="Name" placeholder="Book 1" {...input('name')} />
+        <TextField label="Name" placeholder="Such as Book 1" {...input('name')} />
         <DateField label="First entry" {...input('from')} />
         <DateField label="Last entry" placeholder="Still in use" {...input('to')} />
-        <TextField label="Kept at" placeholder="Office safe" {...input('keptAt')} />
+        <TextField label="Kept at" placeholder="Such as office safe" {...input('keptAt')} />
       </ListGroup>
     </Sheet>
   );
