@@ -12,6 +12,13 @@ interface AmountFieldProps extends Omit<TypedFieldProps, 'label'> {
 }
 
 export function AmountField({ amount, label = AMOUNT_LABELS[amount], ...field }: AmountFieldProps) {
+  // A row has no dollar sign of its own, so its text carries one.
+  const inDollars = field.row &&
+    amount.endsWith('Cents') && {
+      show: formatMoney,
+      value: field.value.replace(/^(?=[\d.,]+$)/, '$$'),
+      onChangeText: (text: string) => field.onChangeText(text === '$' ? '' : text),
+    };
   return (
     <ParsedField
       label={label}
@@ -24,9 +31,8 @@ export function AmountField({ amount, label = AMOUNT_LABELS[amount], ...field }:
         )
       }
       {...TYPED_AMOUNTS[amount]}
-      // A row has no dollar sign of its own.
-      {...(field.row && amount.endsWith('Cents') && { show: formatMoney })}
       {...field}
+      {...inDollars}
     />
   );
 }

@@ -68,7 +68,7 @@ export async function saveThumbprint(
   await save(
     journal,
     turn,
-    changePerson(turn.personId, () => ({ thumbprint, noThumbprintReason: undefined })),
+    changePerson(turn.personId, () => ({ thumbprint, printedAs: turn.name, noThumbprintReason: undefined })),
   );
 }
 

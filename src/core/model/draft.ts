@@ -44,8 +44,12 @@ export interface DraftPerson extends Print, Pick<Person, 'source' | 'idCheck' | 
   /** With a capacity, they sign for themselves only where this or a document says so. */
   alsoForSelf?: boolean;
   signing?: Signing;
-  /** The names and documents that their signature stands for. */
+  /** The names, documents and capacities that their signature stands for. */
   seen?: string[];
+  /** The name that they had here when their print was taken. */
+  printedAs?: string;
+  /** A photo of the electronic signature that they made in a remote session. */
+  remoteSignature?: ImageRef;
 }
 
 export type DocumentTextKey = ValueKey<'document'> | 'actFee' | 'declinedReason';
@@ -67,8 +71,8 @@ export interface DraftDocument {
   excludedSignerIds: string[];
   /** Those who sign this one for themselves, though they sign the rest only for another. */
   includedSignerIds?: string[];
-  /** Present once the document is declined: the signers and capacities whose acts still go ahead. */
-  declinedExceptIds?: string[];
+  /** Present once the document is declined: for these signers and capacities or, when empty, for all. */
+  declinedFor?: string[];
 }
 
 /** `jobFee` is what the job paid, travel aside. It splits into `fee`, the notarial part, and `otherFee`. */
@@ -89,7 +93,7 @@ export interface Draft {
   job?: JobTerms;
   /** Absent: in person. */
   mode?: Mode;
-  /** When a remote act took place, if it is entered after the session. */
+  /** When a remote or electronic act took place, where no signature on this phone says so. */
   session?: Omit<Occasion, 'location'>;
   /** When the act of a late entry took place. */
   late?: Omit<Occasion, 'location'>;

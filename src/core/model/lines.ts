@@ -3,7 +3,7 @@ import type { EntryRecord, Person } from './entry';
 import { actFacts, documentFacts, labeled, personFacts, type Fact } from './facts';
 import { dayOf, hadExpiredId, occasionOf } from './occasion';
 import { actsOf, fullName, peopleOf, roleOf, signsJournal, standInFor, type Act } from './parts';
-import { DOCUMENT_KINDS, ID_CHECKS, ID_SOURCES, ROLES } from './vocabulary';
+import { DOCUMENT_KINDS, ID_CHECKS, ID_SOURCES, MODES, ROLES } from './vocabulary';
 
 // What the lines of an entry say, in the same words on screen, on paper and in a spreadsheet.
 
@@ -69,6 +69,7 @@ export function describePerson(person: Person, record: EntryRecord) {
 /** How they signed, or why the journal holds no signature of theirs. */
 export function signingInWords(person: Person, record: EntryRecord): string {
   if (person.signedOnPaper) return 'Signed on paper';
+  if (person.signature && record.mode === 'remote') return 'Remote: a photo of their electronic signature';
   if (person.signature) return person.signedByMark ? 'Signed by mark' : 'Signed';
   const standIn = standInFor(person, record);
   if (standIn?.signedAt) {
@@ -76,7 +77,8 @@ export function signingInWords(person: Person, record: EntryRecord): string {
     return standIn.role === 'proxy' ? `Signed for them by ${name}` : `Not present. Proved by ${name}`;
   }
   if (!signsJournal(roleOf(person, record))) return 'Does not sign the journal';
-  return record.mode === 'remote' ? 'Remote: not signed in this journal' : 'Not signed';
+  const { mode = 'in_person' } = record;
+  return mode === 'in_person' ? 'Not signed' : `${MODES[mode]}: not signed in this journal`;
 }
 
 /** "As trustee for the Lee Family Trust" */

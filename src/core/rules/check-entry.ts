@@ -2,7 +2,16 @@ import { keysOfImages } from '../formats/encryption/images';
 import { LIMITS } from '../limits';
 import { distinct } from '../lists';
 import { entryContent, type ActDetails, type EntryContent } from '../model/entry';
-import { actsOf, imagesOf, peopleOf, performedActsOf, signsJournal, standInFor } from '../model/parts';
+import {
+  actsOf,
+  imagesOf,
+  peopleOf,
+  performedActsOf,
+  roleOf,
+  signsJournal,
+  standInFor,
+} from '../model/parts';
+import { barsSignature } from './states/remote';
 
 const hasRepeats = (values: string[]) => distinct(values).length < values.length;
 const idsOf = (parts: { id: string }[]) => parts.map(({ id }) => id);
@@ -14,7 +23,9 @@ function lacksSignature(content: EntryContent): boolean {
   return [
     ...signers.filter((signer) => !standInFor(signer, content)),
     ...content.witnesses.filter(({ role = 'witness' }) => signsJournal(role)),
-  ].some(({ signature, signedAt }) => !signature || !signedAt);
+  ]
+    .filter((person) => !barsSignature(content.commission.state, roleOf(person, content), content.mode))
+    .some(({ signature, signedAt }) => !signature || !signedAt);
 }
 
 /** Why this must not be locked, if there is a reason. The editor should have said so sooner. */

@@ -17,6 +17,7 @@ export const en = {
   signature: {
     instruction: 'Sign below with your finger',
     markInstruction: 'Make your mark below',
+    forSelf: 'For yourself',
     covers: (documents: number) =>
       documents === 0
         ? 'You are signing the notary’s journal.'

@@ -34,6 +34,7 @@ export const es: Strings = {
   signature: {
     instruction: 'Firme abajo con el dedo',
     markInstruction: 'Ponga su marca abajo',
+    forSelf: 'En nombre propio',
     covers: (documents) =>
       documents === 0
         ? 'Va a firmar el registro del Notary Public.'

@@ -1,5 +1,5 @@
-import { JANE, sign, TODAY, walkIn } from './__tests__/drafts';
-import { warningsAboutClock, warningsAboutSigningTimes } from './clock';
+import { drafted, JANE, sign, TODAY, walkIn } from './__tests__/drafts';
+import { warningsAboutClock, warningsAboutSessionTime, warningsAboutSigningTimes } from './clock';
 import { settableClock } from '../../../../dev/node/clock';
 
 const at = (time) => `${TODAY}T${time}:00.000Z`;
@@ -46,4 +46,15 @@ test.each([
   ['2027-01-06T17:00:00Z', 1],
 ])('a signature of January 7, submitted at %s, raises %d questions', (now, count) => {
   expect(warningsAboutSigningTimes(walkIn(sign(JANE)), clockAt(now))).toHaveLength(count);
+});
+
+test('a remote act that is submitted later is asked when it took place', () => {
+  const remote = { ...drafted(), mode: 'remote' };
+  const asked = (draft, begunAt?) =>
+    warningsAboutSessionTime(draft, clockAt(at('15:00')), begunAt && new Date(at(begunAt))).length;
+  expect([asked(remote), asked(remote, '03:00'), asked(remote, '14:50')]).toEqual([1, 1, 0]);
+  expect([
+    asked({ ...remote, session: { at: at('03:00') } }),
+    asked({ ...walkIn(), mode: 'electronic' }),
+  ]).toEqual([0, 0]);
 });

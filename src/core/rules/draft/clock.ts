@@ -1,7 +1,8 @@
-import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 import { nameOf } from './parts';
+import { isUntimed } from './timing';
 import type { Warning } from './warnings';
 import { formatMoment } from '../../model/display';
 import type { Draft } from '../../model/draft';
@@ -56,3 +57,12 @@ export const warningsAboutSigningTimes = (draft: Draft, clock: Clock): Warning[]
     const message = `${nameOf(person)} signed on ${momentOn(clock, signedAt)}, and the entry will say so. If the clock was wrong then, have them sign again, or give the real time under When and how.`;
     return { title: 'Is this when they signed?', message };
   });
+
+/** An act with no time of its own is dated by Submit, which is safe only for a draft that was just begun. */
+export function warningsAboutSessionTime(draft: Draft, clock: Clock, begunAt?: Date): Warning[] {
+  const now = clock.now();
+  const justBegun = begunAt && now.getTime() - begunAt.getTime() < millisecondsInHour;
+  if (justBegun || draft.session || !isUntimed(draft)) return [];
+  const message = `The entry will say ${momentOn(clock, now.toISOString())}. If it was earlier, give the time under When and how.`;
+  return [{ title: 'Did this take place just now?', message, about: 'session' }];
+}

@@ -1,4 +1,13 @@
-import { actNameOf, documentsOf, findPerson, nameOf, servedBy, titleOf } from './parts';
+import {
+  actNameOf,
+  capacityInWords,
+  documentsOf,
+  findPerson,
+  nameOf,
+  partiesSigning,
+  servedBy,
+  titleOf,
+} from './parts';
 import { changePerson } from './person-edits';
 import { distinct } from '../../lists';
 import type { Draft, DraftDocument, DraftPerson, Edit, Signing } from '../../model/draft';
@@ -13,6 +22,14 @@ export function documentsShownTo(draft: Draft, person: DraftPerson): DraftDocume
   return distinct(servedBy(draft, person).flatMap((signer) => documentsOf(draft, signer)));
 }
 
+/** For whom that document is signed, in words. Undefined stands for the signer themselves. */
+export const capacitiesShownTo = (draft: Draft, person: DraftPerson, document: DraftDocument) =>
+  distinct(
+    (standsIn(person.role) ? servedBy(draft, person) : [person])
+      .flatMap((signer) => partiesSigning(document, signer))
+      .map(({ capacity }) => capacity && capacityInWords(capacity)),
+  );
+
 /** A signature says who gave it, and for whom they were there. */
 export const namedBy = (draft: Draft, person: DraftPerson): DraftPerson[] => [
   person,
@@ -24,9 +41,16 @@ const nameLine = (person: DraftPerson) => sameness(`${person.id} ${nameOf(person
 // Stored drafts hold these lines, so their form cannot change.
 export const coveredBy = (draft: Draft, person: DraftPerson): string[] => [
   ...namedBy(draft, person).map(nameLine),
-  ...documentsShownTo(draft, person).map((document) =>
-    sameness(
-      JSON.stringify({ id: document.id, title: titleOf(document), actName: actNameOf(draft, document) }),
+  ...documentsShownTo(draft, person).flatMap((document) =>
+    capacitiesShownTo(draft, person, document).map((capacity) =>
+      sameness(
+        JSON.stringify({
+          id: document.id,
+          title: titleOf(document),
+          actName: actNameOf(draft, document),
+          capacity,
+        }),
+      ),
     ),
   ),
 ];

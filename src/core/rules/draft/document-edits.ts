@@ -1,4 +1,4 @@
-import type { Party } from './parts';
+import { actTypeOf, isAllDeclined, type Party } from './parts';
 import { ExplainedError } from '../../errors';
 import { LIMITS } from '../../limits';
 import type { Draft, DraftDocument, Edit } from '../../model/draft';
@@ -86,11 +86,16 @@ export const restoreDocument =
 
 export const removeAllDocuments: Edit = (draft) => ({ ...draft, documents: [] });
 
-/** For the entry and every document in it. */
+/** For the entry and every document that goes ahead. With none, for the declined ones. */
 export const pickActType =
   (actType: ActType): Edit =>
-  (draft) =>
-    changeDocuments(() => ({ actType: undefined }))({ ...draft, actType, actTypePicked: true });
+  (draft) => {
+    const declined = draft.documents.filter((document) => isAllDeclined(draft, document));
+    const spared = declined.length < draft.documents.length ? declined : [];
+    return changeDocuments((document) => ({
+      actType: spared.includes(document) ? actTypeOf(draft, document) : undefined,
+    }))({ ...draft, actType, actTypePicked: true });
+  };
 
 export const assignParty = (
   documentId: string,
@@ -103,8 +108,8 @@ export const assignParty = (
     return { [list]: assigned === signsUnlessExcluded ? others : [...others, id] };
   });
 
-export const lacksDate = ({ typed, undated, oral, declinedExceptIds }: DraftDocument): boolean =>
-  !typed.docDate?.trim() && !undated && !oral && declinedExceptIds?.length !== 0;
+export const lacksDate = ({ typed, undated, oral, declinedFor }: DraftDocument): boolean =>
+  !typed.docDate?.trim() && !undated && !oral && declinedFor?.length !== 0;
 
 /** Answers for every document that has no date yet. Without a date, they are marked as undated. */
 export const dateTheRest = (docDate?: string): Edit =>

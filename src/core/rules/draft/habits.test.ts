@@ -1,4 +1,5 @@
 import { closing, drafted, JANE, JANES_ID, read, scan, titled, walkIn } from './__tests__/drafts';
+import { pickActType } from './document-edits';
 import { habitsOf, SIGNERS_ADDRESS, usualAmounts, usualFeeCents } from './habits';
 import { entrySlot, personSlot } from './slots';
 
@@ -149,4 +150,11 @@ test('documents count as dated at the signing only where they mostly were', () =
   const [thatDay, earlier] = [{ docDate: '2027-01-07' }, { docDate: '2026-12-01' }];
   expect(habitsAfter(thatDay, thatDay).datedAtSigning).toBe(true);
   expect(habitsAfter(thatDay, earlier, {}).datedAtSigning).toBe(false);
+});
+
+test('a deed that release 1.0 locked as a jurat is not offered as one', () => {
+  const { record } = entry(walkIn(pickActType('jurat')));
+  expect(habitsOf([{ record: { ...record, format: 1 }, corrections: [] }]).titles).toEqual([
+    { title: 'Grant Deed' },
+  ]);
 });

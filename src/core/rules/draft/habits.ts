@@ -1,7 +1,7 @@
 import { LIMITS } from '../../limits';
 import { distinct, groupBy } from '../../lists';
 import { correctedEntry } from '../../model/corrected';
-import type { EntryContent, Person } from '../../model/entry';
+import type { EntryContent, EntryRecord, Person } from '../../model/entry';
 import { currentStanding, peopleOf, performedActsOf } from '../../model/parts';
 import type { JournalEntry } from '../../model/source';
 import { privateWordsOf, type PackageDocument } from '../packages';
@@ -77,12 +77,16 @@ const namesAClient = (text: string, entry: EntryContent) =>
     (person) => mentions(text, person.firstName) || mentions(text, person.lastName) || isHomeOf(text, person),
   );
 
-function titlesOf(entries: EntryContent[]): PackageDocument[] {
+function titlesOf(entries: EntryRecord[]): PackageDocument[] {
   const short = entries.filter(({ documents }) => documents.length <= FEW_DOCUMENTS);
   return distinct([...short, ...entries]).flatMap((entry) =>
     entry.documents
       .filter(({ title, oral }) => !oral && privateWordsOf(title).length === 0 && !namesAClient(title, entry))
-      .map(({ title, actType }) => ({ title, actType: actType === 'other' ? undefined : actType })),
+      // In format 1, a document could take its act from the one before it.
+      .map(({ title, actType }) => ({
+        title,
+        actType: actType === 'other' || entry.format === 1 ? undefined : actType,
+      })),
   );
 }
 

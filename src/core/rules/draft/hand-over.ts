@@ -1,16 +1,8 @@
-import { documentsShownTo, namedBy } from './coverage';
+import { capacitiesShownTo, documentsShownTo, namedBy } from './coverage';
 import { fieldsFor, personSituation } from './fields';
-import {
-  actNameOf,
-  actTypeOf,
-  capacityInWords,
-  documentsOf,
-  isOn,
-  kindOf,
-  partiesOf,
-  titleOf,
-} from './parts';
+import { actNameOf, actTypeOf, documentsOf, isAllDeclined, kindOf, titleOf } from './parts';
 import { ENTRY, isAt, type Problem, type Spot } from './problems';
+import { capacitySlot } from './slots';
 import type { Draft, DraftDocument, DraftPerson } from '../../model/draft';
 import type { Template } from '../../model/template';
 import { knownKind } from '../packages';
@@ -28,6 +20,12 @@ export function problemsBeforeSigning(
       ...['person', 'forIds', 'documents'].map((key) => ({ ownerId: person.id, key })),
       ...namedBy(draft, person).map(({ id }) => ({ ownerId: id, key: 'lastName' })),
       ...documentsShownTo(draft, person).map(({ id }) => ({ ownerId: id, key: 'title' })),
+      ...namedBy(draft, person).flatMap(({ id, capacities = [] }) =>
+        capacities.flatMap((one) => [
+          capacitySlot(id, one.id, 'capacity'),
+          capacitySlot(id, one.id, 'principal'),
+        ]),
+      ),
     );
   }
   return problems.filter((problem) => spots.some((spot) => isAt(spot, problem)));
@@ -35,14 +33,16 @@ export function problemsBeforeSigning(
 
 /** The documents as a signer sees them above the signature pad. */
 export const listShownTo = (draft: Draft, person: DraftPerson) =>
-  documentsShownTo(draft, person).map((document) => ({
-    title: titleOf(document),
-    actName: actNameOf(draft, document),
-    actType: actTypeOf(draft, document),
-    capacities: partiesOf(person).flatMap((party) =>
-      party.capacity && isOn(document, party) ? capacityInWords(party.capacity) : [],
-    ),
-  }));
+  documentsShownTo(draft, person).map((document) => {
+    const capacities = capacitiesShownTo(draft, person, document);
+    return {
+      title: titleOf(document),
+      actName: actNameOf(draft, document),
+      actType: actTypeOf(draft, document),
+      capacities: capacities.filter((capacity) => capacity !== undefined),
+      alsoForSelf: capacities.length > 1 && capacities.includes(undefined),
+    };
+  });
 
 export function thumbprintAskedOf(draft: Draft, person: DraftPerson, template: Template, state: string) {
   const field = fieldsFor(template, 'signer', personSituation(draft, person)).find(
@@ -60,6 +60,6 @@ export function thumbprintAskedOf(draft: Draft, person: DraftPerson, template: T
 export const ofUnknownKind = (draft: Draft, state: string): DraftDocument[] =>
   rulesOf(state)?.needsThumbprint && draft.mode !== 'remote'
     ? draft.documents.filter(
-        (one) => !one.kind && !one.oral && one.declinedExceptIds?.length !== 0 && !knownKind(titleOf(one)),
+        (one) => !one.kind && !one.oral && !isAllDeclined(draft, one) && !knownKind(titleOf(one)),
       )
     : [];

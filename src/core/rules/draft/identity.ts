@@ -105,7 +105,13 @@ export const isAnotherCard = (person: DraftPerson, idType: IdType): boolean =>
 
 export function withIdType(person: DraftPerson, idType: IdType): DraftPerson {
   if (!isAnotherCard(person, idType)) return { ...person, idType };
-  return { ...person, ...NO_ID, idType, typed: { ...person.typed, ...textsOf(OF_THE_CARD, {}) } };
+  return {
+    ...person,
+    ...NO_ID,
+    idType,
+    idPhoto: undefined,
+    typed: { ...person.typed, ...textsOf(OF_THE_CARD, {}) },
+  };
 }
 
 export const hasIdDetails = ({ typed }: DraftPerson): boolean =>

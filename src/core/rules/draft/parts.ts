@@ -1,8 +1,10 @@
 import { formatName } from '../../model/display';
 import type { Draft, DraftCapacity, DraftDocument, DraftPerson } from '../../model/draft';
+import { formatAddress } from '../../model/facts';
 import { actName, fullName, signsJournal, standsIn } from '../../model/parts';
 import type { ActType, DocumentKind, IdMethod, Role } from '../../model/vocabulary';
 import { suggestKind } from '../packages';
+import { barsSignature, wantsRemoteSignature } from '../states';
 import { cleanLine } from '../typing/text';
 
 export const peopleIn = (draft: Draft, role: Role): DraftPerson[] =>
@@ -17,6 +19,8 @@ export const findDocument = (draft: Draft, id: string): DraftDocument | undefine
   draft.documents.find((document) => document.id === id);
 
 export const nameOf = (person: DraftPerson): string => cleanLine(fullName(person.typed));
+
+export const addressOf = (person?: DraftPerson): string => cleanLine(formatAddress(person?.typed ?? {}));
 
 export const shortNameOf = ({ typed }: DraftPerson): string =>
   formatName(cleanLine(typed.firstName) || cleanLine(typed.lastName));
@@ -45,11 +49,19 @@ export function partiesOf(signer: DraftPerson): Party[] {
 export const isOn = (document: DraftDocument, { id, signsUnlessExcluded }: Party): boolean =>
   signsUnlessExcluded ? !document.excludedSignerIds.includes(id) : !!document.includedSignerIds?.includes(id);
 
-export const isDeclined = ({ declinedExceptIds }: DraftDocument, { id }: Party): boolean =>
-  !!declinedExceptIds && !declinedExceptIds.includes(id);
+export const isDeclined = ({ declinedFor }: DraftDocument, { id }: Party): boolean =>
+  !!declinedFor && (declinedFor.length === 0 || declinedFor.includes(id));
 
 export const partiesOn = (draft: Draft, document: DraftDocument): Party[] =>
   draft.people.flatMap(partiesOf).filter((party) => isOn(document, party));
+
+/** Declined for everyone who brought it. */
+export const isAllDeclined = (draft: Draft, document: DraftDocument): boolean =>
+  !!document.declinedFor && partiesOn(draft, document).every((party) => isDeclined(document, party));
+
+/** The ways in which a person signs this document. */
+export const partiesSigning = (document: DraftDocument, person: DraftPerson): Party[] =>
+  partiesOf(person).filter((party) => isOn(document, party) && !isDeclined(document, party));
 
 /** What they brought, the declined ones too. */
 export function documentsBroughtBy(draft: Draft, person: DraftPerson): DraftDocument[] {
@@ -58,12 +70,8 @@ export function documentsBroughtBy(draft: Draft, person: DraftPerson): DraftDocu
 }
 
 /** What their signature is for. */
-export function documentsOf(draft: Draft, person: DraftPerson): DraftDocument[] {
-  const parties = partiesOf(person);
-  return draft.documents.filter((document) =>
-    parties.some((party) => isOn(document, party) && !isDeclined(document, party)),
-  );
-}
+export const documentsOf = (draft: Draft, person: DraftPerson): DraftDocument[] =>
+  draft.documents.filter((document) => partiesSigning(document, person).length > 0);
 
 /** Every act of theirs was declined, while others in the entry go ahead. */
 export const isTurnedAway = (draft: Draft, person: DraftPerson): boolean =>
@@ -90,12 +98,17 @@ export const titleOf = (document: Pick<DraftDocument, 'typed'>): string => clean
 export const kindOf = (document: Pick<DraftDocument, 'typed' | 'kind' | 'oral'>): DocumentKind =>
   document.oral ? 'other' : (document.kind ?? suggestKind(titleOf(document)));
 
-export const hasMixedActs = (draft: Draft): boolean =>
-  new Set(draft.documents.map((document) => actTypeOf(draft, document))).size > 1;
+/** A declined document has a say only where no other goes ahead. */
+function actTypesIn(draft: Draft): ActType[] {
+  const going = draft.documents.filter((document) => !isAllDeclined(draft, document));
+  return (going.length > 0 ? going : draft.documents).map((document) => actTypeOf(draft, document));
+}
+
+export const hasMixedActs = (draft: Draft): boolean => new Set(actTypesIn(draft)).size > 1;
 
 /** An entry is never named for an act that none of its documents has. */
 export function mainActType(draft: Draft): ActType {
-  const actTypes = draft.documents.map((document) => actTypeOf(draft, document));
+  const actTypes = actTypesIn(draft);
   return actTypes.includes(draft.actType) ? draft.actType : (actTypes[0] ?? draft.actType);
 }
 
@@ -129,17 +142,28 @@ export function lacksWitness(draft: Draft, person: DraftPerson): boolean {
 }
 
 /** Why someone leaves no signature in the journal, if they leave none. */
-export function excusedFromSigning(draft: Draft, person: DraftPerson) {
+export function excusedFromSigning(draft: Draft, person: DraftPerson, state: string) {
   if (!signsJournal(person.role)) return 'role';
   if (isTurnedAway(draft, person)) return 'declined';
   if (person.idMethod === 'subscribing_witness') return 'absent';
   if (draft.mode === 'remote') return 'remote';
+  if (barsSignature(state, person.role, draft.mode)) return 'barred';
   return helpersOf(draft, person).some(({ role }) => standsIn(role)) ? 'proxy' : undefined;
 }
 
-export const nextToSign = (draft: Draft): DraftPerson | undefined =>
+/** The state wants the signature that they made in a remote session. */
+export const owesRemoteSignature = (draft: Draft, person: DraftPerson, state: string): boolean =>
+  wantsRemoteSignature(state) &&
+  person.role === 'signer' &&
+  excusedFromSigning(draft, person, state) === 'remote';
+
+/** They signed the screen, which the state does not allow in an entry such as this has become. */
+export const hasBarredSignature = ({ mode }: Draft, { role, signing }: DraftPerson, state: string): boolean =>
+  !!signing && !signing.signedOnPaper && barsSignature(state, role, mode);
+
+export const nextToSign = (draft: Draft, state: string): DraftPerson | undefined =>
   [...peopleIn(draft, 'signer'), ...othersIn(draft)].find(
-    (person) => !person.signing && !excusedFromSigning(draft, person),
+    (person) => !person.signing && !excusedFromSigning(draft, person, state),
   );
 
 const hasText = ({ typed, customValues = {} }: { typed: object; customValues?: object }) =>
@@ -150,6 +174,7 @@ export const isBlankPerson = (person: DraftPerson): boolean =>
   !person.capacities?.some(hasText) &&
   !person.idPhoto &&
   !person.signing &&
+  !person.remoteSignature &&
   !person.thumbprint;
 
 /** Nothing in it is worth keeping. */

@@ -1,5 +1,13 @@
 import { changeDocuments } from './document-edits';
-import { documentsBroughtBy, findPerson, identifies, othersIn, partiesOf, peopleIn } from './parts';
+import {
+  documentsBroughtBy,
+  findPerson,
+  identifies,
+  othersIn,
+  partiesSigning,
+  partiesOf,
+  peopleIn,
+} from './parts';
 import { ExplainedError } from '../../errors';
 import { LIMITS } from '../../limits';
 import { distinct } from '../../lists';
@@ -49,7 +57,7 @@ export const removePerson =
   (id: string): Edit =>
   (draft) => ({ ...draft, people: draft.people.filter((person) => person.id !== id) });
 
-/** Changes for whom a signer signs, and leaves them off the documents that were not theirs. */
+/** Changes for whom a signer signs. A document that was not theirs, or was refused them, stays so. */
 export const changeCapacities =
   (id: string, changes: (person: DraftPerson) => Pick<DraftPerson, 'capacities' | 'alsoForSelf'>): Edit =>
   (draft) => {
@@ -57,12 +65,14 @@ export const changeCapacities =
     if (!before) return draft;
     const theirs = documentsBroughtBy(draft, before);
     const partyIds = partiesOf({ ...before, ...changes(before) }).map((party) => party.id);
-    const leaveOff = changeDocuments((document) =>
-      theirs.includes(document)
-        ? {}
-        : { excludedSignerIds: distinct([...document.excludedSignerIds, ...partyIds]) },
-    );
-    return leaveOff(changePerson(id, changes)(draft));
+    const carryOver = changeDocuments((document) => {
+      const { excludedSignerIds, declinedFor = [] } = document;
+      if (!theirs.includes(document))
+        return { excludedSignerIds: distinct([...excludedSignerIds, ...partyIds]) };
+      const refused = declinedFor.length > 0 && partiesSigning(document, before).length === 0;
+      return refused ? { declinedFor: distinct([...declinedFor, ...partyIds]) } : {};
+    });
+    return carryOver(changePerson(id, changes)(draft));
   };
 
 export const addCapacity = (personId: string, id: string): Edit =>

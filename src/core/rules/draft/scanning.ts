@@ -1,6 +1,6 @@
 import { keepingSignatures } from './coverage';
 import { agreeOn, hasIdDetails, withScan, type ScanDetails } from './identity';
-import { isBlankPerson } from './parts';
+import { isBlankPerson, nameOf } from './parts';
 import { addPerson, changePerson } from './person-edits';
 import type { Draft, DraftPerson, Edit, PersonTextKey } from '../../model/draft';
 
@@ -44,7 +44,7 @@ export function matchOf(draft: Draft, onId: DraftPerson, target?: DraftPerson): 
   return { holder, asks: among.length > 0 ? { among, mayBeNew: true } : undefined };
 }
 
-/** Gives the ID to `holder`, who is added unless already in the draft. What they have signed stands. */
+/** Gives the ID to `holder`, who is added unless already in the draft. Their signature and print stand. */
 export const addScanned =
   (holder: DraftPerson, id: ScanDetails, today: string): Edit =>
   (draft) =>
@@ -52,6 +52,9 @@ export const addScanned =
       ? keepingSignatures(
           draft,
           holder.id,
-          changePerson(holder.id, (person) => withScan(person, id, today)),
+          changePerson(holder.id, (person) => {
+            const scanned = withScan(person, id, today);
+            return person.printedAs === nameOf(person) ? { ...scanned, printedAs: nameOf(scanned) } : scanned;
+          }),
         )
       : addPerson(withScan(holder, id, today))(draft);

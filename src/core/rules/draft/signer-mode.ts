@@ -20,6 +20,7 @@ const handOverSchema = z.object({
       actName: z.string(),
       actType: keyOf(ACT_TYPES).optional(),
       capacities: z.array(z.string()).optional(),
+      alsoForSelf: z.boolean().optional(),
     }),
   ),
   /** What a signature covered when the phone was handed over. Another device can change the draft meanwhile. */

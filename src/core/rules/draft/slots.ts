@@ -1,7 +1,7 @@
 import { changeDocument, retitle } from './document-edits';
 import type { Input } from './fields';
 import { withText } from './identity';
-import { findDocument, findPerson } from './parts';
+import { addressOf, findDocument, findPerson } from './parts';
 import { changePerson } from './person-edits';
 import { ENTRY, type Spot } from './problems';
 import type {
@@ -33,11 +33,25 @@ export const entrySlot = (key: EntryTextKey): Slot => ({
   }),
 });
 
+/** A place that is this person's address follows it as it is put right. */
+const withPlace =
+  (personId: string, edit: Edit): Edit =>
+  (draft) => {
+    const edited = edit(draft);
+    const [before, after] = [draft, edited].map((one) => addressOf(findPerson(one, personId)));
+    const follows = before && before !== after && before === draft.typed.place;
+    return follows ? entrySlot('place').write(after ?? '')(edited) : edited;
+  };
+
 export const personSlot = (ownerId: string, key: PersonTextKey): Slot => ({
   ownerId,
   key,
   read: (draft) => findPerson(draft, ownerId)?.typed[key],
-  write: (text) => changePerson(ownerId, (person) => withText(person, key, fitting(text))),
+  write: (text) =>
+    withPlace(
+      ownerId,
+      changePerson(ownerId, (person) => withText(person, key, fitting(text))),
+    ),
 });
 
 export const documentSlot = (ownerId: string, key: DocumentTextKey): Slot => ({

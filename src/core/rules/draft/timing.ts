@@ -8,9 +8,13 @@ import type { EntryLocation, Occasion } from '../../model/entry';
 import { dayOf, signedOn, zoneAt } from '../../model/occasion';
 import type { Clock } from '../../ports/clock';
 
+/** A remote or electronic act that no signature on this phone gives a time. */
+export const isUntimed = ({ mode = 'in_person', late, people }: Draft): boolean =>
+  mode !== 'in_person' && !late && !people.some(({ signing }) => signing);
+
 /** When and where the act took place. Undefined until someone signs: it then takes place at Submit. */
 export function performedOf(draft: Draft): Occasion | undefined {
-  const given = draft.late ?? (draft.mode === 'remote' && draft.session);
+  const given = draft.late ?? (isUntimed(draft) && draft.session);
   if (given) return { ...given, location: { status: 'unavailable' } };
   const firstOf = (people: Draft['people']) =>
     people

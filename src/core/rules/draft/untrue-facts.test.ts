@@ -175,6 +175,11 @@ describe('an ID is called scanned', () => {
   });
 });
 
+test('a license’s photo does not stay for the passport that replaces it', () => {
+  const jane = { ...walkIn().people[0], idPhoto: image('image/jpeg') };
+  expect(withIdType(jane, 'passport').idPhoto).toBeUndefined();
+});
+
 describe('someone who is declined is identified only by what they showed that day', () => {
   const lastTime = {
     person: read(walkIn()).content.signers[0],

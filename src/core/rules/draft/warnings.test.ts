@@ -1,4 +1,16 @@
-import { drafted, JANE, JANES_ID, read, scan, sign, titled, TODAY, walkIn } from './__tests__/drafts';
+import {
+  drafted,
+  image,
+  JANE,
+  JANES_ID,
+  named,
+  read,
+  scan,
+  sign,
+  titled,
+  TODAY,
+  walkIn,
+} from './__tests__/drafts';
 import { changePerson } from './person-edits';
 import { entrySlot, personSlot } from './slots';
 import { warningsBeforeSubmit } from './warnings';
@@ -39,4 +51,19 @@ test('the commission and each of the state’s cautions are asked about', () => 
 
 test('declining over an expired ID needs no confirmation of it', () => {
   expect(asked(walkIn(expiring('1/6/2027')), { declinedReason: 'Expired ID' })).toEqual([]);
+});
+
+test('a print is asked about once another name is typed over its giver’s, but not once their ID is scanned', () => {
+  const thumbprint = { image: image('image/png'), finger: 'other', consentedAt: `${TODAY}T15:00:00.000Z` };
+  const printed = (...edits) =>
+    drafted(
+      named(JANE, 'Jane', 'Specimen'),
+      titled('Will'),
+      sign(JANE, { thumbprint, printedAs: 'Jane Specimen' }),
+      ...edits,
+    );
+  expect(asked(printed(personSlot(JANE, 'firstName').write('Robert'), sign(JANE)))).toEqual([
+    'Whose thumbprint is this?',
+  ]);
+  expect(asked(printed(scan(JANE, JANES_ID)))).toEqual([]);
 });

@@ -1,8 +1,8 @@
-import { findPerson } from './parts';
+import { findPerson, hasBarredSignature, nameOf, owesRemoteSignature } from './parts';
 import { groupBy } from '../../lists';
 import type { KeptCommission } from '../../model/commissions';
 import { formatDate } from '../../model/display';
-import type { Draft } from '../../model/draft';
+import type { Draft, DraftPerson } from '../../model/draft';
 import type { EntryContent, Person } from '../../model/entry';
 import { dayOf, signedOn } from '../../model/occasion';
 import { fullName, peopleOf } from '../../model/parts';
@@ -66,10 +66,39 @@ function warningsAboutNamesakes(entry: EntryContent): Warning[] {
   );
 }
 
+/** What a person gave that the entry will not hold, or that may be someone else's. */
+function warningsAboutMarks(person: DraftPerson, draft: Draft, entry: EntryContent): Warning[] {
+  const { state } = entry.commission;
+  const [name, law] = [nameOf(person), stateName(entry.commission)];
+  const { printedAs = name } = person;
+  const keepsPrint = entry.signers.some(({ id, thumbprint }) => id === person.id && thumbprint);
+  return [
+    hasBarredSignature(draft, person, state) && {
+      title: 'A signature will be left out',
+      message: `${name} signed on the screen, and ${law} does not allow that signature in this entry.`,
+    },
+    !entry.declinedReason &&
+      owesRemoteSignature(draft, person, state) &&
+      !person.remoteSignature && {
+        title: 'A signature is missing',
+        message: `${law} requires a remote signer’s electronic signature in the journal, and there is no photo of it for ${name}.`,
+      },
+    keepsPrint &&
+      sameness(printedAs) !== sameness(name) && {
+        title: 'Whose thumbprint is this?',
+        message: `It was taken under the name ${printedAs}. Unless that is ${name}, open the signer and retake it.`,
+      },
+  ].filter((warning) => !!warning);
+}
+
 /** An ID or a commission is judged by the day of the act, however much later it is submitted. */
 export function warningsBeforeSubmit(draft: Draft, entry: EntryContent, today: string): Warning[] {
   const day = entry.performed ? dayOf(entry.performed) : today;
-  if (entry.declinedReason) return warningsAboutCommission(entry, day);
+  const always = [
+    ...warningsAboutCommission(entry, day),
+    ...draft.people.flatMap((person) => warningsAboutMarks(person, draft, entry)),
+  ];
+  if (entry.declinedReason) return always;
 
   const dayFor = (person: Person) => {
     const own = signedOn(person);
@@ -78,7 +107,7 @@ export function warningsBeforeSubmit(draft: Draft, entry: EntryContent, today: s
   // A late entry's prints are on its paper lines, and a remote signer can give none.
   const takesPrints = !draft.late && draft.mode !== 'remote';
   return [
-    ...warningsAboutCommission(entry, day),
+    ...always,
     ...warningsAboutNamesakes(entry),
     ...peopleOf(entry).flatMap((person) => warningsAboutIdentity(person, draft, entry, dayFor(person))),
     ...cautionsFor(entry, day).filter(

@@ -42,3 +42,13 @@ test('a protected address does not become the place', () => {
   expect(recorded(walkIn(), mobile).place).toBe('12 ELM ST, ALBANY, NY 12207');
   expect(recorded(walkIn(personSlot(JANE, 'protectedAddress').write('yes')), mobile).place).toBeUndefined();
 });
+
+test('the signer’s address stays the place when an outdated one is put right after signing', () => {
+  const mobile = { ...office, usualPlace: SIGNERS_ADDRESS };
+  const moved = walkIn(
+    (draft) => keepAsShown(shown(draft, mobile))(draft),
+    sign(JANE),
+    ...['', '9 Oak St'].map(personSlot(JANE, 'street').write),
+  );
+  expect(recorded(moved, mobile).place).toBe('9 Oak St, ALBANY, NY 12207');
+});

@@ -1,20 +1,18 @@
 import { changeDocuments, lacksDate } from './document-edits';
 import { fieldOf } from './fields';
 import { SIGNERS_ADDRESS, usualAmounts, type Habits } from './habits';
-import { countActs, findDocument, peopleIn } from './parts';
+import { addressOf, isAllDeclined, countActs, findDocument, peopleIn } from './parts';
 import { dayOfAct } from './timing';
 import { formatMoney } from '../../model/display';
 import type { Draft, Edit } from '../../model/draft';
-import { formatAddress } from '../../model/facts';
 import type { Template } from '../../model/template';
 import { toTypedDate } from '../typing/date';
-import { cleanLine } from '../typing/text';
 
 /** A protected address must not come back as the place. */
 export function signersAddress(draft: Draft): string | undefined {
   const signer = peopleIn(draft, 'signer').find(({ typed }) => typed.street);
   if (!signer || draft.mode === 'remote' || signer.typed.protectedAddress === 'yes') return undefined;
-  return cleanLine(formatAddress(signer.typed));
+  return addressOf(signer);
 }
 
 /**
@@ -26,7 +24,7 @@ export function withHabits(draft: Draft, habits: Habits, template: Template, tod
   if (draft.late || draft.mode === 'remote') return draft;
 
   const { typed } = draft;
-  const going = draft.documents.filter(({ declinedExceptIds }) => declinedExceptIds?.length !== 0);
+  const going = draft.documents.filter((document) => !isAllDeclined(draft, document));
   const { feeCents, stampCount } = usualAmounts(habits, { acts: countActs(draft), documents: going.length });
   const priced = typed.fee || typed.otherFee || going.some((document) => document.typed.actFee);
   const usual = (field: string, text?: string | false) =>

@@ -1,6 +1,7 @@
 import { actsAllowed } from './acts';
 import { expiredIdVerdict } from './expired-id';
 import { feeCapCents, lineCapsCents } from './fee-cap';
+import { whyNotRemote } from './remote';
 import type { StateRules } from './rules';
 import { rulesOf } from './table';
 import { stateWantsThumbprint } from './thumbprint';
@@ -39,6 +40,11 @@ const unlistedActs: Check = (entry, { name }) => {
   if (unlisted.length === 0) return [];
   const message = `We did not find ${listInWords(unlisted, 'or')} among the notarial acts of ${name}.`;
   return [{ key: 'act', title: 'This act may not be allowed', message }];
+};
+
+const remoteAct: Check = ({ mode, commission }) => {
+  const message = mode === 'remote' && whyNotRemote(commission.state);
+  return message ? [{ key: 'act', title: 'A remote act may not be allowed', message }] : [];
 };
 
 const expiredIds: Check = (entry, rules, today) =>
@@ -97,7 +103,7 @@ const feeAboveCap: Check = (entry, { name }) => {
 export function cautionsFor(entry: EntryContent, today: string): Caution[] {
   const rules = rulesOf(entry.commission.state);
   if (!rules || entry.declinedReason) return [];
-  return [unlistedActs, expiredIds, personalKnowledge, missingThumbprints, feeAboveCap].flatMap((check) =>
-    check(entry, rules, today),
+  return [unlistedActs, remoteAct, expiredIds, personalKnowledge, missingThumbprints, feeAboveCap].flatMap(
+    (check) => check(entry, rules, today),
   );
 }

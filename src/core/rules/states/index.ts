@@ -7,6 +7,7 @@ export { expiredIdVerdict } from './expired-id';
 export { feeCapCents, lineCapsCents, type ChargedDocument } from './fee-cap';
 export { parseState, stateNamed } from './parse-state';
 export { templateFor } from './preset';
+export { barsSignature, wantsRemoteSignature, whyNotRemote } from './remote';
 export { splitFee, type FeeSplit } from './split-fee';
 export { rulesOf, STATES, type StateCode } from './table';
 export { stateWantsThumbprint } from './thumbprint';

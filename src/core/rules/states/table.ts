@@ -152,7 +152,7 @@ const TABLE = {
     feeCap: 500,
     unconfirmed: ['dob', 'phone'],
     unconfirmedNote:
-      'A journal may not hold the electronic signature of a witness, or of a signer in an electronic act. Some read that as barring anyone from signing on a screen. Sealbook asks everyone who appears in person to sign.',
+      'A journal may not hold the electronic signature of a witness, or of a signer in an electronic act. Some read that as barring anyone from signing on a screen. Sealbook asks only the signers of paper documents to sign.',
   },
   IN: {
     name: 'Indiana',

@@ -11,7 +11,7 @@ export const ChangeShown = ({ label, of, from, to = 'None' }: Change) => (
   <Column gap="none">
     <Detail>{of ? `${label} · ${of}` : label}</Detail>
     <Text selectable ink="secondary">
-      <Text variant="strong">{to}</Text>
+      <Text>{to}</Text>
       {from ? ` (was ${from})` : ' (added)'}
     </Text>
   </Column>
@@ -24,10 +24,10 @@ export function CorrectionList({ entry }: { entry: JournalEntry }) {
         {revisionsOf(entry).map(({ record, syncState, syncError, ...revision }) => (
           <TextRow key={record.id} testID="correction">
             <Column gap="sm">
+              <Text selectable>{record.text}</Text>
               {changesBy(entry.seq, record, revision).map((change, at) => (
                 <ChangeShown key={at} {...change} />
               ))}
-              <Text selectable>{record.text}</Text>
               <Row wrap gap="sm">
                 <Detail>{formatMoment(record.createdAt, record.utcOffsetMinutes, record.timeZone)}</Detail>
                 {record.void !== undefined && (

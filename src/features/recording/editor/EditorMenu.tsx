@@ -7,11 +7,12 @@ import { useHandOver } from './finish/useHandOver';
 import { useAddPerson } from './people/useAddPerson';
 
 export function EditorMenu() {
-  const { ask, edit, openSheet } = useEditing();
+  const { commission, ask, edit, openSheet } = useEditing();
   const { addSomeoneElse } = useAddPerson();
   const handTo = useHandOver();
   const documents = useDraft((draft) => draft.documents.length);
-  const nextId = useDraft((draft) => nextToSign(draft)?.id);
+  const nextId = useDraft((draft) => nextToSign(draft, commission.state)?.id);
+  const nobody = useDraft(({ people }) => people.length === 0);
 
   async function removeAll() {
     const question = {
@@ -26,7 +27,11 @@ export function EditorMenu() {
   return (
     <HeaderMenu
       items={[
-        !!nextId && { label: 'Hand to signer', icon: 'create-outline', onPress: () => handTo(nextId) },
+        (nobody || !!nextId) && {
+          label: 'Hand to signer',
+          icon: 'create-outline',
+          onPress: () => handTo(nextId),
+        },
         {
           label: 'Add someone else',
           detail: 'A witness, an interpreter or someone who signs for a signer',

@@ -36,7 +36,7 @@ export function Statement({
       </Text>
       {documents.length > 0 && (
         <Card role="list" gap="sm" style={styles.documents}>
-          {documents.map(({ title, actName, actType, capacities = [] }, index) => (
+          {documents.map(({ title, actName, actType, capacities = [], alsoForSelf }, index) => (
             <Row key={index} role="listitem" align="baseline">
               <Text variant="label" ink="secondary" tabular style={styles.number}>
                 {index + 1}
@@ -46,7 +46,9 @@ export function Statement({
                   {title}
                 </Text>
                 <Text variant="supporting" ink="secondary" style={styles.shrinks}>
-                  {[(actType && acts[actType]) ?? actName, ...capacities].join(' · ')}
+                  {[(actType && acts[actType]) ?? actName, alsoForSelf && signature.forSelf, ...capacities]
+                    .filter(Boolean)
+                    .join(' · ')}
                 </Text>
               </Row>
             </Row>

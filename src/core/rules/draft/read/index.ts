@@ -71,7 +71,7 @@ export function readDraft(stored: Draft, circumstances: Circumstances): ReadDraf
   const draft = withZones(applyTemplate(stored, template), clock);
   const declined = declinedReason !== undefined;
   const problems: Problem[] = [];
-  const reading: DraftReading = { draft, template, today, declined, problems };
+  const reading: DraftReading = { draft, template, state: commission.state, today, declined, problems };
   const { flag } = checkerFor(ENTRY, problems);
 
   const capacities: Lines['capacities'] = new Map();

@@ -8,10 +8,12 @@ import { agreeOn, hasIdDetails, mayBeForeign } from '../identity';
 import {
   documentsBroughtBy,
   excusedFromSigning,
+  hasBarredSignature,
   identifies,
   isTurnedAway,
   lacksWitness,
   nameOf,
+  owesRemoteSignature,
   servedBy,
 } from '../parts';
 import { checkerFor } from '../problems';
@@ -82,7 +84,7 @@ function aboutTheId(person: DraftPerson, read: Partial<Person>, { template }: Dr
 function flagWhatIsLacking(
   person: DraftPerson,
   printRequired: boolean,
-  { draft, declined, problems }: DraftReading,
+  { draft, state, declined, problems }: DraftReading,
 ) {
   const { flag } = checkerFor(person.id, problems);
   const { role, signing } = person;
@@ -93,6 +95,8 @@ function flagWhatIsLacking(
   }
   if (declined) return;
 
+  if (signing && person.idMethod === 'subscribing_witness')
+    flag('person', 'They have signed, so they were present. A subscribing witness is for an absent signer.');
   if (role !== 'signer' && servedBy(draft, person).length === 0) {
     flag(
       'forIds',
@@ -103,7 +107,7 @@ function flagWhatIsLacking(
   }
   if (role === 'signer' && draft.documents.length > 0 && documentsBroughtBy(draft, person).length === 0) {
     flag('documents', 'Give this signer a document, or remove them.');
-  } else if (!signing && !excusedFromSigning(draft, person)) {
+  } else if (!signing && !excusedFromSigning(draft, person, state)) {
     flag(
       'signature',
       draft.late ? 'A photo of the line that they signed is required.' : 'A signature is required.',
@@ -120,10 +124,11 @@ function flagWhatIsLacking(
 }
 
 export function readPerson(entered: DraftPerson, whole: DraftReading): Person {
-  const { draft, template, today } = whole;
+  const { draft, template, state, today } = whole;
   const reading = { ...whole, declined: whole.declined || isTurnedAway(draft, entered) };
   const person = reading.declined ? { ...entered, idMethod: methodShown(entered, reading) } : entered;
-  const { id, role, idMethod, signing } = person;
+  const { id, role, idMethod } = person;
+  const signing = hasBarredSignature(draft, person, state) ? undefined : person.signing;
 
   const fields = fieldsFor(template, 'signer', personSituation(draft, person));
   const read: Partial<Person> = {};
@@ -142,6 +147,7 @@ export function readPerson(entered: DraftPerson, whole: DraftReading): Person {
     ...read,
     ...(idMethod === 'id' && aboutTheId(person, read, reading)),
     ...signing,
+    ...(owesRemoteSignature(draft, person, state) && { signature: person.remoteSignature }),
     ...(signing?.signedOnPaper && { signedAt: draft.late?.at }),
     ...(signing?.signedAs &&
       sameness(signing.signedAs) === sameness(nameOf(person)) && { signedAs: undefined }),

@@ -25,8 +25,8 @@ import {
   walkIn,
 } from '../__tests__/drafts';
 import { addSigning, signaturesOutdated } from '../coverage';
-import { addOralOath, changeDocument, dateTheRest } from '../document-edits';
-import { nextToSign } from '../parts';
+import { addOralOath, changeDocument, dateTheRest, pickActType } from '../document-edits';
+import { hasMixedActs, nextToSign } from '../parts';
 import { addCapacity, changeCapacities, changePerson } from '../person-edits';
 import { capacitySlot, documentSlot, entrySlot, ownSlot, personSlot } from '../slots';
 import { locateSignings } from '../timing';
@@ -135,7 +135,7 @@ describe('a capacity', () => {
       typing((key) => capacitySlot(ROBERT, TRUSTEE, key), { capacity: 'Trustee', principal: 'The Trust' }),
     );
   const robertsLines = (draft) =>
-    actsOf(locked(draft)).flatMap(({ signer, document, capacity = 'self' }) =>
+    actsOf(locked(edited(draft, sign(ROBERT)))).flatMap(({ signer, document, capacity = 'self' }) =>
       signer.id === ROBERT ? `${document.title}: ${capacity}` : [],
     );
 
@@ -183,7 +183,7 @@ describe('other people', () => {
 
   test('one who signs for a signer signs in their place', () => {
     const draft = drafted(scan(JANE, JANES_ID), titled('Will'), named(NURSE, 'Nia', 'Ward', 'proxy'));
-    expect(nextToSign(draft).id).toBe(NURSE);
+    expect(nextToSign(draft, 'NY').id).toBe(NURSE);
     expect(locked(edited(draft, sign(NURSE))).signers[0].signature).toBeUndefined();
     expect(signaturesOutdated(edited(draft, sign(NURSE), titled('Codicil')))).toHaveLength(1);
   });
@@ -204,6 +204,7 @@ describe('other people', () => {
       sign(ROBERT),
     );
     expect(locked(proved).witnesses).toMatchObject([{ forIds: [JANE] }, { forIds: [NURSE] }]);
+    expect(lacking(edited(proved, sign(JANE)))).toEqual(['person']);
   });
 });
 
@@ -222,8 +223,8 @@ describe('documents', () => {
       entrySlot('jobFee').write('2'),
     );
     const [deed, will] = draft.documents.map(({ id }) => id);
-    const decline = (id, declinedExceptIds) => changeDocument(id, () => ({ declinedExceptIds }));
-    const declined = edited(draft, decline(deed, [JANE]), decline(will, []));
+    const decline = (id, declinedFor) => changeDocument(id, () => ({ declinedFor }));
+    const declined = edited(draft, decline(deed, [ROBERT]), decline(will, []));
     expect(lacking(declined)).toEqual(['declinedReason', 'declinedReason']);
 
     const explained = edited(
@@ -238,6 +239,19 @@ describe('documents', () => {
     ]);
     expect(locked(explained).signers[1].idMethod).toBe('none');
     expect(lacking(edited(explained, decline(deed, [])))).toEqual(['documents']);
+  });
+
+  test('a declined one has no say in the entry’s act, and keeps its own', () => {
+    const draft = drafted(scan(JANE, JANES_ID), titled('Deed', 'Affidavit'));
+    const declined = edited(
+      draft,
+      changeDocument(draft.documents[0].id, () => ({ declinedFor: [] })),
+    );
+    expect([hasMixedActs(declined), read(declined).content.actType]).toEqual([false, 'jurat']);
+    expect(read(edited(declined, pickActType('oath'))).content.documents).toMatchObject([
+      { actType: 'acknowledgment' },
+      { actType: 'oath' },
+    ]);
   });
 
   test('Texas asks for the grantee and county of a conveyance only', () => {

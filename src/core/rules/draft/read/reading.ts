@@ -6,6 +6,7 @@ import type { Problem } from '../problems';
 export interface DraftReading {
   draft: Draft;
   template: Template;
+  state: string;
   today: string;
   /** Little is then required, since what is missing is often the very reason. */
   declined: boolean;

@@ -6,9 +6,11 @@ import { MODES, type Mode } from '@/core/model/vocabulary';
 import { formatAppointment } from '@/core/rules/draft/appointment';
 import { entrySituation, fieldsFor } from '@/core/rules/draft/fields';
 import { entrySlots } from '@/core/rules/draft/slots';
-import { tookPlace } from '@/core/rules/draft/timing';
+import { isUntimed, tookPlace } from '@/core/rules/draft/timing';
+import { barsSignature, whyNotRemote } from '@/core/rules/states';
 import {
   ActionRow,
+  Banner,
   Button,
   ChoiceList,
   ListGroup,
@@ -93,9 +95,11 @@ function Appointment() {
 }
 
 function How() {
-  const { edit } = useEditing();
+  const { commission, edit } = useEditing();
   const value = useDraft(({ mode = 'in_person' }) => mode);
-  const hasSession = useDraft(({ mode, late }) => mode === 'remote' && !late);
+  const hasSession =
+    useDraft(isUntimed) && (value === 'remote' || barsSignature(commission.state, 'signer', value));
+  const notAllowed = value === 'remote' && whyNotRemote(commission.state);
   const rows = useEntryRows('platform', 'recording');
   return (
     <Section title="How it takes place">
@@ -105,6 +109,7 @@ function How() {
         value={value}
         onChange={(mode) => edit((draft) => ({ ...draft, mode }))}
       />
+      {!!notAllowed && <Banner tone="warning" message={notAllowed} />}
       {rows.length > 0 && (
         <ListGroup>
           {hasSession && <SessionTime />}

@@ -59,18 +59,18 @@ export function DeclineDocument({ id }: { id: string }) {
   if (!document) return null;
 
   const parties = people.flatMap(partiesOf).filter((party) => isOn(document, party));
-  const declined = !!document.declinedExceptIds;
+  const refused = parties.filter((party) => isDeclined(document, party));
+  const declined = refused.length > 0 || document.declinedFor?.length === 0;
   if (alone && parties.length < 2 && !declined) return null;
 
-  const spare = (declinedExceptIds?: string[]) => edit(changeDocument(id, () => ({ declinedExceptIds })));
-  const ids = parties.map((party) => party.id);
+  const decline = (declinedFor?: string[]) => edit(changeDocument(id, () => ({ declinedFor })));
   return (
     <>
       <ListGroup>
         <SwitchRow
           label="Decline this document"
           value={declined}
-          onChange={(on) => spare(on ? [] : undefined)}
+          onChange={(on) => decline(on ? [] : undefined)}
         />
         {declined && <InputRow input={REASON} slot={documentSlot(id, 'declinedReason')} />}
       </ListGroup>
@@ -79,9 +79,9 @@ export function DeclineDocument({ id }: { id: string }) {
           <TickList
             label="Declined for"
             options={parties.map(choiceOf)}
-            values={parties.filter((party) => isDeclined(document, party)).map((party) => party.id)}
+            values={refused.map((party) => party.id)}
             onChange={(ticked) =>
-              spare(ticked.length > 0 ? ids.filter((one) => !ticked.includes(one)) : undefined)
+              ticked.length === 0 ? decline() : decline(ticked.length < parties.length ? ticked : [])
             }
           />
         </Section>

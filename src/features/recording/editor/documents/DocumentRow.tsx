@@ -1,10 +1,12 @@
 import { memo } from 'react';
 
 import { distinct } from '@/core/lists';
+import { formatDate, today } from '@/core/model/display';
 import type { Draft, DraftDocument } from '@/core/model/draft';
 import { documentSituation, fieldsFor, unanswered } from '@/core/rules/draft/fields';
 import {
   actNameOf,
+  isAllDeclined,
   isDeclined,
   kindOf,
   partiesOn,
@@ -13,6 +15,7 @@ import {
   titleOf,
 } from '@/core/rules/draft/parts';
 import { stateWantsThumbprint } from '@/core/rules/states';
+import { parseDate } from '@/core/rules/typing/date';
 import { ListRow, Pill } from '@/design';
 import { SwipeRow } from '@/design/gestures/SwipeRow';
 
@@ -32,10 +35,10 @@ function whoSigns(document: DraftDocument, draft: Draft): string | undefined {
 }
 
 function declineOf(document: DraftDocument, draft: Draft): string | undefined {
-  if (!document.declinedExceptIds) return undefined;
-  return partiesOn(draft, document).every((party) => isDeclined(document, party))
-    ? 'Declined'
-    : 'Partly declined';
+  if (isAllDeclined(draft, document)) return 'Declined';
+  return partiesOn(draft, document).some((party) => isDeclined(document, party))
+    ? 'Partly declined'
+    : undefined;
 }
 
 export const DocumentRow = memo(function DocumentRow({ id }: { id: string }) {
@@ -48,7 +51,7 @@ export const DocumentRow = memo(function DocumentRow({ id }: { id: string }) {
 });
 
 function Summary({ id }: { id: string }) {
-  const { template, commission, openSheet } = useEditing();
+  const { template, commission, clock, openSheet } = useEditing();
   const typed = useDocument(id, (document) => ({ ...document.customValues, ...document.typed })) ?? {};
   const about = useDocument(id, (document, draft) => ({
     kind: document.kind,
@@ -62,6 +65,7 @@ function Summary({ id }: { id: string }) {
 
   const document = { ...about, typed };
   const title = titleOf(document);
+  const date = parseDate(typed.docDate, { field: 'docDate', today: today(clock) }).value;
   // A missing date has a banner of its own.
   const incomplete = unanswered(fieldsFor(template, 'document', documentSituation(document)), typed).some(
     (key) => key !== 'docDate',
@@ -79,7 +83,12 @@ function Summary({ id }: { id: string }) {
       testID="document"
       strong
       label={title || 'Untitled document'}
-      detail={[about.act, about.oral && 'No document', about.who, typed.docDate && `Dated ${typed.docDate}`]
+      detail={[
+        about.act,
+        about.oral && 'No document',
+        about.who,
+        typed.docDate && !about.oral && `Dated ${date ? formatDate(date) : typed.docDate}`,
+      ]
         .filter(Boolean)
         .join(' · ')}
       error={problem}

@@ -4,7 +4,7 @@ import { ChipRow } from '@/components/fields/ChipRow';
 import { DOCUMENT_KINDS } from '@/core/model/vocabulary';
 import { changeDocument, changeDocuments } from '@/core/rules/draft/document-edits';
 import { documentSituation, fieldOf, fieldsFor } from '@/core/rules/draft/fields';
-import { actTypeOf, kindOf } from '@/core/rules/draft/parts';
+import { actTypeOf, kindOf, titleOf } from '@/core/rules/draft/parts';
 import { documentSlot, documentSlots } from '@/core/rules/draft/slots';
 import { Chip, ChoiceRow, IconButton, ListGroup } from '@/design';
 
@@ -20,11 +20,12 @@ import { InputRow } from '../inputs/InputRow';
 export function DocumentSheet({ id }: { id: string }) {
   const { template } = useEditing();
   const situation = useDocument(id, documentSituation);
+  const title = useDocument(id, titleOf);
   const remove = useRemoveDocument(id);
   if (!situation) return null;
   return (
     <EditorSheet
-      title={situation.oral ? 'Act with no document' : 'Document'}
+      title={title || (situation.oral ? 'Act with no document' : 'Document')}
       action={<IconButton label="Remove document" icon="trash-outline" ink="secondary" onPress={remove} />}
     >
       <ListGroup>

@@ -3,36 +3,36 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Draft } from '@/core/model/draft';
-import { nextToSign, shortNameOf } from '@/core/rules/draft/parts';
+import { nextToSign, owesRemoteSignature, peopleIn, shortNameOf } from '@/core/rules/draft/parts';
 import { Banner, Button, ButtonRow, SPACE, useIsHidden, useKeyboardShown } from '@/design';
 
 import { useDraft, useEditing, useEditorView } from '../editing';
 import { DeclineSheet } from './DeclineSheet';
 import { useHandOver } from './useHandOver';
 import { useSubmit } from './useSubmit';
-import { usePaperLine } from '../people/usePhoto';
+import { useAddPerson } from '../people/useAddPerson';
+import { usePaperLine, useRemoteSignature } from '../people/usePhoto';
 
 interface Step {
-  kind: 'signer' | 'documents' | 'photo' | 'signature';
+  kind: 'signer' | 'documents' | 'paperLine' | 'remoteSignature' | 'signature';
   label: string;
   personId?: string;
 }
 
 /** What comes before Submit, if anything does. */
-function nextStep(draft: Draft): Step | undefined {
-  if (draft.people.length === 0) return { kind: 'signer', label: 'Hand to signer' };
+function nextStep(draft: Draft, state: string): Step | undefined {
+  if (peopleIn(draft, 'signer').length === 0) return { kind: 'signer', label: 'Scan ID' };
   if (draft.documents.length === 0) return { kind: 'documents', label: 'Add a document' };
 
-  const person = nextToSign(draft);
+  const person =
+    nextToSign(draft, state) ??
+    draft.people.find((one) => !one.remoteSignature && owesRemoteSignature(draft, one, state));
   if (!person) return undefined;
   const name = draft.people.length > 1 && shortNameOf(person);
-  return draft.late
-    ? {
-        kind: 'photo',
-        label: name ? `Photograph ${name}’s line` : 'Photograph the line',
-        personId: person.id,
-      }
-    : { kind: 'signature', label: `Hand to ${name || 'signer'}`, personId: person.id };
+  const [personId, photograph] = [person.id, `Photograph ${name ? `${name}’s` : 'the'}`];
+  if (draft.mode === 'remote') return { kind: 'remoteSignature', label: `${photograph} signature`, personId };
+  if (draft.late) return { kind: 'paperLine', label: `${photograph} line`, personId };
+  return { kind: 'signature', label: `Hand to ${name || 'signer'}`, personId };
 }
 
 /**
@@ -40,14 +40,16 @@ function nextStep(draft: Draft): Step | undefined {
  * puts that away, since a thumb that overshot a key would lock the entry.
  */
 export function EditorFooter({ onReady }: { onReady(): void }) {
-  const { openSheet } = useEditing();
+  const { commission, openSheet } = useEditing();
+  const { scan } = useAddPerson();
   const submit = useSubmit();
   const handTo = useHandOver();
   const photographLine = usePaperLine();
+  const photographSignature = useRemoteSignature();
   const typing = useKeyboardShown();
   const submitting = useEditorView((view) => view.submitting);
   const declining = useEditorView(({ sheet }) => sheet?.name === 'decline');
-  const step = useDraft(nextStep);
+  const step = useDraft((draft) => nextStep(draft, commission.state));
 
   // The last signature arrives behind signer mode, where nothing can scroll.
   const ready = !useIsHidden() && !step;
@@ -57,8 +59,10 @@ export function EditorFooter({ onReady }: { onReady(): void }) {
   }, [ready]);
 
   function take({ kind, personId }: Step) {
-    if (kind === 'documents') openSheet({ name: 'titles' });
-    else if (kind === 'photo' && personId) photographLine(personId);
+    if (kind === 'signer') scan('signer');
+    else if (kind === 'documents') openSheet({ name: 'titles' });
+    else if (kind === 'paperLine' && personId) photographLine(personId);
+    else if (kind === 'remoteSignature' && personId) photographSignature(personId);
     else handTo(personId);
   }
 
@@ -68,7 +72,7 @@ export function EditorFooter({ onReady }: { onReady(): void }) {
       <Button
         fill
         label={step.label}
-        variant={step.kind === 'signer' ? 'tinted' : 'filled'}
+        icon={step.kind === 'signer' ? 'scan' : undefined}
         disabled={submitting}
         onPress={() => take(step)}
       />

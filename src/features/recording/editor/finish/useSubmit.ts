@@ -1,11 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router, useNavigation } from 'expo-router';
+import { useState } from 'react';
 
 import { ExplainedError } from '@/core/errors';
 import { today } from '@/core/model/display';
-import { warningsAboutSigningTimes } from '@/core/rules/draft/clock';
+import { warningsAboutSessionTime, warningsAboutSigningTimes } from '@/core/rules/draft/clock';
 import { ofUnknownKind } from '@/core/rules/draft/hand-over';
 import { forgetDraft } from '@/core/rules/draft/open-draft';
+import { isBlank } from '@/core/rules/draft/parts';
 import { locateSignings } from '@/core/rules/draft/timing';
 import { warningsAboutClosing, warningsBeforeSubmit } from '@/core/rules/draft/warnings';
 import { useToast } from '@/design';
@@ -33,6 +35,7 @@ export function useSubmit(): (declinedReason?: string) => Promise<void> {
   const settleBarred = useBarredFields();
   const clockWarnings = useClockWarnings();
   const location = useLocation();
+  const [begunAt] = useState(() => (isBlank(current()) ? clock.now() : undefined));
 
   async function submit(declinedReason?: string) {
     closeSheet();
@@ -52,6 +55,7 @@ export function useSubmit(): (declinedReason?: string) => Promise<void> {
       ...(await clockWarnings()),
       ...warningsAboutClosing(commission),
       ...warningsAboutSigningTimes(draft, clock),
+      ...warningsAboutSessionTime(draft, clock, begunAt),
       ...warningsBeforeSubmit(draft, content, today(clock)),
     ]);
     if (!settled || view.getState().submitting) return;

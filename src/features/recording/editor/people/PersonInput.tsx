@@ -63,8 +63,7 @@ function IdTypeRow({ id, input: { key, label, required } }: PersonInputProps) {
     const person = findPerson(current(), id);
     const question = {
       title: 'Use another ID?',
-      message:
-        'The number, issuer and dates of the last one are cleared, so that two IDs never mix. The name and address stay.',
+      message: `The ${person?.idPhoto ? 'photo, ' : ''}number, issuer and dates of the last one are cleared, so that two IDs never mix. The name and address stay.`,
       confirmLabel: 'Use another ID',
     };
     if (person && isAnotherCard(person, idType) && !(await ask(question))) return;

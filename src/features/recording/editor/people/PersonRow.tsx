@@ -13,6 +13,7 @@ import {
   servedBy,
   shortNameOf,
 } from '@/core/rules/draft/parts';
+import { rulesOf, stateNamed } from '@/core/rules/states';
 import { listInWords } from '@/core/rules/states/wording';
 import { cleanLine } from '@/core/rules/typing/text';
 import { Avatar, Column, Icon, ListRow, Pill, Row } from '@/design';
@@ -27,11 +28,15 @@ const EXCUSES = {
   declined: 'Declined',
   absent: 'Absent',
   remote: 'Remote',
+  barred: undefined,
   proxy: 'Signed for',
 };
 
 export function identificationOf({ idMethod, idType, typed }: DraftPerson): string {
   if (idMethod !== 'id') return ID_METHODS[idMethod];
+  const state = rulesOf(stateNamed(typed.idIssuer ?? '') ?? '')?.name;
+  if (state && idType === 'drivers_license') return `${state} license`;
+  if (state && idType === 'state_id') return `${state} ID`;
   const name = (idType === 'other' && cleanLine(typed.idTypeOther)) || (idType && ID_TYPES[idType]);
   return [name, cleanLine(typed.idIssuer)].filter(Boolean).join(', ') || 'No ID yet';
 }
@@ -57,9 +62,9 @@ function detailOf(person: DraftPerson, draft: Draft): string {
 }
 
 export const PersonRow = memo(function PersonRow({ id }: { id: string }) {
-  const { template, openSheet } = useEditing();
+  const { template, commission, openSheet } = useEditing();
   const person = usePerson(id, (whole) => whole);
-  const excused = usePerson(id, (whole, draft) => excusedFromSigning(draft, whole));
+  const excused = usePerson(id, (whole, draft) => excusedFromSigning(draft, whole, commission.state));
   const detail = usePerson(id, detailOf);
   const situation = usePerson(id, (whole, draft) => personSituation(draft, whole)) ?? {};
   const expired = useExpiry(id);
@@ -75,7 +80,8 @@ export const PersonRow = memo(function PersonRow({ id }: { id: string }) {
   );
 
   function status() {
-    if (signing) return <Pill label="Signed" tone="success" />;
+    if (signing && (excused !== 'barred' || signing.signedOnPaper))
+      return <Pill label="Signed" tone="success" />;
     if (incomplete && excused !== 'declined') return <Pill label="Needs details" tone="warning" />;
     const label = excused ? EXCUSES[excused] : 'To sign';
     return label && <Pill label={label} />;

@@ -19,6 +19,7 @@ import { ProblemBanner } from '../inputs/ProblemBanner';
 export function PersonSheet({ id, cameraDenied }: { id: string; cameraDenied?: boolean }) {
   const { current, edit, ask, closeSheet } = useEditing();
   const role = usePerson(id, (person) => person.role);
+  const name = usePerson(id, (person) => formatName(nameOf(person)));
   const idCheck = usePerson(id, (person) => (person.idMethod === 'id' ? person.idCheck : undefined));
   if (!role) return null;
 
@@ -44,7 +45,7 @@ export function PersonSheet({ id, cameraDenied }: { id: string; cameraDenied?: b
 
   return (
     <EditorSheet
-      title={ROLES[role]}
+      title={name || ROLES[role]}
       onClose={close}
       action={
         <IconButton

@@ -1,12 +1,14 @@
 import { StoredImage } from '@/components/images/StoredImage';
+import type { DraftPerson } from '@/core/model/draft';
 import { FINGERS } from '@/core/model/vocabulary';
 import { thumbprintAskedOf } from '@/core/rules/draft/hand-over';
-import { excusedFromSigning, nameOf } from '@/core/rules/draft/parts';
-import { ActionRow, Button, Column, GroupRow, ListGroup, Section, ValueRow } from '@/design';
+import { excusedFromSigning, nameOf, owesRemoteSignature } from '@/core/rules/draft/parts';
+import { rulesOf } from '@/core/rules/states';
+import { ActionRow, Banner, ListRow, Button, Column, GroupRow, ListGroup, Section, ValueRow } from '@/design';
 
 import { useDraft, useEditing } from '../editing';
 import { usePerson } from './usePerson';
-import { usePaperLine } from './usePhoto';
+import { usePaperLine, useRemoteSignature } from './usePhoto';
 import { useHandOver } from '../finish/useHandOver';
 import { ProblemBanner } from '../inputs/ProblemBanner';
 
@@ -18,9 +20,19 @@ export function SignatureSection({ id }: { id: string }) {
   const handTo = useHandOver();
   const photographLine = usePaperLine();
   const person = usePerson(id, (whole) => whole);
-  const excused = usePerson(id, (whole, draft) => excusedFromSigning(draft, whole));
+  const excused = usePerson(id, (whole, draft) => excusedFromSigning(draft, whole, commission.state));
   const late = useDraft((draft) => !!draft.late);
   if (!person) return null;
+
+  const state = rulesOf(commission.state)?.name;
+  if (owesRemoteSignature(current(), person, commission.state))
+    return <RemoteSignature person={person} state={state} />;
+  if (excused === 'barred' && !person.signing?.signedOnPaper)
+    return (
+      <Banner
+        message={`They do not sign this phone: ${state} does not allow their electronic signature in a journal.`}
+      />
+    );
 
   const { signing, thumbprint, noThumbprintReason } = person;
   const name = nameOf(person);
@@ -77,6 +89,34 @@ export function SignatureSection({ id }: { id: string }) {
         </ActionRow>
       </ListGroup>
       <ProblemBanner ownerId={id} about="thumbprint" />
+    </Section>
+  );
+}
+
+function RemoteSignature({ person, state }: { person: DraftPerson; state?: string }) {
+  const photograph = useRemoteSignature();
+  const { id, remoteSignature } = person;
+  return (
+    <Section title="Signature">
+      <ListGroup>
+        {remoteSignature && (
+          <GroupRow>
+            <Column fill>
+              <StoredImage
+                image={remoteSignature}
+                label={`Signature of ${nameOf(person)}`}
+                height={PREVIEW_SIZE}
+              />
+            </Column>
+          </GroupRow>
+        )}
+        <ListRow
+          icon="camera-outline"
+          label={remoteSignature ? 'Retake the photo' : 'Photograph their signature'}
+          detail={`${state} wants it in the journal. Leave the rest of the document out of the picture.`}
+          onPress={() => photograph(id)}
+        />
+      </ListGroup>
     </Section>
   );
 }

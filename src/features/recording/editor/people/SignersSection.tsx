@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { peopleIn } from '@/core/rules/draft/parts';
 import { hasRoomFor } from '@/core/rules/draft/person-edits';
 import { ENTRY } from '@/core/rules/draft/problems';
-import { ActionRow, Button, GroupRow, ListGroup, Section, SIZE } from '@/design';
+import { ActionRow, Button, ListGroup, ListRow, Section } from '@/design';
 
 import { useDraft, useEditing } from '../editing';
 import { PassportButton, useScansApart } from './PassportButton';
@@ -27,9 +27,7 @@ export function SignersSection() {
         {hasRoom && (
           <View role="group" aria-label="Add signer">
             {ids.length === 0 && (
-              <GroupRow style={{ paddingVertical: SIZE.rowInset }}>
-                <Button fill {...scanId} />
-              </GroupRow>
+              <ListRow strong {...scanId} label="Add signer" detail="Scan the back of their license" />
             )}
             {ids.length > 0 && scansApart && (
               <ActionRow>

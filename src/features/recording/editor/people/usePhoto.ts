@@ -1,6 +1,7 @@
 import type { Edit } from '@/core/model/draft';
 import type { ImageRef } from '@/core/model/entry';
 import { addSigning } from '@/core/rules/draft/coverage';
+import { changePerson } from '@/core/rules/draft/person-edits';
 import { useJournal } from '@/providers/journal';
 import { usePhone } from '@/providers/services';
 
@@ -38,4 +39,9 @@ export function usePaperLine(): (personId: string) => void {
     takePhoto((signature) =>
       addSigning(personId, { signature, signedAt: clock.now().toISOString(), signedOnPaper: true }),
     );
+}
+
+export function useRemoteSignature(): (personId: string) => void {
+  const takePhoto = usePhoto();
+  return (personId) => takePhoto((remoteSignature) => changePerson(personId, () => ({ remoteSignature })));
 }
