@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import type { DeviceValue, Journal, SyncStatus } from '@/core/model/journal';
 import type { SettingName, Settings } from '@/core/model/settings';
-import type { JournalSource } from '@/core/model/source';
+import type { JournalSource, Preview } from '@/core/model/source';
 
 import { useProvided } from './useProvided';
 
@@ -37,6 +37,11 @@ export const useJournal = (): Journal => useProvided(JournalContext, 'a journal 
 
 /** Null in the viewer, which changes nothing. */
 export const useJournalIfPhone = (): Journal | null => use(JournalContext);
+
+export function usePreview(): Preview {
+  const source = useSource();
+  return useJournalIfPhone()?.preview ?? source;
+}
 
 export function useSetting<Name extends SettingName>(name: Name): Settings[Name] | undefined {
   return useStore(useJournal().settings, (settings: Partial<Settings>) => settings[name]);

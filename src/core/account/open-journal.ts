@@ -23,12 +23,14 @@ import { readServerState } from '../store/ledger/server-state';
 import { readSuperseded } from '../store/ledger/superseded';
 import { openFile, type RepairableDatabase } from '../store/repair/open-file';
 import type { JournalFile } from '../store/repair/rebuild';
-import { listEntries } from '../store/search/list-entries';
+import { listEntries, listUnsent } from '../store/search/list-entries';
+import type { ListedEntry } from '../store/search/select-entries';
 import { openSettings } from '../store/settings';
 import { stoppable } from '../sync/api/stoppable';
 import type { JournalAccess, SyncedStore } from '../sync/context';
 import { gatherImages, readImages } from '../sync/fetch-images';
 import { itemSync } from '../sync/items/exchange';
+import { previewOf } from '../sync/preview';
 import { currentServerKeys } from '../sync/receipts';
 import { openStatus, waitingProgress } from '../sync/status';
 import { createSync } from '../sync/sync';
@@ -111,6 +113,12 @@ async function journalIn(
       rows.map(({ ref }) => ref),
       waiting(),
     );
+  const summaryOf = (row: ListedEntry) =>
+    Object.assign(row.summary, {
+      seq: row.seq,
+      numberPending: row.numberPending,
+      syncState: progressOf(row, waiting()).syncState,
+    });
 
   const journal: Journal = {
     notaryId: parts.notaryId,
@@ -146,17 +154,7 @@ async function journalIn(
 
     async summaries(filter, page) {
       const { items, next } = await database.read((tables) => listEntries(tables, filter, page));
-      const progress = waiting();
-      return {
-        items: items.map((row) =>
-          Object.assign(row.summary, {
-            seq: row.seq,
-            numberPending: row.numberPending,
-            syncState: progressOf(row, progress).syncState,
-          }),
-        ),
-        next,
-      };
+      return { items: items.map(summaryOf), next };
     },
 
     entries: (filter, page) =>
@@ -170,6 +168,12 @@ async function journalIn(
         const found = await findEntry(tables, id);
         return found && mustRead((await whole(tables, [found]))[0]);
       }),
+
+    preview: previewOf(store, status, {
+      summaries: (filter, page) => journal.summaries(filter, page),
+      entry: (id) => journal.entry(id),
+      unsent: async (filter) => (await database.read((tables) => listUnsent(tables, filter))).map(summaryOf),
+    }),
 
     images: (refs) => readImages(store, refs),
     dayTotals: (range) => database.read((tables) => readDayTotals(tables, range)),

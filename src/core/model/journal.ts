@@ -6,7 +6,7 @@ import type { Amounts, CorrectionContent, EntryContent, ImageRef } from './entry
 import type { Items } from './items';
 import type { JobReader } from './jobs';
 import type { LoadedSettings, SettingName, Settings } from './settings';
-import type { DateRange, JournalEntry, JournalSource } from './source';
+import type { DateRange, JournalEntry, JournalSource, Preview } from './source';
 import type { Unread } from '../formats/records/decode';
 
 export type Watchable<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
@@ -70,6 +70,8 @@ export type JournalTopic = 'entries' | 'drafts' | 'items';
 
 /** The notary's journal on their phone. */
 export interface Journal extends JournalSource {
+  /** Includes what a restore has yet to bring and verify, so it is for showing only. */
+  preview: Preview;
   items: Items;
   jobs: JobReader;
   drafts: {

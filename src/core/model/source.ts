@@ -31,6 +31,16 @@ export interface Page<Item> {
   next?: string;
 }
 
+/** What the Journal's list and an entry's screen read. */
+export interface Preview {
+  /** `partial`: only some of the journal could be looked through. */
+  summaries(
+    filter: EntryFilter,
+    page: PageRequest & { order: 'newest' },
+  ): Promise<Page<EntrySummary> & { partial?: boolean }>;
+  entry(id: string): Promise<JournalEntry | undefined>;
+}
+
 /** A row of the journal's list. */
 export interface EntrySummary {
   id: string;

@@ -108,7 +108,10 @@ export async function submitCorrection(
   content: CorrectionContent,
 ): Promise<void> {
   const entry = await findEntry(tables, entryId);
-  if (!entry) throw new ExplainedError('This entry isn’t on this phone.');
+  if (!entry)
+    throw new ExplainedError(
+      'This entry isn’t on this phone. If your journal is still restoring, save again once it has finished.',
+    );
   const checked = correctionContent.safeParse(content);
   if (!checked.success) {
     throw new ExplainedError(

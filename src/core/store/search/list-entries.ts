@@ -1,6 +1,7 @@
 import {
   dateWithin,
   following,
+  IS_UNSENT,
   selectEntries,
   seqAmong,
   seqBetween,
@@ -24,19 +25,28 @@ import type { Tables } from '../database/database';
 /** A common word fills a page from the nearest blocks; how few a rarer one finds there sizes the next lookup. */
 const LEAST_LOOKUP_BLOCKS = 24;
 const LOOKUP_MARGIN = 1.3;
+const NO_LIMIT = -1;
 
-/** A page of the journal's rows. Two can share a pending number, so the cursor also holds the `ref`. */
-export async function listEntries(tables: Tables, filter: EntryFilter, { order, limit, after }: PageRequest) {
-  const inOrder = (one: number, other: number) => (order === 'newest' ? other - one : one - other);
-  const [afterSeq, afterRef = 0] = after?.split('.').map(Number) ?? [];
+function conditionsOf(filter: EntryFilter) {
   const query = queryOf(filter);
   const byTerms = asksForTerms(query);
   const dates = filter.from || filter.to ? { from: filter.from || '', to: filter.to || '~' } : undefined;
 
   const wanted: Condition[] = [];
-  if (afterSeq) wanted.push(following(order, afterSeq, afterRef));
   if (dates) wanted.push(dateWithin(dates));
   if (byTerms) wanted.push(termsMatch(query));
+  return { query, byTerms, dates, wanted };
+}
+
+export const listUnsent = (tables: Tables, filter: EntryFilter): Promise<ListedEntry[]> =>
+  selectEntries(tables, [IS_UNSENT, ...conditionsOf(filter).wanted], { order: 'newest', limit: NO_LIMIT });
+
+/** A page of the journal's rows. Two can share a pending number, so the cursor also holds the `ref`. */
+export async function listEntries(tables: Tables, filter: EntryFilter, { order, limit, after }: PageRequest) {
+  const inOrder = (one: number, other: number) => (order === 'newest' ? other - one : one - other);
+  const [afterSeq, afterRef = 0] = after?.split('.').map(Number) ?? [];
+  const { query, byTerms, dates, wanted } = conditionsOf(filter);
+  if (afterSeq) wanted.unshift(following(order, afterSeq, afterRef));
 
   // One row more than the page holds shows whether another page follows.
   const found: ListedEntry[] = [];

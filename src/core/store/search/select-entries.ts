@@ -19,6 +19,11 @@ export const dateWithin = ({ from, to }: Required<DateRange>): Condition => [
   ...[from, to, from, to],
 ];
 
+/** The entry waits to be sent, or one of its corrections does. */
+export const IS_UNSENT: Condition = [
+  'ref in (select coalesce(entryRef, ref) from outbox left join corrections using (ref))',
+];
+
 export const following = (order: PageRequest['order'], seq: number, ref: number): Condition => [
   `(seq, ref) ${order === 'newest' ? '<' : '>'} (?, ?)`,
   seq,

@@ -6,6 +6,7 @@ import { goBack } from '@/navigation/go-back';
 
 import { CorrectionSheet } from './CorrectionSheet';
 import { EntryView } from './EntryView';
+import { useRestoring } from '../list/StillRestoring';
 import { useNewEntry } from '../useNewEntry';
 
 export function EntryScreen() {
@@ -13,11 +14,13 @@ export function EntryScreen() {
   const [correcting, setCorrecting] = useState(false);
   // In this screen's place, so that going back never shows one customer to the next.
   const newEntry = useNewEntry('replace');
+  const restoring = useRestoring();
   return (
     <EntryView
       id={id}
       printLabel="Print/Share PDF"
       onBack={goBack}
+      restoring={restoring}
       nextStep={{ label: 'Next customer', onPress: newEntry }}
       headerAction={(entry) => (
         <>

@@ -5,11 +5,12 @@ import { explain } from '@/core/errors';
 import { formatDate } from '@/core/model/display';
 import type { JournalEntry } from '@/core/model/source';
 import { UNREAD_WORDS, UnreadError } from '@/core/model/unread';
-import { Button, ButtonRow, EmptyState, FailedState, Screen, Skeleton, type Action } from '@/design';
-import { useSource } from '@/providers/journal';
+import { Button, ButtonRow, EmptyState, FailedState, Screen, Sheet, Skeleton, type Action } from '@/design';
+import { usePreview } from '@/providers/journal';
 
 import { entryQuery } from './entry-query';
 import { EntryBody } from './EntryBody';
+import { StillRestoring } from '../list/StillRestoring';
 import { EntryPrintSheet } from '../print/EntryPrintSheet';
 
 interface EntryViewProps {
@@ -19,11 +20,13 @@ interface EntryViewProps {
   headerAction?(entry: JournalEntry): ReactNode;
   /** Leads the footer, in place of printing. */
   nextStep?: Action;
+  /** An entry from the server, or its corrections, may not be here to print yet. */
+  restoring?: boolean;
 }
 
 /** An entry's screen, on the phone and in the viewer. */
-export function EntryView({ id, printLabel, onBack, headerAction, nextStep }: EntryViewProps) {
-  const { data: entry, error, isPending, refetch } = useQuery(entryQuery(useSource(), id));
+export function EntryView({ id, printLabel, onBack, headerAction, nextStep, restoring }: EntryViewProps) {
+  const { data: entry, error, isPending, refetch } = useQuery(entryQuery(usePreview(), id));
   const [printing, setPrinting] = useState(false);
 
   if (error instanceof UnreadError) {
@@ -59,6 +62,7 @@ export function EntryView({ id, printLabel, onBack, headerAction, nextStep }: En
     );
   }
 
+  const mustWait = restoring && !!entry.receivedAt;
   const footer = (
     <ButtonRow>
       <Button
@@ -79,7 +83,12 @@ export function EntryView({ id, printLabel, onBack, headerAction, nextStep }: En
       footer={footer}
     >
       <EntryBody entry={entry} />
-      {printing && <EntryPrintSheet entry={entry} onClose={() => setPrinting(false)} />}
+      {printing && mustWait && (
+        <Sheet title={printLabel} onClose={() => setPrinting(false)}>
+          <StillRestoring />
+        </Sheet>
+      )}
+      {printing && !mustWait && <EntryPrintSheet entry={entry} onClose={() => setPrinting(false)} />}
     </Screen>
   );
 }

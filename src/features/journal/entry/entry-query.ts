@@ -1,6 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import type { JournalSource } from '@/core/model/source';
+import type { Preview } from '@/core/model/source';
 
-export const entryQuery = (source: JournalSource, id: string) =>
+export const entryQuery = (source: Preview, id: string) =>
   queryOptions({ queryKey: ['entries', 'one', id], queryFn: async () => (await source.entry(id)) ?? null });

@@ -7,6 +7,7 @@ import { formatCount } from '@/core/model/display';
 import type { EntrySummary } from '@/core/model/source';
 import { formatDay, inGroups, type Grouped } from '@/core/rules/listing';
 import {
+  Banner,
   EmptyState,
   FailedState,
   GroupSlice,
@@ -61,7 +62,7 @@ export function JournalList({
   const hidden = useIsCollapsed();
   const today = useToday();
   const rows = useMemo(
-    () => inGroups(entries.data ?? [], ({ localDate }) => localDate, entries.hasNextPage),
+    () => inGroups(entries.data?.items ?? [], ({ localDate }) => localDate, entries.hasNextPage),
     [entries.data, entries.hasNextPage],
   );
   const list = useRef<FlashListRef<Listed>>(null);
@@ -101,7 +102,7 @@ export function JournalList({
         />
       );
     }
-    if (entries.data?.length)
+    if (entries.data?.items.length)
       return entries.hasNextPage ? <ActivityIndicator aria-label="Loading more entries" /> : earlier.rows;
     if (earlier.rows) return earlier.rows;
     if (jobs) return null;
@@ -110,7 +111,7 @@ export function JournalList({
     return (
       <EmptyState
         icon="search"
-        title="No entries match"
+        title={entries.data?.partial ? 'No entries match so far' : 'No entries match'}
         message="Try the start of a name or of any word you recorded, an entry’s number, or other filters."
         action={{ label: 'Show all entries', onPress: () => search.onFilter({}) }}
       />
@@ -132,6 +133,11 @@ export function JournalList({
           ListHeaderComponent={
             <View style={styles.gutter}>
               {header}
+              {entries.data?.partial && (
+                <View style={styles.note}>
+                  <Banner tone="warning" message="Only the entries restored so far are shown and searched." />
+                </View>
+              )}
               {jobs}
               {earlier.books}
             </View>
@@ -155,5 +161,6 @@ const shapeOf = ({ first }: Listed) => (first ? 'headed' : 'plain');
 
 const styles = StyleSheet.create({
   gutter: { paddingHorizontal: SPACE.lg },
+  note: { paddingTop: SPACE.sm },
   ending: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
 });

@@ -22,7 +22,10 @@ async function scrolledList() {
   );
   const { result, rerender } = renderHook(useEntrySummaries, { wrapper, initialProps: {} });
   const holds = (count) =>
-    waitFor(() => expect(result.current.entries.data).toHaveLength(count), { interval: 1, timeout: 20_000 });
+    waitFor(() => expect(result.current.entries.data?.items).toHaveLength(count), {
+      interval: 1,
+      timeout: 20_000,
+    });
 
   for (let loaded = 1; loaded < PAGES; loaded++) {
     await holds(loaded);
@@ -53,7 +56,7 @@ test('back at the top, a change reads only the first pages, and the rest load ag
   await holds(2);
   await act(result.current.loadMore);
   await holds(3);
-  expect(result.current.entries.data.map(({ id }) => id)).toEqual(['0', '1', '2']);
+  expect(result.current.entries.data.items.map(({ id }) => id)).toEqual(['0', '1', '2']);
 });
 
 test('after a search, the list starts again from its first page', async () => {
@@ -72,5 +75,5 @@ test('a bare number puts its entry above those that merely mention it', async ()
   }));
   rerender({ text: '41' });
   await holds(3);
-  expect(result.current.entries.data.map(({ seq }) => seq)).toEqual([41, 90, 7]);
+  expect(result.current.entries.data.items.map(({ seq }) => seq)).toEqual([41, 90, 7]);
 });

@@ -1,36 +1,40 @@
 import { keepPreviousData, useInfiniteQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
 
-import type { EntryFilter, EntrySummary, JournalSource, Page, PageRequest } from '@/core/model/source';
-import { useSource } from '@/providers/journal';
+import type { EntryFilter, EntrySummary, Preview } from '@/core/model/source';
+import { usePreview } from '@/providers/journal';
 
 const PAGE_ENTRIES = 30;
 const PAGES_KEPT_AT_THE_TOP = 2;
 
-type Pages = InfiniteData<Page<EntrySummary>>;
+type Page = Awaited<ReturnType<Preview['summaries']>>;
+type Pages = InfiniteData<Page>;
 
 /** A bare number also starts many street and phone numbers, so the entry that bears it is put first. */
-async function readPage(source: JournalSource, filter: EntryFilter, page: PageRequest) {
+async function readPage(source: Preview, ...[filter, page]: Parameters<Preview['summaries']>): Promise<Page> {
   const { text = '' } = filter;
   if (!/^\d+$/.test(text)) return source.summaries(filter, page);
-  const [{ items, next }, numbered] = await Promise.all([
+  const [{ items, ...rest }, numbered] = await Promise.all([
     source.summaries(filter, page),
     page.after ? { items: [] } : source.summaries({ ...filter, text: `entry ${text}` }, page),
   ]);
   const bearsIt = ({ seq }: EntrySummary) => seq === Number(text);
-  return { items: [...numbered.items.filter(bearsIt), ...items.filter((entry) => !bearsIt(entry))], next };
+  return { items: [...numbered.items.filter(bearsIt), ...items.filter((entry) => !bearsIt(entry))], ...rest };
 }
 
-const flatten = ({ pages }: Pages) => pages.flatMap(({ items }) => items);
+const flatten = ({ pages }: Pages) => ({
+  items: pages.flatMap(({ items }) => items),
+  partial: pages.some(({ partial }) => partial),
+});
 
 /** Every change to the journal reads the loaded pages again, so none is kept longer than it is of use. */
 export function useEntrySummaries(filter: EntryFilter) {
-  const source = useSource();
+  const source = usePreview();
   const queries = useQueryClient();
   const queryKey = ['entries', 'summaries', filter];
   const entries = useInfiniteQuery({
     queryKey,
     // Unless the signal is read, a refresh that a newer one has replaced goes on through every page.
-    queryFn: async ({ pageParam, signal }): Promise<Page<EntrySummary>> =>
+    queryFn: async ({ pageParam, signal }): Promise<Page> =>
       signal.aborted
         ? { items: [] }
         : readPage(source, filter, { order: 'newest', limit: PAGE_ENTRIES, after: pageParam, signal }),

@@ -29,7 +29,7 @@ export function EntryPicker({ chosenIds, onPick, onClose, ...search }: EntryPick
     mutationFn: (id: string) => entryToCopy(source, id),
     onError: useShowFailure(),
   });
-  const days = [...groupBy(entries.data ?? [], ({ localDate }) => localDate)];
+  const days = [...groupBy(entries.data?.items ?? [], ({ localDate }) => localDate)];
 
   function ending() {
     if (entries.isError) {
