@@ -136,30 +136,34 @@ test('day: jail', async ({ phone, viewer, notary }) => {
   expect(await copyOf(viewer)).toMatch(/1\.1 Late entry Dec 5, 2025.*Recorded/);
 });
 
-test('day: remote', async ({ phone, viewer, notary }) => {
-  const session = { Platform: 'Proofline', 'Recording reference': 'Session 88213' };
-  await startEntry(phone);
-  await inWhenAndHow(phone, async (opened) => {
-    await choose(opened, 'Remote');
-    await fill(opened, session);
-  });
-  const signer = {
-    'First name': 'Noor',
-    'Last name': 'Haddad',
-    'ID number': '561200934',
-    'ID issuer': 'U.S. Department of State',
-    'ID expiration date': 'Jan 2, 2061',
-    'Signer’s location': 'Lisbon, Portugal',
-    'How identity was proved': 'Credential analysis passed',
-  };
-  await typeSigner(phone, signer);
-  await tap(phone, 'Add Affidavit');
-  await fillDetails(phone, { 'Fee for the job': '25' });
-  await submit(phone, 1);
+test.describe(() => {
+  test.use({ state: 'FL' });
 
-  const words = [...Object.values({ ...session, ...signer }), 'Remote: not signed in this journal'];
-  const { html } = await follow({ phone, viewer, notary }, words);
-  expect(html).not.toContain('<image');
+  test('day: remote', async ({ phone, viewer, notary }) => {
+    const session = { Platform: 'Proofline', 'Recording reference': 'Session 88213' };
+    await startEntry(phone);
+    await inWhenAndHow(phone, async (opened) => {
+      await choose(opened, 'Remote');
+      await fill(opened, session);
+    });
+    const signer = {
+      'First name': 'Noor',
+      'Last name': 'Haddad',
+      'ID number': '561200934',
+      'ID issuer': 'U.S. Department of State',
+      'ID expiration date': 'Jan 2, 2061',
+      'Signer’s location': 'Lisbon, Portugal',
+      'How identity was proved': 'Credential analysis passed',
+    };
+    await typeSigner(phone, signer);
+    await tap(phone, 'Add Affidavit');
+    await fillDetails(phone, { 'Fee for the job': '25' });
+    await submit(phone, 1);
+
+    const words = [...Object.values({ ...session, ...signer }), 'Remote: not signed in this journal'];
+    const { html } = await follow({ phone, viewer, notary }, words);
+    expect(html).not.toContain('<image');
+  });
 });
 
 test('day: trustee', async ({ phone, viewer, notary }) => {

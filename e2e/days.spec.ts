@@ -1,4 +1,4 @@
-import { button, openSetting, openTab, pick, row, tap, tapInMenu } from './support/controls';
+import { button, openSetting, openTab, row, tap, tapInMenu } from './support/controls';
 import {
   addPackage,
   fillDetails,
@@ -50,14 +50,14 @@ test.describe(() => {
     await scanId(phone, 'coBorrower');
     await addPackage(phone, 'Refinance');
     await tap(phone, 'State maximum $360.00');
-    await pick(phone, 'Place', 'Signer’s address');
+    await tap(phone, 'Signer’s address');
     await handOverAndSign(phone);
     await handOverAndSign(phone);
     await expect(phone.getByText('$360.00')).toBeInViewport();
     await checkScreen(phone, 'editor ready to submit');
     await submit(phone, 1);
 
-    expect(await effort()).toEqual({ taps: 15, typed: 0 });
+    expect(await effort()).toEqual({ taps: 13, typed: 0 });
     await expect(phone.getByTestId('act')).toHaveCount(24);
     const record = await recordShown(phone, notary);
     expect(record.place).toMatch(/^2570 Alder Grove Way/i);
@@ -155,7 +155,7 @@ test('day: california refinance', async ({ openPhone, notary }) => {
   await expect(phone.getByText('$150.00')).toBeInViewport();
   await submit(phone, 3);
 
-  expect(await effort()).toEqual({ taps: 14, typed: 0 });
+  expect(await effort()).toEqual({ taps: 13, typed: 0 });
   const record = await recordShown(phone, notary);
   const printed = { thumbprint: { finger: 'right_thumb' }, signedWhere: { location: { status: 'ok' } } };
   expect(record).toMatchObject({ amounts: { feeCents: 15_000 }, signers: [printed, printed] });

@@ -1,4 +1,4 @@
-import { choose, fill, pick, row, swipeAway, tap, tapInMenu } from './support/controls';
+import { button, choose, fill, pick, row, swipeAway, tap, tapInMenu } from './support/controls';
 import {
   addDocuments,
   handOverAndSign,
@@ -34,6 +34,7 @@ test('two signers and three documents fit one screen, and a swipe removes one', 
     await fill(opened, { 'For whom': 'Specimen Family Trust' });
     await checkScreen(phone, 'editor with a signer open');
   });
+  await expect(button(phone, 'No charge')).toBeInViewport({ ratio: 1 });
   await inSheet(phone.getByTestId('details'), async (opened) => {
     await fill(opened, { 'Fee for the job': '150' });
     await checkScreen(phone, 'editor with the fees open');

@@ -62,10 +62,7 @@ export async function typeSigner(page: Page, textByLabel: Record<string, string>
 }
 
 /** One of the notary's first two packages, whole, as the first documents of an entry. */
-export async function addPackage(page: Page, name: string) {
-  await tap(page, `Add the ${name} package`);
-  await tap(page, /^Add \d+ documents?$/);
-}
+export const addPackage = (page: Page, name: string) => tap(page, `Add the ${name} package`);
 
 export async function addDocuments(page: Page, ...titles: string[]) {
   await tap(page, 'Add documents');

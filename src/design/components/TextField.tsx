@@ -16,12 +16,15 @@ const BUTTON_ROOM = 4;
 /** The gutters, a row's insets and the gap after its label. */
 const ROW_MARGINS = 2 * (SPACE.lg + SIZE.rowInset) + SPACE.md;
 
-/** A row's label moves above text that would not fit beside it. */
-function useStacked({ label, hideLabel, multiline, value = '', trailing }: TextFieldProps): boolean {
+/** A row's label moves above text that would not fit beside it. Longer text would not fit a line of its own. */
+function useRoom({ label, hideLabel, multiline, secureTextEntry, value = '', trailing }: TextFieldProps) {
   const { width, fontScale } = useWindowDimensions();
-  const characters = label.length + Math.max(value.length, TYPING_ROOM) + (trailing ? BUTTON_ROOM : 0);
-  const needed = characters * CHARACTER_WIDTH * Math.min(fontScale, MOST_GROWTH);
-  return !!multiline || !!hideLabel || needed > Math.min(width, SIZE.form) - ROW_MARGINS;
+  const character = CHARACTER_WIDTH * Math.min(fontScale, MOST_GROWTH);
+  const room = (Math.min(width, SIZE.form) - ROW_MARGINS) / character - (trailing ? BUTTON_ROOM : 0);
+  return {
+    stacked: !!multiline || !!hideLabel || label.length + Math.max(value.length, TYPING_ROOM) > room,
+    clipped: !multiline && !secureTextEntry && value.length > room,
+  };
 }
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'>, FieldFrameProps {
@@ -50,7 +53,7 @@ export function TextField({ ref, large, ...props }: TextFieldProps) {
   const styles = useStyles();
   const theme = useTheme();
   const [focused, setFocused] = useState(false);
-  const stacked = useStacked(props) || !!large;
+  const { stacked, clipped } = useRoom({ ...props, multiline: large || props.multiline });
   const field = useRef<TextInput>(null);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => field.current, []);
   const control = (
@@ -92,6 +95,7 @@ export function TextField({ ref, large, ...props }: TextFieldProps) {
       <InputRow
         onLabelPress={() => field.current?.focus()}
         label={hideLabel ? undefined : label}
+        inFull={clipped && !focused ? input.value : undefined}
         {...{ required, hint, error, stacked, focused, trailing }}
       >
         {control}

@@ -64,5 +64,5 @@ export function warningsAboutSessionTime(draft: Draft, clock: Clock, begunAt?: D
   const justBegun = begunAt && now.getTime() - begunAt.getTime() < millisecondsInHour;
   if (justBegun || draft.session || !isUntimed(draft)) return [];
   const message = `The entry will say ${momentOn(clock, now.toISOString())}. If it was earlier, give the time under When and how.`;
-  return [{ title: 'Did this take place just now?', message, about: 'session' }];
+  return [{ title: 'Did this take place just now?', message, about: 'session', yes: 'Yes, just now' }];
 }

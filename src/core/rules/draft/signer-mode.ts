@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { coveredBy } from './coverage';
 import { openDraft } from './open-draft';
 import { findPerson } from './parts';
+import { performedOf } from './timing';
 import type { Draft } from '../../model/draft';
 import type { DeviceValue, Journal } from '../../model/journal';
 import { ACT_TYPES, LANGUAGES, ROLES } from '../../model/vocabulary';
@@ -41,8 +42,9 @@ export type HandOver = z.infer<typeof handOverSchema>;
 /** Signer mode shows for as long as this is stored, so closing the app is no way out of it. */
 export const HAND_OVER: DeviceValue<HandOver> = { name: 'hand-over', schema: handOverSchema };
 
-/** Someone has signed, so that an act may have taken place. */
-export const isSigned = (draft: Draft): boolean => draft.people.some(({ signing }) => signing);
+/** Someone has signed, here or elsewhere, so that an act may have taken place. */
+export const isSigned = (draft: Draft): boolean =>
+  !!performedOf(draft) || draft.people.some(({ signing, remoteSignature }) => signing ?? remoteSignature);
 
 /** Starts signer mode. Someone who has already signed can start at their thumbprint. */
 export async function handOver(

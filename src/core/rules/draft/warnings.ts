@@ -16,6 +16,8 @@ export interface Warning {
   message: string;
   /** Warnings about the same thing are confirmed once, though their words may change. */
   about?: string;
+  /** The answer that goes on, where the title is a plain question. */
+  yes?: string;
 }
 
 export function warningsAboutIdentity(

@@ -127,11 +127,11 @@ export function createEditing(parts: EditingParts) {
 
     /** Resolves to whether the notary goes on despite them all. None is asked twice. */
     async settle(warnings: Warning[]): Promise<boolean> {
-      for (const { title, message, about = message } of warnings) {
+      for (const { title, message, about = message, yes } of warnings) {
         const { confirmed } = view.getState();
         if (confirmed.includes(about)) continue;
-        const labels = { confirmLabel: 'Continue anyway', cancelLabel: 'Go back' };
-        if (!(await ask({ title, message, ...labels, risky: true }))) return false;
+        const labels = { confirmLabel: yes ?? 'Continue anyway', cancelLabel: 'Go back' };
+        if (!(await ask({ title, message, ...labels, risky: !yes }))) return false;
         view.setState({ confirmed: [...confirmed, about] });
       }
       return true;

@@ -40,17 +40,22 @@ export function DetailsSection() {
   if (fields.length === 0) return null;
 
   const others = fields.filter(({ key }) => key !== 'fees').map(({ label }) => label);
-  const invitation =
-    charges && others.length > 0 ? `Add ${listInWords(others, 'or').toLowerCase()}` : undefined;
-  const fee = totalCents === undefined ? 'No fee entered' : formatMoney(totalCents);
+  const said = [split, ...mentions].filter(Boolean).join(' · ');
+  const invite = (labels: string[]) => `Add ${listInWords(labels, 'or').toLowerCase()}`;
+
+  function words() {
+    if (!charges) return { label: listInWords(others), detail: said };
+    if (totalCents === undefined) return { label: invite(['a fee', ...(said ? [] : others)]), detail: said };
+    return { label: formatMoney(totalCents), detail: said || (others.length > 0 ? invite(others) : '') };
+  }
+
   return (
     <Section title={detailsTitle(template)}>
       <ListGroup>
         <ListRow
           testID="details"
           strong={totalCents !== undefined}
-          label={charges ? fee : listInWords(others)}
-          detail={[split, ...mentions].filter(Boolean).join(' · ') || invitation}
+          {...words()}
           error={problem ?? error}
           status={usual && <Pill label="Usual" />}
           onPress={() => openSheet({ name: 'details' })}

@@ -1,9 +1,10 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { fieldOf } from '@/core/rules/draft/fields';
 import { entrySlot } from '@/core/rules/draft/slots';
 import { signersAddress } from '@/core/rules/draft/with-habits';
-import { Button, ChoiceList, TextField, ValueRow } from '@/design';
+import { Button, ChoiceList, GroupRow, SPACE, Text, TextField, ValueRow } from '@/design';
 
 import { useDraft, useEditing } from '../editing';
 import { EditorSheet } from '../EditorSheet';
@@ -13,19 +14,29 @@ const AT_THE_SIGNERS = 'Signer’s address';
 
 export function PlaceRow() {
   const { template } = useEditing();
-  const { value, error } = useSlot(entrySlot('place'));
-  const atTheirs = useDraft((draft) => !!value && value === signersAddress(draft));
+  const { value, error, onChangeText } = useSlot(entrySlot('place'));
+  const theirs = useDraft(signersAddress);
+  const late = useDraft((draft) => !!draft.late);
+  const required = late || fieldOf(template, 'place')?.required;
   const [open, setOpen] = useState(false);
   return (
     <>
-      <ValueRow
-        label="Place"
-        value={atTheirs ? AT_THE_SIGNERS : value.trim()}
-        placeholder="Add"
-        required={fieldOf(template, 'place')?.required}
-        error={error}
-        onPress={() => setOpen(true)}
-      />
+      {theirs && !value && !error && !late ? (
+        <GroupRow style={styles.offer}>
+          <Text style={styles.label}>{required ? 'Place *' : 'Place'}</Text>
+          <Button variant="text" label={AT_THE_SIGNERS} icon="add" onPress={() => onChangeText(theirs)} />
+          <Button variant="text" label="Other" aria-label="Place: other" onPress={() => setOpen(true)} />
+        </GroupRow>
+      ) : (
+        <ValueRow
+          label="Place"
+          value={value === theirs ? AT_THE_SIGNERS : value.trim()}
+          placeholder="Add"
+          required={required}
+          error={error}
+          onPress={() => setOpen(true)}
+        />
+      )}
       {open && (
         <EditorSheet title="Place" onClose={() => setOpen(false)}>
           <Places onPicked={() => setOpen(false)} />
@@ -71,3 +82,8 @@ function Places({ onPicked }: { onPicked(): void }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  offer: { flexWrap: 'wrap', gap: 0, paddingVertical: 0, paddingRight: SPACE.sm },
+  label: { flexGrow: 1 },
+});

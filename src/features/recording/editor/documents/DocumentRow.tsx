@@ -13,9 +13,11 @@ import {
   peopleIn,
   shortNameOf,
   titleOf,
+  type Party,
 } from '@/core/rules/draft/parts';
 import { stateWantsThumbprint } from '@/core/rules/states';
 import { parseDate } from '@/core/rules/typing/date';
+import { cleanLine } from '@/core/rules/typing/text';
 import { ListRow, Pill } from '@/design';
 import { SwipeRow } from '@/design/gestures/SwipeRow';
 
@@ -24,11 +26,14 @@ import { useProblemOf } from '../inputs/useSlot';
 import { PrintMark } from '../PrintMark';
 import { useDocument, useRemoveDocument } from './useDocument';
 
+const partyInWords = ({ signer, capacity }: Party) =>
+  shortNameOf(signer) + (capacity ? ` as ${cleanLine(capacity.typed.capacity).toLowerCase() || '…'}` : '');
+
 function whoSigns(document: DraftDocument, draft: Draft): string | undefined {
   const everyone = peopleIn(draft, 'signer').length;
   const parties = partiesOn(draft, document);
   const signers = distinct(parties.map(({ signer }) => signer));
-  if (parties.length > signers.length) return `${parties.length} lines`;
+  if (parties.length > signers.length) return parties.map(partyInWords).join(', ');
   if (signers.length === everyone)
     return everyone > 1 ? (everyone === 2 ? 'Both' : 'All signers') : undefined;
   return signers.map(shortNameOf).join(', ') || 'No signer';

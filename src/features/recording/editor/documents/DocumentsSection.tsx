@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatCount, today } from '@/core/model/display';
-import { addTitles, dateTheRest, lacksDate } from '@/core/rules/draft/document-edits';
+import { addPackage, addTitles, dateTheRest, lacksDate } from '@/core/rules/draft/document-edits';
 import { fieldOf } from '@/core/rules/draft/fields';
 import { countActs } from '@/core/rules/draft/parts';
 import { ENTRY } from '@/core/rules/draft/problems';
@@ -49,18 +49,18 @@ export function DocumentsSection() {
 
 function QuickTitles() {
   const { cryptography } = useServices();
-  const { habits, edit, openSheet } = useEditing();
+  const { habits, edit } = useEditing();
   const packages = useSetting('packages') ?? [];
   const titles = useMemo(() => completeTitle('', habits.titles).slice(0, TITLES_AT_HAND), [habits]);
   return (
     <GroupRow style={styles.chips}>
-      {packages.slice(0, PACKAGES_AT_HAND).map(({ id, name }) => (
+      {packages.slice(0, PACKAGES_AT_HAND).map(({ id, name, documents }) => (
         <Chip
           key={id}
           label={name}
           aria-label={`Add the ${name} package`}
           icon="albums-outline"
-          onPress={() => openSheet({ name: 'package', id })}
+          onPress={() => edit(addPackage(documents, () => cryptography.randomId()))}
         />
       ))}
       {titles.map((usual) => (
