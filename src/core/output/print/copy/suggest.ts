@@ -92,8 +92,8 @@ export function suggesting(hidden: Person[], shown: Person[], secrets: string[] 
 
     function isPrivate({ piece, word }: (typeof pieces)[number], at: number) {
       const kind = kinds[at];
-      // A co-signer named Will is not mentioned by a Last Will and Testament.
-      if (kind === 'phrase' && (typed === 'title' || pieces.length > 1)) return false;
+      // A co-signer named Will is not mentioned by a Last Will and Testament. In a note, "SS 6789" is no form.
+      if (kind === 'phrase' && (typed === 'title' || (pieces.length > 1 && !digitsIn(piece)))) return false;
       const [before, written = ''] = [words[word - 1], words[word]?.text];
       if (WILL_AS_A_WORD.test(`${before?.text.toLowerCase()} ${written}`)) return false;
       if (mentioned.has(word)) return true;
