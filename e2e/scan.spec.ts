@@ -16,6 +16,7 @@ async function finishAndPrint(phone, signers: number) {
   await tap(phone, 'No charge');
   for (let signer = 0; signer < signers; signer++) await handOverAndSign(phone);
   await submit(phone);
+  await expect(phone.getByTestId('person')).toHaveCount(signers);
   const shown = await phone.getByTestId('person').allTextContents();
   await tap(phone, 'Print/Share PDF');
   return { shown, printed: (await printFromSheet(phone)).text };
@@ -99,7 +100,7 @@ test('on an iPhone a passport has its own button, and a misread name is put righ
   await expect(phone.getByText('weren’t found whole')).toBeVisible();
   await tap(phone, 'Try again');
   await photograph(phone, 'child');
-  await expect(sheet(phone)).toContainText(/under 18.*cut short/);
+  await expect(sheet(phone)).toContainText(/under 18.*cut short/s);
   await checkScreen(phone, 'scan mentions');
 
   await tap(phone, 'Rescan');
