@@ -101,7 +101,14 @@ test('while a journal is restoring, part of it is not printed or totaled as the 
   let finishRestore;
   const finished = new Promise((resolve) => (finishRestore = resolve));
   await phone.route(/\/ledger\?.*position=50\b/, (route) => finished.then(() => route.continue()));
+  const firstPage = /\/ledger\?.*position=0\b/;
+  await phone.route(firstPage, (route) => route.abort());
   await signIn(phone, notary);
+  await expect(phone.getByText('Waiting for the server')).toBeVisible();
+  await expect(phone.getByText('No entries yet')).toBeHidden();
+  await checkScreen(phone, 'before the first page');
+  await phone.unroute(firstPage);
+  await panel(phone).leaveFor(0);
   await expect(phone.getByRole('progressbar', { name: 'Restoring your journal' })).toBeVisible();
 
   await openTab(phone, 'Business');

@@ -62,3 +62,26 @@ test('an unreadable key stops the app until it reads again, and a missing one le
   await panel(phone).leaveFor(0);
   await arriveAt(phone, 'Journal');
 });
+
+test('a damaged file says so, waits for room, and is repaired with its entries', async ({
+  notary,
+  openPhone,
+}) => {
+  await notary.record({ signers: [{ lastName: 'Specimen' }] });
+  const phone = await openPhone();
+  await expect(phone.getByText('Specimen')).toBeVisible();
+  await panel(phone).set({ storage: 'full' });
+  await panel(phone).damageDatabase();
+  await panel(phone).leaveFor(0);
+  await expect(phone.getByText('the repair didn’t finish').first()).toBeVisible();
+  await checkScreen(phone, 'repair unfinished');
+
+  await phone.reload();
+  await arriveAt(phone, 'Your journal’s file is damaged');
+  await checkScreen(phone, 'repair failed');
+  await panel(phone).set({ storage: 'free', airplane: true });
+  await tap(phone, 'Try again');
+  await expect(phone.getByText('Nothing else was lost')).toBeVisible();
+  await expect(phone.getByText('Specimen')).toBeVisible();
+  await checkScreen(phone, 'repaired');
+});

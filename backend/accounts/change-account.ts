@@ -4,7 +4,7 @@ import type { Account, SignOut } from './store';
 
 export const emailTaken = () => new Refusal('email_taken', 'That address already has a Sealbook account.');
 
-export type AccountChange = Partial<Account> & { signOut?: SignOut };
+type AccountChange = Partial<Account> & { signOut?: SignOut };
 
 /** Returns nothing to leave the account as it is. */
 export type Decide = (account: Account) => Promise<AccountChange | undefined> | AccountChange | undefined;

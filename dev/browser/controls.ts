@@ -1,7 +1,7 @@
 import { activity } from './activity';
 import { lens } from './devices/id-cameras';
 import { leaveFor } from './devices/lifecycle';
-import { dumpDatabase } from './devices/sqlite';
+import { damageDatabase, dumpDatabase } from './devices/sqlite';
 import { switches, type Switches } from './switches';
 import { endTrialIn } from './trial';
 
@@ -14,6 +14,7 @@ export const controls = {
   endTrialIn,
   events: () => activity.getState(),
   dumpDatabase,
+  damageDatabase,
 };
 
 declare global {

@@ -21,6 +21,7 @@ export const CHOICES = {
     StoreAnswer,
     string
   >,
+  storage: { free: 'Has room', full: 'Is full' },
   sheets: { completed: 'Go through', canceled: 'Are canceled' },
   phase: {
     active: 'In front',
@@ -45,6 +46,7 @@ const ALL_WELL: Switches = {
   unlock: 'unlocked',
   reader: 'none',
   store: 'accept',
+  storage: 'free',
   sheets: 'completed',
   phase: 'active',
 };

@@ -10,5 +10,6 @@ export const panel = (page: Page) => ({
   leaveFor: (milliseconds: number) => page.evaluate((given) => window.devPanel.leaveFor(given), milliseconds),
   endTrialIn: (days: number) => page.evaluate((given) => window.devPanel.endTrialIn(given), days),
   events: () => page.evaluate(() => window.devPanel.events()),
+  damageDatabase: () => page.evaluate(() => window.devPanel.damageDatabase()),
   dumpDatabase: () => page.evaluate(() => window.devPanel.dumpDatabase()),
 });

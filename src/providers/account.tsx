@@ -39,4 +39,5 @@ export const useAccount = (): Account => useProvided(AccountContext, 'an account
 export const useAccountState = (): AccountState => useStore(useAccount().state);
 
 export const useSession = (): Session => useProvided(SessionContext, 'a signed-in notary');
-export const useSessionStatus = (): SessionStatus => useStore(useSession().status);
+/** Without a new selector at each render, React misses what changes while an `<Activity>` is hidden. */
+export const useSessionStatus = (): SessionStatus => useStore(useSession().status, (status) => status);

@@ -84,12 +84,14 @@ export function Panel() {
           <ChoiceRow name="reader" label="Bluetooth reader" />
           <ChoiceRow name="store" label="App store" />
           <ChoiceRow name="sheets" label="Share and Save" />
+          <ChoiceRow name="storage" label="Storage" />
           <ChoiceRow name="phase" label="The app is" />
           <SwitchRow
             label="Can call, text and mail"
             value={composers}
             onChange={(on) => controls.set({ composers: on })}
           />
+          <ListRow label="Damage the journal’s file" onPress={controls.damageDatabase} />
         </ListGroup>
       </Section>
       <Actions

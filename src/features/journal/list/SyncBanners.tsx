@@ -8,8 +8,10 @@ import { UnreadBanner } from './UnreadBanner';
 
 export function SyncBanners() {
   const { sync } = useJournal();
-  const { online, error, repairing, restoring, notices } = useSyncStatus((status) => status);
+  const { online, running, error, repairing, restoring, notices } = useSyncStatus((status) => status);
   const { ended } = useSessionStatus();
+  // A long round would otherwise go on under the failure of the one before it.
+  const isRecovering = repairing || (running && !!restoring);
   const retry = { label: 'Retry', onPress: () => void sync.now() };
   return (
     <>
@@ -32,7 +34,7 @@ export function SyncBanners() {
       ) : (
         <UnreadBanner />
       )}
-      {restoring && <RestoringBanner {...restoring} />}
+      {restoring && !repairing && <RestoringBanner {...restoring} />}
       {!online && (
         <Banner
           tone="warning"
@@ -41,7 +43,7 @@ export function SyncBanners() {
           action={retry}
         />
       )}
-      {online && !!error && !ended && (
+      {online && !!error && !ended && !isRecovering && (
         <Banner tone="warning" title="Sync didn’t finish" message={error} action={retry} />
       )}
     </>

@@ -73,7 +73,11 @@ function TitlePageForm({ stored }: { stored?: Office }) {
     if (!details || !signed) return;
     const signature =
       kept ?? (await items.addImage(notaryId, toUtf8(signatureSvg(strokes)), 'image/svg+xml'));
-    await items.save(OFFICE, { id: notaryId, ...details, signature }, opened);
+    await items.save(
+      OFFICE,
+      { id: notaryId, ...details, signature },
+      opened ?? { id: notaryId, addresses: [] },
+    );
     toast('Title page saved');
     setStage('saved');
   });
