@@ -1,18 +1,9 @@
-import { readFile } from 'node:fs/promises';
-
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { fill, openTab, tap } from './support/controls';
+import { downloadedBy } from './support/downloads';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 import { printFromSheet } from './support/print';
-
-async function downloadedBy(page, name) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('button', { name }).click(),
-  ]);
-  return { name: download.suggestedFilename(), mimeType: '', buffer: await readFile(await download.path()) };
-}
 
 async function chooseFile(page, name, file) {
   const [chooser] = await Promise.all([

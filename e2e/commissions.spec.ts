@@ -1,4 +1,5 @@
 import { addDays, format } from 'date-fns';
+import { strFromU8, unzipSync } from 'fflate';
 
 import {
   arriveAt,
@@ -13,6 +14,7 @@ import {
   send,
   tap,
 } from './support/controls';
+import { downloadedBy } from './support/downloads';
 import { handOverAndSign, lockedEntry, scanId, startEntry, submit } from './support/editor';
 import { watchEffort } from './support/effort';
 import { checkScreen, expect, panel, test } from './support/fixtures';
@@ -21,6 +23,9 @@ import { recordShown } from './support/other-phone';
 import { printFromSheet } from './support/print';
 import { SAMPLE_COMMISSION } from '../dev/samples/entries';
 import { saveCommission } from '../src/core/account/setup';
+import { CLIENT } from '../src/core/model/business';
+import { PAPER_BOOK } from '../src/core/model/earlier';
+import { newClient } from '../src/core/rules/business/clients';
 
 const inDays = (days: number, as = 'yyyy-MM-dd') => format(addDays(new Date(), days), as);
 
@@ -78,7 +83,7 @@ test('day: two states', async ({ notary, openPhone }) => {
   await pick(phone, 'Commission', 'California');
   await scanId(phone);
   await tap(phone, 'Add Affidavit');
-  await tap(phone, 'State maximum $15.00');
+  await tap(phone, 'Usual $15.00');
   await handOverAndSign(phone);
   await submit(phone, 3);
   await tap(phone, 'Back');
@@ -91,10 +96,17 @@ test('day: two states', async ({ notary, openPhone }) => {
   await tap(phone, 'Print the journal');
   const { pages, text } = await printFromSheet(phone);
   expect(pages[0]).toMatch(
-    /Notary Public, California.*left out \(2\) are under the notary’s other commissions.*Page 1 of/,
+    /Notary Public, California.*left out \(No\. 2\) are under the notary’s other commissions.*Page 1 of/,
   );
   expect(text).toContain('D1234567');
   expect(text).not.toMatch(/Texas|Sampleton/i);
+
+  await openTab(phone, 'Business');
+  await phone.getByText(/No\. 13579.*1 entry · \$10\.00 notarial/s).scrollIntoViewIfNeeded();
+  await expect(phone.getByText(/2 entries · \$30\.00 notarial/)).toBeVisible();
+  await checkScreen(phone, 'totals by commission');
+  await tap(phone, new RegExp(`^${inDays(0, 'MMMM yyyy')}`));
+  await expectListed(phone, [3, 2, 1]);
 
   await openSetting(phone, 'Profile and commission');
   await tap(phone, /^Texas/);
@@ -148,6 +160,14 @@ test('day: retiring', async ({ notary, openPhone }) => {
   await notary.record({ signers: [{ lastName: 'Abara' }] });
   await saveCommission(notary.journal, { ...SAMPLE_COMMISSION, commissionExpiry: inDays(20) });
   await notary.record({ signers: [{ lastName: 'Nguyen' }] });
+  const { randomId } = notary.device.cryptography;
+  await notary.journal.items.save(CLIENT, newClient(randomId(), 'Harbor Title'));
+  await notary.journal.items.save(PAPER_BOOK, {
+    id: randomId(),
+    name: 'Book 1',
+    from: '2015-01-05',
+    keptAt: 'Attic safe',
+  });
   const phone = await openPhone();
   const warning = phone.getByText('Your commission expires in 20 days');
   await expect(warning).toBeVisible();
@@ -178,8 +198,17 @@ test('day: retiring', async ({ notary, openPhone }) => {
   expect(receiptCode(journal.text)).toBe(receiptCode(statement.text));
 
   await tap(phone, /^The archive/);
-  await tap(phone, 'Save to a folder');
+  const savedText = async () =>
+    Object.values(unzipSync((await downloadedBy(phone, 'Save to a folder')).buffer))
+      .map((file) => strFromU8(file))
+      .join();
+  const archive = await savedText();
   await expect(phone.getByText('The archive holds 2 entries.')).toBeVisible();
+  expect([/Nguyen/.test(archive), /Harbor Title|Attic safe/.test(archive)]).toEqual([true, false]);
+  await tap(phone, /^Your private records/);
+  expect(await savedText()).toMatch(/Harbor Title.*Attic safe/s);
+  await expect(phone.getByText('It holds 3 spreadsheets.')).toBeVisible();
+  await checkScreen(phone, 'private records');
 
   await phone.goto('/');
   await expectListed(phone, [2, 1]);

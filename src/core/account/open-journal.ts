@@ -18,7 +18,7 @@ import { MissingImageError, submitCorrection, submitEntry } from '../store/entri
 import { itemsOf } from '../store/items';
 import { deleteOrphanImages } from '../store/items/attachments';
 import { jobsOf } from '../store/jobs';
-import { readLedger, readUnsynced } from '../store/ledger/read-ledger';
+import { ledgerHead, readLedger, readUnsynced } from '../store/ledger/read-ledger';
 import { readServerState } from '../store/ledger/server-state';
 import { readSuperseded } from '../store/ledger/superseded';
 import { openFile, type RepairableDatabase } from '../store/repair/open-file';
@@ -97,12 +97,17 @@ async function journalIn(
       await store.changed('entries', 'items', 'drafts');
     },
   };
-  const afterReading = () => keepEarlierCommissions(journal);
+  let lookedThrough = 0;
+  async function afterReading() {
+    const { position } = await database.read(ledgerHead);
+    if (position !== lookedThrough) await keepEarlierCommissions(journal);
+    lookedThrough = position;
+  }
   const sync = createSync(store, { items, repair, afterReading, status, network, lifecycle });
   database.onDamage(() => void sync.now());
   // Closing the journal or a full phone cuts it off, and the next launch goes on.
   rereadRecords(store)
-    .then(afterReading)
+    .then(() => keepEarlierCommissions(journal))
     .catch(() => {});
 
   const changeSettings: Journal['changeSettings'] = (change) => settings.change(change).then(sync.soon);

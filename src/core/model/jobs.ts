@@ -1,4 +1,5 @@
 import { jobIdOf, type Charge, type Job, type Payment, type Trip } from './business';
+import { commissionIdOf } from './commissions';
 import { currentRecord } from './corrected';
 import { amountsByDay, type DayAmounts } from './days';
 import { currentStanding, fullName } from './parts';
@@ -10,6 +11,7 @@ export interface Work {
   id: string;
   seq: number;
   jobId: string;
+  commissionId: string;
   date: string;
   signerNames: string[];
   declined: boolean;
@@ -25,6 +27,7 @@ export function workOf(entry: JournalEntry): Work {
     id: record.id,
     seq: entry.seq,
     jobId: record.draftId,
+    commissionId: commissionIdOf(record),
     date: record.localDate,
     signerNames: record.signers.map(fullName),
     declined: record.declinedReason !== undefined,

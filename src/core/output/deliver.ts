@@ -17,7 +17,7 @@ export interface PrintedVolume extends Printout {
   next?: NextVolume;
 }
 
-interface MadeFile extends OutgoingFile {
+export interface MadeFile extends OutgoingFile {
   /** What the notary should know of its contents. Asked once it has been produced. */
   remark?(): Remark;
 }

@@ -28,6 +28,7 @@ import { useToday } from '@/providers/useNow';
 import { OwedSummary } from './jobs/OwedSummary';
 import { Loaded } from './parts';
 import { ChartCard } from './totals/ChartCard';
+import { CommissionList } from './totals/CommissionList';
 import { Figures } from './totals/Figures';
 import { MileageDeduction } from './totals/MileageDeduction';
 import { MonthList } from './totals/MonthList';
@@ -116,6 +117,7 @@ export function BusinessScreen({ onBack }: { onBack?(): void }) {
               <>
                 <ChartCard {...shown} />
                 <MonthList {...shown} />
+                <CommissionList range={shown.range} />
                 <MileageDeduction lines={deductionLines(shown.days, ownRates)} />
               </>
             )}

@@ -26,6 +26,9 @@ function describeCommission({ state, commissionNo, commissionExpiry, closed }: H
   return [state, commissionNo, closed ? '· Closed' : through].filter(Boolean).join(' ');
 }
 
+const fieldsOn = ({ template }: HeldCommission) =>
+  `${formatCount(template.filter(({ enabled }) => enabled).length, 'field')} on`;
+
 export function SettingsScreen() {
   const { build } = usePhone();
   const { email, emailConfirmed } = useSessionStatus();
@@ -60,8 +63,8 @@ export function SettingsScreen() {
             <ListRow
               key={one.id}
               icon="options-outline"
-              label={current.length > 1 ? `Template for ${one.state}` : 'Template'}
-              value={`${formatCount(one.template.filter(({ enabled }) => enabled).length, 'field')} on`}
+              label="Template"
+              value={current.length > 1 ? stateName(one) : fieldsOn(one)}
               onPress={open(`/settings/template?state=${one.state}`)}
             />
           ))}

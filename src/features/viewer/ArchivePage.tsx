@@ -15,7 +15,7 @@ export function ArchivePage() {
     ask((close) => (
       <SheetPanel title="Enter your password" onClose={() => close(false)}>
         <PasswordCheckForm
-          message="The archive holds your whole journal, so show that it’s you."
+          message="This file holds your signers’ details, so show that it’s you."
           check={(password) => session.checkPassword(password).then(() => close(true))}
         />
       </SheetPanel>

@@ -5,6 +5,7 @@ import { startMemoryServer } from '../../../../dev/server/memory/start';
 import { commissionIn, detailsOf } from '../../model/commissions';
 import { printed } from '../../output/print/__tests__/printed';
 import { closingStatement } from '../../output/print/closing-statement';
+import { booksFrom } from '../../rules/business/books';
 import { commissionChoices } from '../../rules/commission';
 import { JANE, JANES_ID, scan, titled } from '../../rules/draft/__tests__/drafts';
 import { commissionOfDraft, WORKING_STATE } from '../../rules/draft/commission';
@@ -219,6 +220,10 @@ test('entries from commissions that release 1.0 did not keep are listed, found, 
     { feeCents: 2700, entries: 2 },
     { feeCents: 600 },
   ]);
+  const viewer = await phone.viewer();
+  expect(await booksFrom(viewer, viewer.items).commissionTotals({})).toEqual(
+    await phone.journal.commissionTotals({}),
+  );
   expect(await phone.journal.dayTotals({})).toMatchObject([{ feeCents: 4800, entries: 4 }]);
 
   const [titlePage] = (await printed(phone, { kind: 'journal', filter: { text: 'baker' } })).pages;
@@ -235,7 +240,7 @@ test('a printout names the commissions in it and explains what it skips, as does
   expect(await titlePage({})).toMatch(/Notary Public, Texas.*Notary Public, California/);
   expect(await titlePage({})).not.toContain('Skipped');
   expect(await titlePage({ commission: 'CA' })).toContain(
-    '(1 and 3 to 4) are under the notary’s other commissions.',
+    '(No. 1 and 3 to 4) are under the notary’s other commissions.',
   );
   expect(await titlePage({ commission: 'CA', text: 'adams' })).toContain('or are outside this selection');
 

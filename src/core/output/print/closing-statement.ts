@@ -2,6 +2,7 @@ import { definitions, html } from './html';
 import { singlePage } from './letter';
 import { hasUnreadEntries } from './title-page';
 import { ExplainedError } from '../../errors';
+import { distinct } from '../../lists';
 import { CLOSING_REASONS, statesOf, type KeptCommission } from '../../model/commissions';
 import { formatCount, formatDate, formatHex } from '../../model/display';
 import type { EntrySummary, JournalSource } from '../../model/source';
@@ -56,7 +57,7 @@ export async function closingStatement(
     );
 
   const all = await source.commissions();
-  const terms = all.filter((one) => one.state === state);
+  const terms = distinct(all.filter((one) => one.state === state).map(termInWords));
   const { first, last, count, unsynced } = await entriesIn(source, state);
   const receipt = await source.receipt();
   const numbered = (entry?: EntrySummary) => entry && `No. ${entry.seq} of ${formatDate(entry.localDate)}`;
@@ -69,7 +70,7 @@ export async function closingStatement(
   const body = html`<h1>Closing Statement</h1>
     <p><b>${fullName}</b>, Notary Public, ${stateName(commission)}</p>
     ${definitions([
-      [terms.length > 1 ? 'Commissions' : 'Commission', terms.map((one) => html`<p>${termInWords(one)}</p>`)],
+      [terms.length > 1 ? 'Commissions' : 'Commission', terms.map((term) => html`<p>${term}</p>`)],
       ['Last day in office', formatDate(closed.on)],
       ['Reason', CLOSING_REASONS[closed.reason]],
       ['Contents', formatCount(count, 'entry', 'entries')],

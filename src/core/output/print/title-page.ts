@@ -109,7 +109,7 @@ function skippedNumbers({
     unreadLeftOut && 'could not be read',
   ].filter((reason) => reason !== false);
   const runs = first.seq > 1 && (volume?.number ?? 1) === 1 ? [runOf(1, first.seq - 1), ...gaps] : gaps;
-  const which = runs.length > 0 ? ` (${listInWords(runs)})` : '';
+  const which = runs.length > 0 ? ` (No. ${listInWords(runs)})` : '';
   return `One run of numbers serves every commission. The entries left out${which} ${listInWords(reasons, 'or')}.`;
 }
 

@@ -4,9 +4,9 @@ import { subMonths } from 'date-fns/subMonths';
 import { isUnsettled } from './balance';
 import { clientsFrom, type Clients } from './clients';
 import type { OwnRates } from './mileage-rates';
-import { NO_TOTALS, totalsBy } from './totals';
+import { NO_TOTALS, totalOf, totalsBy } from './totals';
 import { SETTING } from '../../formats/wire/settings';
-import { sum } from '../../lists';
+import { groupBy, sum } from '../../lists';
 import { CHARGE, CLIENT, EXPENSE, JOB, PAYMENT, TRIP, type Charge } from '../../model/business';
 import { isWithin } from '../../model/days';
 import type { Amounts } from '../../model/entry';
@@ -20,7 +20,10 @@ import { isUnread } from '../../model/unread';
 import { toIsoDate } from '../typing/date';
 
 /** What Business reads. A phone's journal is one. */
-export type Books = Pick<Journal, 'notaryId' | 'commission' | 'entries' | 'entry' | 'dayTotals' | 'jobs'> & {
+export type Books = Pick<
+  Journal,
+  'notaryId' | 'commission' | 'entries' | 'entry' | 'dayTotals' | 'commissionTotals' | 'jobs'
+> & {
   items: ItemReader;
   /** The viewer's: the hashes of those it has come across. A phone's sync counts its own. */
   unreadEntries?: Set<string>;
@@ -69,6 +72,13 @@ export async function countUnreadItems({ items }: Books): Promise<number> {
   const lists = await Promise.all(kinds.map((kind) => items.list(kind, { limit: 0 })));
   return sum(lists.map(({ unread }) => unread));
 }
+
+const daysWorked = (all: Work[], range: DateRange): DayTotals[] =>
+  all
+    .flatMap((work) =>
+      work.days.map(({ localDate, amounts }) => dayOf(localDate, amounts, Number(localDate === work.date))),
+    )
+    .filter(({ localDate }) => isWithin(localDate, range));
 
 interface Scan {
   range: DateRange;
@@ -127,12 +137,12 @@ export function booksFrom(source: JournalSource, items: ItemReader): Books {
     ...source,
     items,
     unreadEntries,
-    async dayTotals(range) {
-      const days = (await workIn(range)).flatMap((work) =>
-        work.days.map(({ localDate, amounts }) => dayOf(localDate, amounts, Number(localDate === work.date))),
-      );
-      return byDay(days.filter(({ localDate }) => isWithin(localDate, range)));
-    },
+    dayTotals: async (range) => byDay(daysWorked(await workIn(range), range)),
+    commissionTotals: async (range) =>
+      Array.from(
+        groupBy(await workIn(range), (work) => work.commissionId),
+        ([commissionId, work]) => ({ commissionId, ...totalOf(daysWorked(work, range)) }),
+      ),
     jobs: {
       find: async (id) => (await allJobs()).find(({ job }) => job.id === id),
       async saved(ids) {

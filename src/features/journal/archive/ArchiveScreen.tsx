@@ -1,12 +1,17 @@
+import { useState } from 'react';
+
 import { DeliverActions } from '@/components/tasks/DeliverActions';
+import { DeliverSheet } from '@/components/tasks/DeliverSheet';
 import { ExplainedError } from '@/core/errors';
 import { formatCount, today } from '@/core/model/display';
 import { newerRecords } from '@/core/model/unread';
 import { writeArchive, type ArchiveContents } from '@/core/output/archive/write-archive';
 import type { Make, Remark } from '@/core/output/deliver';
+import { ownRecords } from '@/core/output/own-records';
 import { uncoveredNote, verifyAddress } from '@/core/output/verify/wording';
+import { booksFrom } from '@/core/rules/business/books';
 import { Banner, ListGroup, ListRow, Screen, Section } from '@/design';
-import { useSource } from '@/providers/journal';
+import { useJournalIfPhone, useSource } from '@/providers/journal';
 import { useServices } from '@/providers/services';
 
 import { ServerKeyRow } from './ServerKeyRow';
@@ -20,10 +25,17 @@ interface ArchiveScreenProps {
 export function ArchiveScreen({ unlock, onBack }: ArchiveScreenProps) {
   const source = useSource();
   const { build, clock } = useServices();
+  const journal = useJournalIfPhone();
+  const [savingOwn, setSavingOwn] = useState(false);
+  const { items } = source;
 
-  const make: Make = async (report) => {
+  async function mustUnlock() {
     if (!(await unlock()))
       throw new ExplainedError('Only the notary can export the journal. Unlock to go on.');
+  }
+
+  const make: Make = async (report) => {
+    await mustUnlock();
     let contents: ArchiveContents;
     return {
       name: `Notary-journal-${today(clock)}.zip`,
@@ -62,11 +74,29 @@ export function ArchiveScreen({ unlock, onBack }: ArchiveScreenProps) {
           />
         </ListGroup>
       </Section>
+      <Section title="A separate file, for you alone">
+        <ListGroup>
+          <ListRow
+            icon="briefcase-outline"
+            label="Your private records"
+            detail="Business data, imports and the request log. None of it is in the archive."
+            onPress={() => setSavingOwn(true)}
+          />
+        </ListGroup>
+      </Section>
       <Section title="To verify it years from now">
         <ListGroup>
           <ServerKeyRow />
         </ListGroup>
       </Section>
+      {savingOwn && items && (
+        <DeliverSheet
+          title="Your private records"
+          message="One ZIP of spreadsheets: clients, jobs, payments, trips, expenses, earlier journals and requests. It is not encrypted, and is not for whoever gets your journal."
+          make={() => mustUnlock().then(() => ownRecords(journal ?? booksFrom(source, items), today(clock)))}
+          onClose={() => setSavingOwn(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { Zip, ZipPassThrough } from 'fflate';
 
 import { concatBytes, toUtf8 } from '../../../bytes';
-import type { WriteChunk } from '../../../ports/output';
+import type { OutgoingFile, WriteChunk } from '../../../ports/output';
 
 /** Each write crosses to native code, so small files go out together. */
 const WRITE_BYTES = 256 * 1024;
@@ -39,6 +39,11 @@ export function zipWriter(write: WriteChunk) {
     async stream(path: string, pieces: Iterable<Content> | AsyncIterable<Content>) {
       const append = open(path);
       for await (const piece of pieces) await append(piece);
+      await append('', true);
+    },
+    async addFile({ name, produce }: OutgoingFile) {
+      const append = open(name);
+      await produce(append);
       await append('', true);
     },
     async end() {
