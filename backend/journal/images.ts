@@ -49,9 +49,12 @@ export function createImages({ store: { media }, now }: Services) {
       return image.sealed;
     },
 
-    async getBatch(notaryId: string, keys: string[]): Promise<EncodedImage[]> {
+    async getBatch(notaryId: string, { keys, as }: { keys: string[]; as?: 'cbor' }) {
       const images = await media.read(notaryId, keys, BATCH_BYTES);
-      return images.map(({ key, sealed }) => ({ key, sealed: sealed.toString('base64') }));
+      if (!as)
+        return { images: images.map(({ key, sealed }) => ({ key, sealed: sealed.toString('base64') })) };
+      const { encode } = await import('cborg');
+      return Buffer.from(encode({ images }));
     },
   };
 }

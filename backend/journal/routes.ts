@@ -114,9 +114,7 @@ export function addJournalRoutes(routes: Routes, services: Services): void {
   forOwner(
     'get',
     '/media',
-    async ({ query }, { notaryId }) => ({
-      images: await images.getBatch(notaryId, parse(mediaQuery, query).keys),
-    }),
+    ({ query }, { notaryId }) => images.getBatch(notaryId, parse(mediaQuery, query)),
     BULKY,
   );
 

@@ -15,6 +15,7 @@ export const plainBytes = (buffer: Uint8Array): Uint8Array =>
 export const nodeCryptography: Cryptography = {
   ...webCryptography,
   fromBase64: (text) => plainBytes(Buffer.from(text, 'base64')),
+  toBase64: ({ buffer, byteOffset, length }) => Buffer.from(buffer, byteOffset, length).toString('base64'),
   sha256: async (data) => plainBytes(hash('sha256', data, 'buffer')),
 
   async aesGcm(keyBytes) {

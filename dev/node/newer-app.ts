@@ -34,7 +34,7 @@ export async function newerApp(device: NodeDevice) {
     async image(type: string) {
       const key = randomUUID();
       const plain = toUtf8(`A picture of ${key}`);
-      await sendImages(api, [
+      await sendImages(access, [
         { key, sealed: await encrypt(keys.content, { kind: 'image', id: key }, plain) },
       ]);
       return { key, type, sha256: await hashOf(access, plain) };

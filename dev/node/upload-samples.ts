@@ -76,7 +76,7 @@ export async function uploadSamples(device: NodeDevice, samples: Samples) {
   const uploadNumbered = sampleUploads(access, samples, samples.withImages ? unsent : undefined);
 
   async function send(body: EntryUpload[]) {
-    await sendImages(access.api, unsent.splice(0));
+    await sendImages(access, unsent.splice(0));
     await access.api.send('POST', '/entries/sync', { body });
   }
 

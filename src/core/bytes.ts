@@ -1,5 +1,7 @@
 import { fromByteArray as toBase64, toByteArray as fromBase64 } from 'base64-js';
 
+import type { Cryptography } from './ports/cryptography';
+
 export { bytesToHex as toHex, concatBytes, hexToBytes as fromHex } from '@noble/hashes/utils';
 export { fromBase64, toBase64 };
 
@@ -9,5 +11,5 @@ const decoder = new TextDecoder();
 export const toUtf8 = (text: string): Uint8Array => encoder.encode(text);
 export const fromUtf8 = (bytes: Uint8Array): string => decoder.decode(bytes);
 
-export const toDataUrl = (type: string, bytes: Uint8Array): string =>
-  `data:${type};base64,${toBase64(bytes)}`;
+export const toDataUrl = (cryptography: Cryptography, type: string, bytes: Uint8Array): string =>
+  `data:${type};base64,${cryptography.toBase64(bytes)}`;

@@ -6,6 +6,7 @@ import { fromUtf8, toDataUrl } from '@/core/bytes';
 import type { ImageRef } from '@/core/model/entry';
 import { FIXED_COLORS, RADIUS, SPACE, Text, themedStyles, Touchable } from '@/design';
 import { useSource } from '@/providers/journal';
+import { useServices } from '@/providers/services';
 
 const MISSING_RETRY_MS = 10_000;
 const WHOLE_FRAME = { width: '100%', height: '100%' };
@@ -22,6 +23,7 @@ interface StoredImageProps {
 export function StoredImage({ image, label, height, width }: StoredImageProps) {
   const styles = useStyles();
   const source = useSource();
+  const { cryptography } = useServices();
   const content = useQuery({
     queryKey: ['image', image.key, image.sha256],
     staleTime: Infinity,
@@ -32,7 +34,7 @@ export function StoredImage({ image, label, height, width }: StoredImageProps) {
       if (!bytes) return null;
       return image.type === 'image/svg+xml'
         ? { svg: parse(fromUtf8(bytes)) }
-        : { uri: toDataUrl(image.type, bytes) };
+        : { uri: toDataUrl(cryptography, image.type, bytes) };
     },
   });
 

@@ -15,8 +15,9 @@ export interface Cryptography {
   randomBytes(length: number): Uint8Array;
   randomId(): string;
   sha256(data: Uint8Array): Promise<Uint8Array>;
-  /** For a restore's megabytes of ciphertext, which a phone decodes slowly in JavaScript. */
+  /** These two are for megabytes, which a phone converts slowly in JavaScript. */
   fromBase64(text: string): Uint8Array;
+  toBase64(bytes: Uint8Array): string;
   aesGcm(key: Uint8Array): Promise<Cipher>;
   /** Resolves to 32 bytes. */
   argon2id(password: Uint8Array, salt: Uint8Array, cost: Argon2Cost): Promise<Uint8Array>;

@@ -1,5 +1,6 @@
 import type { SyncedStore } from './context';
 import { downloadImages } from './image-transfers';
+import { overlapped } from './overlapped';
 import { apartFrom, openImages, plainByKey, type EncryptedImage } from '../formats/encryption/images';
 import { decodeOwnRecord } from '../formats/records/decode';
 import type { ImageRef } from '../model/entry';
@@ -31,17 +32,34 @@ export async function gatherImages(store: SyncedStore, refs: ImageRef[]): Promis
 const imagesIn = (rows: { bytes: Uint8Array }[]): ImageRef[] =>
   rows.flatMap(({ bytes }) => imagesNamedBy(decodeOwnRecord(bytes)));
 
-/** Fetches the images of the next few records that came from the server. Resolves to whether to go on. */
-export async function fetchMoreImages(store: SyncedStore): Promise<boolean> {
+async function* downloadsWhile(store: SyncedStore, mayGoOn: () => boolean) {
   const { database } = store;
-  const { imagesFetchedThrough } = await database.read(readServerState);
-  const next = await database.read((tables) => recordsAfter(tables, imagesFetchedThrough, RECORDS_PER_STEP));
-  const last = next.at(-1);
-  if (!last) return false;
-
-  const images = imagesIn(next);
-  await database.write((tables) => keepForEntry(tables, images));
-  await downloadAndKeep(store, await database.read((tables) => lackingImages(tables, images)));
-  await database.write((tables) => saveServerState(tables, { imagesFetchedThrough: last.ref }));
-  return true;
+  let after = (await database.read(readServerState)).imagesFetchedThrough;
+  while (mayGoOn()) {
+    const next = await database.read((tables) => recordsAfter(tables, after, RECORDS_PER_STEP));
+    const last = next.at(-1);
+    if (!last) return;
+    const named = imagesIn(next);
+    const lacking = await database.write(async (tables) => {
+      await keepForEntry(tables, named);
+      return lackingImages(tables, named);
+    });
+    // Not awaited, so that it travels while the one before is stored. If that fails, nobody awaits it.
+    const coming = downloadImages(store, lacking);
+    coming.catch(() => {});
+    yield { coming, after, through: last.ref };
+    after = last.ref;
+  }
 }
+
+/** Fetches the images of the records that came from the server, a few records at a time. */
+export const fetchImagesWhile = (store: SyncedStore, mayGoOn: () => boolean): Promise<void> =>
+  overlapped(downloadsWhile(store, mayGoOn), async ({ coming, after, through }) => {
+    const fetched = await coming;
+    await store.database.write(async (tables) => {
+      await keepImages(tables, fetched);
+      // A fork may have sent it back meanwhile.
+      if ((await readServerState(tables)).imagesFetchedThrough !== after) return;
+      await saveServerState(tables, { imagesFetchedThrough: through });
+    });
+  });

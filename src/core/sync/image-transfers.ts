@@ -28,5 +28,5 @@ export async function uploadImages(access: JournalAccess, held: EncryptedImage[]
   // Two entries made from one draft share their images.
   const distinct = new Map(held.map((image) => [image.key, image])).values();
   const images = await Promise.all(Array.from(distinct, (image) => underNewestKey(access, image)));
-  await sendImages(access.api, images, (refused) => serverHasSame(access, refused));
+  await sendImages(access, images, (refused) => serverHasSame(access, refused));
 }

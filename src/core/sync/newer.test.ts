@@ -41,7 +41,7 @@ async function listed(source, filter = {}) {
 }
 
 async function printed(phone, source, request) {
-  const { parts } = await preparePrintout(request, { source, clock: phone.device.clock, report() {} });
+  const { parts } = await preparePrintout(request, { ...phone.device, source, report() {} });
   let text = '';
   for await (const part of parts) text += part;
   return text;

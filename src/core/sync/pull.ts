@@ -3,6 +3,7 @@ import { fetchFeed } from './api/journal-requests';
 import type { SyncedStore } from './context';
 import { breather } from '../breather';
 import { rewindToSharedHistory } from './fork';
+import { overlapped } from './overlapped';
 import { noteOwedImages } from './owed-images';
 import { checkReceipt, follows } from './receipts';
 import type { LedgerHead, LedgerItem } from '../formats/ledger/chain';
@@ -48,10 +49,30 @@ const damageNotice = ({ kind, seq }: LedgerItem, more: number) => ({
   message: `The server’s copy of ${kind === 'entry' ? '' : kind === 'correction' ? 'a correction to ' : 'a record after '}entry ${seq} is damaged.${more > 0 ? ` The same goes for ${more} more.` : ''} Keep any device or archive that holds it, and contact support.`,
 });
 
+interface OpenedPage {
+  page: FeedPage;
+  end: LedgerHead;
+  arrivals: Arrival[];
+}
+
+async function* openFeed(store: SyncedStore): AsyncGenerator<OpenedPage> {
+  let head = await store.database.read(ledgerHead);
+  let coming: Promise<FeedPage> | undefined = fetchFeed(store.api, head, FIRST_PAGE_ITEMS);
+  while (coming) {
+    const page: FeedPage = await coming;
+    const end = page.items.at(-1) ?? head;
+    // The next page travels while this one is opened. If that fails, nobody awaits it.
+    coming = hasMore(page, end) ? fetchFeed(store.api, end, FEED_PAGE_ITEMS) : undefined;
+    coming?.catch(() => {});
+    yield { page, end, arrivals: await openItems(store, head, page.items) };
+    head = end;
+  }
+}
+
 /** One transaction, so a restore that is cut off resumes at the page it was on. */
-async function storePage(store: SyncedStore, after: LedgerHead, page: FeedPage): Promise<void> {
+async function storePage(store: SyncedStore, { page, end, arrivals }: OpenedPage): Promise<void> {
   const { items, receipt, lastSeq } = page;
-  const end = items.at(-1) ?? after;
+  await noteOwedImages(store, page.awaitedImages);
   if (receipt ? hasMore(page, end) && items.length === 0 : end.position > 0) throw new BadProofError();
 
   const known = await store.database.read(readServerState);
@@ -63,7 +84,6 @@ async function storePage(store: SyncedStore, after: LedgerHead, page: FeedPage):
     receipt?.signature !== known.receipt?.signature;
   if (!isNews) return;
 
-  const arrivals = await openItems(store, after, items);
   const isLast = receipt && !hasMore(page, end);
   if (isLast) await checkReceipt(store, receipt, end);
 
@@ -81,20 +101,7 @@ async function storePage(store: SyncedStore, after: LedgerHead, page: FeedPage):
   await store.changed('entries');
 }
 
-async function readFeed(store: SyncedStore): Promise<void> {
-  let head = await store.database.read(ledgerHead);
-  let coming: Promise<FeedPage> | undefined = fetchFeed(store.api, head, FIRST_PAGE_ITEMS);
-  while (coming) {
-    const page: FeedPage = await coming;
-    const end = page.items.at(-1) ?? head;
-    // The next page travels while this one is stored. If storing fails, nobody awaits it.
-    coming = hasMore(page, end) ? fetchFeed(store.api, end, FEED_PAGE_ITEMS) : undefined;
-    coming?.catch(() => {});
-    await noteOwedImages(store, page.awaitedImages);
-    await storePage(store, head, page);
-    head = end;
-  }
-}
+const readFeed = (store: SyncedStore) => overlapped(openFeed(store), (opened) => storePage(store, opened));
 
 /** Brings this phone's ledger level with the server's. */
 export async function pull(store: SyncedStore): Promise<void> {

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { explain } from '../errors';
 import type { SyncedStore } from './context';
-import { fetchMoreImages } from './fetch-images';
+import { fetchImagesWhile } from './fetch-images';
 import { roundOf } from './round';
 import type { Sync, SyncStatus } from '../model/journal';
 import type { Lifecycle } from '../ports/lifecycle';
@@ -44,7 +44,11 @@ export function createSync(
   { items, repair, afterReading, status, network, lifecycle }: SyncParts,
 ): SyncControl {
   let round = roundOf(store, items);
-  const chores: (() => Promise<unknown>)[] = [afterReading, tokenSender(store), () => fetchMoreImages(store)];
+  const chores: (() => Promise<unknown>)[] = [
+    afterReading,
+    tokenSender(store),
+    () => fetchImagesWhile(store, isIdle),
+  ];
   const rounds = new Mutex();
   const betweenRounds = new Mutex();
   let phase: 'new' | 'started' | 'stopped' = 'new';
@@ -67,9 +71,10 @@ export function createSync(
     if (phase === 'started') cancelRetry = store.clock.after(milliseconds, soon);
   }
 
+  const isIdle = () => phase === 'started' && failures === 0 && !status.getState().running;
+
   /** Between rounds, so that they hold up no entry. A round that ends well starts them again. */
   async function doChores() {
-    const isIdle = () => phase === 'started' && failures === 0 && !status.getState().running;
     for (const doSome of chores) {
       try {
         while (isIdle() && (await doSome()));

@@ -74,10 +74,12 @@ test('one signer’s signature is not shown for another’s', async () => {
   await phone.sync();
   const { items } = await phone.journal.entries({}, { order: 'oldest', limit: 2 });
   const refs = items.flatMap(({ record }) => imagesOf(record));
-  phone.line.meddle = on(
-    'GET /media',
-    rewrite<{ images: { sealed: string }[] }>(({ images }) => (images[0]!.sealed = images[1]!.sealed)),
-  );
+  phone.line.meddle = on('GET /media', async (_request, pass) => {
+    const { decode, encode } = await import('cborg');
+    const { images } = decode((await pass()).body);
+    images[0].sealed = images[1].sealed;
+    return { status: 200, body: encode({ images }) };
+  });
   expect([...(await phone.journal.images(refs)).keys()]).toEqual([refs[1]!.key]);
 });
 

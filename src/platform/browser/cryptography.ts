@@ -1,6 +1,6 @@
 import { argon2id } from 'hash-wasm';
 
-import { concatBytes, fromBase64 } from '../../core/bytes';
+import { concatBytes, fromBase64, toBase64 } from '../../core/bytes';
 import type { Cryptography } from '../../core/ports/cryptography';
 
 const IV_BYTES = 12;
@@ -18,6 +18,7 @@ export const webCryptography: Cryptography = {
   randomBytes,
   randomId: () => crypto.randomUUID(),
   fromBase64,
+  toBase64,
   sha256: async (data) => new Uint8Array(await crypto.subtle.digest('SHA-256', unshared(data))),
 
   async aesGcm(keyBytes) {

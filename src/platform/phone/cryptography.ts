@@ -8,7 +8,7 @@ import {
   getRandomValues,
   randomUUID,
 } from 'expo-crypto';
-import { toByteArray } from 'react-native-quick-base64';
+import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import { argon2 } from 'react-native-quick-crypto';
 
 import type { Cryptography } from '../../core/ports/cryptography';
@@ -18,6 +18,7 @@ export const cryptography: Cryptography = {
   randomBytes: (length) => getRandomValues(new Uint8Array(length)),
   randomId: randomUUID,
   fromBase64: toByteArray,
+  toBase64: fromByteArray,
   sha256: async (data) =>
     new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, data as Uint8Array<ArrayBuffer>)),
 

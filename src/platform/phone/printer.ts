@@ -7,6 +7,7 @@ import { ExplainedError } from '../../core/errors';
 import { joinPdfs } from '../../core/output/print/join-pdfs';
 import { htmlFile, LETTER } from '../../core/output/print/letter';
 import type { OutgoingFile, Printer, Printout } from '../../core/ports/output';
+import { systemClock } from '../clock';
 
 /** A part takes a few seconds. Neither platform answers at all once its WebView has died. */
 const RENDER_LIMIT_MS = 90_000;
@@ -36,7 +37,7 @@ async function* renderParts(printout: Printout): AsyncGenerator<Uint8Array> {
 const toPdf = (printout: Printout): OutgoingFile => ({
   name: `${printout.title.replace(/\W+/g, '-')}.pdf`,
   mimeType: 'application/pdf',
-  produce: (write) => joinPdfs(printout.title, renderParts(printout), write),
+  produce: (write) => joinPdfs(printout.title, renderParts(printout), write, systemClock),
 });
 
 /** iOS rejects when its dialog is closed without printing. */

@@ -148,7 +148,14 @@ export const entryPage = z.object({ entries: z.array(encryptedEntry), more: z.bo
 export const mediaBatch = z.object({
   images: z.array(z.object({ key: id, sealed: ciphertext(LIMITS.imageBytes) })).max(MEDIA_BATCH_ITEMS),
 });
-export const mediaQuery = z.object({ keys: commaList(id, MEDIA_QUERY_KEYS) });
+/** With `as=cbor`, the same batch comes as CBOR, which spares a phone megabytes of text. */
+export const mediaBytes = z.object({
+  images: z.array(z.object({ key: id, sealed: z.instanceof(Uint8Array) })).max(MEDIA_QUERY_KEYS),
+});
+export const mediaQuery = z.object({
+  keys: commaList(id, MEDIA_QUERY_KEYS),
+  as: z.literal('cbor').optional(),
+});
 export const mediaPath = z.object({ key: id });
 
 export type EntryUpload = z.infer<typeof entryUpload>;

@@ -13,6 +13,7 @@ import { unsyncedItem, type Manifest } from './manifest';
 import { PAGE_LAYOUT } from './page-layout';
 import { readableCopy, type StoredPart } from './readable';
 import { zipWriter } from './zip/writer';
+import { breather } from '../../breather';
 import { concatBytes } from '../../bytes';
 import { canonicalBytes } from '../../formats/ledger/canonical';
 import { EMPTY_LEDGER, ledgerItem, type LedgerItem } from '../../formats/ledger/chain';
@@ -20,6 +21,7 @@ import { decodeRecord } from '../../formats/records/decode';
 import type { ImageRef } from '../../model/entry';
 import { imagesNamedBy } from '../../model/record-bytes';
 import type { JournalSource } from '../../model/source';
+import type { Clock } from '../../ports/clock';
 import type { WriteChunk } from '../../ports/output';
 import type { ReportProgress } from '../../progress';
 import { readImages, readLedger, readUncovered, type StoredRecord } from '../verify/read-stored';
@@ -48,6 +50,7 @@ const READABLE_STEPS = {
 
 interface Exporting {
   viewerUrl: string;
+  clock: Clock;
   report: ReportProgress;
 }
 
@@ -55,7 +58,7 @@ interface Exporting {
 export async function writeArchive(
   source: JournalSource,
   write: WriteChunk,
-  { viewerUrl, report }: Exporting,
+  { viewerUrl, clock, report }: Exporting,
 ): Promise<ArchiveContents> {
   const superseded = await source.superseded();
   const receipt = await source.receipt();
@@ -66,7 +69,8 @@ export async function writeArchive(
     if (page.length > 0) uncovered.push(page.map((stored) => ({ ...stored, receivedAt: undefined })));
   }
 
-  const zip = zipWriter(write);
+  const breathe = breather(clock);
+  const zip = zipWriter(write, breathe);
   const copy = readableCopy();
   const contents = { entries: 0, uncovered: uncovered.flat().length, damaged: 0, newer: 0 };
   const lostImages = new Set<string>();
@@ -81,14 +85,17 @@ export async function writeArchive(
   }
 
   /** Returns the images that the records name. */
-  function takeStock(page: StoredRecord[]): ImageRef[] {
-    return page.flatMap((stored) => {
+  async function takeStock(page: StoredRecord[]): Promise<ImageRef[]> {
+    const images: ImageRef[] = [];
+    for (const stored of page) {
+      await breathe();
       const decoded = decodeRecord(stored.bytes);
       if (decoded.status !== 'read') contents[decoded.status]++;
       if (stored.kind === 'entry' && decoded.status !== 'damaged') contents.entries++;
       copy.note(stored, decoded);
-      return imagesNamedBy(decoded);
-    });
+      images.push(...imagesNamedBy(decoded));
+    }
+    return images;
   }
 
   async function addImages(folder: string, images: ImageRef[]) {
@@ -118,7 +125,7 @@ export async function writeArchive(
   for await (const { page, paths } of volumes('Step 1 of 3: copying entries and images')) {
     await zip.add(paths.ledger, ledgerLines(page));
     await zip.add(paths.records, asLines(page.map(({ bytes }) => bytes)));
-    await addImages(paths.images, takeStock(page));
+    await addImages(paths.images, await takeStock(page));
   }
   for (const [at, { items }] of superseded.entries())
     await zip.add(supersededPath(at + 1), ledgerLines(items));
@@ -129,7 +136,7 @@ export async function writeArchive(
       asLines(page.map((item) => canonicalBytes(unsyncedItem.parse(item)))),
     );
     for (const stored of page) await zip.add(unsyncedPath(stored), stored.bytes);
-    await addImages(UNSYNCED_IMAGES, takeStock(page));
+    await addImages(UNSYNCED_IMAGES, await takeStock(page));
   }
   const has = (path: string) => !lostImages.has(path);
   for await (const { path, pieces } of copy.files({ verifyAt, readParts, has }))

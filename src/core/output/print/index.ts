@@ -8,6 +8,7 @@ import { footerMarkup, imagesOn, pageMarkup, pictureMarkup, type ImageAddress } 
 import { addToPages, type JournalPage } from './paginate';
 import { hasUnreadEntries, titlePage, withEntry, type Contents } from './title-page';
 import { fullness, pagesForOneJob, pictureBytes, whatFollows, type Bookmark, type Volume } from './volumes';
+import { breather } from '../../breather';
 import { toDataUrl } from '../../bytes';
 import { ExplainedError } from '../../errors';
 import { chunksOf, distinct } from '../../lists';
@@ -18,6 +19,7 @@ import { entriesFrom, type Place } from '../../model/every-entry';
 import { OFFICE } from '../../model/office';
 import type { EntryFilter, JournalEntry, JournalSource } from '../../model/source';
 import type { Clock } from '../../ports/clock';
+import type { Cryptography } from '../../ports/cryptography';
 import type { ReportProgress } from '../../progress';
 import { dutiesOf } from '../../rules/states/duties';
 import type { NextVolume, PrintedVolume } from '../deliver';
@@ -30,6 +32,7 @@ export type PrintRequest =
 interface Printing {
   source: JournalSource;
   clock: Clock;
+  cryptography: Cryptography;
   report: ReportProgress;
   /** Where anyone can check an archive against the receipt code. */
   verifyAt?: string;
@@ -53,11 +56,9 @@ const PAGES_PER_FETCH = 10;
 const PART_CHARACTERS = 4_000_000;
 
 /** Lays out one volume's worth of entries, so that a long journal is never in memory at once. */
-async function journalLayout(
-  { source, clock, report, verifyAt }: Printing,
-  filter: EntryFilter,
-  from?: Place,
-): Promise<Layout> {
+async function journalLayout(printing: Printing, filter: EntryFilter, from?: Place): Promise<Layout> {
+  const { source, clock, report, verifyAt } = printing;
+  const breathe = breather(clock);
   const pages: JournalPage[] = [];
   let contents: Contents | undefined;
   let pictures = 0;
@@ -74,6 +75,7 @@ async function journalLayout(
     addToPages(pages, laidOut);
     pictures += pictureBytes(imagesOn(laidOut));
     contents = withEntry(contents, entry);
+    await breathe();
   }
   if (!contents) throw new ExplainedError('There are no entries to print.');
 
@@ -88,7 +90,7 @@ async function journalLayout(
   const image = office?.signature;
   const signature =
     image &&
-    pictureMarkup({ kind: 'signature', image }, { imageAddress: await embedImages(source, [image]) });
+    pictureMarkup({ kind: 'signature', image }, { imageAddress: await embedImages(printing, [image]) });
   const unreadLeftOut = !!filter.commission && (await hasUnreadEntries(source));
   const cover = {
     notary,
@@ -131,19 +133,17 @@ async function copyLayout({ source, clock }: Printing, seen: CopyChoice): Promis
   };
 }
 
-async function embedImages(source: JournalSource, images: ImageRef[]): Promise<ImageAddress> {
+async function embedImages({ source, cryptography }: Printing, images: ImageRef[]): Promise<ImageAddress> {
   const found = await source.images(images);
   return ({ key, type }) => {
     const bytes = found.get(key);
-    return bytes && toDataUrl(type, bytes);
+    return bytes && toDataUrl(cryptography, type, bytes);
   };
 }
 
-async function* partsOf(
-  { source, clock, report }: Printing,
-  { heading, pages, cover, ending }: Layout,
-  volume?: Volume,
-) {
+async function* partsOf(printing: Printing, { heading, pages, cover, ending }: Layout, volume?: Volume) {
+  const { clock, report } = printing;
+  const breathe = breather(clock);
   const now = clock.now();
   const footnote = `Printed from Sealbook on ${formatMoment(now.toISOString(), clock.utcOffsetMinutes(now), clock.timeZone())}`;
   const front = cover?.(volume) ?? [];
@@ -164,7 +164,7 @@ async function* partsOf(
       .markup;
   const embedded = new Set<string>();
   for (const batch of chunksOf(pages, PAGES_PER_FETCH)) {
-    const imageAddress = await embedImages(source, distinct(batch.flatMap(imagesOn)));
+    const imageAddress = await embedImages(printing, distinct(batch.flatMap(imagesOn)));
     report({ step: 'Preparing the pages', done, total });
     for (const page of batch) {
       if (part.length > PART_CHARACTERS) {
@@ -172,6 +172,7 @@ async function* partsOf(
         part = '';
         embedded.clear();
       }
+      await breathe();
       const frame = { heading, imageAddress, embedded, ...nextFoot() };
       part += pageMarkup(page, done === total ? { ...frame, ending } : frame).markup;
     }

@@ -3,13 +3,16 @@ import {
   PDFCrossRefSection,
   PDFDocument,
   PDFName,
+  PDFObjectCopier,
   PDFTrailer,
   PDFTrailerDict,
   type PDFObject,
   type PDFRef,
 } from 'pdf-lib';
 
+import { breather } from '../../breather';
 import { concatBytes, toUtf8 } from '../../bytes';
+import type { Clock } from '../../ports/clock';
 import type { WriteChunk } from '../../ports/output';
 
 function bytesOf(piece: Pick<PDFObject, 'sizeInBytes' | 'copyBytesInto'>): Uint8Array {
@@ -22,7 +25,13 @@ function bytesOf(piece: Pick<PDFObject, 'sizeInBytes' | 'copyBytesInto'>): Uint8
  * Writes the parts as one PDF. `save()` would hold every page in memory twice, which a phone cannot do for a
  * whole journal, so each part's objects are written and dropped as soon as they are copied.
  */
-export async function joinPdfs(title: string, parts: AsyncIterable<Uint8Array>, write: WriteChunk) {
+export async function joinPdfs(
+  title: string,
+  parts: AsyncIterable<Uint8Array>,
+  write: WriteChunk,
+  clock: Clock,
+) {
+  const breathe = breather(clock);
   const joined = await PDFDocument.create({ updateMetadata: false });
   joined.setTitle(title);
   const { catalog, context } = joined;
@@ -36,6 +45,7 @@ export async function joinPdfs(title: string, parts: AsyncIterable<Uint8Array>, 
     const line = concatBytes(...pieces, toUtf8('\n'));
     length += line.length;
     await write(line);
+    await breathe();
   }
 
   async function writeFinishedObjects() {
@@ -49,10 +59,13 @@ export async function joinPdfs(title: string, parts: AsyncIterable<Uint8Array>, 
 
   await writeLine(bytesOf(context.header));
   for await (const bytes of parts) {
-    const part = await PDFDocument.load(bytes, { parseSpeed: ParseSpeeds.Fastest, updateMetadata: false });
-    for (const page of await joined.copyPages(part, part.getPageIndices())) {
-      page.node.setParent(pageList);
-      catalog.Pages().pushLeafNode(page.ref);
+    const part = await PDFDocument.load(bytes, { parseSpeed: ParseSpeeds.Medium, updateMetadata: false });
+    const { copy } = PDFObjectCopier.for(part.context, context);
+    for (const { node } of part.getPages()) {
+      const page = copy(node);
+      page.setParent(pageList);
+      catalog.Pages().pushLeafNode(context.register(page));
+      await breathe();
     }
     await writeFinishedObjects();
   }

@@ -16,7 +16,7 @@ const titles = (entry, count) => upTo(count).map((line) => `Deed ${entry}x${line
 const record = (entry, lines) =>
   notary.record({ signers: [{}], documents: titles(entry, lines), thumbprints: true });
 const firstVolume = (request, source = notary.journal) =>
-  preparePrintout(request, { source, clock: notary.device.clock, report });
+  preparePrintout(request, { ...notary.device, source, report });
 
 async function read({ title, parts }) {
   let markup = '';

@@ -1,4 +1,4 @@
-import { between, gte, sql, type SQL } from 'drizzle-orm';
+import { between, gte, sql, type InferInsertModel, type SQL } from 'drizzle-orm';
 
 import { isTag, startOf, termsText } from '../../formats/search/words';
 import { distinct, groupBy } from '../../lists';
@@ -96,28 +96,36 @@ type NumberedWords = [seq: number, words: string];
 const wordsIn = (tables: Tables, block: number) =>
   tables.values<NumberedWords>(sql`select seq, words from ${entries} where ${inBlock(block)}`);
 
-function termsOf(block: number, rows: NumberedWords[]) {
-  const members = new Map<string, string>();
-  const add = (term: string, more: string) => members.set(term, (members.get(term) ?? '') + more);
+interface TermRow extends InferInsertModel<typeof terms> {
+  lastMember: string;
+  /** Its longest short start, which has every member that it has. */
+  start?: TermRow;
+}
+
+function termsOf(block: number, rows: NumberedWords[]): TermRow[] {
+  const shelf = shelfOf(block);
+  const known = new Map<string, TermRow>();
+
+  function rowOf(term: string): TermRow {
+    let row = known.get(term);
+    if (row) return row;
+    const starts = isTag(term) ? [] : SHORT_STARTS.map((length) => startOf(term, length));
+    const start = starts.findLast((start) => start !== term);
+    row = { shelf, term, block, members: '', lastMember: '', start: start ? rowOf(start) : undefined };
+    known.set(term, row);
+    return row;
+  }
 
   for (const [seq, words] of rows) {
     const member = String.fromCharCode(FIRST_MEMBER + seq - firstSeqOf(block));
-    for (const word of words.split(' ')) if (word) add(word, member);
-  }
-  const shortStarts = new Set<string>();
-  for (const [word, list] of [...members]) {
-    if (isTag(word)) continue;
-    for (const start of SHORT_STARTS.map((length) => startOf(word, length))) {
-      shortStarts.add(start);
-      add(start, list);
+    for (const word of words.split(' ')) {
+      for (let row = word ? rowOf(word) : undefined; row && row.lastMember !== member; row = row.start) {
+        row.members += member;
+        row.lastMember = member;
+      }
     }
   }
-  return Array.from(members, ([term, list]) => ({
-    shelf: shelfOf(block),
-    term,
-    block,
-    members: shortStarts.has(term) ? distinct(list.split('')).join('') : list,
-  }));
+  return [...known.values()];
 }
 
 /** Indexes every block whose numbers are all settled. */

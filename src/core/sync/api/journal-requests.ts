@@ -1,5 +1,4 @@
-import { isRefusal, timeoutFor, type Api } from './api';
-import { fromBase64, toBase64 } from '../../bytes';
+import { isRefusal, timeoutFor, UnreachableError, type Api } from './api';
 import type { EncryptedImage } from '../../formats/encryption/images';
 import { serverKeys, type LedgerHead, type ServerKeys } from '../../formats/ledger/chain';
 import {
@@ -7,11 +6,14 @@ import {
   feedPage,
   MEDIA_BATCH_ITEMS,
   MEDIA_QUERY_KEYS,
-  mediaBatch,
+  mediaBytes,
   type FeedPage,
 } from '../../formats/wire/journal';
 import { LIMITS } from '../../limits';
 import { distinct } from '../../lists';
+import type { JournalAccess } from '../context';
+
+type Sender = Pick<JournalAccess, 'api' | 'cryptography'>;
 
 /** Leaves room for the brackets around a list. */
 export const BATCH_BYTES = LIMITS.requestBytes - 100;
@@ -28,17 +30,27 @@ export const fetchFeed = (api: Api, { position, link }: LedgerHead, limit: numbe
 
 export const fetchServerKeys = (api: Api): Promise<ServerKeys> => api.json(serverKeys, 'GET', '/keys');
 
+async function imagesIn(reply: Uint8Array): Promise<EncryptedImage[]> {
+  try {
+    const { decode } = await import('cborg');
+    return mediaBytes.parse(decode(reply)).images;
+  } catch {
+    throw new UnreachableError();
+  }
+}
+
 /** Those that the server has. */
 export async function fetchImages(api: Api, keys: string[]): Promise<EncryptedImage[]> {
   const found: EncryptedImage[] = [];
   const wanted = distinct(keys);
   while (wanted.length > 0) {
     const asked = wanted.slice(0, MEDIA_QUERY_KEYS);
-    const { images } = await api.json(mediaBatch, 'GET', '/media', {
-      query: { keys: asked.join() },
+    const reply = await api.send('GET', '/media', {
+      query: { keys: asked.join(), as: 'cbor' },
       ...replyOf(asked.length * LARGE_IMAGE_BYTES),
     });
-    found.push(...images.map(({ key, sealed }) => ({ key, sealed: fromBase64(sealed) })));
+    const images = await imagesIn(reply);
+    found.push(...images);
     // A reply may have stopped for size, so whatever follows its last image is asked for again.
     wanted.splice(0, asked.indexOf(images.at(-1)?.key ?? '') + 1 || asked.length);
   }
@@ -48,12 +60,12 @@ export async function fetchImages(api: Api, keys: string[]): Promise<EncryptedIm
 /** What an image adds to a batch: base64, its key and punctuation. */
 export const batchedSize = ({ sealed }: EncryptedImage): number => Math.ceil(sealed.length / 3) * 4 + 64;
 
-async function sendBatch(api: Api, images: EncryptedImage[]): Promise<void> {
+async function sendBatch({ api, cryptography }: Sender, images: EncryptedImage[]): Promise<void> {
   const [only, ...others] = images;
   if (!only) return;
   // As bytes, since the largest image would pass the request limit in base64.
   if (others.length === 0) return void (await api.send('PUT', `/media/${only.key}`, { body: only.sealed }));
-  const body = { images: images.map(({ key, sealed }) => ({ key, sealed: toBase64(sealed) })) };
+  const body = { images: images.map(({ key, sealed }) => ({ key, sealed: cryptography.toBase64(sealed) })) };
   await api.send('POST', '/media', { body });
 }
 
@@ -73,12 +85,12 @@ function* batchesOf(images: EncryptedImage[]): Generator<EncryptedImage[]> {
 
 /** `isStoredAlready` is asked about a batch for which the server holds other bytes. */
 export async function sendImages(
-  api: Api,
+  sender: Sender,
   images: EncryptedImage[],
   isStoredAlready?: (batch: EncryptedImage[]) => Promise<boolean>,
 ): Promise<void> {
   for (const batch of batchesOf(images)) {
-    await sendBatch(api, batch).catch(async (error: unknown) => {
+    await sendBatch(sender, batch).catch(async (error: unknown) => {
       if (!isRefusal(error, 'immutable') || !(await isStoredAlready?.(batch))) throw error;
     });
   }

@@ -1,4 +1,3 @@
-import { toBase64 } from '../../bytes';
 import { decrypt, encrypt, isNewerEnvelope, type EncryptedAs } from '../../formats/encryption/envelope';
 import type { Keyholder } from '../../formats/encryption/keys';
 import { decodeItem, encodeItem, type Versioned } from '../../formats/item';
@@ -13,8 +12,11 @@ export const fetchItems = (api: Api, query: Partial<ItemQuery>): Promise<ItemPag
 const encryptedAs = (name: ItemName): EncryptedAs =>
   name.kind === SETTING ? { kind: 'setting', id: name.id } : { kind: 'item', id: pathOf(name) };
 
-export const encryptItem = async ({ keys }: Keyholder, name: ItemName, copy: Versioned): Promise<string> =>
-  toBase64(await encrypt(keys.content, encryptedAs(name), encodeItem(copy)));
+export const encryptItem = async (
+  { keys, cryptography }: Keyholder,
+  name: ItemName,
+  copy: Versioned,
+): Promise<string> => cryptography.toBase64(await encrypt(keys.content, encryptedAs(name), encodeItem(copy)));
 
 /** One under an unknown key counts as damaged, or a lost phone on a restored server could block it for good. */
 export function openItem(

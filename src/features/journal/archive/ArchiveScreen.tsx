@@ -41,7 +41,7 @@ export function ArchiveScreen({ unlock, onBack }: ArchiveScreenProps) {
       name: `Notary-journal-${today(clock)}.zip`,
       mimeType: 'application/zip',
       async produce(write) {
-        contents = await writeArchive(source, write, { viewerUrl: build.viewerUrl, report });
+        contents = await writeArchive(source, write, { viewerUrl: build.viewerUrl, clock, report });
       },
       remark: () => remarkOn(contents),
     };

@@ -108,7 +108,7 @@ interface ReviewProps extends Pick<CopySheetProps, 'onGone' | 'onClose'> {
 
 function Review({ choice, setChoice, onGone, onClose, ...contents }: ReviewProps) {
   const source = useSource();
-  const { clock } = useServices();
+  const { clock, cryptography } = useServices();
   const confirm = useConfirm();
   const held = useListedCommissions();
   const today = useToday();
@@ -119,7 +119,7 @@ function Review({ choice, setChoice, onGone, onClose, ...contents }: ReviewProps
 
   async function make(report: ReportProgress) {
     try {
-      return await preparePrintout({ kind: 'copy', ...choice }, { source, clock, report });
+      return await preparePrintout({ kind: 'copy', ...choice }, { source, clock, cryptography, report });
     } catch (error) {
       if (error instanceof CopyChanged) setChoice({ ...choice, parts: error.parts });
       throw error;

@@ -12,13 +12,19 @@ interface PrintActionsProps {
 /** The foot of a print sheet. Another choice starts again at the first volume. */
 export function PrintActions({ request, onDone }: PrintActionsProps) {
   const source = useSource();
-  const { clock, build } = useServices();
+  const { clock, cryptography, build } = useServices();
   return (
     <DeliverActions
       key={JSON.stringify({ ...request, entry: undefined })}
       printable
       make={(report) =>
-        preparePrintout(request, { source, clock, report, verifyAt: verifyAddress(build.viewerUrl) })
+        preparePrintout(request, {
+          source,
+          clock,
+          cryptography,
+          report,
+          verifyAt: verifyAddress(build.viewerUrl),
+        })
       }
       onPrinted={onDone}
     />

@@ -3,13 +3,18 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { toDataUrl } from '@/core/bytes';
 import { FIXED_COLORS, RADIUS } from '@/design';
+import { useServices } from '@/providers/services';
 
 import type { ThumbprintImage } from './useThumbprintCapture';
 
 export const PREVIEW_SIZE = { width: 150, height: 200 };
 
 export function ThumbprintPreview({ image }: { image: ThumbprintImage }) {
-  const source = useMemo(() => ({ uri: toDataUrl(image.type, image.bytes) }), [image]);
+  const { cryptography } = useServices();
+  const source = useMemo(
+    () => ({ uri: toDataUrl(cryptography, image.type, image.bytes) }),
+    [cryptography, image],
+  );
   return (
     <View accessible role="img" aria-label="Thumbprint preview" style={styles.paper}>
       <Image source={source} resizeMode="contain" style={StyleSheet.absoluteFill} />

@@ -5,7 +5,7 @@ import { configure } from '@testing-library/react-native';
 
 // What jest-expo's presets leave without a native side.
 
-jest.mock('react-native-quick-base64', () => ({}));
+jest.mock('react-native-quick-base64', () => jest.requireActual('base64-js'));
 jest.mock('react-native-quick-crypto', () => ({}));
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('expo-mlkit-ocr', () => ({ recognizeText: jest.fn() }));

@@ -1,13 +1,14 @@
 import { unzipSync, zipSync } from 'fflate';
 
 import { nodeCryptography } from '../../../../../dev/node/cryptography';
+import { systemClock } from '../../../../platform/clock';
 import { concatBytes, toUtf8 } from '../../../bytes';
 import { openVerified } from '../open-verified';
 import { writeArchive } from '../write-archive';
 
 export const checking = { cryptography: nodeCryptography, report() {} };
 
-export const exporting = { viewerUrl: 'https://sealbook.example', report() {} };
+export const exporting = { viewerUrl: 'https://sealbook.example', clock: systemClock, report() {} };
 
 export async function archiveOf(source) {
   const chunks = [];

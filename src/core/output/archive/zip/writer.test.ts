@@ -7,7 +7,10 @@ import { readerOf } from '../__tests__/archives';
 
 async function zipped(fill) {
   const chunks = [];
-  const zip = zipWriter(async (chunk) => void chunks.push(chunk));
+  const zip = zipWriter(
+    async (chunk) => void chunks.push(chunk),
+    async () => {},
+  );
   await fill(zip);
   await zip.end();
   return concatBytes(...chunks);

@@ -5,11 +5,13 @@ import type { OutgoingFile, WriteChunk } from '../../../ports/output';
 
 /** Each write crosses to native code, so small files go out together. */
 const WRITE_BYTES = 256 * 1024;
+/** A phone takes a few milliseconds over this much checksum. */
+const SLICE_BYTES = 64 * 1024;
 
 type Content = string | Uint8Array;
 
 /** Streams a ZIP, one file after another. Nothing is compressed: that takes minutes in a phone's JavaScript. */
-export function zipWriter(write: WriteChunk) {
+export function zipWriter(write: WriteChunk, breathe: () => Promise<void>) {
   let waiting: Uint8Array[] = [];
   let waitingBytes = 0;
   const zip = new Zip((error, chunk) => {
@@ -29,7 +31,12 @@ export function zipWriter(write: WriteChunk) {
     const file = new ZipPassThrough(path);
     zip.add(file);
     return async (piece: Content, last = false) => {
-      file.push(typeof piece === 'string' ? toUtf8(piece) : piece, last);
+      const bytes = typeof piece === 'string' ? toUtf8(piece) : piece;
+      for (let at = 0; at < bytes.length; at += SLICE_BYTES) {
+        await breathe();
+        file.push(bytes.subarray(at, at + SLICE_BYTES));
+      }
+      if (last) file.push(new Uint8Array(), true);
       if (waitingBytes >= WRITE_BYTES) await flush();
     };
   }

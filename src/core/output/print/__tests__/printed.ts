@@ -14,6 +14,7 @@ export async function printed({ journal, device }, request, report = () => {}) {
   const { parts } = await preparePrintout(request, {
     source: journal,
     clock: device.clock,
+    cryptography: device.cryptography,
     report,
     verifyAt,
   });
