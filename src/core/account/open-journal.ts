@@ -93,8 +93,7 @@ async function journalIn(
   const repair = {
     isDue: database.isDamaged,
     async run() {
-      await database.repair();
-      await store.changed('entries', 'items', 'drafts');
+      await database.repair().finally(() => store.changed('entries', 'items', 'drafts'));
     },
   };
   let lookedThrough = 0;
