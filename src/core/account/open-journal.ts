@@ -2,12 +2,14 @@ import { keepEarlierCommissions } from './earlier-commissions';
 import { toHex } from '../bytes';
 import { tokenizer } from '../formats/search/tokens';
 import { SETTING } from '../formats/wire/settings';
+import { IMPORT_PART, UNDONE_IMPORT } from '../model/earlier';
 import type { Journal, JournalTopic } from '../model/journal';
 import { imagesOf } from '../model/parts';
 import type { JournalEntry } from '../model/source';
 import { entryPageOf, mustRead } from '../model/unread';
 import type { Lifecycle } from '../ports/lifecycle';
 import type { NetworkState } from '../ports/network';
+import { removeUndoneParts } from '../rules/imports/undo';
 import type { Tables } from '../store/database/database';
 import { openDeviceValues } from '../store/device-values';
 import { draftsOf } from '../store/drafts';
@@ -87,6 +89,8 @@ async function journalIn(
   const settings = await openSettings(store);
   const items = itemSync(store, async (kinds) => {
     if (kinds.includes(SETTING)) await settings.reload();
+    if ([IMPORT_PART, UNDONE_IMPORT].some(({ name }) => kinds.includes(name)))
+      await removeUndoneParts(journal.items);
     await store.changed('items', 'drafts');
   });
   const device = await openDeviceValues(database);

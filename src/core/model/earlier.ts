@@ -60,6 +60,12 @@ export const IMPORT: ItemKind<Import> = {
 /** Hundreds of rows to an item, so that a large import syncs and restores quickly. One never changes. */
 export const IMPORT_PART: ItemKind<z.infer<typeof importPart>> = { name: 'import-part', schema: importPart };
 
+/** Parts may still be on their way when an import is undone. Any phone that comes to hold one removes it. */
+export const UNDONE_IMPORT: ItemKind<Pick<Import, 'id' | 'partIds'>> = {
+  name: 'undone-import',
+  schema: fileImport.pick({ id: true, partIds: true }),
+};
+
 export const PAPER_BOOK: ItemKind<PaperBook> = {
   name: 'paper-book',
   schema: paperBook,

@@ -1,4 +1,4 @@
-import { groupBy, sum } from '../../lists';
+import { groupBy, remembering, sum } from '../../lists';
 import { isWithin } from '../../model/days';
 import {
   IMPORT,
@@ -54,11 +54,19 @@ export async function importedFiles(items: ItemReader): Promise<ImportedFile[]> 
   );
 }
 
+const FIGURES = /^[\d\s/:.,$-]+([AP]M)?$/i;
+const PADDING = /\b(20(?=\d\d\b)|0+)|(?<=\.\d)0$/g;
+
+/** Excel rewrites each date, time and number of a file that it saves: 2025-03-07 as 3/7/25, and 15.50 as 15.5. */
+const withoutFormatting = (cell: string) =>
+  FIGURES.test(cell) ? cell.replace(PADDING, '').toUpperCase().match(/\d+|[AP]M/g)?.sort().join() : cell;
+
 /** Those that are not yet `seen`, which they then join. Two alike in one file are two acts. */
 export function unseenAmong(rows: ImportedRow[], seen: Set<string>): ImportedRow[] {
   const counts = new Map<string, number>();
-  return rows.filter(({ cells }) => {
-    const text = cells.filter(Boolean).sort().join('\n');
+  const plain = remembering(withoutFormatting);
+  return rows.filter(({ localDate, cells }) => {
+    const text = [localDate, ...cells.map(plain).filter(Boolean).sort()].join('\n');
     counts.set(text, (counts.get(text) ?? 0) + 1);
     const key = `${counts.get(text)} ${text}`;
     return !seen.has(key) && seen.add(key);
@@ -78,7 +86,7 @@ export async function importedRows(items: ItemReader): Promise<EarlierRow[]> {
     });
     const byDay = groupBy(all, ({ row }) => row.localDate);
     const days = [...byDay.keys()].sort().reverse();
-    remembered.merged = { of, rows: days.flatMap((day) => byDay.get(day) ?? []) };
+    remembered.merged = { of, rows: days.flatMap((day) => byDay.get(day)?.reverse() ?? []) };
   }
   return remembered.merged.rows;
 }

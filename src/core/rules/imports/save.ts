@@ -1,5 +1,6 @@
 import { importedFiles, unseenAmong } from './earlier';
 import type { EarlierJournal } from './read';
+import { removeImport } from './undo';
 import { distinct } from '../../lists';
 import { IMPORT, IMPORT_PART, type Import, type ImportedRow } from '../../model/earlier';
 import type { ItemReader, Items } from '../../model/items';
@@ -40,19 +41,6 @@ function inParts(rows: ImportedRow[]): ImportedRow[][] {
   return parts;
 }
 
-// An import is saved before its parts and removed after them, so that a crash strands no rows out of sight.
-
-async function removeAll(items: Items, imports: Pick<Import, 'id' | 'partIds'>[]): Promise<void> {
-  await items.remove(
-    IMPORT_PART,
-    imports.flatMap(({ partIds }) => partIds),
-  );
-  await items.remove(
-    IMPORT,
-    imports.map(({ id }) => id),
-  );
-}
-
 interface Importing {
   items: Items;
   today: string;
@@ -82,15 +70,7 @@ export async function saveImport(
       report({ step: 'Saving the rows', done: at + 1, total: parts.length });
     }
   } catch (error) {
-    await removeAll(items, [file]);
+    await removeImport(items, file);
     throw error;
   }
-}
-
-export async function undoImport(items: Items, fingerprint: string): Promise<void> {
-  const { items: imports } = await items.list(IMPORT);
-  await removeAll(
-    items,
-    imports.filter((file) => file.fingerprint === fingerprint),
-  );
 }

@@ -50,7 +50,7 @@ export async function searchEarlier(
 
   function searchableOf(row: ImportedRow): Searchable {
     const tags = [
-      tagOf('entry', row.localDate),
+      ...datesOf(row).map((date) => tagOf('entry', date)),
       tagOf('act', actTypeOf(row.act) ?? ''),
       ...idNumberTerms(row.idNumber),
     ];

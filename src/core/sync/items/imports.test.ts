@@ -5,8 +5,9 @@ import { IMPORT_PART, PAPER_BOOK } from '../../model/earlier';
 import { importedRowsCsv, paperBooksCsv } from '../../output/earlier-csv';
 import { earlierIn, importedFiles } from '../../rules/imports/earlier';
 import { readEarlierJournal } from '../../rules/imports/read';
-import { countNew, saveImport, undoImport } from '../../rules/imports/save';
+import { countNew, saveImport } from '../../rules/imports/save';
 import { searchEarlier } from '../../rules/imports/search';
+import { undoImport } from '../../rules/imports/undo';
 import { openOffice } from '../__tests__/office';
 
 const { newPhone } = openOffice(startScratchServer);
@@ -61,6 +62,36 @@ test('the same file from two phones is one import, and is undone as one', async 
   expect(await countNew(car.journal.items, file)).toBe(3);
 });
 
+test('undoing an import that is still arriving leaves none of its rows on any device', async () => {
+  const office = await newPhone();
+  const car = await newPhone(office);
+  const file = await fileOf(SPRING);
+  const { items } = office.journal;
+  const slowly = {
+    async save(kind, value) {
+      if (kind === IMPORT_PART) for (const phone of [office, car]) await phone.sync();
+      await items.save(kind, value);
+    },
+  };
+  await save({ journal: { items: slowly } }, file);
+  expect(await importedFiles(car.journal.items)).toMatchObject([{ rowCount: 3, rowsHere: 0 }]);
+
+  await undoImport(car.journal.items, file.fingerprint);
+  for (const phone of [office, car, car, office]) await phone.sync();
+  for (const source of [office.journal, car.journal, await car.viewer()])
+    expect((await source.items.list(IMPORT_PART)).items).toEqual([]);
+});
+
+test('a file that was mended in Excel, which rewrites its dates and figures, adds only the mended row', async () => {
+  const phone = await newPhone();
+  const lines = (date, id, fee) => [`${date},Kim Lee,Ack,Will,${id},${fee},`];
+  await save(phone, await fileOf(lines('2025-03-07 09:05:00', '0042', '15.50')));
+  const mended = [...lines('3/7/2025 9:05', '42', '15.5'), '3/9/2025,Al Ray,Ack,Will,,15,'];
+  expect(await countNew(phone.journal.items, await fileOf(mended))).toBe(1);
+  for (const other of [lines('7/3/2025 9:05', '42', '15.5'), lines('3/7/2025 9:50', '42', '15.5')])
+    expect(await countNew(phone.journal.items, await fileOf(other))).toBe(1);
+});
+
 test('a later export adds only its new rows, and keeps the shared ones when the first is undone', async () => {
   const phone = await newPhone();
   const [first, later] = [await fileOf(SPRING), await fileOf([...SPRING, '6/1/25,Kim Lee,Ack,Will,,15,'])];
@@ -70,6 +101,12 @@ test('a later export adds only its new rows, and keeps the shared ones when the 
   expect(await found(phone.journal)).toHaveLength(4);
   await undoImport(phone.journal.items, first.fingerprint);
   expect(await found(phone.journal)).toHaveLength(4);
+});
+
+test('the export keeps the order of a day’s rows', async () => {
+  const phone = await newPhone();
+  await save(phone, await fileOf(['3/8/25,Cy Cole', '3/7/25,Al Ames', '3/7/25,Bo Bell']));
+  expect(await importedRowsCsv(phone.journal.items)).toMatch(/Ames.*Bell.*Cole/s);
 });
 
 test('a canceled import leaves nothing; one that is cut off says so, and importing again completes it', async () => {
@@ -114,6 +151,7 @@ test('a period names its paper books and imported rows, an evening in UTC on bot
   };
   const days = ['2021-06-30', '2021-07-01', '2025-05-02', '2025-05-03', '2027-01-01'];
   expect(await Promise.all(days.map(on))).toEqual([['Book 1', 0], [0], [1], [1], ['Jail book', 0]]);
+  expect(await found(phone.journal, { text: 'May 2, 2025' })).toEqual(['Lee']);
   expect(await importedRowsCsv(items)).toContain(
     `2025-03-07,O’Brien,old.csv,2,3/7/25,José O’Brien,Ack,Grant Deed,4567,15,"'=parrot"`,
   );

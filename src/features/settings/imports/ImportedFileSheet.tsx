@@ -1,7 +1,7 @@
 import { useSubmission } from '@/components/fields/useSubmission';
 import { formatCount, formatDate, formatNumber } from '@/core/model/display';
 import type { ImportedFile } from '@/core/rules/imports/earlier';
-import { undoImport } from '@/core/rules/imports/save';
+import { undoImport } from '@/core/rules/imports/undo';
 import { formatDateRange } from '@/core/rules/typing/date-range';
 import { Banner, Button, ListGroup, Sheet, useConfirm, useToast, ValueRow } from '@/design';
 import { useJournal } from '@/providers/journal';
