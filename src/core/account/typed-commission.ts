@@ -19,13 +19,13 @@ export const toTypedCommission = (commission: Partial<EnteredCommission> = {}): 
   startsOn: commission.startsOn && toTypedDate(commission.startsOn),
 });
 
-/** It starts today, or where the last one left off if that has run out. */
+/** It starts where the last one ends. One that comes more than a year early replaces it today. */
 export function toTypedRenewal(
   { commissionExpiry, ...last }: EnteredCommission,
   today: string,
 ): TypedCommission {
-  const hasRunOut = commissionExpiry && commissionExpiry < today;
-  const startsOn = hasRunOut ? dueDate({ count: 1, unit: 'day' }, commissionExpiry) : today;
+  const follows = commissionExpiry && commissionExpiry < dueDate({ count: 365, unit: 'day' }, today);
+  const startsOn = follows ? dueDate({ count: 1, unit: 'day' }, commissionExpiry) : today;
   return toTypedCommission({ ...last, startsOn });
 }
 

@@ -100,5 +100,8 @@ export function commissionIn<One extends ListedCommission>(
   day = '9999',
 ): One | undefined {
   const terms = commissions.filter((one) => (state ? one.state === state : one.leads));
-  return terms.findLast(({ startsOn = '' }) => startsOn <= day) ?? terms[0];
+  // Closing a renewal that has not begun ends the running term too.
+  return (
+    terms.findLast(({ startsOn = '', closed }) => startsOn <= day || (closed && closed.on <= day)) ?? terms[0]
+  );
 }

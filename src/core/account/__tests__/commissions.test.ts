@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { SAMPLE_COMMISSION } from '../../../../dev/samples/entries';
 import { startMemoryServer } from '../../../../dev/server/memory/start';
 import { commissionIn, detailsOf } from '../../model/commissions';
-import { printed } from '../../output/print/__tests__/printed';
+import { copyRequest, printed } from '../../output/print/__tests__/printed';
 import { closingStatement } from '../../output/print/closing-statement';
 import { booksFrom } from '../../rules/business/books';
 import { commissionChoices } from '../../rules/commission';
@@ -24,6 +24,7 @@ import {
   saveTemplate,
 } from '../commissions';
 import { keepEarlierCommissions } from '../earlier-commissions';
+import { toTypedRenewal } from '../typed-commission';
 
 const { newPhone } = openOffice(startMemoryServer);
 
@@ -253,4 +254,46 @@ test('a printout names the commissions in it and explains what it skips, as does
   expect(parts[0]).toMatch(
     /2 entries.*No\. 2 of.*No\. 5 of.*another state.*Not synced yet.*county clerk by Feb 4, 2027/s,
   );
+});
+
+test('only a notary in office certifies as one, with a seal', async () => {
+  const phone = await newPhone();
+  const entry = await phone.notarize('Adams');
+  const certification = async () =>
+    (await printed(phone, copyRequest(entry, [1]))).text.split('Certification')[1];
+  expect(await certification()).toMatch(
+    /\. Notary Public, California.*Signature of notary public.*Official seal/,
+  );
+
+  const [{ id }] = heldBy(phone);
+  await correctCommission(phone.journal, id, { ...CALIFORNIA, commissionExpiry: '2020-01-01' }, CALIFORNIA);
+  expect(await certification()).toMatch(/Former Notary Public, California.*Ended Jan 1, 2020/);
+  expect(await certification()).not.toMatch(/of notary public|seal/);
+
+  const moved = await newPhone();
+  const before = await moved.notarize('Adams');
+  await asRelease1(moved, TEXAS);
+  await keepEarlierCommissions(moved.journal);
+  const { text } = await printed(moved, copyRequest(before, [1]));
+  expect(text).toContain('Recorded as Notary Public, California');
+  expect(text).not.toContain('Official seal');
+});
+
+test('closing before a renewal has begun closes the running term too', async () => {
+  const phone = await newPhone();
+  await addCommission(phone.journal, { ...RENEWAL, startsOn: '2027-02-01' });
+  await closeCommission(phone.journal, commissionIn(heldBy(phone), 'CA').id, MOVED);
+  expect(commissionIn(heldBy(phone), 'CA', '2027-01-20').closed).toEqual(MOVED);
+  expect(commissionIn(heldBy(phone), 'CA', '2027-01-04')).toMatchObject(CALIFORNIA);
+});
+
+test('a renewal starts where the running term ends, unless that is far off', () => {
+  const startAfter = (commissionExpiry) =>
+    toTypedRenewal({ ...CALIFORNIA, commissionExpiry }, '2027-01-07').startsOn;
+  expect(['2026-12-01', '2027-02-28', '2030-01-01', undefined].map(startAfter)).toEqual([
+    'Dec 2, 2026',
+    'Mar 1, 2027',
+    'Jan 7, 2027',
+    'Jan 7, 2027',
+  ]);
 });

@@ -16,14 +16,19 @@ export const commissionDetails = (commission: Commission): string =>
 export const commissionLine = (commission: Commission): string =>
   `${commission.fullName} · ${commissionDetails(commission)}`;
 
-/** Who signs today for what was recorded under this commission: the holder of that state's present one, or its last. */
+/**
+ * Who signs today for what was recorded under this commission: the holder of that state's present one, or its last.
+ * Only one who is `inOffice` there may sign as a notary, or use a seal.
+ */
 export function certifierFor(recorded: Commission, held: ListedCommission[], today: string) {
   const present = commissionIn(held, recorded.state, today);
-  const details = commissionDetails(
-    present?.closed ? { ...present, commissionExpiry: undefined } : (present ?? recorded),
-  );
-  return {
-    fullName: (present ?? recorded).fullName,
-    details: present?.closed ? `Former ${details} · Ended ${formatDate(present.closed.on)}` : details,
-  };
+  const { fullName, commissionExpiry = today } = present ?? recorded;
+  const endedOn = present?.closed?.on ?? (commissionExpiry < today ? commissionExpiry : undefined);
+  if (endedOn) {
+    const details = commissionDetails({ ...(present ?? recorded), commissionExpiry: undefined });
+    return { fullName, inOffice: false, details: `Former ${details} · Ended ${formatDate(endedOn)}` };
+  }
+  return present && !present.fromEntries
+    ? { fullName, inOffice: true, details: commissionDetails(present) }
+    : { fullName, inOffice: false, details: `Recorded as ${commissionDetails(recorded)}` };
 }

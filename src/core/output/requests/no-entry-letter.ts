@@ -64,8 +64,8 @@ export async function noEntryLetter(
       ['Dates', periodOf(asked) ?? 'Any'],
     ])}
     <footer>
-      <p class="sign">Signature of notary public</p>
-      <p class="seal">Official seal</p>
+      <p class="sign">Signature${notary.inOffice && ' of notary public'}</p>
+      ${notary.inOffice && html`<p class="seal">Official seal</p>`}
     </footer>`;
   return singlePage({ title: `Letter from a notary ${today(clock)}`, css: CSS, body });
 }

@@ -11,13 +11,19 @@ import type { CopyRequest } from '../../rules/requests/request';
 import { formatDateRange } from '../../rules/typing/date-range';
 
 const MATCHES_LISTED = 10;
-const SUFFIX = /\b(jr|sr|ii|iii|iv|esq|et al)\b\.?/gi;
+const NO_NAME =
+  /^(\p{Lu}|[js]r|ii|iii|iv|esq|et|al|mrs?|ms|dr|the|of|estate|family|living|revocable|trust(ee)?|deceased)\.?$/iu;
 
-/** By surname alone, since a request seldom spells a name as the ID did. */
+/**
+ * The likeliest first. A request seldom gives a name as the ID did, so any word after the first may be the surname.
+ * It seldom gives a title as the notary did, so with no name every entry of the period is a candidate.
+ */
 export function searchesFor({ signer = '', document, from, to }: CopyRequest): EntryFilter[] {
-  const parties = signer.replace(SUFFIX, '').split(/[,;&/()]| and /i);
-  const surnames = distinct(phrases(...parties.map((name) => name.trim().split(' ').at(-1))));
-  return (surnames.length > 0 ? surnames : [document]).map((text) => ({ text, from, to }));
+  const surnames = signer.split(/[,;&/()]| and /i).flatMap((party) => {
+    const words = party.split(/[\s–-]+/).filter((word) => word && !NO_NAME.test(word));
+    return words.slice(words.length > 1 ? 1 : 0).reverse();
+  });
+  return distinct(surnames.length > 0 ? surnames : [document, undefined]).map((text) => ({ text, from, to }));
 }
 
 /** Why nobody can say yet that the journal holds no such entry. */

@@ -42,6 +42,19 @@ test('the letter waits until the notary has looked at each entry under that surn
   expect(await letter(phone, asking(), ['Entry 3: Chen'])).toContain('found no entry');
 });
 
+test.each([
+  { signer: 'Maria Garcia Lopez' },
+  { signer: 'Maria Garcia-Lopez' },
+  { signer: 'Maria Garcia Living Trust' },
+  { signer: 'Garcia Maria' },
+  { signer: undefined, document: 'POA' },
+])('the letter waits for an entry that the request words otherwise: %j', async (sought) => {
+  const phone = await newPhone();
+  const signers = [{ firstName: 'Maria', middleName: undefined, lastName: 'Garcia' }];
+  await phone.record({ at: '2026-03-10T12:00:00', signers, documents: ['Power of Attorney'] });
+  await expect(letter(phone, asking(sought))).rejects.toThrow('Entry 1: ');
+});
+
 test('the letter warns of a paper book, an imported row or a signed draft', async () => {
   const phone = await newPhone();
   const { items, drafts } = phone.journal;

@@ -59,7 +59,14 @@ const PADDING = /\b(20(?=\d\d\b)|0+)|(?<=\.\d)0$/g;
 
 /** Excel rewrites each date, time and number of a file that it saves: 2025-03-07 as 3/7/25, and 15.50 as 15.5. */
 const withoutFormatting = (cell: string) =>
-  FIGURES.test(cell) ? cell.replace(PADDING, '').toUpperCase().match(/\d+|[AP]M/g)?.sort().join() : cell;
+  FIGURES.test(cell)
+    ? cell
+        .replace(PADDING, '')
+        .toUpperCase()
+        .match(/\d+|[AP]M/g)
+        ?.sort()
+        .join()
+    : cell;
 
 /** Those that are not yet `seen`, which they then join. Two alike in one file are two acts. */
 export function unseenAmong(rows: ImportedRow[], seen: Set<string>): ImportedRow[] {

@@ -32,6 +32,7 @@ export function certifiedPages(copy: Copy, held: ListedCommission[], today: stri
   const certifiers = copy.entries.map(({ commission }) => certifierFor(commission, held, today));
   const name = listInWords(distinct(certifiers.map(({ fullName }) => fullName)), 'or');
   const commissions = distinct(certifiers.map(({ details }) => details));
+  const inOffice = certifiers.some((certifier) => certifier.inOffice);
   const claims = claimsOf(copy);
   const lines = [`I, ${name}, ${claims}`, ...commissions].map(
     (text) => lineStarts(text, SIZE.textEms, false).length,
@@ -50,12 +51,12 @@ export function certifiedPages(copy: Copy, held: ListedCommission[], today: stri
       <p>I, <bdi>${name}</bdi>, ${claims}</p>
       ${commissions.map((details) => html`<p class="quiet">${details}</p>`)}
       <div class="blanks">
-        <p>Signature of notary public</p>
+        <p>Signature${inOffice && ' of notary public'}</p>
         <p>Date</p>
         <p>County</p>
       </div>
     </div>
-    <p class="seal">Official seal</p>
+    ${inOffice && html`<p class="seal">Official seal</p>`}
   </div>`;
   return { pages, ending };
 }

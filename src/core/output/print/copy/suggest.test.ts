@@ -60,6 +60,7 @@ test.each([
     'Ann signed 2 pages in Davis at 10:45 AM, and paid $150.00.',
   ],
   ['last four of his ss 6789', 'last four of his ss [withheld]'],
+  ['Mr. Page and Mrs. Banks met Ms. Abara.', 'Mr. [withheld] and Mrs. [withheld] met Ms. Abara.'],
   ['She will return with Will.', 'She will return with [withheld].'],
   ['Will', '[withheld]'],
 ])('the note “%s” is copied as “%s”', (note, printed) => {

@@ -24,6 +24,7 @@ const EVERYDAY = new Set(
 );
 
 const ALSO_SURNAMES = /^(banks?|powers?|small|parent|marriage|lease|sales?|sellers?|self|homes?)$/;
+const BEFORE_A_SURNAME = /^(mrs?|ms|miss|dr)$/i;
 const WILL_AS_A_WORD = /^(i|he|she|we|they|it|who|signer|her|his|their|the|a|free) will$/;
 
 const PIECE = new RegExp(`[${IDEOGRAPHS}]|((?![${IDEOGRAPHS}])[\\p{L}\\p{M}\\p{N}])+`, 'gu');
@@ -100,7 +101,9 @@ export function suggesting(hidden: Person[], shown: Person[], secrets: string[] 
       const followsAName = before?.withheld && (before.after === ' ' || before.text.length === 1);
       if (followsAName && (isInTheCopy(piece) || /^\p{Lu}$/u.test(written) || ALSO_SURNAMES.test(piece)))
         return true;
-      if (isInTheCopy(piece) || kind === 'common') return false;
+      if (isInTheCopy(piece)) return false;
+      if (BEFORE_A_SURNAME.test(before?.text ?? '')) return true;
+      if (kind === 'common') return false;
       return typed !== 'prose' || standsOut(piece, word);
     }
 
