@@ -5,9 +5,10 @@ import { strFromU8, unzipSync } from 'fflate';
 import { ownRecords } from './own-records';
 import { nodeDevice } from '../../../dev/node/devices';
 import { journalOn } from '../../../dev/node/journal';
+import { IMPORT } from '../model/earlier';
 import { REQUEST } from '../rules/requests/request';
 
-test('the private records hold the request log, and no file for what the notary does not have', async () => {
+test('the private records hold the request log, no empty file, and a warning if they are not whole', async () => {
   const device = nodeDevice({});
   const journal = await journalOn(device);
   await journal.items.save(REQUEST, {
@@ -19,7 +20,17 @@ test('the private records hold the request log, and no file for what the notary 
     answers: [],
   });
   const chunks = [];
-  await ownRecords(journal, '2027-01-08').produce(async (chunk) => void chunks.push(chunk));
+  const file = ownRecords(journal, device.clock);
+  await file.produce(async (chunk) => void chunks.push(chunk));
+  expect(file.remark()).toEqual({ message: 'It holds 2 spreadsheets.', warns: false });
+
+  const day = '2025-03-07';
+  await journal.items.save(IMPORT, {
+    ...{ id: randomUUID(), fileName: 'cut-off.csv', fingerprint: 'a'.repeat(64), headings: [], leftOut: [] },
+    ...{ importedOn: day, from: day, to: day, rowCount: 1, partIds: [randomUUID()] },
+  });
+  await file.produce(async () => {});
+  expect(file.remark()).toEqual({ message: expect.stringContaining('left out'), warns: true });
   await journal.close().finally(device.discard);
 
   const files = unzipSync(Buffer.concat(chunks));

@@ -1,4 +1,4 @@
-import { savedByNewerApp, type ItemReader } from '../../model/items';
+import type { ItemReader } from '../../model/items';
 import { REQUEST, REQUEST_KINDS, type Answer, type CopyRequest } from '../../rules/requests/request';
 import { dueOn } from '../../rules/requests/terms';
 import { csvHeader, csvLines, type CsvRow } from '../csv';
@@ -22,13 +22,13 @@ const COLUMNS: Record<string, (asked: CopyRequest, given?: Answer) => CsvRow[num
   Pages: (_, given) => given?.copy?.pages,
   'Details added': (_, given) => given?.copy?.added.join('; '),
   Withheld: (_, given) => given?.copy?.withheld,
+  'What it said': (_, given) => given?.wording?.join('\n'),
   Notes: (asked) => asked.notes,
 };
 
 /** A row for each thing that was given, and one for each request that got nothing. Nothing if nobody has asked. */
 export async function requestLogCsv(items: ItemReader): Promise<string | undefined> {
-  const { items: requests, unread } = await items.list(REQUEST);
-  if (unread > 0) throw savedByNewerApp();
+  const { items: requests } = await items.list(REQUEST);
   if (requests.length === 0) return undefined;
   const rows = requests
     .sort((one, other) => one.receivedOn.localeCompare(other.receivedOn))

@@ -130,5 +130,5 @@ test('the log holds only what the notary said was given, and keeps two phones’
     { 'What was given': 'Book 2', Given: '2026-04-03' },
   ]);
   expect((await items.list(REQUEST, OPEN_REQUESTS)).items).toEqual([]);
-  expect(JSON.stringify(await items.find(REQUEST, request.id))).toContain('Power of Attorney for [withheld]');
+  expect(await requestLogCsv(items)).toContain('Power of Attorney for [withheld]');
 });

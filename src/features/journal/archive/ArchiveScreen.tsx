@@ -93,7 +93,7 @@ export function ArchiveScreen({ unlock, onBack }: ArchiveScreenProps) {
         <DeliverSheet
           title="Your private records"
           message="One ZIP of spreadsheets: clients, jobs, payments, trips, expenses, earlier journals and requests. It is not encrypted, and is not for whoever gets your journal."
-          make={() => mustUnlock().then(() => ownRecords(journal ?? booksFrom(source, items), today(clock)))}
+          make={() => mustUnlock().then(() => ownRecords(journal ?? booksFrom(source, items), clock))}
           onClose={() => setSavingOwn(false)}
         />
       )}
