@@ -189,7 +189,7 @@ test('a screen reader hears why Submit is refused, each time', async () => {
   for (let time = 0; time < 2; time++) {
     spoken();
     await tap('Submit');
-    expect(spoken()).toContainEqual(expect.stringMatching(/signer/));
+    await waitFor(() => expect(spoken()).toContainEqual(expect.stringMatching(/signer/)));
   }
 });
 
