@@ -3,6 +3,7 @@ import { toHex } from '../bytes';
 import { tokenizer } from '../formats/search/tokens';
 import { SETTING } from '../formats/wire/settings';
 import { IMPORT_PART, UNDONE_IMPORT } from '../model/earlier';
+import { chosenIn, type FacetChoice } from '../model/filters';
 import type { Journal, JournalTopic } from '../model/journal';
 import { imagesOf } from '../model/parts';
 import type { JournalEntry } from '../model/source';
@@ -109,9 +110,13 @@ async function journalIn(
   const sync = createSync(store, { items, repair, afterReading, status, network, lifecycle });
   database.onDamage(() => void sync.now());
   // Closing the journal or a full phone cuts it off, and the next launch goes on.
-  rereadRecords(store)
-    .then(() => keepEarlierCommissions(journal))
-    .catch(() => {});
+  let reread = rereadRecords(store);
+  reread.then(() => keepEarlierCommissions(journal)).catch(() => {});
+
+  /** Until then, a printout or a closing statement would take some of a commission's entries for all of them. */
+  async function rereadFor(filter: FacetChoice) {
+    if (chosenIn(filter).length > 0) await (reread = reread.catch(() => rereadRecords(store)));
+  }
 
   const changeSettings: Journal['changeSettings'] = (change) => settings.change(change).then(sync.soon);
   const waiting = () => waitingProgress(status.getState());
@@ -161,15 +166,18 @@ async function journalIn(
     },
 
     async summaries(filter, page) {
+      await rereadFor(filter);
       const { items, next } = await database.read((tables) => listEntries(tables, filter, page));
       return { items: items.map(summaryOf), next };
     },
 
-    entries: (filter, page) =>
-      database.read(async (tables) => {
+    async entries(filter, page) {
+      await rereadFor(filter);
+      return database.read(async (tables) => {
         const { items, next } = await listEntries(tables, filter, page);
         return entryPageOf(await whole(tables, items), next);
-      }),
+      });
+    },
 
     entry: (id) =>
       database.read(async (tables) => {

@@ -20,7 +20,8 @@ jest.mock('../../formats/encryption/envelope', () => ({
 }));
 jest.mock('./derived', () => {
   const { READING_VERSION, UNCOUNTED, derivedFrom } = jest.requireActual('./derived');
-  const wider = (rows, { seq }) => ({ ...rows, words: `${rows.words} zz${seq}x`, localDate: '1999-01-01' });
+  const tag = jest.requireActual('../../formats/search/words').tagOf('commission', 'NV');
+  const wider = (rows, { seq }) => ({ ...rows, words: `${rows.words} zz${seq}x ${tag}`, localDate: '1999-01-01' });
   return {
     UNCOUNTED,
     derivedFrom: (entry) => (mockApp.isUpdated ? wider(derivedFrom(entry), entry) : derivedFrom(entry)),
@@ -93,7 +94,7 @@ test('a new reading reaches indexed entries and their totals, though the app is 
   await new Promise((resolve) => phone.journal.onChange(resolve));
   expect(await found(phone, { text: 'zz7x' })).toEqual([]);
   await phone.relaunch();
-  await inTheBackground();
+  expect(await found(phone, { commission: 'NV' })).toHaveLength(520);
 
   expect([await found(phone, { text: 'zz7x' }), await found(phone, { text: 'zz520x' })]).toEqual([
     [7],
