@@ -12,13 +12,13 @@ const WARNING_DAYS = 60;
 export const stateName = ({ state }: { state: string }): string => rulesOf(state)?.name ?? state;
 
 /** What tells a commission from the others in its state. */
-export const termInWords = ({ commissionNo, commissionExpiry }: Commission): string =>
+export const termInWords = ({ commissionNo, commissionExpiry }: Commission, between = ' · '): string =>
   [
     commissionNo && `No. ${commissionNo}`,
     commissionExpiry ? `Through ${formatDate(commissionExpiry)}` : 'No expiration date',
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join(between);
 
 /** What a journal can be narrowed to: a state, by its code, or one of its terms. Empty with one commission. */
 export function commissionChoices(commissions: KeptCommission[]): Record<string, string> {

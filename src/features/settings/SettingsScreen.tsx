@@ -51,7 +51,7 @@ export function SettingsScreen() {
             aria-label={`Profile and commission, ${commission.fullName}`}
             leading={<Avatar name={commission.fullName} />}
             label={commission.fullName}
-            detail={[...current.map(describeCommission), email].join('\n')}
+            detail={`${current.map(current.length > 1 ? stateName : describeCommission).join(' · ')}\n${email}`}
             onPress={open('/settings/profile')}
           />
         </ListGroup>

@@ -252,7 +252,7 @@ test('a printout names the commissions in it and explains what it skips, as does
     'https://sealbook.example/verify',
   );
   expect(parts[0]).toMatch(
-    /2 entries.*No\. 2 of.*No\. 5 of.*another state.*Not synced yet.*county clerk by Feb 4, 2027/s,
+    /2 entries.*No\. 2 of.*No\. 5 of.*other commissions.*Not synced yet.*county clerk by Feb 4, 2027/s,
   );
 });
 
@@ -296,4 +296,15 @@ test('a renewal starts where the running term ends, unless that is far off', () 
     'Jan 7, 2027',
     'Jan 7, 2027',
   ]);
+});
+
+test('a closing statement leaves out the term of a notary who has since come back', async () => {
+  const phone = await newPhone();
+  await notarizeIn(phone, 'CA', 'Adams');
+  await closeCommission(phone.journal, heldBy(phone)[0].id, MOVED);
+  await addCommission(phone.journal, RENEWAL);
+  await notarizeIn(phone, 'CA', 'Baker');
+  const { parts } = await closingStatement(phone.journal, heldBy(phone)[0], '');
+  expect(parts[0]).toContain('1 entry');
+  expect(parts[0]).not.toMatch(/7777777|No\. 2 of/);
 });

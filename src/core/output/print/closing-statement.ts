@@ -3,7 +3,7 @@ import { singlePage } from './letter';
 import { hasUnreadEntries } from './title-page';
 import { ExplainedError } from '../../errors';
 import { distinct } from '../../lists';
-import { CLOSING_REASONS, statesOf, type KeptCommission } from '../../model/commissions';
+import { CLOSING_REASONS, type KeptCommission } from '../../model/commissions';
 import { formatCount, formatDate, formatHex } from '../../model/display';
 import type { EntrySummary, JournalSource } from '../../model/source';
 import type { Printout } from '../../ports/output';
@@ -23,27 +23,20 @@ const CSS = `
   .blanks { display: grid; grid-template-columns: 2fr 1fr; gap: 20pt; margin-top: 48pt; font-size: 8.5pt; }
   .blanks p { border-top: 0.5pt solid #1c2a5e; }`;
 
-async function entriesIn(source: JournalSource, state: string) {
-  const found: { first?: EntrySummary; last?: EntrySummary; count: number; unsynced: number } = {
-    count: 0,
-    unsynced: 0,
-  };
-  let after: string | undefined;
-  do {
-    const { items, next } = await source.summaries(
-      { commission: state },
-      { order: 'oldest', limit: SUMMARIES_AT_A_TIME, after },
-    );
-    found.first ??= items[0];
-    found.last = items.at(-1) ?? found.last;
-    found.count += items.length;
-    found.unsynced += items.filter(({ syncState }) => syncState !== 'synced').length;
-    after = next;
-  } while (after);
-  return found;
+async function entriesUnder(source: JournalSource, commissions: string[]) {
+  const found: Pick<EntrySummary, 'seq' | 'localDate' | 'syncState'>[] = [];
+  for (const commission of commissions) {
+    let after: string | undefined;
+    do {
+      const page = await source.summaries({ commission }, { order: 'oldest', limit: SUMMARIES_AT_A_TIME, after });
+      for (const { seq, localDate, syncState } of page.items) found.push({ seq, localDate, syncState });
+      after = page.next;
+    } while (after);
+  }
+  return found.sort((one, other) => one.seq - other.seq);
 }
 
-/** One page for the notary to sign. It covers all their terms in the state, since those are handed over together. */
+/** One page for the notary to sign. It covers their earlier terms in the state too, since those are handed over together. */
 export async function closingStatement(
   source: JournalSource,
   commission: KeptCommission,
@@ -57,11 +50,16 @@ export async function closingStatement(
     );
 
   const all = await source.commissions();
-  const terms = distinct(all.filter((one) => one.state === state).map(termInWords));
-  const { first, last, count, unsynced } = await entriesIn(source, state);
+  const inState = all.filter((one) => one.state === state);
+  const served = inState.slice(0, inState.findIndex(({ id }) => id === commission.id) + 1);
+  const hasReturned = served.length < inState.length;
+  const terms = distinct(served.map((one) => termInWords(one)));
+  const entries = await entriesUnder(source, hasReturned ? served.map(({ id }) => id) : [state]);
+  const [first, last] = [entries[0], entries.at(-1)];
+  const unsynced = entries.filter(({ syncState }) => syncState !== 'synced').length;
   const receipt = await source.receipt();
-  const numbered = (entry?: EntrySummary) => entry && `No. ${entry.seq} of ${formatDate(entry.localDate)}`;
-  const skips = statesOf(all).length > 1 && last && last.seq > count;
+  const numbered = (entry: typeof first) => entry && `No. ${entry.seq} of ${formatDate(entry.localDate)}`;
+  const skips = last && last.seq > entries.length;
   const blanks = (label: string) =>
     html`<div class="blanks">
       <p>${label}</p>
@@ -73,10 +71,10 @@ export async function closingStatement(
       [terms.length > 1 ? 'Commissions' : 'Commission', terms.map((term) => html`<p>${term}</p>`)],
       ['Last day in office', formatDate(closed.on)],
       ['Reason', CLOSING_REASONS[closed.reason]],
-      ['Contents', formatCount(count, 'entry', 'entries')],
+      ['Contents', formatCount(entries.length, 'entry', 'entries')],
       ['First entry', numbered(first)],
       ['Last entry', numbered(last)],
-      ['Skipped numbers', skips && 'They belong to entries under the notary’s commission in another state.'],
+      ['Skipped numbers', skips && 'They belong to entries under the notary’s other commissions.'],
       [
         'Not synced yet',
         unsynced > 0 && `${formatCount(unsynced, 'entry', 'entries')}, not fully covered by the receipt`,
@@ -87,7 +85,8 @@ export async function closingStatement(
     ])}
     <p>
       My commission as a notary public of ${stateName(commission)} ended on ${formatDate(closed.on)}. The
-      entries counted above are all that I recorded in this electronic journal as a notary of that state, and
+      entries counted above are all that I recorded in this electronic journal under
+      ${terms.length > 1 ? 'those commissions' : 'that commission'}, and
       I have closed it. They do not include any paper book or other journal that I kept.
     </p>
     ${blanks('Signature')} ${dutiesOf(state).leaving?.deliver && blanks('Received by (name and office)')}`;

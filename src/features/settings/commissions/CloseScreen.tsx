@@ -7,7 +7,7 @@ import { Form } from '@/components/fields/Form';
 import { useSubmission } from '@/components/fields/useSubmission';
 import { closeCommission } from '@/core/account/commissions';
 import { CLOSING_REASONS, type Closing } from '@/core/model/commissions';
-import { formatCount } from '@/core/model/display';
+import { formatCount, formatDate } from '@/core/model/display';
 import { leavingDuty, parseLastDay } from '@/core/rules/closing';
 import { stateName } from '@/core/rules/commission';
 import { commissionOfDraft } from '@/core/rules/draft/commission';
@@ -44,6 +44,11 @@ function CloseForm({ commission }: AboutCommission) {
   const signed = drafts.filter(
     (draft) => isSigned(draft) && commissionOfDraft(held, draft)?.state === state,
   ).length;
+  const { data: newest } = useQuery({
+    queryKey: ['entries', 'newest', state],
+    queryFn: () => journal.summaries({ commission: state }, { order: 'newest', limit: 1 }),
+    select: ({ items }) => items[0],
+  });
   const submission = useSubmission(async () => {
     setTried(true);
     if (on && reason) await closeCommission(journal, id, { on, reason });
@@ -87,6 +92,12 @@ function CloseForm({ commission }: AboutCommission) {
             onChangeText={setTyped}
           />
         </ListGroup>
+        {on && newest && newest.localDate > on && (
+          <Banner
+            tone="warning"
+            message={`Check this day. Entry ${newest.seq} is dated later, ${formatDate(newest.localDate)}.`}
+          />
+        )}
         {on && (
           <ListGroup>
             <ListRow

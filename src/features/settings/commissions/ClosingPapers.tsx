@@ -9,13 +9,13 @@ import { closingStatement } from '@/core/output/print/closing-statement';
 import { verifyAddress } from '@/core/output/verify/wording';
 import { leavingDuty } from '@/core/rules/closing';
 import { stateName } from '@/core/rules/commission';
-import { Button, ListGroup, ListRow, Screen, Section } from '@/design';
+import { Banner, Button, ListGroup, ListRow, Screen, Section } from '@/design';
 import { StillRestoring, useRestoring } from '@/features/journal/list/StillRestoring';
 import { JournalPrintSheet } from '@/features/journal/print/JournalPrintSheet';
 import { goBack } from '@/navigation/go-back';
 import { useWhileHere } from '@/navigation/useWhileHere';
 import { useCommissions } from '@/providers/commissions';
-import { useJournal } from '@/providers/journal';
+import { useJournal, useSyncStatus } from '@/providers/journal';
 import { useServices } from '@/providers/services';
 import { useShowFailure } from '@/providers/useShowFailure';
 
@@ -29,6 +29,7 @@ export function ClosingPapers({ commission, closed }: AboutCommission & { closed
   const showFailure = useShowFailure();
   const leave = useWhileHere(goBack);
   const restoring = useRestoring();
+  const cutOff = useSyncStatus(({ online, error }) => !online || !!error);
   const inOneState = statesOf(useCommissions()).length === 1;
   const [paper, setPaper] = useState<'statement' | 'journal'>();
   const name = stateName(commission);
@@ -48,6 +49,9 @@ export function ClosingPapers({ commission, closed }: AboutCommission & { closed
         <StillRestoring />
       ) : (
         <Section title="Keep these together">
+          {cutOff && (
+            <Banner tone="warning" message="This phone can’t sync now, so these may lack entries from another phone of yours." />
+          )}
           <ListGroup>
             <ListRow
               icon="create-outline"

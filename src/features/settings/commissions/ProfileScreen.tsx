@@ -15,7 +15,7 @@ const CommissionRow = ({ commission }: { commission: HeldCommission }) => (
     icon="ribbon-outline"
     tone={commission.open ? undefined : 'neutral'}
     label={stateName(commission)}
-    detail={`${commission.fullName}\n${termInWords(commission)}`}
+    detail={`${commission.fullName}\n${termInWords(commission, '\n')}`}
     value={commission.closed && 'Closed'}
     onPress={open(commission.id)}
   />
