@@ -29,7 +29,8 @@ function typedAs({ field, type, usual }: Value, text: string): Typed | undefined
  */
 export function copying(entry: JournalEntry, lines: number[], additions: Added[]) {
   const versions = [entry.record, ...revisionsOf(entry).map(({ after }) => after)];
-  const { acts, people, guarded, has } = copyScope(versions.at(-1) ?? entry.record, lines, additions);
+  const current = versions.at(-1) ?? entry.record;
+  const { acts, people, guarded, has } = copyScope(current, lines, additions);
   const shownIds = new Set([...people, ...acts.map(({ document }) => document)].map(({ id }) => id));
   const isShown = (id: string) => shownIds.has(id);
 
@@ -47,6 +48,13 @@ export function copying(entry: JournalEntry, lines: number[], additions: Added[]
     homes.flatMap(({ street, city, postal }) => phrases(street, city, postal)),
   );
 
+  /** A value that was first written under the wrong person belongs to whoever holds it now. */
+  function isAnothers(value: Value, held: string) {
+    const holders = peopleOf(current).filter((person) => heldBy(person, value) === held);
+    const isText = !value.choices && value.type !== 'date';
+    return isText && holders.length > 0 && !holders.some(({ id }) => isShown(id));
+  }
+
   function fieldsCopy<In extends Scope>(scope: In, owner: Owners[In]) {
     const { id, customValues = {} } = owner as Partial<Person>;
     const values = valuesIn(scope).flatMap((value) => {
@@ -56,7 +64,8 @@ export function copying(entry: JournalEntry, lines: number[], additions: Added[]
       if (copy !== 'held' && !has(copy))
         return held && REASONS.includes(copy) ? [[value.key, NO_REASON]] : [];
       if (value.field === 'address' && isGuarded(id)) return [];
-      const typed = typeof held === 'string' && typedAs(value, held);
+      if (typeof held !== 'string') return [[value.key, held]];
+      const typed = scope === 'signer' && isAnothers(value, held) ? 'elsewhere' : typedAs(value, held);
       return [[value.key, typed ? suggest(held, typed) : held]];
     });
     const own = Object.entries(has('ownFields') ? customValues : {}).map(([key, text]) => [

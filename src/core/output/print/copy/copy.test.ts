@@ -6,6 +6,7 @@ import { REFINANCE_DOCUMENTS } from '../../../../../dev/samples/vocabulary';
 import { startMemoryServer } from '../../../../../dev/server/memory/start';
 import { addCommission, closeCommission } from '../../../account/commissions';
 import { toUtf8 } from '../../../bytes';
+import { ADDITIONS } from '../../../model/fields/shape';
 import { openOffice } from '../../../sync/__tests__/office';
 import { copyRequest, printed } from '../__tests__/printed';
 
@@ -79,6 +80,22 @@ test('the notary is shown each word that prints, and a signer’s details only o
   const piecesOf = (texts) => texts.join(' ').match(/\w+/g);
   expect(piecesOf(shown)).toEqual(expect.arrayContaining(piecesOf((await printed(phone, choice)).rows)));
   expect(sections.map(({ sameAs }) => sameAs)).toEqual([undefined, '1.1', '1.2', undefined, undefined]);
+});
+
+test('what was first written under the wrong signer is not in that signer’s copy', async () => {
+  const [his, hers] = [
+    { ...WILL, idNumber: 'W5550001', street: '77 Birch Way', phone: '5305550199' },
+    { ...ANN, idNumber: 'A1110002', street: '1 Oak St', phone: '5305550100' },
+  ];
+  const mixedUp = await record({ signers: [his, hers] });
+  const fields = [hers, his].flatMap((right, at) =>
+    Object.entries(right).flatMap(([key, value]) =>
+      value ? { ownerId: mixedUp.record.signers[at].id, key, value } : [],
+    ),
+  );
+  const { text } = await copy(await corrected(mixedUp, { text: 'Mixed up.', fields }), [1], Object.keys(ADDITIONS));
+  expect(text).toMatch(/Ann Abara 1 Oak St.*A1110002/);
+  expect(text).not.toMatch(/Will|Turner|Birch|5550001|0199/);
 });
 
 test('notes and corrections hold no other signer’s passport number', async () => {
