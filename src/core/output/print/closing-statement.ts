@@ -28,7 +28,10 @@ async function entriesUnder(source: JournalSource, commissions: string[]) {
   for (const commission of commissions) {
     let after: string | undefined;
     do {
-      const page = await source.summaries({ commission }, { order: 'oldest', limit: SUMMARIES_AT_A_TIME, after });
+      const page = await source.summaries(
+        { commission },
+        { order: 'oldest', limit: SUMMARIES_AT_A_TIME, after },
+      );
       for (const { seq, localDate, syncState } of page.items) found.push({ seq, localDate, syncState });
       after = page.next;
     } while (after);
@@ -86,8 +89,8 @@ export async function closingStatement(
     <p>
       My commission as a notary public of ${stateName(commission)} ended on ${formatDate(closed.on)}. The
       entries counted above are all that I recorded in this electronic journal under
-      ${terms.length > 1 ? 'those commissions' : 'that commission'}, and
-      I have closed it. They do not include any paper book or other journal that I kept.
+      ${terms.length > 1 ? 'those commissions' : 'that commission'}, and I have closed it. They do not include
+      any paper book or other journal that I kept.
     </p>
     ${blanks('Signature')} ${dutiesOf(state).leaving?.deliver && blanks('Received by (name and office)')}`;
   return singlePage({ title: `Closing statement ${state} ${closed.on}`, css: CSS, body });

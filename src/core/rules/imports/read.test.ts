@@ -117,3 +117,12 @@ test.each(
     [`Date,Name${'\n3/7/25,Lee'.repeat(LIMITS.importRows + 1)}`, /up to 20,000 rows and 10 MB/],
   ].map(([text, cause]) => ({ text, cause })),
 )('a file is refused with $cause', ({ text, cause }) => expect(read(text)).rejects.toThrow(cause));
+
+test('an ID number is left out where the state bars it', async () => {
+  const text = 'Date,Signer,ID No.\n3/7/25,Kim Lee,48213975';
+  const cellsWhere = async (barsIdNumber) => (await readEarlierJournal(text, { barsIdNumber })).rows[0].cells;
+  expect([await cellsWhere(true), await cellsWhere(false)]).toEqual([
+    ['3/7/25', 'Kim Lee'],
+    ['3/7/25', 'Kim Lee', '48213975'],
+  ]);
+});

@@ -31,6 +31,8 @@ export interface EarlierJournal extends Layout {
 
 interface Circumstances {
   today?: string;
+  /** Its column then starts as left out. */
+  barsIdNumber?: boolean;
   /** Awaited between steps. */
   onProgress?(done: number, total: number): Promise<void>;
 }
@@ -153,5 +155,8 @@ export async function readEarlierJournal(
 ): Promise<EarlierJournal> {
   const table = tableOf(text);
   const sample = table.lines.slice(0, SAMPLE_LINES).map(({ cells }) => cells);
-  return readTable(table, layoutOf(table, guessRoles(table.headings, sample)), circumstances);
+  const roles = guessRoles(table.headings, sample).map((role) =>
+    role === 'idNumber' && circumstances?.barsIdNumber ? 'dropped' : role,
+  );
+  return readTable(table, layoutOf(table, roles), circumstances);
 }

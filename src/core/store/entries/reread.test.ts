@@ -21,7 +21,11 @@ jest.mock('../../formats/encryption/envelope', () => ({
 jest.mock('./derived', () => {
   const { READING_VERSION, UNCOUNTED, derivedFrom } = jest.requireActual('./derived');
   const tag = jest.requireActual('../../formats/search/words').tagOf('commission', 'NV');
-  const wider = (rows, { seq }) => ({ ...rows, words: `${rows.words} zz${seq}x ${tag}`, localDate: '1999-01-01' });
+  const wider = (rows, { seq }) => ({
+    ...rows,
+    words: `${rows.words} zz${seq}x ${tag}`,
+    localDate: '1999-01-01',
+  });
   return {
     UNCOUNTED,
     derivedFrom: (entry) => (mockApp.isUpdated ? wider(derivedFrom(entry), entry) : derivedFrom(entry)),

@@ -50,7 +50,10 @@ export function ClosingPapers({ commission, closed }: AboutCommission & { closed
       ) : (
         <Section title="Keep these together">
           {cutOff && (
-            <Banner tone="warning" message="This phone can’t sync now, so these may lack entries from another phone of yours." />
+            <Banner
+              tone="warning"
+              message="This phone can’t sync now, so these may lack entries from another phone of yours."
+            />
           )}
           <ListGroup>
             <ListRow

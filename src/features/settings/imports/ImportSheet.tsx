@@ -19,7 +19,7 @@ const FIRST_REMARKS = 5;
 const MORE_REMARKS = 50;
 
 export function ImportSheet({ picked, onClose }: { picked: PickedFile; onClose(): void }) {
-  const { preview, reading, saving, readWith } = useImport(picked);
+  const { preview, barsIdNumber, reading, saving, readWith } = useImport(picked);
   const toast = useToast();
   const error = reading.error ?? saving.error;
   const task = [reading, saving].find(({ running }) => running);
@@ -45,6 +45,12 @@ export function ImportSheet({ picked, onClose }: { picked: PickedFile; onClose()
       {error && <Banner tone="danger" title="Nothing was imported" message={explain(error)} />}
       {preview && !isDated && (
         <Banner tone="warning" message="Choose the column that holds the date of each act." />
+      )}
+      {barsIdNumber && preview?.roles.includes('dropped') && (
+        <Banner
+          tone="neutral"
+          message="Your state bars ID numbers from a journal. Columns, below, shows what is left out."
+        />
       )}
       {preview && preview.rows.length > 0 && <Outcome {...preview} />}
       {preview && isDated && <Remarks title="Can’t be read, so left out" remarks={preview.unreadable} />}

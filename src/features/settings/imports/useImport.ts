@@ -9,6 +9,8 @@ import type { PickedFile } from '@/core/ports/file-picker';
 import { readEarlierJournal, readTable, type Layout } from '@/core/rules/imports/read';
 import { countNew, saveImport, type ReadFile } from '@/core/rules/imports/save';
 import { tooLarge } from '@/core/rules/imports/table';
+import { fieldRule } from '@/core/rules/states/field-rules';
+import { useCommissions } from '@/providers/commissions';
 import { useJournal } from '@/providers/journal';
 import { useServices } from '@/providers/services';
 
@@ -19,6 +21,7 @@ export function useImport({ name: fileName, bytes }: PickedFile) {
   const { items } = useJournal();
   const services = useServices();
   const { clock, cryptography } = services;
+  const barsIdNumber = useCommissions().every(({ state }) => fieldRule(state, 'idNumber').barred);
   const [preview, setPreview] = useState<Preview>();
 
   const reading = useLongTask(async (report, layout: Layout | undefined): Promise<Preview> => {
@@ -26,6 +29,7 @@ export function useImport({ name: fileName, bytes }: PickedFile) {
     const breathe = breather(clock);
     const circumstances = {
       today: today(clock),
+      barsIdNumber,
       onProgress(done: number, total: number) {
         report({ step: 'Reading the rows', done, total });
         return breathe();
@@ -49,5 +53,5 @@ export function useImport({ name: fileName, bytes }: PickedFile) {
   const readFirst = useEffectEvent(() => reading.start(undefined, setPreview));
   useEffect(() => readFirst(), []);
 
-  return { preview, reading, saving, readWith };
+  return { preview, barsIdNumber, reading, saving, readWith };
 }

@@ -93,7 +93,11 @@ test('what was first written under the wrong signer is not in that signer’s co
       value ? { ownerId: mixedUp.record.signers[at].id, key, value } : [],
     ),
   );
-  const { text } = await copy(await corrected(mixedUp, { text: 'Mixed up.', fields }), [1], Object.keys(ADDITIONS));
+  const { text } = await copy(
+    await corrected(mixedUp, { text: 'Mixed up.', fields }),
+    [1],
+    Object.keys(ADDITIONS),
+  );
   expect(text).toMatch(/Ann Abara 1 Oak St.*A1110002/);
   expect(text).not.toMatch(/Will|Turner|Birch|5550001|0199/);
 });
