@@ -46,6 +46,8 @@ test('seven entries fit the Journal, an error comes into view, and days stay tru
   const phone = await openPhone();
   await phone.clock.install();
   await phone.reload();
+  await expect(button(phone, /^Entry 1,/)).toBeVisible();
+  await expect(phone.getByText('Restoring your journal')).toBeHidden();
   const last = await button(phone, /^Entry 1,/).boundingBox();
   expect(last.y + last.height).toBeLessThan((await phone.getByRole('tablist').boundingBox()).y);
 

@@ -15,6 +15,7 @@ import {
 } from '../src/core/output/verify/trusted-input';
 import { Fault } from '../src/core/output/verify/verify-ledger';
 import * as wording from '../src/core/output/verify/wording';
+import { systemClock } from '../src/platform/clock';
 
 const USAGE = `Usage: npm run verify -- ARCHIVE.zip --key server-key.json [--receipt CODE]
 
@@ -68,7 +69,7 @@ async function verify(options: { archive: string; key: string; receipt?: string 
   const { findings } = check;
   const { title, message, notes } = verdictOn(check);
 
-  const facts = [...wording.factsOf(findings), ...wording.receiptFacts(findings)];
+  const facts = [...wording.factsOf(findings), ...wording.receiptFacts(findings, systemClock)];
   const gaps = findings.clockGaps.map((gap) => `  ${wording.describeGap(gap)}`);
   say([
     `${title.toUpperCase()}. ${message}`,

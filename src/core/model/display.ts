@@ -64,3 +64,7 @@ export const formatZone = (utcOffsetMinutes: number, timeZone?: string): string 
 /** The time where it happened, wherever it is viewed: "Jan 7, 2027, 3:05 PM EST". */
 export const formatMoment = (at: string, utcOffsetMinutes: number, timeZone?: string): string =>
   `${formatDate(localDateOf(at, utcOffsetMinutes))}, ${formatTime(at, utcOffsetMinutes)} ${formatZone(utcOffsetMinutes, timeZone)}`;
+
+/** For a moment that has no place of its own: the time where the device is. */
+export const formatMomentOn = (clock: Clock, at: string): string =>
+  formatMoment(at, clock.utcOffsetMinutes(new Date(at)), clock.timeZone());

@@ -4,7 +4,7 @@ import { router, Slot } from 'expo-router';
 import {
   Button,
   Column,
-  IconButton,
+  HeaderMenu,
   LayerHost,
   Row,
   SealMark,
@@ -73,13 +73,11 @@ function TopBar() {
           {name ? `${name} · Read-only` : 'Read-only'}
         </Text>
       </Column>
-      <Row role="navigation" gap={roomy ? 'md' : 'none'}>
-        {LINKS.map((link) =>
-          roomy ? (
-            <Button key={link.label} variant="text" {...link} />
-          ) : (
-            <IconButton key={link.label} ink="accent" {...link} />
-          ),
+      <Row role="navigation" gap="md">
+        {roomy ? (
+          LINKS.map((link) => <Button key={link.label} variant="text" {...link} />)
+        ) : (
+          <HeaderMenu items={[...LINKS]} />
         )}
       </Row>
     </Row>

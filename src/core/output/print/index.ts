@@ -13,7 +13,7 @@ import { toDataUrl } from '../../bytes';
 import { ExplainedError } from '../../errors';
 import { chunksOf, distinct } from '../../lists';
 import { commissionIn } from '../../model/commissions';
-import { formatMoment, today } from '../../model/display';
+import { formatMomentOn, today } from '../../model/display';
 import type { ImageRef } from '../../model/entry';
 import { entriesFrom, type Place } from '../../model/every-entry';
 import { OFFICE } from '../../model/office';
@@ -144,8 +144,7 @@ async function embedImages({ source, cryptography }: Printing, images: ImageRef[
 async function* partsOf(printing: Printing, { heading, pages, cover, ending }: Layout, volume?: Volume) {
   const { clock, report } = printing;
   const breathe = breather(clock);
-  const now = clock.now();
-  const footnote = `Printed from Sealbook on ${formatMoment(now.toISOString(), clock.utcOffsetMinutes(now), clock.timeZone())}`;
+  const footnote = `Printed from Sealbook on ${formatMomentOn(clock, clock.now().toISOString())}`;
   const front = cover?.(volume) ?? [];
   const total = front.length + pages.length;
   let done = 0;

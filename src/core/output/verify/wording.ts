@@ -2,8 +2,9 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 import type { ClockGap, Findings } from './findings';
 import { nameOfRecord } from './verify-ledger';
-import { formatCount, formatHex, formatMoment } from '../../model/display';
+import { formatCount, formatHex, formatMomentOn } from '../../model/display';
 import { newerRecords } from '../../model/unread';
+import type { Clock } from '../../ports/clock';
 import { formatDateRange } from '../../rules/typing/date-range';
 import { commissionLine } from '../print/commission';
 
@@ -16,7 +17,7 @@ export const WHAT_IT_PROVES =
 export const verifyAddress = (viewerUrl: string): string => `${new URL(viewerUrl).origin}/verify`;
 
 export const WHAT_IT_CANNOT_PROVE =
-  'A receipt does not prove who the notary is, when an act took place, or that an entry is true. Entries made after it show only against a later receipt.';
+  'A receipt does not prove who the notary is, when an act took place, or that an entry is true. It says nothing of entries made after it. To see that none of those is missing, check against a newer receipt.';
 
 export const WHY_CLOCKS_DIFFER =
   'A late arrival is expected after work without a signal. A device’s clock can also be wrong, or be changed.';
@@ -41,9 +42,12 @@ export function factsOf(findings: Findings): { label: string; value: string }[] 
   ];
 }
 
-export function receiptFacts({ receipt, lastReceivedAt }: Findings): { label: string; value: string }[] {
+export function receiptFacts(
+  { receipt, lastReceivedAt }: Findings,
+  clock: Clock,
+): { label: string; value: string }[] {
   return [
-    ...(lastReceivedAt ? [{ label: 'Last received', value: formatMoment(lastReceivedAt, 0) }] : []),
+    ...(lastReceivedAt ? [{ label: 'Last received', value: formatMomentOn(clock, lastReceivedAt) }] : []),
     { label: 'Receipt code', value: formatHex(receipt.link) },
     { label: 'Server key', value: receipt.keyId },
     { label: 'Journal ID', value: receipt.notaryId },

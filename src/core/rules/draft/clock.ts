@@ -4,7 +4,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { nameOf } from './parts';
 import { isUntimed } from './timing';
 import type { Warning } from './warnings';
-import { formatMoment } from '../../model/display';
+import { formatMomentOn } from '../../model/display';
 import type { Draft } from '../../model/draft';
 import type { Clock } from '../../ports/clock';
 
@@ -18,14 +18,12 @@ export interface OtherClocks {
   lastEntry?: { seq: number; submittedAt: string };
 }
 
-const momentOn = (clock: Clock, at: string) =>
-  formatMoment(at, clock.utcOffsetMinutes(new Date(at)), clock.timeZone());
-
-function doubtAbout(clock: Clock, { lastReply, lastEntry }: OtherClocks): string | undefined {
+function disagreementOf(clock: Clock, { lastReply, lastEntry }: OtherClocks): string | undefined {
   const isAhead = (at: string) => Date.parse(at) - clock.now().getTime() > SLACK_MS;
   if (lastReply?.serverTime) {
     const { serverTime, checkedAt } = lastReply;
-    if (isAhead(serverTime)) return `By Sealbook’s clock, it is already past ${momentOn(clock, serverTime)}.`;
+    if (isAhead(serverTime))
+      return `By Sealbook’s clock, it is already past ${formatMomentOn(clock, serverTime)}.`;
     // A clock that has been set back since may be right by now.
     if (Date.parse(checkedAt) - Date.parse(serverTime) > SLACK_MS && !isAhead(checkedAt)) {
       return `It was ${formatDistanceStrict(checkedAt, serverTime)} ahead of Sealbook’s clock when they were last compared.`;
@@ -35,14 +33,14 @@ function doubtAbout(clock: Clock, { lastReply, lastEntry }: OtherClocks): string
     }
   }
   if (!lastEntry || !isAhead(lastEntry.submittedAt)) return undefined;
-  return `Entry ${lastEntry.seq} was recorded later than that, on ${momentOn(clock, lastEntry.submittedAt)}.`;
+  return `Entry ${lastEntry.seq} was recorded later than that, on ${formatMomentOn(clock, lastEntry.submittedAt)}.`;
 }
 
 /** Asked before a signature as well as before Submit, since each takes its time from the clock. */
 export function warningsAboutClock(clock: Clock, others: OtherClocks): Warning[] {
-  const doubt = doubtAbout(clock, others);
+  const doubt = disagreementOf(clock, others);
   if (!doubt) return [];
-  const says = `This phone says it is ${momentOn(clock, clock.now().toISOString())}.`;
+  const says = `This phone says it is ${formatMomentOn(clock, clock.now().toISOString())}.`;
   const advice = 'If it is wrong, set it in the phone’s settings first: an entry keeps its time for good.';
   return [{ title: 'Is this phone’s clock right?', message: `${says} ${doubt} ${advice}`, about: 'clock' }];
 }
@@ -54,7 +52,7 @@ export const warningsAboutSigningTimes = (draft: Draft, clock: Clock): Warning[]
     const { signedAt } = person.signing;
     const age = clock.now().getTime() - Date.parse(signedAt);
     if (age >= -SLACK_MS && age <= millisecondsInWeek) return [];
-    const message = `${nameOf(person)} signed on ${momentOn(clock, signedAt)}, and the entry will say so. If the clock was wrong then, have them sign again, or give the real time under When and how.`;
+    const message = `${nameOf(person)} signed on ${formatMomentOn(clock, signedAt)}, and the entry will say so. If the clock was wrong then, have them sign again, or give the real time under When and how.`;
     return { title: 'Is this when they signed?', message };
   });
 
@@ -63,6 +61,6 @@ export function warningsAboutSessionTime(draft: Draft, clock: Clock, begunAt?: D
   const now = clock.now();
   const justBegun = begunAt && now.getTime() - begunAt.getTime() < millisecondsInHour;
   if (justBegun || draft.session || !isUntimed(draft)) return [];
-  const message = `The entry will say ${momentOn(clock, now.toISOString())}. If it was earlier, give the time under When and how.`;
+  const message = `The entry will say ${formatMomentOn(clock, now.toISOString())}. If it was earlier, give the time under When and how.`;
   return [{ title: 'Did this take place just now?', message, about: 'session', yes: 'Yes, just now' }];
 }

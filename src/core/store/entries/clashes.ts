@@ -44,7 +44,7 @@ export async function noteClashes(tables: Tables, corrected: AnyEntry[], arrived
     if (!standing) continue;
     await addNotice(tables, {
       title: `Two corrections to entry ${entry.seq} disagree`,
-      message: `They were made on different devices. The one from ${formatMoment(standing.createdAt, standing.utcOffsetMinutes)} is the last to sync, so it stands. Open the entry, and add a correction if that is wrong.`,
+      message: `They were made on different devices. The one from ${formatMoment(standing.createdAt, standing.utcOffsetMinutes, standing.timeZone)} is the last to sync, so it stands. Open the entry, and add a correction if that is wrong.`,
     });
   }
 }

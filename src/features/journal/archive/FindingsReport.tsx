@@ -9,11 +9,13 @@ import {
   WHY_CLOCKS_DIFFER,
 } from '@/core/output/verify/wording';
 import { Button, Card, Column, Facts, Section, Text } from '@/design';
+import { useServices } from '@/providers/services';
 
 const GAPS_AT_FIRST = 5;
 const MORE_GAPS = 100;
 
 export function FindingsReport({ findings }: { findings: Findings }) {
+  const { clock } = useServices();
   const { clockGaps } = findings;
   const [gapsShown, setGapsShown] = useState(GAPS_AT_FIRST);
   return (
@@ -38,7 +40,7 @@ export function FindingsReport({ findings }: { findings: Findings }) {
       )}
       <Section title="Receipt">
         <Card>
-          <Facts facts={receiptFacts(findings)} />
+          <Facts facts={receiptFacts(findings, clock)} />
           <Text variant="supporting" ink="secondary">
             {WHAT_IT_CANNOT_PROVE}
           </Text>

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { Button } from '@/design';
+import { Button, useCramped } from '@/design';
 import { goBack } from '@/navigation/go-back';
 
 import { CorrectionSheet } from './CorrectionSheet';
@@ -14,6 +14,7 @@ export function EntryScreen() {
   const [correcting, setCorrecting] = useState(false);
   // In this screen's place, so that going back never shows one customer to the next.
   const newEntry = useNewEntry('replace');
+  const cramped = useCramped();
   const restoring = useRestoring();
   return (
     <EntryView
@@ -25,7 +26,7 @@ export function EntryScreen() {
       headerAction={(entry) => (
         <>
           <Button
-            label="Add correction"
+            label={cramped ? 'Add correction' : 'Add correction note'}
             aria-label="Add correction note"
             variant="text"
             onPress={() => setCorrecting(true)}
