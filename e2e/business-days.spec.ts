@@ -61,7 +61,7 @@ test('day: payday', async ({ notary, openPhone, viewer }) => {
   await checkScreen(phone, 'check the order');
   await tap(phone, 'Make the draft');
 
-  await shown(phone, 'Bluebird Signing Services');
+  await expect(phone.getByTestId('job')).toContainText('Bluebird Signing Services');
   await checkScreen(phone, 'draft from an order');
   await tap(phone, 'Directions');
   await tap(phone, 'Call');
@@ -152,7 +152,7 @@ test('day: payday', async ({ notary, openPhone, viewer }) => {
   await signInToViewer(viewer, notary);
   await searchFor(viewer, 'bluebird');
   await tap(viewer, /^Bluebird Signing Services/);
-  await expect(viewer.getByTestId('job')).toHaveText([/Paid$/, /Paid$/, /Novak.*\$120\.00 · Paid$/]);
+  await expect(viewer.getByTestId('job')).toHaveText([/Paid/, /Paid/, /Novak.*\$120\.00 · Paid/]);
   await checkScreen(viewer, 'viewer client');
   expect(await marksOf(notary)).toEqual(marks);
   expect(marks.map(([, corrections]) => corrections)).toEqual([0, 0, 0]);

@@ -13,6 +13,7 @@ import {
   GroupRow,
   ListRow,
   Skeleton,
+  SPACE,
   Text,
   ValueRow,
 } from '@/design';
@@ -72,7 +73,7 @@ export const Headline = ({
   cents: number;
   children?: ReactNode;
 }) => (
-  <GroupRow testID="figure" style={{ flexWrap: 'wrap', justifyContent: 'space-between' }}>
+  <GroupRow testID="figure" style={{ flexWrap: 'wrap', justifyContent: 'space-between', paddingVertical: SPACE.md }}>
     <Column accessible gap="none">
       <Text variant="supporting" ink="secondary">
         {label}

@@ -5,14 +5,14 @@ const SIGNER =
   '(primary |second |additional |co ?)?(borrower|signer|signor|buyer|seller|consumer|customer|applicant|grantor|principal|patient|homeowner|spouse)(s| s)?( ?\\d)?';
 const EVENT = '(signing|closing|appointment|appt|scheduled|meeting)';
 const PHONE =
-  '(phones?|ph|tel|telephone|cell|mobile|home|work|contact (number|phone))( phone)?( number| no)?( \\d)?';
+  '(phones?|[chmw]|ph|tel|telephone|cell|mobile|home|work|contact (number|phone))( phone)?( number| no)?( \\d)?';
 
 /** What a label introduces, as `plainWords` leaves it. The first that fits decides. */
 const LABELS = {
-  signers: `${SIGNER}( (full )?name(s| s)?| info| information| details)?|names?|who|(client|consumer) name`,
+  signers: `${SIGNER}( (full )?name(s| s)?| info| information| details)?|names?( of ${SIGNER})?|who|(client|consumer) name`,
   phone: `(${SIGNER} )?${PHONE}`,
-  when: `(${EVENT} )?(date|time|date (and )?time|day)|when|appointment|appt|scheduled for`,
-  place: `((${EVENT}|${SIGNER}) )?(location|address|place)|where|city state zip`,
+  when: `(${EVENT} )?(date|time|date (and )?time|day)( of ${EVENT})?|when|(signing )?(appointment|appt)|scheduled for`,
+  place: `((${EVENT}|${SIGNER}) )?(location|address|place)( of ${EVENT})?|where|city state zip`,
   property: '(subject )?property( address)?',
   company:
     '(hiring |signing )?company( name)?|signing service|ordered by|requested by|bill to|invoice to|vendor',
@@ -50,7 +50,7 @@ export interface Line {
 }
 
 const LABELLED = /^([a-z][^:,!?]{0,39}?) ?(?::(?!\/\/|\d\d\b ?([ap]|$))| [-–—] )\s*(.*)$/i;
-const NUMBERED = /^([a-z ]{3,20}?(?: ?#| no\.?| number| id)) ?(\S*\d.*)$/i;
+const NUMBERED = /^([a-z ]{3,20}?(?: ?#| no\.?| number| id|(?= \$))) ?(\S*\d.*)$/i;
 
 function labelled(whole: string): Pick<Line, 'label' | 'topic' | 'rest'> {
   if (topicOf(whole)) return { label: whole, topic: topicOf(whole), rest: '' };

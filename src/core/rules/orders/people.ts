@@ -14,7 +14,7 @@ const SUFFIX = /^(jr|sr|ii|iii|iv)\.?$/i;
 const PARTICLE = /^(de|del|la|las|los|da|dos|van|von|der|den|bin|al|st\.?)$/i;
 const NAME_WORD = /^\p{Lu}[\p{L}\p{M}'’.-]*$/u;
 const NOT_A_NAME =
-  /\b(trust|trustees?|estate|tbd|husband|wife|spouse|married|unmarried|single|cell|home|phone|mobile|same|see|none)\b/i;
+  /\b(trust|trustees?|estate|tbd|husband|wife|spouse|married|unmarried|single|cell|home|phone|mobile|same|see|none|required|scanbacks|refinance|purchase|instructions|documents|docs|speaking)\b/i;
 
 const isName = (text: string) =>
   text.split(' ').length <= 6 &&
@@ -78,28 +78,21 @@ function takePhones(lines: Line[], signers: OrderSigner[]): void {
 export function takeSigners(lines: Line[], prose: Line[]): OrderSigner[] {
   const signers: OrderSigner[] = [];
   let latest: OrderSigner[] = [];
+  let listing = false;
   lines.forEach((line, at) => {
     const label = line.label ?? '';
     const isAnothers =
       /^name$/i.test(label) &&
       /contact|officer|lender|title|escrow|notary|agent/i.test(lines[at - 1]?.whole ?? '');
-    if (line.topic === 'signers' && !isAnothers) {
-      const [, ...following] = paragraphFrom(lines, line);
-      const end = following.findIndex(({ topic }) => topic);
-      for (const part of [line, ...(end < 0 ? following : following.slice(0, end))]) {
-        const named = takeNames(part, part.rest.split(PHONE).join('…').replace(/\d.*/, '')).map((name) => ({
-          name,
-        }));
-        if (named.length > 0) signers.push(...(latest = named));
-        takePhones([part], latest);
-      }
-    } else if (line.topic === 'phone')
-      takePhones(
-        [line],
-        /borrower|signer|buyer|seller/i.test(label) && latest.length === 0 ? signers : latest,
-      );
-    else if (!line.used && line.topic !== 'place' && line.topic !== 'when' && !/mail|language/i.test(label))
-      latest = [];
+    listing = line.topic === 'signers' ? !isAnothers : listing && !line.apart && (line.topic ?? 'phone') === 'phone';
+    if (line.topic === 'phone') {
+      // A home and a cell number are one person's.
+      takePhones([line], /\b(co|second|spouse|2)\b/i.test(label) || !latest[0]?.phone ? latest : []);
+    } else if (listing) {
+      const names = takeNames(line, line.rest.split(PHONE).join('…').replace(/\d.*/, ''));
+      if (names.length > 0) signers.push(...(latest = names.map((name) => ({ name }))));
+      takePhones([line], latest);
+    } else if (!line.used && line.topic !== 'place' && line.topic !== 'when' && !/mail|language/i.test(label)) latest = [];
   });
   if (signers.length > 0)
     return signers.filter(({ name }, at) => signers.findIndex((one) => one.name === name) === at);

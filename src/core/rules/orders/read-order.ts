@@ -19,6 +19,9 @@ export interface Order extends When {
   unplaced: string[];
 }
 
+const MOST_LINES = 300;
+const TOO_LONG = { error: `Paste just the part with the order: up to ${MOST_LINES} lines and ${formatNumber(LIMITS.noteCharacters)} characters.` };
+
 const STREET_TYPE =
   'St|Street|Ave|Avenue|Rd|Road|Dr|Drive|Ln|Lane|Blvd|Boulevard|Ct|Court|Way|Pkwy|Parkway|Hwy|Highway|Cir|Circle|Pl|Place|Ter|Terrace|Trl|Trail|Loop|Plaza';
 const TOWN = "[A-Z][A-Za-z'’-]+(?: [A-Z][A-Za-z'’-]+){0,2}";
@@ -27,6 +30,7 @@ const ADDRESS = new RegExp(
     `(?:\\.?,? (?:(?:Apt|Unit|Suite|Ste|Room|Rm)\\.? |#)[\\w-]+)?` +
     `(?:\\.?,? ${TOWN},? [A-Z]{2}\\b(?: \\d{5}(?:-\\d{4})?)?|\\.?(?:,| in) ${TOWN}(?: \\d{5})?)?`,
 );
+const ADDRESS_ALONE = /^\d+ [A-Z].*, [A-Z]{2},? \d{5}(-\d{4})?$/;
 const GOES_ON = /^\d+ \D|^(apt|unit|suite|ste|room|#)|\b[A-Z]{2},? \d{5}|, [A-Z]{2}$/i;
 const AT_THE_PROPERTY = /^(same as |at )?(the )?(subject )?property|^same$/i;
 
@@ -48,6 +52,8 @@ function takePlace(lines: Line[], prose: Line[]): string | undefined {
     return take(given) && takeParagraph(lines, property);
   if (given) return takeParagraph(lines, given);
 
+  const alone = prose.find(({ rest }) => ADDRESS_ALONE.test(rest));
+  if (alone) return take(alone);
   const line = prose.find(({ rest }) => ADDRESS.test(rest));
   const [address] = ADDRESS.exec(line?.rest ?? '') ?? [];
   return (
@@ -65,7 +71,7 @@ function takeFirst(lines: Line[], pattern: RegExp, accepts = (_found: string) =>
 
 const NUMBER = /#? ?([\w./-]*\d(?:[\w./-]*\w)?)/;
 const NAMED_NUMBER =
-  /\b(?:order|file|job|ref|confirmation|signing)(?: (?:no\.?|number|id))?(?: ?[#:]+ ?| (?=[\w-]*\d{4}))([\w-]*\d[\w-]*)/i;
+  /\b(?:order|file|job|ref|confirmation|signing)(?: (?:no\.?|number|id))?(?: ?\(?[#:]+ ?| (?=[\w-]*\d{4}))([\w-]*\d[\w-]*)/i;
 const DOLLARS = /\$ ?(\d[\d,]*(?:\.\d\d)?)/;
 
 /** Of several amounts in running text, none is taken: the others may be a loan or a penalty. */
@@ -119,12 +125,9 @@ const FILLER = /\b(at|on|for|with|and|is|the|in|cell|home|mobile|phone|usd)\b|<.
 
 /** Reads an order's email or text. It takes only what is plainly said, and leaves the rest for the notary. */
 export function readOrder(pasted: string, clock: Clock, clientNames: string[] = []): Parsed<Order> {
-  if (pasted.length > LIMITS.noteCharacters) {
-    return {
-      error: `Paste up to ${formatNumber(LIMITS.noteCharacters)} characters: just the part with the order.`,
-    };
-  }
+  if (pasted.length > LIMITS.noteCharacters) return TOO_LONG;
   const lines = linesOf(pasted);
+  if (lines.length > MOST_LINES) return TOO_LONG;
   const [first] = lines;
   if (!first) return { value: undefined };
   // A text message starts with who sent it, or with what it is about.

@@ -54,6 +54,7 @@ export function takeWhen(lines: Line[], clock: Clock, sent?: string): When {
   let zone: [offset: number, words: string] | undefined;
 
   for (const line of lines) {
+    if (/time/i.test(line.label ?? '')) line.rest = line.rest.replace(/^([012]\d)([0-5]\d)$/, '$1:$2');
     const results = casual.parse(line.rest, start, { forwardDate: true });
     for (const { start: read, text } of results.filter((result) => !NOT_AN_APPOINTMENT.test(result.text))) {
       const [givesDay, givesTime] = [

@@ -6,14 +6,14 @@ import { goBack } from '@/navigation/go-back';
 const SECTIONS: Record<string, Record<string, string>> = {
   'What we can’t read': {
     'Your journal':
-      'Names, IDs, addresses, documents, locations, fees, signatures, thumbprints and photos are encrypted on your phone, as are your drafts and settings.',
+      'Names, IDs, addresses, documents, locations, fees, signatures, thumbprints and photos are encrypted on your phone, as are your drafts, settings, clients and payments.',
     'Your password and recovery key': 'Neither is sent to us, so we can’t open your journal for anyone.',
   },
   'What we can see': {
     'Your account':
       'Your email address, your subscription, the model of each signed-in device and when it was last used.',
     'The outline of your journal':
-      'Each entry’s number, date and size, how many people, documents and images it has, and whether it was corrected. How many drafts and other records you have, and when they change.',
+      'Each entry’s number, date and size, how many people, documents and images it has, and whether it was corrected. How many drafts, payments and other records you have, which entry they go with, and when they change.',
     Patterns:
       'Web search uses scrambled beginnings of words, from notes and addresses too. They show which entries share a word, a date, an act or a status such as void, and a common one could be guessed. We also see which entries a browser opens.',
     'Your network address': 'We use it to limit wrong passwords and other abuse. Sealbook doesn’t log it.',

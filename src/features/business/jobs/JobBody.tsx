@@ -83,7 +83,7 @@ export function JobBody({ file, client }: { file: JobFile; client?: Client }) {
       )}
       <ListGroup>
         <Headline label={owed > 0 ? 'Unpaid' : 'Charged'} cents={owed > 0 ? owed : centsIn(chargedFor(file))}>
-          <Pill tone={TONES[state]} label={words} />
+          {state !== 'due' && <Pill tone={TONES[state]} label={words} />}
         </Headline>
         <ValueRow
           label="Client"

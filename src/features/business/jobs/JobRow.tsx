@@ -13,7 +13,7 @@ import {
   type JobStatus,
 } from '@/core/rules/business/balance';
 import { formatNames } from '@/core/rules/listing';
-import { Button, GroupRow, Text, Touchable, useCramped, type Tone } from '@/design';
+import { Button, Column, GroupRow, Icon, Text, Touchable, useCramped, type Tone } from '@/design';
 import { openJob } from '@/navigation/open-job';
 import { useJournalIfPhone } from '@/providers/journal';
 import { useToday } from '@/providers/useNow';
@@ -50,20 +50,26 @@ export function JobRow({ file, client, detail = whenAndOrder(file) }: JobProps &
   const [onPhone, cramped] = [!!useJournalIfPhone(), useCramped()];
   const owed = owedCents(file);
   const cents = owed > 0 ? owed : state === 'paid' && centsIn(chargedFor(file));
+  const open = () => openJob(file.job.id);
+  const about = (
+    <>
+      <Text variant="strong">{nameOfJob(file)}</Text>
+      <Text variant="supporting" ink="secondary">{detail}</Text>
+      <Text variant="supporting" ink={TONES[state] ?? 'secondary'} tabular>{joined(cents && formatMoney(cents), words)}</Text>
+    </>
+  );
+  if (!onPhone || owed <= 0) {
+    return (
+      <GroupRow testID="job" onPress={open}>
+        <Column fill gap="none">{about}</Column>
+        <Icon name="chevron-forward" size={16} />
+      </GroupRow>
+    );
+  }
   return (
     <GroupRow testID="job" style={cramped && { flexWrap: 'wrap', gap: 0 }}>
-      <Touchable style={cramped ? { width: '100%' } : { flex: 1 }} onPress={() => openJob(file.job.id)}>
-        <Text variant="strong">{nameOfJob(file)}</Text>
-        <Text variant="supporting" ink="secondary">
-          {detail}
-        </Text>
-        <Text variant="supporting" ink={TONES[state] ?? 'secondary'} tabular>
-          {joined(cents && formatMoney(cents), words)}
-        </Text>
-      </Touchable>
-      {onPhone && owed > 0 && (
-        <MarkPaid variant="text" aria-label={`Mark paid: ${nameOfJob(file)}`} {...{ file, client }} />
-      )}
+      <Touchable style={cramped ? { width: '100%' } : { flex: 1 }} onPress={open}>{about}</Touchable>
+      <MarkPaid variant="text" aria-label={`Mark paid: ${nameOfJob(file)}`} {...{ file, client }} />
     </GroupRow>
   );
 }

@@ -234,6 +234,33 @@ A $25 reduction applies to errors, and $50 to missed signatures.`,
     ['Hale Family Trust', 'TBD', '19 Vine St', '$25 reduction'],
   ],
 
+  'a platform’s notice, with its signers in a list': [
+    `Congratulations Dana!
+You've been assigned the Martinez signing (#3387120) by Coastline Signing Co.
+
+Signing Appointment
+Tuesday, January 12 at 5:00 pm
+
+1450 Paseo Del Sol, Chula Vista, CA 91910
+
+Signers
+Luis Martinez
+M: (619) 555-0101
+Ana Martinez
+M: (619) 555-0102
+
+Notary Fee
+$110
+
+Docs must be dropped by 1/13.`,
+    {
+      signers: [{ name: 'Luis Martinez', phone: '(619) 555-0101' }, { name: 'Ana Martinez', phone: '(619) 555-0102' }],
+      ...{ date: '2027-01-12', minutes: at(17), place: '1450 Paseo Del Sol, Chula Vista, CA 91910' },
+      ...{ company: 'Coastline Signing Co.', orderNumber: '3387120', feeCents: 11000 },
+    },
+    ['dropped by 1/13'],
+  ],
+
   'a relative’s text': [
     `Hi, I need a POA notarized for my mother Agnes Lindqvist today 6:30pm.
 She is at 4001 J Street, Room 512, Sacramento
