@@ -73,7 +73,10 @@ export const Headline = ({
   cents: number;
   children?: ReactNode;
 }) => (
-  <GroupRow testID="figure" style={{ flexWrap: 'wrap', justifyContent: 'space-between', paddingVertical: SPACE.md }}>
+  <GroupRow
+    testID="figure"
+    style={{ flexWrap: 'wrap', justifyContent: 'space-between', paddingVertical: SPACE.md }}
+  >
     <Column accessible gap="none">
       <Text variant="supporting" ink="secondary">
         {label}

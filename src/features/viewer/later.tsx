@@ -1,16 +1,18 @@
-import { lazy, Suspense, type ComponentType } from 'react';
+import { lazy, Suspense } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import type * as businessPages from './business-pages';
 import type * as pages from './pages';
 
-/** Everything past the sign-in form is one download, made when it is first needed. Business is another. */
+/**
+ * Everything past the sign-in form is one download, made when it is first needed. Were there two, Expo would move
+ * all that they share into the sign-in page's own.
+ */
 const loadPages = () => import('./pages');
 
 export const signIn: typeof pages.signIn = async (...given) => (await loadPages()).signIn(...given);
 
-function whenNeeded(load: () => Promise<ComponentType>) {
-  const Page = lazy(async () => ({ default: await load() }));
+function later(name: Exclude<keyof typeof pages, 'signIn'>) {
+  const Page = lazy(async () => ({ default: (await loadPages())[name] }));
   return function LaterPage() {
     return (
       <Suspense fallback={<ActivityIndicator aria-label="Loading" style={StyleSheet.absoluteFill} />}>
@@ -19,11 +21,6 @@ function whenNeeded(load: () => Promise<ComponentType>) {
     );
   };
 }
-
-const later = (name: Exclude<keyof typeof pages, 'signIn'>) =>
-  whenNeeded(async () => (await loadPages())[name]);
-const business = (name: keyof typeof businessPages) =>
-  whenNeeded(async () => (await import('./business-pages'))[name]);
 
 export const Workspace = later('Workspace');
 export const JournalPanes = later('JournalPanes');
@@ -34,10 +31,10 @@ export const ArchivePage = later('ArchivePage');
 export const VerifyPage = later('VerifyPage');
 export const PrivacyScreen = later('PrivacyScreen');
 
-export const BusinessPage = business('BusinessPage');
-export const OwedScreen = business('OwedScreen');
-export const JobScreen = business('JobScreen');
-export const ClientsScreen = business('ClientsScreen');
-export const ClientScreen = business('ClientScreen');
-export const LogScreen = business('LogScreen');
-export const TaxYearScreen = business('TaxYearScreen');
+export const BusinessPage = later('BusinessPage');
+export const OwedScreen = later('OwedScreen');
+export const JobScreen = later('JobScreen');
+export const ClientsScreen = later('ClientsScreen');
+export const ClientScreen = later('ClientScreen');
+export const LogScreen = later('LogScreen');
+export const TaxYearScreen = later('TaxYearScreen');

@@ -1,12 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { Column, EmptyState, useTwoPanes } from '@/design';
+import { BusinessScreen } from '@/features/business/BusinessScreen';
 import { CheckJournalScreen } from '@/features/journal/archive/CheckJournalScreen';
 import { VerifyArchiveScreen } from '@/features/journal/archive/VerifyArchiveScreen';
 import { EntryView } from '@/features/journal/entry/EntryView';
 import { goBack } from '@/navigation/go-back';
 
 export { PrivacyScreen } from '@/features/account/privacy/PrivacyScreen';
+export { ClientScreen } from '@/features/business/clients/ClientScreen';
+export { ClientsScreen } from '@/features/business/clients/ClientsScreen';
+export { JobScreen } from '@/features/business/jobs/JobScreen';
+export { OwedScreen } from '@/features/business/jobs/OwedScreen';
+export { LogScreen } from '@/features/business/log/LogScreen';
+export { TaxYearScreen } from '@/features/business/taxes/TaxYearScreen';
 export { ArchivePage } from './ArchivePage';
 export { JournalPanes } from './JournalPanes';
 export { signIn } from './sign-in';
@@ -32,3 +39,5 @@ export function EntryPage() {
 export const CheckPage = () => <CheckJournalScreen onBack={goBack} />;
 
 export const VerifyPage = () => <VerifyArchiveScreen onBack={goBack} />;
+
+export const BusinessPage = () => <BusinessScreen onBack={goBack} />;

@@ -34,8 +34,14 @@ test.each([
     'Sent: Wednesday, January 6, 2027 4:00 PM\n\nCan you go tomorrow at 9?',
     { date: '2027-01-07', minutes: 540 },
   ],
-  ['Order Date: 1/7/2027\nDate of Signing: 1/13/2027\nTime of Signing: 1300\nAgent Fee $85.00', { date: '2027-01-13', minutes: 780, feeCents: 8500, unplaced: ['Order Date: 1/7/2027'] }],
-  ['Name of Signers: Li and Mei Wu\nHome Phone: 916-555-0100\nCell Phone: 916-555-0199', { unplaced: ['Cell Phone: 916-555-0199'] }],
+  [
+    'Order Date: 1/7/2027\nDate of Signing: 1/13/2027\nTime of Signing: 1300\nAgent Fee $85.00',
+    { date: '2027-01-13', minutes: 780, feeCents: 8500, unplaced: ['Order Date: 1/7/2027'] },
+  ],
+  [
+    'Name of Signers: Li and Mei Wu\nHome Phone: 916-555-0100\nCell Phone: 916-555-0199',
+    { unplaced: ['Cell Phone: 916-555-0199'] },
+  ],
   ['Signer: Li Wu\nScanbacks Required\nRefinance', { signers: [{ name: 'Li Wu' }] }],
   ['When: 1/8 at 9am', { date: '2027-01-08' }],
   ['When: 1/5 at 9am', { date: '2027-01-05' }],

@@ -1,4 +1,4 @@
-import { paragraphFrom, take, type Line } from './lines';
+import { take, type Line } from './lines';
 import { formatName, formatPhone } from '../../model/display';
 import { soundsLikeCompany } from '../business/clients';
 
@@ -84,7 +84,8 @@ export function takeSigners(lines: Line[], prose: Line[]): OrderSigner[] {
     const isAnothers =
       /^name$/i.test(label) &&
       /contact|officer|lender|title|escrow|notary|agent/i.test(lines[at - 1]?.whole ?? '');
-    listing = line.topic === 'signers' ? !isAnothers : listing && !line.apart && (line.topic ?? 'phone') === 'phone';
+    listing =
+      line.topic === 'signers' ? !isAnothers : listing && !line.apart && (line.topic ?? 'phone') === 'phone';
     if (line.topic === 'phone') {
       // A home and a cell number are one person's.
       takePhones([line], /\b(co|second|spouse|2)\b/i.test(label) || !latest[0]?.phone ? latest : []);
@@ -92,7 +93,8 @@ export function takeSigners(lines: Line[], prose: Line[]): OrderSigner[] {
       const names = takeNames(line, line.rest.split(PHONE).join('…').replace(/\d.*/, ''));
       if (names.length > 0) signers.push(...(latest = names.map((name) => ({ name }))));
       takePhones([line], latest);
-    } else if (!line.used && line.topic !== 'place' && line.topic !== 'when' && !/mail|language/i.test(label)) latest = [];
+    } else if (!line.used && line.topic !== 'place' && line.topic !== 'when' && !/mail|language/i.test(label))
+      latest = [];
   });
   if (signers.length > 0)
     return signers.filter(({ name }, at) => signers.findIndex((one) => one.name === name) === at);

@@ -20,7 +20,9 @@ export interface Order extends When {
 }
 
 const MOST_LINES = 300;
-const TOO_LONG = { error: `Paste just the part with the order: up to ${MOST_LINES} lines and ${formatNumber(LIMITS.noteCharacters)} characters.` };
+const TOO_LONG = {
+  error: `Paste just the part with the order: up to ${MOST_LINES} lines and ${formatNumber(LIMITS.noteCharacters)} characters.`,
+};
 
 const STREET_TYPE =
   'St|Street|Ave|Avenue|Rd|Road|Dr|Drive|Ln|Lane|Blvd|Boulevard|Ct|Court|Way|Pkwy|Parkway|Hwy|Highway|Cir|Circle|Pl|Place|Ter|Terrace|Trl|Trail|Loop|Plaza';

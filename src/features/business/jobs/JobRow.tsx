@@ -54,21 +54,29 @@ export function JobRow({ file, client, detail = whenAndOrder(file) }: JobProps &
   const about = (
     <>
       <Text variant="strong">{nameOfJob(file)}</Text>
-      <Text variant="supporting" ink="secondary">{detail}</Text>
-      <Text variant="supporting" ink={TONES[state] ?? 'secondary'} tabular>{joined(cents && formatMoney(cents), words)}</Text>
+      <Text variant="supporting" ink="secondary">
+        {detail}
+      </Text>
+      <Text variant="supporting" ink={TONES[state] ?? 'secondary'} tabular>
+        {joined(cents && formatMoney(cents), words)}
+      </Text>
     </>
   );
   if (!onPhone || owed <= 0) {
     return (
       <GroupRow testID="job" onPress={open}>
-        <Column fill gap="none">{about}</Column>
+        <Column fill gap="none">
+          {about}
+        </Column>
         <Icon name="chevron-forward" size={16} />
       </GroupRow>
     );
   }
   return (
     <GroupRow testID="job" style={cramped && { flexWrap: 'wrap', gap: 0 }}>
-      <Touchable style={cramped ? { width: '100%' } : { flex: 1 }} onPress={open}>{about}</Touchable>
+      <Touchable style={cramped ? { width: '100%' } : { flex: 1 }} onPress={open}>
+        {about}
+      </Touchable>
       <MarkPaid variant="text" aria-label={`Mark paid: ${nameOfJob(file)}`} {...{ file, client }} />
     </GroupRow>
   );

@@ -254,7 +254,10 @@ $110
 
 Docs must be dropped by 1/13.`,
     {
-      signers: [{ name: 'Luis Martinez', phone: '(619) 555-0101' }, { name: 'Ana Martinez', phone: '(619) 555-0102' }],
+      signers: [
+        { name: 'Luis Martinez', phone: '(619) 555-0101' },
+        { name: 'Ana Martinez', phone: '(619) 555-0102' },
+      ],
       ...{ date: '2027-01-12', minutes: at(17), place: '1450 Paseo Del Sol, Chula Vista, CA 91910' },
       ...{ company: 'Coastline Signing Co.', orderNumber: '3387120', feeCents: 11000 },
     },
