@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { useClients } from '@/components/jobs/useClients';
 import { explain } from '@/core/errors';
 import { sum } from '@/core/lists';
 import { formatCount, formatMoney } from '@/core/model/display';
 import { byDate } from '@/core/model/jobs';
 import { centsIn, dueDateOf } from '@/core/rules/business/balance';
 import type { Debt } from '@/core/rules/business/owed';
-import { ActionRow, Banner, Button, ListGroup, ListRow, Pill, Section, useChoose } from '@/design';
+import { ActionRow, Banner, Button, ListGroup, ListRow, Pill, Section, Skeleton, useChoose } from '@/design';
 import { useJournalIfPhone } from '@/providers/journal';
 
 import { JobRow } from './JobRow';
@@ -23,6 +24,7 @@ const seeAll = () => router.navigate('/business/owed');
 export function OwedSummary() {
   const { data, error, refetch } = useOwed();
   const onPhone = !!useJournalIfPhone();
+  const hasClients = !!useClients()?.all.length;
   const choose = useChoose();
   const [paying, setPaying] = useState<Debt>();
   if (error) {
@@ -31,7 +33,16 @@ export function OwedSummary() {
       <Banner tone="warning" title="What you are owed didn’t load" message={explain(error)} action={action} />
     );
   }
-  if (!data || data.debts.length + data.overpaid.length === 0) return null;
+  // The first count after a restore is long, and must not pass for nothing owed.
+  if (!data)
+    return (
+      hasClients && (
+        <Section title="Owed">
+          <Skeleton cards={1} />
+        </Section>
+      )
+    );
+  if (data.debts.length + data.overpaid.length === 0) return null;
 
   const { debts, overpaid } = data;
   const overdueCents = sum(debts.map((debt) => debt.overdueCents));
