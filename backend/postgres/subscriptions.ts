@@ -4,16 +4,16 @@ import type { StoredSubscription, SubscriptionStore } from '../subscriptions/sto
 export const postgresSubscriptions = ({ query }: Database): SubscriptionStore => ({
   of: (notaryId) =>
     query<StoredSubscription>(
-      `SELECT trial_ends_at AS "trialEndsAt", plan, paid_through AS "paidThrough"
+      `SELECT trial_ends_at AS "trialEndsAt", plan, paid_through AS "paidThrough", renews
        FROM subscriptions WHERE notary_id = $1`,
       [notaryId],
     ).then(onlyRow),
 
-  async extend(notaryId, plan, paidThrough) {
+  async extend(notaryId, plan, paidThrough, renews = false) {
     await query(
-      `UPDATE subscriptions SET plan = $2, paid_through = $3
+      `UPDATE subscriptions SET plan = $2, paid_through = $3, renews = $4
        WHERE notary_id = $1 AND (paid_through IS NULL OR paid_through <= $3)`,
-      [notaryId, plan, paidThrough],
+      [notaryId, plan, paidThrough, renews],
     );
   },
 

@@ -24,7 +24,7 @@ export function createSubscriptions(services: Pick<Services, 'store' | 'verifyPu
   const { subscriptions } = services.store;
 
   async function statusOf(notaryId: string): Promise<Subscription> {
-    const { trialEndsAt, plan, paidThrough } = await subscriptions.of(notaryId);
+    const { trialEndsAt, plan, paidThrough, renews } = await subscriptions.of(notaryId);
     const unpaid = trialEndsAt > now() ? 'trial' : 'expired';
     return {
       status: paidThrough && paidThrough > now() ? 'active' : unpaid,
@@ -32,6 +32,7 @@ export function createSubscriptions(services: Pick<Services, 'store' | 'verifyPu
       trialEndsAt: trialEndsAt.toISOString(),
       plan,
       paidThrough: paidThrough?.toISOString() ?? null,
+      renews,
     };
   }
 
@@ -58,7 +59,7 @@ export function createSubscriptions(services: Pick<Services, 'store' | 'verifyPu
       if ((await subscriptions.claim(purchase.purchaseId, notaryId)) !== notaryId) {
         throw new Refusal('purchase_refused', 'This purchase belongs to another Sealbook account.');
       }
-      await subscriptions.extend(notaryId, purchase.plan, purchase.paidThrough);
+      await subscriptions.extend(notaryId, purchase.plan, purchase.paidThrough, true);
       return statusOf(notaryId);
     },
   };

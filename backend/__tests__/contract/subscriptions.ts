@@ -27,6 +27,7 @@ export function subscriptionContract(server) {
       trialEndsAt: inDays(30),
       plan: null,
       paidThrough: null,
+      renews: false,
     });
     server.passTime(30 * millisecondsInDay - 1);
     expect((await statusOf(notary)).status).toBe('trial');
@@ -44,7 +45,7 @@ export function subscriptionContract(server) {
 
     await claim(notary, buy('yearly', 365, purchaseId));
     const { body } = await claim(notary, first);
-    expect(body).toMatchObject({ status: 'active', plan: 'yearly', paidThrough: inDays(365) });
+    expect(body).toMatchObject({ status: 'active', plan: 'yearly', paidThrough: inDays(365), renews: true });
   });
 
   it('refuses a proof that the store does not vouch for', async () => {

@@ -14,6 +14,7 @@ export function memoryStore(): Store {
     trialEndsAt: new Date(0),
     plan: null,
     paidThrough: null,
+    renews: false,
   }));
   const journal = memoryJournal(attachmentsOf);
   const items = memoryItems(attachmentsOf);
@@ -28,10 +29,10 @@ export function memoryStore(): Store {
 
     subscriptions: {
       of: async (notaryId) => ({ ...subscriptionOf(notaryId) }),
-      async extend(notaryId, plan, paidThrough) {
+      async extend(notaryId, plan, paidThrough, renews = false) {
         const subscription = subscriptionOf(notaryId);
         if (subscription.paidThrough && subscription.paidThrough > paidThrough) return;
-        Object.assign(subscription, { plan, paidThrough });
+        Object.assign(subscription, { plan, paidThrough, renews });
       },
       async claim(purchaseId, notaryId) {
         const buyer = buyers.get(purchaseId) ?? notaryId;

@@ -12,8 +12,6 @@ const CLOCK_SLACK_MS = 600_000;
 const knownSubscription = subscription.extend({
   /** By this phone's clock. */
   checkedAt: instant,
-  /** The store will charge again, so the end of the paid period needs no warning. */
-  renews: z.boolean(),
 });
 
 export type KnownSubscription = z.infer<typeof knownSubscription>;
@@ -27,7 +25,7 @@ export const KNOWN_SUBSCRIPTION: DeviceValue<KnownSubscription> = {
 /** The proof of a purchase that the store took and the server has yet to count. */
 export const PENDING_PURCHASE: DeviceValue<string> = { name: 'pending-purchase', schema: z.string() };
 
-export interface Access extends Pick<KnownSubscription, 'status' | 'plan'> {
+export interface Access extends Pick<KnownSubscription, 'status' | 'plan' | 'renews'> {
   /** Of the trial, or of the paid period once there has been one. */
   endsAt: string;
   daysLeft: number;
@@ -47,6 +45,7 @@ export function accessOf(known: KnownSubscription, now: Date): Access {
   return {
     status,
     plan: known.plan,
+    renews: known.renews,
     endsAt,
     daysLeft,
     endingSoon: status !== 'expired' && !continues && daysLeft <= WARNING_DAYS,

@@ -12,8 +12,8 @@ export interface SubscriptionPorts {
   device: Journal['device'];
 }
 
-async function remember({ device, clock }: SubscriptionPorts, answer: Subscription, renews: boolean) {
-  const known = { ...answer, renews, checkedAt: clock.now().toISOString() };
+async function remember({ device, clock }: SubscriptionPorts, answer: Subscription) {
+  const known = { ...answer, checkedAt: clock.now().toISOString() };
   await device.write(KNOWN_SUBSCRIPTION, known);
   return known;
 }
@@ -25,7 +25,7 @@ export async function claimPurchase(ports: SubscriptionPorts, proof: string): Pr
   await device.write(PENDING_PURCHASE, proof).catch(() => undefined);
   try {
     const answer = await api.json(subscription, 'POST', '/subscription/purchase', { body: { proof } });
-    const known = await remember(ports, answer, true);
+    const known = await remember(ports, answer);
     await device.write(PENDING_PURCHASE, undefined);
     return known;
   } catch (error) {
@@ -46,6 +46,5 @@ export async function refreshSubscription(ports: SubscriptionPorts): Promise<Kno
       if (!isRefusal(error, 'purchase_refused') && !isRefusal(error, 'no_store')) throw error;
     }
   }
-  const renews = !held && !!ports.device.read(KNOWN_SUBSCRIPTION)?.renews;
-  return remember(ports, await ports.api.json(subscription, 'GET', '/subscription'), renews);
+  return remember(ports, await ports.api.json(subscription, 'GET', '/subscription'));
 }

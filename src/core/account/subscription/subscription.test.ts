@@ -137,3 +137,12 @@ test('the store remembers a purchase for its buyer’s second phone, and for nob
   expect(await first.purchase('yearly')).toEqual(await second.restore());
   expect(await billing.restore()).toEqual({ status: 'nothing_to_restore' });
 });
+
+test('a phone of another store is not sold a plan that is about to renew', async () => {
+  await checkOut({ ...ports, billing: createFakeBilling(ports.clock) }, 'monthly');
+  goToDay(28);
+  const purchase = jest.spyOn(billing, 'purchase');
+  await checkOut(ports, 'monthly');
+  expect(purchase).not.toHaveBeenCalled();
+  expect(access()).toMatchObject({ daysLeft: 3, endingSoon: false });
+});

@@ -13,6 +13,8 @@ export const subscription = z.object({
   trialEndsAt: instant,
   plan: planName.nullable(),
   paidThrough: instant.nullable(),
+  /** A store will charge again, so the end of the paid period needs no warning and no new purchase. */
+  renews: z.boolean().optional(),
   /** Lets a phone tell that its clock is wrong. */
   serverTime: instant.optional(),
 });

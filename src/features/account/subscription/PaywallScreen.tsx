@@ -142,7 +142,7 @@ export function PaywallScreen() {
         <Text level={2} variant="hero" centered>
           {access ? describeAccess(access) : 'Keep recording'}
         </Text>
-        {access && (
+        {access && !pending && (
           <Text ink="secondary" centered>
             {outlook(access)}
           </Text>
@@ -183,7 +183,9 @@ export function PaywallScreen() {
   );
 }
 
-function outlook({ status, endsAt }: Access): string {
+function outlook({ status, endsAt, renews }: Access): string {
+  if (status === 'expired' && renews)
+    return 'If you subscribed on another phone, open Sealbook there before you buy again. It may have renewed.';
   if (status === 'expired') return 'Subscribe to record new entries.';
   const date = formatDate(toIsoDate(new Date(endsAt)));
   return status === 'trial' ? `It ends on ${date}.` : `Paid through ${date}.`;
