@@ -76,3 +76,18 @@ test('a late check does not reach the ID that replaced its own', () => {
     expect(addLateCheck(scanned, 'signed')(draft)).toBe(draft);
   }
 });
+
+test('a late good signature does not cover a second card that differs only in what is not kept', () => {
+  const [first] = drafted(scan(JANE, license)).people;
+  const draft = drafted(scan(JANE, { ...license, idCheck: 'mismatch' }), addLateCheck(first, 'signed'));
+  expect(draft.people[0].idCheck).toBe('mismatch');
+});
+
+test('an unconfirmed barcode stays so when the name on the front is typed, but not for another card', () => {
+  const checkAfter = (...keys) => {
+    const typing = keys.map((key) => personSlot(JANE, key).write('Other'));
+    return read(drafted(scan(JANE, { ...license, idCheck: 'mismatch' }), ...typing)).content.signers[0];
+  };
+  expect(checkAfter('firstName', 'lastName')).toMatchObject({ source: 'manual', idCheck: 'mismatch' });
+  expect(checkAfter('lastName', 'idNumber').idCheck).toBeUndefined();
+});

@@ -112,6 +112,8 @@ export const addLateCheck =
   (scanned: DraftPerson, idCheck: IdCheck): Edit =>
   (draft) => {
     const person = findPerson(draft, scanned.id);
+    // A second card may differ only in what the template does not keep.
+    if (idCheck === 'signed' && person?.idCheck) return draft;
     const keys =
       idCheck === 'signed'
         ? SIGNED_BY_THE_DMV

@@ -84,10 +84,13 @@ export const agreeOn = (key: PersonTextKey, one: DraftPerson, other: DraftPerson
 export function withText(person: DraftPerson, key: PersonTextKey, text: string): DraftPerson {
   const watched: readonly PersonTextKey[] = person.copiedFrom ? OF_THE_CARD : VOUCHED;
   const changed = !saysTheSame(key, person.typed[key], text);
+  const sameCard = !OF_THE_CARD.some((one) => one === key);
   return {
     ...person,
-    ...(changed && outdatedCheck(person, key)),
     ...(changed && watched.includes(key) && !person.unread?.includes(key) && AS_TYPED),
+    // Typing the name from the front of the card does not confirm its barcode.
+    ...(sameCard && { idCheck: person.idCheck }),
+    ...(changed && outdatedCheck(person, key)),
     typed: { ...person.typed, [key]: text },
   };
 }
