@@ -52,7 +52,7 @@ export interface JobFile extends JobParts {
 export interface JobReader {
   /** A phone also finds the job of an entry about which nothing was saved. */
   find(id: string): Promise<JobFile | undefined>;
-  /** Those among these ids that have a job item. */
+  /** Those among these ids about which anything was saved. */
   saved(ids: string[]): Promise<JobFile[]>;
   /** Those that are owed, or were paid too much. */
   unsettled(): Promise<JobFile[]>;
@@ -63,7 +63,7 @@ export interface JobReader {
 export const byDate = (one: { date: string }, other: { date: string }): number =>
   Number(one.date > other.date) - Number(one.date < other.date);
 
-/** Gives the files of any ids. One with neither a job nor an entry has none. */
+/** Gives the files of any ids. One with no job, entry or money has none. */
 export function filing(jobs: Job[], parts: JobParts): (ids: string[]) => JobFile[] {
   const byJob = <Part extends { id: string; date: string }>(all: Part[]) =>
     groupBy(
@@ -81,7 +81,10 @@ export function filing(jobs: Job[], parts: JobParts): (ids: string[]) => JobFile
     ids.flatMap((id) => {
       const of = <Part>(groups: Map<string, Part[]>) => groups.get(id) ?? [];
       const [first] = of(work);
-      const job = saved.get(id) ?? (first && { id, date: first.date });
+      // One phone can delete a job while another adds money to it.
+      const [stray] = [...of(charges), ...of(payments)];
+      const job: Job | undefined =
+        saved.get(id) ?? (first ? { id, date: first.date } : stray && { id, date: stray.date, noEntry: true });
       return job
         ? { job, entries: of(work), payments: of(payments), charges: of(charges), trips: of(trips) }
         : [];

@@ -105,3 +105,18 @@ test('no file for an accountant names a signer or a street, though the notary’
   const payments = await readCsv(files[3]);
   expect([payments.rows[0].Reference, payments.sum('Amount')]).toEqual(['From Marisol', 62000]);
 });
+
+test('nor does it through a fee or a trip that has no entry', async () => {
+  const signers = [{ firstName: 'Marisol', middleName: 'Inés', lastName: 'Quintero' }];
+  await signing(phone, { signers, place: 'Larkspur Way Davis, CA', amounts: { mileageTenths: 50 } });
+  for (const name of ['Marisol Quintero', 'Mrs. Okafor', 'Amrock', 'Quintero Title']) {
+    const id = await books.cancellation('2026-12-09', 4000, { clientId: await books.client(name) });
+    await books.pay([id], '2026-12-20');
+  }
+  for (const town of ['Marisol’s house', 'Quintero residence', 'Marisol Quintero', 'Port St. Lucie, FL'])
+    await books.trip({ date: '2026-12-09', purpose: 'canceled', mileageTenths: 50, town });
+
+  const { text } = await readCsv(taxCsv(await taxesOf(phone.journal, 2026)));
+  for (const words of ['Amrock', 'Quintero Title', 'Port St. Lucie']) expect(text).toContain(words);
+  expect(text).not.toMatch(/marisol|quintero(?! title)|okafor|larkspur/i);
+});

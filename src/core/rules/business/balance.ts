@@ -25,7 +25,7 @@ const within = (cents: number, most: number) => Math.max(0, Math.min(cents, most
 export const entryOf = ({ entries }: JobFile): Work | undefined =>
   entries.find(({ voided }) => !voided) ?? entries[0];
 
-export const dateOf = (file: JobFile): string => entryOf(file)?.date ?? file.job.date;
+export const dateOf = (file: JobFile): string => (entryOf(file) ?? file.charges[0] ?? file.job).date;
 
 /** Any other job counts as paid on the day of each fee. */
 export const isBilled = ({ job, payments }: JobFile): boolean => !!job.clientId || payments.length > 0;
@@ -51,20 +51,34 @@ export interface CountedPayment extends Money {
   payment: Payment;
 }
 
-/**
- * Two phones can each note that the rest was paid. So a payment that settled a job counts only for what is left
- * after the payments that were noted without knowing of it.
- */
+/** Each was noted on a phone that did not have the other yet. */
+const notedApart = (one: Payment, other: Payment) =>
+  !one.knownIds.includes(other.id) && !other.knownIds.includes(one.id);
+
+const isSameMoney = (one: Payment, other: Payment) =>
+  one.cents === other.cents && (one.cents < 0 || (!!one.reference && one.reference === other.reference));
+
+/** Two phones can each note the same check or refund, or that the rest was paid. That money counts once. */
 function countedCents(payments: Payment[]): Map<Payment, number> {
   const upTo = ({ settlesCents = 0 }: Payment) => settlesCents;
-  const counted = new Map(payments.filter((one) => !upTo(one)).map((one) => [one, one.cents]));
-  const settling = payments
-    .filter(upTo)
-    .sort((one, other) => upTo(one) - upTo(other) || Number(!one.reference) - Number(!other.reference));
-  for (const payment of settling) {
-    const unaware = [...counted].filter(([other]) => !other.knownIds.includes(payment.id));
-    counted.set(payment, within(upTo(payment) - sum(unaware.map(([, cents]) => cents)), payment.cents));
+  const counted = new Map<Payment, number>();
+  const countedOf = (picks: (other: Payment) => boolean) =>
+    sum([...counted].map(([other, cents]) => (picks(other) ? cents : 0)));
+
+  function notedTwice(payment: Payment): number {
+    if (!upTo(payment)) {
+      const again = countedOf((other) => notedApart(payment, other) && isSameMoney(payment, other));
+      return again ? payment.cents : 0;
+    }
+    const excess = countedOf((other) => !other.knownIds.includes(payment.id)) + payment.cents - upTo(payment);
+    const elsewhere = countedOf((other) => notedApart(payment, other));
+    return within(Math.min(excess, elsewhere), payment.cents);
   }
+
+  const partsFirst = [...payments].sort(
+    (one, other) => upTo(one) - upTo(other) || Number(!one.reference) - Number(!other.reference),
+  );
+  for (const payment of partsFirst) counted.set(payment, payment.cents - notedTwice(payment));
   return counted;
 }
 

@@ -6,8 +6,8 @@ import { clientsFrom, type Clients } from './clients';
 import type { OwnRates } from './mileage-rates';
 import { NO_TOTALS, totalOf, totalsBy } from './totals';
 import { SETTING } from '../../formats/wire/settings';
-import { groupBy, sum } from '../../lists';
-import { CHARGE, CLIENT, EXPENSE, JOB, PAYMENT, TRIP, type Charge } from '../../model/business';
+import { distinct, groupBy, sum } from '../../lists';
+import { CHARGE, CLIENT, EXPENSE, JOB, jobIdOf, PAYMENT, TRIP, type Charge } from '../../model/business';
 import { isWithin } from '../../model/days';
 import type { Amounts } from '../../model/entry';
 import { everyEntry } from '../../model/every-entry';
@@ -130,7 +130,7 @@ export function booksFrom(source: JournalSource, items: ItemReader): Books {
       charges: await all(CHARGE),
       trips: await all(TRIP),
     };
-    return filing(jobs, parts)(jobs.map(({ id }) => id));
+    return filing(jobs, parts)(distinct([...jobs, ...parts.payments, ...parts.charges].map(jobIdOf)));
   }
 
   return {

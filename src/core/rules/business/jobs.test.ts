@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { taxesOf, viewerOf } from './__tests__/reading';
 import { centsIn, notarialIn, owedCents, statusOf } from './balance';
-import { readClients } from './books';
+import { businessDays, readClients } from './books';
 import { removeClient } from './clients';
 import { findJobs } from './find-jobs';
 import { debtsOf } from './owed';
 import { bookkeeper } from '../../../../dev/samples/business';
 import { startMemoryServer } from '../../../../dev/server/memory/start';
-import { CLIENT, JOB, PAYMENT } from '../../model/business';
+import { CHARGE, CLIENT, JOB, PAYMENT } from '../../model/business';
 import { newDraft } from '../../model/draft';
 import { openOffice } from '../../sync/__tests__/office';
 import { discardDraft } from '../draft/discard';
@@ -162,6 +162,37 @@ describe('two phones that are apart', () => {
     expect(await owed()).toEqual([5000]);
   });
 
+  test.each([10000, 16000])('each note the same check of %i, and it counts once', async (cents) => {
+    const id = await newJob();
+    const { theirs, meet } = await secondPhone();
+    for (const one of [books, theirs]) await one.pay([id], '2026-12-20', { cents, reference: '1042' });
+    await meet();
+    expect([await owed(), await income(2026)]).toEqual([[15000 - cents], cents]);
+  });
+
+  test('each refund the excess, and it counts once', async () => {
+    const id = await newJob();
+    await books.pay([id], '2026-12-20', { cents: 16000 });
+    const { theirs, meet } = await secondPhone();
+    for (const one of [books, theirs]) await one.pay([id], '2026-12-21');
+    await meet();
+    expect([await owed(), await income(2026)]).toEqual([[], 15000]);
+  });
+
+  test('one deletes a job that the other adds to, and what was added is in every figure', async () => {
+    const id = await books.cancellation('2026-12-10', 4000, { clientId });
+    const { theirs, meet } = await secondPhone();
+    await phone.journal.items.remove(CHARGE, [(await books.fileOf(id)).charges[0].id]);
+    await phone.journal.items.remove(JOB, [id]);
+    await theirs.charge(id, charge);
+    await theirs.pay([id], '2026-12-22');
+    await meet();
+    for (const one of [phone, (await secondPhone()).other, { journal: await viewerOf(phone) }]) {
+      expect(await businessDays(one.journal, {})).toMatchObject([{ otherFeeCents: 2000 }]);
+      expect([await owed(one), await income(2026, one)]).toEqual([[-4000], 6000]);
+    }
+  });
+
   test('each add the same client, and it is one', async () => {
     const { other, theirs, meet } = await secondPhone();
     await newJob({ clientId: await books.client('Summit Signings') });
@@ -194,6 +225,20 @@ test('money that was received stays income when the entry is corrected or voided
   await books.charge(id, { date: '2027-01-06', kind: 'travel', cents: 2000 });
   await books.pay([id], '2027-01-07');
   expect([await owed(), await income(2027)]).toEqual([[], -13000]);
+});
+
+test('putting an earlier payment right takes nothing from a later one', async () => {
+  const id = await newJob();
+  const [first] = await books.pay([id], '2026-12-15', { cents: 5000 });
+  await books.pay([id], '2026-12-20');
+  await phone.journal.items.save(PAYMENT, { ...first, cents: 8000 });
+  expect([await owed(), await income(2026)]).toEqual([[-3000], 18000]);
+});
+
+test('a fee with no entry falls due from the date that it was changed to', async () => {
+  const id = await books.cancellation('2026-12-10', 4000, { clientId });
+  await phone.journal.items.save(CHARGE, { ...(await books.fileOf(id)).charges[0], date: '2026-11-10' });
+  expect(statusOf(await books.fileOf(id), { termsDays: 30 }, '2026-12-11').words).toBe('1 day overdue');
 });
 
 test('a declined entry is owed its travel fee', async () => {

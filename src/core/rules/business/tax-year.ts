@@ -3,7 +3,7 @@ import { readClients, readOwnRates, type Books } from './books';
 import type { Clients } from './clients';
 import { deductionTally, type DeductionLine } from './deduction';
 import { monthOf, wholeYear } from './periods';
-import { isSigner, townOf, typedTown } from './privacy';
+import { isSigner, namesSomeoneOf, townOf, typedTown } from './privacy';
 import { distinct, groupBy, sum } from '../../lists';
 import {
   CHARGE,
@@ -99,6 +99,7 @@ async function readPeriod(books: Books, range: DateRange, breathe: () => Promise
   const plain = filing([], { entries, payments: [], charges: [], trips: [] })(ids);
   const files = new Map([...plain, ...saved].map((file) => [file.job.id, file]));
 
+  const namesSomeone = namesSomeoneOf(entries.flatMap(({ signerNames }) => signerNames));
   for (const { date, purpose, mileageTenths, town, id } of trips.items) {
     const file = files.get(jobIdOf({ id }));
     const { seq, signerNames } = (file && entryOf(file)) ?? {};
@@ -107,25 +108,27 @@ async function readPeriod(books: Books, range: DateRange, breathe: () => Promise
       seq,
       mileageTenths,
       purpose: TRIP_PURPOSES[purpose],
-      town: typedTown(town, signerNames),
+      town: namesSomeone(town) ? undefined : typedTown(town, signerNames),
     });
   }
   return {
     files: ids.flatMap((id) => files.get(id) ?? []),
     driven: driven.sort(byDate),
     expenses: expenses.items,
+    namesSomeone,
     unread,
   };
 }
 
-function payersOf(files: JobFile[], clients: Clients): (client?: Client) => Payer {
+function payersOf(files: JobFile[], clients: Clients, namesSomeone: (text: string) => boolean): (client?: Client) => Payer {
   const payers = new Map<string | undefined, Payer>();
   let hidden = 0;
   for (const [clientId, theirs] of groupBy(files, ({ job }) => clients.of(job)?.id)) {
     const name = clients.of({ clientId })?.name;
     if (!name) continue;
     const signers = theirs.flatMap(({ entries }) => entries.flatMap(({ signerNames }) => signerNames));
-    payers.set(clientId, { name, publicName: isSigner(name, signers) ? `Private client ${++hidden}` : name });
+    const isPrivate = isSigner(name, signers) || namesSomeone(name);
+    payers.set(clientId, { name, publicName: isPrivate ? `Private client ${++hidden}` : name });
   }
   return (client) => payers.get(client?.id) ?? NO_CLIENT;
 }
@@ -136,9 +139,9 @@ export async function readTaxYear(
   breathe: () => Promise<void>,
 ): Promise<TaxYear> {
   const range = wholeYear(year);
-  const { files, driven, expenses, unread } = await readPeriod(books, range, breathe);
+  const { files, driven, expenses, namesSomeone, unread } = await readPeriod(books, range, breathe);
   const clients = await readClients(books);
-  const payerOf = payersOf(files, clients);
+  const payerOf = payersOf(files, clients, namesSomeone);
   const counts = ({ date, cents }: Money) => cents !== 0 && isWithin(date, range);
 
   const jobs = files.map((file) => {

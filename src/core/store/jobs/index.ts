@@ -1,3 +1,4 @@
+import { FROM_ITEMS_OF_JOBS } from './unsettled';
 import { breather } from '../../breather';
 import { chunksOf } from '../../lists';
 import { CHARGE, JOB, jobIdOf, PAYMENT, TRIP } from '../../model/business';
@@ -11,14 +12,9 @@ import type { Store } from '../store';
 
 const JOBS_PER_STEP = 100;
 
-/** A backtick follows the underscore, so the range holds a job's own id and those of its parts. */
-const ITEMS_OF_JOBS = `
-  select held.kind, held.id, held.value from json_each(?) as job cross join items as held
-  on held.id >= job.value and held.id < job.value || '\`' where held.value is not null`;
-
 /** `unread` has the jobs with a part that only a newer app can read. */
 async function readFiles(tables: Tables, ids: string[]) {
-  const rows = await tables.selectRows<[string, string, string]>(ITEMS_OF_JOBS, [JSON.stringify(ids)]);
+  const rows = await tables.selectRows<[string, string, string]>(`select held.kind, held.id, held.value ${FROM_ITEMS_OF_JOBS}`, [JSON.stringify(ids)]);
   const unread = new Set<string>();
   const all = <Value extends Item>(kind: ItemKind<Value>) =>
     rows
@@ -69,9 +65,8 @@ export function jobsOf({ database, clock }: Store): JobReader {
     find: async (id) => (await read([id]))[0],
 
     async saved(ids) {
-      const query = `select held.id from json_each(?) as given cross join items as held
-        on held.id = given.value and held.kind = ?`;
-      return inSteps(await idsFrom(query, JSON.stringify(ids), JOB.name));
+      const query = `select distinct job.value ${FROM_ITEMS_OF_JOBS}`;
+      return inSteps(await idsFrom(query, JSON.stringify(ids)));
     },
 
     async unsettled() {

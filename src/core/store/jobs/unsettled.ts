@@ -6,12 +6,15 @@ import type { Tables } from '../database/database';
 
 const MONEY_KINDS = [JOB.name, PAYMENT.name, CHARGE.name];
 
+/** A backtick follows the underscore, so the range holds a job's own id and those of its parts. */
+export const FROM_ITEMS_OF_JOBS = `from json_each(?) as job cross join items as held
+  on held.id >= job.value and held.id < job.value || '\`' where held.value is not null`;
+
 export async function noteJobs(tables: Tables, ids: string[]): Promise<void> {
   if (ids.length === 0) return;
   await tables.selectRows(
-    `insert or ignore into unsettled_jobs select held.id
-     from json_each(?) as given cross join items as held on held.id = given.value and held.kind = ?`,
-    [JSON.stringify(ids), JOB.name],
+    `insert or ignore into unsettled_jobs select job.value ${FROM_ITEMS_OF_JOBS}`,
+    [JSON.stringify(ids)],
   );
 }
 
