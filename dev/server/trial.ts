@@ -9,7 +9,7 @@ const trialChange = z.object({ email, trialEndsAt: z.coerce.date() });
 /** Clears any paid plan too, so that the trial alone decides. */
 export async function setTrialEnd({ query }: Database, address: string, trialEndsAt: Date): Promise<void> {
   const changed = await query(
-    `UPDATE subscriptions SET trial_ends_at = $2, plan = NULL, paid_through = NULL
+    `UPDATE subscriptions SET trial_ends_at = $2, plan = NULL, paid_through = NULL, renews = false
      FROM notaries WHERE id = notary_id AND email = $1 RETURNING id`,
     [email.parse(address), trialEndsAt],
   );

@@ -84,7 +84,8 @@ export function filing(jobs: Job[], parts: JobParts): (ids: string[]) => JobFile
       // One phone can delete a job while another adds money to it.
       const [stray] = [...of(charges), ...of(payments)];
       const job: Job | undefined =
-        saved.get(id) ?? (first ? { id, date: first.date } : stray && { id, date: stray.date, noEntry: true });
+        saved.get(id) ??
+        (first ? { id, date: first.date } : stray && { id, date: stray.date, noEntry: true });
       return job
         ? { job, entries: of(work), payments: of(payments), charges: of(charges), trips: of(trips) }
         : [];

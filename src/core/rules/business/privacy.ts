@@ -30,8 +30,7 @@ export function townOf(place = '', signerNames: string[] = []): string | undefin
 
 /** What was typed as a town, unless it is more than that. */
 export const typedTown = (typed = '', signerNames: string[] = []): string | undefined =>
-  typed.split(', ').some(isMoreThanATown) ||
-  signerNames.some((name) => sharedWords(typed, name) > 0)
+  typed.split(', ').some(isMoreThanATown) || signerNames.some((name) => sharedWords(typed, name) > 0)
     ? townOf(typed, signerNames)
     : typed || undefined;
 

@@ -120,7 +120,11 @@ async function readPeriod(books: Books, range: DateRange, breathe: () => Promise
   };
 }
 
-function payersOf(files: JobFile[], clients: Clients, namesSomeone: (text: string) => boolean): (client?: Client) => Payer {
+function payersOf(
+  files: JobFile[],
+  clients: Clients,
+  namesSomeone: (text: string) => boolean,
+): (client?: Client) => Payer {
   const payers = new Map<string | undefined, Payer>();
   let hidden = 0;
   for (const [clientId, theirs] of groupBy(files, ({ job }) => clients.of(job)?.id)) {

@@ -14,7 +14,10 @@ const JOBS_PER_STEP = 100;
 
 /** `unread` has the jobs with a part that only a newer app can read. */
 async function readFiles(tables: Tables, ids: string[]) {
-  const rows = await tables.selectRows<[string, string, string]>(`select held.kind, held.id, held.value ${FROM_ITEMS_OF_JOBS}`, [JSON.stringify(ids)]);
+  const rows = await tables.selectRows<[string, string, string]>(
+    `select held.kind, held.id, held.value ${FROM_ITEMS_OF_JOBS}`,
+    [JSON.stringify(ids)],
+  );
   const unread = new Set<string>();
   const all = <Value extends Item>(kind: ItemKind<Value>) =>
     rows

@@ -12,10 +12,9 @@ export const FROM_ITEMS_OF_JOBS = `from json_each(?) as job cross join items as 
 
 export async function noteJobs(tables: Tables, ids: string[]): Promise<void> {
   if (ids.length === 0) return;
-  await tables.selectRows(
-    `insert or ignore into unsettled_jobs select job.value ${FROM_ITEMS_OF_JOBS}`,
-    [JSON.stringify(ids)],
-  );
+  await tables.selectRows(`insert or ignore into unsettled_jobs select job.value ${FROM_ITEMS_OF_JOBS}`, [
+    JSON.stringify(ids),
+  ]);
 }
 
 export const noteJobsOfItems = (tables: Tables, changed: ItemName[]): Promise<void> =>
