@@ -21,7 +21,9 @@ export const noteJobsOfItems = (tables: Tables, changed: ItemName[]): Promise<vo
   noteJobs(tables, changed.filter(({ kind }) => MONEY_KINDS.includes(kind)).map(jobIdOf));
 
 export async function noteEveryJob(tables: Tables): Promise<void> {
-  await tables.selectRows('insert or ignore into unsettled_jobs select id from items where kind = ?', [
-    JOB.name,
-  ]);
+  await tables.selectRows(
+    `insert or ignore into unsettled_jobs select substr(id, 1, instr(id || '_', '_') - 1) from items
+     where kind in (?, ?, ?) and value is not null`,
+    MONEY_KINDS,
+  );
 }
