@@ -2,7 +2,7 @@ import type { Query } from './database';
 import type { EntryQuery } from '../../src/core/formats/wire/journal';
 
 /** As in the schema's `search_index` and `entry_dates`. */
-export const BLOCK_ENTRIES = 1024;
+const BLOCK_ENTRIES = 1024;
 
 /** A token that all entries have, so that a search for no words is no special case. */
 export const EVERY_ENTRY = '*';

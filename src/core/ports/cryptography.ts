@@ -1,4 +1,4 @@
-/** AES-256-GCM under one key. A sealed value is IV(12) ‖ data ‖ tag(16), with a fresh random IV. */
+/** AES-256-GCM under one key. A ciphertext is IV(12) ‖ data ‖ tag(16), with a fresh random IV. */
 export interface Cipher {
   encrypt(plain: Uint8Array, additionalData: Uint8Array): Promise<Uint8Array>;
   /** Rejects when the tag does not match. */

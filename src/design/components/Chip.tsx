@@ -1,8 +1,6 @@
 import { themedStyles } from '../theme';
 import { RADIUS, SPACE } from '../tokens';
-import { FieldFrame } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -28,37 +26,6 @@ export function Chip({ label, icon, selected, ...rest }: ChipProps) {
         {label}
       </Text>
     </Touchable>
-  );
-}
-
-interface ChoiceChipsProps<Value extends string> {
-  label: string;
-  /** Keeps the label for screen readers alone. */
-  hideLabel?: boolean;
-  /** Labels by value. */
-  options: Partial<Record<Value, string>>;
-  value: NoInfer<Value> | undefined;
-  onChange(value: Value): void;
-  required?: boolean;
-  error?: string;
-}
-
-export function ChoiceChips<Value extends string>(props: ChoiceChipsProps<Value>) {
-  const { label, hideLabel, options, value, onChange, required, error } = props;
-  return (
-    <FieldFrame label={hideLabel ? undefined : label} required={required} error={error}>
-      <Row wrap role="radiogroup" aria-label={label}>
-        {(Object.entries(options) as [Value, string][]).map(([option, name]) => (
-          <Chip
-            key={option}
-            role="radio"
-            label={name}
-            selected={option === value}
-            onPress={() => onChange(option)}
-          />
-        ))}
-      </Row>
-    </FieldFrame>
   );
 }
 

@@ -6,22 +6,16 @@ import { IconButton } from '../components/Button';
 import { ListGroup } from '../rows/ListGroup';
 import { ListRow, type ListRowProps } from '../rows/ListRow';
 
-export type MenuItem = Action & Pick<ListRowProps, 'icon' | 'detail' | 'tone' | 'disabled'>;
+type MenuItem = Action & Pick<ListRowProps, 'icon' | 'detail' | 'tone' | 'disabled'>;
 
 /** A screen's rarer actions, behind "More" in its header. */
-export function HeaderMenu({
-  title = 'More',
-  items,
-}: {
-  title?: string;
-  items: (MenuItem | false | undefined)[];
-}) {
+export function HeaderMenu({ items }: { items: (MenuItem | false | undefined)[] }) {
   const [open, setOpen] = useState(false);
   return (
     <>
       <IconButton label="More" icon="ellipsis-horizontal" ink="accent" onPress={() => setOpen(true)} />
       {open && (
-        <Sheet title={title} onClose={() => setOpen(false)}>
+        <Sheet title="More" onClose={() => setOpen(false)}>
           <ListGroup>
             {items.map(
               (item) =>

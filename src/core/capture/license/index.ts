@@ -3,8 +3,6 @@ import { readHeader } from './header';
 import { holdsMagneticTracks, readMagneticTracks } from './magnetic-tracks';
 import { NOT_A_LICENSE, type LicenseReading } from './reading';
 
-export type { License, LicenseReading } from './reading';
-
 /** The most that a PDF417 symbol holds. */
 const LONGEST_BARCODE = 2_710;
 

@@ -12,7 +12,7 @@ export interface OpenedRecord {
   decoded: Decoded;
 }
 
-export const LOST_RECORD: OpenedRecord = { bytes: new Uint8Array(), decoded: { status: 'damaged' } };
+const LOST_RECORD: OpenedRecord = { bytes: new Uint8Array(), decoded: { status: 'damaged' } };
 
 /** Empty when it does not decrypt. */
 export async function decryptRecord({ keys, cryptography }: Keyholder, item: Named): Promise<Uint8Array> {

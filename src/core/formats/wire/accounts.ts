@@ -51,7 +51,7 @@ export const loginRequest = z.object({
 export const grant = z.object({ token: z.string(), notaryId: id, keys: wrappedKeys, keyId });
 
 /** The account as the server had it, over the server's signature. A phone keeps it unread. */
-export const accountSnapshot = z.object({
+const accountSnapshot = z.object({
   text: z.string().regex(WITHOUT_NUL),
   signature: z.base64().length(88),
 });

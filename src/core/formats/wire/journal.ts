@@ -142,7 +142,7 @@ export const encryptedEntry = encryptedRecord.extend({
 export const entryPage = z.object({ entries: z.array(encryptedEntry), more: z.boolean() });
 
 /**
- * `PUT` and `GET /media/:key` carry one sealed image as bytes. To save round trips, `POST /media` takes
+ * `PUT` and `GET /media/:key` carry one encrypted image as bytes. To save round trips, `POST /media` takes
  * this batch (→ 204), and `GET /media?keys=` returns one: those it has, in order, stopping near 5 MB.
  */
 export const mediaBatch = z.object({

@@ -32,7 +32,7 @@ export function marksOf(entry: JournalEntry): string[] {
   );
 }
 
-export const remarkRow = (seq: number, heading: string, content: Cell): Row => ({
+const remarkRow = (seq: number, heading: string, content: Cell): Row => ({
   kind: 'remark',
   cells: [cell(quiet(String(seq))), cell(strong(heading)), { ...content, span: COLUMNS.length - 2 }],
 });

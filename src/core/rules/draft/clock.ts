@@ -38,11 +38,11 @@ function disagreementOf(clock: Clock, { lastReply, lastEntry }: OtherClocks): st
 
 /** Asked before a signature as well as before Submit, since each takes its time from the clock. */
 export function warningsAboutClock(clock: Clock, others: OtherClocks): Warning[] {
-  const doubt = disagreementOf(clock, others);
-  if (!doubt) return [];
+  const disagreement = disagreementOf(clock, others);
+  if (!disagreement) return [];
   const says = `This phone says it is ${formatMomentOn(clock, clock.now().toISOString())}.`;
   const advice = 'If it is wrong, set it in the phone’s settings first: an entry keeps its time for good.';
-  return [{ title: 'Is this phone’s clock right?', message: `${says} ${doubt} ${advice}`, about: 'clock' }];
+  return [{ title: 'Is this phone’s clock right?', message: `${says} ${disagreement} ${advice}`, about: 'clock' }];
 }
 
 /** A signature may have been taken while the clock was wrong. */

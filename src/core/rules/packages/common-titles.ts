@@ -3,7 +3,7 @@ import type { ActType } from '../../model/vocabulary';
 import { plainWords } from '../typing/plain-words';
 
 /** Each with the act it usually takes. The most frequent come first, and are offered first. */
-export const COMMON_TITLES = {
+const COMMON_TITLES = {
   'Power of Attorney': 'acknowledgment',
   Affidavit: 'jurat',
   'Vehicle Title': 'acknowledgment',

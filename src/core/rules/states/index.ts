@@ -1,13 +1,13 @@
 export { actsAllowed } from './acts';
 export { cautionsFor } from './cautions';
 export { dueDate } from './due-date';
-export { dutiesOf, TITLE_PAGE_ELEMENTS } from './duties';
+export { dutiesOf } from './duties';
 export { dutiesInWords } from './duties-in-words';
 export { expiredIdVerdict } from './expired-id';
 export { feeCapCents, lineCapsCents, type ChargedDocument } from './fee-cap';
 export { parseState, stateNamed } from './parse-state';
 export { templateFor } from './preset';
 export { barsSignature, wantsRemoteSignature, whyNotRemote } from './remote';
-export { splitFee, type FeeSplit } from './split-fee';
+export { splitFee } from './split-fee';
 export { rulesOf, STATES, type StateCode } from './table';
 export { stateWantsThumbprint } from './thumbprint';

@@ -12,12 +12,19 @@ export interface PasswordCheckProps {
   check(password: string): Promise<void>;
 }
 
-export function PasswordCheckForm({ message, check }: PasswordCheckProps) {
+interface PasswordCheckFormProps extends Omit<PasswordCheckProps, 'message'> {
+  message?: string;
+  submitLabel?: string;
+  destructive?: boolean;
+}
+
+export function PasswordCheckForm(props: PasswordCheckFormProps) {
+  const { message, check, submitLabel = 'Continue', destructive } = props;
   const [password, setPassword] = useState('');
   const submission = useSubmission(() => check(password), [password]);
   return (
-    <Form submitLabel="Continue" submission={submission}>
-      <Text ink="secondary">{message}</Text>
+    <Form destructive={destructive} submitLabel={submitLabel} submission={submission}>
+      {!!message && <Text ink="secondary">{message}</Text>}
       <PasswordField
         autoFocus
         label="Password"

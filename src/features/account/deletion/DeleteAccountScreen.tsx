@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { Form } from '@/components/fields/Form';
-import { useSubmission } from '@/components/fields/useSubmission';
 import { DELETION_DAYS } from '@/core/formats/wire/accounts';
 import { Button, ListGroup, ListRow, Screen, Section, Sheet, Text } from '@/design';
 import { goBack } from '@/navigation/go-back';
@@ -10,7 +8,7 @@ import { useSession, useSessionStatus } from '@/providers/account';
 
 import { DeletionBanner } from './DeletionBanner';
 import { ForgotPassword } from '../auth/ForgotPassword';
-import { PasswordField } from '../auth/PasswordField';
+import { PasswordCheckForm } from '../auth/PasswordCheckForm';
 import { SessionEndedBanner } from '../auth/SessionEndedBanner';
 import { StateDutyRow } from '../StateDutyRow';
 
@@ -66,21 +64,10 @@ export function DeleteAccountScreen() {
 
 function ConfirmSheet({ onClose }: { onClose(): void }) {
   const { requestDeletion } = useSession();
-  const [password, setPassword] = useState('');
-  const request = useSubmission(() => requestDeletion(password).then(onClose), [password]);
   return (
     <Sheet title="Delete your account?" onClose={onClose}>
       <ForgotPassword>
-        <Form destructive submitLabel={`Delete in ${DELETION_DAYS} days`} submission={request}>
-          <PasswordField
-            autoFocus
-            label="Password"
-            value={password}
-            error={request.errorAt('password')}
-            onChangeText={setPassword}
-            onSubmitEditing={request.submit}
-          />
-        </Form>
+        <PasswordCheckForm destructive submitLabel={`Delete in ${DELETION_DAYS} days`} check={(password) => requestDeletion(password).then(onClose)} />
       </ForgotPassword>
     </Sheet>
   );

@@ -13,7 +13,7 @@ import { ActionRow, Button, Column, ListGroup, Pill, Section, Text } from '@/des
 
 import { Detail, Original, TextRow } from './rows';
 
-/** An entry can hold 4,000 acts. */
+/** An entry can hold thousands of acts. */
 const ACTS_AT_A_TIME = 60;
 const SIGNATURE = { width: 64, height: 32 };
 

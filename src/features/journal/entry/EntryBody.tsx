@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 
 import { currentRecord } from '@/core/model/corrected';
 import { formatHex } from '@/core/model/display';
@@ -13,7 +13,6 @@ import { commissionDetails } from '@/core/output/print/commission';
 import { Column, ListGroup, Pill, Row, Section, Text, ValueRow } from '@/design';
 
 import { ActList } from './ActList';
-import { AfterFirstFrame } from './AfterFirstFrame';
 import { CorrectionList } from './CorrectionList';
 import { EntryNotices } from './EntryNotices';
 import { JobLink } from './JobLink';
@@ -116,4 +115,9 @@ export function EntryBody({ entry }: { entry: JournalEntry }) {
       </AfterFirstFrame>
     </Column>
   );
+}
+
+/** For what starts out of view, so that the screen appears without waiting for it. */
+function AfterFirstFrame({ children }: { children: ReactNode }) {
+  return useDeferredValue(true, false) && children;
 }

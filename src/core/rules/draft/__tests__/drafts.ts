@@ -94,3 +94,6 @@ export function locked(draft, circumstances?) {
   expect([...problems, faultIn(content)]).toEqual([undefined]);
   return content;
 }
+
+export const lacking = (draft, circumstances?) => read(draft, circumstances).problems.map(({ key }) => key);
+export const set = (changes) => (draft) => ({ ...draft, ...changes });

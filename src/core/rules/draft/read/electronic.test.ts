@@ -4,9 +4,10 @@ import {
   image,
   JANE,
   JANES_ID,
+  lacking,
   locked,
-  read,
   scan,
+  set,
   titled,
   TODAY,
   typing,
@@ -16,8 +17,6 @@ import { changePerson } from '../person-edits';
 import { entrySlot, personSlot } from '../slots';
 import { warningsBeforeSubmit } from '../warnings';
 
-const lacking = (draft, circumstances?) => read(draft, circumstances).problems.map(({ key }) => key);
-const set = (changes) => (draft) => ({ ...draft, ...changes });
 
 describe('an electronic signature', () => {
   const titlesIn = (state, draft) =>

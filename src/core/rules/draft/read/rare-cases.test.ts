@@ -11,6 +11,7 @@ import {
   image,
   JANE,
   JANES_ID,
+  lacking,
   locked,
   named,
   NURSE,
@@ -18,6 +19,7 @@ import {
   ROBERT,
   ROBERTS_ID,
   scan,
+  set,
   sign,
   templateWith,
   titled,
@@ -31,8 +33,6 @@ import { addCapacity, changeCapacities, changePerson } from '../person-edits';
 import { capacitySlot, documentSlot, entrySlot, ownSlot, personSlot } from '../slots';
 import { locateSignings } from '../timing';
 
-const lacking = (draft, circumstances?) => read(draft, circumstances).problems.map(({ key }) => key);
-const set = (changes) => (draft) => ({ ...draft, ...changes });
 const ofJane = (texts) => typing((key) => personSlot(JANE, key), texts);
 const inState = (state) => ({ state, template: templateFor(state) });
 

@@ -4,8 +4,8 @@ import { fieldsFor, personSituation } from '@/core/rules/draft/fields';
 import { findPerson, inNeedOf, isBlankPerson, nameOf, servedBy } from '@/core/rules/draft/parts';
 import { changePerson, removePerson } from '@/core/rules/draft/person-edits';
 import { Banner, IconButton, ListGroup, Section, TickList } from '@/design';
+import { usePhone } from '@/providers/services';
 
-import { CameraDeniedBanner } from '../../scan/CameraDeniedBanner';
 import { IdCheckBanner } from '../../scan/IdCheckBanner';
 import { useEditing } from '../editing';
 import { EditorSheet } from '../EditorSheet';
@@ -121,5 +121,19 @@ function ThereFor({ id }: { id: string }) {
       )}
       <ProblemBanner ownerId={id} about="forIds" />
     </>
+  );
+}
+
+/** Heads the manual form when it opened because the camera was denied. */
+function CameraDeniedBanner() {
+  const { handoff } = usePhone();
+  return (
+    <Banner
+      tone="warning"
+      icon="camera-outline"
+      title="Camera access is off"
+      message="Sealbook needs the camera to scan an ID. You can type the details instead."
+      action={{ label: 'Open settings', onPress: () => void handoff.openDeviceSettings() }}
+    />
   );
 }
