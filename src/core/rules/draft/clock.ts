@@ -42,7 +42,9 @@ export function warningsAboutClock(clock: Clock, others: OtherClocks): Warning[]
   if (!disagreement) return [];
   const says = `This phone says it is ${formatMomentOn(clock, clock.now().toISOString())}.`;
   const advice = 'If it is wrong, set it in the phone’s settings first: an entry keeps its time for good.';
-  return [{ title: 'Is this phone’s clock right?', message: `${says} ${disagreement} ${advice}`, about: 'clock' }];
+  return [
+    { title: 'Is this phone’s clock right?', message: `${says} ${disagreement} ${advice}`, about: 'clock' },
+  ];
 }
 
 /** A signature may have been taken while the clock was wrong. */

@@ -67,7 +67,11 @@ function ConfirmSheet({ onClose }: { onClose(): void }) {
   return (
     <Sheet title="Delete your account?" onClose={onClose}>
       <ForgotPassword>
-        <PasswordCheckForm destructive submitLabel={`Delete in ${DELETION_DAYS} days`} check={(password) => requestDeletion(password).then(onClose)} />
+        <PasswordCheckForm
+          destructive
+          submitLabel={`Delete in ${DELETION_DAYS} days`}
+          check={(password) => requestDeletion(password).then(onClose)}
+        />
       </ForgotPassword>
     </Sheet>
   );

@@ -15,7 +15,7 @@ const SECTIONS: Record<string, Record<string, string>> = {
     'The outline of your journal':
       'Each entry’s number, date and size, how many people, documents and images it has, and whether it was corrected. How many drafts, payments and other records you have, which entry they go with, and when they change.',
     Patterns:
-      'Web search uses scrambled beginnings of words, from notes and addresses too. They show which entries share a word, a date, an act or a status such as void, and a common one could be guessed. We also see which entries a browser opens.',
+      'Web search uses scrambled beginnings of words, from notes and addresses too. They show which entries share a word, a date, an act, a commission or a status such as void, and a common one could be guessed. We also see which entries are found or opened in a browser, or on a phone that is still restoring, and any entry number searched for there.',
     'Your network address': 'We use it to limit wrong passwords and other abuse. Sealbook doesn’t log it.',
   },
   'Who else is involved': {

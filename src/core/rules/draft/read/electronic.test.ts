@@ -17,7 +17,6 @@ import { changePerson } from '../person-edits';
 import { entrySlot, personSlot } from '../slots';
 import { warningsBeforeSubmit } from '../warnings';
 
-
 describe('an electronic signature', () => {
   const titlesIn = (state, draft) =>
     warningsBeforeSubmit(draft, locked(draft, { state }), TODAY).map(({ title }) => title);
