@@ -92,7 +92,7 @@ test('an entry is found by name, ID number, title or date, and corrected', async
   await expect(phone.getByText('$30.00 (corrected from $300.00)')).toBeVisible();
 });
 
-test('while a journal is restoring, part of it is not printed or totaled as the whole', async ({
+test('while a journal is restoring, its newest entry opens, and part of it is not printed or totaled as the whole', async ({
   notary,
   page: phone,
 }) => {
@@ -110,6 +110,20 @@ test('while a journal is restoring, part of it is not printed or totaled as the 
   await phone.unroute(firstPage);
   await panel(phone).leaveFor(0);
   await expect(phone.getByRole('progressbar', { name: 'Restoring your journal' })).toBeVisible();
+  await searchFor(phone, '#55');
+  await expectListed(phone, [55]);
+  await entryCards(phone).click();
+  await arriveAt(phone, 'Entry 55');
+  await tap(phone, 'Print/Share PDF');
+  await expect(phone.getByRole('dialog')).toContainText('still restoring');
+  await phone.keyboard.press('Escape');
+  await tap(phone, 'Back');
+
+  await phone.route(/\/entries\?/, (route) => route.abort());
+  await searchFor(phone, '#54');
+  await expect(phone.getByText('Only the entries restored so far')).toBeVisible();
+  await checkScreen(phone, 'journal partly restored');
+  await searchFor(phone, '');
 
   await openTab(phone, 'Business');
   await arriveAt(phone, 'Your journal is still restoring');

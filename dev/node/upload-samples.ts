@@ -27,6 +27,7 @@ export interface Samples {
   seed?: number;
   /** The uploads carry their images' keys, so a server takes them only once it holds those. */
   withImages?: boolean;
+  fullSize?: boolean;
 }
 
 /**
@@ -35,7 +36,7 @@ export interface Samples {
  */
 export function sampleUploads(
   access: JournalAccess,
-  { count, seed = 1, withImages }: Samples,
+  { count, seed = 1, withImages, fullSize }: Samples,
   drawn?: EncryptedImage[],
 ) {
   const encrypting = { keys: access.keys, tokens: tokenizer(access.keys.search) };
@@ -53,7 +54,7 @@ export function sampleUploads(
       Date.now() - ((count - seq) * millisecondsInDay) / ENTRIES_PER_DAY,
     ).toISOString();
     const record: EntryRecord = {
-      ...(await sampleEntry(images, random.int(0, 2 ** 31), { id: random.id(), thumbprints })),
+      ...(await sampleEntry(images, random.int(0, 2 ** 31), { id: random.id(), thumbprints, fullSize })),
       ...{ kind: 'entry', format: RECORD_FORMAT, notaryId: access.notaryId, nonce: random.digits(32) },
       draftId: random.id(),
       ...{ deviceSeq: seq, submittedAt, localDate: submittedAt.slice(0, 10), utcOffsetMinutes: 0 },

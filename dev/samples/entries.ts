@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-import { signatureSvg, thumbprintPng } from './images';
+import { fullSizeThumbprintPng, photoSizedBytes, signatureSvg, thumbprintPng } from './images';
 import { seededRandom, type Random } from './random';
 import {
   DECLINED_REASONS,
@@ -35,6 +35,10 @@ export interface SampleOptions extends Partial<Omit<EntryContent, 'signers' | 'd
   /** Titles, or documents. Every signer signs each. */
   documents?: (string | SampleDocument)[];
   thumbprints?: boolean;
+  /** Thumbprints weigh what real ones do. */
+  fullSize?: boolean;
+  /** The share of signers with an ID photo. At full size it is a tenth unless given. */
+  photoShare?: number;
 }
 
 type ImageStore = Pick<Journal, 'commission'> & { drafts: Pick<Journal['drafts'], 'addImage'> };
@@ -79,7 +83,15 @@ export async function sampleEntry(
   options: SampleOptions = {},
 ): Promise<EntryContent> {
   const random = seededRandom(seed);
-  const { id = random.id(), signers: named, documents: titled, thumbprints, ...fixed } = options;
+  const {
+    id = random.id(),
+    signers: named,
+    documents: titled,
+    thumbprints,
+    fullSize,
+    photoShare = fullSize ? 0.1 : 0,
+    ...fixed
+  } = options;
   const documents = (titled ?? sampleDocuments(random)).map((one): SampleDocument =>
     typeof one === 'string' ? { title: one, actType: 'acknowledgment', kind: 'other' } : one,
   );
@@ -95,9 +107,12 @@ export async function sampleEntry(
     signer.signature = await journal.drafts.addImage(id, svg, 'image/svg+xml');
     signer.signedAt = signedAt;
     if (thumbprints ?? documents.some(({ kind }) => kind !== 'other')) {
-      const image = await journal.drafts.addImage(id, thumbprintPng(random), 'image/png');
+      const png = (fullSize ? fullSizeThumbprintPng : thumbprintPng)(random);
+      const image = await journal.drafts.addImage(id, png, 'image/png');
       signer.thumbprint = { image, finger: 'right_thumb', consentedAt: signedAt };
     }
+    if (photoShare && random.chance(photoShare))
+      signer.idPhoto = await journal.drafts.addImage(id, photoSizedBytes(random), 'image/jpeg');
   }
 
   const town = random.pick(TOWNS);

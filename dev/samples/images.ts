@@ -1,11 +1,13 @@
 import { encode } from 'fast-png';
 
-import type { Random } from './random';
-import { toUtf8 } from '../../src/core/bytes';
+import { seededRandom, type Random } from './random';
+import { concatBytes, toUtf8 } from '../../src/core/bytes';
 
 type Point = [x: number, y: number];
 
 const BASELINE = 120;
+/** In levels of gray. */
+const NOISE = 6;
 
 /** Where the pen goes for one letter, from the baseline upward, in letter heights. */
 function letterPath(letter: string, isFirst: boolean, random: Random): Point[] {
@@ -70,18 +72,42 @@ export function signatureSvg(name: string, random: Random): Uint8Array {
   );
 }
 
-/** A whorl of ridges, the size of a reader's half-resolution print. */
-export function thumbprintPng(random: Random): Uint8Array {
-  const [width, height] = [150, 200];
+function whorlPng(random: Random, scale: number, grayOf: (ink: number) => number): Uint8Array {
+  const [width, height] = [150 * scale, 200 * scale];
   const [coreX, coreY, twist] = [random.between(62, 88), random.between(85, 115), random.between(0, 6)];
-  const { atan2, sin, sqrt, min, max, round } = Math;
+  const { atan2, sin, sqrt, min, max } = Math;
   const data = new Uint8Array(width * height).map((_, at) => {
-    const [x, y] = [at % width, at / width];
+    const [x, y] = [(at % width) / scale, at / width / scale];
     const angle = atan2(y - coreY, x - coreX);
     const radius = sqrt((x - coreX) ** 2 + 0.6 * (y - coreY) ** 2) * (1 + 0.07 * sin(3 * angle + twist));
     const ridge = 0.5 + sin(1.25 * radius + angle + 1.3 * sin(x / 11 + twist) * sin(y / 13));
     const pressure = 5 * (1 - ((x - 75) / 68) ** 2 - ((y - 100) / 94) ** 2);
-    return 255 - 32 * round(7 * min(1, max(0, ridge)) * min(1, max(0, pressure)));
+    return grayOf(min(1, max(0, ridge)) * min(1, max(0, pressure)));
   });
   return encode({ width, height, data, channels: 1 });
+}
+
+/** A whorl of ridges at half a reader's resolution, in eight grays. */
+export const thumbprintPng = (random: Random): Uint8Array =>
+  whorlPng(random, 1, (ink) => 255 - 32 * Math.round(7 * ink));
+
+/** Whatever follows a picture's end is ignored, but makes it unlike any other. */
+const madeUnique = (image: Uint8Array, random: Random) => concatBytes(image, toUtf8(random.id()));
+
+let noisyPrint: Uint8Array | undefined;
+
+/** 300 × 400 with a sensor's noise: about 76 KB. It is slow to draw, so one serves for all. */
+export function fullSizeThumbprintPng(random: Random): Uint8Array {
+  const { between } = seededRandom(1);
+  noisyPrint ??= whorlPng(seededRandom(1), 2, (ink) => 235 - 200 * ink + between(0, NOISE));
+  return madeUnique(noisyPrint, random);
+}
+
+let photo: Uint8Array | undefined;
+
+/** As large as an ID photo, and as little compressible. It cannot be drawn. */
+export function photoSizedBytes(random: Random): Uint8Array {
+  const { int } = seededRandom(1);
+  photo ??= new Uint8Array(300_000).map(() => int(0, 255));
+  return madeUnique(photo, random);
 }
