@@ -11,7 +11,7 @@ const PHONE =
 const LABELS = {
   signers: `${SIGNER}( (full )?name(s| s)?| info| information| details)?|names?( of ${SIGNER})?|who|(client|consumer) name`,
   phone: `(${SIGNER} )?${PHONE}`,
-  when: `(${EVENT} )?(date|time|date (and )?time|day)( of ${EVENT})?|when|(signing )?(appointment|appt)|scheduled for`,
+  when: `(new |updated )?((${EVENT} )?(date|time|date (and )?time|day)( of ${EVENT})?|(signing )?(appointment|appt))|when|(re)?scheduled (for|to)`,
   place: `((${EVENT}|${SIGNER}) )?(location|address|place)( of ${EVENT})?|where|city state zip`,
   property: '(subject )?property( address)?',
   company:

@@ -14,7 +14,7 @@ const SUFFIX = /^(jr|sr|ii|iii|iv)\.?$/i;
 const PARTICLE = /^(de|del|la|las|los|da|dos|van|von|der|den|bin|al|st\.?)$/i;
 const NAME_WORD = /^\p{Lu}[\p{L}\p{M}'’.-]*$/u;
 const NOT_A_NAME =
-  /\b(trust|trustees?|estate|tbd|husband|wife|spouse|married|unmarried|single|cell|home|phone|mobile|same|see|none|required|scanbacks|refinance|purchase|instructions|documents|docs|speaking)\b/i;
+  /\b(trust|trustees?|manager|member|president|owner|partner|executor|guardian|conservator|poa|aif|estate|tbd|husband|wife|spouse|married|unmarried|single|cell|home|phone|mobile|same|see|none|required|scanbacks|refinance|purchase|instructions|documents|docs|speaking)\b/i;
 
 const isName = (text: string) =>
   text.split(' ').length <= 6 &&
@@ -26,7 +26,7 @@ const isName = (text: string) =>
 function takeNames(line: Line, text = line.rest): string[] {
   const names = text
     .replace(/\(.*?\)|\S+@\S+/g, '…')
-    .split(/ and | AND |[&;/+…]| [-–—] /)
+    .split(/ and | AND | by |[&;/+…]| [-–—] /)
     .flatMap((group) => {
       const parts = group.split(',').map((part) => part.trim().replace(/(\w{3})\.$/, '$1'));
       const found = parts

@@ -2,6 +2,7 @@ import { linesOf, paragraphFrom, take, type Line, type Topic } from './lines';
 import { PHONE, takeSigners, type OrderSigner } from './people';
 import { takeWhen, type When } from './when';
 import { LIMITS } from '../../limits';
+import { sum } from '../../lists';
 import { formatNumber } from '../../model/display';
 import type { Clock } from '../../ports/clock';
 import { clientKey, soundsLikeCompany } from '../business/clients';
@@ -30,7 +31,7 @@ const TOWN = "[A-Z][A-Za-z'’-]+(?: [A-Z][A-Za-z'’-]+){0,2}";
 const ADDRESS = new RegExp(
   `\\b\\d{1,6} (?![AP]M\\b)(?:(?:[A-Z]|\\d+(?:st|nd|rd|th))[\\w.'’-]* ){1,4}(?:${STREET_TYPE}|${STREET_TYPE.toUpperCase()})\\b(?: [NS][EW]\\b)?` +
     `(?:\\.?,? (?:(?:Apt|Unit|Suite|Ste|Room|Rm)\\.? |#)[\\w-]+)?` +
-    `(?:\\.?,? ${TOWN},? [A-Z]{2}\\b(?: \\d{5}(?:-\\d{4})?)?|\\.?(?:,| in) ${TOWN}(?: \\d{5})?)?`,
+    `(?:\\.?,? ${TOWN},? [A-Z]{2}\\b(?: \\d{5}(?:-\\d{4})?)?|\\.?(?:,| in) ${TOWN}(?: \\d{5})?|\\.? ${TOWN} \\d{5})?`,
 );
 const ADDRESS_ALONE = /^\d+ [A-Z].*, [A-Z]{2},? \d{5}(-\d{4})?$/;
 const GOES_ON = /^\d+ \D|^(apt|unit|suite|ste|room|#)|\b[A-Z]{2},? \d{5}|, [A-Z]{2}$/i;
@@ -74,23 +75,37 @@ function takeFirst(lines: Line[], pattern: RegExp, accepts = (_found: string) =>
 const NUMBER = /#? ?([\w./-]*\d(?:[\w./-]*\w)?)/;
 const NAMED_NUMBER =
   /\b(?:order|file|job|ref|confirmation|signing)(?: (?:no\.?|number|id))?(?: ?\(?[#:]+ ?| (?=[\w-]*\d{4}))([\w-]*\d[\w-]*)/i;
-const DOLLARS = /\$ ?(\d[\d,]*(?:\.\d\d)?)/;
+const DOLLARS = /\$ ?\d[\d,]*(?:\.\d\d)?/;
+/** "$125 + $25 scanbacks" is one fee. */
+const FEE = new RegExp(`(${DOLLARS.source}(?:[a-z ]*(?:\\+|plus) ?${DOLLARS.source}(?![\\d,.]*[^$]*\\bif\\b))*)`, 'i');
+const BY_THE_UNIT = /\d ?(\/ ?(h|mi|sig|page|stamp|doc)|per |an hour|each)/i;
+const NOT_THE_FEE = /\b(deduct\w*|reduc\w*|penalty|errors?|missed|cancel\w*|collect|funds|loan amount)\b/i;
 
-/** Of several amounts in running text, none is taken: the others may be a loan or a penalty. */
+function centsOf(text: string): number | undefined {
+  const parts = (text.match(/\d(?:[\d,]*\d)?(?:\.\d\d)?/g) ?? []).map((part) => parseMoney(part).value ?? NaN);
+  return parts.some(Number.isNaN) ? undefined : sum(parts);
+}
+
+/** Running text is read only where no line gives the fee, since its amounts may be a loan or a penalty. */
 function takeFee(labelled: Line[], prose: Line[]): number | undefined {
-  const isFee = (text: string) => parseMoney(text.replace(/,$/, '')).value !== undefined;
+  const first = (lines: Line[], pattern: RegExp) =>
+    takeFirst(
+      lines.filter(({ rest }) => !BY_THE_UNIT.test(rest)),
+      pattern,
+      (found) => centsOf(found) !== undefined,
+    );
   const totalFirst = [...labelled.filter(({ label = '' }) => /total/i.test(label)), ...labelled];
   const amounts = prose.flatMap(({ rest }) => rest.match(new RegExp(DOLLARS, 'g')) ?? []);
+  const alone = amounts.length === 1 ? prose.filter(({ rest }) => !NOT_THE_FEE.test(rest)) : [];
+  const named = new RegExp(
+    `(?<!(?:cancellation|trip|print|late|show) )\\b(?:fee|pays?|paying|pay you)(?: is| of| will be|:)? ${FEE.source}`,
+    'i',
+  );
   const fee =
-    takeFirst(totalFirst, DOLLARS, isFee) ??
-    takeFirst(totalFirst, /^(\d+(?:\.\d\d)?)(?: ?(?:usd|dollars))?$/i, isFee) ??
-    takeFirst(
-      prose,
-      new RegExp(`\\b(?:fee|pays?|paying|pay you)(?: is| of| will be|:)? ${DOLLARS.source}`, 'i'),
-      isFee,
-    ) ??
-    (amounts.length === 1 ? takeFirst(prose, DOLLARS, isFee) : undefined);
-  return parseMoney(fee?.replace(/,$/, '')).value;
+    labelled.length > 0
+      ? (first(totalFirst, FEE) ?? first(totalFirst, /^(\d+(?:\.\d\d)?)(?: ?(?:usd|dollars))?$/i))
+      : (first(prose, named) ?? first(alone, FEE));
+  return fee ? centsOf(fee) : undefined;
 }
 
 const PROPER_NAME = /(?:[A-Z][\w'’-]*|&)(?:,? (?:Inc|LLC|LLP|PC|Co)\b\.?| (?:of )?(?:[A-Z][\w'’-]*|&))+/g;
@@ -135,7 +150,8 @@ export function readOrder(pasted: string, clock: Clock, clientNames: string[] = 
   // A text message starts with who sent it, or with what it is about.
   if (first.topic && first.topic !== 'subject' && lines.length <= 2 && first.rest.split(' ').length > 8)
     Object.assign(first, { topic: undefined, rest: first.whole });
-  for (const line of lines) {
+  // "Client" is the signer only in an order that has no other word for them.
+  for (const line of lines.some(({ topic }) => topic === 'signers') ? [] : lines) {
     const isKnown = clientNames.some((name) => clientKey(name) === clientKey(line.rest));
     if (line.topic === 'client' && !isKnown && !soundsLikeCompany(line.rest)) line.topic = 'signers';
   }

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { AmountField } from '@/components/fields/AmountField';
@@ -7,6 +8,7 @@ import { ParsedField } from '@/components/fields/ParsedField';
 import { useTypedForm } from '@/components/fields/useTypedForm';
 import { termsInWords } from '@/components/jobs/ClientRow';
 import { useClients } from '@/components/jobs/useClients';
+import { orderKey } from '@/core/model/business';
 import { formatMoney } from '@/core/model/display';
 import { newClient } from '@/core/rules/business/clients';
 import { draftFromOrder } from '@/core/rules/orders/order-draft';
@@ -55,6 +57,14 @@ export function OrderSheet({ order, onMade, onClose }: OrderSheetProps) {
   const company = form.valueOf('company');
   const known = useClients()?.named(company ?? '');
   const terms = known ? termsInWords(known) : `New client · ${termsInWords(newClient('', ''))}`;
+  // Read once, so that the draft about to be made is not among them.
+  const { data: drafts = [] } = useQuery({
+    queryKey: ['drafts before an order'],
+    queryFn: () => journal.drafts.list(),
+    gcTime: 0,
+  });
+  const number = orderKey(form.valueOf('orderNumber'));
+  const again = !!number && drafts.some(({ job }) => orderKey(job?.orderNumber) === number);
 
   const signerText = (at: number, key: keyof OrderSigner) => ({
     value: signers[at]?.[key] ?? '',
@@ -76,6 +86,12 @@ export function OrderSheet({ order, onMade, onClose }: OrderSheetProps) {
         ).then(onMade)
       }
     >
+      {again && (
+        <Banner
+          tone="warning"
+          message="You already have a draft with this order number. If this one replaces it, delete that draft."
+        />
+      )}
       <Section title={signers.length > 1 ? 'Signers' : 'Signer'}>
         {signers.map((_, at) => (
           <ListGroup key={at}>
@@ -89,6 +105,12 @@ export function OrderSheet({ order, onMade, onClose }: OrderSheetProps) {
           <Banner
             tone="warning"
             message={`The order says “${order.elsewhere}”, which is not this phone’s time zone. Enter the time by this phone’s clock.`}
+          />
+        )}
+        {!!order.wrongWeekday && (
+          <Banner
+            tone="warning"
+            message={`The order says “${order.wrongWeekday}”, but that date is another day of the week. Ask which they mean.`}
           />
         )}
         <ListGroup>
