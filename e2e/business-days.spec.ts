@@ -60,6 +60,7 @@ test('day: payday', async ({ notary, openPhone, viewer }) => {
   await expect(phone.getByTestId('unplaced')).toContainText('Scanbacks required');
   await checkScreen(phone, 'check the order');
   await tap(phone, 'Make the draft');
+  await expect(phone.getByText('Check the order')).toBeHidden();
 
   await expect(phone.getByTestId('job')).toContainText('Bluebird Signing Services');
   await checkScreen(phone, 'draft from an order');

@@ -30,7 +30,13 @@ export function JobTermsSheet({ terms, ...sheet }: JobTermsSheetProps) {
     <FormSheet title="Who pays" form={form} {...sheet}>
       <ListGroup>
         <ClientRow {...form.choice('clientId')} />
-        <TextField row label="Order number" autoCapitalize="characters" {...form.text('orderNumber')} />
+        <TextField
+          row
+          label="Order number"
+          placeholder="Optional"
+          autoCapitalize="characters"
+          {...form.text('orderNumber')}
+        />
         <DateField row label="Due" placeholder="By their terms" {...form.text('dueDate')} />
         <TextField row multiline label="Job notes" {...form.text('notes')} />
       </ListGroup>

@@ -77,12 +77,17 @@ const NAMED_NUMBER =
   /\b(?:order|file|job|ref|confirmation|signing)(?: (?:no\.?|number|id))?(?: ?\(?[#:]+ ?| (?=[\w-]*\d{4}))([\w-]*\d[\w-]*)/i;
 const DOLLARS = /\$ ?\d[\d,]*(?:\.\d\d)?/;
 /** "$125 + $25 scanbacks" is one fee. */
-const FEE = new RegExp(`(${DOLLARS.source}(?:[a-z ]*(?:\\+|plus) ?${DOLLARS.source}(?![\\d,.]*[^$]*\\bif\\b))*)`, 'i');
+const FEE = new RegExp(
+  `(${DOLLARS.source}(?:[a-z ]*(?:\\+|plus) ?${DOLLARS.source}(?![\\d,.]*[^$]*\\bif\\b))*)`,
+  'i',
+);
 const BY_THE_UNIT = /\d ?(\/ ?(h|mi|sig|page|stamp|doc)|per |an hour|each)/i;
 const NOT_THE_FEE = /\b(deduct\w*|reduc\w*|penalty|errors?|missed|cancel\w*|collect|funds|loan amount)\b/i;
 
 function centsOf(text: string): number | undefined {
-  const parts = (text.match(/\d(?:[\d,]*\d)?(?:\.\d\d)?/g) ?? []).map((part) => parseMoney(part).value ?? NaN);
+  const parts = (text.match(/\d(?:[\d,]*\d)?(?:\.\d\d)?/g) ?? []).map(
+    (part) => parseMoney(part).value ?? NaN,
+  );
   return parts.some(Number.isNaN) ? undefined : sum(parts);
 }
 

@@ -73,7 +73,8 @@ export function takeWhen(lines: Line[], clock: Clock, sent?: string): When {
       const part = (name: 'year' | 'month' | 'day' | 'timezoneOffset') => nearest.get(name) ?? 0;
       const day = new Date(part('year'), part('month') - 1, part('day'));
       if (givesDay) when.date = toIsoDate(day);
-      if (givesDay && read.isCertain('weekday') && read.get('weekday') !== day.getDay()) when.wrongWeekday = text;
+      if (givesDay && read.isCertain('weekday') && read.get('weekday') !== day.getDay())
+        when.wrongWeekday = text;
       if (givesTime) when.minutes = minutesOf(result);
       if (givesTime && read.isCertain('timezoneOffset')) zone = [part('timezoneOffset'), text];
       if (givesTime ? when.minutes !== undefined : givesDay) take(line, text);

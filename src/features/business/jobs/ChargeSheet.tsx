@@ -55,7 +55,13 @@ export function ChargeSheet({ job, charge, onClose }: { job?: Job; charge?: Char
       {!job && (
         <ListGroup>
           <ClientRow {...form.choice('clientId')} />
-          <TextField row label="Order number" autoCapitalize="characters" {...form.text('orderNumber')} />
+          <TextField
+            row
+            label="Order number"
+            placeholder="Optional"
+            autoCapitalize="characters"
+            {...form.text('orderNumber')}
+          />
         </ListGroup>
       )}
       {!job && !form.valueOf('clientId') && (

@@ -77,7 +77,12 @@ export function JobRow({ file, client, detail = whenAndOrder(file) }: JobProps &
       <Touchable style={cramped ? { width: '100%' } : { flex: 1 }} onPress={open}>
         {about}
       </Touchable>
-      <MarkPaid variant="text" aria-label={`Mark paid: ${nameOfJob(file)}`} {...{ file, client }} />
+      <MarkPaid
+        variant="text"
+        style={{ paddingHorizontal: 0 }}
+        aria-label={`Mark paid: ${nameOfJob(file)}`}
+        {...{ file, client }}
+      />
     </GroupRow>
   );
 }

@@ -41,6 +41,7 @@ function usePaymentForm({ cents, date, method = 'check', reference }: Partial<Re
       <TextField
         row
         label={form.valueOf('method') === 'check' ? 'Check number' : 'Reference'}
+        placeholder="Optional"
         {...form.text('reference')}
       />
     </ListGroup>

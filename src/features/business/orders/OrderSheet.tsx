@@ -95,8 +95,20 @@ export function OrderSheet({ order, onMade, onClose }: OrderSheetProps) {
       <Section title={signers.length > 1 ? 'Signers' : 'Signer'}>
         {signers.map((_, at) => (
           <ListGroup key={at}>
-            <TextField row label="Name" autoCapitalize="words" {...signerText(at, 'name')} />
-            <TextField row label="Phone" inputMode="tel" {...signerText(at, 'phone')} />
+            <TextField
+              row
+              label="Name"
+              placeholder="Optional"
+              autoCapitalize="words"
+              {...signerText(at, 'name')}
+            />
+            <TextField
+              row
+              label="Phone"
+              placeholder="Optional"
+              inputMode="tel"
+              {...signerText(at, 'phone')}
+            />
           </ListGroup>
         ))}
       </Section>
@@ -115,7 +127,14 @@ export function OrderSheet({ order, onMade, onClose }: OrderSheetProps) {
         )}
         <ListGroup>
           <DateField row label="Date" {...form.text('date')} />
-          <ParsedField row label="Time" parse={parseTime} show={toTypedTime} {...form.text('minutes')} />
+          <ParsedField
+            row
+            label="Time"
+            placeholder="Optional"
+            parse={parseTime}
+            show={toTypedTime}
+            {...form.text('minutes')}
+          />
           <TextField row multiline label="Address" {...form.text('place')} />
         </ListGroup>
       </Section>
@@ -124,11 +143,18 @@ export function OrderSheet({ order, onMade, onClose }: OrderSheetProps) {
           <TextField
             row
             label="Company"
+            placeholder="Optional"
             autoCapitalize="words"
             hint={company ? terms : 'With none, the fee counts as paid on the day.'}
             {...form.text('company')}
           />
-          <TextField row label="Order number" autoCapitalize="characters" {...form.text('orderNumber')} />
+          <TextField
+            row
+            label="Order number"
+            placeholder="Optional"
+            autoCapitalize="characters"
+            {...form.text('orderNumber')}
+          />
           <AmountField row amount="feeCents" label="Fee" {...form.text('feeCents')} />
         </ListGroup>
       </Section>
