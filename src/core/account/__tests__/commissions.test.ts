@@ -3,9 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { SAMPLE_COMMISSION } from '../../../../dev/samples/entries';
 import { startMemoryServer } from '../../../../dev/server/memory/start';
 import { commissionIn, detailsOf } from '../../model/commissions';
+import { checking } from '../../output/archive/__tests__/archives';
 import { copyRequest, printed } from '../../output/print/__tests__/printed';
 import { closingStatement } from '../../output/print/closing-statement';
 import { booksFrom } from '../../rules/business/books';
+import { checkJournal } from '../../output/verify/check-journal';
 import { commissionChoices } from '../../rules/commission';
 import { JANE, JANES_ID, scan, titled } from '../../rules/draft/__tests__/drafts';
 import { commissionOfDraft, WORKING_STATE } from '../../rules/draft/commission';
@@ -307,4 +309,13 @@ test('a closing statement leaves out the term of a notary who has since come bac
   const { parts } = await closingStatement(phone.journal, heldBy(phone)[0], '');
   expect(parts[0]).toContain('1 entry');
   expect(parts[0]).not.toMatch(/7777777|No\. 2 of/);
+});
+
+test('whoever verifies the journal is told of each state in it', async () => {
+  const phone = await newPhone();
+  await addCommission(phone.journal, TEXAS);
+  for (const state of ['CA', 'TX']) await notarizeIn(phone, state, 'Adams');
+  await phone.sync();
+  const { findings } = await checkJournal(phone.journal, checking);
+  expect([...findings.notaries.values()]).toEqual([CALIFORNIA, TEXAS]);
 });

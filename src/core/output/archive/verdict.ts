@@ -1,6 +1,7 @@
 import { isLost, type Superseded } from './superseded';
 import type { ArchiveCheck } from './verify-archive';
 import { formatCount, formatFirstOf } from '../../model/display';
+import { sentences } from '../../rules/states/wording';
 import { nameOfRecord } from '../verify/verify-ledger';
 import { uncoveredNote, WHAT_IT_PROVES } from '../verify/wording';
 
@@ -17,8 +18,6 @@ const CODE_FOUND = {
   superseded:
     'The receipt code that you gave is from before the server lost part of the journal. All that it covered is here, unchanged.',
 };
-
-const sentences = (...parts: (string | false | undefined)[]) => parts.filter(Boolean).join(' ');
 
 function noteOn({ items, signed }: Superseded): Verdict['notes'][number] {
   const lost = items.filter(isLost);
@@ -46,8 +45,8 @@ export function verdictOn(check: ArchiveCheck, here?: string): Verdict {
   const limits = sentences(
     !pagesChecked &&
       'This version of Sealbook can’t check this archive’s pages, spreadsheet or README, so don’t rely on them.',
-    uncovered > 0 &&
-      `${uncoveredNote(uncovered)} What the pages and spreadsheet show of those is not verified.`,
+    uncovered > 0 && uncoveredNote(uncovered),
+    uncovered > 0 && pagesChecked && 'What the pages and spreadsheet show of those is not verified.',
     superseded.some(({ items }) => items.some(isLost)) &&
       'An earlier receipt covers records that are not among those.',
     here &&

@@ -18,7 +18,7 @@ export interface ClockGap extends Pick<LedgerItem, 'kind' | 'seq'> {
 /** What a verified journal holds. */
 export interface Findings {
   receipt: Receipt;
-  /** The newest commission under each name that the entries carry. */
+  /** The newest commission under each name and state that the entries carry. */
   notaries: Map<string, Commission>;
   entries: number;
   corrections: number;
@@ -57,5 +57,5 @@ export function addToFindings(findings: Findings, { kind, seq, receivedAt }: Led
   const { localDate, commission } = record;
   const { from = localDate, to = localDate } = findings.dates;
   findings.dates = { from: localDate < from ? localDate : from, to: localDate > to ? localDate : to };
-  findings.notaries.set(commission.fullName, commission);
+  findings.notaries.set(`${commission.state} ${commission.fullName}`, commission);
 }
