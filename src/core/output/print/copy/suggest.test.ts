@@ -61,6 +61,7 @@ test.each([
   ],
   ['last four of his ss 6789', 'last four of his ss [withheld]'],
   ['Mr. Page and Mrs. Banks met Ms. Abara.', 'Mr. [withheld] and Mrs. [withheld] met Ms. Abara.'],
+  ['daughter maria gomez drove her', 'daughter [withheld] drove her'],
   ['She will return with Will.', 'She will return with [withheld].'],
   ['Will', '[withheld]'],
 ])('the note “%s” is copied as “%s”', (note, printed) => {

@@ -25,6 +25,8 @@ const EVERYDAY = new Set(
 
 const ALSO_SURNAMES = /^(banks?|powers?|small|parent|marriage|lease|sales?|sellers?|self|homes?)$/;
 const BEFORE_A_SURNAME = /^(mrs?|ms|miss|dr)$/i;
+const RELATION =
+  /^((grand|step)?(son|daughter|mother|father)|husband|wife|spouse|brother|sister|niece|nephew|friend|neighbor)$/i;
 const WILL_AS_A_WORD = /^(i|he|she|we|they|it|who|signer|her|his|their|the|a|free) will$/;
 
 const PIECE = new RegExp(`[${IDEOGRAPHS}]|((?![${IDEOGRAPHS}])[\\p{L}\\p{M}\\p{N}])+`, 'gu');
@@ -88,7 +90,11 @@ export function suggesting(hidden: Person[], shown: Person[], secrets: string[] 
     function standsOut(piece: string, at: number) {
       const [before, word = '', next] = [-1, 0, 1].map((step) => words[at + step]?.text);
       const digits = digitsIn(word) && digitsIn(before) + digitsIn(word) + digitsIn(next);
-      return digits >= PRIVATE_DIGITS || (/[\p{Lu}@]/u.test(word) && !EVERYDAY.has(piece));
+      // A name typed in haste has no capital: "daughter maria gomez".
+      const followsRelation = RELATION.test(words[at - (words[at - 1]?.withheld ? 2 : 1)]?.text ?? '');
+      return (
+        digits >= PRIVATE_DIGITS || ((followsRelation || /[\p{Lu}@]/u.test(word)) && !EVERYDAY.has(piece))
+      );
     }
 
     function isPrivate({ piece, word }: (typeof pieces)[number], at: number) {
