@@ -43,7 +43,7 @@ export function LinePicker({ part: { entry, lines: before }, onPick, onClose }: 
     />
   );
   return (
-    <Sheet title={`Choose lines of entry ${entry.seq}`} onClose={onClose} footer={footer}>
+    <Sheet title={`Lines of entry ${entry.seq}`} onClose={onClose} footer={footer}>
       {signers.length > 1 && (
         <ListGroup>
           <ChoiceRow

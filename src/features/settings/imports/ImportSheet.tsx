@@ -53,7 +53,7 @@ export function ImportSheet({ picked, onClose }: { picked: PickedFile; onClose()
         />
       )}
       {preview && preview.rows.length > 0 && <Outcome {...preview} />}
-      {preview && isDated && <Remarks title="Can’t be read, so left out" remarks={preview.unreadable} />}
+      {preview && isDated && <Remarks title="Can’t be imported" remarks={preview.unreadable} />}
       {preview && <ImportColumns {...preview} onChange={(layout) => !saving.running && readWith(layout)} />}
       {preview && isDated && <Remarks title="Also in this file" remarks={preview.remarks} />}
     </Sheet>
