@@ -80,6 +80,6 @@ test('a draft outlives a killed app, a delete that is undone and the end of the 
   await tap(phone, 'Submit');
   await tap(phone, /^Subscribe/);
   await submit(phone, 1);
-  await expect(phone.getByText('916 555 0142')).toBeVisible();
+  await expect(phone.getByText('(916) 555-0142')).toBeVisible();
   await expect(phone.getByTestId('act').getByRole('img', { name: /^Signature of/ })).toBeVisible();
 });

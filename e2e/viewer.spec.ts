@@ -1,4 +1,4 @@
-import { arriveAt, button, openTab, tap } from './support/controls';
+import { arriveAt, button, openTab, tap, tapInMenu } from './support/controls';
 import { checkScreen, expect, test } from './support/fixtures';
 import { chooseDates, entryCards, expectListed, searchFor } from './support/journal';
 import { printFromSheet } from './support/print';
@@ -62,17 +62,17 @@ test('the viewer keeps its search through its other pages, and Back retraces the
 }) => {
   await signInToViewer(viewer, notary);
   await searchFor(viewer, 'Haddad');
-  for (const [width, back] of [
-    [1280, () => viewer.goBack()],
-    [390, () => tap(viewer, 'Back')],
+  for (const [width, back, open] of [
+    [1280, () => viewer.goBack(), tap],
+    [390, () => tap(viewer, 'Back'), tapInMenu],
   ]) {
     await viewer.setViewportSize({ width, height: 800 });
     await expectListed(viewer, [2]);
     await entryCards(viewer).click();
     await arriveAt(viewer, 'Entry 2');
-    await tap(viewer, 'Check journal');
+    await open(viewer, 'Check journal');
     await arriveAt(viewer, 'Check journal');
-    await tap(viewer, 'Export archive');
+    await open(viewer, 'Export archive');
     await arriveAt(viewer, 'Export archive');
     for (const title of ['Check journal', 'Entry 2', 'Journal']) {
       await back();

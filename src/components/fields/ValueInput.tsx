@@ -57,11 +57,11 @@ export function ValueInput({ input, foreign, nextKey, ...typing }: ValueInputPro
   return (
     <>
       {type === 'note' ? (
-        <TextField multiline placeholder={required ? 'Required' : 'Optional'} {...field} />
+        <TextField multiline {...field} />
       ) : (
         <TextField
           autoCapitalize="words"
-          placeholder={required ? 'Required' : 'Optional'}
+
           hint={value ? undefined : hint}
           {...KEYBOARDS[type === 'postal' && foreign ? 'code' : type]}
           {...field}

@@ -69,22 +69,10 @@ export function ClientSheet({ clients, client, onSaved, onClose }: ClientSheetPr
           autoCapitalize="words"
           {...form.text('name')}
         />
-        <TextField
-          row
-          label="Billing address"
-          placeholder="Optional"
-          autoCapitalize="words"
-          {...form.text('address')}
-        />
+        <TextField row label="Billing address" autoCapitalize="words" {...form.text('address')} />
       </ListGroup>
       <ListGroup>
-        <AmountField
-          row
-          amount="feeCents"
-          label="Usual fee"
-          placeholder="Optional"
-          {...form.text('usualFeeCents')}
-        />
+        <AmountField row amount="feeCents" label="Usual fee" {...form.text('usualFeeCents')} />
         <TextField row label="Days to pay" inputMode="numeric" {...form.text('termsDays')} />
         <ChoiceRow label="Pays by" options={PAYMENT_METHODS} {...form.choice('method')} />
       </ListGroup>

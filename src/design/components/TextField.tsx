@@ -86,6 +86,8 @@ export function TextField({ ref, large, ...props }: TextFieldProps) {
         onBlur?.(event);
       }}
       {...input}
+      // A row has no box to show that it can be typed in.
+      placeholder={input.placeholder ?? (row ? (required ? 'Required' : 'Optional') : undefined)}
       ref={field}
       keyboardType={onThisPlatform(input.keyboardType)}
     />

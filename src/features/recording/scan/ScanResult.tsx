@@ -74,6 +74,7 @@ export function ScanResult({
     <TextField
       row
       large
+      placeholder="None"
       label={label}
       value={spelling[key]}
       autoCapitalize="characters"

@@ -73,6 +73,7 @@ function DocumentSheet({ row, onDone, children }: DocumentSheetProps) {
       <ListGroup>
         <TextField
           row
+          required
           label="Title"
           autoCapitalize="words"
           value={edited.title}
