@@ -137,7 +137,7 @@ it('verifies old receipts after the signing key is replaced, until that key is w
   const successor = await build.start({ ...variables, SIGNING_KEY });
   const older = (await notary.post('/entries/sync', newEntry(1))).body.receipt;
   const newer = (await clientOf(successor, notary.token).post('/entries/sync', newEntry(2))).body.receipt;
-  const verifiedBy = (keys) => [older, newer].map((receipt) => isSignedBy(keys, receipt));
+  const verifiedBy = (keys) => [older, newer].map((receipt) => isSignedBy(cryptography, keys, receipt));
 
   expect(newer.keyId).not.toBe(older.keyId);
   expect(verifiedBy(await keysOf(successor))).toEqual([true, true]);

@@ -1,4 +1,4 @@
-import { createCipheriv, createDecipheriv, createSecretKey, hash, randomBytes } from 'node:crypto';
+import { createCipheriv, createDecipheriv, createSecretKey, hash, randomBytes, verify } from 'node:crypto';
 
 import { concatBytes } from '../../src/core/bytes';
 import type { Cryptography } from '../../src/core/ports/cryptography';
@@ -16,6 +16,10 @@ export const nodeCryptography: Cryptography = {
   ...webCryptography,
   fromBase64: (text) => plainBytes(Buffer.from(text, 'base64')),
   toBase64: ({ buffer, byteOffset, length }) => Buffer.from(buffer, byteOffset, length).toString('base64'),
+  verifyEd25519(signature, message, publicKey) {
+    const key = { kty: 'OKP', crv: 'Ed25519', x: Buffer.from(publicKey).toString('base64url') };
+    return verify(null, message, { key, format: 'jwk' }, signature);
+  },
   sha256: async (data) => plainBytes(hash('sha256', data, 'buffer')),
 
   async aesGcm(keyBytes) {

@@ -1,8 +1,10 @@
 import { hash, randomUUID } from 'node:crypto';
 
+import { nodeCryptography } from '../../../dev/node/cryptography';
 import { EMPTY_LEDGER, linkInput } from '../../../src/core/formats/ledger/chain';
 import { isSignedBy } from '../../../src/core/formats/ledger/check-receipt';
 import { feedPage, encryptedEntry, syncReply } from '../../../src/core/formats/wire/journal';
+import { webCryptography } from '../../../src/platform/browser/cryptography';
 import {
   clientOf,
   establishedNotary,
@@ -47,7 +49,11 @@ export function ledgerContract(server) {
       EMPTY_LEDGER.link,
     );
     expect(receipt).toEqual({ ...reply.receipt, notaryId: notary.notaryId, position: 4, link });
-    expect(isSignedBy((await clientOf(server).get('/keys')).body, receipt)).toBe(true);
+    const keys = (await clientOf(server).get('/keys')).body;
+    for (const cryptography of [nodeCryptography, webCryptography]) {
+      expect(isSignedBy(cryptography, keys, receipt)).toBe(true);
+      expect(isSignedBy(cryptography, keys, { ...receipt, position: 3 })).toBe(false);
+    }
   });
 
   it('answers what is sent again with its stored number, and takes the new entries behind it', async () => {

@@ -18,6 +18,7 @@ export interface Cryptography {
   /** These two are for megabytes, which a phone converts slowly in JavaScript. */
   fromBase64(text: string): Uint8Array;
   toBase64(bytes: Uint8Array): string;
+  verifyEd25519(signature: Uint8Array, message: Uint8Array, publicKey: Uint8Array): boolean;
   aesGcm(key: Uint8Array): Promise<Cipher>;
   /** Resolves to 32 bytes. */
   argon2id(password: Uint8Array, salt: Uint8Array, cost: Argon2Cost): Promise<Uint8Array>;

@@ -26,10 +26,11 @@ async function openItems(
   store: SyncedStore,
   after: LedgerHead,
   items: EncryptedRecord[],
+  breathe = breather(store.clock),
 ): Promise<Required<Arrival>[]> {
-  const breathe = breather(store.clock);
   const arrivals: Required<Arrival>[] = [];
   for (const chunk of chunksOf(items, ITEMS_PER_BREATH)) {
+    await breathe();
     const before = arrivals.at(-1)?.item ?? after;
     const opening = chunk.map(async (item, at) => {
       if (!(await follows(store, chunk[at - 1] ?? before, item))) throw new BadProofError();
@@ -37,7 +38,6 @@ async function openItems(
       return { item, rows: rowsFor(item, opened) };
     });
     arrivals.push(...(await Promise.all(opening)));
-    await breathe();
   }
   return arrivals;
 }
@@ -56,6 +56,8 @@ interface OpenedPage {
 }
 
 async function* openFeed(store: SyncedStore): AsyncGenerator<OpenedPage> {
+  // One for all pages, so that the time spent parsing each counts too.
+  const breathe = breather(store.clock);
   let head = await store.database.read(ledgerHead);
   let coming: Promise<FeedPage> | undefined = fetchFeed(store.api, head, FIRST_PAGE_ITEMS);
   while (coming) {
@@ -64,7 +66,7 @@ async function* openFeed(store: SyncedStore): AsyncGenerator<OpenedPage> {
     // The next page travels while this one is opened. If that fails, nobody awaits it.
     coming = hasMore(page, end) ? fetchFeed(store.api, end, FEED_PAGE_ITEMS) : undefined;
     coming?.catch(() => {});
-    yield { page, end, arrivals: await openItems(store, head, page.items) };
+    yield { page, end, arrivals: await openItems(store, head, page.items, breathe) };
     head = end;
   }
 }

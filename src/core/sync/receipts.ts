@@ -60,7 +60,7 @@ export async function checkReceipt(store: SyncedStore, receipt: Receipt, head: L
     ? saved
     : await refreshServerKeys(store);
   const isForHead = receipt.position === head.position && receipt.link === head.link;
-  if (!isForHead || receipt.notaryId !== store.notaryId || !isSignedBy(keys, receipt))
+  if (!isForHead || receipt.notaryId !== store.notaryId || !isSignedBy(store.cryptography, keys, receipt))
     throw new BadProofError();
 }
 

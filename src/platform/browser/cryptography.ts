@@ -1,4 +1,5 @@
 import { argon2id } from 'hash-wasm';
+import nacl from 'tweetnacl';
 
 import { concatBytes, fromBase64, toBase64 } from '../../core/bytes';
 import type { Cryptography } from '../../core/ports/cryptography';
@@ -19,6 +20,7 @@ export const webCryptography: Cryptography = {
   randomId: () => crypto.randomUUID(),
   fromBase64,
   toBase64,
+  verifyEd25519: (signature, message, publicKey) => nacl.sign.detached.verify(message, signature, publicKey),
   sha256: async (data) => new Uint8Array(await crypto.subtle.digest('SHA-256', unshared(data))),
 
   async aesGcm(keyBytes) {

@@ -9,7 +9,7 @@ import {
   randomUUID,
 } from 'expo-crypto';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
-import { argon2 } from 'react-native-quick-crypto';
+import { argon2, Ed } from 'react-native-quick-crypto';
 
 import type { Cryptography } from '../../core/ports/cryptography';
 
@@ -19,6 +19,8 @@ export const cryptography: Cryptography = {
   randomId: randomUUID,
   fromBase64: toByteArray,
   toBase64: fromByteArray,
+  // The key is its 32 raw bytes. In JavaScript, each receipt would hold up the screen for three frames.
+  verifyEd25519: (signature, message, publicKey) => new Ed('ed25519', {}).verifySync(signature, message, publicKey),
   sha256: async (data) =>
     new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, data as Uint8Array<ArrayBuffer>)),
 

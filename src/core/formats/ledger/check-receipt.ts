@@ -1,10 +1,9 @@
-import nacl from 'tweetnacl';
-
 import { receiptInput, type Receipt, type ServerKeys } from './chain';
 import { fromHex } from '../../bytes';
+import type { Cryptography } from '../../ports/cryptography';
 
-export function isSignedBy({ keys }: ServerKeys, receipt: Receipt): boolean {
+export function isSignedBy(cryptography: Pick<Cryptography, 'verifyEd25519'>, { keys }: ServerKeys, receipt: Receipt): boolean {
   const key = keys.find(({ keyId }) => keyId === receipt.keyId);
   if (!key) return false;
-  return nacl.sign.detached.verify(receiptInput(receipt), fromHex(receipt.signature), fromHex(key.publicKey));
+  return cryptography.verifyEd25519(fromHex(receipt.signature), receiptInput(receipt), fromHex(key.publicKey));
 }

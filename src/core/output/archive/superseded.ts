@@ -44,7 +44,7 @@ export async function verifySuperseded(
     const signed = keys.keys.some(({ keyId }) => keyId === receipt.keyId);
     const isOwn =
       items.length > 0 && link === receipt.link && receipt.notaryId === manifest.receipt?.notaryId;
-    if (!isOwn || (signed && !isSignedBy(keys, receipt))) throw changed;
+    if (!isOwn || (signed && !isSignedBy(checking.cryptography, keys, receipt))) throw changed;
 
     const lost = items.filter((item) => ledger[item.position - 1]?.link !== item.link);
     if (lost.length > 0)

@@ -20,7 +20,7 @@ import type { ReportProgress } from '../../progress';
 export class Fault extends ExplainedError {}
 
 export interface Checking {
-  cryptography: Pick<Cryptography, 'sha256'>;
+  cryptography: Pick<Cryptography, 'sha256' | 'verifyEd25519'>;
   report: ReportProgress;
 }
 
@@ -145,7 +145,7 @@ export async function verifyLedger(
   if (head.link !== receipt.link) {
     throw new Fault('These entries are not the ones that the receipt covers. The journal was rewritten.');
   }
-  if (!isSignedBy(keys, receipt)) {
+  if (!isSignedBy(checking.cryptography, keys, receipt)) {
     throw new Fault(
       'The receipt was not signed by any of the server’s keys, so nothing vouches for these entries.',
     );
