@@ -8,7 +8,7 @@ import { noteOwedImages } from './owed-images';
 import { checkReceipt, follows } from './receipts';
 import type { LedgerHead, LedgerItem } from '../formats/ledger/chain';
 import { openRecord } from '../formats/records/open';
-import { FEED_PAGE_ITEMS, type FeedPage, type EncryptedRecord } from '../formats/wire/journal';
+import type { FeedPage, EncryptedRecord } from '../formats/wire/journal';
 import { chunksOf } from '../lists';
 import { rowsFor } from '../store/entries/add-records';
 import { appendToLedger, BadProofError, keepReopened, type Arrival } from '../store/ledger/append';
@@ -19,6 +19,8 @@ import { addNotice } from '../store/notices';
 
 /** Small, so that a new phone learns the server's last number at once, however weak its signal. */
 const FIRST_PAGE_ITEMS = 50;
+/** A page is parsed in one go, and twice this many would hold up the screen. */
+const PAGE_ITEMS = 500;
 const ITEMS_PER_BREATH = 25;
 const RETRIED_ITEMS = 200;
 
@@ -64,7 +66,7 @@ async function* openFeed(store: SyncedStore): AsyncGenerator<OpenedPage> {
     const page: FeedPage = await coming;
     const end = page.items.at(-1) ?? head;
     // The next page travels while this one is opened. If that fails, nobody awaits it.
-    coming = hasMore(page, end) ? fetchFeed(store.api, end, FEED_PAGE_ITEMS) : undefined;
+    coming = hasMore(page, end) ? fetchFeed(store.api, end, PAGE_ITEMS) : undefined;
     coming?.catch(() => {});
     yield { page, end, arrivals: await openItems(store, head, page.items, breathe) };
     head = end;

@@ -20,7 +20,8 @@ export const cryptography: Cryptography = {
   fromBase64: toByteArray,
   toBase64: fromByteArray,
   // The key is its 32 raw bytes. In JavaScript, each receipt would hold up the screen for three frames.
-  verifyEd25519: (signature, message, publicKey) => new Ed('ed25519', {}).verifySync(signature, message, publicKey),
+  verifyEd25519: (signature, message, publicKey) =>
+    new Ed('ed25519', {}).verifySync(signature, message, publicKey),
   sha256: async (data) =>
     new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, data as Uint8Array<ArrayBuffer>)),
 
