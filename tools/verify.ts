@@ -15,6 +15,7 @@ import {
 } from '../src/core/output/verify/trusted-input';
 import { Fault } from '../src/core/output/verify/verify-ledger';
 import * as wording from '../src/core/output/verify/wording';
+import { webCryptography } from '../src/platform/browser/cryptography';
 import { systemClock } from '../src/platform/clock';
 
 const USAGE = `Usage: npm run verify -- ARCHIVE.zip --key server-key.json [--receipt CODE]
@@ -64,7 +65,10 @@ async function verify(options: { archive: string; key: string; receipt?: string 
   const { value: receiptCode, error } = parseReceiptCode(options.receipt);
   if (error) throw new ExplainedError(error);
   const archive = await openArchive(openFile(options.archive));
-  const cryptography = { sha256: async (data: Uint8Array) => createHash('sha256').update(data).digest() };
+  const cryptography = {
+    ...webCryptography,
+    sha256: async (data: Uint8Array) => createHash('sha256').update(data).digest(),
+  };
   const check = await verifyArchive(archive, { keys, receiptCode }, { cryptography, report() {} });
   const { findings } = check;
   const { title, message, notes } = verdictOn(check);
