@@ -108,7 +108,7 @@ export function ScanResult({
           message={`It was valid until ${formatDate(idExpires)}. ${expired.message}`}
         />
       )}
-      {mentions.length > 0 && <Banner tone="warning" message={mentions.join('\n\n')} />}
+      {mentions.length > 0 && <Banner tone="warning" title="Worth a look" message={mentions.join('\n\n')} />}
       {payload ? (
         <ListGroup>
           <GroupRow style={{ paddingVertical: SPACE.md }}>
