@@ -1,3 +1,4 @@
+// zip.js's one-file build. Its modules load each other on demand, which puts them in the sign-in page's download.
 import {
   ERR_AMBIGUOUS_ARCHIVE,
   Reader,
@@ -5,7 +6,7 @@ import {
   ZipReader,
   type Entry,
   type FileEntry,
-} from '@zip.js/zip.js';
+} from '@zip.js/zip.js/index-native.cjs';
 import { inflateSync } from 'fflate';
 
 import { LIMITS } from '../../../limits';
