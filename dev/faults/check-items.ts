@@ -25,11 +25,13 @@ export async function checkItems(world: World, server: JournalSource): Promise<v
     throw new Failure('doubled', 'a submitted draft has come back');
 
   const images = imagesIn(held);
+  // A deleted album can come back from a phone that changed it and never fetched one of its erased photos.
+  const unerased = images.filter(({ key }) => !written.erased.includes(key));
   const copies = phones.map(({ device, session }) => [device.deviceName, session()!.journal] as const);
   for (const [where, source] of [['the server', server] as const, ...copies]) {
     if (!isSame(await itemsOn(source), held))
       throw new Failure('changed', `${where} and the server have different items`);
-    if ((await source.images(images)).size < images.length)
+    if ((await source.images(unerased)).size < unerased.length)
       throw new Failure('lost', `an attachment, on ${where}`);
   }
   const attached = await servers.database.query('SELECT FROM attachments WHERE notary_id = $1', [notaryId]);

@@ -57,7 +57,7 @@ test('a phone that signed out is no longer listed, and the next notary finds not
   expect(await (await signedIn(email)).session.devices()).toHaveLength(1);
 
   await phone.account.signUp(newEmail(), PASSWORD);
-  expect([await phone.names(), phone.journal.settings.getState()]).toEqual([[], {}]);
+  expect([await phone.names(), phone.journal.settings.getState()]).toEqual([[], { held: [] }]);
 });
 
 test('signing out first sends back what a restored server has lost', async () => {
