@@ -102,7 +102,7 @@ const useStyles = themedStyles((theme) => ({
   selected: { backgroundColor: theme.tones.accent.tint },
   line: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   stacked: { alignItems: 'stretch' },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   number: {
     minWidth: SIZE.target,
     minHeight: SIZE.target,

@@ -16,7 +16,7 @@ import {
 import { rulesOf, stateNamed } from '@/core/rules/states';
 import { listInWords } from '@/core/rules/states/wording';
 import { cleanLine } from '@/core/rules/typing/text';
-import { Avatar, Column, Icon, ListRow, Pill, Row } from '@/design';
+import { Avatar, Column, Icon, ListRow, Pill, Row, useCramped } from '@/design';
 
 import { useEditing } from '../editing';
 import { useProblemOf } from '../inputs/useSlot';
@@ -68,6 +68,7 @@ export const PersonRow = memo(function PersonRow({ id }: { id: string }) {
   const detail = usePerson(id, detailOf);
   const situation = usePerson(id, (whole, draft) => personSituation(draft, whole)) ?? {};
   const expired = useExpiry(id);
+  const cramped = useCramped();
   const problem = useProblemOf(({ ownerId }) => ownerId === id);
   if (!person) return null;
 
@@ -97,7 +98,7 @@ export const PersonRow = memo(function PersonRow({ id }: { id: string }) {
       error={problem}
       leading={<Avatar name={name} />}
       status={
-        <Column gap="xs" align="flex-end">
+        <Column gap="xs" align={cramped ? 'flex-start' : 'flex-end'}>
           {!!expired && <Pill label="ID expired" tone="danger" />}
           {idCheck && idCheck !== 'signed' && <Pill label="Check ID" tone="warning" />}
           <Row gap="xs">
