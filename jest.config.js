@@ -1,16 +1,19 @@
 const { availableParallelism } = require('node:os');
 
-// Jest's resolver cannot read this package's `exports`.
-const chrono = { '^chrono-node/en$': require.resolve('chrono-node/en') };
+// Jest's resolver cannot read these packages' `exports`.
+const entryPoints = {
+  '^chrono-node/en$': require.resolve('chrono-node/en'),
+  '^cborg$': '<rootDir>/node_modules/cborg/cborg.js',
+};
 
 const node = {
   displayName: 'node',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/**/*.test.ts'],
   transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-  // These two come only as ES modules, and cborg names no entry for `require`.
+  // These two come only as ES modules.
   transformIgnorePatterns: ['/node_modules/(?!mrz/|cborg/)'],
-  moduleNameMapper: { ...chrono, '^cborg$': '<rootDir>/node_modules/cborg/cborg.js' },
+  moduleNameMapper: entryPoints,
   // Hashing reads it constantly, and a global is slow to reach through Jest's sandbox.
   sandboxInjectedGlobals: ['Math'],
 };
@@ -25,10 +28,10 @@ const phone = (platform) => ({
   moduleNameMapper: {
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-    ...chrono,
+    ...entryPoints,
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!@?react-native|@?expo|standard-navigation|@shopify/flash-list|uuid/|mrz/)',
+    '/node_modules/(?!@?react-native|@?expo|standard-navigation|@shopify/flash-list|uuid/|mrz/|cborg/)',
   ],
   setupFilesAfterEnv: ['<rootDir>/src/platform/phone/__tests__/native-modules.ts'],
 });

@@ -46,7 +46,7 @@ function forged(change) {
 
 test('says whose journal it is, what it holds, and where the clocks disagree', async () => {
   const { findings } = await verify(zip, { keys });
-  expect([...findings.notaries.keys()]).toEqual(['Dana Whitlock']);
+  expect([...findings.notaries.values()]).toMatchObject([{ fullName: 'Dana Whitlock', state: 'CA' }]);
   expect(findings).toMatchObject({
     entries: 8,
     corrections: 3,
