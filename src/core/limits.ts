@@ -26,3 +26,5 @@ export const LIMITS = {
   entriesPerRequest: 100,
   requestBytes: 5 * MEGABYTE,
 } as const;
+
+export const SHORTEST_PASSWORD = 12;

@@ -1,5 +1,5 @@
-import { credentialsOf } from './credentials';
-import { blameField, FieldError } from './field-error';
+import { blameField, credentialsOf } from './credentials';
+import { FieldError } from './field-error';
 import type { Keyring } from './keyring';
 import { replacementFor } from './new-password';
 import { sendPassword } from './send-password';

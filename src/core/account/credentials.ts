@@ -3,8 +3,7 @@ import { passwordKeysOf, type PasswordKeys } from '../formats/encryption/passwor
 import { CODE_DIGITS, email as emailAddress, LONG_CODE_DIGITS } from '../formats/wire/accounts';
 import type { Cryptography } from '../ports/cryptography';
 import { tidy } from '../rules/typing/parsed';
-
-export const SHORTEST_PASSWORD = 12;
+import { isRefusal } from '../sync/api/api';
 
 export interface Credentials extends PasswordKeys {
   email: string;
@@ -38,4 +37,10 @@ export async function credentialsOf(
   const email = readEmail(typedEmail);
   if (!password) throw new FieldError('password', 'Enter your password.');
   return { email, ...(await passwordKeysOf(cryptography, email, password)) };
+}
+
+/** Puts the server's refusal of a password or a code beside its field. */
+export function blameField(error: unknown): never {
+  if (isRefusal(error, 'wrong_credentials')) throw new FieldError('password', error.message);
+  throw isRefusal(error, 'wrong_code') ? new FieldError('code', error.message) : error;
 }

@@ -1,5 +1,4 @@
 import { ExplainedError } from '../errors';
-import { isRefusal } from '../sync/api/api';
 
 export type CredentialField = 'email' | 'password' | 'newPassword' | 'code' | 'recoveryKey';
 
@@ -14,9 +13,3 @@ export class FieldError extends ExplainedError {
 }
 
 export const wrongPassword = () => new FieldError('password', 'That password isn’t right.');
-
-/** Puts the server's refusal of a password or a code beside its field. */
-export function blameField(error: unknown): never {
-  if (isRefusal(error, 'wrong_credentials')) throw new FieldError('password', error.message);
-  throw isRefusal(error, 'wrong_code') ? new FieldError('code', error.message) : error;
-}

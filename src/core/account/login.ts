@@ -1,6 +1,5 @@
 import { toHex } from '../bytes';
-import { type Credentials } from './credentials';
-import { blameField } from './field-error';
+import { blameField, type Credentials } from './credentials';
 import type { SignInPorts } from './ports';
 import { ownerProofOf, type AccountKey } from '../formats/encryption/keys';
 import type { PasswordKeys } from '../formats/encryption/password-keys';

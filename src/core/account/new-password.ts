@@ -1,6 +1,7 @@
-import { credentialsOf, readEmail, SHORTEST_PASSWORD, type Credentials } from './credentials';
+import { credentialsOf, readEmail, type Credentials } from './credentials';
 import { FieldError } from './field-error';
 import { isGuessable } from './guess-password';
+import { SHORTEST_PASSWORD } from '../limits';
 import type { Cryptography } from '../ports/cryptography';
 
 const LONGEST_PASSWORD = 256;

@@ -1,6 +1,5 @@
 import { claimLogin } from './claim-login';
-import { credentialsOf } from './credentials';
-import { blameField } from './field-error';
+import { blameField, credentialsOf } from './credentials';
 import { keysIn } from './key-chain';
 import type { Keyring } from './keyring';
 import { replacementFor } from './new-password';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { SHORTEST_PASSWORD } from '@/core/account/credentials';
+import { SHORTEST_PASSWORD } from '@/core/limits';
 import { IconButton, TextField, type TextFieldProps } from '@/design';
 
 const NEW_PASSWORD = {
