@@ -35,6 +35,7 @@ test('the lock comes down at launch and after two minutes away, and stays down w
   const lock = phone.getByRole('switch', { name: 'Biometric lock' });
   await panel(phone).set({ unlock: 'refused' });
   await lock.click();
+  await expect(phone.getByTestId('switcher-cover')).toBeHidden();
   await panel(phone).leaveFor(2 * millisecondsInMinute);
   await arriveAt(phone, LOCKED);
   await panel(phone).set({ unlock: 'unlocked' });

@@ -1,4 +1,4 @@
-import { arriveAt, tap } from './support/controls';
+import { arriveAt, openTab, tap } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { entryCards, searchFor } from './support/journal';
 import { uploadSamples } from '../dev/node/upload-samples';
@@ -40,4 +40,18 @@ test('a long journal scrolls to its first entry, keeps its place under an entry,
   await tap(phone, 'Show all entries');
   await expect(number(ENTRIES)).toBeInViewport();
   await scrollToFirstEntry();
+});
+
+test('a search that ends behind another tab shows on coming back', async ({ notary, openPhone }) => {
+  for (const lastName of ['Abara', 'Haddad', 'Okafor']) await notary.record({ signers: [{ lastName }] });
+  const phone = await openPhone();
+  await expect(entryCards(phone)).toHaveCount(3);
+  // In the same moment as the keystroke, so that the answer comes later.
+  await phone.getByRole('tab', { name: 'Business' }).evaluate((tab: HTMLElement) => {
+    window.addEventListener('input', () => tab.click(), { once: true });
+  });
+  await searchFor(phone, 'Haddad');
+  await expect(phone.getByText('Tax year')).toBeVisible();
+  await openTab(phone, 'Journal');
+  await expect(entryCards(phone)).toHaveCount(1);
 });

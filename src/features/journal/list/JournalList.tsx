@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { Activity, useCallback, useDeferredValue, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { Activity, useCallback, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { explain } from '@/core/errors';
@@ -65,6 +65,10 @@ export function JournalList({
     () => inGroups(entries.data?.items ?? [], ({ localDate }) => localDate, entries.hasNextPage),
     [entries.data, entries.hasNextPage],
   );
+  // FlashList reads past the end of a shorter list while its effects are down, until just after it shows again.
+  const wasHidden = useDeferredValue(hidden);
+  const [shownRows, setShownRows] = useState(rows);
+  if (!hidden && !wasHidden && shownRows !== rows) setShownRows(rows);
   const list = useRef<FlashListRef<Listed>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -126,7 +130,7 @@ export function JournalList({
         <FlashList
           ref={list}
           testID="entry-list"
-          data={rows}
+          data={shownRows}
           renderItem={renderItem}
           keyExtractor={idOf}
           getItemType={shapeOf}
