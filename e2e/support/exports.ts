@@ -4,12 +4,18 @@ import path from 'node:path';
 
 import { fromRoot, runExpo } from '../../tools/expo';
 
+const APP = { project: 'dev/browser', sources: ['src', 'app', 'dev'] };
+
 const EXPORTS = {
-  app: { project: 'dev/browser', sources: ['src', 'app', 'dev'] },
-  viewer: { project: 'viewer', sources: ['src', 'viewer'] },
+  // Left unminified, it is quicker to make and gives readable errors.
+  app: { ...APP, folder: 'dev/browser/dist', options: ['--no-minify'] },
+  minifiedApp: { ...APP, folder: 'bench/dist', options: [] },
+  viewer: { project: 'viewer', sources: ['src', 'viewer'], folder: 'viewer/dist', options: [] },
 };
 
-export const exportFolder = (name: keyof typeof EXPORTS) => fromRoot(EXPORTS[name].project, 'dist');
+export type ExportName = keyof typeof EXPORTS;
+
+export const exportFolder = (name: ExportName) => fromRoot(EXPORTS[name].folder);
 
 function fingerprintOf(folders: string[]) {
   const hash = createHash('sha256').update(readFileSync(fromRoot('package-lock.json')));
@@ -23,15 +29,17 @@ function fingerprintOf(folders: string[]) {
   return hash.digest('hex');
 }
 
-/** Exports the app and the viewer, unless their sources are as they were. ONLY_EXPORT can name just one. */
+/** Does nothing if its sources are as they were. */
+export async function refreshExport(name: ExportName) {
+  const { project, sources, options } = EXPORTS[name];
+  const stamp = path.join(exportFolder(name), `${fingerprintOf(sources)}.stamp`);
+  if (existsSync(stamp)) return;
+  await runExpo(project, ['export', '--platform', 'web', '--output-dir', exportFolder(name), ...options]);
+  writeFileSync(stamp, '');
+}
+
+/** What the browser tests run. ONLY_EXPORT can name just one. */
 export default async function refreshExports() {
-  for (const name of ['app', 'viewer'] as const) {
-    const { project, sources } = EXPORTS[name];
-    if ((process.env.ONLY_EXPORT ?? name) !== name) continue;
-    const stamp = path.join(exportFolder(name), `${fingerprintOf(sources)}.stamp`);
-    if (existsSync(stamp)) continue;
-    // The app's export never ships, and is quicker and gives readable errors when left unminified.
-    await runExpo(project, ['export', '--platform', 'web', ...(name === 'app' ? ['--no-minify'] : [])]);
-    writeFileSync(stamp, '');
-  }
+  for (const name of ['app', 'viewer'] as const)
+    if ((process.env.ONLY_EXPORT ?? name) === name) await refreshExport(name);
 }

@@ -3,11 +3,11 @@ import type { AddressInfo } from 'node:net';
 
 import express from 'express';
 
-import { exportFolder } from './exports';
+import { exportFolder, type ExportName } from './exports';
 
 /** Serves the exported phone app on a free port. */
-export async function serveApp() {
-  const root = exportFolder('app');
+export async function serveApp(name: ExportName = 'app') {
+  const root = exportFolder(name);
   const listener = express()
     .use(express.static(root))
     .use((_, reply) => reply.sendFile('index.html', { root }))
