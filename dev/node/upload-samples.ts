@@ -20,11 +20,10 @@ import type { JournalAccess } from '../../src/core/sync/context';
 import { sampleEntry } from '../samples/entries';
 import { seededRandom } from '../samples/random';
 
-const ENTRIES_PER_DAY = 14;
-
 export interface Samples {
   count: number;
   seed?: number;
+  entriesPerDay?: number;
   /** The uploads carry their images' keys, so a server takes them only once it holds those. */
   withImages?: boolean;
   fullSize?: boolean;
@@ -36,12 +35,12 @@ export interface Samples {
  */
 export function sampleUploads(
   access: JournalAccess,
-  { count, seed = 1, withImages, fullSize }: Samples,
+  { count, seed = 1, entriesPerDay = 14, withImages, fullSize }: Samples,
   drawn?: EncryptedImage[],
 ) {
   const encrypting = { keys: access.keys, tokens: tokenizer(access.keys.search) };
   const random = seededRandom(seed);
-  const thumbprints = drawn ? undefined : false;
+  const options = { thumbprints: drawn ? undefined : false, fullSize, lineFees: true };
   async function addImage(_draftId: string, bytes: Uint8Array, type: ImageRef['type']) {
     const key = random.id();
     drawn?.push({ key, sealed: await encrypt(access.keys.content, { kind: 'image', id: key }, bytes) });
@@ -51,13 +50,14 @@ export function sampleUploads(
 
   return async (seq: number): Promise<EntryUpload> => {
     const submittedAt = new Date(
-      Date.now() - ((count - seq) * millisecondsInDay) / ENTRIES_PER_DAY,
+      Date.now() - ((count - seq) * millisecondsInDay) / entriesPerDay,
     ).toISOString();
     const record: EntryRecord = {
-      ...(await sampleEntry(images, random.int(0, 2 ** 31), { id: random.id(), thumbprints, fullSize })),
+      ...(await sampleEntry(images, random.int(0, 2 ** 31), { ...options, id: random.id() })),
       ...{ kind: 'entry', format: RECORD_FORMAT, notaryId: access.notaryId, nonce: random.digits(32) },
       draftId: random.id(),
-      ...{ deviceSeq: seq, submittedAt, localDate: submittedAt.slice(0, 10), utcOffsetMinutes: 0 },
+      ...{ deviceSeq: seq, submittedAt, localDate: submittedAt.slice(0, 10) },
+      ...{ utcOffsetMinutes: 0, timeZone: 'Atlantic/Reykjavik' },
     };
     const bytes = encodeRecord(record);
     const upload = await entryUploadOf(
@@ -70,14 +70,19 @@ export function sampleUploads(
   };
 }
 
-/** Fills an empty journal on the server, far faster than a phone could. Images go only `withImages`. */
-export async function uploadSamples(device: NodeDevice, samples: Samples) {
+/** Fills an empty journal on the server, far faster than a phone could. Images go there `withImages`, or to `keep`. */
+export async function uploadSamples(
+  device: NodeDevice,
+  samples: Samples,
+  keep?: (images: EncryptedImage[]) => Promise<void>,
+) {
   const access = await accessOf(device);
   const unsent: EncryptedImage[] = [];
-  const uploadNumbered = sampleUploads(access, samples, samples.withImages ? unsent : undefined);
+  const uploadNumbered = sampleUploads(access, samples, samples.withImages || keep ? unsent : undefined);
 
   async function send(body: EntryUpload[]) {
-    await sendImages(access, unsent.splice(0));
+    const images = unsent.splice(0);
+    await (keep ? keep(images) : sendImages(access, images));
     await access.api.send('POST', '/entries/sync', { body });
   }
 

@@ -39,6 +39,8 @@ export interface SampleOptions extends Partial<Omit<EntryContent, 'signers' | 'd
   fullSize?: boolean;
   /** The share of signers with an ID photo. At full size it is a tenth unless given. */
   photoShare?: number;
+  /** Each line has its own fee, as the editor gives it. */
+  lineFees?: boolean;
 }
 
 type ImageStore = Pick<Journal, 'commission'> & { drafts: Pick<Journal['drafts'], 'addImage'> };
@@ -90,6 +92,7 @@ export async function sampleEntry(
     thumbprints,
     fullSize,
     photoShare = fullSize ? 0.1 : 0,
+    lineFees,
     ...fixed
   } = options;
   const documents = (titled ?? sampleDocuments(random)).map((one): SampleDocument =>
@@ -119,6 +122,7 @@ export async function sampleEntry(
   const nearby = (degrees: number) => Number((degrees + random.between(-0.02, 0.02)).toFixed(6));
   const isAway = random.chance(0.6);
   const acts = fixed.declinedReason ? 0 : Math.min(signers.length * documents.length, 60);
+  const lineFee = lineFees && acts > 0 && { feeCents: FEE_PER_ACT_CENTS };
   return {
     id,
     commission: (await journal.commission()) ?? SAMPLE_COMMISSION,
@@ -138,7 +142,7 @@ export async function sampleEntry(
     documents: documents.map(({ act, ...one }) => ({
       ...one,
       id: random.id(),
-      acts: signers.map((signer) => ({ signerId: signer.id, ...act })),
+      acts: signers.map((signer) => ({ signerId: signer.id, ...lineFee, ...act })),
     })),
     ...fixed,
   };
@@ -180,6 +184,7 @@ export async function recordSamples(journal: Journal, { count, seed = 1, clock, 
     const place = index % 25;
     const content = await (place === 2 ? sampleRefinance : sampleEntry)(journal, random.int(0, 2 ** 31), {
       id: random.id(),
+      lineFees: true,
       ...(clock && { appointmentAt: new Date(moment - 5 * millisecondsInMinute).toISOString() }),
       ...(place === 0 && { signers: [{ lastName: 'Specimen' }] }),
       ...(place === 10 && { declinedReason: random.pick(DECLINED_REASONS) }),
