@@ -1,1 +1,1 @@
-module.exports = require('../tools/workspace-metro-config')(__dirname);
+module.exports = require('../tools/metro-config').metroConfig(__dirname);

@@ -1,4 +1,4 @@
-const config = require('../../tools/workspace-metro-config')(__dirname);
+const config = require('../../tools/metro-config').metroConfig(__dirname);
 
 config.resolver.assetExts.push('wasm');
 
