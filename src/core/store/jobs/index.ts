@@ -11,6 +11,8 @@ import { findEntriesOfDrafts, readEntries } from '../entries/read-entries';
 import type { Store } from '../store';
 
 const JOBS_PER_STEP = 100;
+/** A commit takes as long as reading a step, and other work waits for all of them. */
+const JOBS_PER_COMMIT = 500;
 
 /** `unread` has the jobs with a part that only a newer app can read. */
 async function readFiles(tables: Tables, ids: string[]) {
@@ -38,12 +40,16 @@ async function readFiles(tables: Tables, ids: string[]) {
 
 const filesOf = async (tables: Tables, ids: string[]) => (await readFiles(tables, ids)).files;
 
+const AMONG_UNSETTLED = 'from unsettled_jobs where id in (select value from json_each(?))';
+
 async function keepUnsettled(tables: Tables, ids: string[]): Promise<JobFile[]> {
-  const { files, unread } = await readFiles(tables, ids);
+  // Another screen may have struck some off meanwhile.
+  const left = await tables.selectRows<[string]>(`select id ${AMONG_UNSETTLED}`, [JSON.stringify(ids)]);
+  const { files, unread } = await readFiles(tables, left.flat());
   const settled = files.filter(
     (file) => !isUnsettled(file) && !awaitsEntry(file) && !unread.has(file.job.id),
   );
-  await tables.selectRows('delete from unsettled_jobs where id in (select value from json_each(?))', [
+  await tables.selectRows(`delete ${AMONG_UNSETTLED}`, [
     JSON.stringify(settled.map(({ job }) => job.id)),
   ]);
   return files.filter(isUnsettled);
@@ -54,10 +60,10 @@ export function jobsOf({ database, clock }: Store): JobReader {
     (await database.read((tables) => tables.selectRows<[string]>(query, values))).flat();
   const read = (ids: string[]) => database.read((tables) => filesOf(tables, ids));
 
-  async function inSteps(ids: string[], step = read) {
+  async function inSteps(ids: string[], step = read, size = JOBS_PER_STEP) {
     const breathe = breather(clock);
     const files: JobFile[] = [];
-    for (const some of chunksOf(ids, JOBS_PER_STEP)) {
+    for (const some of chunksOf(ids, size)) {
       await breathe();
       files.push(...(await step(some)));
     }
@@ -73,8 +79,11 @@ export function jobsOf({ database, clock }: Store): JobReader {
     },
 
     async unsettled() {
-      const ids = await idsFrom('select id from unsettled_jobs');
-      return inSteps(ids, (some) => database.write((tables) => keepUnsettled(tables, some)));
+      // In the order they were noted, which is how their items and entries lie in the file.
+      const ids = await idsFrom('select id from unsettled_jobs order by rowid');
+      const commit = (many: string[]) =>
+        database.write((tables) => inSteps(many, (some) => keepUnsettled(tables, some)));
+      return inSteps(ids, commit, JOBS_PER_COMMIT);
     },
 
     async ofClients(clientIds, limit) {
