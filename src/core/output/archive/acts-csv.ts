@@ -140,24 +140,18 @@ const COLUMNS: Record<string, Column> = {
 export const ACT_COLUMNS = Object.keys(COLUMNS);
 
 /** One row for each act, and for a signer who has none. Values are as corrected; a void entry has no amounts. */
-export function actRows(entry: AnyEntry): CsvRow[] {
-  if (isUnread(entry)) return [unreadCsvRow(ACT_COLUMNS, entry)];
+export function* actRows(entry: AnyEntry): Generator<CsvRow> {
+  if (isUnread(entry)) return yield unreadCsvRow(ACT_COLUMNS, entry);
   const revisions = revisionsOf(entry);
   const record = revisions.at(-1)?.after ?? entry.record;
   const { voided } = currentStanding(entry);
   const changes = revisions.flatMap((revision) => changesBy(entry.seq, revision.record, revision));
   const once = { amounts: voided ? {} : record.amounts, changes: changes.map(changeInWords) };
   const shared = { ...entry, record, voided, marks: marksOf(entry) };
-  return linesOf(record)
-    .filter(({ person }) => record.signers.includes(person))
-    .map(({ person: signer, act }, index) => {
-      const line = {
-        ...shared,
-        ...act,
-        signer,
-        occasion: occasionOf(record, signer),
-        ...(index === 0 && { once }),
-      };
-      return Object.values(COLUMNS).map((valueOf) => valueOf(line));
-    });
+  const lines = linesOf(record).filter(({ person }) => record.signers.includes(person));
+  for (const [index, { person: signer, act }] of lines.entries()) {
+    const occasion = occasionOf(record, signer);
+    const line = { ...shared, ...act, signer, occasion, ...(index === 0 && { once }) };
+    yield Object.values(COLUMNS).map((valueOf) => valueOf(line));
+  }
 }

@@ -56,11 +56,11 @@ export function* journalPages(
     pageMarkup(page, { ...frame, pageLabel: `${title} · Page ${++number}` }).markup;
 
   yield start;
-  // The next entry may still fit on the last page.
-  for (const entry of entries)
-    yield* addToPages(pages, entryRows(entry))
-      .splice(0, pages.length - 1)
-      .map(markupOf);
+  for (const entry of entries) {
+    const adding = addToPages(pages, entryRows(entry));
+    // The next row may still fit on the last page.
+    while (!adding.next().done) yield* pages.splice(0, pages.length - 1).map(markupOf);
+  }
   yield* pages.map(markupOf);
   yield end;
 }

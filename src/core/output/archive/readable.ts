@@ -2,7 +2,7 @@ import { ACT_COLUMNS, actRows } from './acts-csv';
 import { imageName, READABLE_FOLDER, README } from './layout';
 import { indexPage, journalPages, linkTo, type Link } from './readable-pages';
 import { readmeText } from './readme';
-import { decodeRecord, type Decoded } from '../../formats/records/decode';
+import { decodeOwnRecord, decodeRecord, type Decoded } from '../../formats/records/decode';
 import type { Commission, ImageRef } from '../../model/entry';
 import { entryFrom, type Listing } from '../../model/listed-entry';
 import type { AnyEntry } from '../../model/unread';
@@ -33,20 +33,23 @@ interface Archived {
  */
 export function readableCopy() {
   const correctionsOf = new Map<string, Listing[]>();
+  const unreadHashes = new Set<string>();
   let notary: Commission | undefined;
 
   /** One at a time, so that each is garbage before the collector moves it to the part of the heap that grows. */
   function* entriesIn(records: StoredRecord[]): Generator<AnyEntry> {
     for (const stored of records.filter(({ kind }) => kind === 'entry')) {
       const corrections = [stored.id, String(stored.seq)].flatMap((key) => correctionsOf.get(key) ?? []);
-      yield entryFrom({ ...stored, decoded: decodeRecord(stored.bytes) }, corrections);
+      // One that has passed the whole check needs only the quick one.
+      const decode = unreadHashes.has(stored.hash) ? decodeRecord : decodeOwnRecord;
+      yield entryFrom({ ...stored, decoded: decode(stored.bytes) }, corrections);
     }
   }
 
   async function* spreadsheet(parts: AsyncIterable<StoredPart>) {
     yield csvHeader(ACT_COLUMNS);
     for await (const { records } of parts) {
-      for (const entry of entriesIn(records)) yield csvLines(actRows(entry));
+      for (const entry of entriesIn(records)) for (const row of actRows(entry)) yield csvLines([row]);
     }
   }
 
@@ -54,6 +57,7 @@ export function readableCopy() {
     /** Takes every record in order, before `files`: a correction comes later than its entry. */
     note({ kind, seq, hash, receivedAt }: StoredRecord, decoded: Decoded): void {
       const { record } = decoded;
+      if (!record) unreadHashes.add(hash);
       if (record?.kind === 'entry' && (receivedAt || !notary)) notary = record.commission;
       if (kind !== 'correction') return;
       // Two entries can share a pending number, so it is used only where the correction cannot be read.

@@ -4,7 +4,7 @@ import { quickCryptography } from '../../../../dev/node/cryptography';
 import { signUpNotary } from '../../../../dev/node/notary';
 import { startScratchServer } from '../../../../dev/server/start';
 import { openViewerSession } from '../../account/viewer-session';
-import { fromUtf8 } from '../../bytes';
+import { fromUtf8, toUtf8 } from '../../bytes';
 import { archiveOf, exporting, verify, zipOf } from './__tests__/archives';
 import { writeArchive } from './write-archive';
 
@@ -84,6 +84,20 @@ test('a damaged record or a lost image does not keep the rest from being exporte
   expect(contents).toEqual({ entries: 1, uncovered: 0, damaged: 2, newer: 0 });
   expect(fromUtf8(files['readable/part-1.html'])).toMatch(/Will[^]*Signature missing or damaged/);
   await expect(verify(zip, server)).rejects.toThrow('Entry 1 is missing');
+});
+
+test('the pages show nothing of a record that breaks a limit of its format', async () => {
+  await notary.record({ documents: ['Deed'] });
+  await notary.sync();
+  const overlong = (item) => ({
+    ...item,
+    bytes: toUtf8(fromUtf8(item.bytes).replace('"Deed"', `"${'Deed'.repeat(500)}"`)),
+  });
+  const ledger = async (...page) => (await journal.ledger(...page)).map(overlong);
+
+  const { files, contents } = await archiveOf({ ...journal, ledger });
+  expect(contents.newer).toBe(1);
+  expect(fromUtf8(files['readable/part-1.html'])).toContain('Not shown');
 });
 
 test('a long journal streams in volumes, holds still while entries arrive, and can be canceled', async () => {

@@ -95,15 +95,12 @@ function detailsRow({ seq, record: original, hash, receivedAt }: JournalEntry, r
   return remarkRow(seq, 'Details', cell(details.join(' · '), quiet(`${received} · Hash ${hash}`)));
 }
 
-/** Everything in an entry: a line for each act and for everyone else who took part, then its remarks. */
-export function entryRows(entry: AnyEntry): EntryRows {
-  if (isUnread(entry))
-    return { rows: remarkRows(entry.seq, { 'Not shown': unreadSentence(entry.unread, 'entry') }) };
+function* rowsOf(entry: JournalEntry): Generator<Row> {
   const { seq, record: original, unreadCorrection } = entry;
   const revisions = revisionsOf(entry);
   const record = revisions.at(-1)?.after ?? original;
-  const rows = [
-    ...lineRows({ seq, marks: marksOf(entry), record, original }),
+  yield* lineRows({ seq, marks: marksOf(entry), record, original });
+  yield* [
     ...reasonRows(seq, record),
     detailsRow(entry, record),
     ...remarkRows(seq, { Notes: record.notes }),
@@ -111,5 +108,10 @@ export function entryRows(entry: AnyEntry): EntryRows {
     ...revisions.map((revision) => correctionRow(seq, revision)),
     ...remarkRows(seq, { Correction: unreadCorrection && unreadSentence(unreadCorrection, 'correction') }),
   ];
-  return { commission: record.commission, rows };
 }
+
+/** Everything in an entry: a line for each act and for everyone else who took part, then its remarks. */
+export const entryRows = (entry: AnyEntry): EntryRows =>
+  isUnread(entry)
+    ? { rows: remarkRows(entry.seq, { 'Not shown': unreadSentence(entry.unread, 'entry') }) }
+    : { commission: entry.record.commission, rows: rowsOf(entry) };

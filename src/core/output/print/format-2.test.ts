@@ -50,7 +50,7 @@ const copy = async ({ record: { id } }, lines, additions = []) =>
   printed(notary, copyRequest(await journal.entry(id), lines, additions));
 const EVERYTHING = keysOf(ADDITIONS);
 const csv = async ({ record: { id } }) =>
-  actRows(await journal.entry(id)).map((row) =>
+  Array.from(actRows(await journal.entry(id)), (row) =>
     Object.fromEntries(row.map((value, at) => [ACT_COLUMNS[at], value])),
   );
 

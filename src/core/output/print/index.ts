@@ -1,15 +1,15 @@
 import { copyAsSeen, entryToCopy, type CopyChoice } from './copy';
 import { certifiedPages } from './copy/certification';
 import { entryRows } from './entry-rows';
-import { html, type Html } from './html';
+import { html, Html } from './html';
 import { JOURNAL_CSS } from './journal-css';
 import { keyPage } from './key-page';
 import { footerMarkup, imagesOn, pageMarkup, pictureMarkup, type ImageAddress } from './page-markup';
 import { addToPages, type JournalPage } from './paginate';
+import type { Row } from './table';
 import { hasUnreadEntries, titlePage, withEntry, type Contents } from './title-page';
 import { fullness, pagesForOneJob, pictureBytes, whatFollows, type Bookmark, type Volume } from './volumes';
 import { breather } from '../../breather';
-import { toDataUrl } from '../../bytes';
 import { ExplainedError } from '../../errors';
 import { chunksOf, distinct } from '../../lists';
 import { commissionIn } from '../../model/commissions';
@@ -18,6 +18,7 @@ import type { ImageRef } from '../../model/entry';
 import { entriesFrom, type Place } from '../../model/every-entry';
 import { OFFICE } from '../../model/office';
 import type { EntryFilter, JournalEntry, JournalSource } from '../../model/source';
+import type { AnyEntry } from '../../model/unread';
 import type { Clock } from '../../ports/clock';
 import type { Cryptography } from '../../ports/cryptography';
 import type { ReportProgress } from '../../progress';
@@ -55,6 +56,16 @@ const PAGES_PER_FETCH = 10;
 /** A phone's WebView renders one part at a time. */
 const PART_CHARACTERS = 4_000_000;
 
+/** Resolves to the entry's rows. */
+async function addEntry(pages: JournalPage[], entry: AnyEntry, breathe: () => Promise<void>): Promise<Row[]> {
+  const rows: Row[] = [];
+  for (const row of addToPages(pages, entryRows(entry))) {
+    rows.push(row);
+    await breathe();
+  }
+  return rows;
+}
+
 /** Lays out one volume's worth of entries, so that a long journal is never in memory at once. */
 async function journalLayout(printing: Printing, filter: EntryFilter, from?: Place): Promise<Layout> {
   const { source, clock, report, verifyAt } = printing;
@@ -71,11 +82,9 @@ async function journalLayout(printing: Printing, filter: EntryFilter, from?: Pla
     }
     if ((contents?.entries ?? 0) % ENTRIES_PER_REPORT === 0)
       report({ step: 'Reading the entries', done: filled, total: 1 });
-    const laidOut = entryRows(entry);
-    addToPages(pages, laidOut);
-    pictures += pictureBytes(imagesOn(laidOut));
-    contents = withEntry(contents, entry);
     await breathe();
+    pictures += pictureBytes(imagesOn({ rows: await addEntry(pages, entry, breathe) }));
+    contents = withEntry(contents, entry);
   }
   if (!contents) throw new ExplainedError('There are no entries to print.');
 
@@ -112,11 +121,19 @@ async function journalLayout(printing: Printing, filter: EntryFilter, from?: Pla
   };
 }
 
-const entryLayout = (entry: JournalEntry): Layout => ({
-  title: `Notary journal entry ${entry.seq}`,
-  heading: `Journal of Notarial Acts: Entry ${entry.seq}`,
-  pages: addToPages([], entryRows(entry)),
-});
+async function entryLayout({ source, clock }: Printing, { record }: JournalEntry): Promise<Layout> {
+  const breathe = breather(clock);
+  // A correction may have come since the entry was opened.
+  const entry = await source.entry(record.id);
+  if (!entry) throw new ExplainedError('This entry is no longer in this copy of the journal.');
+  const pages: JournalPage[] = [];
+  await addEntry(pages, entry, breathe);
+  return {
+    title: `Notary journal entry ${entry.seq}`,
+    heading: `Journal of Notarial Acts: Entry ${entry.seq}`,
+    pages,
+  };
+}
 
 async function copyLayout({ source, clock }: Printing, seen: CopyChoice): Promise<Layout> {
   const parts = await Promise.all(
@@ -137,7 +154,8 @@ async function embedImages({ source, cryptography }: Printing, images: ImageRef[
   const found = await source.images(images);
   return ({ key, type }) => {
     const bytes = found.get(key);
-    return bytes && toDataUrl(cryptography, type, bytes);
+    // Base64 has nothing to escape, and looking through it would take a sixth of the time.
+    return bytes && html`data:${type};base64,${new Html(cryptography.toBase64(bytes))}`;
   };
 }
 
@@ -180,13 +198,6 @@ async function* partsOf(printing: Printing, { heading, pages, cover, ending }: L
   report({ step: 'Preparing the pages', done, total });
 }
 
-/** A correction may have come since the entry was opened. */
-async function readAgain({ source }: Printing, { record }: JournalEntry): Promise<JournalEntry> {
-  const entry = await source.entry(record.id);
-  if (!entry) throw new ExplainedError('This entry is no longer in this copy of the journal.');
-  return entry;
-}
-
 const nextVolume = (request: PrintRequest, printing: Printing, from: Bookmark): NextVolume => ({
   number: from.volume,
   make: (report) => preparePrintout(request, { ...printing, report }, from),
@@ -206,7 +217,7 @@ export async function preparePrintout(
       ? await journalLayout(printing, request.filter, from.place)
       : request.kind === 'copy'
         ? await copyLayout(printing, request)
-        : entryLayout(await readAgain(printing, request.entry));
+        : await entryLayout(printing, request.entry);
 
   const pages = pagesForOneJob(layout.pages.slice(from.page));
   const page = from.page + pages.length;

@@ -27,7 +27,7 @@ export const JOURNAL_CSS = `${letterCss('landscape')}
   ${COLUMNS.map(({ width }, index) => `th:nth-child(${index + 1}) { width: ${width}pt; }`).join(' ')}
   td { padding: ${CELL_PADDING}pt; border-top: ${RULE}pt solid ${RULING}; vertical-align: top; }
   td + td { border-left: ${RULE}pt solid ${RULING}; }
-  td span { display: block; white-space: pre-wrap; tab-size: 2; }
+  td p { white-space: pre-wrap; tab-size: 2; }
   .opens td { border-top-color: ${INK}; }
   .remark td { background: #f7f7f4; }
   .strong { font-weight: 700; }

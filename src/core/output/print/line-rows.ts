@@ -13,7 +13,7 @@ import {
   type Line,
 } from '../../model/lines';
 import { dayOf, formatOccasion, occasionOf, placeOf, recordedOn } from '../../model/occasion';
-import { actName, fullName, performedActsOf, roleOf, standInFor } from '../../model/parts';
+import { actName, fullName, roleOf, standInFor } from '../../model/parts';
 import { FINGERS, MODES } from '../../model/vocabulary';
 
 /** The time alone, on the line's own day. */
@@ -87,11 +87,13 @@ function personCells(record: EntryRecord, person: Person) {
   };
 }
 
-/** Gives a line's cells, after its number. */
-function cellsIn(record: EntryRecord): (line: Line) => Cell[] {
+/** The record's lines, and what gives the cells of one, after its number. */
+function tableOf(record: EntryRecord) {
+  const lines = linesOf(record);
   const people = new Map<Person, ReturnType<typeof personCells>>();
-  const served = new Set(performedActsOf(record).map(({ signer }) => signer));
-  return (line) => {
+  const performed = record.declinedReason ? [] : lines.filter(({ act }) => act && !act.declinedReason);
+  const served = new Set(performed.map(({ person }) => person));
+  function cellsOf(line: Line): Cell[] {
     const cells = people.get(line.person) ?? personCells(record, line.person);
     people.set(line.person, cells);
     const { when, who, identification, signature, thumbprint } = cells;
@@ -99,7 +101,8 @@ function cellsIn(record: EntryRecord): (line: Line) => Cell[] {
     const inked =
       line.act?.declinedReason && served.has(line.person) ? [cell(), cell()] : [signature, thumbprint];
     return [when, subjectCell(record, line), who, identification, feeCell(record, line), ...inked];
-  };
+  }
+  return { lines, cellsOf };
 }
 
 const textsOf = ({ paragraphs }: Cell) => paragraphs.map(({ text }) => text);
@@ -120,19 +123,19 @@ interface Lines {
 }
 
 /** One complete row for each line. A corrected cell says what is right, and then what was first written. */
-export function lineRows({ seq, marks, record, original, only = () => true }: Lines): Row[] {
-  const [cellsOf, originalCellsOf] = [cellsIn(record), cellsIn(original)];
-  const originalLines = record === original ? [] : linesOf(original);
-  return linesOf(record).flatMap((line, at): Row | [] => {
-    if (!only(line)) return [];
+export function* lineRows({ seq, marks, record, original, only = () => true }: Lines): Generator<Row> {
+  const { lines, cellsOf } = tableOf(record);
+  const first = record === original ? undefined : tableOf(original);
+  for (const [at, line] of lines.entries()) {
+    if (!only(line)) continue;
     const { act } = line;
     const ownMarks = phrases(...marks, !record.declinedReason && act?.declinedReason && 'Declined');
     const number = cell(strong(act ? `${seq}.${act.line}` : String(seq)), ...ownMarks.map(strong));
-    const originals = originalLines[at] && originalCellsOf(originalLines[at]);
+    const originals = first?.lines[at] && first.cellsOf(first.lines[at]);
     const cells = cellsOf(line);
     const shown = originals
       ? cells.map((content, column) => withOriginal(content, originals[column]))
       : cells;
-    return { kind: 'line', cells: [number, ...shown] };
-  });
+    yield { kind: 'line', cells: [number, ...shown] };
+  }
 }

@@ -19,6 +19,7 @@ const asciiWidths = Array.from(
     ASCII_WIDTHS.find(([characters]) => characters.includes(String.fromCharCode(code)))?.[1] ?? USUAL_WIDTH,
 );
 
+const [NEWLINE, SPACE] = [0x0a, 0x20];
 const END_OF_LATIN = 0x24f;
 const widthOf = (code: number) => asciiWidths[code] ?? (code <= END_OF_LATIN ? 0.78 : 1.05);
 const endsSurrogatePair = (code: number) => code >= 0xdc00 && code <= 0xdfff;
@@ -38,11 +39,11 @@ export function lineStarts(text: string, ems: number, bold: boolean): number[] {
     const width = widthOf(code);
     lineWidth += width;
     wordWidth += width;
-    if (text[index] === '\n' && index + 1 < text.length) {
+    if (code === NEWLINE && index + 1 < text.length) {
       starts.push(index + 1);
       lineWidth = 0;
     }
-    if (text[index] === ' ' || text[index] === '\n') {
+    if (code === SPACE || code === NEWLINE) {
       wordStart = index + 1;
       wordWidth = 0;
     } else if (lineWidth > room && !endsSurrogatePair(code)) {

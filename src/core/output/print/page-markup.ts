@@ -5,7 +5,7 @@ import { distinct } from '../../lists';
 import type { ImageRef } from '../../model/entry';
 
 /** Where a page finds an image, or nothing when the image is lost. */
-export type ImageAddress = (image: ImageRef) => string | undefined;
+export type ImageAddress = (image: ImageRef) => Html | string | undefined;
 
 export interface Images {
   imageAddress: ImageAddress;
@@ -36,7 +36,7 @@ export function pictureMarkup({ kind, image }: Picture, { imageAddress, embedded
   if (embedded?.has(image.key)) return framed(html`<use href="#${id}" />`);
 
   const address = imageAddress(image);
-  if (!address) return html`<span class="strong">${name} missing or damaged</span>`;
+  if (!address) return html`<p class="strong">${name} missing or damaged</p>`;
   if (!embedded) return html`<img class="${kind}" alt="${name}" src="${address}" />`;
   embedded.add(image.key);
   return framed(
@@ -44,9 +44,15 @@ export function pictureMarkup({ kind, image }: Picture, { imageAddress, embedded
   );
 }
 
-function cellMarkup({ span = 1, picture, paragraphs }: Cell, images: Images): Html {
-  const text = paragraphs.map(({ text, style }) => html`<span class="${style}">${text}</span>`);
-  return html`<td colspan="${span}">${picture && pictureMarkup(picture, images)}${text}</td>`;
+/** It leaves out each attribute that it can: an entry may have 32,000 cells. */
+function cellMarkup({ span, picture, paragraphs }: Cell, images: Images): Html {
+  const content = [
+    picture && pictureMarkup(picture, images),
+    ...paragraphs.map(({ text, style }) =>
+      style ? html`<p class="${style}">${text}</p>` : html`<p>${text}</p>`,
+    ),
+  ];
+  return span ? html`<td colspan="${span}">${content}</td>` : html`<td>${content}</td>`;
 }
 
 function rowMarkup({ kind, opensEntry, cells }: Row, images: Images): Html {

@@ -2,6 +2,7 @@ import { commissionLine } from './commission';
 import { MARGIN, pageBoxHeight } from './letter';
 import { lineStarts } from './line-starts';
 import { heightOf, splitRow, type Row } from './table';
+import { sum } from '../../lists';
 import type { Commission } from '../../model/entry';
 
 // iOS repeats no table heading and numbers no page, so the pages are made here and each carries its own.
@@ -18,7 +19,7 @@ const SHORT_RUN = ROOM / 3;
 export interface EntryRows {
   /** Absent for an entry that cannot be read, which stays on the page of the one before. */
   commission?: Commission;
-  rows: Row[];
+  rows: Iterable<Row>;
 }
 
 /** A page names one commission in its header, so a new commission starts a new page. */
@@ -28,6 +29,13 @@ export interface JournalPage {
   roomLeft: number;
 }
 
+interface Measured {
+  row: Row;
+  height: number;
+}
+
+const heightOfAll = (run: Measured[]) => sum(run.map(({ height }) => height));
+
 function pageUnder(byline: string): JournalPage {
   const extraLines = lineStarts(byline, BYLINE.width / BYLINE.fontSize, false).length - 1;
   return { byline, rows: [], roomLeft: ROOM - extraLines * BYLINE.lineHeight };
@@ -35,8 +43,11 @@ function pageUnder(byline: string): JournalPage {
 
 export const blankPage = (commission: Commission): JournalPage => pageUnder(commissionLine(commission));
 
-/** Adds an entry to the end of `pages`. Only a row that no page could hold is split. */
-export function addToPages(pages: JournalPage[], { commission, rows }: EntryRows): JournalPage[] {
+/**
+ * Adds an entry to the end of `pages`, and yields each row as it takes it, since there may be thousands. Only a row
+ * that no page could hold is split.
+ */
+export function* addToPages(pages: JournalPage[], { commission, rows }: EntryRows): Generator<Row> {
   const blank = commission ? blankPage(commission) : pageUnder(pages.at(-1)?.byline ?? '');
 
   function pageWithRoomFor(height: number): JournalPage {
@@ -53,7 +64,7 @@ export function addToPages(pages: JournalPage[], { commission, rows }: EntryRows
     page.roomLeft -= height;
   }
 
-  function place(row: Row, height = heightOf(row)) {
+  function place({ row, height }: Measured) {
     while (height > blank.roomLeft) {
       const [kept, carried] = splitRow(row, pageWithRoomFor(SHORT_RUN).roomLeft);
       put(kept, heightOf(kept));
@@ -62,15 +73,19 @@ export function addToPages(pages: JournalPage[], { commission, rows }: EntryRows
     put(row, height);
   }
 
-  const heights = rows.map(heightOf);
-  const lastLine = rows.filter(({ kind }) => kind === 'line').length - 1;
-  rows.forEach((row, index) => {
+  // The latest rows wait for as long as they could be a short run that ends the entry.
+  const run: Measured[] = [];
+  let opensEntry = true;
+  for (const row of rows) {
+    run.push({ row: { ...row, opensEntry }, height: heightOf(row) });
+    opensEntry = false;
+    while (heightOfAll(run) > SHORT_RUN) place(run.shift() as Measured);
+    yield row;
+  }
+  const lastLine = run.findLast(({ row }) => row.kind === 'line');
+  run.forEach((next, at) => {
     // A short entry stays whole, and a long one's remarks stay with its last line.
-    if (index === 0 || index === lastLine) {
-      const rest = heights.slice(index).reduce((sum, height) => sum + height, 0);
-      if (rest <= SHORT_RUN) pageWithRoomFor(rest);
-    }
-    place({ ...row, opensEntry: index === 0 }, heights[index]);
+    if (next.row.opensEntry || next === lastLine) pageWithRoomFor(heightOfAll(run.slice(at)));
+    place(next);
   });
-  return pages;
 }

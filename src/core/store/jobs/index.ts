@@ -49,9 +49,7 @@ async function keepUnsettled(tables: Tables, ids: string[]): Promise<JobFile[]> 
   const settled = files.filter(
     (file) => !isUnsettled(file) && !awaitsEntry(file) && !unread.has(file.job.id),
   );
-  await tables.selectRows(`delete ${AMONG_UNSETTLED}`, [
-    JSON.stringify(settled.map(({ job }) => job.id)),
-  ]);
+  await tables.selectRows(`delete ${AMONG_UNSETTLED}`, [JSON.stringify(settled.map(({ job }) => job.id))]);
   return files.filter(isUnsettled);
 }
 

@@ -1,4 +1,4 @@
-import { unzipSync } from 'fflate';
+import { TextWriter, Uint8ArrayReader, ZipReader } from '@zip.js/zip.js/index-native.cjs';
 
 import { readZip } from './reader';
 import { zipWriter } from './writer';
@@ -16,18 +16,24 @@ async function zipped(fill) {
   return concatBytes(...chunks);
 }
 
-test('whole and streamed files come back', async () => {
+test('whole and streamed files come back, with the right checksums', async () => {
   async function* pieces() {
     yield* ['Zoë, ', '', 'Núñez'];
   }
+  const long = 'Deed '.repeat(60_000);
   const bytes = await zipped(async (zip) => {
     await zip.stream('streamed.csv', pieces());
-    await zip.add('folder/whole.txt', 'Deed');
+    await zip.add('folder/whole.txt', long);
+    await zip.add('empty', '');
   });
-  const files = Object.entries(unzipSync(bytes));
-  expect(files.map(([path, content]) => [path, fromUtf8(content)])).toEqual([
+  const files = (await new ZipReader(new Uint8ArrayReader(bytes)).getEntries()).map(async (file) => [
+    file.filename,
+    await file.getData(new TextWriter(), { checkCrc32: true, strictness: 'tolerant' }),
+  ]);
+  expect(await Promise.all(files)).toEqual([
     ['streamed.csv', 'Zoë, Núñez'],
-    ['folder/whole.txt', 'Deed'],
+    ['folder/whole.txt', long],
+    ['empty', ''],
   ]);
 });
 

@@ -1,4 +1,5 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { buf as crc32 } from 'crc-32';
+import { Zip, type ZipInputFile } from 'fflate';
 
 import { concatBytes, toUtf8 } from '../../../bytes';
 import type { OutgoingFile, WriteChunk } from '../../../ports/output';
@@ -7,6 +8,7 @@ import type { OutgoingFile, WriteChunk } from '../../../ports/output';
 const WRITE_BYTES = 256 * 1024;
 /** A phone takes a few milliseconds over this much checksum. */
 const SLICE_BYTES = 64 * 1024;
+const STORED = 0;
 
 type Content = string | Uint8Array;
 
@@ -28,15 +30,17 @@ export function zipWriter(write: WriteChunk, breathe: () => Promise<void>) {
 
   /** Returns the function that appends to the file. No other may be opened before its last piece. */
   function open(path: string) {
-    const file = new ZipPassThrough(path);
+    // With fflate's own checksum, Hermes takes three times as long.
+    const file: ZipInputFile = { filename: path, compression: STORED, size: 0, crc: 0 };
     zip.add(file);
     return async (piece: Content, last = false) => {
       const bytes = typeof piece === 'string' ? toUtf8(piece) : piece;
       for (let at = 0; at < bytes.length; at += SLICE_BYTES) {
         await breathe();
-        file.push(bytes.subarray(at, at + SLICE_BYTES));
+        file.crc = crc32(bytes.subarray(at, at + SLICE_BYTES), file.crc);
       }
-      if (last) file.push(new Uint8Array(), true);
+      file.size += bytes.length;
+      file.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, last);
       if (waitingBytes >= WRITE_BYTES) await flush();
     };
   }

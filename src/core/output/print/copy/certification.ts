@@ -41,7 +41,7 @@ export function certifiedPages(copy: Copy, held: ListedCommission[], today: stri
 
   const pages: JournalPage[] = [];
   for (const { commission, rows } of copy.entries)
-    addToPages(pages, { commission, rows: rows.map(({ printed }) => printed) });
+    Array.from(addToPages(pages, { commission, rows: rows.map(({ printed }) => printed) }));
   const last = copy.entries.at(-1);
   if (last && (pages.at(-1)?.roomLeft ?? 0) < height) pages.push(blankPage(last.commission));
 
