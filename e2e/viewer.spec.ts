@@ -1,4 +1,4 @@
-import { arriveAt, button, openTab, tap, tapInMenu } from './support/controls';
+import { arriveAt, button, fill, openTab, tap, tapInMenu } from './support/controls';
 import { checkScreen, expect, test } from './support/fixtures';
 import { chooseDates, entryCards, expectListed, searchFor } from './support/journal';
 import { printFromSheet } from './support/print';
@@ -54,6 +54,17 @@ test('acceptance 12: the viewer finds entries by a last name, and prints them', 
     new RegExp(`specimen|vehicle|${notary.password}`, 'i'),
   );
   expect(complaints).toEqual([]);
+});
+
+test('a sign-in whose downloads fail can be tried again', async ({ viewer, notary }) => {
+  await viewer.context().route(/\/(worker|pages)-\w+\.js$/, (route) => route.abort());
+  await fill(viewer, { Email: notary.email, Password: notary.password });
+  await tap(viewer, 'Sign in');
+  await expect(viewer.getByText(/try again/)).toBeVisible();
+
+  await viewer.context().unrouteAll({ behavior: 'wait' });
+  await signInToViewer(viewer, notary);
+  await expectListed(viewer, [3, 2, 1]);
 });
 
 test('the viewer keeps its search through its other pages, and Back retraces them', async ({

@@ -2,6 +2,7 @@ import { createCipheriv, createDecipheriv, createSecretKey, hash, randomBytes, v
 
 import { concatBytes } from '../../src/core/bytes';
 import type { Cryptography } from '../../src/core/ports/cryptography';
+import { wasmArgon2id } from '../../src/platform/browser/argon2id/wasm';
 import { webCryptography } from '../../src/platform/browser/cryptography';
 
 const IV_BYTES = 12;
@@ -14,6 +15,7 @@ export const plainBytes = (buffer: Uint8Array): Uint8Array =>
 /** Native like a phone's, without the thread hop that WebCrypto makes for each call. */
 export const nodeCryptography: Cryptography = {
   ...webCryptography,
+  argon2id: wasmArgon2id,
   fromBase64: (text) => plainBytes(Buffer.from(text, 'base64')),
   toBase64: ({ buffer, byteOffset, length }) => Buffer.from(buffer, byteOffset, length).toString('base64'),
   verifyEd25519(signature, message, publicKey) {

@@ -1,5 +1,5 @@
 import { ExplainedError } from '../errors';
-import { credentialsOf } from './credentials';
+import { credentialsOf, type Credentials } from './credentials';
 import { wrongPassword } from './field-error';
 import { unwrapChain } from './key-chain';
 import { logIn, logOut } from './login';
@@ -22,12 +22,10 @@ export interface ViewerSession {
 /** A read-only session whose token and keys exist only in memory. */
 export async function openViewerSession(
   ports: SignInPorts,
-  email: string,
-  password: string,
+  credentials: Credentials,
   onEnded: () => void,
 ): Promise<ViewerSession> {
   const { cryptography, transport } = ports;
-  const credentials = await credentialsOf(cryptography, email, password);
   const login = await logIn(ports, credentials, 'viewer');
 
   const chain = await unwrapChain(cryptography, credentials.wrapping, login.keys, 'byPassword');
@@ -44,7 +42,7 @@ export async function openViewerSession(
   return {
     source: remoteSource({ api, keys, cryptography, notaryId: login.notaryId }),
     async checkPassword(typed) {
-      const { wrapping } = await credentialsOf(cryptography, email, typed);
+      const { wrapping } = await credentialsOf(cryptography, credentials.email, typed);
       if (!(await unwrapKey(cryptography, wrapping, login.keys.byPassword))) throw wrongPassword();
     },
     signOut: () => logOut(login.api),

@@ -4,8 +4,9 @@ import { Banner, Button, Card, Column, LayerHost, Row, Screen, SealMark, Text } 
 import { CredentialsForm } from '@/features/account/auth/CredentialsForm';
 import { useServices } from '@/providers/services';
 
-import { signIn, Workspace } from './later';
+import { Workspace } from './later';
 import { useViewerSession } from './session-store';
+import { signIn } from './sign-in';
 
 /** Stands in for any page of the journal until the notary signs in, so a link to an entry still leads there. */
 export function SessionGate() {

@@ -1,19 +1,21 @@
-import { lazy, Suspense } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type * as pages from './pages';
+
+let loaded: typeof pages | undefined;
 
 /**
  * Everything past the sign-in form is one download, made when it is first needed. Were there two, Expo would move
  * all that they share into the sign-in page's own.
  */
-const loadPages = () => import('./pages');
+export const loadPages = async () => (loaded ??= await import('./pages'));
 
-export const signIn: typeof pages.signIn = async (...given) => (await loadPages()).signIn(...given);
-
-function later(name: Exclude<keyof typeof pages, 'signIn'>) {
-  const Page = lazy(async () => ({ default: (await loadPages())[name] }));
+function later(name: Exclude<keyof typeof pages, 'openViewerSession'>) {
+  const AwaitedPage = lazy(async () => ({ default: (await loadPages())[name] }));
   return function LaterPage() {
+    // A lazy page suspends even if it has arrived, and React then shows the spinner for 300 ms.
+    const [Page] = useState(() => loaded?.[name] ?? AwaitedPage);
     return (
       <Suspense fallback={<ActivityIndicator aria-label="Loading" style={StyleSheet.absoluteFill} />}>
         <Page />

@@ -15,9 +15,11 @@ export { OwedScreen } from '@/features/business/jobs/OwedScreen';
 export { LogScreen } from '@/features/business/log/LogScreen';
 export { TaxYearScreen } from '@/features/business/taxes/TaxYearScreen';
 export { ArchivePage } from './ArchivePage';
-export { JournalPanes } from './JournalPanes';
-export { signIn } from './sign-in';
-export { Workspace } from './Workspace';
+
+// Unlike those exported by name, these run as soon as they are downloaded.
+export * from '@/core/account/viewer-session';
+export * from './JournalPanes';
+export * from './Workspace';
 
 export const NoEntryPage = () => (
   <Column fill justify="center">

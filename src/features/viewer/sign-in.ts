@@ -1,10 +1,16 @@
-import { openViewerSession, type ViewerSession } from '@/core/account/viewer-session';
+import { credentialsOf } from '@/core/account/credentials';
+import type { ViewerSession } from '@/core/account/viewer-session';
 import type { Services } from '@/providers/services';
 
+import { loadPages } from './later';
 import { signOut, useViewerSession } from './session-store';
 
 export async function signIn(services: Services, email: string, password: string): Promise<void> {
-  const session: ViewerSession = await openViewerSession(services, email, password, () => {
+  const [credentials, { openViewerSession }] = await Promise.all([
+    credentialsOf(services.cryptography, email, password),
+    loadPages(),
+  ]);
+  const session: ViewerSession = await openViewerSession(services, credentials, () => {
     if (useViewerSession.getState().session === session) signOut('Your session has ended. Sign in again.');
   });
   useViewerSession.setState({ session, notice: undefined });

@@ -1,6 +1,6 @@
-import { argon2id } from 'hash-wasm';
-import nacl from 'tweetnacl';
+import { sign } from 'tweetnacl';
 
+import { argon2idInWorker } from './argon2id/in-worker';
 import { concatBytes, fromBase64, toBase64 } from '../../core/bytes';
 import type { Cryptography } from '../../core/ports/cryptography';
 
@@ -20,7 +20,8 @@ export const webCryptography: Cryptography = {
   randomId: () => crypto.randomUUID(),
   fromBase64,
   toBase64,
-  verifyEd25519: (signature, message, publicKey) => nacl.sign.detached.verify(message, signature, publicKey),
+  argon2id: argon2idInWorker,
+  verifyEd25519: (signature, message, publicKey) => sign.detached.verify(message, signature, publicKey),
   sha256: async (data) => new Uint8Array(await crypto.subtle.digest('SHA-256', unshared(data))),
 
   async aesGcm(keyBytes) {
@@ -44,15 +45,4 @@ export const webCryptography: Cryptography = {
       },
     };
   },
-
-  argon2id: (password, salt, cost) =>
-    argon2id({
-      password,
-      salt,
-      memorySize: cost.memoryKiB,
-      iterations: cost.passes,
-      parallelism: cost.lanes,
-      hashLength: 32,
-      outputType: 'binary',
-    }),
 };

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
+import { testInterrupted } from './interruptions';
+import { NEW_PASSWORD, newEmail, PASSWORD, phonesAndServer } from './phones';
 import { accessOf } from '../../../../dev/node/access';
+import { signInViewer } from '../../../../dev/node/viewer';
 import { forgetNotary, snapshotNotary } from '../../../../dev/server/rollback';
 import { EMPTY_LEDGER } from '../../formats/ledger/chain';
 import { newDraft } from '../../model/draft';
 import { imagesOf } from '../../model/parts';
 import { checkJournal } from '../../output/verify/check-journal';
 import { remoteSource } from '../../sync/remote-source';
-import { openViewerSession } from '../viewer-session';
-import { testInterrupted } from './interruptions';
-import { NEW_PASSWORD, newEmail, PASSWORD, phonesAndServer } from './phones';
 
 const world = phonesAndServer();
 const { newPhone, newNotary, signedIn, reset, mailedCode, lastCodeTo } = world;
@@ -33,7 +33,7 @@ async function reported(notary) {
 
 /** What a browser finds, after checking every record and image. */
 async function inViewer({ device }, email, text = '') {
-  const { source } = await openViewerSession(device, email, PASSWORD, () => {});
+  const { source } = await signInViewer(device, email, PASSWORD);
   await checkJournal(source, { cryptography: device.cryptography, report() {} });
   const { items } = await source.entries({ text }, { limit: 50 });
   const images = items.flatMap(({ record }) => imagesOf(record));

@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 
+import { signInViewer } from '../../../../dev/node/viewer';
 import { SAMPLE_COMMISSION } from '../../../../dev/samples/entries';
 import { rowsOfNotary } from '../../../../dev/server/rollback';
 import { toBase64, toHex } from '../../bytes';
 import { keepInSync } from '../keep-in-sync';
 import { readSavedAccount } from '../saved-account';
 import { saveCommission } from '../setup';
-import { openViewerSession } from '../viewer-session';
 import { testInterrupted } from './interruptions';
 import { NEW_PASSWORD, newEmail, PASSWORD, phonesAndServer } from './phones';
 
@@ -152,11 +152,11 @@ describe('signing in', () => {
 test('the viewer reads with the password, not with one set by mail, and is shut out by a reset', async () => {
   const { phone, email, recoveryKey } = await newNotary();
   const onEnded = jest.fn();
-  const { source } = await openViewerSession(phone.device, email, PASSWORD, onEnded);
+  const { source } = await signInViewer(phone.device, email, PASSWORD, onEnded);
   expect((await source.summaries({}, { limit: 5 })).items).toHaveLength(1);
 
   const { recovery } = (await reset(await newPhone(), email)).state;
-  await expect(openViewerSession(phone.device, email, NEW_PASSWORD, onEnded)).rejects.toThrow(
+  await expect(signInViewer(phone.device, email, NEW_PASSWORD, onEnded)).rejects.toThrow(
     'Unlock your journal',
   );
   await recovery.withRecoveryKey(recoveryKey);

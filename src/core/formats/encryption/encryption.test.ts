@@ -8,9 +8,11 @@ import { decrypt, encrypt } from './envelope';
 import { journalKeysOf } from './keys';
 import { passwordKeysOf } from './password-keys';
 import { isNewer, unwrapKey, wrapKey } from './wrapped-key';
-import { webCryptography as cryptography } from '../../../platform/browser/cryptography';
+import { wasmArgon2id } from '../../../platform/browser/argon2id/wasm';
+import { webCryptography } from '../../../platform/browser/cryptography';
 import { fromBase64, toBase64, toHex } from '../../bytes';
 
+const cryptography = { ...webCryptography, argon2id: wasmArgon2id };
 const at = (time) => ({ cryptography, clock: { now: () => new Date(time) } });
 const accountKey = new Uint8Array(32).fill(7);
 const wrapping = new Uint8Array(32).fill(9);

@@ -1,12 +1,12 @@
 import { parse } from 'papaparse';
 
-import { quickCryptography } from '../../../../dev/node/cryptography';
-import { signUpNotary } from '../../../../dev/node/notary';
-import { startScratchServer } from '../../../../dev/server/start';
-import { openViewerSession } from '../../account/viewer-session';
-import { fromUtf8, toUtf8 } from '../../bytes';
 import { archiveOf, exporting, verify, zipOf } from './__tests__/archives';
 import { writeArchive } from './write-archive';
+import { quickCryptography } from '../../../../dev/node/cryptography';
+import { signUpNotary } from '../../../../dev/node/notary';
+import { signInViewer } from '../../../../dev/node/viewer';
+import { startScratchServer } from '../../../../dev/server/start';
+import { fromUtf8, toUtf8 } from '../../bytes';
 
 let server, notary, journal;
 
@@ -24,7 +24,7 @@ const actsIn = (files) =>
 test('the phone and the viewer write the same files', async () => {
   await notary.recordSamples(11);
   await notary.sync();
-  const viewer = await openViewerSession(notary.device, notary.email, notary.password, () => {});
+  const viewer = await signInViewer(notary.device, notary.email, notary.password);
   const [fromPhone, fromViewer] = [await archiveOf(journal), await archiveOf(viewer.source)];
   const asText = ({ files }) =>
     Object.entries(files).map(([path, bytes]) => [path, Buffer.from(bytes).toString('latin1')]);

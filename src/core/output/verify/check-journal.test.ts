@@ -1,8 +1,8 @@
 import { checkJournal } from './check-journal';
 import { quickCryptography } from '../../../../dev/node/cryptography';
 import { signUpNotary } from '../../../../dev/node/notary';
+import { signInViewer } from '../../../../dev/node/viewer';
 import { startScratchServer } from '../../../../dev/server/start';
-import { openViewerSession } from '../../account/viewer-session';
 import { fromUtf8, toUtf8 } from '../../bytes';
 import { UnreachableError } from '../../sync/api/api';
 import { checking } from '../archive/__tests__/archives';
@@ -20,7 +20,7 @@ beforeEach(async () => {
   }
   await journal.correct(entries[0].record.id, { text: 'Parking was left out.' });
   await notary.sync();
-  viewer = (await openViewerSession(notary.device, notary.email, notary.password, () => {})).source;
+  viewer = (await signInViewer(notary.device, notary.email, notary.password)).source;
 });
 afterEach(() => notary.close());
 
