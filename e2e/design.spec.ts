@@ -22,7 +22,9 @@ test('a double tap does one thing, whatever comes under the finger, and a quick 
     .first()
     .boundingBox();
 
-  // With time stopped, the second tap is a double tap's however slow the machine.
+  // With time stopped, the second tap is a double tap's however slow the machine. The tab's tap must be over
+  // first, since a stopped clock cannot clear a real timer.
+  await expect(phone.getByTestId('tap-guard')).toHaveCount(0);
   await phone.clock.install();
   await phone.clock.pauseAt(Date.now() + 60_000);
   await phone.mouse.click(x + 20, y + 30);
