@@ -6,16 +6,20 @@ const entryPoints = {
   '^cborg$': '<rootDir>/node_modules/cborg/cborg.js',
 };
 
+const swc = ['@swc/jest', { jsc: { target: 'es2022' } }];
+
+// A global is slow to reach through Jest's sandbox.
+const sandboxInjectedGlobals = 'Array BigInt JSON Math Number Object RegExp Set String Uint8Array'.split(' ');
+
 const node = {
   displayName: 'node',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/**/*.test.ts'],
-  transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transform: { '\\.[jt]sx?$': swc },
   // These two come only as ES modules.
   transformIgnorePatterns: ['/node_modules/(?!mrz/|cborg/)'],
   moduleNameMapper: entryPoints,
-  // Hashing reads it constantly, and a global is slow to reach through Jest's sandbox.
-  sandboxInjectedGlobals: ['Math'],
+  sandboxInjectedGlobals,
 };
 
 // Tests of components (*.test.tsx) run on each phone's own code paths.
@@ -23,6 +27,9 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.tsx'],
+  // Babel is many times slower, so it gets only the code that may use React Native.
+  transform: { '/(src/core|backend|cborg|mrz)/.+\\.[jt]s$': swc },
+  sandboxInjectedGlobals,
   resolver: 'react-native-worklets/jest/resolver',
   // Metro takes this source too. In the compiled build, Babel cannot find the gestures' worklets.
   moduleNameMapper: {
@@ -38,7 +45,7 @@ const phone = (platform) => ({
 
 module.exports = {
   projects: [node, phone('ios'), phone('android')],
-  // The default leaves a core idle, which is half of a small machine.
-  maxWorkers: Math.min(4, availableParallelism()),
+  // One more than there are cores, since a test often waits for PostgreSQL or the disk.
+  maxWorkers: Math.min(4, availableParallelism() + 1),
   testTimeout: 60_000,
 };

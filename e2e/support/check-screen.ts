@@ -1,9 +1,14 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import type { RunOptions } from 'axe-core';
 
 import { SIZE } from '../../src/design/tokens';
+
+const AXE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
+/** The themes differ only in their colors. */
+const COLOR_RULES = { runOnly: ['color-contrast', 'link-in-text-block'] };
 
 const PHONE_WIDTH = 390;
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -25,9 +30,12 @@ const settled = (page: Page) =>
     changes.disconnect();
   });
 
-async function accessibilityFaults(axe: AxeBuilder) {
-  // Legacy mode runs in the page itself, where the default opens a second page for every run.
-  const { violations } = await axe.setLegacyMode().exclude('iframe').analyze();
+async function accessibilityFaults(page: Page, rules: RunOptions) {
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE);
+  const violations = await page.evaluate(
+    async (options) => (await window.axe.run({ exclude: 'iframe' }, options)).violations,
+    { ...rules, resultTypes: ['violations'], selectors: false },
+  );
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(
       ({ html, failureSummary }) => `${id}: ${html.replace(/ class="[^"]*"/g, '')} ${failureSummary}`,
@@ -77,15 +85,18 @@ async function savePictures(page: Page, file: string) {
 
 /**
  * Checks what is showing: axe in both themes, the size of its targets, and sideways overflow. A fault fails
- * the test but lets it go on. With SCREENSHOTS set to a folder, it also saves pictures there, and more with ALL_SIZES.
+ * the test but lets it go on, in the other theme, since changing back would draw every screen again.
+ * With SCREENSHOTS set to a folder, it also saves pictures there, and more with ALL_SIZES.
  */
 export async function checkScreen(page: Page, name: string) {
   const faults = [];
-  for (const colorScheme of ['dark', 'light'] as const) {
+  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  const [showing, other] = isDark ? (['dark', 'light'] as const) : (['light', 'dark'] as const);
+  for (const colorScheme of [showing, other]) {
     await page.emulateMedia({ colorScheme });
     await settled(page);
-    const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'] });
-    faults.push(...(await accessibilityFaults(axe)).map((fault) => `${colorScheme}: ${fault}`));
+    const found = await accessibilityFaults(page, colorScheme === showing ? {} : COLOR_RULES);
+    faults.push(...found.map((fault) => `${colorScheme}: ${fault}`));
     const folder = process.env.SCREENSHOTS;
     if (folder) await savePictures(page, path.join(folder, `${name.replace(/\W+/g, '-')}-${colorScheme}`));
   }

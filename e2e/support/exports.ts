@@ -40,6 +40,6 @@ export async function refreshExport(name: ExportName) {
 
 /** What the browser tests run. ONLY_EXPORT can name just one. */
 export default async function refreshExports() {
-  for (const name of ['app', 'viewer'] as const)
-    if ((process.env.ONLY_EXPORT ?? name) === name) await refreshExport(name);
+  const names = (['app', 'viewer'] as const).filter((name) => (process.env.ONLY_EXPORT ?? name) === name);
+  await Promise.all(names.map(refreshExport));
 }
