@@ -1,4 +1,4 @@
-import { formatDay, formatNames, inGroups } from './listing';
+import { formatDay, formatNames, placeInGroup } from './listing';
 
 test.each([
   [['JORDAN LEE SPECIMEN', 'Avery Specimen'], 'Jordan and Avery Specimen'],
@@ -21,8 +21,11 @@ test('a day is named as briefly as is clear', () => {
 });
 
 test('a group that the next page may continue has no count', () => {
+  const items = ['a1', 'a2', 'b1', 'a3'];
   const sizes = (more) =>
-    inGroups(['a1', 'a2', 'b1', 'a3'], ([day]) => day, more).map(({ first, size }) => first && size);
+    items
+      .map((_, at) => placeInGroup(items, at, ([day]) => day, more))
+      .map(({ first, size }) => first && size);
   expect(sizes(false)).toEqual([2, false, 1, 1]);
   expect(sizes(true)).toEqual([2, false, 1, undefined]);
 });

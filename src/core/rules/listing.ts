@@ -30,36 +30,29 @@ export function formatNames(fullNames: string[]): string {
     : names.join(' and ');
 }
 
-export interface Grouped<Item> {
-  item: Item;
-  group: string;
+export interface PlaceInGroup {
   first: boolean;
   last: boolean;
-  /** Absent where the group may go on in a page that is not loaded yet. */
+  /** Given with the first, unless the group may go on in a page that is not loaded yet. */
   size?: number;
 }
 
-/** Keeps the order, and groups neighbors. A late entry thus stays in its place among the numbers. */
-export function inGroups<Item>(
+/** Groups neighbors, so a late entry stays in its place among the numbers. It reads no further than the group. */
+export function placeInGroup<Item>(
   items: Item[],
+  at: number,
   groupOf: (item: Item) => string,
   more = false,
-): Grouped<Item>[] {
-  const runs: { group: string; members: Item[] }[] = [];
-  for (const item of items) {
-    const group = groupOf(item);
-    const run = runs.at(-1);
-    if (run?.group === group) run.members.push(item);
-    else runs.push({ group, members: [item] });
-  }
-  return runs.flatMap(({ group, members }, place) => {
-    const size = more && place === runs.length - 1 ? undefined : members.length;
-    return members.map((item, at) => ({
-      item,
-      group,
-      first: at === 0,
-      last: at === members.length - 1,
-      size,
-    }));
-  });
+): PlaceInGroup {
+  const groupAt = (index: number) => {
+    const item = items[index];
+    return item === undefined ? undefined : groupOf(item);
+  };
+  const group = groupAt(at);
+  const last = groupAt(at + 1) !== group;
+  if (groupAt(at - 1) === group) return { first: false, last };
+
+  let end = at + 1;
+  while (end < items.length && groupAt(end) === group) end++;
+  return { first: true, last, size: more && end === items.length ? undefined : end - at };
 }

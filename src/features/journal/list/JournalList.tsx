@@ -1,34 +1,21 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import {
-  Activity,
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { Activity, useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { explain } from '@/core/errors';
-import { formatCount } from '@/core/model/display';
 import type { EntrySummary } from '@/core/model/source';
-import { formatDay, inGroups, type Grouped } from '@/core/rules/listing';
 import {
   Banner,
   EmptyState,
   FailedState,
-  GroupSlice,
   Skeleton,
   SPACE,
   useBottomClearance,
   useIsCollapsed,
 } from '@/design';
-import { useToday } from '@/providers/useNow';
 
-import { EntryRow } from './EntryRow';
 import { isFiltered, JournalSearch, type JournalSearchProps } from './JournalSearch';
+import { useEntriesByDay } from './useEntriesByDay';
 import { useEntrySummaries } from './useEntrySummaries';
 import { useJobMatches } from './useJobMatches';
 import { useEarlierMatches } from '../imports/useEarlierMatches';
@@ -38,8 +25,6 @@ const FOLLOW_THE_TOP = { disabled: true };
 
 /** FlashList throws if rows are taken away while it is still measuring them. */
 const SETTLED_MS = 1_000;
-
-type Listed = Grouped<EntrySummary>;
 
 interface JournalListProps extends JournalSearchProps {
   onOpen(id: string): void;
@@ -69,32 +54,17 @@ export function JournalList({
   const earlier = useEarlierMatches(isFiltered(filter) ? filter : undefined);
   const paddingBottom = useBottomClearance();
   const hidden = useIsCollapsed();
-  const today = useToday();
-  const rows = useMemo(
-    () => inGroups(entries.data?.items ?? [], ({ localDate }) => localDate, entries.hasNextPage),
-    [entries.data, entries.hasNextPage],
-  );
-  // FlashList reads past the end of a shorter list while its effects are down, until just after it shows again.
-  const wasHidden = useDeferredValue(hidden);
-  const [shownRows, setShownRows] = useState(rows);
-  if (!hidden && !wasHidden && shownRows !== rows) setShownRows(rows);
-  const list = useRef<FlashListRef<Listed>>(null);
+  const rows = useEntriesByDay({
+    entries: entries.data?.items,
+    more: entries.hasNextPage,
+    hidden,
+    selectedId,
+    onOpen,
+  });
+  const list = useRef<FlashListRef<EntrySummary>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [sought]);
-
-  const renderItem = useCallback<ListRenderItem<Listed>>(
-    ({ item: { item, group, first, last, size } }) => (
-      <GroupSlice
-        title={first ? formatDay(group, today) : undefined}
-        note={first && size ? formatCount(size, 'entry', 'entries') : undefined}
-        last={last}
-      >
-        <EntryRow entry={item} selected={item.id === selectedId} onOpen={onOpen} />
-      </GroupSlice>
-    ),
-    [onOpen, selectedId, today],
-  );
 
   const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
   function dropFarPagesOnceSettled() {
@@ -139,10 +109,7 @@ export function JournalList({
         <FlashList
           ref={list}
           testID="entry-list"
-          data={shownRows}
-          renderItem={renderItem}
-          keyExtractor={idOf}
-          getItemType={shapeOf}
+          {...rows}
           ListHeaderComponent={
             <View style={styles.gutter}>
               {header}
@@ -168,9 +135,6 @@ export function JournalList({
     </>
   );
 }
-
-const idOf = ({ item }: Listed) => item.id;
-const shapeOf = ({ first }: Listed) => (first ? 'headed' : 'plain');
 
 const styles = StyleSheet.create({
   gutter: { paddingHorizontal: SPACE.lg },

@@ -7,7 +7,7 @@ import { formatTime, localDateOf } from '@/core/model/display';
 import type { Draft } from '@/core/model/draft';
 import { formatAppointment } from '@/core/rules/draft/appointment';
 import { isSigned } from '@/core/rules/draft/signer-mode';
-import { formatDay, inGroups } from '@/core/rules/listing';
+import { formatDay, placeInGroup } from '@/core/rules/listing';
 import { Button, EmptyState, FailedState, GroupSlice, Screen, Skeleton, useBottomClearance } from '@/design';
 import { useRecordingGate } from '@/features/account/subscription/useRecordingGate';
 import { useNewEntry } from '@/features/journal/useNewEntry';
@@ -54,18 +54,21 @@ export function DraftsScreen() {
     return (
       <Screen title="Drafts" actions={paste} scrolls={false}>
         <FlatList
-          data={inGroups(signedFirst, headingOf)}
-          keyExtractor={({ item }) => item.id}
-          renderItem={({ item: { item, group, first, last } }) => (
-            <GroupSlice title={first ? group : undefined} last={last}>
-              <DraftRow
-                draft={item}
-                when={timeOf(item)}
-                onOpen={() => openEditor(item.id)}
-                onDelete={() => deleteDraft(item)}
-              />
-            </GroupSlice>
-          )}
+          data={signedFirst}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => {
+            const { first, last } = placeInGroup(signedFirst, index, headingOf);
+            return (
+              <GroupSlice title={first ? headingOf(item) : undefined} last={last}>
+                <DraftRow
+                  draft={item}
+                  when={timeOf(item)}
+                  onOpen={() => openEditor(item.id)}
+                  onDelete={() => deleteDraft(item)}
+                />
+              </GroupSlice>
+            );
+          }}
           contentContainerStyle={{ paddingBottom }}
         />
       </Screen>
