@@ -26,3 +26,12 @@ export function remembering<Result>(work: (text: string) => Result): (text: stri
     return results.get(text) as Result;
   };
 }
+
+/** The same for objects that are never changed. Each result goes when its object does. */
+export function oncePerObject<Input extends object, Result>(work: (input: Input) => Result) {
+  const results = new WeakMap<Input, Result>();
+  return (input: Input): Result => {
+    if (!results.has(input)) results.set(input, work(input));
+    return results.get(input) as Result;
+  };
+}

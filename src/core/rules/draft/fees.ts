@@ -1,6 +1,6 @@
 import { actTypeOf, isDeclined, kindOf, partiesOn } from './parts';
 import { LIMITS } from '../../limits';
-import { sum } from '../../lists';
+import { oncePerObject, sum } from '../../lists';
 import { formatMoney } from '../../model/display';
 import type { Draft } from '../../model/draft';
 import { feeCapCents, splitFee, type ChargedDocument } from '../states';
@@ -27,7 +27,7 @@ export interface Fees {
 
 const refused = (key: FeeKey, message: string): Fees => ({ error: { key, message } });
 
-const chargedIn = (draft: Draft): ChargedDocument[] =>
+const chargedIn = oncePerObject((draft: Draft): ChargedDocument[] =>
   draft.documents.map((document) => {
     const feeCents = parseMoney(document.typed.actFee).value;
     return {
@@ -37,7 +37,8 @@ const chargedIn = (draft: Draft): ChargedDocument[] =>
         isDeclined(document, party) ? { declinedReason: 'Declined' } : { feeCents },
       ),
     };
-  });
+  }),
+);
 
 /** A notarial fee that the notary gave outright goes onto the lines whole, even above their caps. */
 function spread(cents: number, documents: ChargedDocument[], state: string): number[][] | undefined {

@@ -1,3 +1,4 @@
+import { oncePerObject } from '../../lists';
 import { formatName } from '../../model/display';
 import type { Draft, DraftCapacity, DraftDocument, DraftPerson } from '../../model/draft';
 import { formatAddress } from '../../model/facts';
@@ -46,10 +47,13 @@ export function partiesOf(signer: DraftPerson): Party[] {
   ];
 }
 
-export const isOn = (document: DraftDocument, { id, signsUnlessExcluded }: Party): boolean =>
+/** Who a document is for, and for whom it is declined. */
+export type Assignment = Pick<DraftDocument, 'excludedSignerIds' | 'includedSignerIds' | 'declinedFor'>;
+
+export const isOn = (document: Assignment, { id, signsUnlessExcluded }: Party): boolean =>
   signsUnlessExcluded ? !document.excludedSignerIds.includes(id) : !!document.includedSignerIds?.includes(id);
 
-export const isDeclined = ({ declinedFor }: DraftDocument, { id }: Party): boolean =>
+export const isDeclined = ({ declinedFor }: Assignment, { id }: Party): boolean =>
   !!declinedFor && (declinedFor.length === 0 || declinedFor.includes(id));
 
 export const partiesOn = (draft: Draft, document: DraftDocument): Party[] =>
@@ -95,8 +99,10 @@ export const actNameOf = (draft: Draft, document: DraftDocument): string =>
 
 export const titleOf = (document: Pick<DraftDocument, 'typed'>): string => cleanLine(document.typed.title);
 
+const suggestedKind = oncePerObject((typed: DraftDocument['typed']) => suggestKind(titleOf({ typed })));
+
 export const kindOf = (document: Pick<DraftDocument, 'typed' | 'kind' | 'oral'>): DocumentKind =>
-  document.oral ? 'other' : (document.kind ?? suggestKind(titleOf(document)));
+  document.oral ? 'other' : (document.kind ?? suggestedKind(document.typed));
 
 /** A declined document has a say only where no other goes ahead. */
 function actTypesIn(draft: Draft): ActType[] {

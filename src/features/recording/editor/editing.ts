@@ -1,14 +1,16 @@
-import { createContext } from 'react';
+import { createContext, useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { oncePerObject } from '@/core/lists';
 import type { HeldCommission } from '@/core/model/commissions';
 import { today } from '@/core/model/display';
 import type { Draft, DraftPerson, Edit } from '@/core/model/draft';
 import type { Template } from '@/core/model/template';
 import type { Clock } from '@/core/ports/clock';
 import { signaturesOutdated } from '@/core/rules/draft/coverage';
+import { feesOf } from '@/core/rules/draft/fees';
 import type { Habits } from '@/core/rules/draft/habits';
 import type { OpenDraft } from '@/core/rules/draft/open-draft';
 import { findPerson, nameOf } from '@/core/rules/draft/parts';
@@ -20,6 +22,7 @@ import { listInWords } from '@/core/rules/states/wording';
 import { announce, type Question, type TextFieldHandle } from '@/design';
 import { useProvided } from '@/providers/useProvided';
 
+import { keystrokesFirst } from './keystrokes';
 import type { EditorView, newEditorView, OpenSheet } from './view';
 
 interface EditingParts {
@@ -71,13 +74,9 @@ export function createEditing(parts: EditingParts) {
     return answer;
   }
 
-  let filled: { from: Draft; draft: Draft } | undefined;
+  const filledIn = oncePerObject((draft: Draft) => withHabits(draft, habits, template, today(clock)));
   /** The draft with its habits filled in. Submit reads just what was on the screen. */
-  function shown(): Draft {
-    const from = current();
-    if (filled?.from !== from) filled = { from, draft: withHabits(from, habits, template, today(clock)) };
-    return filled.draft;
-  }
+  const shown = () => filledIn(current());
 
   const read = (declinedReason?: string, draft = shown(), under = template) =>
     readDraft(draft, {
@@ -100,11 +99,15 @@ export function createEditing(parts: EditingParts) {
 
   return {
     ...parts,
+    ...keystrokesFirst(open.state),
     template,
     inputOwners: new Map<TextFieldHandle, string>(),
     current,
     shown,
     read,
+    feesIn: oncePerObject((draft: Draft) =>
+      feesOf(draft, { state: commission.state, ownRateCents: habits.ownRateCents }),
+    ),
     ask,
     sheetAt,
     openSheet: (sheet: OpenSheet) => view.setState({ sheet }),
@@ -161,12 +164,12 @@ type Editing = ReturnType<typeof createEditing>;
 export const EditingContext = createContext<Editing | null>(null);
 export const useEditing = (): Editing => useProvided(EditingContext, 'an open draft');
 
-/** Draws again only when the selected part changes, so a keystroke redraws one field. */
+/** Draws again only when the selected part changes, and after a keystroke has shown in its field. */
 export function useDraft<Part>(select: (draft: Draft) => Part): Part {
-  const { open, shown } = useEditing();
-  return useStore(
-    open.state,
-    useShallow(() => select(shown())),
+  const { follow, shown } = useEditing();
+  return useSyncExternalStore(
+    follow,
+    useShallow<void, Part>(() => select(shown())),
   );
 }
 

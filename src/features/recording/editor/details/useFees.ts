@@ -1,16 +1,12 @@
 import { formatMoney } from '@/core/model/display';
-import { feesOf } from '@/core/rules/draft/fees';
 
 import { useDraft, useEditing } from '../editing';
 
 /** The job's fee and its parts, as Submit would record them. */
 export function useFees() {
-  const { commission, habits } = useEditing();
+  const { feesIn } = useEditing();
   const fees = useDraft((draft) => {
-    const { notarialCents, otherCents, lines, error } = feesOf(draft, {
-      state: commission.state,
-      ownRateCents: habits.ownRateCents,
-    });
+    const { notarialCents, otherCents, lines, error } = feesIn(draft);
     return {
       notarialCents,
       otherCents,

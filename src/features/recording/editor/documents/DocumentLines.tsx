@@ -1,7 +1,15 @@
 import { formatName } from '@/core/model/display';
 import { FIELDS } from '@/core/model/fields/table';
 import { assignParty, changeDocument } from '@/core/rules/draft/document-edits';
-import { capacityInWords, isDeclined, isOn, nameOf, partiesOf, type Party } from '@/core/rules/draft/parts';
+import {
+  capacityInWords,
+  isDeclined,
+  isOn,
+  nameOf,
+  partiesOf,
+  type Assignment,
+  type Party,
+} from '@/core/rules/draft/parts';
 import { documentSlot } from '@/core/rules/draft/slots';
 import { CheckRow, ListGroup, Section, SwitchRow, TickList } from '@/design';
 
@@ -27,10 +35,17 @@ function choiceOf({ id, signer, capacity }: Party) {
   };
 }
 
+const useAssignment = (id: string): Assignment | undefined =>
+  useDocument(id, ({ excludedSignerIds, includedSignerIds, declinedFor }) => ({
+    excludedSignerIds,
+    includedSignerIds,
+    declinedFor,
+  }));
+
 /** Each tick is a line of the journal. */
 export function SignedBy({ id }: { id: string }) {
   const { edit } = useEditing();
-  const document = useDocument(id, (whole) => whole);
+  const document = useAssignment(id);
   const parties = useDraft(({ people }) => people).flatMap(partiesOf);
   if (!document || (parties.length < 2 && parties.every((party) => isOn(document, party)))) return null;
   return (
@@ -53,7 +68,7 @@ export function SignedBy({ id }: { id: string }) {
 /** Declines one document, or some of its lines, while the rest of the entry goes ahead. */
 export function DeclineDocument({ id }: { id: string }) {
   const { edit } = useEditing();
-  const document = useDocument(id, (whole) => whole);
+  const document = useAssignment(id);
   const people = useDraft((draft) => draft.people);
   const alone = useDraft(({ documents }) => documents.length === 1);
   if (!document) return null;

@@ -1,10 +1,11 @@
 import { Fragment } from 'react';
 
 import { ChipRow } from '@/components/fields/ChipRow';
+import type { Draft } from '@/core/model/draft';
 import { DOCUMENT_KINDS } from '@/core/model/vocabulary';
 import { changeDocument, changeDocuments } from '@/core/rules/draft/document-edits';
 import { documentSituation, fieldOf, fieldsFor } from '@/core/rules/draft/fields';
-import { actTypeOf, kindOf, titleOf } from '@/core/rules/draft/parts';
+import { actTypeOf, findDocument, kindOf, titleOf } from '@/core/rules/draft/parts';
 import { documentSlot, documentSlots } from '@/core/rules/draft/slots';
 import { Chip, ChoiceRow, IconButton, ListGroup } from '@/design';
 
@@ -20,12 +21,17 @@ import { InputRow } from '../inputs/InputRow';
 export function DocumentSheet({ id }: { id: string }) {
   const { template } = useEditing();
   const situation = useDocument(id, documentSituation);
-  const title = useDocument(id, titleOf);
   const remove = useRemoveDocument(id);
   if (!situation) return null;
+
+  function titleIn(draft: Draft) {
+    const document = findDocument(draft, id);
+    return (document && titleOf(document)) || (document?.oral ? 'Act with no document' : 'Document');
+  }
+
   return (
     <EditorSheet
-      title={title || (situation.oral ? 'Act with no document' : 'Document')}
+      title={titleIn}
       action={<IconButton label="Remove document" icon="trash-outline" ink="secondary" onPress={remove} />}
     >
       <ListGroup>

@@ -1,7 +1,9 @@
+import { useStore } from 'zustand';
+
 import { isAt, type Problem, type Spot } from '@/core/rules/draft/problems';
 import type { Slot } from '@/core/rules/draft/slots';
 
-import { useDraft, useEditing, useEditorView } from '../editing';
+import { useEditing, useEditorView } from '../editing';
 
 export const useProblemAt = (spot: Spot): string | undefined =>
   useEditorView(({ problems }) => problems.find((problem) => isAt(spot, problem))?.message);
@@ -12,10 +14,10 @@ export const useProblemOf = (isOwn: (problem: Problem) => boolean): string | und
 
 /** Ties any kind of input to its place in the draft. */
 export function useSlot(slot: Slot) {
-  const { edit } = useEditing();
+  const { open, shown, edit, asKeystroke } = useEditing();
   return {
-    value: useDraft(slot.read) ?? '',
+    value: useStore(open.state, () => slot.read(shown())) ?? '',
     error: useProblemAt(slot),
-    onChangeText: (text: string) => void edit(slot.write(text)),
+    onChangeText: (text: string) => asKeystroke(() => void edit(slot.write(text))),
   };
 }

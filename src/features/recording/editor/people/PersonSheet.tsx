@@ -1,4 +1,5 @@
 import { formatName } from '@/core/model/display';
+import type { Draft } from '@/core/model/draft';
 import { ROLES } from '@/core/model/vocabulary';
 import { fieldsFor, personSituation } from '@/core/rules/draft/fields';
 import { findPerson, inNeedOf, isBlankPerson, nameOf, servedBy } from '@/core/rules/draft/parts';
@@ -19,9 +20,13 @@ import { ProblemBanner } from '../inputs/ProblemBanner';
 export function PersonSheet({ id, cameraDenied }: { id: string; cameraDenied?: boolean }) {
   const { current, edit, ask, closeSheet } = useEditing();
   const role = usePerson(id, (person) => person.role);
-  const name = usePerson(id, (person) => formatName(nameOf(person)));
   const idCheck = usePerson(id, (person) => (person.idMethod === 'id' ? person.idCheck : undefined));
   if (!role) return null;
+
+  const titleIn = (draft: Draft) => {
+    const person = findPerson(draft, id);
+    return (person && formatName(nameOf(person))) || ROLES[role];
+  };
 
   async function remove() {
     const person = findPerson(current(), id);
@@ -45,7 +50,7 @@ export function PersonSheet({ id, cameraDenied }: { id: string; cameraDenied?: b
 
   return (
     <EditorSheet
-      title={name || ROLES[role]}
+      title={titleIn}
       onClose={close}
       action={
         <IconButton
