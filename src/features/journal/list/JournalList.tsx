@@ -23,6 +23,9 @@ import { useEarlierMatches } from '../imports/useEarlierMatches';
 /** A new entry belongs in view at the top, not hidden above it. */
 const FOLLOW_THE_TOP = { disabled: true };
 
+/** A flick that outran the pages would stop at a spinner, and then wait for a screenful to be drawn at once. */
+const SCREENS_AHEAD = 4;
+
 /** FlashList throws if rows are taken away while it is still measuring them. */
 const SETTLED_MS = 1_000;
 
@@ -126,7 +129,7 @@ export function JournalList({
           maintainVisibleContentPosition={FOLLOW_THE_TOP}
           keyboardShouldPersistTaps="handled"
           onStartReached={dropFarPagesOnceSettled}
-          onEndReachedThreshold={2}
+          onEndReachedThreshold={SCREENS_AHEAD}
           onEndReached={() => void loadMore()}
           refreshing={refreshing}
           onRefresh={onRefresh}

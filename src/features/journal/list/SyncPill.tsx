@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import type { SyncState } from '@/core/model/source';
 import { Icon, Pill, type IconName, type Tone } from '@/design';
 
@@ -11,8 +13,8 @@ export const SYNC_LOOKS: Record<SyncState, { label: string; tone: Tone; icon: Ic
 export const SyncPill = ({ state }: { state: SyncState }) => <Pill {...SYNC_LOOKS[state]} />;
 
 /** For a list, where being synced is the rule and takes no words. */
-export function SyncMark({ state }: { state: SyncState }) {
+export const SyncMark = memo(function SyncMark({ state }: { state: SyncState }) {
   const { label, tone, icon } = SYNC_LOOKS[state];
   if (state === 'synced') return <Icon name={icon} ink={tone} size={18} />;
   return <Pill tone={tone} label={state === 'local' ? 'Waiting' : label} />;
-}
+});
