@@ -9,6 +9,7 @@ import { Banner, Button, ButtonRow, SPACE, useIsHidden, useKeyboardShown } from 
 import { useDraft, useEditing, useEditorView } from '../editing';
 import { DeclineSheet } from './DeclineSheet';
 import { useHandOver } from './useHandOver';
+import { useKeptWaiting } from './useKeptWaiting';
 import { useSubmit } from './useSubmit';
 import { useAddPerson } from '../people/useAddPerson';
 import { usePaperLine, useRemoteSignature } from '../people/usePhoto';
@@ -48,6 +49,7 @@ export function EditorFooter({ onReady }: { onReady(): void }) {
   const photographSignature = useRemoteSignature();
   const typing = useKeyboardShown();
   const submitting = useEditorView((view) => view.submitting);
+  const busy = useKeptWaiting(submitting);
   const declining = useEditorView(({ sheet }) => sheet?.name === 'decline');
   const step = useDraft((draft) => nextStep(draft, commission.state));
 
@@ -68,7 +70,7 @@ export function EditorFooter({ onReady }: { onReady(): void }) {
 
   const steps = step ? (
     <ButtonRow>
-      <Button label="Submit" variant="tinted" busy={submitting} onPress={() => submit()} />
+      <Button label="Submit" variant="tinted" busy={busy} onPress={() => submit()} />
       <Button
         fill
         label={step.label}
@@ -79,9 +81,9 @@ export function EditorFooter({ onReady }: { onReady(): void }) {
     </ButtonRow>
   ) : (
     <Button
-      label={submitting ? 'Adding your location and locking…' : 'Submit'}
+      label={busy ? 'Adding your location and locking…' : 'Submit'}
       icon="lock-closed"
-      busy={submitting}
+      busy={busy}
       onPress={() => submit()}
     />
   );

@@ -38,6 +38,7 @@ export function useSubmit(): (declinedReason?: string) => Promise<void> {
   const [begunAt] = useState(() => (isBlank(current()) ? clock.now() : undefined));
 
   async function submit(declinedReason?: string) {
+    if (view.getState().submitting) return;
     closeSheet();
     if (!mayRecord()) return;
     const template = await settleBarred();
