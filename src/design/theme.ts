@@ -8,11 +8,13 @@ export const ThemeContext = createContext(LIGHT);
 
 export const useTheme = (): Theme => use(ThemeContext);
 
-/** Builds a style sheet for each theme once, and returns the hook that picks between them. */
+/** Builds a style sheet for each theme when it is first used, and returns the hook that picks between them. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (theme: Theme) => Styles) {
-  const light = StyleSheet.create(build(LIGHT));
-  const dark = StyleSheet.create(build(DARK));
+  let light: Styles | undefined;
+  let dark: Styles | undefined;
   return function useStyles(): Styles {
-    return useTheme().dark ? dark : light;
+    return useTheme().dark
+      ? (dark ??= StyleSheet.create(build(DARK)))
+      : (light ??= StyleSheet.create(build(LIGHT)));
   };
 }

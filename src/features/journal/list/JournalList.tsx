@@ -23,6 +23,9 @@ import { useEarlierMatches } from '../imports/useEarlierMatches';
 /** A new entry belongs in view at the top, not hidden above it. */
 const FOLLOW_THE_TOP = { disabled: true };
 
+/** FlashList's default on a phone. In a browser it would draw twice as far. */
+const DRAWN_BEYOND_VIEW = 250;
+
 /** A flick that outran the pages would stop at a spinner, and then wait for a screenful to be drawn at once. */
 const SCREENS_AHEAD = 4;
 
@@ -128,6 +131,7 @@ export function JournalList({
           ListFooterComponent={<View style={[styles.ending, { paddingBottom }]}>{ending()}</View>}
           maintainVisibleContentPosition={FOLLOW_THE_TOP}
           keyboardShouldPersistTaps="handled"
+          drawDistance={DRAWN_BEYOND_VIEW}
           onStartReached={dropFarPagesOnceSettled}
           onEndReachedThreshold={SCREENS_AHEAD}
           onEndReached={() => void loadMore()}
