@@ -1,5 +1,4 @@
-import { fold, piecesOf, tagOf, termsText, wordsIn } from '../formats/search/words';
-import { distinct } from '../lists';
+import { addWords, fold, piecesOf, tagOf, termsText, wordsIn } from '../formats/search/words';
 import { revisionsOf } from './corrected';
 import { otherDatesOf } from './days';
 import { formatPhone } from './display';
@@ -19,10 +18,10 @@ export interface Findable {
 }
 
 const searchedIn = (scope: Scope) =>
-  valuesIn(scope).flatMap((value) => {
-    const { searched } = describe(value.field);
+  valuesIn(scope).flatMap(({ field, key, type, choices }) => {
+    const { searched } = describe(field);
     // Nearly every entry has the first choice, so "Li" would find each driver's license.
-    return searched ? [{ ...value, searched, commonest: Object.keys(value.choices ?? {})[0] }] : [];
+    return searched ? [{ key, type, choices, searched, commonest: Object.keys(choices ?? {})[0] }] : [];
   });
 
 const SEARCHED = {
@@ -47,32 +46,35 @@ export function idNumberTerms(idNumber = ''): string[] {
   ];
 }
 
-const separateWords = (text: string): string[] => text.split(/\s+/);
+const datesOf = (record: EntryRecord): string[] => [record.localDate, ...otherDatesOf(record)];
 
-function termsIn(record: EntryRecord): string[] {
-  const texts = actNamesOf(record).flatMap(separateWords);
-  const others = [record.localDate, ...otherDatesOf(record)].map((date) => tagOf('entry', date));
-  function add(scope: Scope, owner: object) {
-    for (const value of SEARCHED[scope]) {
-      const held = heldBy(owner, value);
-      if (typeof held !== 'string' || held === value.commonest) continue;
-      if (value.type === 'date') others.push(tagOf(scope, held));
-      else if (value.searched === 'anySpacing') texts.push(value.type === 'phone' ? formatPhone(held) : held);
-      else texts.push(...separateWords(value.choices?.[held] ?? held));
-    }
-    for (const own of Object.values((owner as Partial<Person>).customValues ?? {})) texts.push(own);
+function addSeparateWords(terms: Set<string>, text: string): void {
+  for (const word of text.match(/\S+/g) ?? []) addWords(terms, word);
+}
+
+function addTermsOfPart(terms: Set<string>, scope: Scope, owner: object): void {
+  for (const value of SEARCHED[scope]) {
+    const held = heldBy(owner, value);
+    if (typeof held !== 'string' || held === value.commonest) continue;
+    if (value.type === 'date') terms.add(tagOf(scope, held));
+    else if (value.searched === 'words') addSeparateWords(terms, value.choices?.[held] ?? held);
+    else addWords(terms, value.type === 'phone' ? formatPhone(held) : held);
   }
+  for (const own of Object.values((owner as Partial<Person>).customValues ?? {})) addWords(terms, own);
+}
 
-  add('entry', record);
+function addTerms(terms: Set<string>, record: EntryRecord): void {
+  for (const name of actNamesOf(record)) addSeparateWords(terms, name);
+  for (const date of datesOf(record)) terms.add(tagOf('entry', date));
+  addTermsOfPart(terms, 'entry', record);
   for (const document of record.documents) {
-    add('document', document);
-    for (const act of document.acts) add('act', act);
+    addTermsOfPart(terms, 'document', document);
+    for (const act of document.acts) addTermsOfPart(terms, 'act', act);
   }
   for (const person of peopleOf(record)) {
-    add('signer', person);
-    others.push(...idNumberTerms(person.idNumber));
+    addTermsOfPart(terms, 'signer', person);
+    for (const term of idNumberTerms(person.idNumber)) terms.add(term);
   }
-  return wordsIn(texts).concat(others);
 }
 
 /** The words and tags of all that an entry says, and of all that it said before a correction. */
@@ -82,14 +84,14 @@ export function termsOf(entry: {
 }): string[] {
   const revisions = revisionsOf(entry);
   const record = revisions.at(-1)?.after ?? entry.record;
-  return distinct(
-    termsIn(entry.record).concat(
-      revisions.flatMap(({ record: { text, fields }, after }) =>
-        wordsIn(separateWords(text)).concat(fields ? termsIn(after) : []),
-      ),
-      facetTagsOf({ record, voided: currentStanding(entry).voided, corrected: revisions.length > 0 }),
-    ),
-  );
+  const { voided } = currentStanding(entry);
+  const terms = new Set(facetTagsOf({ record, voided, corrected: revisions.length > 0 }));
+  addTerms(terms, entry.record);
+  for (const { record: correction, after } of revisions) {
+    addSeparateWords(terms, correction.text);
+    if (correction.fields) addTerms(terms, after);
+  }
+  return [...terms];
 }
 
 export const findableOf = (entry: AnyEntry): Findable =>
@@ -101,6 +103,6 @@ export const findableOf = (entry: AnyEntry): Findable =>
       }
     : {
         seq: entry.seq,
-        dates: [entry.record.localDate, ...otherDatesOf(entry.record)],
+        dates: datesOf(entry.record),
         terms: termsText(termsOf(entry)),
       };

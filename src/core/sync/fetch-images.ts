@@ -32,34 +32,51 @@ export async function gatherImages(store: SyncedStore, refs: ImageRef[]): Promis
 const imagesIn = (rows: { bytes: Uint8Array }[]): ImageRef[] =>
   rows.flatMap(({ bytes }) => imagesNamedBy(decodeOwnRecord(bytes)));
 
-async function* downloadsWhile(store: SyncedStore, mayGoOn: () => boolean) {
-  const { database } = store;
-  let after = (await database.read(readServerState)).imagesFetchedThrough;
-  while (mayGoOn()) {
-    const next = await database.read((tables) => recordsAfter(tables, after, RECORDS_PER_STEP));
-    const last = next.at(-1);
-    if (!last) return;
+/** The images of the records after one `ref` and through another. */
+interface Download {
+  after: number;
+  through: number;
+  images: EncryptedImage[];
+}
+
+async function startDownload(store: SyncedStore, after: number) {
+  const { through, lacking } = await store.database.write(async (tables) => {
+    const next = await recordsAfter(tables, after, RECORDS_PER_STEP);
     const named = imagesIn(next);
-    const lacking = await database.write(async (tables) => {
-      await keepForEntry(tables, named);
-      return lackingImages(tables, named);
-    });
-    // Not awaited, so that it travels while the one before is stored. If that fails, nobody awaits it.
-    const coming = downloadImages(store, lacking);
-    coming.catch(() => {});
-    yield { coming, after, through: last.ref };
-    after = last.ref;
+    await keepForEntry(tables, named);
+    return { through: next.at(-1)?.ref, lacking: await lackingImages(tables, named) };
+  });
+  if (!through) return undefined;
+  const coming = downloadImages(store, lacking);
+  // If the one before fails, nobody awaits it.
+  coming.catch(() => {});
+  return { after, through, coming };
+}
+
+/** Two travel at once. */
+async function* downloadsWhile(store: SyncedStore, mayGoOn: () => boolean): AsyncGenerator<Download> {
+  const { imagesFetchedThrough } = await store.database.read(readServerState);
+  let started = mayGoOn() && (await startDownload(store, imagesFetchedThrough));
+  while (started) {
+    const { after, through, coming } = started;
+    started = mayGoOn() && (await startDownload(store, through));
+    yield { after, through, images: (await coming).map(({ key, sealed }) => ({ key, sealed })) };
   }
 }
 
+const joined = ({ after, images }: Download, later: Download): Download => ({
+  after,
+  through: later.through,
+  images: images.concat(later.images),
+});
+
 /** Fetches the images of the records that came from the server, a few records at a time. */
 export const fetchImagesWhile = (store: SyncedStore, mayGoOn: () => boolean): Promise<void> =>
-  overlapped(downloadsWhile(store, mayGoOn), async ({ coming, after, through }) => {
-    const fetched = await coming;
-    await store.database.write(async (tables) => {
-      await keepImages(tables, fetched);
+  overlapped(downloadsWhile(store, mayGoOn), joined, ({ after, through, images }) =>
+    store.database.write(async (tables) => {
+      await keepImages(tables, images);
       // A fork may have sent it back meanwhile.
       if ((await readServerState(tables)).imagesFetchedThrough !== after) return;
       await saveServerState(tables, { imagesFetchedThrough: through });
-    });
-  });
+    }),
+  );

@@ -1,16 +1,28 @@
-/** Stores each batch, in order, while the next is made ready: a phone's SQLite works on a thread of its own. */
+/** Bounds the memory held, and how long a transaction keeps Submit waiting. */
+const MOST_WAITING = 2;
+
+/**
+ * Stores batches, in order, while the next are made ready: a phone's SQLite works on a thread of its own.
+ * Those that had to wait are joined, and so share a commit.
+ */
 export async function overlapped<Batch>(
   batches: AsyncIterable<Batch>,
+  join: (earlier: Batch, later: Batch) => Batch,
   store: (batch: Batch) => Promise<void>,
 ): Promise<void> {
-  let storing: Promise<void> | undefined;
+  const waiting: Batch[] = [];
+  let earlier = Promise.resolve();
+  let all = earlier;
   try {
     for await (const batch of batches) {
-      await storing;
-      storing = store(batch);
-      storing.catch(() => {});
+      if (waiting.push(batch) === 1) {
+        earlier = all;
+        all = earlier.then(() => store(waiting.splice(0).reduce(join)));
+        all.catch(() => {});
+      }
+      if (waiting.length === MOST_WAITING) await earlier;
     }
   } finally {
-    await storing;
+    await all;
   }
 }

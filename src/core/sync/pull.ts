@@ -1,7 +1,7 @@
 import { isRefusal } from './api/api';
 import { fetchFeed } from './api/journal-requests';
 import type { SyncedStore } from './context';
-import { breather } from '../breather';
+import { breather, nextTurn } from '../breather';
 import { rewindToSharedHistory } from './fork';
 import { overlapped } from './overlapped';
 import { noteOwedImages } from './owed-images';
@@ -13,26 +13,29 @@ import { chunksOf } from '../lists';
 import { rowsFor } from '../store/entries/add-records';
 import { appendToLedger, BadProofError, keepReopened, type Arrival } from '../store/ledger/append';
 import { renumberPending } from '../store/ledger/numbering';
-import { ledgerHead, unopenedPositions } from '../store/ledger/read-ledger';
+import { lastSettledSeq, ledgerHead, unopenedPositions } from '../store/ledger/read-ledger';
 import { readServerState, saveServerState } from '../store/ledger/server-state';
 import { addNotice } from '../store/notices';
+import { indexThrough } from '../store/search/word-index';
 
 /** Small, so that a new phone learns the server's last number at once, however weak its signal. */
 const FIRST_PAGE_ITEMS = 50;
 /** A page is parsed in one go, and twice this many would hold up the screen. */
 const PAGE_ITEMS = 500;
-const ITEMS_PER_BREATH = 25;
+/** Each statement that stores the page before waits for a turn, so with more SQLite would stand idle. */
+const ITEMS_PER_TURN = 25;
+/** A restore indexes as it goes, but seldom, since each time rewrites the index's newest shelf. */
+const ITEMS_PER_INDEXING = 4_000;
 const RETRIED_ITEMS = 200;
 
 async function openItems(
   store: SyncedStore,
   after: LedgerHead,
   items: EncryptedRecord[],
-  breathe = breather(store.clock),
 ): Promise<Required<Arrival>[]> {
   const arrivals: Required<Arrival>[] = [];
-  for (const chunk of chunksOf(items, ITEMS_PER_BREATH)) {
-    await breathe();
+  for (const chunk of chunksOf(items, ITEMS_PER_TURN)) {
+    await nextTurn(store.clock);
     const before = arrivals.at(-1)?.item ?? after;
     const opening = chunk.map(async (item, at) => {
       if (!(await follows(store, chunk[at - 1] ?? before, item))) throw new BadProofError();
@@ -58,8 +61,6 @@ interface OpenedPage {
 }
 
 async function* openFeed(store: SyncedStore): AsyncGenerator<OpenedPage> {
-  // One for all pages, so that the time spent parsing each counts too.
-  const breathe = breather(store.clock);
   let head = await store.database.read(ledgerHead);
   let coming: Promise<FeedPage> | undefined = fetchFeed(store.api, head, FIRST_PAGE_ITEMS);
   while (coming) {
@@ -68,7 +69,7 @@ async function* openFeed(store: SyncedStore): AsyncGenerator<OpenedPage> {
     // The next page travels while this one is opened. If that fails, nobody awaits it.
     coming = hasMore(page, end) ? fetchFeed(store.api, end, PAGE_ITEMS) : undefined;
     coming?.catch(() => {});
-    yield { page, end, arrivals: await openItems(store, head, page.items, breathe) };
+    yield { page, end, arrivals: await openItems(store, head, page.items) };
     head = end;
   }
 }
@@ -83,7 +84,7 @@ async function storePage(store: SyncedStore, { page, end, arrivals }: OpenedPage
   const position = receipt?.position ?? 0;
   const isNews =
     !known.heard ||
-    items.length > 0 ||
+    arrivals.length > 0 ||
     position !== known.position ||
     receipt?.signature !== known.receipt?.signature;
   if (!isNews) return;
@@ -105,7 +106,24 @@ async function storePage(store: SyncedStore, { page, end, arrivals }: OpenedPage
   await store.changed('entries');
 }
 
-const readFeed = (store: SyncedStore) => overlapped(openFeed(store), (opened) => storePage(store, opened));
+const joined = (earlier: OpenedPage, later: OpenedPage): OpenedPage => ({
+  ...later,
+  arrivals: earlier.arrivals.concat(later.arrivals),
+});
+
+export const indexSettled = async ({ database, clock }: SyncedStore): Promise<void> =>
+  indexThrough(database, await database.read(lastSettledSeq), breather(clock));
+
+function readFeed(store: SyncedStore): Promise<void> {
+  let unindexed = 0;
+  return overlapped(openFeed(store), joined, async (opened) => {
+    await storePage(store, opened);
+    unindexed += opened.arrivals.length;
+    if (unindexed < ITEMS_PER_INDEXING) return;
+    unindexed = 0;
+    await indexSettled(store);
+  });
+}
 
 /** Brings this phone's ledger level with the server's. */
 export async function pull(store: SyncedStore): Promise<void> {

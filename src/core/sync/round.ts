@@ -1,17 +1,14 @@
 import { ExplainedError } from '../errors';
 import type { SyncedStore } from './context';
-import { breather } from '../breather';
 import { sendOwedImages } from './owed-images';
-import { pull, refetchUnopened } from './pull';
+import { indexSettled, pull, refetchUnopened } from './pull';
 import { pusher } from './push';
 import { refreshServerKeys } from './receipts';
 import type { SyncStatus } from '../model/journal';
 import type { ItemSync } from './items/exchange';
 import { deleteUnclaimedImages } from '../store/items/attachments';
 import { firstRefusal } from '../store/ledger/outbox';
-import { lastSettledSeq } from '../store/ledger/read-ledger';
 import { readServerState } from '../store/ledger/server-state';
-import { indexThrough } from '../store/search/word-index';
 
 type Round = (status: SyncStatus) => Promise<void>;
 
@@ -43,7 +40,7 @@ function ledgerRound(store: SyncedStore): Round {
       if (refetchedWith !== content) await refetchUnopened(store);
       refetchedWith = content;
     } finally {
-      await indexThrough(database, await database.read(lastSettledSeq), breather(store.clock));
+      await indexSettled(store);
     }
 
     const refusal = await database.read(firstRefusal);

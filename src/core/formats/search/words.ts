@@ -58,19 +58,18 @@ export const shortened = (word: string): string =>
  * Each word runs on to the end of its field, so "de la Cruz" gives delacruz, lacruz and cruz, and is found
  * however it is spaced.
  */
+export function addWords(words: Set<string>, field: string): void {
+  if (ONE_PLAIN_WORD.test(field)) return void words.add(shortened(field.toLowerCase()));
+  let word = '';
+  for (const piece of piecesOf(fold(field)).reverse()) {
+    word = shortened(piece + word);
+    words.add(word);
+  }
+}
+
 export function wordsIn(fields: (string | undefined)[]): string[] {
   const words = new Set<string>();
-  for (const field of fields) {
-    if (field && ONE_PLAIN_WORD.test(field)) {
-      words.add(shortened(field.toLowerCase()));
-      continue;
-    }
-    let word = '';
-    for (const piece of field ? piecesOf(fold(field)).reverse() : []) {
-      word = shortened(piece + word);
-      words.add(word);
-    }
-  }
+  for (const field of fields) if (field) addWords(words, field);
   return [...words];
 }
 

@@ -4,7 +4,8 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { chunksOf } from '../../lists';
 import type { SqliteConnection, SqlValue } from '../../ports/sqlite';
 
-const PARAMETERS_PER_STATEMENT = 1_000;
+/** SQLite takes 32,766 parameters, which leaves room for 65 columns. */
+const ROWS_PER_STATEMENT = 500;
 
 export type InsertRows = <Table extends SQLiteTable>(
   table: Table,
@@ -21,7 +22,7 @@ export const rowInserter =
     const placeholders = `(${columns.map(() => '?').join()})`;
     const upsert = onConflict ? ` on conflict ${onConflict}` : '';
 
-    for (const chunk of chunksOf(rows, Math.floor(PARAMETERS_PER_STATEMENT / columns.length))) {
+    for (const chunk of chunksOf(rows, ROWS_PER_STATEMENT)) {
       const parameters: SqlValue[] = [];
       for (const row of chunk as Record<string, unknown>[]) {
         for (const [key, column] of columns) {

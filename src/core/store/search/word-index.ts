@@ -1,4 +1,4 @@
-import { between, gte, sql, type InferInsertModel, type SQL } from 'drizzle-orm';
+import { between, gte, sql, type SQL } from 'drizzle-orm';
 
 import { isTag, startOf, termsText } from '../../formats/search/words';
 import { distinct, groupBy } from '../../lists';
@@ -89,21 +89,28 @@ export async function candidatesIn(tables: Tables, within: number[], readings: R
 
 const inBlock = (block: number): SQL => between(entries.seq, firstSeqOf(block), lastSeqOf(block));
 
-const ADD_MEMBERS = 'do update set members = members || excluded.members';
+/** A block's thousands of terms go as one text, since handing over a value costs more than storing it. */
+const addMembers = (tables: Tables, block: number, membersJson: string) =>
+  tables.run(sql`
+    insert into ${terms} (shelf, term, block, members)
+    select ${shelfOf(block)}, substr(value, 1, instr(value, ' ') - 1), ${block}, substr(value, instr(value, ' ') + 1)
+    from json_each(${membersJson}) where true
+    on conflict do update set members = members || excluded.members`);
 
 type NumberedWords = [seq: number, words: string];
 
 const wordsIn = (tables: Tables, block: number) =>
   tables.values<NumberedWords>(sql`select seq, words from ${entries} where ${inBlock(block)}`);
 
-interface TermRow extends InferInsertModel<typeof terms> {
+interface TermRow {
+  text: string;
   lastMember: string;
   /** Its longest short start, which has every member that it has. */
   start?: TermRow;
 }
 
-function termsOf(block: number, rows: NumberedWords[]): TermRow[] {
-  const shelf = shelfOf(block);
+/** A list with a text for each term: the term, a space and its members. */
+function membersJsonOf(block: number, rows: NumberedWords[]): string {
   const known = new Map<string, TermRow>();
 
   function rowOf(term: string): TermRow {
@@ -111,7 +118,7 @@ function termsOf(block: number, rows: NumberedWords[]): TermRow[] {
     if (row) return row;
     const starts = isTag(term) ? [] : SHORT_STARTS.map((length) => startOf(term, length));
     const start = starts.findLast((start) => start !== term);
-    row = { shelf, term, block, members: '', lastMember: '', start: start ? rowOf(start) : undefined };
+    row = { text: `${term} `, lastMember: '', start: start ? rowOf(start) : undefined };
     known.set(term, row);
     return row;
   }
@@ -120,12 +127,12 @@ function termsOf(block: number, rows: NumberedWords[]): TermRow[] {
     const member = String.fromCharCode(FIRST_MEMBER + seq - firstSeqOf(block));
     for (const word of words.split(' ')) {
       for (let row = word ? rowOf(word) : undefined; row && row.lastMember !== member; row = row.start) {
-        row.members += member;
+        row.text += member;
         row.lastMember = member;
       }
     }
   }
-  return [...known.values()];
+  return JSON.stringify(Array.from(known.values(), ({ text }) => text));
 }
 
 /** Indexes every block whose numbers are all settled. */
@@ -134,14 +141,14 @@ export async function indexThrough(database: Database, lastSeq: number, breathe:
   let next = await database.read(indexedBlockCount);
   while (next < complete) {
     const first = next;
-    const rows: (typeof terms.$inferInsert)[][] = [];
+    const byBlock = new Map<number, string>();
     for (; next < Math.min(complete, (shelfOf(first) + 1) * SHELF_BLOCKS); next++) {
-      rows.push(termsOf(next, await database.read((tables) => wordsIn(tables, next))));
+      byBlock.set(next, membersJsonOf(next, await database.read((tables) => wordsIn(tables, next))));
       await breathe();
     }
     await database.write(async (tables) => {
-      await tables.insertRows(terms, rows.flat(), ADD_MEMBERS);
-      for (let block = first; block < next; block++) {
+      for (const [block, membersJson] of byBlock) {
+        await addMembers(tables, block, membersJson);
         // A block is empty when none of its entries could be opened.
         await tables.run(sql`
           insert into ${blocks} select ${block}, coalesce(min(day), ''), coalesce(max(day), '') from (
@@ -178,7 +185,7 @@ export async function addToIndex(
     }
   }
   for (const [block, rows] of groupBy(gained, ([seq]) => blockOf(seq)))
-    await tables.insertRows(terms, termsOf(block, rows), ADD_MEMBERS);
+    await addMembers(tables, block, membersJsonOf(block, rows));
 }
 
 /** For when the numbers after `lastSeq` are no longer settled. */
