@@ -35,6 +35,7 @@ import { gatherImages, readImages } from '../sync/fetch-images';
 import { itemSync } from '../sync/items/exchange';
 import { previewOf } from '../sync/preview';
 import { currentServerKeys } from '../sync/receipts';
+import { createRightOfWay } from '../sync/right-of-way';
 import { openStatus, waitingProgress } from '../sync/status';
 import { createSync } from '../sync/sync';
 
@@ -78,6 +79,7 @@ async function journalIn(
     ...parts,
     api,
     database,
+    rightOfWay: createRightOfWay(parts.clock),
     get tokens() {
       return tokenizer(parts.keys.search);
     },

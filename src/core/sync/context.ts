@@ -1,6 +1,7 @@
 import type { Keyholder } from '../formats/encryption/keys';
 import type { Store } from '../store/store';
 import type { Api } from './api/api';
+import type { RightOfWay } from './right-of-way';
 
 /** What it takes to read a notary's journal from the server. */
 export interface JournalAccess extends Keyholder {
@@ -8,4 +9,6 @@ export interface JournalAccess extends Keyholder {
 }
 
 /** A phone's store, and the server that it syncs with. */
-export interface SyncedStore extends Store, JournalAccess {}
+export interface SyncedStore extends Store, JournalAccess {
+  rightOfWay: RightOfWay;
+}

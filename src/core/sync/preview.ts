@@ -38,7 +38,7 @@ export function previewOf(store: SyncedStore, status: Watchable<SyncStatus>, hel
   function ask<Answer>(question: unknown, fetch: (server: Preview) => Promise<Answer>): Promise<Answer> {
     const key = JSON.stringify(question);
     if (!answers.has(key)) {
-      const answer = fetch((server ??= remoteSource(store)));
+      const answer = store.rightOfWay.takeFor(fetch((server ??= remoteSource(store))));
       answers.set(key, answer);
       answer.catch(() => answers.delete(key));
     }
@@ -82,10 +82,10 @@ export function previewOf(store: SyncedStore, status: Watchable<SyncStatus>, hel
     },
 
     async entry(id) {
-      const isBehind = lacksRecords(status.getState());
-      const own = await held.entry(id);
+      if (!lacksRecords(status.getState())) return held.entry(id);
+      const own = await store.rightOfWay.takeFor(held.entry(id));
       const isUnsent = own && [own, ...own.corrections].some(({ syncState }) => syncState !== 'synced');
-      if (!isBehind || isUnsent) return own;
+      if (isUnsent) return own;
       // Even of one that has come, a correction may not have.
       const coming = ask(['entry', id], (server) => server.entry(id));
       return own ? ((await ifPrompt(coming)) ?? own) : coming;

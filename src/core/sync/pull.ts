@@ -35,6 +35,7 @@ async function openItems(
 ): Promise<Required<Arrival>[]> {
   const arrivals: Required<Arrival>[] = [];
   for (const chunk of chunksOf(items, ITEMS_PER_TURN)) {
+    await store.rightOfWay.give();
     await nextTurn(store.clock);
     const before = arrivals.at(-1)?.item ?? after;
     const opening = chunk.map(async (item, at) => {
@@ -66,6 +67,7 @@ async function* openFeed(store: SyncedStore): AsyncGenerator<OpenedPage> {
   while (coming) {
     const page: FeedPage = await coming;
     const end = page.items.at(-1) ?? head;
+    await store.rightOfWay.give();
     // The next page travels while this one is opened. If that fails, nobody awaits it.
     coming = hasMore(page, end) ? fetchFeed(store.api, end, PAGE_ITEMS) : undefined;
     coming?.catch(() => {});
