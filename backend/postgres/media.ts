@@ -12,6 +12,13 @@ const STORED_OR_ATTACHED = `
   (${STORED}) UNION ALL
   SELECT sealed FROM attachments WHERE notary_id = $1 AND key = asked.key AND sealed IS NOT NULL LIMIT 1`;
 
+// The driver receives bytes as hex, which takes this thread far longer to read than base64.
+const READ = `
+  SELECT key, encode(sealed, 'base64') AS sealed FROM (
+    SELECT *, sum(octet_length(sealed)) OVER (ORDER BY turn) - octet_length(sealed) AS bytes_before
+    FROM unnest($2::uuid[]) WITH ORDINALITY AS asked (key, turn), LATERAL (${STORED_OR_ATTACHED}) AS stored
+  ) AS sized WHERE bytes_before < $3 ORDER BY turn`;
+
 const ADD = `
   WITH added AS (
     INSERT INTO media (notary_id, key, sealed) SELECT $1, key, sealed FROM (${SENT}) AS sent
@@ -61,14 +68,10 @@ export function postgresMedia({ query, transaction }: Database): MediaStore {
       );
     },
 
-    read: (notaryId, keys, maxBytes) =>
-      query<EncryptedImage>(
-        `SELECT key, sealed FROM (
-           SELECT *, sum(octet_length(sealed)) OVER (ORDER BY turn) - octet_length(sealed) AS bytes_before
-           FROM unnest($2::uuid[]) WITH ORDINALITY AS asked (key, turn), LATERAL (${STORED_OR_ATTACHED}) AS stored
-         ) AS sized WHERE bytes_before < $3 ORDER BY turn`,
-        [notaryId, keys, maxBytes],
-      ),
+    async read(notaryId, keys, maxBytes) {
+      const rows = await query<{ key: string; sealed: string }>(READ, [notaryId, keys, maxBytes]);
+      return rows.map(({ key, sealed }) => ({ key, sealed: Buffer.from(sealed, 'base64') }));
+    },
 
     missing: (notaryId, keys) =>
       keysFrom(`SELECT key FROM unnest($2::uuid[]) AS asked (key) WHERE (${STORED}) IS NULL`, [
