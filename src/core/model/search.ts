@@ -1,4 +1,3 @@
-import { addWords, fold, piecesOf, tagOf, termsText, wordsIn } from '../formats/search/words';
 import { revisionsOf } from './corrected';
 import { otherDatesOf } from './days';
 import { formatPhone } from './display';
@@ -8,6 +7,7 @@ import { describe, heldBy, valuesIn } from './fields/values';
 import { facetTagsOf, UNKNOWN_COMMISSION } from './filters';
 import { actNamesOf, currentStanding, peopleOf } from './parts';
 import { isUnread, type AnyEntry } from './unread';
+import { addWords, fold, piecesOf, tagOf, termsText, wordsIn } from '../formats/search/words';
 
 /** All that a search looks at. */
 export interface Findable {
