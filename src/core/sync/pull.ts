@@ -28,6 +28,11 @@ const ITEMS_PER_TURN = 25;
 const ITEMS_PER_INDEXING = 4_000;
 const RETRIED_ITEMS = 200;
 
+/** Several pages may wait to be stored, and their ciphertext would double the memory that they hold. */
+function withoutCiphertext({ position, kind, id, seq, hash, receivedAt, link }: LedgerItem): LedgerItem {
+  return { position, kind, id, seq, hash, receivedAt, link };
+}
+
 async function openItems(
   store: SyncedStore,
   after: LedgerHead,
@@ -40,23 +45,22 @@ async function openItems(
     const before = arrivals.at(-1)?.item ?? after;
     const opening = chunk.map(async (item, at) => {
       if (!(await follows(store, chunk[at - 1] ?? before, item))) throw new BadProofError();
-      const opened = await openRecord(store, item);
-      return { item, rows: rowsFor(item, opened) };
+      return { item: withoutCiphertext(item), rows: rowsFor(item, await openRecord(store, item)) };
     });
     arrivals.push(...(await Promise.all(opening)));
   }
   return arrivals;
 }
 
-const hasMore = ({ receipt }: FeedPage, end: LedgerHead) => end.position < (receipt?.position ?? 0);
+const hasMore = ({ receipt }: Pick<FeedPage, 'receipt'>, end: LedgerHead) =>
+  end.position < (receipt?.position ?? 0);
 
 const damageNotice = ({ kind, seq }: LedgerItem, more: number) => ({
   title: 'Part of your journal can’t be opened',
   message: `The server’s copy of ${kind === 'entry' ? '' : kind === 'correction' ? 'a correction to ' : 'a record after '}entry ${seq} is damaged.${more > 0 ? ` The same goes for ${more} more.` : ''} Keep any device or archive that holds it, and contact support.`,
 });
 
-interface OpenedPage {
-  page: FeedPage;
+interface OpenedPage extends Omit<FeedPage, 'items'> {
   end: LedgerHead;
   arrivals: Arrival[];
 }
@@ -65,22 +69,22 @@ async function* openFeed(store: SyncedStore): AsyncGenerator<OpenedPage> {
   let head = await store.database.read(ledgerHead);
   let coming: Promise<FeedPage> | undefined = fetchFeed(store.api, head, FIRST_PAGE_ITEMS);
   while (coming) {
-    const page: FeedPage = await coming;
-    const end = page.items.at(-1) ?? head;
+    const { items, ...page }: FeedPage = await coming;
+    const end: LedgerHead = items.at(-1) ?? head;
     await store.rightOfWay.give();
     // The next page travels while this one is opened. If that fails, nobody awaits it.
     coming = hasMore(page, end) ? fetchFeed(store.api, end, PAGE_ITEMS) : undefined;
     coming?.catch(() => {});
-    yield { page, end, arrivals: await openItems(store, head, page.items) };
+    yield { ...page, end, arrivals: await openItems(store, head, items) };
     head = end;
   }
 }
 
 /** One transaction, so a restore that is cut off resumes at the page it was on. */
-async function storePage(store: SyncedStore, { page, end, arrivals }: OpenedPage): Promise<void> {
-  const { items, receipt, lastSeq } = page;
+async function storePage(store: SyncedStore, page: OpenedPage): Promise<void> {
+  const { end, arrivals, receipt, lastSeq } = page;
   await noteOwedImages(store, page.awaitedImages);
-  if (receipt ? hasMore(page, end) && items.length === 0 : end.position > 0) throw new BadProofError();
+  if (receipt ? hasMore(page, end) && arrivals.length === 0 : end.position > 0) throw new BadProofError();
 
   const known = await store.database.read(readServerState);
   const position = receipt?.position ?? 0;
