@@ -19,6 +19,7 @@ export function useItems<Value extends Item>(kind: ItemKind<Value>, range: ItemR
   const { items } = useSource();
   return useQuery({
     queryKey: ['items', kind.name, range],
-    queryFn: async (): Promise<ItemList<Value>> => items?.list(kind, range) ?? { items: [], unread: 0 },
+    queryFn: async (): Promise<ItemList<Value>> =>
+      items?.list(kind, range) ?? { items: [], unread: 0, more: false },
   });
 }

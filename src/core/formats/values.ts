@@ -11,7 +11,6 @@ export const isoDate = z.iso.date();
 /** As `Date.toISOString` writes it. */
 export const instant = z.iso.datetime({ precision: 3 });
 export const entryNumber = z.int32().positive();
-export const cents = z.int().min(0).max(LIMITS.feeCents);
 
 /** `sha256` is of the plain image. */
 export const imageRef = z.object({

@@ -27,17 +27,14 @@ export interface ItemRange {
   to?: string;
   descending?: boolean;
   limit?: number;
-  /** The `next` of the page before, in the same range. */
-  after?: ItemPlace;
 }
-
-export type ItemPlace = [sortKey: string, id: string];
 
 export interface ItemList<Value> {
   items: Value[];
   /** How many were left out because only a newer app can read them. */
   unread: number;
-  next?: ItemPlace;
+  /** Whether the limit left any out. */
+  more: boolean;
 }
 
 export interface ItemReader {
@@ -71,19 +68,11 @@ export function readOrRefuse<Value>(schema: z.ZodType<Value>, stored: unknown): 
   return data;
 }
 
-export const placeOf = <Value extends Item>(kind: ItemKind<Value>, value: Value): ItemPlace => [
-  kind.sortKey?.(value) ?? '',
-  value.id,
-];
+export const sortKeyOf = <Value extends Item>(kind: ItemKind<Value>, value: Value): string =>
+  kind.sortKey?.(value) ?? '';
 
 /** `found` goes past the limit if there are more. */
-export function listOf<Value extends Item>(
-  kind: ItemKind<Value>,
-  found: Value[],
-  unread: number,
-  limit?: number,
-): ItemList<Value> {
+export function listOf<Value>(found: Value[], unread: number, limit?: number): ItemList<Value> {
   const items = found.slice(0, limit);
-  const last = items.at(-1);
-  return { items, unread, next: last && found.length > items.length ? placeOf(kind, last) : undefined };
+  return { items, unread, more: found.length > items.length };
 }

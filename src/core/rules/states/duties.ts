@@ -34,13 +34,13 @@ export interface Duties {
   receipt?: true;
 }
 
-export const TITLE_PAGE_ELEMENTS = {
-  officeAddress: 'your office address',
-  signature: 'your signature',
-  abbreviations: 'a key to its abbreviations',
-  changes: 'the date of any change to your details',
-  onDeath: 'what to do with it if you die',
-} as const;
+export const TITLE_PAGE_ELEMENTS = [
+  'your office address',
+  'your signature',
+  'a key to its abbreviations',
+  'the date of any change to your details',
+  'what to do with it if you die',
+];
 
 const SECRETARY = 'the Secretary of State';
 const COUNTY_CLERK = 'the county clerk';

@@ -5,8 +5,8 @@ import { breather } from '../../breather';
 import { chunksOf } from '../../lists';
 import {
   listOf,
-  placeOf,
   readItem,
+  sortKeyOf,
   type Item,
   type ItemKind,
   type ItemList,
@@ -41,7 +41,7 @@ async function addSortKeys(tables: Tables, kind: ItemKind<Item>, turns: number[]
     .where(and(among(items.turn, turns), eq(items.kind, kind.name)));
   const keys = rows.flatMap(({ turn, value }) => {
     const item = readItem(kind, value);
-    return item ? [[turn, placeOf(kind, item)[0]]] : [];
+    return item ? [[turn, sortKeyOf(kind, item)]] : [];
   });
   await tables.run(sql`
     update ${items} set sortKey = json_extract(given.value, '$[1]')
@@ -56,21 +56,18 @@ const countUnread = async (tables: Tables, kind: string) =>
 async function readPage<Value extends Item>(
   tables: Tables,
   kind: ItemKind<Value>,
-  { from, to, descending, limit, after }: ItemRange,
+  { from, to, descending, limit }: ItemRange,
 ): Promise<ItemList<Value>> {
   const direction = descending ? desc : asc;
-  // One bound on each side, or SQLite may seek by the looser of two.
-  const lower = after && !descending ? sql`(sortKey, id) > ${after}` : gte(items.sortKey, from ?? '');
-  const upper =
-    after && descending ? sql`(sortKey, id) < ${after}` : to !== undefined && lte(items.sortKey, to);
+  const inRange = and(gte(items.sortKey, from ?? ''), to === undefined ? undefined : lte(items.sortKey, to));
   const rows = await tables
     .select({ value: items.value })
     .from(items)
-    .where(and(isLive(kind.name), lower, upper || undefined))
+    .where(and(isLive(kind.name), inRange))
     .orderBy(direction(items.sortKey), direction(items.id))
     .limit(limit === undefined ? -1 : limit + 1);
   const found = rows.flatMap(({ value }) => readItem(kind, value) ?? []);
-  return listOf(kind, found, await countUnread(tables, kind.name), limit);
+  return listOf(found, await countUnread(tables, kind.name), limit);
 }
 
 export async function listItems<Value extends Item>(

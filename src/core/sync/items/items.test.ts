@@ -33,7 +33,7 @@ beforeEach(async () => {
 const syncAll = (...phones) => phones.reduce((done, each) => done.then(each.sync), Promise.resolve());
 const placesIn = async ({ items }, range?) => (await items.list(TRIP, range)).items.map(({ to }) => to);
 
-test('the phones and the viewer list a kind alike: in order, between two keys and page by page', async () => {
+test('the phones and the viewer list a kind alike: in order, between two keys and up to a limit', async () => {
   const trips = ['03', '01', '02', '04'].map((day) => newTrip(`Day ${day}`, `2027-01-${day}`));
   const viewer = await car.viewer();
   await office.journal.items.saveAll(TRIP, [...trips, newTrip('Day 05')]);
@@ -45,11 +45,12 @@ test('the phones and the viewer list a kind alike: in order, between two keys an
   for (const source of [office.journal, car.journal, viewer]) {
     expect(await placesIn(source)).toEqual(['Day 01', 'Day 02', 'Day 03', 'Day 05']);
     expect(await placesIn(source, { from: '2027-01-02', to: '2027-01-03' })).toEqual(['Day 02', 'Day 03']);
-    const { next } = await source.items.list(TRIP, { descending: true, limit: 3 });
-    expect(await source.items.list(TRIP, { descending: true, limit: 3, after: next })).toEqual({
-      items: [trips[1]],
+    expect(await source.items.list(TRIP, { to: '2027-01-03', descending: true, limit: 2 })).toEqual({
+      items: [trips[0], trips[2]],
       unread: 0,
+      more: true,
     });
+    expect((await source.items.list(TRIP, { limit: 4 })).more).toBe(false);
     expect([await source.items.find(TRIP, trips[0].id), await source.items.find(TRIP, trips[3].id)]).toEqual([
       trips[0],
       undefined,
@@ -197,7 +198,7 @@ describe('what a newer app saved', () => {
     await office.journal.items.save(LEASE, known);
     await syncAll(office, car);
 
-    expect(await car.journal.items.list(TRIP)).toEqual({ items: [known], unread: 1 });
+    expect(await car.journal.items.list(TRIP)).toEqual({ items: [known], unread: 1, more: false });
     await expect(car.journal.items.save(TRIP, { ...ferried, by: 'car' })).rejects.toThrow('Update the app');
     await car.journal.items.save(TRIP, { ...known, to: 'Dixon' });
     await restore();

@@ -6,11 +6,10 @@ import { SETTING } from '../../formats/wire/settings';
 import { listCommissions, type ListedCommission } from '../../model/commissions';
 import {
   listOf,
-  placeOf,
   readItem,
   readOrRefuse,
   savedByNewerApp,
-  type ItemPlace,
+  sortKeyOf,
   type ItemReader,
 } from '../../model/items';
 import { SETTING_SCHEMAS, type Profile } from '../../model/settings';
@@ -52,8 +51,6 @@ export async function fetchCommissions(access: JournalAccess): Promise<ListedCom
 }
 
 const compare = (one: string, other: string) => Number(one > other) - Number(one < other);
-const comparePlaces = (one: ItemPlace, other: ItemPlace) =>
-  compare(one[0], other[0]) || compare(one[1], other[1]);
 
 /** The viewer's. The server cannot sort what it cannot read, so a kind is fetched once, and then only its changes. */
 export function remoteItems(access: JournalAccess): ItemReader {
@@ -86,23 +83,15 @@ export function remoteItems(access: JournalAccess): ItemReader {
   return {
     find: async (kind, id) => readOrRefuse(kind.schema, await fetchValue(access, { kind: kind.name, id })),
 
-    async list(kind, { from = '', to, descending, limit, after } = {}) {
+    async list(kind, { from = '', to, descending, limit } = {}) {
       const stored = await currentValues(kind.name);
       const read = stored.flatMap((value) => readItem(kind, value) ?? []);
-      const inOrder = (one: ItemPlace, other: ItemPlace) => comparePlaces(one, other) * (descending ? -1 : 1);
       const found = read
-        .map((value) => ({ value, place: placeOf(kind, value) }))
-        .filter(
-          ({ place }) =>
-            place[0] >= from && place[0] <= (to ?? place[0]) && (!after || inOrder(place, after) > 0),
-        )
-        .sort((one, other) => inOrder(one.place, other.place));
-      return listOf(
-        kind,
-        found.map(({ value }) => value),
-        stored.length - read.length,
-        limit,
-      );
+        .map((value) => ({ value, key: sortKeyOf(kind, value) }))
+        .filter(({ key }) => key >= from && key <= (to ?? key))
+        .sort((one, other) => compare(one.key, other.key) || compare(one.value.id, other.value.id))
+        .map(({ value }) => value);
+      return listOf(descending ? found.reverse() : found, stored.length - read.length, limit);
     },
   };
 }

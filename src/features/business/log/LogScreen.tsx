@@ -29,7 +29,7 @@ function Latest<Value extends Item>({ title, kind, addLabel, onAdd, children }: 
   const latest = useBusiness(kind.name, limit, ({ items }) => items.list(kind, { descending: true, limit }));
   return (
     <Loaded query={latest}>
-      {({ items, next }) => (
+      {({ items, more }) => (
         <Section title={title}>
           <ListGroup>
             {onAdd && (
@@ -39,7 +39,7 @@ function Latest<Value extends Item>({ title, kind, addLabel, onAdd, children }: 
             )}
             {!onAdd && items.length === 0 && <ListRow label="None yet" detail="Add them on your phone." />}
             {items.map(children)}
-            {next && <MoreRow shown={limit} onShow={setLimit} />}
+            {more && <MoreRow shown={limit} onShow={setLimit} />}
           </ListGroup>
         </Section>
       )}

@@ -33,7 +33,7 @@ export function CopyPreview({ copy, onTap }: { copy: Copy; onTap: OnTap }) {
   return (
     <>
       {sections.slice(0, shown).map(({ key, title, cells, sameAs }) => (
-        <Section key={key} title={title} testID="copy-section">
+        <Section key={key} title={title}>
           {cells.length > 0 && (
             <ListGroup>
               {cells.map((cell) => (

@@ -8,10 +8,7 @@ import { IconButton, ListGroup, ListRow, Sheet, Text } from '@/design';
 const nameOf = (code: StateCode) => STATES[code].name;
 
 /** A state that can be typed by name or code, or picked. Read its text with `parseState`. */
-export function StateField({
-  label = 'State',
-  ...field
-}: Omit<TypedFieldProps, 'label'> & { label?: string }) {
+export function StateField(field: Omit<TypedFieldProps, 'label'>) {
   const [picking, setPicking] = useState(false);
   const current = parseState(field.value).value;
   const pick = (code: StateCode) => {
@@ -21,7 +18,7 @@ export function StateField({
   return (
     <>
       <ParsedField
-        label={label}
+        label="State"
         parse={parseState}
         show={nameOf}
         autoCapitalize="words"
