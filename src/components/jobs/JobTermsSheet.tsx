@@ -5,6 +5,7 @@ import { ListGroup, Text, TextField } from '@/design';
 import { useToday } from '@/providers/useNow';
 
 import { ClientRow } from './ClientRow';
+import { OrderNumberField } from './OrderNumberField';
 import { DateField } from '../fields/DateField';
 import { FormSheet } from '../fields/FormSheet';
 import { useTypedForm } from '../fields/useTypedForm';
@@ -30,13 +31,7 @@ export function JobTermsSheet({ terms, ...sheet }: JobTermsSheetProps) {
     <FormSheet title="Who pays" form={form} {...sheet}>
       <ListGroup>
         <ClientRow {...form.choice('clientId')} />
-        <TextField
-          row
-          label="Order number"
-          placeholder="Optional"
-          autoCapitalize="characters"
-          {...form.text('orderNumber')}
-        />
+        <OrderNumberField {...form.text('orderNumber')} />
         <DateField row label="Due" placeholder="By their terms" {...form.text('dueDate')} />
         <TextField row multiline label="Job notes" {...form.text('notes')} />
       </ListGroup>

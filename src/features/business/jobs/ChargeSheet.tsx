@@ -2,6 +2,7 @@ import { DateField } from '@/components/fields/DateField';
 import { FormSheet } from '@/components/fields/FormSheet';
 import { useTypedForm } from '@/components/fields/useTypedForm';
 import { ClientRow } from '@/components/jobs/ClientRow';
+import { OrderNumberField } from '@/components/jobs/OrderNumberField';
 import { CHARGE, CHARGE_KINDS, type Charge, type Job } from '@/core/model/business';
 import { formatMoney } from '@/core/model/display';
 import { readAmount, readChoice, readPastDate } from '@/core/rules/business/forms';
@@ -55,13 +56,7 @@ export function ChargeSheet({ job, charge, onClose }: { job?: Job; charge?: Char
       {!job && (
         <ListGroup>
           <ClientRow {...form.choice('clientId')} />
-          <TextField
-            row
-            label="Order number"
-            placeholder="Optional"
-            autoCapitalize="characters"
-            {...form.text('orderNumber')}
-          />
+          <OrderNumberField {...form.text('orderNumber')} />
         </ListGroup>
       )}
       {!job && !form.valueOf('clientId') && (

@@ -7,6 +7,7 @@ import { FormSheet } from '@/components/fields/FormSheet';
 import { ParsedField } from '@/components/fields/ParsedField';
 import { useTypedForm } from '@/components/fields/useTypedForm';
 import { termsInWords } from '@/components/jobs/ClientRow';
+import { OrderNumberField } from '@/components/jobs/OrderNumberField';
 import { useClients } from '@/components/jobs/useClients';
 import { orderKey } from '@/core/model/business';
 import { formatMoney } from '@/core/model/display';
@@ -148,13 +149,7 @@ export function OrderSheet({ order, onMade, onClose }: OrderSheetProps) {
             hint={company ? terms : 'With none, the fee counts as paid on the day.'}
             {...form.text('company')}
           />
-          <TextField
-            row
-            label="Order number"
-            placeholder="Optional"
-            autoCapitalize="characters"
-            {...form.text('orderNumber')}
-          />
+          <OrderNumberField {...form.text('orderNumber')} />
           <AmountField row amount="feeCents" label="Fee" {...form.text('feeCents')} />
         </ListGroup>
       </Section>
