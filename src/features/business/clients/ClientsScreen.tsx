@@ -15,7 +15,8 @@ import { useBusiness } from '../useBusiness';
 
 export function ClientsScreen() {
   const clients = useBusiness('clients', 'all', readClients);
-  const debts = new Map(useOwed().data?.debts.map((debt) => [debt.client?.id, debt]));
+  const owed = useOwed();
+  const debts = new Map(owed.data?.debts.map((debt) => [debt.client?.id, debt]));
   const [adding, setAdding] = useState(false);
   const listed = clients.data?.all.filter(({ id, retired }) => !retired || debts.has(id)) ?? [];
   return (
@@ -24,7 +25,8 @@ export function ClientsScreen() {
       onBack={goBack}
       footer={useJournalIfPhone() && <Button label="New client" onPress={() => setAdding(true)} />}
     >
-      <Loaded query={clients}>
+      {/* Until the debts are known, each client would seem to owe nothing. */}
+      <Loaded<unknown> query={owed.data ? clients : owed}>
         {() =>
           listed.length === 0 ? (
             <EmptyState
