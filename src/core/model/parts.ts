@@ -23,7 +23,8 @@ export function actsOf({ signers, documents }: Pick<EntryContent, 'signers' | 'd
   for (const signer of signers) {
     for (const document of documents) {
       for (const act of document.acts) {
-        if (act.signerId === signer.id) acts.push({ ...act, signer, document, line: acts.length + 1 });
+        // With the spread first, V8 would give each object a hidden class of its own.
+        if (act.signerId === signer.id) acts.push({ signer, document, line: acts.length + 1, ...act });
       }
     }
   }

@@ -151,7 +151,7 @@ export function* actRows(entry: AnyEntry): Generator<CsvRow> {
   const lines = linesOf(record).filter(({ person }) => record.signers.includes(person));
   for (const [index, { person: signer, act }] of lines.entries()) {
     const occasion = occasionOf(record, signer);
-    const line = { ...shared, ...act, signer, occasion, ...(index === 0 && { once }) };
+    const line = { signer, occasion, ...shared, ...act, ...(index === 0 && { once }) };
     yield Object.values(COLUMNS).map((valueOf) => valueOf(line));
   }
 }

@@ -42,7 +42,7 @@ export function readableCopy() {
       const corrections = [stored.id, String(stored.seq)].flatMap((key) => correctionsOf.get(key) ?? []);
       // One that has passed the whole check needs only the quick one.
       const decode = unreadHashes.has(stored.hash) ? decodeRecord : decodeOwnRecord;
-      yield entryFrom({ ...stored, decoded: decode(stored.bytes) }, corrections);
+      yield entryFrom({ decoded: decode(stored.bytes), ...stored }, corrections);
     }
   }
 

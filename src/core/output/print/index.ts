@@ -59,6 +59,7 @@ const PART_CHARACTERS = 4_000_000;
 /** Resolves to the entry's rows. */
 async function addEntry(pages: JournalPage[], entry: AnyEntry, breathe: () => Promise<void>): Promise<Row[]> {
   const rows: Row[] = [];
+  await breathe();
   for (const row of addToPages(pages, entryRows(entry))) {
     rows.push(row);
     await breathe();
@@ -82,7 +83,6 @@ async function journalLayout(printing: Printing, filter: EntryFilter, from?: Pla
     }
     if ((contents?.entries ?? 0) % ENTRIES_PER_REPORT === 0)
       report({ step: 'Reading the entries', done: filled, total: 1 });
-    await breathe();
     pictures += pictureBytes(imagesOn({ rows: await addEntry(pages, entry, breathe) }));
     contents = withEntry(contents, entry);
   }

@@ -77,7 +77,7 @@ export function* addToPages(pages: JournalPage[], { commission, rows }: EntryRow
   const run: Measured[] = [];
   let opensEntry = true;
   for (const row of rows) {
-    run.push({ row: { ...row, opensEntry }, height: heightOf(row) });
+    run.push({ row: { opensEntry, ...row }, height: heightOf(row) });
     opensEntry = false;
     while (heightOfAll(run) > SHORT_RUN) place(run.shift() as Measured);
     yield row;
