@@ -11,6 +11,7 @@ import { recordsAfter } from '../store/ledger/read-ledger';
 import { readServerState, saveServerState } from '../store/ledger/server-state';
 
 const RECORDS_PER_STEP = 25;
+const STEPS_WAITING = 2;
 
 async function downloadAndKeep(store: SyncedStore, refs: ImageRef[]) {
   const fetched = await downloadImages(store, refs);
@@ -64,7 +65,7 @@ async function* downloadsWhile(store: SyncedStore, mayGoOn: () => boolean): Asyn
   }
 }
 
-const joined = ({ after, images }: Download, later: Download): Download => ({
+const join = ({ after, images }: Download, later: Download): Download => ({
   after,
   through: later.through,
   images: images.concat(later.images),
@@ -72,11 +73,14 @@ const joined = ({ after, images }: Download, later: Download): Download => ({
 
 /** Fetches the images of the records that came from the server, a few records at a time. */
 export const fetchImagesWhile = (store: SyncedStore, mayGoOn: () => boolean): Promise<void> =>
-  overlapped(downloadsWhile(store, mayGoOn), joined, ({ after, through, images }) =>
-    store.database.write(async (tables) => {
-      await keepImages(tables, images);
-      // A fork may have sent it back meanwhile.
-      if ((await readServerState(tables)).imagesFetchedThrough !== after) return;
-      await saveServerState(tables, { imagesFetchedThrough: through });
-    }),
+  overlapped(
+    downloadsWhile(store, mayGoOn),
+    { mostWaiting: STEPS_WAITING, join },
+    ({ after, through, images }) =>
+      store.database.write(async (tables) => {
+        await keepImages(tables, images);
+        // A fork may have sent it back meanwhile.
+        if ((await readServerState(tables)).imagesFetchedThrough !== after) return;
+        await saveServerState(tables, { imagesFetchedThrough: through });
+      }),
   );

@@ -1,5 +1,8 @@
-/** Bounds the memory held, and how long a transaction keeps Submit waiting. */
-const MOST_WAITING = 2;
+interface Waiting<Batch> {
+  /** Bounds the memory held, and how long a transaction keeps Submit waiting. */
+  mostWaiting: number;
+  join(earlier: Batch, later: Batch): Batch;
+}
 
 /**
  * Stores batches, in order, while the next are made ready: a phone's SQLite works on a thread of its own.
@@ -7,7 +10,7 @@ const MOST_WAITING = 2;
  */
 export async function overlapped<Batch>(
   batches: AsyncIterable<Batch>,
-  join: (earlier: Batch, later: Batch) => Batch,
+  { mostWaiting, join }: Waiting<Batch>,
   store: (batch: Batch) => Promise<void>,
 ): Promise<void> {
   const waiting: Batch[] = [];
@@ -20,7 +23,7 @@ export async function overlapped<Batch>(
         all = earlier.then(() => store(waiting.splice(0).reduce(join)));
         all.catch(() => {});
       }
-      if (waiting.length === MOST_WAITING) await earlier;
+      if (waiting.length === mostWaiting) await earlier;
     }
   } finally {
     await all;

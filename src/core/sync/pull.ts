@@ -1,7 +1,7 @@
 import { isRefusal } from './api/api';
 import { fetchFeed } from './api/journal-requests';
 import type { SyncedStore } from './context';
-import { breather, nextTurn } from '../breather';
+import { breather } from '../breather';
 import { rewindToSharedHistory } from './fork';
 import { overlapped } from './overlapped';
 import { noteOwedImages } from './owed-images';
@@ -22,8 +22,8 @@ import { indexThrough } from '../store/search/word-index';
 const FIRST_PAGE_ITEMS = 50;
 /** A page is parsed in one go, and twice this many would hold up the screen. */
 const PAGE_ITEMS = 500;
-/** Each statement that stores the page before waits for a turn, so with more SQLite would stand idle. */
-const ITEMS_PER_TURN = 25;
+const PAGES_WAITING = 4;
+const ITEMS_PER_BREATH = 25;
 /** A restore indexes as it goes, but seldom, since each time rewrites the index's newest shelf. */
 const ITEMS_PER_INDEXING = 4_000;
 const RETRIED_ITEMS = 200;
@@ -37,11 +37,12 @@ async function openItems(
   store: SyncedStore,
   after: LedgerHead,
   items: EncryptedRecord[],
+  breathe = breather(store.clock),
 ): Promise<Required<Arrival>[]> {
   const arrivals: Required<Arrival>[] = [];
-  for (const chunk of chunksOf(items, ITEMS_PER_TURN)) {
+  for (const chunk of chunksOf(items, ITEMS_PER_BREATH)) {
     await store.rightOfWay.give();
-    await nextTurn(store.clock);
+    await breathe();
     const before = arrivals.at(-1)?.item ?? after;
     const opening = chunk.map(async (item, at) => {
       if (!(await follows(store, chunk[at - 1] ?? before, item))) throw new BadProofError();
@@ -66,6 +67,8 @@ interface OpenedPage extends Omit<FeedPage, 'items'> {
 }
 
 async function* openFeed(store: SyncedStore): AsyncGenerator<OpenedPage> {
+  // One for all pages, so that the time spent parsing each counts too.
+  const breathe = breather(store.clock);
   let head = await store.database.read(ledgerHead);
   let coming: Promise<FeedPage> | undefined = fetchFeed(store.api, head, FIRST_PAGE_ITEMS);
   while (coming) {
@@ -75,7 +78,7 @@ async function* openFeed(store: SyncedStore): AsyncGenerator<OpenedPage> {
     // The next page travels while this one is opened. If that fails, nobody awaits it.
     coming = hasMore(page, end) ? fetchFeed(store.api, end, PAGE_ITEMS) : undefined;
     coming?.catch(() => {});
-    yield { ...page, end, arrivals: await openItems(store, head, items) };
+    yield { ...page, end, arrivals: await openItems(store, head, items, breathe) };
     head = end;
   }
 }
@@ -112,7 +115,7 @@ async function storePage(store: SyncedStore, page: OpenedPage): Promise<void> {
   await store.changed('entries');
 }
 
-const joined = (earlier: OpenedPage, later: OpenedPage): OpenedPage => ({
+const join = (earlier: OpenedPage, later: OpenedPage): OpenedPage => ({
   ...later,
   arrivals: earlier.arrivals.concat(later.arrivals),
 });
@@ -122,7 +125,7 @@ export const indexSettled = async ({ database, clock }: SyncedStore): Promise<vo
 
 function readFeed(store: SyncedStore): Promise<void> {
   let unindexed = 0;
-  return overlapped(openFeed(store), joined, async (opened) => {
+  return overlapped(openFeed(store), { mostWaiting: PAGES_WAITING, join }, async (opened) => {
     await storePage(store, opened);
     unindexed += opened.arrivals.length;
     if (unindexed < ITEMS_PER_INDEXING) return;
