@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { canOpenURL, openSettings, openURL } from 'expo-linking';
-import * as MailComposer from 'expo-mail-composer';
-import * as Sms from 'expo-sms';
+import { composeAsync, isAvailableAsync as canComposeMail } from 'expo-mail-composer';
+import { sendSMSAsync } from 'expo-sms';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
@@ -25,12 +25,12 @@ export const handoff: Handoff = {
     // An iPhone also rejects when its question "Call?" is canceled.
     return (await opens(openURL(link))) || canOpenURL(link);
   },
-  text: (number) => opens(Sms.sendSMSAsync(dialable(number), '')),
+  text: (number) => opens(sendSMSAsync(dialable(number), '')),
   // The composer on iOS knows only Apple's Mail, and a link reaches the others.
   mail: async (address, subject) =>
     opens(
-      (await MailComposer.isAvailableAsync())
-        ? MailComposer.composeAsync({ recipients: [address], subject })
+      (await canComposeMail())
+        ? composeAsync({ recipients: [address], subject })
         : openURL(`mailto:${address}?subject=${encodeURIComponent(subject)}`),
     ),
   directions(address) {

@@ -16,8 +16,10 @@ export async function passwordKeysOf(
   email: string,
   password: string,
 ): Promise<PasswordKeys> {
-  await checkArgon2(cryptography);
-  const salt = await cryptography.sha256(toUtf8(`sealbook/v1/salt/${email}`));
+  const [salt] = await Promise.all([
+    cryptography.sha256(toUtf8(`sealbook/v1/salt/${email}`)),
+    checkArgon2(cryptography),
+  ]);
   const stretched = await cryptography.argon2id(toUtf8(password.normalize('NFKC')), salt, COST);
   return { loginSecret: deriveKey(stretched, 'login'), wrapping: deriveKey(stretched, 'password-wrapping') };
 }
