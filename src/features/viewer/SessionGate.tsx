@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import { Banner, Button, Card, Column, LayerHost, Row, Screen, SealMark, Text } from '@/design';
@@ -11,6 +12,7 @@ import { signIn } from './sign-in';
 /** Stands in for any page of the journal until the notary signs in, so a link to an entry still leads there. */
 export function SessionGate() {
   const services = useServices();
+  const queries = useQueryClient();
   const { session, notice } = useViewerSession();
   if (session) return <Workspace />;
   return (
@@ -31,7 +33,7 @@ export function SessionGate() {
           <Card>
             <CredentialsForm
               submitLabel="Sign in"
-              onSubmit={(email, password) => signIn(services, email, password)}
+              onSubmit={(email, password) => signIn(services, queries, email, password)}
             />
             <Text variant="supporting" ink="secondary" centered>
               Forgot your password? Reset it in the phone app.

@@ -1,3 +1,5 @@
+import type { QueryClient } from '@tanstack/react-query';
+
 import { credentialsOf } from '@/core/account/credentials';
 import type { ViewerSession } from '@/core/account/viewer-session';
 import type { Services } from '@/providers/services';
@@ -5,13 +7,20 @@ import type { Services } from '@/providers/services';
 import { loadPages } from './later';
 import { signOut, useViewerSession } from './session-store';
 
-export async function signIn(services: Services, email: string, password: string): Promise<void> {
-  const [credentials, { openViewerSession }] = await Promise.all([
+export async function signIn(
+  services: Services,
+  queries: QueryClient,
+  email: string,
+  password: string,
+): Promise<void> {
+  const [credentials, { openViewerSession, summariesQuery }] = await Promise.all([
     credentialsOf(services.cryptography, email, password),
     loadPages(),
   ]);
   const session: ViewerSession = await openViewerSession(services, credentials, () => {
     if (useViewerSession.getState().session === session) signOut('Your session has ended. Sign in again.');
   });
+  // The journal is then drawn once, with its entries. If this fails, the list tries again and says why.
+  await queries.prefetchInfiniteQuery(summariesQuery(session.source, {}));
   useViewerSession.setState({ session, notice: undefined });
 }

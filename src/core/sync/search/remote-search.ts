@@ -102,13 +102,16 @@ export function remoteSearch(access: JournalAccess) {
       seqs: distinct(numbers.flat()),
     };
 
+    const listsAll = !asksForTerms(query) && !query.from && !query.to;
     const found: AnyEntry[] = [];
     let { after, limit } = page;
     do {
       const candidates = await fetchCandidates(access, wanted, query, { ...page, after, limit });
       const opened = await Promise.all(candidates.items.map((item) => openEntry(access, item)));
       // Of one that cannot be read, the server's word that it may match is all there is.
-      found.push(...opened.filter((entry) => isUnread(entry) || matches(query, findableOf(entry))));
+      found.push(
+        ...opened.filter((entry) => listsAll || isUnread(entry) || matches(query, findableOf(entry))),
+      );
       [after, limit] = [candidates.next, ENTRY_PAGE_ITEMS];
     } while (after && found.length < page.limit && !page.signal?.aborted);
 

@@ -1,10 +1,18 @@
-import { keepPreviousData, useInfiniteQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  useInfiniteQuery,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
 
 import type { EntryFilter, EntrySummary, Preview } from '@/core/model/source';
 import { usePreview } from '@/providers/journal';
 
 const PAGE_ENTRIES = 30;
 const PAGES_KEPT_AT_THE_TOP = 2;
+/** A page that was read ahead of its list is not read again as the list appears. */
+const JUST_READ_MS = 1_000;
 
 type Page = Awaited<ReturnType<Preview['summaries']>>;
 type Pages = InfiniteData<Page>;
@@ -27,12 +35,9 @@ const flatten = ({ pages }: Pages) => ({
 });
 
 /** Every change to the journal reads the loaded pages again, so none is kept longer than it is of use. */
-export function useEntrySummaries(filter: EntryFilter) {
-  const source = usePreview();
-  const queries = useQueryClient();
-  const queryKey = ['entries', 'summaries', filter];
-  const entries = useInfiniteQuery({
-    queryKey,
+export const summariesQuery = (source: Preview, filter: EntryFilter) =>
+  infiniteQueryOptions({
+    queryKey: ['entries', 'summaries', filter],
     // Unless the signal is read, a refresh that a newer one has replaced goes on through every page.
     queryFn: async ({ pageParam, signal }): Promise<Page> =>
       signal.aborted
@@ -42,8 +47,14 @@ export function useEntrySummaries(filter: EntryFilter) {
     getNextPageParam: ({ next }) => next,
     placeholderData: keepPreviousData,
     select: flatten,
+    staleTime: JUST_READ_MS,
     gcTime: 0,
   });
+
+export function useEntrySummaries(filter: EntryFilter) {
+  const queries = useQueryClient();
+  const query = summariesQuery(usePreview(), filter);
+  const entries = useInfiniteQuery(query);
 
   async function loadMore() {
     // The list asks only once, and a request made during a refresh would merely join it.
@@ -52,9 +63,9 @@ export function useEntrySummaries(filter: EntryFilter) {
   }
 
   function dropFarPages() {
-    const loaded = queries.getQueryData<Pages>(queryKey);
+    const loaded = queries.getQueryData<Pages>(query.queryKey);
     if (!loaded || loaded.pages.length <= PAGES_KEPT_AT_THE_TOP) return;
-    queries.setQueryData<Pages>(queryKey, {
+    queries.setQueryData<Pages>(query.queryKey, {
       pages: loaded.pages.slice(0, PAGES_KEPT_AT_THE_TOP),
       pageParams: loaded.pageParams.slice(0, PAGES_KEPT_AT_THE_TOP),
     });
