@@ -10,9 +10,11 @@ export const nearDay = (date: string, today: string): string | undefined =>
   NEAR_DAYS[differenceInCalendarDays(parseISO(date), parseISO(today))];
 
 /** "Today", "Tuesday, Jan 5", or in another year "Jan 5, 2026". */
-export const formatDay = (date: string, today: string): string =>
-  nearDay(date, today) ??
-  (date.startsWith(today.slice(0, 4)) ? format(parseISO(date), 'EEEE, MMM d') : formatDate(date));
+export function formatDay(date: string, today: string): string {
+  // For a near day too, or else `format` would first be loaded in the middle of a scroll.
+  const dated = date.startsWith(today.slice(0, 4)) ? format(parseISO(date), 'EEEE, MMM d') : formatDate(date);
+  return nearDay(date, today) ?? dated;
+}
 
 const GENERATION = /^(jr|sr|ii|iii|iv)\.?$/i;
 
