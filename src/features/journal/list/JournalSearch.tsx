@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { LIMITS } from '@/core/limits';
@@ -31,7 +31,7 @@ function chipsOf(
 
 export const isFiltered = (filter: EntryFilter): boolean => !!filter.text || chipsOf(filter).length > 0;
 
-export function JournalSearch({ filter, onFilter }: JournalSearchProps) {
+export const JournalSearch = memo(function JournalSearch({ filter, onFilter }: JournalSearchProps) {
   const [filtering, setFiltering] = useState(false);
   const chips = chipsOf(filter, useOwnChoices());
   return (
@@ -67,7 +67,7 @@ export function JournalSearch({ filter, onFilter }: JournalSearchProps) {
       {filtering && <FilterSheet filter={filter} onApply={onFilter} onClose={() => setFiltering(false)} />}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
