@@ -6,6 +6,9 @@ export const fromRoot = (...parts: string[]) => path.resolve(__dirname, '..', ..
 
 const OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' };
 
+/** Babel makes so much garbage that Node's default spends a fifth of its time collecting it. */
+const ROOMY_HEAP = '--max-semi-space-size=64';
+
 type Variables = Record<string, string>;
 
 /** Starts the Expo CLI in a project's folder, with no need for the internet. */
@@ -15,7 +18,7 @@ export function spawnExpo(
   variables: Variables,
   stdio: SpawnOptions['stdio'],
 ) {
-  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+  return spawn(process.execPath, [ROOMY_HEAP, require.resolve('expo/bin/cli'), ...args], {
     cwd: fromRoot(project),
     env: { ...process.env, ...OFFLINE, ...variables },
     stdio,
