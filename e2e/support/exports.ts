@@ -9,7 +9,7 @@ const APP = { project: 'dev/browser', sources: ['src', 'app', 'dev'] };
 const EXPORTS = {
   // Left unminified, it is quicker to make and gives readable errors.
   app: { ...APP, folder: 'dev/browser/dist', options: ['--no-minify'] },
-  minifiedApp: { ...APP, folder: 'bench/dist', options: [] },
+  minifiedApp: { ...APP, folder: 'bench/dist/app', options: [] },
   viewer: { project: 'viewer', sources: ['src', 'viewer'], folder: 'viewer/dist', options: [] },
 };
 
