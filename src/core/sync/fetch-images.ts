@@ -3,14 +3,17 @@ import { downloadImages } from './image-transfers';
 import { overlapped } from './overlapped';
 import { apartFrom, openImages, plainByKey, type EncryptedImage } from '../formats/encryption/images';
 import { decodeOwnRecord } from '../formats/records/decode';
+import { chunksOf } from '../lists';
 import type { ImageRef } from '../model/entry';
 import { imagesNamedBy } from '../model/record-bytes';
+import type { Tables } from '../store/database/database';
 import { heldImages, keepImages, lackingImages } from '../store/images';
 import { keepForEntry } from '../store/items/attachments';
 import { recordsAfter } from '../store/ledger/read-ledger';
-import { readServerState, saveServerState } from '../store/ledger/server-state';
+import { noteImagesFetched, readServerState } from '../store/ledger/server-state';
 
 const RECORDS_PER_STEP = 25;
+const STEPS_PLANNED = 6;
 const STEPS_WAITING = 2;
 
 async function downloadAndKeep(store: SyncedStore, refs: ImageRef[]) {
@@ -40,29 +43,47 @@ interface Download {
   images: EncryptedImage[];
 }
 
-async function startDownload(store: SyncedStore, after: number) {
-  const { through, lacking } = await store.database.write(async (tables) => {
-    const next = await recordsAfter(tables, after, RECORDS_PER_STEP);
-    const named = imagesIn(next);
-    await keepForEntry(tables, named);
-    return { through: next.at(-1)?.ref, lacking: await lackingImages(tables, named) };
-  });
-  if (!through) return undefined;
-  const coming = downloadImages(store, lacking);
-  // If the one before fails, nobody awaits it.
-  coming.catch(() => {});
-  return { after, through, coming };
+/** Several steps are planned at once, since each question to SQLite holds up the storing of images. */
+async function planSteps(tables: Tables, after: number) {
+  const rows = await recordsAfter(tables, after, STEPS_PLANNED * RECORDS_PER_STEP);
+  const steps = chunksOf(rows, RECORDS_PER_STEP).map((step) => ({
+    through: Math.max(...step.map(({ ref }) => ref)),
+    named: imagesIn(step),
+  }));
+  const all = steps.flatMap(({ named }) => named);
+  await keepForEntry(tables, all);
+  const held = apartFrom(all, await lackingImages(tables, all));
+  return steps.map(({ through, named }) => ({ through, lacking: apartFrom(named, held) }));
+}
+
+async function* stepsLeft({ database }: SyncedStore) {
+  let after = (await database.read(readServerState)).imagesFetchedThrough;
+  for (;;) {
+    const steps = await database.write((tables) => planSteps(tables, after));
+    if (steps.length === 0) return;
+    for (const step of steps) {
+      yield { after, ...step };
+      after = step.through;
+    }
+  }
 }
 
 /** Two travel at once. */
 async function* downloadsWhile(store: SyncedStore, mayGoOn: () => boolean): AsyncGenerator<Download> {
-  const { imagesFetchedThrough } = await store.database.read(readServerState);
-  let started = mayGoOn() && (await startDownload(store, imagesFetchedThrough));
-  while (started) {
-    const { after, through, coming } = started;
-    started = mayGoOn() && (await startDownload(store, through));
-    yield { after, through, images: (await coming).map(({ key, sealed }) => ({ key, sealed })) };
+  let earlier: Promise<Download> | undefined;
+  for await (const { after, through, lacking } of stepsLeft(store)) {
+    if (!mayGoOn()) break;
+    const coming = downloadImages(store, lacking).then((opened) => ({
+      after,
+      through,
+      images: opened.map(({ key, sealed }) => ({ key, sealed })),
+    }));
+    // If the earlier one fails, nobody awaits it.
+    coming.catch(() => {});
+    if (earlier) yield await earlier;
+    earlier = coming;
   }
+  if (earlier) yield await earlier;
 }
 
 const join = ({ after, images }: Download, later: Download): Download => ({
@@ -79,8 +100,6 @@ export const fetchImagesWhile = (store: SyncedStore, mayGoOn: () => boolean): Pr
     ({ after, through, images }) =>
       store.database.write(async (tables) => {
         await keepImages(tables, images);
-        // A fork may have sent it back meanwhile.
-        if ((await readServerState(tables)).imagesFetchedThrough !== after) return;
-        await saveServerState(tables, { imagesFetchedThrough: through });
+        await noteImagesFetched(tables, after, through);
       }),
   );

@@ -1,4 +1,4 @@
-import { gte } from 'drizzle-orm';
+import { eq, gte } from 'drizzle-orm';
 
 import type { Tables } from '../database/database';
 import { server } from '../database/schema';
@@ -23,6 +23,14 @@ export async function saveServerState(tables: Tables, change: Partial<ServerStat
     .insert(server)
     .values({ one: 1, ...change })
     .onConflictDoUpdate({ target: server.one, set: change });
+}
+
+/** Unless a fork has sent the mark back meanwhile. */
+export async function noteImagesFetched(tables: Tables, after: number, through: number): Promise<void> {
+  await tables
+    .update(server)
+    .set({ imagesFetchedThrough: through })
+    .where(eq(server.imagesFetchedThrough, after));
 }
 
 export async function fetchImagesAgainFrom(tables: Tables, ref: number): Promise<void> {
