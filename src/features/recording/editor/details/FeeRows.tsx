@@ -11,6 +11,11 @@ import { useDraft, useEditing } from '../editing';
 import { useFees } from './useFees';
 import { AmountRow } from '../inputs/AmountRow';
 
+const JOB_FEE = entrySlot('jobFee');
+const NOTARIAL_FEE = entrySlot('fee');
+const OTHER_FEE = entrySlot('otherFee');
+const TRAVEL_FEE = entrySlot('travelFee');
+
 /** Fees that are one tap away once there is an act, the likeliest first. */
 export function useFeeOffers(): { label: string; cents: number }[] {
   const { commission, habits } = useEditing();
@@ -39,7 +44,7 @@ export function FeeRows({ required }: { required: boolean }) {
   return (
     <>
       <AmountRow
-        slot={entrySlot('jobFee')}
+        slot={JOB_FEE}
         amount="feeCents"
         label="Fee for the job"
         required={required}
@@ -49,22 +54,18 @@ export function FeeRows({ required }: { required: boolean }) {
       {totalCents === undefined && !error && offers.length > 0 && (
         <ChipRow>
           {offers.map(({ label, cents }) => (
-            <Chip
-              key={label}
-              label={label}
-              onPress={() => edit(entrySlot('jobFee').write(formatMoney(cents)))}
-            />
+            <Chip key={label} label={label} onPress={() => edit(JOB_FEE.write(formatMoney(cents)))} />
           ))}
         </ChipRow>
       )}
       <AmountRow
-        slot={entrySlot('fee')}
+        slot={NOTARIAL_FEE}
         amount="feeCents"
         placeholder={workedOut(notarialCents)}
         hint={tooHigh ? `This is above the state maximum of ${formatMoney(maximum)}.` : undefined}
       />
-      <AmountRow slot={entrySlot('otherFee')} amount="otherFeeCents" placeholder={workedOut(otherCents)} />
-      <AmountRow slot={entrySlot('travelFee')} amount="travelFeeCents" placeholder="On top of the fee" />
+      <AmountRow slot={OTHER_FEE} amount="otherFeeCents" placeholder={workedOut(otherCents)} />
+      <AmountRow slot={TRAVEL_FEE} amount="travelFeeCents" placeholder="On top of the fee" />
     </>
   );
 }

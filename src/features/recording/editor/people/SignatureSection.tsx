@@ -1,5 +1,4 @@
 import { StoredImage } from '@/components/images/StoredImage';
-import type { DraftPerson } from '@/core/model/draft';
 import { FINGERS } from '@/core/model/vocabulary';
 import { thumbprintAskedOf } from '@/core/rules/draft/hand-over';
 import { excusedFromSigning, nameOf, owesRemoteSignature } from '@/core/rules/draft/parts';
@@ -16,30 +15,38 @@ const PREVIEW_SIZE = 72;
 
 /** What the notary was handed back, before it is locked, and a way to take it now or again. */
 export function SignatureSection({ id }: { id: string }) {
-  const { template, commission, current } = useEditing();
+  const { template, commission } = useEditing();
   const handTo = useHandOver();
   const photographLine = usePaperLine();
-  const person = usePerson(id, (whole) => whole);
-  const excused = usePerson(id, (whole, draft) => excusedFromSigning(draft, whole, commission.state));
+  const person = usePerson(id, (whole, draft) => ({
+    signing: whole.signing,
+    thumbprint: whole.thumbprint,
+    noThumbprintReason: whole.noThumbprintReason,
+    // Only images are labeled with it.
+    name: (whole.signing ?? whole.thumbprint) && nameOf(whole),
+    excused: excusedFromSigning(draft, whole, commission.state),
+    remote: owesRemoteSignature(draft, whole, commission.state),
+  }));
+  const mayGivePrint = usePerson(
+    id,
+    (whole, draft) =>
+      (!!whole.signing || excusedFromSigning(draft, whole, commission.state) === 'proxy') &&
+      !draft.late &&
+      thumbprintAskedOf(draft, whole, template, commission.state) !== 'off',
+  );
   const late = useDraft((draft) => !!draft.late);
   if (!person) return null;
 
+  const { signing, thumbprint, noThumbprintReason, name, excused, remote } = person;
   const state = rulesOf(commission.state)?.name;
-  if (owesRemoteSignature(current(), person, commission.state))
-    return <RemoteSignature person={person} state={state} />;
-  if (excused === 'barred' && !person.signing?.signedOnPaper)
+  if (remote) return <RemoteSignature id={id} state={state} />;
+  if (excused === 'barred' && !signing?.signedOnPaper)
     return (
       <Banner
         message={`They do not sign this phone: ${state} does not allow their electronic signature in a journal.`}
       />
     );
 
-  const { signing, thumbprint, noThumbprintReason } = person;
-  const name = nameOf(person);
-  const mayGivePrint =
-    (!!signing || excused === 'proxy') &&
-    !late &&
-    thumbprintAskedOf(current(), person, template, commission.state) !== 'off';
   if (excused && !signing && !mayGivePrint) return null;
   return (
     <Section title="Signature">
@@ -93,9 +100,12 @@ export function SignatureSection({ id }: { id: string }) {
   );
 }
 
-function RemoteSignature({ person, state }: { person: DraftPerson; state?: string }) {
+function RemoteSignature({ id, state }: { id: string; state?: string }) {
   const photograph = useRemoteSignature();
-  const { id, remoteSignature } = person;
+  const person = usePerson(id, (whole) => whole);
+  if (!person) return null;
+
+  const { remoteSignature } = person;
   return (
     <Section title="Signature">
       <ListGroup>
