@@ -113,7 +113,7 @@ async function journalIn(
   database.onDamage(() => void sync.now());
   // Closing the journal or a full phone cuts it off, and the next launch goes on.
   let reread = rereadRecords(store);
-  reread.then(() => keepEarlierCommissions(journal)).catch(() => {});
+  reread.then(async (wereBehind) => wereBehind && keepEarlierCommissions(journal)).catch(() => {});
 
   /** Until then, a printout or a closing statement would take some of a commission's entries for all of them. */
   async function rereadFor(filter: FacetChoice) {

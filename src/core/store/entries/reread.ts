@@ -83,8 +83,9 @@ async function outdatedRefs(tables: Tables): Promise<number[] | undefined> {
   return rows.map(({ ref }) => ref);
 }
 
-async function refreshOutdated({ database, changed }: Store, breathe: () => Promise<void>): Promise<void> {
-  for (let refs, steps = 0; (refs = await database.read(outdatedRefs)); steps++) {
+async function refreshOutdated({ database, changed }: Store, breathe: () => Promise<void>): Promise<boolean> {
+  let steps = 0;
+  for (let refs; (refs = await database.read(outdatedRefs)); steps++) {
     const step = refs;
     await database.write(async (tables) => {
       await refreshEntries(tables, step);
@@ -95,13 +96,16 @@ async function refreshOutdated({ database, changed }: Store, breathe: () => Prom
     if (steps === 0 ? step.length > 0 : step.length === 0) await changed('entries');
     await breathe();
   }
+  return steps > 0;
 }
 
 /**
  * Catches the tables up with an update of the app, newest entries first. Each step is a transaction, so the
- * journal stays in use, and the next launch goes on from where this one was cut off.
+ * journal stays in use, and the next launch goes on from where this one was cut off. Resolves to whether
+ * the tables were behind.
  */
-export async function rereadRecords(store: Store): Promise<void> {
+export async function rereadRecords(store: Store): Promise<boolean> {
   const breathe = breather(store.clock);
-  await Promise.all([refreshOutdated(store, breathe), retryUnread(store, breathe)]);
+  const [wereBehind] = await Promise.all([refreshOutdated(store, breathe), retryUnread(store, breathe)]);
+  return wereBehind;
 }
