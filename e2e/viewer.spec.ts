@@ -60,7 +60,7 @@ test('a sign-in whose downloads fail can be tried again', async ({ viewer, notar
   await viewer.context().route(/\/(worker|pages)-\w+\.js$/, (route) => route.abort());
   await fill(viewer, { Email: notary.email, Password: notary.password });
   await tap(viewer, 'Sign in');
-  await expect(viewer.getByText(/try again/)).toBeVisible();
+  await expect(viewer.getByText('Check your connection and try again')).toBeVisible();
 
   await viewer.context().unrouteAll({ behavior: 'wait' });
   await signInToViewer(viewer, notary);

@@ -1,6 +1,8 @@
 import { lazy, Suspense, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { codeNotLoaded } from '@/core/errors';
+
 import type * as pages from './pages';
 
 let loaded: typeof pages | undefined;
@@ -9,7 +11,8 @@ let loaded: typeof pages | undefined;
  * Everything past the sign-in form is one download, made when it is first needed. Were there two, Expo would move
  * all that they share into the sign-in page's own.
  */
-export const loadPages = async () => (loaded ??= await import('./pages'));
+export const loadPages = async () =>
+  (loaded ??= await import('./pages').catch(() => Promise.reject<never>(codeNotLoaded())));
 
 function later(name: Exclude<keyof typeof pages, 'openViewerSession' | 'summariesQuery'>) {
   const AwaitedPage = lazy(async () => ({ default: (await loadPages())[name] }));

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { ExplainedError } from '../../../core/errors';
+import { codeNotLoaded } from '../../../core/errors';
 import type { Cryptography } from '../../../core/ports/cryptography';
 
 const turns = new Mutex();
@@ -18,7 +18,7 @@ export const argon2idInWorker: Cryptography['argon2id'] = (...inputs) =>
       };
       worker.onerror = () => {
         worker.terminate();
-        reject(new ExplainedError('Part of this page didn’t load. Check your connection and try again.'));
+        reject(codeNotLoaded());
       };
       worker.postMessage(inputs);
     });
