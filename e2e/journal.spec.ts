@@ -87,6 +87,7 @@ test('an entry is found by name, ID number, title or date, and corrected', async
   await checkScreen(phone, 'correction');
   await fill(sheet, { 'Correction note': 'The fee was $30, not $300.' });
   await button(sheet, 'Add correction').dblclick();
+  expect(await phone.evaluate(() => String(getSelection()))).toBe('');
 
   await expect(phone.getByTestId('correction')).toHaveText([/The fee was \$30, not \$300\..*Synced/]);
   await expect(phone.getByText('$30.00 (corrected from $300.00)')).toBeVisible();

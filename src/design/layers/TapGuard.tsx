@@ -63,5 +63,6 @@ export function TapGuard({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   host: { flex: 1, overflow: 'hidden' },
-  cover: { position: 'absolute', width: DRIFT * 2, height: DRIFT * 2 },
+  // In a browser, a double click on a selectable cover would select the whole page.
+  cover: { position: 'absolute', width: DRIFT * 2, height: DRIFT * 2, userSelect: 'none' },
 });
