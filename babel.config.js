@@ -1,5 +1,11 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Metro handles import() itself, and Jest cannot.
-  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+  env: {
+    test: {
+      // As under Metro, a module runs when it is first used.
+      presets: [['babel-preset-expo', { lazyImports: () => true }]],
+      // Metro handles import() itself, and Jest cannot.
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+    },
+  },
 };

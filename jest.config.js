@@ -6,7 +6,7 @@ const entryPoints = {
   '^cborg$': '<rootDir>/node_modules/cborg/cborg.js',
 };
 
-const swc = ['@swc/jest', { jsc: { target: 'es2022' } }];
+const swc = (transform) => ['@swc/jest', { jsc: { target: 'es2022', transform } }];
 
 // A global is slow to reach through Jest's sandbox.
 const sandboxInjectedGlobals = 'Array BigInt JSON Math Number Object RegExp Set String Uint8Array'.split(' ');
@@ -15,7 +15,7 @@ const node = {
   displayName: 'node',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/**/*.test.ts'],
-  transform: { '\\.[jt]sx?$': swc },
+  transform: { '\\.[jt]sx?$': swc() },
   // These two come only as ES modules.
   transformIgnorePatterns: ['/node_modules/(?!mrz/|cborg/)'],
   moduleNameMapper: entryPoints,
@@ -27,8 +27,12 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.tsx'],
-  // Babel is many times slower, so it gets only the code that may use React Native.
-  transform: { '/(src/core|backend|cborg|mrz)/.+\\.[jt]s$': swc },
+  // Babel is many times slower, so it gets only the code that needs Expo's preset.
+  transform: {
+    '/(src/core|backend|cborg|mrz|expo-router/build)/.+\\.[jt]s$': swc({
+      optimizer: { simplify: false, globals: { envs: { EXPO_OS: JSON.stringify(platform) } } },
+    }),
+  },
   sandboxInjectedGlobals,
   resolver: 'react-native-worklets/jest/resolver',
   // Metro takes this source too. In the compiled build, Babel cannot find the gestures' worklets.
@@ -38,7 +42,8 @@ const phone = (platform) => ({
     ...entryPoints,
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!@?react-native|@?expo|standard-navigation|@shopify/flash-list|uuid/|mrz/|cborg/)',
+    '/node_modules/(?!@?react-native|@?expo|standard-navigation|uuid/|mrz/|cborg/)',
+    '/react-native(/Libraries/Renderer/implementations|-(svg|screens)/lib/commonjs)/',
   ],
   setupFilesAfterEnv: ['<rootDir>/src/platform/phone/__tests__/native-modules.ts'],
 });
