@@ -21,8 +21,6 @@ afterEach(() => (hangUp(), server.stop()));
 
 const hangUp = () => sockets.forEach((socket) => socket.destroy());
 const upload = (notary, image) => notary.put(`/media/${randomUUID()}`, image);
-const untilUpload = (notary, image, status) =>
-  until(async () => (await upload(notary, image)).status === status);
 const stallThree = ({ token }) => [1, 2, 3].map(() => stalledUpload(server.url, token, LARGEST.length));
 
 async function leaveUnread(connections, each) {
@@ -37,14 +35,19 @@ it.each([
   ['downloads wait behind each other on one connection', () => leaveUnread(1, 10)],
 ])('turns away only the account whose %s, and only until it hangs up', async (_what, stall) => {
   for (let round = 0; round < 3; round++) {
-    sockets = await stall();
-    await untilUpload(hog, PHOTO, 429);
-    expect(await hog.get(`/media/${hog.image.key}`)).toMatchObject(BUSY);
+    let replies;
+    // The last round's connections may still be closing, and have this round's turned away.
+    await until(async () => {
+      sockets.push(...(await stall()));
+      replies = [await upload(hog, PHOTO), await hog.get(`/media/${hog.image.key}`)];
+      return replies.every(({ status }) => status === 429);
+    });
+    expect(replies).toMatchObject([BUSY, BUSY]);
     expect((await hog.get('/sessions')).status).toBe(200);
     expect((await upload(other, LARGEST)).status).toBe(204);
 
     hangUp();
-    await untilUpload(hog, LARGEST, 204);
+    await until(async () => (await upload(hog, LARGEST)).status === 204);
   }
 });
 
