@@ -4,6 +4,7 @@ import { arriveAt } from './controls';
 import { exportFolder } from './exports';
 import { emptyPhone, rememberingCryptography, signedInPhone, type PhoneOptions } from './phone-storage';
 import { serveApp } from './serve-app';
+import { windowLender } from './windows';
 import { signUpNotary } from '../../dev/node/notary';
 import { startScratchServer, type ScratchServer } from '../../dev/server/start';
 
@@ -32,6 +33,7 @@ interface TestFixtures {
 interface WorkerFixtures {
   server: ScratchServer;
   appUrl: string;
+  borrowWindow: ReturnType<typeof windowLender>;
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
@@ -55,6 +57,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
+  borrowWindow: [({ browser }, provide) => provide(windowLender(browser)), { scope: 'worker' }],
+
   state: ['CA', { option: true }],
 
   async notary({ server, state }, provide) {
@@ -63,20 +67,20 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     await notary.close();
   },
 
-  async openWindow({ browser }, provide) {
-    const contexts = [];
+  async openWindow({ borrowWindow, viewport, timezoneId }, provide) {
+    const borrowed = [];
     const uncaught = [];
+    const noteFault = (fault) => uncaught.push(fault.error().stack || fault.error().message);
     await provide(async (url, options) => {
-      const context = await browser.newContext({ baseURL: url, ...options });
-      contexts.push(context);
-      context.on('weberror', (fault) => uncaught.push(fault.error().stack || fault.error().message));
-      const page = await context.newPage();
+      const { page, giveBack } = await borrowWindow({ baseURL: url, viewport, timezoneId, ...options });
+      borrowed.push({ page, giveBack });
+      page.context().on('weberror', noteFault);
       await page.goto(url);
       return page;
     });
-    const faults = [...uncaught];
-    await Promise.all(contexts.map((context) => context.close()));
-    expect(faults, 'uncaught errors in the page').toEqual([]);
+    for (const { page } of borrowed) page.context().off('weberror', noteFault);
+    await Promise.all(borrowed.map(({ giveBack }) => giveBack()));
+    expect(uncaught, 'uncaught errors in the page').toEqual([]);
   },
 
   newPhone: ({ openWindow, appUrl, server }, provide) =>

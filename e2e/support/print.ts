@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
+import type { Browser, JSHandle, Page } from '@playwright/test';
 
 import { row, tap } from './controls';
+import { oncePerObject } from '../../src/core/lists';
 
 /** Stands in for the print dialog: resolves to the document that the next frame prints. */
 function catchNextPrint() {
@@ -23,14 +24,20 @@ function catchNextPrint() {
   return { html };
 }
 
-/** PDF.js needs a newer Node than the project does, so it runs in the browser. */
-async function textOfPages(page: Page, pdf: Buffer): Promise<string[]> {
+/** A blank page to print from. PDF.js needs a newer Node than the project does, so it runs there. */
+async function openPrinter(browser: Browser) {
+  const paper = await browser.newPage();
   const source = await readFile(require.resolve('unpdf/pdfjs'), 'utf8');
-  const address = await page.evaluate(
+  const address = await paper.evaluate(
     (code) => URL.createObjectURL(new Blob([code], { type: 'text/javascript' })),
     source,
   );
-  const pdfjs = await page.evaluateHandle(`import('${address}')`);
+  return { paper, pdfjs: await paper.evaluateHandle(`import('${address}')`) };
+}
+
+const printerOf = oncePerObject(openPrinter);
+
+function textOfPages(pdfjs: JSHandle, pdf: Buffer): Promise<string[]> {
   return pdfjs.evaluate(async ({ getDocument }, base64) => {
     const file = await getDocument({ data: atob(base64) }).promise;
     const pages = Array.from({ length: file.numPages }, async (_, index) => {
@@ -50,11 +57,10 @@ export async function printedBy(page: Page, action: () => Promise<unknown>) {
   await action();
   const html = await caught.evaluate((print) => print.html);
 
-  const paper = await page.context().newPage();
+  const { paper, pdfjs } = await printerOf(page.context().browser()!);
   await paper.setContent(html);
   const pdf = await paper.pdf({ preferCSSPageSize: true });
-  const pages = await textOfPages(paper, pdf);
-  await paper.close();
+  const pages = await textOfPages(pdfjs, pdf);
   return { html, pdf, pages, text: pages.join(' ') };
 }
 
