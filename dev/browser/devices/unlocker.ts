@@ -16,7 +16,8 @@ async function showPrompt() {
 export const unlocker: Unlocker = {
   async unlock(reason) {
     report('Unlock', reason);
-    if (switches.getState().slowUnlock) await showPrompt();
-    return switches.getState().unlock;
+    const { unlock, slowUnlock } = switches.getState();
+    if (slowUnlock) await showPrompt();
+    return unlock;
   },
 };
