@@ -115,9 +115,11 @@ async function journalIn(
   let reread = rereadRecords(store);
   reread.then(async (wereBehind) => wereBehind && keepEarlierCommissions(journal)).catch(() => {});
 
+  const finishRereading = () => (reread = reread.catch(() => rereadRecords(store)));
+
   /** Until then, a printout or a closing statement would take some of a commission's entries for all of them. */
   async function rereadFor(filter: FacetChoice) {
-    if (chosenIn(filter).length > 0) await (reread = reread.catch(() => rereadRecords(store)));
+    if (chosenIn(filter).length > 0) await finishRereading();
   }
 
   const changeSettings: Journal['changeSettings'] = (change) => settings.change(change).then(sync.soon);
@@ -144,9 +146,16 @@ async function journalIn(
     device,
     settings: settings.values,
     commission: async () => settings.values.getState().profile?.commission,
-    commissions: async () => settings.values.getState().held,
     changeSettings,
     saveSetting: (name, value) => changeSettings(() => ({ [name]: value })),
+
+    async commissions() {
+      // A closing statement can be asked for before sync has had a pause to note them. A full phone still prints.
+      await finishRereading()
+        .then(() => keepEarlierCommissions(journal))
+        .catch(() => {});
+      return settings.values.getState().held;
+    },
 
     async submit(content) {
       const lock = () =>

@@ -203,7 +203,7 @@ test('entries from commissions that release 1.0 did not keep are listed, found, 
     await asRelease1(phone, commission);
     await phone.notarize(name, { amounts: { feeCents } });
   }
-  await keepEarlierCommissions(phone.journal);
+  expect(await phone.journal.commissions()).toHaveLength(3);
   await phone.sync();
 
   for (const source of [phone.journal, await phone.viewer()]) {
