@@ -5,6 +5,15 @@ import { checkScreen, expect, panel, test } from './support/fixtures';
 
 const LOCKED = 'Sealbook is locked';
 
+/** A prompt that is still up takes the new answer, and then there is nothing left to tap. */
+async function unlock(phone) {
+  await panel(phone).set({ unlock: 'unlocked' });
+  await expect(async () => {
+    if (await heading(phone, LOCKED).isVisible()) await button(phone, 'Unlock').click({ timeout: 2_000 });
+    await expect(heading(phone, LOCKED)).toBeHidden({ timeout: 2_000 });
+  }).toPass();
+}
+
 test('the lock comes down at launch and after two minutes away, and stays down when unlock fails', async ({
   notary,
   openPhone,
@@ -26,8 +35,7 @@ test('the lock comes down at launch and after two minutes away, and stays down w
   await tap(phone, 'Unlock');
   await arriveAt(phone, LOCKED);
   await expect(signer).toHaveCount(0);
-  await panel(phone).set({ unlock: 'unlocked' });
-  await tap(phone, 'Unlock');
+  await unlock(phone);
   await arriveAt(phone, 'Entry 1');
 
   await tap(phone, 'Back');
@@ -38,8 +46,7 @@ test('the lock comes down at launch and after two minutes away, and stays down w
   await expect(phone.getByTestId('switcher-cover')).toBeHidden();
   await panel(phone).leaveFor(2 * millisecondsInMinute);
   await arriveAt(phone, LOCKED);
-  await panel(phone).set({ unlock: 'unlocked' });
-  await tap(phone, 'Unlock');
+  await unlock(phone);
   await lock.click();
   await expect(lock).not.toBeChecked();
   await panel(phone).set({ unlock: 'refused' });

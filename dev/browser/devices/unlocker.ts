@@ -16,8 +16,7 @@ async function showPrompt() {
 export const unlocker: Unlocker = {
   async unlock(reason) {
     report('Unlock', reason);
-    const { unlock, slowUnlock } = switches.getState();
-    if (slowUnlock) await showPrompt();
-    return unlock;
+    if (switches.getState().slowUnlock) await showPrompt();
+    return switches.getState().unlock;
   },
 };
