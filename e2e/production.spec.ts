@@ -14,9 +14,8 @@ const test = onDevServer.extend({
       const [build, database] = await Promise.all([productionBuild(), scratchDatabase()]);
       await cp(exportFolder('viewer'), build.viewerDirectory, { recursive: true });
       const SIGNING_KEY = randomBytes(32).toString('hex');
-      await provide(
-        await build.start({ DATABASE_URL: database.url, SMTP_URL: await startMailCatcher(), SIGNING_KEY }),
-      );
+      const settings = { DATABASE_URL: database.url, SMTP_URL: await startMailCatcher(), SIGNING_KEY };
+      await provide({ ...(await build.start(settings)), database });
       await build.discard().then(database.drop);
     },
     { scope: 'worker' },

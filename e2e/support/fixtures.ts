@@ -36,6 +36,9 @@ interface WorkerFixtures {
   borrowWindow: ReturnType<typeof windowLender>;
 }
 
+const email = 'notary@example.com';
+const cryptography = rememberingCryptography();
+
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
@@ -62,7 +65,10 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   state: ['CA', { option: true }],
 
   async notary({ server, state }, provide) {
-    const notary = await signUpNotary(server.url, { state, cryptography: rememberingCryptography() });
+    // Each takes over the last one's address, so that the password is stretched only once.
+    await server.database.query(`UPDATE notaries SET email = id || '@example.com'`);
+    server.mails?.splice(0);
+    const notary = await signUpNotary(server.url, { state, email, cryptography });
     await provide(notary);
     await notary.close();
   },
