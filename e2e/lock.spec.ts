@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { alertSays, arriveAt, openTab, send, tap } from './support/controls';
+import { alertSays, arriveAt, button, heading, openTab, send, tap } from './support/controls';
 import { checkScreen, expect, panel, test } from './support/fixtures';
 
 const LOCKED = 'Sealbook is locked';
