@@ -7,6 +7,8 @@ import type { RunOptions } from 'axe-core';
 import { SIZE } from '../../src/design/tokens';
 
 const AXE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
+/** Each change of theme draws every screen again, so the dark one must be asked for. */
+const THEMES = process.env.BOTH_THEMES || process.env.SCREENSHOTS ? ['dark', 'light'] : ['light'];
 /** The themes differ only in their colors. */
 const COLOR_RULES = { runOnly: ['color-contrast', 'link-in-text-block'] };
 
@@ -84,18 +86,15 @@ async function savePictures(page: Page, file: string) {
 }
 
 /**
- * Checks what is showing: axe in both themes, the size of its targets, and sideways overflow. A fault fails
- * the test but lets it go on, in the other theme, since changing back would draw every screen again.
- * With SCREENSHOTS set to a folder, it also saves pictures there, and more with ALL_SIZES.
+ * Checks what is showing: axe, the size of its targets, and sideways overflow. A fault fails the test but lets
+ * it go on. With SCREENSHOTS set to a folder, it also saves pictures there, and more with ALL_SIZES.
  */
 export async function checkScreen(page: Page, name: string) {
   const faults = [];
-  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
-  const [showing, other] = isDark ? (['dark', 'light'] as const) : (['light', 'dark'] as const);
-  for (const colorScheme of [showing, other]) {
+  for (const colorScheme of THEMES) {
     await page.emulateMedia({ colorScheme });
     await settled(page);
-    const found = await accessibilityFaults(page, colorScheme === showing ? {} : COLOR_RULES);
+    const found = await accessibilityFaults(page, colorScheme === 'dark' ? COLOR_RULES : {});
     faults.push(...found.map((fault) => `${colorScheme}: ${fault}`));
     const folder = process.env.SCREENSHOTS;
     if (folder) await savePictures(page, path.join(folder, `${name.replace(/\W+/g, '-')}-${colorScheme}`));

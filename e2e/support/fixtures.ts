@@ -1,7 +1,7 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 
-import { arriveAt } from './controls';
 import { exportFolder } from './exports';
+import { entryCards } from './journal';
 import { emptyPhone, rememberingCryptography, signedInPhone, type PhoneOptions } from './phone-storage';
 import { serveApp } from './serve-app';
 import { windowLender } from './windows';
@@ -19,7 +19,7 @@ interface TestFixtures {
   state: string;
   /** A new account that has finished Setup, on a phone in Node. */
   notary: Notary;
-  /** Syncs `notary`, and opens the app signed in as them, on the Journal. Each call is another phone. */
+  /** Syncs `notary`, and opens the app signed in as them, on the restored Journal. Each call is another phone. */
   openPhone(options?: PhoneOptions & { as?: Notary }): Promise<Page>;
   phone: Page;
   /** Opens the app on an empty phone, as `page` is. */
@@ -100,7 +100,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       const page = await openWindow(appUrl, {
         storageState: await signedInPhone(appUrl, server.url, as, options),
       });
-      await arriveAt(page, 'Journal');
+      await entryCards(page).or(page.getByText('No entries yet')).first().waitFor();
+      await page.getByText('Restoring your journal').waitFor({ state: 'hidden' });
       return page;
     }),
 
