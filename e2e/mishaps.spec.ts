@@ -2,6 +2,7 @@ import { signIn } from './support/account';
 import { arriveAt, openTab, tap } from './support/controls';
 import { startEntry, typeSigner } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
+import { EMPTY_PAGE } from './support/windows';
 import { STORAGE_KEYS } from '../dev/browser/storage-keys';
 
 const ACCOUNT_SECRET = STORAGE_KEYS.secret('account');
@@ -40,16 +41,19 @@ test('an unreadable key stops the app until it reads again, and a missing one le
     phone.evaluate(([name, text]) => localStorage.setItem(name, text), [ACCOUNT_SECRET, value]);
   const secret = await phone.evaluate((name) => localStorage.getItem(name), ACCOUNT_SECRET);
 
+  // Closed first, since a running app may save its account again.
+  await phone.goto(EMPTY_PAGE);
   await setSecret('garbled');
-  await phone.reload();
+  await phone.goto('/');
   await arriveAt(phone, 'Sealbook can’t reach its keys');
   await checkScreen(phone, 'launch failed');
   await setSecret(secret);
   await tap(phone, 'Try again');
   await arriveAt(phone, 'Journal');
 
+  await phone.goto(EMPTY_PAGE);
   await phone.evaluate((name) => localStorage.removeItem(name), ACCOUNT_SECRET);
-  await phone.reload();
+  await phone.goto('/');
   await expect(phone.getByText('Sign in to restore your journal')).toBeVisible();
 
   // The signal fails between signing in, which asks for the settings once, and the first sync.

@@ -1,7 +1,7 @@
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 
 /** Every export has it, and it runs no script. */
-const EMPTY_PAGE = '/metadata.json';
+export const EMPTY_PAGE = '/metadata.json';
 
 /** Playwright cannot give a window its real clock back. */
 const hasRealClock = (page: Page) => page.evaluate(() => `${setTimeout}`.includes('[native code]'));
