@@ -1,45 +1,46 @@
 const { availableParallelism } = require('node:os');
 
-// Jest's resolver cannot read these packages' `exports`.
-const entryPoints = {
-  '^chrono-node/en$': require.resolve('chrono-node/en'),
-  '^cborg$': '<rootDir>/node_modules/cborg/cborg.js',
-};
+// Babel is many times slower. It gets the code that has worklets, and the mocks whose exports a test replaces.
+const LEFT_TO_BABEL = '/(react-native-(gesture-handler|sortables)/|SignaturePad|mocks/)';
 
-const swc = (transform) => ['@swc/jest', { jsc: { target: 'es2022', transform } }];
+const FLOW = { syntax: 'flow', jsx: true, all: true, enums: true, components: true };
 
-// A global is slow to reach through Jest's sandbox.
-const sandboxInjectedGlobals = 'Array BigInt JSON Math Number Object RegExp Set String Uint8Array'.split(' ');
-
-const node = {
-  displayName: 'node',
-  testEnvironment: 'node',
-  testMatch: ['<rootDir>/**/*.test.ts'],
-  transform: { '\\.[jt]sx?$': swc() },
-  // These two come only as ES modules.
-  transformIgnorePatterns: ['/node_modules/(?!mrz/|cborg/)'],
-  moduleNameMapper: entryPoints,
-  sandboxInjectedGlobals,
-};
+const swc = (platform, parser) => [
+  '@swc/jest',
+  {
+    jsc: {
+      target: 'es2022',
+      parser,
+      transform: {
+        react: { runtime: 'automatic' },
+        useDefineForClassFields: false,
+        optimizer: { simplify: false, globals: { envs: { EXPO_OS: JSON.stringify(platform) } } },
+      },
+    },
+    // As under Metro, a module runs when it is first used.
+    module: { lazy: { patterns: ['.'] } },
+  },
+];
 
 // Tests of components (*.test.tsx) run on each phone's own code paths.
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.tsx'],
-  // Babel is many times slower, so it gets only the code that needs Expo's preset.
   transform: {
-    '/(src/core|backend|cborg|mrz|expo-router/build)/.+\\.[jt]s$': swc({
-      optimizer: { simplify: false, globals: { envs: { EXPO_OS: JSON.stringify(platform) } } },
-    }),
+    [`^(?!.*${LEFT_TO_BABEL}).*\\.tsx?$`]: swc(platform),
+    [`^(?!.*${LEFT_TO_BABEL}).*\\.js$`]: swc(platform, FLOW),
   },
-  sandboxInjectedGlobals,
+  // A global is slow to reach through Jest's sandbox.
+  sandboxInjectedGlobals: 'Array BigInt JSON Math Number Object RegExp Set String Uint8Array'.split(' '),
   resolver: 'react-native-worklets/jest/resolver',
-  // Metro takes this source too. In the compiled build, Babel cannot find the gestures' worklets.
   moduleNameMapper: {
+    // Metro takes this source too. In the compiled build, Babel cannot find the gestures' worklets.
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-    ...entryPoints,
+    // Jest's resolver cannot read these packages' `exports`.
+    '^chrono-node/en$': require.resolve('chrono-node/en'),
+    '^cborg$': '<rootDir>/node_modules/cborg/cborg.js',
   },
   transformIgnorePatterns: [
     '/node_modules/(?!@?react-native|@?expo|standard-navigation|uuid/|mrz/|cborg/)',
@@ -49,8 +50,6 @@ const phone = (platform) => ({
 });
 
 module.exports = {
-  projects: [node, phone('ios'), phone('android')],
-  // One more than there are cores, since a test often waits for PostgreSQL or the disk.
-  maxWorkers: Math.min(4, availableParallelism() + 1),
-  testTimeout: 60_000,
+  projects: [phone('ios'), phone('android')],
+  maxWorkers: Math.min(4, availableParallelism()),
 };

@@ -31,7 +31,7 @@ describe.each([
 
   it('is logged, and sent once by any instance when mail works again, unless its code has expired', async () => {
     let time = new Date();
-    const services = { store: server.store, log: { error: jest.fn() }, now: () => time };
+    const services = { store: server.store, log: { error: vi.fn() }, now: () => time };
     const failing = createMailer(() => Promise.reject(new Error('Down')), services);
     failing.send({ ...mail, expiresAt: addMinutes(time, 30) });
     failing.send({ ...mail, subject: 'A notice' });

@@ -7,7 +7,7 @@ let first, second, chore;
 beforeAll(async () => {
   first = await startScratchServer({ log: pino({}, { write: (line) => logged.push(JSON.parse(line)) }) });
   second = await startServer({ databaseUrl: first.database.url });
-  chore = jest.spyOn(first.store.media, 'removeUnnamed');
+  chore = vi.spyOn(first.store.media, 'removeUnnamed');
 });
 afterAll(() => second.stop().then(first.stop));
 

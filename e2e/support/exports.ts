@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { fromRoot, runExpo } from '../../tools/expo';
@@ -12,6 +13,9 @@ const EXPORTS = {
   minifiedApp: { ...APP, folder: 'bench/dist/app', options: [] },
   viewer: { project: 'viewer', sources: ['src', 'viewer'], folder: 'viewer/dist', options: [] },
 };
+
+/** Two exports run at once, and each further worker must warm Babel up again. */
+const WORKERS = ['--max-workers', String(Math.ceil(availableParallelism() / 2))];
 
 export type ExportName = keyof typeof EXPORTS;
 
@@ -34,7 +38,8 @@ export async function refreshExport(name: ExportName) {
   const { project, sources, options } = EXPORTS[name];
   const stamp = path.join(exportFolder(name), `${fingerprintOf(sources)}.stamp`);
   if (existsSync(stamp)) return;
-  await runExpo(project, ['export', '--platform', 'web', '--output-dir', exportFolder(name), ...options]);
+  const output = ['--platform', 'web', '--output-dir', exportFolder(name)];
+  await runExpo(project, ['export', ...output, ...WORKERS, ...options]);
   writeFileSync(stamp, '');
 }
 

@@ -1,7 +1,7 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 
 import { exportFolder } from './exports';
-import { entryCards } from './journal';
+import { restored } from './journal';
 import { emptyPhone, rememberingCryptography, signedInPhone, type PhoneOptions } from './phone-storage';
 import { serveApp } from './serve-app';
 import { windowLender } from './windows';
@@ -33,7 +33,7 @@ interface TestFixtures {
 interface WorkerFixtures {
   server: ScratchServer;
   appUrl: string;
-  borrowWindow: ReturnType<typeof windowLender>;
+  windows: ReturnType<typeof windowLender>;
 }
 
 const email = 'notary@example.com';
@@ -60,7 +60,14 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
-  borrowWindow: [({ browser }, provide) => provide(windowLender(browser)), { scope: 'worker' }],
+  windows: [
+    async ({ playwright }, provide) => {
+      const windows = windowLender(playwright.chromium);
+      await provide(windows);
+      await windows.closeAll();
+    },
+    { scope: 'worker' },
+  ],
 
   state: ['CA', { option: true }],
 
@@ -73,12 +80,12 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     await notary.close();
   },
 
-  async openWindow({ borrowWindow, viewport, timezoneId }, provide) {
+  async openWindow({ windows, viewport, timezoneId }, provide) {
     const borrowed = [];
     const uncaught = [];
     const noteFault = (fault) => uncaught.push(fault.error().stack || fault.error().message);
     await provide(async (url, options) => {
-      const { page, giveBack } = await borrowWindow({ baseURL: url, viewport, timezoneId, ...options });
+      const { page, giveBack } = await windows.borrow({ baseURL: url, viewport, timezoneId, ...options });
       borrowed.push({ page, giveBack });
       page.context().on('weberror', noteFault);
       await page.goto(url);
@@ -100,8 +107,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       const page = await openWindow(appUrl, {
         storageState: await signedInPhone(appUrl, server.url, as, options),
       });
-      await entryCards(page).or(page.getByText('No entries yet')).first().waitFor();
-      await page.getByText('Restoring your journal').waitFor({ state: 'hidden' });
+      await restored(page);
       return page;
     }),
 

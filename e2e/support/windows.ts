@@ -1,4 +1,4 @@
-import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import type { BrowserContextOptions, BrowserType, Page } from '@playwright/test';
 
 /** Every export has it, and it runs no script. */
 export const EMPTY_PAGE = '/metadata.json';
@@ -21,18 +21,26 @@ async function wipe(page: Page, { baseURL, viewport }: BrowserContextOptions) {
   await devTools.detach();
 }
 
-/** A tab keeps its compiled code while it stays on a site, which halves a launch. So windows are wiped and lent again. */
-export function windowLender(browser: Browser) {
+/**
+ * Each window has a profile on disk, since a private one's database is slow: it passes through another process.
+ * A tab keeps its compiled code while it stays on a site, which halves a launch. So windows are wiped and lent again.
+ */
+export function windowLender(chromium: BrowserType) {
   const spares: Record<string, Page[]> = {};
 
-  return async function borrow({ storageState, ...options }: BrowserContextOptions) {
+  async function open(options: BrowserContextOptions) {
+    const [page] = (await chromium.launchPersistentContext('', options)).pages();
+    await page.goto(EMPTY_PAGE);
+    return page;
+  }
+
+  async function borrow({ storageState, ...options }: BrowserContextOptions) {
     const alike = (spares[JSON.stringify(options)] ??= []);
-    const spare = alike.pop();
-    await spare?.evaluate(
+    const page = alike.pop() ?? (await open(options));
+    await page.evaluate(
       (values) => values.forEach(({ name, value }) => localStorage.setItem(name, value)),
       storageState?.origins[0].localStorage ?? [],
     );
-    const page = spare ?? (await (await browser.newContext({ storageState, ...options })).newPage());
 
     async function giveBack() {
       if (page.isClosed() || !(await hasRealClock(page))) return page.context().close();
@@ -40,5 +48,9 @@ export function windowLender(browser: Browser) {
       alike.push(page);
     }
     return { page, giveBack };
-  };
+  }
+
+  const closeAll = () =>
+    Promise.all(Object.values(spares).flatMap((alike) => alike.map((page) => page.context().close())));
+  return { borrow, closeAll };
 }

@@ -18,8 +18,8 @@ function phone(changes = {}) {
       handedOver.push(title + markup);
     },
   };
-  const files = { chooseFolder: jest.fn(async () => ({ save: take })), share: take, ...changes };
-  return { printer, files, handedOver, report: jest.fn(), onVolume: jest.fn() };
+  const files = { chooseFolder: vi.fn(async () => ({ save: take })), share: take, ...changes };
+  return { printer, files, handedOver, report: vi.fn(), onVolume: vi.fn() };
 }
 
 test('only a file that is known to be in a folder is a success', async () => {

@@ -26,7 +26,7 @@ test('batches that wait for a slow store share a commit, and no more than two wa
 
 test('nothing is stored after a batch that failed, and the making stops', async () => {
   const { made, batches } = numbers(100);
-  const store = jest.fn(() => Promise.reject(new Error('Full')));
+  const store = vi.fn(() => Promise.reject(new Error('Full')));
   await expect(overlapped(batches, inTwos, store)).rejects.toThrow('Full');
   expect(store).toHaveBeenCalledTimes(1);
   expect(made).toEqual([1, 2, 3]);

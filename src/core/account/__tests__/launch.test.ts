@@ -23,7 +23,7 @@ async function closedWithUnsyncedEntry() {
 
 test('a cold start asks nothing of the server', async () => {
   const { phone } = await closedWithUnsyncedEntry();
-  const requests = jest.spyOn(phone.device, 'transport');
+  const requests = vi.spyOn(phone.device, 'transport');
   expect((await phone.launch()).state).toMatchObject({ status: 'open', justSignedIn: false });
   expect((await phone.record('Third')).seq).toBe(3);
   expect(requests).not.toHaveBeenCalled();
@@ -33,22 +33,22 @@ test.each([
   [
     'secure storage does not answer',
     'keys-unreadable',
-    ({ secrets }) => jest.spyOn(secrets, 'read').mockRejectedValue(new Error()),
+    ({ secrets }) => vi.spyOn(secrets, 'read').mockRejectedValue(new Error()),
   ],
   [
     'the secret makes no sense',
     'keys-unreadable',
-    ({ secrets }) => jest.spyOn(secrets, 'read').mockResolvedValue('{}'),
+    ({ secrets }) => vi.spyOn(secrets, 'read').mockResolvedValue('{}'),
   ],
   [
     'the build has no cipher',
     'not-encrypted',
-    ({ sqlite }) => jest.spyOn(sqlite, 'open').mockRejectedValue(new NotEncryptedError()),
+    ({ sqlite }) => vi.spyOn(sqlite, 'open').mockRejectedValue(new NotEncryptedError()),
   ],
   [
     'the disk fails',
     'journal-unreadable',
-    ({ sqlite }) => jest.spyOn(sqlite, 'open').mockRejectedValue(new Error()),
+    ({ sqlite }) => vi.spyOn(sqlite, 'open').mockRejectedValue(new Error()),
   ],
 ])('when %s, the app stops and touches nothing', async (_, fault, breakDevice) => {
   const { phone, email } = await closedWithUnsyncedEntry();

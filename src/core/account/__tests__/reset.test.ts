@@ -131,7 +131,7 @@ test('the mailbox alone neither reads nor destroys', async () => {
   const { email, recoveryKey } = await newNotary();
   const other = await newPhone();
   await expect(other.account.signUp(email, NEW_PASSWORD)).rejects.toThrow('already has an account');
-  const requests = jest.spyOn(other.device, 'transport');
+  const requests = vi.spyOn(other.device, 'transport');
   const { recovery, cancel } = (await reset(other, email)).state;
 
   expect(recovery.startAgain).toBeUndefined();

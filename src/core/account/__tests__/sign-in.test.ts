@@ -16,7 +16,7 @@ const { newPhone, newNotary, signedIn, reset } = world;
 describe('signing up', () => {
   test('sends no password or key, and stores nothing readable', async () => {
     const [phone, email] = [await newPhone(), newEmail()];
-    const requests = jest.spyOn(phone.device, 'transport');
+    const requests = vi.spyOn(phone.device, 'transport');
     await phone.account.signUp(email, PASSWORD);
     await saveCommission(phone.journal, SAMPLE_COMMISSION);
     const recoveryKey = await phone.newRecoveryKey();
@@ -151,7 +151,7 @@ describe('signing in', () => {
 
 test('the viewer reads with the password, not with one set by mail, and is shut out by a reset', async () => {
   const { phone, email, recoveryKey } = await newNotary();
-  const onEnded = jest.fn();
+  const onEnded = vi.fn();
   const { source } = await signInViewer(phone.device, email, PASSWORD, onEnded);
   expect((await source.summaries({}, { limit: 5 })).items).toHaveLength(1);
 

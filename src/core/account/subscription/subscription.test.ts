@@ -87,12 +87,12 @@ test.each([
 
 test.each([
   ['cannot be reached', () => phone.device.network.set(false)],
-  ['fails', () => jest.spyOn(ports.api, 'json').mockRejectedValue(new Error('500'))],
+  ['fails', () => vi.spyOn(ports.api, 'json').mockRejectedValue(new Error('500'))],
 ])(
   'when the server %s, a purchase stays pending, is not made again, and outlasts a relaunch',
   async (_, fail) => {
     goToDay(31);
-    const purchase = jest.spyOn(billing, 'purchase');
+    const purchase = vi.spyOn(billing, 'purchase');
     // The store does not report it again, so only what the phone kept can bring it.
     billing.getStatus = async () => ({ status: 'expired' });
     fail();
@@ -100,7 +100,7 @@ test.each([
       expect(await checkOut(ports, choice)).toBe('pending');
     expect(purchase).toHaveBeenCalledTimes(1);
 
-    jest.restoreAllMocks();
+    vi.restoreAllMocks();
     phone.device.network.set(true);
     await phone.relaunch();
     const { api, journal } = phone.session;
@@ -141,7 +141,7 @@ test('the store remembers a purchase for its buyer’s second phone, and for nob
 test('a phone of another store is not sold a plan that is about to renew', async () => {
   await checkOut({ ...ports, billing: createFakeBilling(ports.clock) }, 'monthly');
   goToDay(28);
-  const purchase = jest.spyOn(billing, 'purchase');
+  const purchase = vi.spyOn(billing, 'purchase');
   await checkOut(ports, 'monthly');
   expect(purchase).not.toHaveBeenCalled();
   expect(access()).toMatchObject({ daysLeft: 3, endingSoon: false });

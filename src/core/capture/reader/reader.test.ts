@@ -8,15 +8,15 @@ import { drawThumbprint } from '../../../../dev/reader/thumbprint';
 import { systemClock as clock } from '../../../platform/clock';
 import { BluetoothError } from '../../ports/bluetooth';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+beforeEach(() => vi.useFakeTimers());
+afterEach(() => vi.useRealTimers());
 
 const bytesOf = (hex) => Uint8Array.from(Buffer.from(hex.replaceAll(' ', ''), 'hex'));
 
 /** Lets time pass until the work ends, and gives its result or its error. */
 async function outcomeOf(work) {
   const outcome = work.catch((error) => error);
-  await jest.runAllTimersAsync();
+  await vi.runAllTimersAsync();
   return outcome;
 }
 
@@ -175,7 +175,7 @@ describe('pairing', () => {
   });
 
   test('explains a search that fails, and stops it', async () => {
-    const stop = jest.fn();
+    const stop = vi.fn();
     function scan(_, onError) {
       onError(new BluetoothError('location_off'));
       return stop;

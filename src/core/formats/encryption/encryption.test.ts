@@ -45,7 +45,7 @@ describe('password keys', () => {
   });
 
   test('a faulty Argon2id never sees the password', async () => {
-    const faulty = jest.fn(async () => new Uint8Array(32));
+    const faulty = vi.fn(async () => new Uint8Array(32));
     await expect(passwordKeysOf({ ...cryptography, argon2id: faulty }, 'a@b.co', 'secret')).rejects.toThrow(
       'Encryption isn’t working',
     );

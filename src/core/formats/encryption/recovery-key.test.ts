@@ -25,7 +25,9 @@ test.each([
   ],
   ['with look-alike letters', (text) => text.replace(/[012568V]/g, (c) => 'olZSGBu'['012568V'.indexOf(c)])],
 ])('a key is read %s', (_, retype) => {
-  forSomeKeys((key) => expect(readRecoveryKey(retype(formatRecoveryKey(key)))).toBe(key));
+  forSomeKeys((key) => {
+    expect(readRecoveryKey(retype(formatRecoveryKey(key)))).toBe(key);
+  });
 });
 
 test('every wrong, swapped, missing or doubled character is called a typo', () => {

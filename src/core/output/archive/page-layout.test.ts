@@ -8,7 +8,7 @@ const records = recordsWithEveryField();
 const layoutMade = async () =>
   hash('sha256', Object.entries(await readableFilesOf(records)).join()).slice(0, 16);
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => vi.restoreAllMocks());
 
 test('the sample is of records that can be read, and a few newer ones', () => {
   const unread = records.map(({ bytes }) => decodeRecord(bytes)).filter(({ record }) => !record);
@@ -39,7 +39,7 @@ test('nothing in them comes from the engine’s locale data, time zone or clock'
     ...[Number, String].flatMap(({ prototype }) => methodsOf(prototype, /locale|normalize/i)),
     ...methodsOf(Date.prototype, /^[gs]et(?!UTC|Time$)|^to(?!ISO|JSON)/),
     [Date, 'now'],
-  ].map((method) => [method[1], jest.spyOn(...method)]);
+  ].map((method) => [method[1], vi.spyOn(...method)]);
   const namesAsked = () => asked.filter(([, spy]) => spy.mock.calls.length > 0).map(([name]) => name);
 
   await readableFilesOf(records);

@@ -45,7 +45,7 @@ test('a long journal comes in volumes that part between entries, and hold each l
     ['volume 3', expect.stringMatching(/Last volume.*No. 4\d of .* to No. 50 of/)],
   ]);
 
-  const source = { ...notary.journal, entries: jest.fn(notary.journal.entries) };
+  const source = { ...notary.journal, entries: vi.fn(notary.journal.entries) };
   const { next } = await firstVolume(JOURNAL, source);
   expect(source.entries).toHaveBeenCalledTimes(1);
   source.entries.mockRejectedValueOnce(new Error('No signal'));

@@ -13,21 +13,21 @@ const silence = () => new Promise(() => {});
 
 /** The device gives each answer in turn, and then keeps to the last. */
 function track(...answers) {
-  const locate = jest.fn(() => (answers.length > 1 ? answers.shift() : answers[0])());
+  const locate = vi.fn(() => (answers.length > 1 ? answers.shift() : answers[0])());
   const tracker = trackLocation({ locate }, clock);
   const stop = tracker.start();
   async function submitAfter(milliseconds) {
-    await jest.advanceTimersByTimeAsync(milliseconds);
+    await vi.advanceTimersByTimeAsync(milliseconds);
     const start = Date.now();
     const result = tracker.current().then((location) => ({ ...location, waited: Date.now() - start }));
-    await jest.advanceTimersByTimeAsync(10_000);
+    await vi.advanceTimersByTimeAsync(10_000);
     return result;
   }
   return { locate, stop, submitAfter };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+beforeEach(() => vi.useFakeTimers());
+afterEach(() => vi.useRealTimers());
 
 test('a fix found while the entry was filled in is used without a wait', async () => {
   const location = await track(() => fix(42), silence).submitAfter(30_000);
@@ -68,6 +68,6 @@ test.each([
 test('nothing is asked once the editor has closed', async () => {
   const { locate, stop } = track(() => fix(42));
   stop();
-  await jest.advanceTimersByTimeAsync(600_000);
+  await vi.advanceTimersByTimeAsync(600_000);
   expect(locate).toHaveBeenCalledTimes(1);
 });

@@ -23,7 +23,7 @@ afterEach(() => journal.close().finally(device.discard));
 const note = entrySlot('notes').write;
 
 test('a burst of keystrokes is stored as its last, and a draft that is emptied goes', async () => {
-  const writes = jest.spyOn(journal.drafts, 'save');
+  const writes = vi.spyOn(journal.drafts, 'save');
   for (const text of ['R', 'Ri', 'Rin', 'Ring']) open.change(note(text));
   await open.save();
   expect(await journal.drafts.list()).toMatchObject([{ typed: { notes: 'Ring' } }]);
@@ -35,7 +35,7 @@ test('a burst of keystrokes is stored as its last, and a draft that is emptied g
 });
 
 test('a save that fails says so, keeps what was typed and can be tried again', async () => {
-  const fullDisk = jest.spyOn(journal.drafts, 'save').mockRejectedValue(new Error('SQLITE_FULL'));
+  const fullDisk = vi.spyOn(journal.drafts, 'save').mockRejectedValue(new Error('SQLITE_FULL'));
   open.change(note('Ring'));
   await expect(open.save()).rejects.toThrow('could not be saved');
   expect(open.state.getState().saveFailed).toBe(true);

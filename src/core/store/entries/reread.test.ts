@@ -6,21 +6,24 @@ import { readSavedAccount } from '../../account/saved-account';
 import { openOffice } from '../../sync/__tests__/office';
 
 /** Makes this app stand in for an older or a newer one. */
-const mockApp = { knowsFormat: true, knowsEnvelope: true, isUpdated: false };
+const mockApp = vi.hoisted(() => ({ knowsFormat: true, knowsEnvelope: true, isUpdated: false }));
 
-jest.mock('../../formats/records/shape', () => ({
-  shapeCheck(schema) {
-    const fits = jest.requireActual('../../formats/records/shape').shapeCheck(schema);
-    return (json) => mockApp.knowsFormat && fits(json);
-  },
-}));
-jest.mock('../../formats/encryption/envelope', () => ({
-  ...jest.requireActual('../../formats/encryption/envelope'),
+vi.mock('../../formats/records/shape', async (original) => {
+  const { shapeCheck } = await original();
+  return {
+    shapeCheck(schema) {
+      const fits = shapeCheck(schema);
+      return (json) => mockApp.knowsFormat && fits(json);
+    },
+  };
+});
+vi.mock('../../formats/encryption/envelope', async (original) => ({
+  ...(await original()),
   isNewerEnvelope: () => !mockApp.knowsEnvelope,
 }));
-jest.mock('./derived', () => {
-  const { READING_VERSION, UNCOUNTED, derivedFrom } = jest.requireActual('./derived');
-  const tag = jest.requireActual('../../formats/search/words').tagOf('commission', 'NV');
+vi.mock('./derived', async (original) => {
+  const { READING_VERSION, UNCOUNTED, derivedFrom } = await original();
+  const tag = (await import('../../formats/search/words')).tagOf('commission', 'NV');
   const wider = (rows, { seq }) => ({
     ...rows,
     words: `${rows.words} zz${seq}x ${tag}`,

@@ -2,8 +2,8 @@ import { createStore } from 'zustand/vanilla';
 
 import { keystrokesFirst } from './keystrokes';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+beforeEach(() => vi.useFakeTimers());
+afterEach(() => vi.useRealTimers());
 
 test('keystrokes are in the draft at once and reach the rest of the screen together, while a tap does not wait', () => {
   const draft = createStore(() => ({ text: '' }));
@@ -14,7 +14,7 @@ test('keystrokes are in the draft at once and reach the rest of the screen toget
   for (const text of ['D', 'De']) asKeystroke(() => draft.setState({ text }));
   expect(draft.getState().text).toBe('De');
   expect(drawn).toEqual([]);
-  jest.runAllTimers();
+  vi.runAllTimers();
   expect(drawn).toEqual(['De']);
 
   draft.setState({ text: 'Deed' });

@@ -8,8 +8,8 @@ import { sqlite } from '../sqlite';
 
 // The adapter's two libraries, on real files and a real cipher.
 
-jest.mock('expo-file-system', () => {
-  const { existsSync, renameSync, rmSync } = jest.requireActual('node:fs');
+vi.mock('expo-file-system', async () => {
+  const { existsSync, renameSync, rmSync } = await import('node:fs');
   function File(directory, name) {
     const at = (fileName) => new URL(`${directory}/${fileName}`);
     const rename = (newName) => renameSync(at(name), at(newName));
@@ -18,9 +18,10 @@ jest.mock('expo-file-system', () => {
   return { File };
 });
 
-jest.mock('expo-sqlite', () => {
-  const Database = jest.requireActual('better-sqlite3-multiple-ciphers');
-  const directory = `${jest.requireActual('node:os').tmpdir()}/sealbook-${crypto.randomUUID()}`;
+vi.mock('expo-sqlite', async () => {
+  const { default: Database } = await import('better-sqlite3-multiple-ciphers');
+  const { tmpdir } = await import('node:os');
+  const directory = `${tmpdir()}/sealbook-${crypto.randomUUID()}`;
   const build = { withCipher: true };
   async function openDatabaseAsync(name) {
     const database = new Database(`${directory}/${name}`).exec(
