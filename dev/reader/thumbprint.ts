@@ -1,6 +1,5 @@
 import { FULL_IMAGE } from '../../src/core/capture/reader/protocol';
 
-// Looked up once: a global is slow to reach inside Jest, and a print takes millions of calls.
 const { abs, atan2, cos, floor, hypot, max, min, PI, sin } = Math;
 
 /** Pixels from one ridge to the next, as on a thumb at 500 dpi. */

@@ -9,20 +9,23 @@ import { openDraft } from '../../rules/draft/open-draft';
 import { changePerson } from '../../rules/draft/person-edits';
 import { entrySlot } from '../../rules/draft/slots';
 
-// Before each test, one draft is on both a notary's tablet and their phone.
-
-export const { newPhone, server } = openOffice(startScratchServer);
 export const [note, place] = [entrySlot('notes').write, entrySlot('place').write];
 const NOW = `${TODAY}T15:00:00.000Z`;
 
 export let id, tablet, phone;
-beforeEach(async () => {
-  id = randomUUID();
-  tablet = await newPhone();
-  phone = await newPhone(tablet);
-  await edit(tablet, scan(JANE, JANES_ID), titled('Grant Deed'), note('Side door'));
-  await syncBoth();
-});
+
+/** An office where, before each test, one draft is on both a notary's tablet and their phone. */
+export function shareDraft() {
+  const office = openOffice(startScratchServer);
+  beforeEach(async () => {
+    id = randomUUID();
+    tablet = await office.newPhone();
+    phone = await office.newPhone(tablet);
+    await edit(tablet, scan(JANE, JANES_ID), titled('Grant Deed'), note('Side door'));
+    await syncBoth();
+  });
+  return office;
+}
 
 export const syncBoth = () =>
   [tablet, phone, tablet].reduce((done, each) => done.then(each.sync), Promise.resolve());

@@ -6,16 +6,17 @@ import {
   draftsOn,
   heldBy,
   id,
-  newPhone,
   onServer,
   phone,
-  server,
+  shareDraft,
   sign,
   stateOn,
   submit,
   syncBoth,
   tablet,
 } from '../__tests__/shared-draft';
+
+const { newPhone, server } = shareDraft();
 
 test('a signed draft outlives a phone that is lost before its entry is sent', async () => {
   const images = await sign(phone);

@@ -15,13 +15,15 @@ import {
   onServer,
   phone,
   place,
-  server,
+  shareDraft,
   sign,
   stateOn,
   submit,
   syncBoth,
   tablet,
 } from '../__tests__/shared-draft';
+
+const { server } = shareDraft();
 
 const INK = {
   asDrawn: () => [
