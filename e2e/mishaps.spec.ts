@@ -2,7 +2,7 @@ import { signIn } from './support/account';
 import { arriveAt, openTab, tap } from './support/controls';
 import { startEntry, typeSigner } from './support/editor';
 import { checkScreen, expect, panel, test } from './support/fixtures';
-import { EMPTY_PAGE } from './support/windows';
+import { EMPTY_PAGE } from './support/profile';
 import { STORAGE_KEYS } from '../dev/browser/storage-keys';
 
 const ACCOUNT_SECRET = STORAGE_KEYS.secret('account');

@@ -1,7 +1,6 @@
 import type { BrowserContextOptions, BrowserType, Page } from '@playwright/test';
 
-/** Every export has it, and it runs no script. */
-export const EMPTY_PAGE = '/metadata.json';
+import { EMPTY_PAGE, fillStorage, openProfile } from './profile';
 
 /** Playwright cannot give a window its real clock back. */
 const hasRealClock = (page: Page) => page.evaluate(() => `${setTimeout}`.includes('[native code]'));
@@ -21,26 +20,14 @@ async function wipe(page: Page, { baseURL, viewport }: BrowserContextOptions) {
   await devTools.detach();
 }
 
-/**
- * Each window has a profile on disk, since a private one's database is slow: it passes through another process.
- * A tab keeps its compiled code while it stays on a site, which halves a launch. So windows are wiped and lent again.
- */
+/** A tab keeps its compiled code while it stays on a site, which halves a launch. So windows are wiped and lent again. */
 export function windowLender(chromium: BrowserType) {
   const spares: Record<string, Page[]> = {};
 
-  async function open(options: BrowserContextOptions) {
-    const [page] = (await chromium.launchPersistentContext('', options)).pages();
-    await page.goto(EMPTY_PAGE);
-    return page;
-  }
-
   async function borrow({ storageState, ...options }: BrowserContextOptions) {
     const alike = (spares[JSON.stringify(options)] ??= []);
-    const page = alike.pop() ?? (await open(options));
-    await page.evaluate(
-      (values) => values.forEach(({ name, value }) => localStorage.setItem(name, value)),
-      storageState?.origins[0].localStorage ?? [],
-    );
+    const page = alike.pop() ?? (await openProfile(chromium, options));
+    await fillStorage(page, storageState);
 
     async function giveBack() {
       if (page.isClosed() || !(await hasRealClock(page))) return page.context().close();
