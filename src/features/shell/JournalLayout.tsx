@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { LayerHost } from '@/design';
 import { LockGate } from '@/features/account/lock/LockGate';
 import { ReportGate } from '@/features/account/lost/ReportGate';
+import { AfterFirstPage } from '@/features/journal/list/AfterFirstPage';
 import { SignerModeGate } from '@/features/recording/signer-mode/SignerModeGate';
 import { SetupGate } from '@/features/settings/setup/SetupGate';
 import { SessionProvider, useAccountState } from '@/providers/account';
@@ -21,7 +22,9 @@ export function JournalLayout() {
           <SignerModeGate>
             <LayerHost>
               <SetupGate>
-                <Stack screenOptions={{ headerShown: false }} />
+                <AfterFirstPage>
+                  <Stack screenOptions={{ headerShown: false }} />
+                </AfterFirstPage>
               </SetupGate>
             </LayerHost>
           </SignerModeGate>

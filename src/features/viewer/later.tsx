@@ -14,7 +14,7 @@ let loaded: typeof pages | undefined;
 export const loadPages = async () =>
   (loaded ??= await import('./pages').catch(() => Promise.reject<never>(codeNotLoaded())));
 
-function later(name: Exclude<keyof typeof pages, 'openViewerSession' | 'summariesQuery'>) {
+function later(name: Exclude<keyof typeof pages, 'openViewerSession' | 'readFirstPage'>) {
   const AwaitedPage = lazy(async () => ({ default: (await loadPages())[name] }));
   return function LaterPage() {
     // A lazy page suspends even if it has arrived, and React then shows the spinner for 300 ms.

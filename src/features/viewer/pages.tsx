@@ -14,7 +14,7 @@ export { JobScreen } from '@/features/business/jobs/JobScreen';
 export { OwedScreen } from '@/features/business/jobs/OwedScreen';
 export { LogScreen } from '@/features/business/log/LogScreen';
 export { TaxYearScreen } from '@/features/business/taxes/TaxYearScreen';
-export { summariesQuery } from '@/features/journal/list/useEntrySummaries';
+export { readFirstPage } from '@/features/journal/list/useEntrySummaries';
 export { ArchivePage } from './ArchivePage';
 
 // Unlike those exported by name, these run as soon as they are downloaded.

@@ -13,14 +13,14 @@ export async function signIn(
   email: string,
   password: string,
 ): Promise<void> {
-  const [credentials, { openViewerSession, summariesQuery }] = await Promise.all([
+  const [credentials, { openViewerSession, readFirstPage }] = await Promise.all([
     credentialsOf(services.cryptography, email, password),
     loadPages(),
   ]);
   const session: ViewerSession = await openViewerSession(services, credentials, () => {
     if (useViewerSession.getState().session === session) signOut('Your session has ended. Sign in again.');
   });
-  // The journal is then drawn once, with its entries. If this fails, the list tries again and says why.
-  await queries.prefetchInfiniteQuery(summariesQuery(session.source, {}));
+  // The journal is then drawn once, with its entries.
+  await readFirstPage(queries, session.source);
   useViewerSession.setState({ session, notice: undefined });
 }

@@ -4,6 +4,7 @@ import {
   useInfiniteQuery,
   useQueryClient,
   type InfiniteData,
+  type QueryClient,
 } from '@tanstack/react-query';
 
 import type { EntryFilter, EntrySummary, Preview } from '@/core/model/source';
@@ -35,7 +36,7 @@ const flatten = ({ pages }: Pages) => ({
 });
 
 /** Every change to the journal reads the loaded pages again, so none is kept longer than it is of use. */
-export const summariesQuery = (source: Preview, filter: EntryFilter) =>
+const summariesQuery = (source: Preview, filter: EntryFilter) =>
   infiniteQueryOptions({
     queryKey: ['entries', 'summaries', filter],
     // Unless the signal is read, a refresh that a newer one has replaced goes on through every page.
@@ -50,6 +51,10 @@ export const summariesQuery = (source: Preview, filter: EntryFilter) =>
     staleTime: JUST_READ_MS,
     gcTime: 0,
   });
+
+/** For a list that is about to appear. Never rejects: the list then tries again, and says why it cannot. */
+export const readFirstPage = (queries: QueryClient, source: Preview): Promise<void> =>
+  queries.prefetchInfiniteQuery({ ...summariesQuery(source, {}), gcTime: JUST_READ_MS });
 
 export function useEntrySummaries(filter: EntryFilter) {
   const queries = useQueryClient();
