@@ -26,6 +26,9 @@ const FOLLOW_THE_TOP = { disabled: true };
 /** FlashList's default on a phone. In a browser it would draw twice as far. */
 const DRAWN_BEYOND_VIEW = 250;
 
+/** FlashList would draw its first screenful two rows at a time, and measure them all after each pair. */
+const FIRST_SCREEN_AT_ONCE = { initialDrawBatchSize: 20 };
+
 /** A flick that outran the pages would stop at a spinner, and then wait for a screenful to be drawn at once. */
 const SCREENS_AHEAD = 4;
 
@@ -132,6 +135,7 @@ export function JournalList({
           maintainVisibleContentPosition={FOLLOW_THE_TOP}
           keyboardShouldPersistTaps="handled"
           drawDistance={DRAWN_BEYOND_VIEW}
+          overrideProps={FIRST_SCREEN_AT_ONCE}
           onStartReached={dropFarPagesOnceSettled}
           onEndReachedThreshold={SCREENS_AHEAD}
           onEndReached={() => void loadMore()}
