@@ -7,7 +7,7 @@ import { useServices } from '@/providers/services';
 
 import { Workspace } from './later';
 import { useViewerSession } from './session-store';
-import { signIn } from './sign-in';
+import { prepareSignIn, signIn } from './sign-in';
 
 /** Stands in for any page of the journal until the notary signs in, so a link to an entry still leads there. */
 export function SessionGate() {
@@ -33,6 +33,7 @@ export function SessionGate() {
           <Card>
             <CredentialsForm
               submitLabel="Sign in"
+              onChangeEmail={() => void prepareSignIn(services)}
               onSubmit={(email, password) => signIn(services, queries, email, password)}
             />
             <Text variant="supporting" ink="secondary" centered>

@@ -8,7 +8,7 @@ import type * as pages from './pages';
 let loaded: typeof pages | undefined;
 
 /**
- * Everything past the sign-in form is one download, made when it is first needed. Were there two, Expo would move
+ * Everything past the sign-in form is one download, begun as the notary types. Were there two, Expo would move
  * all that they share into the sign-in page's own.
  */
 export const loadPages = async () =>

@@ -2,10 +2,17 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { credentialsOf } from '@/core/account/credentials';
 import type { ViewerSession } from '@/core/account/viewer-session';
+import { checkArgon2 } from '@/core/formats/encryption/check-argon2';
+import { oncePerObject } from '@/core/lists';
 import type { Services } from '@/providers/services';
 
 import { loadPages } from './later';
 import { signOut, useViewerSession } from './session-store';
+
+/** Fetches and starts what a sign-in needs, while the notary types. If that fails, the sign-in tries again. */
+export const prepareSignIn = oncePerObject(({ cryptography }: Services) =>
+  Promise.allSettled([loadPages(), checkArgon2(cryptography)]),
+);
 
 export async function signIn(
   services: Services,
