@@ -3,12 +3,13 @@ import { Stack } from 'expo-router';
 import { LayerHost } from '@/design';
 import { LockGate } from '@/features/account/lock/LockGate';
 import { ReportGate } from '@/features/account/lost/ReportGate';
-import { AfterFirstPage } from '@/features/journal/list/AfterFirstPage';
 import { SignerModeGate } from '@/features/recording/signer-mode/SignerModeGate';
 import { SetupGate } from '@/features/settings/setup/SetupGate';
 import { SessionProvider, useAccountState } from '@/providers/account';
 import { useSyncStatus } from '@/providers/journal';
 import { useStayAwake } from '@/providers/useStayAwake';
+
+import { AfterFirstPage } from './AfterFirstPage';
 
 /** Everything that stands between a route and the journal. */
 export function JournalLayout() {

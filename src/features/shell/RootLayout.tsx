@@ -1,11 +1,11 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 
-import { Column, SealMark } from '@/design';
 import { AccountProvider, useAccountState } from '@/providers/account';
 import { AppFrame } from '@/providers/AppFrame';
 
 import { LaunchFailedScreen } from './LaunchFailedScreen';
+import { Opening } from './Opening';
 
 export function RootLayout() {
   return (
@@ -21,13 +21,7 @@ export function RootLayout() {
 function GuardedRoutes() {
   const state = useAccountState();
   if (state.status === 'failed') return <LaunchFailedScreen fault={state.fault} />;
-  if (state.status === 'starting') {
-    return (
-      <Column fill align="center" justify="center" role="progressbar" aria-label="Opening Sealbook">
-        <SealMark size={96} />
-      </Column>
-    );
-  }
+  if (state.status === 'starting') return <Opening />;
   // During Setup the group has no navigator, so the router would give it any screen's address.
   // At launch this must stay unset, or it would override a link.
   const landing = state.status === 'open' && state.justSignedIn ? { screen: '(tabs)' } : undefined;

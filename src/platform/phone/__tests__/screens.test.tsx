@@ -212,6 +212,28 @@ test('the screen stays on while the journal is restored, and no longer', async (
   await waitFor(() => expect(isKeptAwake()).toBe(false));
 });
 
+test('the lock does not wait for the Journal’s first page, and a page that fails holds nothing up', async () => {
+  await phoneAfterSetup((notary) => notary.record());
+  let fail;
+  const slowDisk = new Promise((_, reject) => (fail = reject));
+  async function open(key) {
+    const { query, close } = await device.sqlite.open(key);
+    return {
+      close,
+      query: (sql, values) => (/^select ref, seq, summary/.test(sql) ? slowDisk : query(sql, values)),
+    };
+  }
+  authenticateAsync.mockClear();
+  launch({ ...device, sqlite: { ...device.sqlite, open } });
+  await waitFor(() => expect(authenticateAsync).toHaveBeenCalled());
+  expect(await screen.findByLabelText('Opening Sealbook')).toBeOnTheScreen();
+
+  fail(new Error('disk I/O error'));
+  await expectScreen('The entries didn’t load');
+  await tap('New', 'tab');
+  await expectScreen('New entry');
+});
+
 test('every other screen opens', async () => {
   const { record } = await phoneAfterSetup(async (notary) => {
     await notary.journal.saveSetting('packages', STARTERS);

@@ -1,10 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { useRestoring } from '@/features/journal/list/StillRestoring';
+import { readFirstPage } from '@/features/journal/list/useEntrySummaries';
 import { usePreview } from '@/providers/journal';
 
-import { useRestoring } from './StillRestoring';
-import { readFirstPage } from './useEntrySummaries';
+import { Opening } from './Opening';
 
 /**
  * Holds the screens back for one read of the phone's own store. The lock then asks for the notary without waiting
@@ -17,5 +18,5 @@ export function AfterFirstPage({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (!mayShow) void readFirstPage(queries, source).then(() => setMayShow(true));
   }, [mayShow, queries, source]);
-  return mayShow && children;
+  return mayShow ? children : <Opening />;
 }
