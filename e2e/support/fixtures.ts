@@ -1,10 +1,10 @@
-import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { test as base, expect, type Page } from '@playwright/test';
 
 import { exportFolder } from './exports';
 import { restored } from './journal';
 import { emptyPhone, rememberingCryptography, signedInPhone, type PhoneOptions } from './phone-storage';
 import { serveApp } from './serve-app';
-import { windowLender } from './windows';
+import { windowLender, type WindowOptions } from './windows';
 import { signUpNotary } from '../../dev/node/notary';
 import { startScratchServer, type ScratchServer } from '../../dev/server/start';
 
@@ -27,7 +27,7 @@ interface TestFixtures {
   /** The viewer's sign-in page, on a desktop. */
   viewer: Page;
   /** Opens an address in a browser with no past. An uncaught error there fails the test. */
-  openWindow(url: string, options?: BrowserContextOptions): Promise<Page>;
+  openWindow(url: string, options?: WindowOptions): Promise<Page>;
 }
 
 interface WorkerFixtures {
@@ -97,16 +97,14 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   },
 
   newPhone: ({ openWindow, appUrl, server }, provide) =>
-    provide((options) => openWindow(appUrl, { storageState: emptyPhone(appUrl, server.url, options) })),
+    provide((options) => openWindow(appUrl, { stored: emptyPhone(server.url, options) })),
 
   page: async ({ newPhone }, provide) => provide(await newPhone()),
 
   openPhone: ({ openWindow, appUrl, server, notary }, provide) =>
     provide(async ({ as = notary, ...options } = {}) => {
       await as.sync();
-      const page = await openWindow(appUrl, {
-        storageState: await signedInPhone(appUrl, server.url, as, options),
-      });
+      const page = await openWindow(appUrl, { stored: await signedInPhone(server.url, as, options) });
       await restored(page);
       return page;
     }),

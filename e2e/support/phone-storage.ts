@@ -20,31 +20,15 @@ export function rememberingCryptography() {
   return { ...nodeCryptography, argon2id };
 }
 
-export function emptyPhone(
-  origin: string,
-  apiUrl: string,
-  options: PhoneOptions = {},
-  kept: Record<string, string> = {},
-) {
-  const { switches = {}, showsPanel = false } = options;
-  const values = {
-    [STORAGE_KEYS.launch]: JSON.stringify({ apiUrl, viewerUrl: apiUrl, showsPanel }),
-    // A second for every unlock would add minutes, so a test asks for it where it matters.
-    [STORAGE_KEYS.switches]: JSON.stringify({ state: { slowUnlock: false, ...switches } }),
-    ...kept,
-  };
-  const localStorage = Object.entries(values).map(([name, value]) => ({ name, value }));
-  return { cookies: [], origins: [{ origin, localStorage }] };
-}
+export const emptyPhone = (apiUrl: string, { switches = {}, showsPanel = false }: PhoneOptions = {}) => ({
+  [STORAGE_KEYS.launch]: JSON.stringify({ apiUrl, viewerUrl: apiUrl, showsPanel }),
+  // A second for every unlock would add minutes, so a test asks for it where it matters.
+  [STORAGE_KEYS.switches]: JSON.stringify({ state: { slowUnlock: false, ...switches } }),
+});
 
 /** A phone that signed in with the real client code, and was closed before its first sync. */
-export async function signedInPhone(
-  origin: string,
-  apiUrl: string,
-  notary: NotaryPhone,
-  options: PhoneOptions,
-) {
-  const kept: Record<string, string> = {};
+export async function signedInPhone(apiUrl: string, notary: NotaryPhone, options: PhoneOptions) {
+  const kept: Record<string, string> = emptyPhone(apiUrl, options);
   const secrets = {
     ...notary.device.secrets,
     write: async (name: string, value: string) => void (kept[STORAGE_KEYS.secret(name)] = value),
@@ -53,5 +37,5 @@ export async function signedInPhone(
   const credentials = await credentialsOf(ports.cryptography, notary.email, notary.password);
   const { databaseKey } = (await signIn(ports, await logIn(ports, credentials)))!;
   kept[STORAGE_KEYS.databaseFile] = JSON.stringify({ name: 'journal.db', key: toHex(databaseKey) });
-  return emptyPhone(origin, apiUrl, options, kept);
+  return kept;
 }

@@ -1,7 +1,5 @@
 import type { BrowserContextOptions, BrowserType, LaunchOptions, Page } from '@playwright/test';
 
-import type { emptyPhone } from './phone-storage';
-
 /** Every export has it, and it runs no script. */
 export const EMPTY_PAGE = '/metadata.json';
 
@@ -12,9 +10,5 @@ export async function openProfile(chromium: BrowserType, options: BrowserContext
   return page;
 }
 
-/** Playwright takes a `storageState` only for a private window. */
-export const fillStorage = (page: Page, state?: ReturnType<typeof emptyPhone>) =>
-  page.evaluate(
-    (values) => values.forEach(({ name, value }) => localStorage.setItem(name, value)),
-    state?.origins[0]?.localStorage ?? [],
-  );
+export const fillStorage = (page: Page, stored: Record<string, string> = {}) =>
+  page.evaluate((values) => values.forEach((pair) => localStorage.setItem(...pair)), Object.entries(stored));

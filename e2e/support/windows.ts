@@ -2,6 +2,9 @@ import type { BrowserContextOptions, BrowserType, Page } from '@playwright/test'
 
 import { EMPTY_PAGE, fillStorage, openProfile } from './profile';
 
+/** `stored` goes into its local storage. */
+export type WindowOptions = BrowserContextOptions & { stored?: Record<string, string> };
+
 /** Playwright cannot give a window its real clock back. */
 const hasRealClock = (page: Page) => page.evaluate(() => `${setTimeout}`.includes('[native code]'));
 
@@ -24,10 +27,10 @@ async function wipe(page: Page, { baseURL, viewport }: BrowserContextOptions) {
 export function windowLender(chromium: BrowserType) {
   const spares: Record<string, Page[]> = {};
 
-  async function borrow({ storageState, ...options }: BrowserContextOptions) {
+  async function borrow({ stored, ...options }: WindowOptions) {
     const alike = (spares[JSON.stringify(options)] ??= []);
     const page = alike.pop() ?? (await openProfile(chromium, options));
-    await fillStorage(page, storageState);
+    await fillStorage(page, stored);
 
     async function giveBack() {
       if (page.isClosed() || !(await hasRealClock(page))) return page.context().close();
